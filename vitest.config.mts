@@ -1,0 +1,5 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: { include: ['{mobile/src,shared/src,server/src,scripts}/**/*.test.ts'], testTimeout: 60_000 },
+});
