@@ -1,0 +1,52 @@
+import type { Rollup } from './rollup';
+
+export const statements = `
+  CREATE TABLE customers (
+    seq INTEGER PRIMARY KEY, id TEXT NOT NULL UNIQUE, createdAt INTEGER NOT NULL,
+    updatedAt INTEGER NOT NULL, deleted INTEGER NOT NULL,
+    name TEXT NOT NULL, phone TEXT, note TEXT, currency TEXT NOT NULL, language TEXT,
+    creditLimit INTEGER, archived INTEGER NOT NULL, remindedAt INTEGER, fold TEXT NOT NULL
+  ) STRICT;
+
+  CREATE TABLE ledger_entries (
+    seq INTEGER PRIMARY KEY, id TEXT NOT NULL UNIQUE, createdAt INTEGER NOT NULL,
+    updatedAt INTEGER NOT NULL, deleted INTEGER NOT NULL,
+    customerId TEXT NOT NULL REFERENCES customers (id), kind TEXT NOT NULL, mark TEXT,
+    amount INTEGER NOT NULL, date TEXT NOT NULL, promisedDate TEXT, description TEXT NOT NULL,
+    fold TEXT NOT NULL
+  ) STRICT;
+
+  CREATE TABLE ledger_edits (
+    seq INTEGER PRIMARY KEY, id TEXT NOT NULL UNIQUE, createdAt INTEGER NOT NULL,
+    entryId TEXT NOT NULL REFERENCES ledger_entries (id) ON DELETE CASCADE,
+    customerId TEXT NOT NULL, kind TEXT NOT NULL, mark TEXT,
+    amount INTEGER NOT NULL, date TEXT NOT NULL, promisedDate TEXT, description TEXT NOT NULL
+  ) STRICT;
+
+  CREATE INDEX ledger_entries_by_customer ON ledger_entries (customerId, deleted, date, seq, kind, amount);
+  CREATE INDEX ledger_entries_by_date
+    ON ledger_entries (date, seq, customerId, kind, mark, amount, fold) WHERE deleted = 0;
+  CREATE INDEX ledger_edits_by_entry ON ledger_edits (entryId);
+`;
+
+const entryTotals = {
+  source: 'ledger_entries',
+  where: 'row.deleted = 0',
+  sums: {
+    sold: "iif(row.kind = 'credit' AND row.mark IS NOT 'opening', row.amount, 0)",
+    collected: "iif(row.kind = 'payment' AND row.mark IS NULL, row.amount, 0)",
+    reduced: "iif(row.kind = 'payment' AND row.mark <> 'opening', row.amount, 0)",
+    openingDue: "iif(row.kind = 'credit' AND row.mark = 'opening', row.amount, 0)",
+    openingAdvance: "iif(row.kind = 'payment' AND row.mark = 'opening', row.amount, 0)",
+  },
+};
+
+// A customer's currency is fixed while it has entries, so an entry always leaves the total that it joined.
+const currency = '(SELECT currency FROM customers WHERE id = row.customerId)';
+
+export const rollups: Rollup[] = [
+  { ...entryTotals, table: 'customer_totals', keys: { customerId: 'row.customerId' } },
+  { ...entryTotals, table: 'ledger_totals', keys: { currency } },
+  { ...entryTotals, table: 'ledger_day_totals', keys: { date: 'row.date', currency } },
+  { ...entryTotals, table: 'ledger_month_totals', keys: { month: 'substr(row.date, 1, 7)', currency } },
+];

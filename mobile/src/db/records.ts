@@ -1,0 +1,156 @@
+import {
+  budgetSchema,
+  categorySchema,
+  customerSchema,
+  ledgerEditSchema,
+  ledgerEntrySchema,
+  productSchema,
+  projectSchema,
+  stockMoveSchema,
+  transactionSchema,
+} from '@ledger/shared';
+import { eq, sql } from 'drizzle-orm';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { v7 as uuid } from 'uuid';
+import type { z } from 'zod';
+import { now } from '../lib/clock';
+import { fold } from '../lib/fold';
+import { Refusal } from '../lib/refusal';
+import type { Db } from './book';
+import { isAmong } from './schema/columns';
+import { customers, ledgerEdits, ledgerEntries } from './schema/ledger';
+import { budgets, projects } from './schema/plans';
+import { products, stockMoves } from './schema/stock';
+import { categories, transactions } from './schema/transactions';
+
+interface RecordType {
+  table: SQLiteTable & { id: SQLiteColumn };
+  schema: z.ZodObject;
+  /** The field whose folded text is stored for search. */
+  searched?: string;
+}
+
+/** Every kind of record in a book. A kind comes after those that it points to. */
+export const RECORD_TYPES = {
+  categories: { table: categories, schema: categorySchema },
+  projects: { table: projects, schema: projectSchema },
+  budgets: { table: budgets, schema: budgetSchema },
+  transactions: { table: transactions, schema: transactionSchema, searched: 'note' },
+  customers: { table: customers, schema: customerSchema, searched: 'name' },
+  ledgerEntries: { table: ledgerEntries, schema: ledgerEntrySchema, searched: 'description' },
+  ledgerEdits: { table: ledgerEdits, schema: ledgerEditSchema },
+  products: { table: products, schema: productSchema },
+  stockMoves: { table: stockMoves, schema: stockMoveSchema },
+} satisfies Record<string, RecordType>;
+
+export type RecordKind = keyof typeof RECORD_TYPES;
+export type RecordOf<Kind extends RecordKind> = z.infer<(typeof RECORD_TYPES)[Kind]['schema']>;
+/** The fields of a record that a person decides. */
+export type Draft<Kind extends RecordKind> = Omit<
+  RecordOf<Kind>,
+  'id' | 'createdAt' | 'updatedAt' | 'deleted'
+>;
+type SoftDeletedKind = {
+  [Kind in RecordKind]: 'deleted' extends keyof RecordOf<Kind> ? Kind : never;
+}[RecordKind];
+
+const typeOf = (kind: RecordKind): RecordType => RECORD_TYPES[kind];
+
+function withFold({ searched }: RecordType, record: Record<string, unknown>): Record<string, unknown> {
+  return searched ? { ...record, fold: fold(record[searched] as string) } : record;
+}
+
+/** Gives a draft its id and times, and checks it against the shared schema. */
+export function newRecord<Kind extends RecordKind>(kind: Kind, draft: Draft<Kind>): RecordOf<Kind> {
+  const createdAt = now();
+  const record = { ...draft, id: uuid(), createdAt, updatedAt: createdAt, deleted: false };
+  return typeOf(kind).schema.parse(record) as RecordOf<Kind>;
+}
+
+const ROWS_PER_INSERT = 2000;
+
+/** Stores records that have been checked, in order. Rows travel as JSON, far quicker than as parameters. */
+export async function insertRecords<Kind extends RecordKind>(
+  db: Db,
+  kind: Kind,
+  records: readonly RecordOf<Kind>[],
+): Promise<void> {
+  const type = typeOf(kind);
+  const fields = [...Object.keys(type.schema.shape), ...(type.searched ? ['fold'] : [])];
+  const columns = sql.raw(fields.map((field) => `"${field}"`).join(', '));
+  const values = sql.raw(fields.map((_field, index) => `value ->> ${index}`).join(', '));
+
+  for (let start = 0; start < records.length; start += ROWS_PER_INSERT) {
+    const rows = records.slice(start, start + ROWS_PER_INSERT).map((record) => {
+      const row = withFold(type, record);
+      return fields.map((field) => row[field]);
+    });
+    await db.run(
+      sql`INSERT INTO ${type.table} (${columns}) SELECT ${values} FROM json_each(${JSON.stringify(rows)})`,
+    );
+  }
+}
+
+/** Returns the new record's id. */
+export async function addRecord<Kind extends RecordKind>(
+  db: Db,
+  kind: Kind,
+  draft: Draft<Kind>,
+): Promise<string> {
+  const record = newRecord(kind, draft);
+  await insertRecords(db, kind, [record]);
+  return record.id;
+}
+
+/** Null when there is no such record, or it has been deleted. */
+export async function getRecord<Kind extends RecordKind>(
+  db: Db,
+  kind: Kind,
+  id: string,
+): Promise<RecordOf<Kind> | null> {
+  const { table } = typeOf(kind);
+  const [row] = await db.select().from(table).where(eq(table.id, id));
+  return row && !row.deleted ? (row as RecordOf<Kind>) : null;
+}
+
+export async function changeRecord<Kind extends RecordKind>(
+  db: Db,
+  kind: Kind,
+  id: string,
+  changes: Partial<Draft<Kind>>,
+): Promise<void> {
+  const type = typeOf(kind);
+  const before = await getRecord(db, kind, id);
+  if (!before) throw new Refusal('error.recordGone');
+  // The id is left out of the update: setting it makes SQLite search every table that points here.
+  const { id: _id, ...after } = type.schema.parse({ ...before, ...changes, updatedAt: now() });
+  await db.update(type.table).set(withFold(type, after)).where(eq(type.table.id, id));
+}
+
+/** Changes the record with that id, or adds one when there is no id. Returns the id. */
+export async function saveRecord<Kind extends RecordKind>(
+  db: Db,
+  kind: Kind,
+  id: string | undefined,
+  draft: Draft<Kind>,
+): Promise<string> {
+  if (!id) return addRecord(db, kind, draft);
+  await changeRecord(db, kind, id, draft);
+  return id;
+}
+
+/** Deletes softly, or undoes that. Refuses when a backup has since cleared one of the records for good. */
+export async function setDeleted(
+  db: Db,
+  kind: SoftDeletedKind,
+  ids: readonly string[],
+  deleted: boolean,
+): Promise<void> {
+  const { table } = typeOf(kind);
+  const changed = await db
+    .update(table)
+    .set({ deleted, updatedAt: now() })
+    .where(isAmong(table.id, ids))
+    .returning({ id: table.id });
+  if (changed.length < ids.length) throw new Refusal('error.recordGone');
+}

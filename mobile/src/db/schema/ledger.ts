@@ -1,0 +1,62 @@
+import type { LedgerEntry } from '@ledger/shared';
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { flag, recordColumns, softDeletedColumns, whole } from './columns';
+
+export const customers = sqliteTable('customers', {
+  ...softDeletedColumns(),
+  name: text().notNull(),
+  phone: text(),
+  note: text(),
+  currency: text().notNull(),
+  language: text(),
+  creditLimit: integer(),
+  archived: flag(),
+  remindedAt: integer(),
+  /** The name as search compares it. */
+  fold: text().notNull(),
+});
+
+const entryColumns = () => ({
+  customerId: text().notNull(),
+  kind: text().$type<LedgerEntry['kind']>().notNull(),
+  mark: text().$type<LedgerEntry['mark']>(),
+  amount: whole(),
+  date: text().notNull(),
+  promisedDate: text(),
+  description: text().notNull(),
+});
+
+export const ledgerEntries = sqliteTable('ledger_entries', {
+  ...softDeletedColumns(),
+  ...entryColumns(),
+  /** The description as search compares it. */
+  fold: text().notNull(),
+});
+
+export const ledgerEdits = sqliteTable('ledger_edits', {
+  ...recordColumns(),
+  entryId: text().notNull(),
+  ...entryColumns(),
+});
+
+/** Σ credit is `sold + openingDue`; Σ payment is `collected + reduced + openingAdvance`. */
+const totals = () => ({
+  sold: whole(),
+  collected: whole(),
+  reduced: whole(),
+  openingDue: whole(),
+  openingAdvance: whole(),
+  count: whole(),
+});
+const totalsByCurrency = () => ({ currency: text().notNull(), ...totals() });
+
+export const customerTotals = sqliteTable('customer_totals', { customerId: text().notNull(), ...totals() });
+export const ledgerTotals = sqliteTable('ledger_totals', totalsByCurrency());
+export const ledgerDayTotals = sqliteTable('ledger_day_totals', {
+  date: text().notNull(),
+  ...totalsByCurrency(),
+});
+export const ledgerMonthTotals = sqliteTable('ledger_month_totals', {
+  month: text().notNull(),
+  ...totalsByCurrency(),
+});

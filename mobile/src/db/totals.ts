@@ -1,0 +1,53 @@
+import { between, sql, type Column } from 'drizzle-orm';
+import { union } from 'drizzle-orm/sqlite-core';
+import type { Period } from '../lib/days';
+import type { Db } from './book';
+import { sumOf } from './schema/columns';
+import { ledgerTotals } from './schema/ledger';
+import { currencyTotals, dayTotals } from './schema/transactions';
+
+export interface Balance {
+  currency: string;
+  balance: number;
+}
+
+/** Opening balances are in neither figure. */
+export interface Flow {
+  currency: string;
+  income: number;
+  expense: number;
+}
+
+/** What the rows of a table of totals add to the balance. */
+export const balanceOf = (totals: Record<'income' | 'expense' | 'opening', Column>) =>
+  sql<number>`${totals.opening} + ${totals.income} - ${totals.expense}`;
+
+/** One for each currency that has transactions. */
+export async function balances(db: Db): Promise<Balance[]> {
+  return db
+    .select({ currency: currencyTotals.currency, balance: balanceOf(currencyTotals) })
+    .from(currencyTotals)
+    .orderBy(currencyTotals.currency);
+}
+
+/** One for each currency that has transactions in the period. */
+export async function flows(db: Db, { from, to }: Period): Promise<Flow[]> {
+  return db
+    .select({
+      currency: dayTotals.currency,
+      income: sumOf(dayTotals.income),
+      expense: sumOf(dayTotals.expense),
+    })
+    .from(dayTotals)
+    .where(between(dayTotals.date, from, to))
+    .groupBy(dayTotals.currency);
+}
+
+/** The currencies of the book's transactions and ledger entries. */
+export async function currenciesInUse(db: Db): Promise<string[]> {
+  const rows = await union(
+    db.select({ currency: currencyTotals.currency }).from(currencyTotals),
+    db.select({ currency: ledgerTotals.currency }).from(ledgerTotals),
+  );
+  return rows.map(({ currency }) => currency);
+}

@@ -1,0 +1,6 @@
+import type en from './locales/en';
+
+export type MessageKey = keyof typeof en;
+
+/** What fills a message's `{placeholders}`. Numbers are written in the language's way; `count` picks the plural. */
+export type MessageValues = Record<string, string | number>;

@@ -1,0 +1,6 @@
+export * from './ledger';
+export * from './plans';
+export * from './settings';
+export * from './stock';
+export * from './transactions';
+export * from './values';

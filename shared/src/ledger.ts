@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import {
+  amountSchema,
+  currencySchema,
+  daySchema,
+  idSchema,
+  MAX_LENGTH,
+  nameSchema,
+  noteSchema,
+  recordFields,
+  softDeletedFields,
+  timestampSchema,
+} from './values';
+
+export const customerSchema = z.object({
+  ...softDeletedFields,
+  name: nameSchema,
+  phone: z.string().max(MAX_LENGTH.phone).nullable(),
+  note: noteSchema.nullable(),
+  currency: currencySchema,
+  /** The language of this customer's reminders and statements; null follows the app. */
+  language: z.string().max(MAX_LENGTH.code).nullable(),
+  creditLimit: amountSchema.nullable(),
+  archived: z.boolean(),
+  remindedAt: timestampSchema.nullable(),
+});
+export type Customer = z.infer<typeof customerSchema>;
+
+/** Marks of a payment that lowers the due although no money was collected. */
+export const REDUCTION_MARKS = ['discount', 'return', 'writeOff'] as const;
+
+const entryFields = {
+  customerId: idSchema,
+  kind: z.enum(['credit', 'payment']),
+  /** `opening` is a due (credit) or an advance (payment) carried over from a paper book. */
+  mark: z.enum(['opening', ...REDUCTION_MARKS]).nullable(),
+  amount: amountSchema,
+  date: daySchema,
+  promisedDate: daySchema.nullable(),
+  description: noteSchema,
+};
+
+export const ledgerEntrySchema = z.object({ ...softDeletedFields, ...entryFields });
+export type LedgerEntry = z.infer<typeof ledgerEntrySchema>;
+
+/** What an entry said before an edit, made at `createdAt`. */
+export const ledgerEditSchema = z.object({ ...recordFields, entryId: idSchema, ...entryFields });
+export type LedgerEdit = z.infer<typeof ledgerEditSchema>;

@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import { currencySchema, MAX_LENGTH } from './values';
+
+/** `language` writes dates the way that the language and region do. */
+export const DATE_FORMATS = ['language', 'dd/MM/yyyy', 'MM/dd/yyyy', 'yyyy-MM-dd', 'dd.MM.yyyy'] as const;
+
+/** The settings that belong to a book, and so travel with its backup. */
+export const settingsSchema = z.object({
+  language: z.string().min(2).max(MAX_LENGTH.code),
+  /** ISO 3166 code. Decides number marks and the week's first day, and completes local phone numbers. */
+  country: z
+    .string()
+    .regex(/^[A-Z]{2}$/)
+    .nullable(),
+  defaultCurrency: currencySchema,
+  dateFormat: z.enum(DATE_FORMATS),
+  /** Null follows the language and country. */
+  digits: z.enum(['local', 'latin']).nullable(),
+  /** 0 is Sunday; null follows the country. */
+  weekStart: z.int().min(0).max(6).nullable(),
+  theme: z.enum(['system', 'light', 'dark']),
+  businessName: z.string().max(MAX_LENGTH.name),
+  businessPhone: z.string().max(MAX_LENGTH.phone),
+  businessAddress: z.string().max(MAX_LENGTH.address),
+});
+export type Settings = z.infer<typeof settingsSchema>;

@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import {
+  amountSchema,
+  currencySchema,
+  daySchema,
+  idSchema,
+  MAX_LENGTH,
+  MAX_QUANTITY,
+  nameSchema,
+  noteSchema,
+  quantitySchema,
+  recordFields,
+  softDeletedFields,
+} from './values';
+
+export const productSchema = z.object({
+  ...softDeletedFields,
+  name: nameSchema,
+  sku: z.string().max(MAX_LENGTH.code).nullable(),
+  unit: z.string().max(MAX_LENGTH.code),
+  price: amountSchema.nullable(),
+  currency: currencySchema,
+  /** The starting quantity. What is in stock is this plus the product's moves. */
+  quantity: quantitySchema,
+  lowStockAt: quantitySchema.nullable(),
+});
+export type Product = z.infer<typeof productSchema>;
+
+export const stockMoveSchema = z.object({
+  ...recordFields,
+  productId: idSchema,
+  delta: z.int().min(-MAX_QUANTITY).max(MAX_QUANTITY),
+  reason: noteSchema,
+  date: daySchema,
+});
+export type StockMove = z.infer<typeof stockMoveSchema>;

@@ -1,0 +1,23 @@
+import { z } from 'zod';
+
+/** Money is an integer count of hundredths in every currency: this is 999,999,999.99. */
+export const MAX_AMOUNT = 99_999_999_999;
+/** Quantities are integer counts of thousandths: this is 999,999,999.999. */
+export const MAX_QUANTITY = 999_999_999_999;
+
+/** The longest text that each kind of field holds. */
+export const MAX_LENGTH = { category: 40, name: 60, code: 40, phone: 30, address: 200, note: 500 } as const;
+
+export const idSchema = z.uuid();
+export const amountSchema = z.int().positive().max(MAX_AMOUNT);
+export const quantitySchema = z.int().min(0).max(MAX_QUANTITY);
+export const currencySchema = z.string().regex(/^[A-Z]{3}$/);
+/** `YYYY-MM-DD`: a day on the wall calendar, which no time zone moves. */
+export const daySchema = z.iso.date();
+/** Milliseconds since 1970, UTC. */
+export const timestampSchema = z.int().min(0);
+export const nameSchema = z.string().min(1).max(MAX_LENGTH.name);
+export const noteSchema = z.string().max(MAX_LENGTH.note);
+
+export const recordFields = { id: idSchema, createdAt: timestampSchema };
+export const softDeletedFields = { ...recordFields, updatedAt: timestampSchema, deleted: z.boolean() };
