@@ -1,0 +1,122 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const TESTS = ['**/*.test.{ts,tsx}'];
+
+/** Top first. A folder imports from its own row and the rows below it. */
+const LAYERS = [
+  ['navigation'],
+  ['screens'],
+  ['components', 'hooks'],
+  ['services', 'stores'],
+  ['theme', 'i18n'],
+  ['db', 'api', 'platform'],
+  ['lib'],
+];
+/** Message keys and route parameters are types that every layer may name. */
+const TYPES_FOR_ALL = ['i18n', 'navigation'];
+
+const WHOLE_LIBRARIES = {
+  regex: '^(lucide-react-native|date-fns|date-fns/locale|@expo-google-fonts/[^/]+)$',
+  allowTypeImports: true,
+  message: 'This bundles the whole library. Import the one icon, function or weight by its own path.',
+};
+const REACT_AND_EXPO = {
+  regex: '^(@?react|@?expo)',
+  message: 'Rules and queries run in plain Node too. Reach the device through platform/.',
+};
+const SQL = { regex: '^drizzle-orm', message: 'SQL belongs in db/.' };
+
+function importRules(folder, above) {
+  const upward = above.map((name) => ({
+    regex: `^(\\.\\./)+${name}(/|$)`,
+    allowTypeImports: TYPES_FOR_ALL.includes(name),
+    message: `Imports run one way: ${folder}/ lies below ${name}/.`,
+  }));
+  const patterns = [
+    WHOLE_LIBRARIES,
+    ...upward,
+    ...(['db', 'lib'].includes(folder) ? [REACT_AND_EXPO] : []),
+    ...(folder === 'db' ? [] : [SQL]),
+  ];
+  return {
+    files: [`mobile/src/${folder}/**`],
+    ignores: TESTS,
+    rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] },
+  };
+}
+
+const NOT_IN_HERMES = 'Browsers have this, but Hermes, the engine on phones, does not.';
+const MISSING_PROPERTIES = [
+  { property: 'toSorted' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Iterator' },
+  ...['PluralRules', 'Locale', 'DisplayNames', 'RelativeTimeFormat', 'ListFormat', 'Segmenter'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+  // Missing on iOS.
+  { property: 'formatToParts' },
+].map((missing) => ({ ...missing, message: NOT_IN_HERMES }));
+
+const HELPERS = '/^(map|filter|take|drop|flatMap|reduce|toArray|forEach|some|every|find)$/';
+const ITERATOR_HELPERS = [
+  '[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0]',
+  '[object.callee.property.name="matchAll"]',
+].map((iterator) => ({
+  selector: `MemberExpression[property.name=${HELPERS}]${iterator}`,
+  message: `${NOT_IN_HERMES} Spread the iterator into an array first.`,
+}));
+
+const WORD = '/[A-Za-z]{2}/';
+const VISIBLE_PROP = 'JSXAttribute[name.name=/(^label|Label|^title|^placeholder|^hint|Hint|^aria-label)$/]';
+const SHOWN = `:matches(JSXElement, JSXFragment, ${VISIBLE_PROP}) > JSXExpressionContainer`;
+const UNTRANSLATED = [
+  `JSXText[value=${WORD}]`,
+  `${VISIBLE_PROP} > Literal[value=${WORD}]`,
+  `${SHOWN} > Literal[value=${WORD}]`,
+  `${SHOWN} > :matches(ConditionalExpression, LogicalExpression) > Literal[value=${WORD}]`,
+  `${SHOWN} > TemplateLiteral > TemplateElement[value.raw=${WORD}]`,
+].map((selector) => ({ selector, message: 'Text that people see or hear goes through t().' }));
+
+export default defineConfig(
+  globalIgnores(['**/dist', '**/.expo', 'mobile/android', 'mobile/ios', 'test-results']),
+  js.configs.recommended,
+  typescript.configs.recommended,
+  {
+    languageOptions: { globals: globals.node },
+    rules: {
+      eqeqeq: 'error',
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', varsIgnorePattern: '^_', caughtErrorsIgnorePattern: '^_' },
+      ],
+    },
+  },
+  {
+    // Metro and Jest load these with `require`.
+    files: ['**/*.{js,cjs}', '**/*.test.tsx', 'mobile/testing/**'],
+    languageOptions: { globals: globals.jest },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    files: ['mobile/{src,testing}/**/*.{ts,tsx}'],
+    plugins: { 'react-hooks': reactHooks },
+    rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+  {
+    files: ['{mobile,shared}/src/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-properties': ['error', ...MISSING_PROPERTIES],
+      'no-restricted-syntax': ['error', ...ITERATOR_HELPERS, ...UNTRANSLATED],
+      '@typescript-eslint/no-restricted-imports': ['error', { patterns: [WHOLE_LIBRARIES] }],
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|ttf|json)$'] }],
+    },
+  },
+  LAYERS.flatMap((folders, row) => folders.map((folder) => importRules(folder, LAYERS.slice(0, row).flat()))),
+);
