@@ -1,3 +1,4 @@
+export * from './api';
 export * from './ledger';
 export * from './plans';
 export * from './settings';
