@@ -1,0 +1,50 @@
+import { sql } from 'drizzle-orm';
+import type { Day } from '../../lib/days';
+import type { BookName, HistoryFilter } from '../../lib/history/filter';
+import type { Db, Page } from '../book';
+import { allOf, conditionsOf } from './conditions';
+import { SOURCES, type RowOf } from './sources';
+
+export type { FoundEntry, FoundTransaction, RowOf } from './sources';
+
+/** The last row of the page before. */
+export interface HistoryCursor {
+  date: Day;
+  seq: number;
+}
+
+interface Paging {
+  after?: HistoryCursor | null;
+  size?: number;
+  oldestFirst?: boolean;
+}
+
+const PAGE_SIZE = 50;
+
+/** One page of the rows that pass the filter, newest first unless told otherwise. */
+export async function findRows<Name extends BookName>(
+  db: Db,
+  book: Name,
+  filter: HistoryFilter,
+  { after, size = PAGE_SIZE, oldestFirst = false }: Paging = {},
+): Promise<Page<RowOf[Name], HistoryCursor>> {
+  const source = SOURCES[book];
+  const { period } = filter;
+  // The cursor takes the place of one end of the period, so that the index is entered at the cursor.
+  const where = allOf([
+    after && oldestFirst
+      ? sql`(date, seq) > (${after.date}, ${after.seq})`
+      : period && sql`date >= ${period.from}`,
+    after && !oldestFirst
+      ? sql`(date, seq) < (${after.date}, ${after.seq})`
+      : period && sql`date <= ${period.to}`,
+    ...conditionsOf(source, filter),
+  ]);
+  const select = sql.raw(`SELECT ${source.columns} FROM ${source.table(filter)}`);
+  const order = sql.raw(oldestFirst ? 'date, seq' : 'date DESC, seq DESC');
+  const found = await db.values(sql`${select} WHERE ${where} ORDER BY ${order} LIMIT ${size + 1}`);
+
+  const rows = (found.slice(0, size) as never[]).map(source.toRow);
+  const last = found.length > size ? rows.at(-1) : undefined;
+  return { rows, next: last ? { date: last.date, seq: last.seq } : null };
+}

@@ -1,0 +1,111 @@
+import type { LedgerEntry, Transaction } from '@ledger/shared';
+import { sql, type SQL } from 'drizzle-orm';
+import type { BookName, HistoryFilter, SearchWord, Side } from '../../lib/history/filter';
+import type { ListedTransaction } from '../transactions';
+
+export type FoundTransaction = ListedTransaction & Pick<Transaction, 'projectId'>;
+export type FoundEntry = Omit<LedgerEntry, 'createdAt' | 'updatedAt' | 'deleted'> & {
+  seq: number;
+  customerName: string;
+  currency: string;
+};
+export interface RowOf {
+  personal: FoundTransaction;
+  business: FoundEntry;
+}
+
+/**
+ * All that differs between the two books. The SQL is plain text, since drizzle's builder would cost more than
+ * these queries do. The searched table is always `row`.
+ */
+export interface Source<Row> {
+  /** Names its index: left to choose, SQLite takes one that has to sort every match. */
+  table: (filter: HistoryFilter) => string;
+  columns: string;
+  toRow: (values: never) => Row;
+  currency: string;
+  inCurrency: (currency: string) => SQL;
+  group: string;
+  sides: Record<Side, string>;
+  /** Where a word is looked for beside the row's own text. */
+  named: (word: SearchWord) => SQL | undefined;
+  /** `plus`, `minus`, `reduced` and `opening`, summed over records and over kept totals. */
+  sums: string;
+  keptSums: string;
+  /** The tables of kept totals. */
+  kept: { day: string; month: string; group?: string };
+}
+
+export const among = (values: string[]): SQL => sql`(SELECT value FROM json_each(${JSON.stringify(values)}))`;
+
+/** The values of a row's fields, in the order given. */
+type Values<Row, Fields extends (keyof Row)[]> = { [Index in keyof Fields]: Row[Fields[Index]] };
+type Shared = ['seq', 'id', 'date', 'amount', 'currency'];
+
+const personal: Source<FoundTransaction> = {
+  table: ({ projectId }) =>
+    `transactions AS row INDEXED BY transactions_by_${projectId ? 'project' : 'date'}`,
+  columns: 'seq, id, date, amount, currency, type, categoryId, projectId, note, opening',
+  toRow: (
+    row: Values<FoundTransaction, [...Shared, 'type', 'categoryId', 'projectId', 'note', 'opening']>,
+  ) => ({
+    seq: row[0],
+    id: row[1],
+    date: row[2],
+    amount: row[3],
+    currency: row[4],
+    type: row[5],
+    categoryId: row[6],
+    projectId: row[7],
+    note: row[8],
+    opening: Boolean(row[9]),
+  }),
+  currency: 'currency',
+  inCurrency: (currency) => sql`currency = ${currency}`,
+  group: "coalesce(categoryId, '')",
+  sides: { plus: "type = 'income'", minus: "type = 'expense'" },
+  named: ({ categoryIds }) =>
+    categoryIds?.length ? sql`coalesce(categoryId, '') IN ${among(categoryIds)}` : undefined,
+  sums: `sum(iif(type = 'income' AND NOT opening, amount, 0)), sum(iif(type = 'expense' AND NOT opening, amount, 0)),
+    0, sum(iif(opening, iif(type = 'income', amount, -amount), 0))`,
+  keptSums: 'sum(income), sum(expense), 0, sum(opening)',
+  kept: { day: 'day_totals', month: 'month_totals', group: 'category_totals' },
+};
+
+const ofCustomer = (column: string) => `(SELECT ${column} FROM customers WHERE id = row.customerId)`;
+
+const business: Source<FoundEntry> = {
+  table: () => 'ledger_entries AS row INDEXED BY ledger_entries_by_date',
+  columns: `seq, id, date, amount, ${ofCustomer('currency')}, kind, mark, customerId, ${ofCustomer('name')},
+    description, promisedDate`,
+  toRow: (
+    row: Values<
+      FoundEntry,
+      [...Shared, 'kind', 'mark', 'customerId', 'customerName', 'description', 'promisedDate']
+    >,
+  ) => ({
+    seq: row[0],
+    id: row[1],
+    date: row[2],
+    amount: row[3],
+    currency: row[4],
+    kind: row[5],
+    mark: row[6],
+    customerId: row[7],
+    customerName: row[8],
+    description: row[9],
+    promisedDate: row[10],
+  }),
+  currency: ofCustomer('currency'),
+  inCurrency: (currency) => sql`customerId IN (SELECT id FROM customers WHERE currency = ${currency})`,
+  group: 'customerId',
+  sides: { plus: "kind = 'credit'", minus: "kind = 'payment'" },
+  named: ({ text }) => sql`customerId IN (SELECT id FROM customers WHERE instr(fold, ${text}))`,
+  sums: `sum(iif(kind = 'credit' AND mark IS NOT 'opening', amount, 0)),
+    sum(iif(kind = 'payment' AND mark IS NULL, amount, 0)), sum(iif(kind = 'payment' AND mark <> 'opening', amount, 0)),
+    sum(iif(mark = 'opening', iif(kind = 'credit', amount, -amount), 0))`,
+  keptSums: 'sum(sold), sum(collected), sum(reduced), sum(openingDue - openingAdvance)',
+  kept: { day: 'ledger_day_totals', month: 'ledger_month_totals' },
+};
+
+export const SOURCES: { [Name in BookName]: Source<RowOf[Name]> } = { personal, business };

@@ -1,0 +1,51 @@
+import type { Period } from '../days';
+
+/** Transactions are the personal book, and ledger entries the business one. */
+export type BookName = 'personal' | 'business';
+
+/** `plus` raises a book's balance: income, or a credit sale. `minus` is an expense, or a payment. */
+export type Side = 'plus' | 'minus';
+
+/** Stands for "no category" among group ids. */
+export const UNCATEGORIZED = '';
+
+/** Hundredths, both ends included. */
+export interface AmountRange {
+  min: number;
+  max: number;
+}
+
+/** A run of days, or a month (1 to 12) or one of its dates in every year. */
+export type Dates = Period | { month: number; date?: number };
+
+/** Matches a row whose text, customer, category or amount it matches. */
+export interface SearchWord {
+  /** Folded. */
+  text: string;
+  /** The categories whose shown name holds the text. */
+  categoryIds?: string[];
+  amount?: AmountRange;
+}
+
+/** Matches a row that lies in its dates, or that matches each of its words. */
+export interface SearchTerm {
+  words: SearchWord[];
+  dates?: Dates;
+}
+
+/** A row must pass every part that is given. */
+export interface HistoryFilter {
+  period?: Period;
+  side?: Side;
+  /** Any of these categories, or in the business book any of these customers. */
+  groupIds?: string[];
+  currency?: string;
+  amount?: AmountRange;
+  /** Personal book only. */
+  projectId?: string;
+  terms?: SearchTerm[];
+}
+
+/** Whether anything but the period and the currency leaves rows out. */
+export const picksRows = ({ side, groupIds, amount, projectId, terms }: HistoryFilter): boolean =>
+  Boolean(side || groupIds?.length || amount || projectId || terms?.length);

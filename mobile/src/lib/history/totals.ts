@@ -1,0 +1,23 @@
+/** The figures of some rows of one book, in one currency. */
+export interface Totals {
+  currency: string;
+  count: number;
+  /** Income, or credit sales. */
+  plus: number;
+  /** Expenses, or payments collected. */
+  minus: number;
+  /** Discounts, returns and write-offs: they lower the dues although nothing was collected. */
+  reduced: number;
+  /** Opening balances, signed. They are in none of the figures above. */
+  opening: number;
+}
+
+/** Totals of one day, month, category or customer, which `key` names. */
+export interface KeyedTotals extends Totals {
+  key: string;
+}
+
+export const netOf = ({ plus, minus, reduced }: Totals): number => plus - minus - reduced;
+
+/** What the rows add to the balance. */
+export const changeOf = (totals: Totals): number => netOf(totals) + totals.opening;
