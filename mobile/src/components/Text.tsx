@@ -1,0 +1,71 @@
+import { Children, createContext, isValidElement, useContext, useMemo, type ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import { useLocale } from '../i18n';
+import type { Align } from '../lib/alignment';
+import { tallestScript, type Script } from '../lib/scripts';
+import { fontRuns, textSide, textSize, useFonts } from '../platform/fonts';
+import { useColors, type ColorName, type TextVariant } from '../theme';
+import { typeMetrics } from '../theme/type';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  tone?: ColorName;
+  /** Follows the app's direction, whatever the text's own script. */
+  align?: Align;
+}
+
+const Outer = createContext<{ variant: TextVariant; tone: ColorName; script: Script } | null>(null);
+const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] };
+
+function plainText(node: ReactNode): string {
+  if (typeof node === 'string') return node;
+  if (Array.isArray(node)) return node.map(plainText).join('');
+  return isValidElement<{ children?: ReactNode }>(node) ? plainText(node.props.children) : '';
+}
+
+/** All of the app's text. Weight comes from the variant: phones cannot embolden a bundled font by style. */
+export function Text({ variant: ownVariant, tone: ownTone, align, style, children, ...props }: TextProps) {
+  const outer = useContext(Outer);
+  const { direction } = useLocale();
+  const colors = useColors();
+  const text = plainText(children);
+  const fontOf = useFonts(text);
+
+  const variant = ownVariant ?? outer?.variant ?? 'body';
+  const tone = ownTone ?? outer?.tone ?? 'ink';
+  const script = outer && outer.script !== 'latin' ? outer.script : tallestScript(text);
+  const metrics = typeMetrics(variant, script);
+  const inherited = useMemo(() => ({ variant, tone, script }), [variant, tone, script]);
+
+  const lettered = Children.map(children, (child) => {
+    if (isValidElement(child)) return <Outer value={inherited}>{child}</Outer>;
+    const runs = typeof child === 'string' ? fontRuns(child) : [];
+    if (runs.every((run) => run.script === script)) return child;
+    return runs.map((run, index) =>
+      run.script === script ? (
+        run.text
+      ) : (
+        <NativeText key={index} style={fontOf(run.script, metrics.weight)}>
+          {run.text}
+        </NativeText>
+      ),
+    );
+  });
+
+  return (
+    <NativeText
+      maxFontSizeMultiplier={metrics.mostScale}
+      {...props}
+      style={[
+        TABULAR,
+        fontOf(script, metrics.weight),
+        textSize(metrics),
+        { color: colors[tone] },
+        !outer && { textAlign: textSide(align ?? 'start', direction) },
+        style,
+      ]}
+    >
+      {lettered}
+    </NativeText>
+  );
+}
