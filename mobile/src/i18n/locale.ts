@@ -31,11 +31,15 @@ export interface Locale {
   percent: (value: number, options?: { signed?: boolean }) => string;
   /** Text with its 0–9 written in the chosen digits: years, days of the month. */
   digits: (text: string | number) => string;
+  /** The language's own ten digits, whichever are chosen; null when it has only 0–9. */
+  localDigits: string | null;
   /** A phone number in the chosen digits, kept left to right. */
   phone: (text: string) => string;
 
   /** In the date format setting. */
   day: (day: Day) => string;
+  /** In any of the date formats, as an example of it. */
+  dayAs: (day: Day, format: Settings['dateFormat']) => string;
   /** "Wednesday, 3 February 2027". */
   dayInFull: (day: Day) => string;
   /** "3 Feb". */

@@ -1,0 +1,38 @@
+import { likelySubtagsOf, supplemental, tableOf } from './source.mjs';
+
+export const WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
+
+const { region, fractions } = supplemental('currencyData').currencyData;
+const { codeMappings } = supplemental('codeMappings');
+const { territoryAlias } = supplemental('aliases').metadata.alias;
+
+const tenderOf = (country) =>
+  region[country]
+    .flatMap(Object.entries)
+    .filter(([, use]) => !use._to && use._tender !== 'false')
+    .map(([currency]) => currency);
+
+// CLDR also lists unions and outlying islands, which ISO 3166 gives no number below 900. XK is Kosovo.
+const isCountry = (code) =>
+  code === 'XK' || (Number(codeMappings[code]?._numeric) < 900 && !territoryAlias[code]);
+
+export const COUNTRIES = Object.keys(region)
+  .filter((code) => isCountry(code) && tenderOf(code).length > 0)
+  .sort();
+export const CURRENCIES = [...new Set(COUNTRIES.flatMap(tenderOf))].sort();
+
+/** The facts that hold in every language. */
+export function world() {
+  const { firstDay } = supplemental('weekData').weekData;
+  const languages = Object.keys(supplemental('likelySubtags').likelySubtags).filter(
+    (tag) => tag.length === 2,
+  );
+  return {
+    currencyDecimals: tableOf(CURRENCIES, (code) => Number((fractions[code] ?? fractions.DEFAULT)._digits)),
+    countryCurrency: tableOf(COUNTRIES, (code) => tenderOf(code)[0]),
+    weekStart: tableOf(COUNTRIES, (code) =>
+      (firstDay[code] ?? 'mon') === 'mon' ? undefined : WEEKDAYS.indexOf(firstDay[code]),
+    ),
+    likelyCountry: tableOf(languages, (code) => COUNTRIES.find((c) => c === likelySubtagsOf(code).country)),
+  };
+}
