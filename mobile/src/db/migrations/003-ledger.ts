@@ -1,11 +1,17 @@
-import type { Rollup } from './rollup';
+import { EXACT_TOTAL, type Rollup } from './rollup';
+
+const changeBalance = (row: 'NEW' | 'OLD', sign: '+' | '-') => `
+  UPDATE customers SET balance = balance ${sign} iif(${row}.kind = 'credit', ${row}.amount, -${row}.amount)
+  WHERE id = ${row}.customerId AND ${row}.deleted = 0;`;
 
 export const statements = `
   CREATE TABLE customers (
     seq INTEGER PRIMARY KEY, id TEXT NOT NULL UNIQUE, createdAt INTEGER NOT NULL,
     updatedAt INTEGER NOT NULL, deleted INTEGER NOT NULL,
     name TEXT NOT NULL, phone TEXT, note TEXT, currency TEXT NOT NULL, language TEXT,
-    creditLimit INTEGER, archived INTEGER NOT NULL, remindedAt INTEGER, fold TEXT NOT NULL
+    creditLimit INTEGER, archived INTEGER NOT NULL, remindedAt INTEGER, fold TEXT NOT NULL,
+    balance INTEGER NOT NULL DEFAULT 0
+      CONSTRAINT ${EXACT_TOTAL} CHECK (abs(balance) <= ${Number.MAX_SAFE_INTEGER})
   ) STRICT;
 
   CREATE TABLE ledger_entries (
@@ -23,10 +29,20 @@ export const statements = `
     amount INTEGER NOT NULL, date TEXT NOT NULL, promisedDate TEXT, description TEXT NOT NULL
   ) STRICT;
 
-  CREATE INDEX ledger_entries_by_customer ON ledger_entries (customerId, deleted, date, seq, kind, amount);
+  CREATE INDEX customers_by_due ON customers (currency, -balance, fold) WHERE deleted = 0;
+  CREATE INDEX customers_by_name ON customers (fold) WHERE deleted = 0;
+  CREATE INDEX ledger_entries_by_customer
+    ON ledger_entries (customerId, deleted, date, seq, kind, mark, amount);
+  CREATE INDEX ledger_entries_by_promise
+    ON ledger_entries (customerId, deleted, promisedDate, date, kind, amount) WHERE promisedDate IS NOT NULL;
   CREATE INDEX ledger_entries_by_date
     ON ledger_entries (date, seq, customerId, kind, mark, amount, fold) WHERE deleted = 0;
   CREATE INDEX ledger_edits_by_entry ON ledger_edits (entryId);
+
+  CREATE TRIGGER balance_insert AFTER INSERT ON ledger_entries BEGIN ${changeBalance('NEW', '+')} END;
+  CREATE TRIGGER balance_update AFTER UPDATE ON ledger_entries
+    BEGIN ${changeBalance('OLD', '-')} ${changeBalance('NEW', '+')} END;
+  CREATE TRIGGER balance_delete AFTER DELETE ON ledger_entries BEGIN ${changeBalance('OLD', '-')} END;
 `;
 
 const entryTotals = {
@@ -49,4 +65,11 @@ export const rollups: Rollup[] = [
   { ...entryTotals, table: 'ledger_totals', keys: { currency } },
   { ...entryTotals, table: 'ledger_day_totals', keys: { date: 'row.date', currency } },
   { ...entryTotals, table: 'ledger_month_totals', keys: { month: 'substr(row.date, 1, 7)', currency } },
+  {
+    table: 'due_totals',
+    source: 'customers',
+    where: 'row.deleted = 0',
+    keys: { currency: 'row.currency' },
+    sums: { toCollect: 'max(row.balance, 0)', advances: 'max(-row.balance, 0)' },
+  },
 ];

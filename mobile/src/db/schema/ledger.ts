@@ -14,6 +14,8 @@ export const customers = sqliteTable('customers', {
   remindedAt: integer(),
   /** The name as search compares it. */
   fold: text().notNull(),
+  /** Σ credit − Σ payment. Triggers keep it, on the row itself so that an index can order the list by it. */
+  balance: whole().default(0),
 });
 
 const entryColumns = () => ({
@@ -59,4 +61,11 @@ export const ledgerDayTotals = sqliteTable('ledger_day_totals', {
 export const ledgerMonthTotals = sqliteTable('ledger_month_totals', {
   month: text().notNull(),
   ...totalsByCurrency(),
+});
+/** Sums of customers' balances, with those who owe kept apart from those who paid ahead. */
+export const dueTotals = sqliteTable('due_totals', {
+  currency: text().notNull(),
+  toCollect: whole(),
+  advances: whole(),
+  count: whole(),
 });

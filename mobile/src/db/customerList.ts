@@ -1,0 +1,199 @@
+import { and, desc, eq, not, or, sql, type SQL } from 'drizzle-orm';
+import type { Day } from '../lib/days';
+import { fold } from '../lib/fold';
+import { PHONE_MARKS, readPhoneSearch, type PhoneSearch } from '../lib/phone';
+import { dueInBand, oldestDue, overdueOn } from './ageing';
+import type { Db, Page } from './book';
+import { mainCurrencyFirst } from './dues';
+import { isLive } from './schema/columns';
+import { customers, dueTotals } from './schema/ledger';
+
+export type CustomerSort = 'due' | 'name' | 'activity' | 'oldest';
+export type CustomerFilter = 'all' | 'owing' | 'overdue' | 'advance' | 'settled' | 'archived';
+
+export interface CustomerQuery {
+  today: Day;
+  sort?: CustomerSort;
+  filter?: CustomerFilter;
+  /** Only those who owe something in this ageing band. */
+  band?: number;
+  currency?: string;
+  /** Part of a name or phone number. It finds archived customers too. */
+  search?: string;
+  /** The shop's country, whose prefix a searched number may carry. */
+  country?: string | null;
+}
+
+/** An archived customer comes back into view as soon as an edit or an import unsettles them. */
+export const isArchived = sql<boolean>`(customers.archived AND customers.balance = 0)`.mapWith(Boolean);
+
+const latestEntry = (value: string, condition = 'TRUE') =>
+  sql.raw(`(SELECT ${value} FROM ledger_entries AS entry
+    WHERE entry.customerId = customers.id AND entry.deleted = 0 AND ${condition}
+    ORDER BY entry.date DESC, entry.seq DESC LIMIT 1)`);
+
+/** Each ascends. Names break ties. */
+const SORT_KEYS: Record<CustomerSort, SQL> = {
+  due: sql`-customers.balance`,
+  name: sql`customers.fold`,
+  activity: sql`coalesce(${latestEntry('-(CAST(julianday(entry.date) AS INTEGER) * 1000000000 + entry.seq)')}, 0)`,
+  oldest: sql`coalesce(${oldestDue}, 'none')`,
+};
+
+const FILTERS: Record<CustomerFilter, (query: CustomerQuery) => SQL | undefined> = {
+  all: ({ search }) => (search?.trim() ? undefined : not(isArchived)),
+  owing: () => sql`customers.balance > 0`,
+  overdue: ({ today }) => sql`${overdueOn(today)} > 0`,
+  advance: () => sql`customers.balance < 0`,
+  settled: () => sql`customers.balance = 0 AND NOT customers.archived`,
+  archived: () => isArchived,
+};
+
+const phoneDigits = sql.raw(
+  PHONE_MARKS.reduce((text, mark) => `replace(${text}, '${mark}', '')`, 'customers.phone'),
+);
+
+export function hasPhone({ digits, starts }: PhoneSearch): SQL | undefined {
+  // A number's own digits follow its trunk zero, or else a country code of up to three digits.
+  const latestStart = sql`iif(${phoneDigits} GLOB '0[1-9]*', 1, 4)`;
+  return or(
+    sql`instr(${phoneDigits}, ${digits})`,
+    ...starts.map((start) => sql`instr(ltrim(${phoneDigits}, '0'), ${start}) BETWEEN 1 AND ${latestStart}`),
+  );
+}
+
+function isFound(search: string, country: string | null): SQL | undefined {
+  const words = fold(search).split(/\s+/).filter(Boolean);
+  const phone = readPhoneSearch(search, country);
+  return or(
+    and(...words.map((word) => sql`instr(customers.fold, ${word})`)),
+    phone ? hasPhone(phone) : undefined,
+  );
+}
+
+function matches(query: CustomerQuery): SQL | undefined {
+  const { today, filter = 'all', band, currency, search = '', country = null } = query;
+  return and(
+    isLive(customers),
+    currency ? eq(customers.currency, currency) : undefined,
+    isFound(search, country),
+    FILTERS[filter](query),
+    band === undefined ? undefined : sql`customers.balance > 0 AND ${dueInBand(band, today)} > 0`,
+  );
+}
+
+type Payment = { date: Day; amount: number };
+
+/** The figures that are worked out for a customer wherever one is shown. */
+export const standingColumns = (today: Day) => ({
+  archived: isArchived,
+  overdue: overdueOn(today),
+  /** The latest money received. */
+  lastPayment: latestEntry(
+    "json_object('date', entry.date, 'amount', entry.amount)",
+    "entry.kind = 'payment' AND entry.mark IS NULL",
+  ).mapWith((json: string): Payment | null => JSON.parse(json)),
+});
+
+export interface ListedCustomer {
+  id: string;
+  name: string;
+  phone: string | null;
+  currency: string;
+  balance: number;
+  archived: boolean;
+  overdue: number;
+  lastPayment: Payment | null;
+  /** Read only for the list that is sorted by it. */
+  oldestDue: Day | null;
+  /** The part of the balance that lies in the query's band. */
+  inBand: number | null;
+}
+
+export interface CustomerCursor {
+  currency: string;
+  key: string | number;
+  fold: string;
+  seq: number;
+}
+
+const PAGE_SIZE = 30;
+
+function selectCustomers(db: Db, query: CustomerQuery, after: CustomerCursor | null, limit: number) {
+  const { seq, id, name, phone, currency, balance } = customers;
+  const key = SORT_KEYS[query.sort ?? 'due'];
+  const position = sql`${key}, customers.fold, customers.seq`;
+  const isAfter = after ? sql`(${position}) > (${after.key}, ${after.fold}, ${after.seq})` : undefined;
+  // The page is chosen first, so that figures are worked out for its rows alone.
+  const page = sql`SELECT seq FROM customers WHERE ${and(matches(query), isAfter)} ORDER BY ${position} LIMIT ${limit}`;
+  return db
+    .select({
+      id,
+      name,
+      phone,
+      currency,
+      balance,
+      ...standingColumns(query.today),
+      oldestDue: query.sort === 'oldest' ? oldestDue : sql<null>`NULL`,
+      inBand: query.band === undefined ? sql<null>`NULL` : dueInBand(query.band, query.today),
+      cursor: { currency, key: sql<string | number>`${key}`, fold: customers.fold, seq },
+    })
+    .from(customers)
+    .where(sql`${seq} IN (${page})`)
+    .orderBy(position);
+}
+
+/** Amounts in two currencies cannot be compared, so the list by due takes one currency after another. */
+async function partsOf(db: Db, query: CustomerQuery): Promise<CustomerQuery[]> {
+  if (query.currency || (query.sort ?? 'due') !== 'due') return [query];
+  const rows = await db.select({ currency: dueTotals.currency }).from(dueTotals).orderBy(mainCurrencyFirst);
+  return rows.map(({ currency }) => ({ ...query, currency }));
+}
+
+export async function pageCustomers(
+  db: Db,
+  query: CustomerQuery,
+  cursor: CustomerCursor | null,
+): Promise<Page<ListedCustomer, CustomerCursor>> {
+  const parts = await partsOf(db, query);
+  const first = Math.max(
+    0,
+    parts.findIndex(({ currency }) => currency === cursor?.currency),
+  );
+  const found = [];
+  for (const part of parts.slice(first)) {
+    if (found.length > PAGE_SIZE) break;
+    const after = part === parts[first] ? cursor : null;
+    found.push(...(await selectCustomers(db, part, after, PAGE_SIZE + 1 - found.length)));
+  }
+  return {
+    rows: found.slice(0, PAGE_SIZE),
+    next: found.length > PAGE_SIZE ? found[PAGE_SIZE - 1]!.cursor : null,
+  };
+}
+
+/** Everyone that the query lists, highest due first. */
+export async function listCustomerIds(db: Db, query: CustomerQuery): Promise<string[]> {
+  const rows = await db
+    .select({ id: customers.id })
+    .from(customers)
+    .where(matches(query))
+    .orderBy(customers.currency, desc(customers.balance), customers.fold);
+  return rows.map(({ id }) => id);
+}
+
+const RECENT_CUSTOMERS = 8;
+/** How far back to look for them, so that it costs the same in any size of book. */
+const RECENT_ENTRIES = 60;
+
+/** Those who last had an entry written, whatever its date. */
+export async function recentCustomers(db: Db): Promise<Pick<ListedCustomer, 'id' | 'name'>[]> {
+  const rows = await db.values<[string, string]>(sql`
+    SELECT customers.id, customers.name
+    FROM (SELECT seq, customerId FROM ledger_entries NOT INDEXED WHERE deleted = 0
+      ORDER BY seq DESC LIMIT ${RECENT_ENTRIES}) AS entry
+    CROSS JOIN customers ON customers.id = entry.customerId
+    WHERE NOT ${isArchived}
+    GROUP BY entry.customerId ORDER BY max(entry.seq) DESC LIMIT ${RECENT_CUSTOMERS}`);
+  return rows.map(([id, name]) => ({ id, name }));
+}
