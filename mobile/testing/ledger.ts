@@ -1,0 +1,21 @@
+import type { Book } from '../src/db/book';
+import { addCustomers, type CustomerDetails } from '../src/db/customers';
+import { addEntries, type EntryDraft } from '../src/db/ledgerEntries';
+import { customerDraft, entryDraft } from './drafts';
+
+/** Adds a customer and their entries. */
+export async function customerWith(
+  book: Book,
+  details: Partial<CustomerDetails>,
+  ...entries: Partial<EntryDraft>[]
+): Promise<{ id: string; entryIds: string[] }> {
+  const [id = ''] = await book.write(addCustomers, [customerDraft(details)]);
+  const drafts = entries.map((fields) => entryDraft(id, fields));
+  return { id, entryIds: await book.write(addEntries, drafts) };
+}
+
+export const sale = (amount: number, date = '2026-06-30'): Partial<EntryDraft> => ({ amount, date });
+export const payment = (amount: number, date?: string): Partial<EntryDraft> => ({
+  ...sale(amount, date),
+  kind: 'payment',
+});
