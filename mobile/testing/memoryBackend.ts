@@ -4,6 +4,7 @@ import {
   type Credential,
   isLiveRecord,
   snapshotHeadSchema,
+  UNCOUNTED_TABLES,
 } from '@ledger/shared';
 import { gunzipSync, strFromU8 } from 'fflate';
 import { v4 as uuid } from 'uuid';
@@ -27,7 +28,9 @@ export function credentialFor(name: string): Credential {
 function describeSnapshot(bytes: Uint8Array): BackupInfo {
   try {
     const snapshot = JSON.parse(strFromU8(gunzipSync(bytes)));
-    const records = Object.values<object[]>(snapshot.tables).flat().filter(isLiveRecord).length;
+    const records = Object.entries<object[]>(snapshot.tables)
+      .flatMap(([name, rows]) => (UNCOUNTED_TABLES.includes(name) ? [] : rows))
+      .filter(isLiveRecord).length;
     return { ...snapshotHeadSchema.parse(snapshot), records, etag: `"${uuid()}"` };
   } catch {
     throw new BackendFailure('rejected');

@@ -59,8 +59,8 @@ export const snapshotHeadSchema = z.object({
   deviceId: z.string().regex(/^[\w-]{1,64}$/),
 });
 
-/** Whether a snapshot's row counts towards the size of the book. Settings have no id, and do not. */
-export const isLiveRecord = (row: object): boolean => 'id' in row && !('deleted' in row && row.deleted);
+/** Whether a row of a counted table counts towards the size of the book. */
+export const isLiveRecord = (row: object): boolean => !('deleted' in row && row.deleted);
 
 const digits = z.string().regex(/^\d+$/).transform(Number);
 
