@@ -1,0 +1,16 @@
+import type { Settings } from '@ledger/shared';
+import { createRequire } from 'node:module';
+import { createLocale } from '../mobile/src/i18n/createLocale';
+import type { Language } from '../mobile/src/i18n/languages';
+import type { Locale } from '../mobile/src/i18n/locale';
+
+const load = createRequire(__filename);
+
+/** The app's own locale. It loads languages with `import()`, which only its bundler resolves. */
+export const localeFor = (settings: Settings): Locale =>
+  createLocale(
+    settings.language as Language,
+    settings,
+    load(`../mobile/src/i18n/locales/${settings.language}/index.ts`).default,
+    load(`../mobile/src/i18n/cldr/${settings.language}.json`),
+  );

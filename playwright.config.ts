@@ -1,0 +1,26 @@
+import { defineConfig } from '@playwright/test';
+import { PHONE } from './e2e/phone';
+import { chromiumOptions } from './scripts/chromium';
+
+export default defineConfig({
+  testDir: 'e2e',
+  testMatch: '*.spec.ts',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  webServer: {
+    command: 'npx tsx e2e/server.ts',
+    // Playwright puts the named group into the environment of the tests.
+    wait: { stdout: /Serving (?<app_url>\S+)/ },
+    timeout: 900_000,
+  },
+  use: {
+    ...PHONE,
+    baseURL: process.env.APP_URL,
+    launchOptions: chromiumOptions(),
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
+});
