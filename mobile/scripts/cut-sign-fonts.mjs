@@ -11,6 +11,7 @@ const SOURCES = {
   signs: ['noto-sans', 'NotoSans'],
   dram: ['noto-sans-armenian', 'NotoSansArmenian'],
   riel: ['noto-sans-khmer', 'NotoSansKhmer'],
+  lari: ['noto-sans-georgian', 'NotoSansGeorgian'],
 };
 const WEIGHTS = { 400: '400Regular', 700: '700Bold' };
 const COPYRIGHT_AND_LICENCE = [0, 13, 14];

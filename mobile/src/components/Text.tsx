@@ -3,7 +3,7 @@ import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle }
 import { useLocale } from '../i18n';
 import type { Align } from '../lib/alignment';
 import { tallestScript, type Script } from '../lib/scripts';
-import { fontRuns, textSide, textSize, useFonts } from '../platform/fonts';
+import { fontRuns, paragraph, textSide, textSize, useFonts } from '../platform/fonts';
 import { useColors, type ColorName, type TextVariant } from '../theme';
 import { typeMetrics } from '../theme/type';
 
@@ -35,6 +35,7 @@ export function Text({ variant: ownVariant, tone: ownTone, align, style, childre
   const tone = ownTone ?? outer?.tone ?? 'ink';
   const script = outer && outer.script !== 'latin' ? outer.script : tallestScript(text);
   const metrics = typeMetrics(variant, script);
+  const flow = outer ? undefined : paragraph(text, direction);
   const inherited = useMemo(() => ({ variant, tone, script }), [variant, tone, script]);
 
   const lettered = Children.map(children, (child) => {
@@ -55,6 +56,7 @@ export function Text({ variant: ownVariant, tone: ownTone, align, style, childre
   return (
     <NativeText
       maxFontSizeMultiplier={metrics.mostScale}
+      {...flow?.props}
       {...props}
       style={[
         TABULAR,
@@ -65,6 +67,7 @@ export function Text({ variant: ownVariant, tone: ownTone, align, style, childre
         style,
       ]}
     >
+      {flow?.mark}
       {lettered}
     </NativeText>
   );

@@ -1,6 +1,6 @@
 /**
  * The characters that each of the other fonts draws, as ranges of code points. `latin` is everything else:
- * Latin, Cyrillic, 0–9 and punctuation. The last three hold only the signs that the Latin font lacks.
+ * Latin, Cyrillic, 0–9 and punctuation. The last four hold only the signs that the Latin font lacks.
  */
 const RANGES = {
   arabic: '0600-06FF 0750-077F 08A0-08FF FB50-FDFF FE70-FEFC',
@@ -10,6 +10,7 @@ const RANGES = {
   signs: '02BB 202F 20A0-20A9 20AB 20AD-20B0 20B2-20B3 20B5-20B8 20BA-20BC 20BE-20C0',
   dram: '058F',
   riel: '17DB',
+  lari: '10DA',
 };
 
 type OtherScript = keyof typeof RANGES;

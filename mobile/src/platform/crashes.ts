@@ -1,5 +1,6 @@
 import type { Client, Event } from '@bugsnag/expo';
 
+const ERROR_CLASS = /^\w*(Error|Exception)$/;
 const CODE_FILE = /\.(bundle|jsbundle|js|tsx?)\b|^\(?native\)?$/;
 
 let client: Promise<Client> | undefined;
@@ -9,6 +10,8 @@ let userId: string | undefined;
 function removePrivateParts(event: Event): void {
   for (const error of event.errors) {
     error.errorMessage = '';
+    // A thrown object's `name` is taken for its class.
+    if (!ERROR_CLASS.test(error.errorClass)) error.errorClass = 'Error';
     // The lines of a message head the stack, and can be mistaken for its frames.
     error.stacktrace = error.stacktrace.filter((frame) => CODE_FILE.test(frame.file));
   }

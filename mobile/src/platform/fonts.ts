@@ -2,7 +2,7 @@ import { loadAsync } from 'expo-font';
 import { useEffect } from 'react';
 import type { TextStyle } from 'react-native';
 import { create } from 'zustand';
-import { sideOf, type Align, type Direction } from '../lib/alignment';
+import { lacksDirection, sideOf, type Align, type Direction } from '../lib/alignment';
 import { otherScriptsIn, splitByScript, type Script } from '../lib/scripts';
 import { familyOf, typefaces } from './typefaces';
 
@@ -46,3 +46,8 @@ export const textSize = (metrics: { size: number; leading: number; mostScale?: n
 
 /** Native text swaps left and right by itself in a right-to-left layout. */
 export const textSide = (align: Align, _direction: Direction): TextStyle['textAlign'] => sideOf(align, 'ltr');
+
+/** A phone takes a paragraph's direction from its first letter outside isolates. Without one, a mark leads. */
+export const paragraph = (text: string, direction: Direction): { mark?: string; props?: object } => ({
+  mark: direction === 'rtl' && lacksDirection(text) ? '\u200f' : undefined,
+});

@@ -1,6 +1,6 @@
 import { Asset } from 'expo-asset';
 import type { TextStyle } from 'react-native';
-import { sideOf } from '../lib/alignment';
+import { isComposed, sideOf } from '../lib/alignment';
 import { unicodeRange, type Script } from '../lib/scripts';
 import type * as Phone from './fonts';
 import { allScripts, familyOf, fontStackFor, typefaces } from './typefaces';
@@ -43,3 +43,7 @@ export const textSize: typeof Phone.textSize = ({ size, leading, mostScale }) =>
 };
 
 export const textSide: typeof Phone.textSide = sideOf;
+
+/** A browser would take the direction from a name at the start of a sentence, isolated or not. */
+export const paragraph: typeof Phone.paragraph = (text, direction) =>
+  isComposed(text) ? { props: { dir: direction } } : {};

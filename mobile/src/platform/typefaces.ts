@@ -13,6 +13,8 @@ import { NotoSansTamil_400Regular } from '@expo-google-fonts/noto-sans-tamil/400
 import { NotoSansTamil_700Bold } from '@expo-google-fonts/noto-sans-tamil/700Bold';
 import dramBold from '../../assets/fonts/dram-700.ttf';
 import dram from '../../assets/fonts/dram-400.ttf';
+import lariBold from '../../assets/fonts/lari-700.ttf';
+import lari from '../../assets/fonts/lari-400.ttf';
 import rielBold from '../../assets/fonts/riel-700.ttf';
 import riel from '../../assets/fonts/riel-400.ttf';
 import signsBold from '../../assets/fonts/signs-700.ttf';
@@ -35,6 +37,7 @@ export const typefaces: Record<Script, Record<number, number>> = {
   signs: { 400: signs, 700: signsBold },
   dram: { 400: dram, 700: dramBold },
   riel: { 400: riel, 700: rielBold },
+  lari: { 400: lari, 700: lariBold },
 };
 
 export const allScripts = Object.keys(typefaces) as Script[];

@@ -1,0 +1,35 @@
+// Adds to app.json the texts that the phone's system draws, from every language's messages.
+const { readdirSync } = require('node:fs');
+const path = require('node:path');
+
+const LOCALES = path.join(__dirname, 'src/i18n/locales');
+
+const messages = Object.fromEntries(
+  readdirSync(LOCALES).map((entry) => [
+    path.basename(entry, '.json'),
+    require(path.join(LOCALES, entry, entry.endsWith('.json') ? '' : 'lock.json')),
+  ]),
+);
+
+const iosTexts = (texts) => ({
+  CFBundleDisplayName: texts['system.appName'],
+  NSContactsUsageDescription: texts['system.contactsReason'],
+  NSFaceIDUsageDescription: texts['system.faceIdReason'],
+});
+const androidTexts = (texts) => ({ app_name: texts['system.appName'] });
+
+const locales = Object.fromEntries(
+  Object.entries(messages).map(([code, texts]) => [
+    code,
+    { ios: iosTexts(texts), android: androidTexts(texts) },
+  ]),
+);
+// Android knows Indonesian by its former code. Keep this last: Expo writes no iOS texts after an entry without them.
+if (messages.id) locales.in = { android: androidTexts(messages.id) };
+
+module.exports = ({ config }) => ({
+  ...config,
+  name: messages.en['system.appName'],
+  locales,
+  ios: { ...config.ios, infoPlist: { ...iosTexts(messages.en), CFBundleAllowMixedLocalizations: true } },
+});
