@@ -29,7 +29,10 @@ export function world() {
   );
   return {
     currencyDecimals: tableOf(CURRENCIES, (code) => Number((fractions[code] ?? fractions.DEFAULT)._digits)),
-    countryCurrency: tableOf(COUNTRIES, (code) => tenderOf(code)[0]),
+    countryCurrency: tableOf(
+      COUNTRIES,
+      (code) => tenderOf(code).find((currency) => currency.startsWith(code)) ?? tenderOf(code)[0],
+    ),
     weekStart: tableOf(COUNTRIES, (code) =>
       (firstDay[code] ?? 'mon') === 'mon' ? undefined : WEEKDAYS.indexOf(firstDay[code]),
     ),

@@ -25,19 +25,22 @@ interface Rules {
 }
 
 const MAX_TEXT_LENGTH = 200;
-const MARK_BEFORE_THREE_DIGITS = /^(0|[1-9]\d{0,2})([.,])(\d{3})$/;
+const MARK_BEFORE_THREE_DIGITS = /^(\d{0,9})([.,])(\d{3})$/;
+
+function twoReadings(units: number, style: NumberStyle, rules: Rules): Refusal {
+  const [small, large] = [style.write(units), style.write(units * 1000)];
+  const bothAllowed = rules.places === 3 || units % 10 === 0;
+  return new Refusal(bothAllowed ? 'amount.twoReadings' : 'amount.twoReadingsTwoDecimals', { small, large });
+}
 
 function readOperand(text: string, style: NumberStyle, rules: Rules): Decimal | Refusal {
-  const [, whole, mark, digits] = MARK_BEFORE_THREE_DIGITS.exec(text) ?? [];
+  const [, whole = '', mark, digits] = MARK_BEFORE_THREE_DIGITS.exec(text) ?? [];
   if (mark) {
     const units = Number(`${whole}${digits}`);
-    if (whole !== '0' && mark === rules.thousandsMark) return { units: BigInt(units), places: 0 };
-    if (whole === '0' ? mark === style.group : mark !== rules.decimalMark) {
-      return new Refusal('amount.twoReadings', {
-        small: style.write(units),
-        large: style.write(units * 1000),
-      });
-    }
+    const wellGrouped = /^[1-9]\d{0,2}$/.test(whole);
+    if (wellGrouped && mark === rules.thousandsMark) return { units: BigInt(units), places: 0 };
+    if (wellGrouped ? mark !== rules.decimalMark : mark === style.group)
+      return twoReadings(units, style, rules);
   }
   const number = parseNumber(text, mark === ',' ? ',' : '.') ?? parseNumber(text, ',');
   if (!number) return malformed(text);
