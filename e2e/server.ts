@@ -1,4 +1,5 @@
-import { serve } from '../scripts/serve';
+import { webBuild } from '../scripts/webBuild';
+import { startLocal } from '../server/src/local';
 
 // A free port, and a backend that keeps nothing.
-serve({ port: 0 }).then(({ url }) => console.log(`Serving ${url}`));
+startLocal({ port: 0, webDir: webBuild() }).then(({ url }) => console.log(`Serving ${url}`));

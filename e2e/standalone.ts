@@ -1,6 +1,7 @@
 import { chromium, type BrowserContextOptions } from '@playwright/test';
 import { chromiumOptions } from '../scripts/chromium';
-import { serve } from '../scripts/serve';
+import { webBuild } from '../scripts/webBuild';
+import { startLocal } from '../server/src/local';
 import { App } from './driver';
 import { PHONE } from './phone';
 
@@ -8,7 +9,7 @@ type NewApp = (options?: BrowserContextOptions) => Promise<App>;
 
 /** Serves the app and opens a browser for a script. Each `newApp` is another phone. */
 export async function withBrowser(work: (newApp: NewApp) => Promise<void>): Promise<void> {
-  const server = await serve({ port: 0 });
+  const server = await startLocal({ port: 0, webDir: webBuild() });
   const browser = await chromium.launch(chromiumOptions());
   try {
     await work(async (options) => {

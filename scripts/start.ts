@@ -1,5 +1,6 @@
-import { serve } from './serve';
+import path from 'node:path';
+import { serveApp } from './serveApp';
+import { ROOT } from './expo';
+import { webBuild } from './webBuild';
 
-serve({ port: Number(process.env.PORT ?? 8787), dataDir: '.data' }).then(({ url }) =>
-  console.log(`Ledger is at ${url}`),
-);
+serveApp(webBuild(), path.join(ROOT, '.data'));

@@ -1,0 +1,16 @@
+import { startLocal } from '../server/src/local';
+
+const DEFAULT_PORT = 8787;
+
+/** Serves the app and its backend on loopback, at `PORT`, until the process is told to stop. */
+export async function serveApp(webDir: string, dataDir: string): Promise<void> {
+  const port = Number(process.env.PORT || DEFAULT_PORT);
+  try {
+    const { url, close } = await startLocal({ port, webDir, dataDir });
+    console.log(`Personal Business Ledger is at ${url}`);
+    for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, close);
+  } catch (error) {
+    console.error(`Cannot serve on port ${process.env.PORT || port}. Set PORT to a free one.\n${error}`);
+    process.exitCode = 1;
+  }
+}
