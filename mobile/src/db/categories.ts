@@ -1,5 +1,5 @@
 import { STARTING_CATEGORIES, type Category, type TransactionType } from '@ledger/shared';
-import { count, desc, eq, gte } from 'drizzle-orm';
+import { and, count, desc, eq, gte } from 'drizzle-orm';
 import { now } from '../lib/clock';
 import { shiftMonth, type Month } from '../lib/days';
 import { Refusal } from '../lib/refusal';
@@ -21,15 +21,22 @@ export async function listCategories(db: Db): Promise<Category[]> {
   return db.select().from(categories).orderBy(categories.seq);
 }
 
-/** Ids of the categories used in the half year up to `month`, most used first. */
-export async function rankCategories(db: Db, month: Month): Promise<string[]> {
-  const rows = await db
-    .select({ id: categoryTotals.categoryId })
-    .from(categoryTotals)
-    .where(gte(categoryTotals.month, shiftMonth(month, -5)))
-    .groupBy(categoryTotals.categoryId)
-    .orderBy(desc(sumOf(categoryTotals.count)));
-  return rows.map(({ id }) => id);
+const FAVOURITES = 6;
+
+/** For each kind, the ids of the categories most used in the half year up to `month`, then the oldest. */
+export async function favouriteCategories(db: Db, month: Month): Promise<Record<TransactionType, string[]>> {
+  const ranked = await db
+    .select({ id: categories.id, kind: categories.kind })
+    .from(categories)
+    .leftJoin(
+      categoryTotals,
+      and(eq(categoryTotals.categoryId, categories.id), gte(categoryTotals.month, shiftMonth(month, -5))),
+    )
+    .groupBy(categories.seq)
+    .orderBy(desc(sumOf(categoryTotals.count)), categories.seq);
+  const topOf = (kind: TransactionType) =>
+    ranked.flatMap((category) => (category.kind === kind ? [category.id] : [])).slice(0, FAVOURITES);
+  return { expense: topOf('expense'), income: topOf('income') };
 }
 
 /** Names that differ only in case are one category. Accents count: in Vietnamese they make another word. */

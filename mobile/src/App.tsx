@@ -1,0 +1,67 @@
+import { hide as hideSplash } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { SWRConfig } from 'swr';
+import { DialogHost } from './components/Dialog';
+import { ErrorBoundary, Failure } from './components/ErrorBoundary';
+import { Direction } from './components/Layout';
+import { ToastHost } from './components/Toast';
+import { READ_CONFIG } from './hooks/useRead';
+import { useStartUp } from './hooks/useStartUp';
+import { useLocale } from './i18n';
+import { RootNavigator } from './navigation/RootNavigator';
+import { describePage } from './platform/host';
+import { KeyboardProvider } from './platform/keyboard';
+import { OnboardingScreen } from './screens/onboarding/OnboardingScreen';
+import { settingsStore, useSettings } from './stores/settings';
+import { SchemeContext } from './theme';
+
+function OpenBook() {
+  const started = settingsStore((state) => state.started);
+  return (
+    <SWRConfig value={READ_CONFIG}>
+      <ErrorBoundary>{started ? <RootNavigator /> : <OnboardingScreen />}</ErrorBoundary>
+      <ToastHost />
+      <DialogHost />
+    </SWRConfig>
+  );
+}
+
+function Themed({ children }: { children: ReactNode }) {
+  const { t, language } = useLocale();
+  const { theme } = useSettings();
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = theme === 'system' ? systemScheme : theme;
+  useEffect(hideSplash, []);
+  useEffect(() => describePage({ language, title: t('common.appName') }), [language, t]);
+  return (
+    <SchemeContext value={scheme}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <Direction>{children}</Direction>
+    </SchemeContext>
+  );
+}
+
+export function App() {
+  const startUp = useStartUp();
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          {startUp.state !== 'opening' && (
+            <Themed>
+              {startUp.state === 'failed' ? (
+                <Failure failed="error.cannotOpen" error={startUp.error} onRetry={startUp.retry} />
+              ) : (
+                <OpenBook />
+              )}
+            </Themed>
+          )}
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,46 @@
+import { StyleSheet } from 'react-native';
+import { useLocale } from '../i18n';
+import type { ColorName, TextVariant } from '../theme';
+import { Line } from './Layout';
+import { Text } from './Text';
+
+interface Props {
+  /** Hundredths. */
+  value: number;
+  currency: string;
+  /** Puts a plus before what is above zero. */
+  signed?: boolean;
+  variant?: TextVariant;
+  tone?: ColorName;
+}
+
+/** The longest amount that fits a narrow phone in the large sizes. */
+const LARGE_LENGTH = 13;
+
+export function Amount({ value, currency, signed, variant = 'button', tone }: Props) {
+  const text = useLocale().money(value, currency, { signed });
+  const tooLong = (variant === 'balance' || variant === 'amount') && text.length > LARGE_LENGTH;
+  return (
+    <Text variant={tooLong ? 'heading' : variant} tone={tone} style={styles.amount}>
+      {text}
+    </Text>
+  );
+}
+
+/** A labelled amount on one line, or on two where it does not fit. A screen reader hears them together. */
+export function Figure({ label, ...amount }: Props & { label: string }) {
+  return (
+    <Line spread wrap accessible style={styles.figure}>
+      <Text variant="label" tone="inkSoft" style={styles.label}>
+        {label}
+      </Text>
+      <Amount {...amount} />
+    </Line>
+  );
+}
+
+const styles = StyleSheet.create({
+  amount: { maxWidth: '100%' },
+  figure: { rowGap: 0 },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { radius, space, themedStyles } from '../theme';
+import { Icon, type IconName } from './Icon';
+import { Line } from './Layout';
+import { Text } from './Text';
+import { Touch } from './Touch';
+
+interface Props {
+  text: string;
+  /** What a screen reader says, when the text alone does not tell what a tap does. */
+  label?: string;
+  onPress: () => void;
+  /** Given, true or false, the chip is a choice; left out, it is a button. */
+  selected?: boolean;
+  icon?: IconName;
+  /** An icon after the text: `close` on a chip that a tap removes, `expand` on one that opens a sheet. */
+  end?: IconName;
+}
+
+export function Chip({ text, label = text, onPress, selected, icon, end }: Props) {
+  const styles = useStyles();
+  const tone = selected ? 'onAction' : 'ink';
+  const start = selected && !end ? 'check' : icon;
+  const choice = selected !== undefined && !end;
+  return (
+    <Touch
+      label={label}
+      onPress={onPress}
+      role={choice ? 'checkbox' : 'button'}
+      aria-checked={choice ? selected : undefined}
+      style={styles.target}
+    >
+      <View style={[styles.chip, selected && styles.selected]}>
+        {start && <Icon name={start} tone={tone} size={space.lg} />}
+        <Text variant="label" tone={tone} style={styles.text}>
+          {text}
+        </Text>
+        {end && <Icon name={end} tone={tone} size={space.lg} />}
+      </View>
+    </Touch>
+  );
+}
+
+/** Chips that wrap, or with `scroll` stay on one line that slides. */
+export function Chips({ children, scroll }: { children: ReactNode; scroll?: boolean }) {
+  const styles = useStyles();
+  const chips = (
+    <Line wrap={!scroll} style={styles.chips}>
+      {children}
+    </Line>
+  );
+  if (!scroll) return chips;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroll}
+    >
+      {chips}
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  target: { maxWidth: '100%', paddingVertical: space.xs },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    minHeight: 36,
+    paddingHorizontal: space.md,
+    borderRadius: radius.chip,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.rule,
+    backgroundColor: colors.well,
+  },
+  selected: { backgroundColor: colors.actionFill, borderColor: colors.actionFill },
+  text: { flexShrink: 1 },
+  chips: { rowGap: 0 },
+  scroll: { flexGrow: 0, flexShrink: 0 },
+}));

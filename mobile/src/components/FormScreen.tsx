@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Form } from '../hooks/useForm';
+import { useLocale } from '../i18n';
+import { KeyboardAwareScrollView, KeyboardStickyView } from '../platform/keyboard';
+import { size, space, themedStyles } from '../theme';
+import { Button } from './Button';
+import { RevealContext } from './Field';
+import { Line, Stack } from './Layout';
+import { Page } from './Screen';
+import { Notice } from './Status';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  form: Pick<Form<unknown>, 'error' | 'run'>;
+  /** Run through `form.run`. It closes the form when it is done. */
+  onSave: () => Promise<unknown>;
+  /** "Save" unless given. */
+  saveLabel?: string;
+  /** Stands above Save, always in sight: a notice, a second way to save. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** Room for a field above its error, when the error is scrolled into sight. */
+const FIELD_ROOM = size.target * 3;
+
+/** Cancel, title and Save; the fields; and Save again, above the keyboard. */
+export function FormScreen({ title, form, onSave, saveLabel, footer, children }: Props) {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const scroll = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
+  const content = useRef<View>(null);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  const save = { label: saveLabel ?? t('common.save'), onPress: () => void form.run(onSave) };
+  const reveal = useCallback((view: View) => {
+    if (!content.current) return;
+    view.measureLayout(content.current, (_x, y) =>
+      scroll.current?.scrollTo({ y: Math.max(0, y - FIELD_ROOM) }),
+    );
+  }, []);
+
+  return (
+    <Page>
+      <Line spread wrap style={styles.bar}>
+        <Button look="quiet" label={t('common.cancel')} onPress={() => navigation.goBack()} />
+        <Text variant="heading" role="heading" align="center" style={styles.title}>
+          {title}
+        </Text>
+        <Button look="link" {...save} />
+      </Line>
+      <KeyboardAwareScrollView
+        ref={scroll}
+        bottomOffset={footerHeight + size.target}
+        keyboardShouldPersistTaps="handled"
+      >
+        <View ref={content} collapsable={false} style={[styles.fields, { paddingBottom: footerHeight }]}>
+          <RevealContext value={reveal}>{children}</RevealContext>
+        </View>
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView
+        offset={{ opened: bottom }}
+        style={[styles.footer, { paddingBottom: bottom + space.sm }]}
+      >
+        <Stack gap="sm" onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height + space.lg)}>
+          {form.error && <Notice kind="error" text={form.error} />}
+          {footer}
+          <Button {...save} />
+        </Stack>
+      </KeyboardStickyView>
+    </Page>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: {
+    minHeight: size.row,
+    alignContent: 'center',
+    rowGap: 0,
+    paddingHorizontal: space.lg,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.rule,
+  },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: '30%' },
+  fields: { gap: space.md, padding: space.lg },
+  footer: {
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.rule,
+    backgroundColor: colors.canvas,
+  },
+}));

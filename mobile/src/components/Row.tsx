@@ -1,0 +1,95 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, size, space, tint, useColors, type ColorName } from '../theme';
+import { useCardStyles } from './Card';
+import { Icon, type IconName } from './Icon';
+import { Line } from './Layout';
+import { Text } from './Text';
+import { Touch, type TouchProps } from './Touch';
+
+interface Props extends Pick<TouchProps, 'role' | 'aria-checked' | 'onLongPress'> {
+  title: ReactNode;
+  caption?: ReactNode;
+  /** What a screen reader says: all that the row shows. A row with only a text title needs none. */
+  label?: string;
+  leading?: ReactNode;
+  /** An amount or a badge. It drops beneath the title when both do not fit. */
+  trailing?: ReactNode;
+  /** An icon at the very end. */
+  end?: IconName;
+  /** Stands alone as a card, as customers, products and projects do. */
+  card?: boolean;
+  onPress?: () => void;
+}
+
+export function Row({ title, caption, label, leading, trailing, end, card, onPress, ...touch }: Props) {
+  const cardStyles = useCardStyles();
+  const style = [styles.row, card && [cardStyles.card, styles.card]];
+  const content = (
+    <>
+      {leading}
+      <Line grow wrap style={styles.middle}>
+        <View style={styles.words}>
+          <Text numberOfLines={2}>{title}</Text>
+          {caption ? (
+            <Text variant="caption" tone="inkSoft">
+              {caption}
+            </Text>
+          ) : null}
+        </View>
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      </Line>
+      {end && <Icon name={end} tone={end === 'check' ? 'actionInk' : 'inkSoft'} />}
+    </>
+  );
+  if (!onPress) return <View style={style}>{content}</View>;
+  return (
+    <Touch {...touch} label={label ?? String(title)} onPress={onPress} style={style}>
+      {content}
+    </Touch>
+  );
+}
+
+/** The tinted circle that leads a row, holding an icon or a name's first letter. */
+export function Disc({
+  icon,
+  letter,
+  tone = 'actionInk',
+}: {
+  icon?: IconName;
+  letter?: string;
+  tone?: ColorName;
+}) {
+  return (
+    <View aria-hidden style={[styles.disc, { backgroundColor: tint(useColors()[tone]) }]}>
+      {icon ? (
+        <Icon name={icon} tone={tone} />
+      ) : (
+        <Text variant="label" align="center">
+          {letter}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.row,
+    paddingVertical: space.sm,
+  },
+  card: { paddingVertical: space.md },
+  middle: { rowGap: 0, justifyContent: 'flex-end' },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
+  trailing: { alignItems: 'flex-end', maxWidth: '100%' },
+  disc: {
+    minWidth: size.disc,
+    minHeight: size.disc,
+    borderRadius: radius.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

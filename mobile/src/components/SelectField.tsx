@@ -1,0 +1,113 @@
+import { Picker } from '@react-native-picker/picker';
+import { useState, type ReactNode } from 'react';
+import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { FieldProps } from '../hooks/useForm';
+import { useLocale } from '../i18n';
+import { useColors } from '../theme';
+import { Button } from './Button';
+import { Field, useFieldStyles } from './Field';
+import { Icon } from './Icon';
+import type { Option } from './PickerSheet';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+import { Touch } from './Touch';
+
+export interface SelectProps<Value> extends FieldProps<Value> {
+  label: string;
+  options: Option<Value>[];
+}
+
+interface FaceProps {
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** The platform's picker carries strings, and null needs one too. */
+const keyOf = (value: unknown) => String(value ?? '');
+
+function NativePicker<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  hidden,
+}: SelectProps<Value> & { hidden?: boolean }) {
+  const { ink } = useColors();
+  return (
+    <Picker
+      aria-label={label}
+      prompt={label}
+      selectedValue={keyOf(value)}
+      onValueChange={(_key, index) => options[index] && onChange(options[index].value)}
+      style={hidden && styles.hidden}
+      itemStyle={{ color: ink }}
+    >
+      {options.map((option) => (
+        <Picker.Item key={keyOf(option.value)} value={keyOf(option.value)} label={option.label} />
+      ))}
+    </Picker>
+  );
+}
+
+/** On iOS the picker is a wheel, which opens in a sheet. A turn counts only with Done. */
+function WheelSelect<Value>({ style, children, ...select }: SelectProps<Value> & FaceProps) {
+  const { t } = useLocale();
+  const [turned, setTurned] = useState<{ value: Value } | null>(null);
+  const text = select.options.find(({ value }) => value === select.value)?.label;
+  return (
+    <>
+      <Touch
+        label={select.label}
+        aria-valuetext={text}
+        onPress={() => setTurned({ value: select.value })}
+        style={style}
+      >
+        {children}
+      </Touch>
+      {turned && (
+        <Sheet title={select.label} onClose={() => setTurned(null)}>
+          <NativePicker {...select} value={turned.value} onChange={(value) => setTurned({ value })} />
+          <Button
+            label={t('common.done')}
+            onPress={() => {
+              setTurned(null);
+              select.onChange(turned.value);
+            }}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+/** The platform's own picker behind a face that we draw, so that it has the app's fonts and direction. */
+export function Select<Value>(props: SelectProps<Value> & FaceProps) {
+  if (Platform.OS === 'ios') return <WheelSelect {...props} />;
+  return (
+    <View>
+      <View aria-hidden style={props.style}>
+        {props.children}
+      </View>
+      <NativePicker {...props} hidden />
+    </View>
+  );
+}
+
+export function SelectField<Value>({ hint, ...select }: SelectProps<Value> & { hint?: string }) {
+  const field = useFieldStyles();
+  return (
+    <Field label={select.label} hint={hint} error={select.error}>
+      <Select {...select} style={[field.well, field.face, !!select.error && field.refused]}>
+        <Text style={field.faceText}>
+          {select.options.find(({ value }) => value === select.value)?.label}
+        </Text>
+        <Icon name="expand" tone="inkSoft" />
+      </Select>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Not quite zero: TalkBack passes over a view that is wholly transparent.
+  hidden: { position: 'absolute', top: 0, start: 0, width: '100%', height: '100%', opacity: 0.01 },
+});

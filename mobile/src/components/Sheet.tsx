@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLocale } from '../i18n';
+import { radius, size, space, themedStyles } from '../theme';
+import { IconButton } from './Button';
+import { Direction, Line } from './Layout';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A dimmed layer over the whole app. A tap beside its content, or the back button, closes it. */
+export function Overlay({ title, onClose, children, style }: Props & { style: StyleProp<ViewStyle> }) {
+  const styles = useStyles();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <Direction>
+        <View style={[styles.scrim, style]}>
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          {children}
+        </View>
+      </Direction>
+    </Modal>
+  );
+}
+
+/** Hangs from the top, clear of the keyboard. Render it only while it is open. `list` content scrolls itself. */
+export function Sheet({ title, onClose, children, list }: Props & { list?: boolean }) {
+  const { t } = useLocale();
+  const styles = useStyles();
+  return (
+    <Overlay title={title} onClose={onClose} style={{ paddingTop: useSafeAreaInsets().top + space.sm }}>
+      <View style={[styles.sheet, list && styles.listSheet]}>
+        <Line style={styles.bar}>
+          <Text variant="heading" role="heading" style={styles.title}>
+            {title}
+          </Text>
+          <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+        </Line>
+        {list ? (
+          children
+        ) : (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        )}
+      </View>
+    </Overlay>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  scrim: { flex: 1, alignItems: 'center', backgroundColor: colors.scrim },
+  sheet: {
+    width: '100%',
+    maxWidth: size.page,
+    maxHeight: '85%',
+    borderRadius: radius.chip,
+    backgroundColor: colors.panel,
+  },
+  listSheet: { height: '65%' },
+  bar: { paddingStart: space.lg, padding: space.xs },
+  title: { flex: 1 },
+  content: { gap: space.md, padding: space.lg, paddingTop: 0 },
+}));

@@ -1,0 +1,72 @@
+import { AccessibilityInfo } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import ToastManager, { Toast } from 'toastify-react-native';
+import { radius, SchemeContext, size, space, themedStyles } from '../theme';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Line } from './Layout';
+import { CLEAR_OF_ADD_BUTTON } from './Screen';
+import { Text } from './Text';
+
+interface Options {
+  failed?: boolean;
+  action?: { label: string; onPress: () => void };
+}
+
+export function showToast(text: string, options: Options = {}): void {
+  AccessibilityInfo.announceForAccessibility(text);
+  const visibilityTime = options.action || options.failed ? 8000 : 3000;
+  Toast.show({ type: 'default', text1: text, props: options, visibilityTime });
+}
+
+export const hideToast = (): void => Toast.hide();
+
+function Message({ text, failed, action }: Options & { text?: string }) {
+  const styles = useStyles();
+  function act() {
+    hideToast();
+    action?.onPress();
+  }
+  return (
+    <Line role="status" gap="md" style={styles.toast}>
+      <Icon name={failed ? 'warning' : 'check'} tone={failed ? 'lossInk' : 'gainInk'} />
+      <Text style={styles.text}>{text}</Text>
+      {action && <Button look="link" label={action.label} onPress={act} />}
+    </Line>
+  );
+}
+
+// Dark in both themes, like the tab bar that it floats over.
+const config = {
+  default: ({ text1, props }: { text1?: string; props?: Options }) => (
+    <SchemeContext value="dark">
+      <Message text={text1} {...props} />
+    </SchemeContext>
+  ),
+};
+
+/** Shows what `showToast` says, above the "+" so that the next entry need not wait. The app has one. */
+export function ToastHost() {
+  const bottomOffset = useSafeAreaInsets().bottom + size.tabBar + CLEAR_OF_ADD_BUTTON;
+  return (
+    <ToastManager
+      config={config}
+      useModal={false}
+      showProgressBar={false}
+      position="bottom"
+      bottomOffset={bottomOffset}
+    />
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  toast: {
+    width: '92%',
+    maxWidth: size.page,
+    minHeight: size.target,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.card,
+    backgroundColor: colors.rule,
+  },
+  text: { flex: 1, paddingVertical: space.sm },
+}));

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import type { ListedTransaction } from '../db/transactions';
+import { useLocale } from '../i18n';
+import { Amount } from './Amount';
+import { Disc, Row } from './Row';
+
+interface Props {
+  transaction: ListedTransaction;
+  categoryName: string;
+  /** The day in words, for lists that have no day headers. */
+  day?: string;
+  /** Marks what a search matched. */
+  highlight?: (text: string) => ReactNode;
+  /** While several rows are being picked: whether this one is, and what a tap does in place of editing. */
+  selection?: { selected: boolean; toggle: () => void };
+}
+
+export function TransactionRow({ transaction, categoryName, day, highlight = String, selection }: Props) {
+  const { t, money } = useLocale();
+  const navigation = useNavigation();
+  const { id, type, amount, currency, note, opening } = transaction;
+
+  const kind = opening ? t('transaction.opening') : categoryName;
+  const caption = [note && kind, day].filter(Boolean).join(' · ');
+  const value = type === 'income' ? amount : -amount;
+  const icon = selection?.selected ? 'check' : opening ? 'wallet' : type;
+  return (
+    <Row
+      title={highlight(note || kind)}
+      caption={caption && highlight(caption)}
+      label={[note, kind, money(value, currency, { signed: true }), day].filter(Boolean).join(', ')}
+      leading={
+        <Disc
+          icon={icon}
+          tone={icon === 'income' ? 'gainInk' : icon === 'expense' ? 'lossInk' : 'actionInk'}
+        />
+      }
+      trailing={
+        <Amount value={value} currency={currency} signed tone={type === 'income' ? 'gainInk' : 'ink'} />
+      }
+      role={selection ? 'checkbox' : 'button'}
+      aria-checked={selection?.selected}
+      onPress={selection?.toggle ?? (() => navigation.navigate('TransactionForm', { id }))}
+    />
+  );
+}

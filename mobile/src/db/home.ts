@@ -1,0 +1,16 @@
+import { dayPeriod, monthOf, monthPeriod, type Day } from '../lib/days';
+import type { Db } from './book';
+import { balances, flows } from './totals';
+import { latestTransactions } from './transactions';
+
+const LATEST = 10;
+
+/** Home's figures in one read, so that they always agree with each other. */
+export async function homeSummary(db: Db, today: Day) {
+  return {
+    balances: await balances(db),
+    today: await flows(db, dayPeriod(today)),
+    month: await flows(db, monthPeriod(monthOf(today))),
+    latest: await latestTransactions(db, LATEST),
+  };
+}

@@ -1,0 +1,81 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { confirm } from '../components/Dialog';
+import { useLocale } from '../i18n';
+import type { Refusal } from '../lib/refusal';
+import { explainFailure } from '../services/failures';
+
+/** What binds a field to its value. */
+export interface FieldProps<Value> {
+  value: Value;
+  onChange: (value: Value) => void;
+  error?: string;
+}
+
+export interface Form<Values> {
+  values: Values;
+  set: (changes: Partial<Values>) => void;
+  field: <Name extends keyof Values & string>(name: Name) => FieldProps<Values[Name]>;
+  /** A failure that belongs to no field. */
+  error: string | undefined;
+  /**
+   * Runs a save or a delete. A second tap while it runs, or after `close`, does nothing. Whatever it throws
+   * is shown, beneath its field if it names one, and the typed text stays.
+   */
+  run: (action: () => Promise<unknown>) => Promise<void>;
+  /** Starts again from these values, with nothing to lose. */
+  reset: (values: Values) => void;
+  /** Leaves without asking. */
+  close: () => void;
+}
+
+/** The state of a form screen, whose values are strings, numbers, booleans or null. Leaving it changed asks. */
+export function useForm<Values extends object>(initial: Values): Form<Values> {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const [{ values, clean }, setState] = useState({ values: initial, clean: initial });
+  const [refusal, setRefusal] = useState<Refusal | null>(null);
+  const phase = useRef<'open' | 'running' | 'closed'>('open');
+
+  const changed = (Object.keys(values) as (keyof Values)[]).some((name) => values[name] !== clean[name]);
+  usePreventRemove(changed, async ({ data }) => {
+    const question = { title: t('form.discardTitle'), yes: t('form.discard'), no: t('form.keepEditing') };
+    if (phase.current === 'closed' || (await confirm({ ...question, destructive: true }))) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  function set(changes: Partial<Values>) {
+    setState((state) => ({ ...state, values: { ...state.values, ...changes } }));
+    setRefusal((shown) => (shown?.field && !(shown.field in changes) ? shown : null));
+  }
+
+  const message = refusal ? t(refusal.key, refusal.values) : undefined;
+  return {
+    values,
+    set,
+    field: (name) => ({
+      value: values[name],
+      onChange: (value) => set({ [name]: value } as unknown as Partial<Values>),
+      error: refusal?.field === name ? message : undefined,
+    }),
+    error: refusal?.field && refusal.field in values ? undefined : message,
+    async run(action) {
+      if (phase.current !== 'open') return;
+      phase.current = 'running';
+      setRefusal(null);
+      try {
+        await action();
+      } catch (error) {
+        setRefusal(explainFailure(error));
+      }
+      if (phase.current === 'running') phase.current = 'open';
+    },
+    reset: (fresh) => setState({ values: fresh, clean: fresh }),
+    close() {
+      phase.current = 'closed';
+      // The user may have left while the save was running; going back again would leave another screen.
+      if (navigation.isFocused()) navigation.goBack();
+    },
+  };
+}

@@ -1,0 +1,19 @@
+import { getRandomValues } from 'expo-crypto';
+import type { ViewProps } from 'react-native';
+
+/** Hermes has no `crypto`, which record ids need. */
+export function prepareHost(): void {
+  globalThis.crypto ??= { getRandomValues } as Crypto;
+}
+
+/** What a view needs so that everything inside it is laid out in this direction. */
+export const directionProps = (direction: 'ltr' | 'rtl', _language: string): ViewProps => ({
+  style: { flex: 1, direction },
+});
+
+/** A phone's files are never evicted, and only one copy of the app runs: there is nothing to ask for. */
+export function keepStorage(): void {}
+
+export function describePage(_page: { language: string; title: string }): void {}
+
+export const restart = (retry: () => void): void => retry();

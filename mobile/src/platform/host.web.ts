@@ -1,0 +1,19 @@
+import type { ViewProps } from 'react-native';
+
+export function prepareHost(): void {}
+
+export const directionProps = (direction: 'ltr' | 'rtl', language: string): ViewProps =>
+  ({ style: { flex: 1 }, dir: direction, lang: language }) as ViewProps;
+
+/** Asks the browser not to evict the book when the disk runs low. */
+export function keepStorage(): void {
+  void navigator.storage?.persist();
+}
+
+export function describePage({ language, title }: { language: string; title: string }): void {
+  document.documentElement.lang = language;
+  document.title = title;
+}
+
+/** SQLite's worker stays broken after a failed start, so trying again needs a fresh page. */
+export const restart = (_retry: () => void): void => location.reload();

@@ -1,0 +1,37 @@
+import { Fragment } from 'react';
+import { Amount } from '../../components/Amount';
+import { Card } from '../../components/Card';
+import { Divider, Stack } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import type { Balance } from '../../db/totals';
+import { useLocale } from '../../i18n';
+import { defaultFirst } from '../../lib/byCurrency';
+import { useSettings } from '../../stores/settings';
+
+/** A balance for each currency. They are never added together. */
+export function BalanceCard({ balances }: { balances: Balance[] }) {
+  const { t, currencyName } = useLocale();
+  const shown = defaultFirst(balances, useSettings().defaultCurrency, { balance: 0 });
+  return (
+    <Card>
+      {shown.map(({ currency, balance }, index) => (
+        <Fragment key={currency}>
+          {index > 0 && <Divider />}
+          <Stack gap="none" accessible testID={`balance-${currency}`}>
+            <Text variant="label" tone="inkSoft">
+              {shown.length > 1
+                ? t('home.balanceIn', { currency: currencyName(currency) })
+                : t('common.balance')}
+            </Text>
+            <Amount
+              value={balance}
+              currency={currency}
+              variant={index === 0 ? 'balance' : 'heading'}
+              tone={balance < 0 ? 'lossInk' : 'ink'}
+            />
+          </Stack>
+        </Fragment>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { Fragment } from 'react';
+import { Card } from '../../components/Card';
+import { Divider } from '../../components/Layout';
+import { Disc, Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { useLocale } from '../../i18n';
+
+const GROUPS = [
+  [{ route: 'Categories', icon: 'category', label: 'category.title' }],
+  [{ route: 'Settings', icon: 'settings', label: 'settings.title' }],
+] as const;
+
+export function MoreScreen() {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  return (
+    <Screen root title={t('tab.more')}>
+      {GROUPS.map((group) => (
+        <Card rows key={group[0].route}>
+          {group.map(({ route, icon, label }, index) => (
+            <Fragment key={route}>
+              {index > 0 && <Divider />}
+              <Row
+                leading={<Disc icon={icon} />}
+                title={t(label)}
+                end="next"
+                onPress={() => navigation.navigate(route)}
+              />
+            </Fragment>
+          ))}
+        </Card>
+      ))}
+    </Screen>
+  );
+}

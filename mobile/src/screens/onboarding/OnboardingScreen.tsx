@@ -1,0 +1,45 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { CurrencyField } from '../../components/CurrencyField';
+import { Icon } from '../../components/Icon';
+import { LanguageField } from '../../components/LanguageField';
+import { Stack } from '../../components/Layout';
+import { Page } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { attempt } from '../../hooks/actions';
+import { useSetting } from '../../hooks/useSetting';
+import { useLocale } from '../../i18n';
+import { finishOnboarding } from '../../stores/settings';
+import { size, space } from '../../theme';
+
+export function OnboardingScreen() {
+  const { t } = useLocale();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Page>
+      <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + space.xl }]}>
+        <Stack gap="sm" style={styles.welcome}>
+          <Icon name="ledger" tone="actionInk" size={size.row} />
+          <Text variant="title" role="heading" align="center">
+            {t('common.appName')}
+          </Text>
+          <Text tone="inkSoft" align="center">
+            {t('onboarding.promise')}
+          </Text>
+        </Stack>
+        <Card>
+          <LanguageField {...useSetting('language')} />
+          <CurrencyField {...useSetting('defaultCurrency')} />
+        </Card>
+        <Button label={t('onboarding.continue')} onPress={() => void attempt(finishOnboarding)} />
+      </ScrollView>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center', gap: space.lg, padding: space.lg },
+  welcome: { alignItems: 'center', paddingVertical: space.sm },
+});

@@ -1,0 +1,68 @@
+import { DATE_FORMATS } from '@ledger/shared';
+import { useMemo } from 'react';
+import { Field } from '../../components/Field';
+import { Segments } from '../../components/Segments';
+import { SelectField } from '../../components/SelectField';
+import { useSetting } from '../../hooks/useSetting';
+import { useLocale } from '../../i18n';
+import { COUNTRIES } from '../../lib/countries';
+import { yearOf } from '../../lib/days';
+import { useToday } from '../../stores/today';
+
+export function CountryField() {
+  const { t, countryName, compare } = useLocale();
+  const field = useSetting('country');
+  const countries = useMemo(
+    () =>
+      COUNTRIES.map((code) => ({ value: code, label: countryName(code) })).sort((a, b) =>
+        compare(a.label, b.label),
+      ),
+    [countryName, compare],
+  );
+  const options = field.value ? countries : [{ value: null, label: t('settings.notSet') }, ...countries];
+  return (
+    <SelectField
+      label={t('settings.country')}
+      hint={t('settings.countryHint')}
+      options={options}
+      {...field}
+    />
+  );
+}
+
+export function DigitsField() {
+  const { t, localDigits, digits } = useLocale();
+  const { onChange } = useSetting('digits');
+  if (!localDigits) return null;
+  return (
+    <Field label={t('settings.digits')}>
+      <Segments
+        label={t('settings.digits')}
+        options={[
+          { value: 'local', label: localDigits.slice(1, 4) },
+          { value: 'latin', label: '123' },
+        ]}
+        value={digits(1) === '1' ? 'latin' : 'local'}
+        onChange={onChange}
+      />
+    </Field>
+  );
+}
+
+export function DateFormatField() {
+  const { t, dayAs } = useLocale();
+  const field = useSetting('dateFormat');
+  // A day that cannot be taken for a month, so that each example shows its order.
+  const example = `${yearOf(useToday())}-12-31`;
+  const options = DATE_FORMATS.map((format) => ({ value: format, label: dayAs(example, format) }));
+  return <SelectField label={t('settings.dateFormat')} options={options} {...field} />;
+}
+
+export function WeekStartField() {
+  const { t, weekdayNames, weekStart } = useLocale();
+  const { onChange } = useSetting('weekStart');
+  const options = weekdayNames.long.map((label, value) => ({ value, label }));
+  return (
+    <SelectField label={t('settings.weekStart')} options={options} value={weekStart} onChange={onChange} />
+  );
+}

@@ -1,0 +1,147 @@
+import { MAX_LENGTH, type Transaction } from '@ledger/shared';
+import { useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
+import { AmountCard } from '../../components/AmountField';
+import { Button } from '../../components/Button';
+import { DateField } from '../../components/DateField';
+import { confirm } from '../../components/Dialog';
+import { FormScreen } from '../../components/FormScreen';
+import { Line } from '../../components/Layout';
+import { Notice } from '../../components/Status';
+import { Text } from '../../components/Text';
+import { TypeSegments } from '../../components/TypeSegments';
+import { saveRecord } from '../../db/records';
+import { deleteWithUndo } from '../../hooks/actions';
+import type { Routes, ScreenProps } from '../../hooks/routes';
+import { useForm } from '../../hooks/useForm';
+import { useRecord } from '../../hooks/useRecord';
+import { useLocale } from '../../i18n';
+import { readAmount } from '../../lib/amount';
+import { today } from '../../lib/clock';
+import { accepted, readText } from '../../lib/refusal';
+import { writeBook } from '../../stores/book';
+import { useSettings } from '../../stores/settings';
+import { CategoryField } from './CategoryField';
+import { NoteField } from './NoteField';
+
+export function TransactionFormScreen({ route: { params = {} } }: ScreenProps<'TransactionForm'>) {
+  const stored = useRecord('transactions', params.id);
+  return stored === undefined ? null : <TransactionForm stored={stored} preset={params} />;
+}
+
+interface Props {
+  stored: Transaction | null;
+  preset: NonNullable<Routes['TransactionForm']>;
+}
+
+function TransactionForm({ stored, preset }: Props) {
+  const { t, money, amountText, numberStyle } = useLocale();
+  const { defaultCurrency } = useSettings();
+  const opening = stored?.opening ?? preset.opening ?? false;
+  const form = useForm({
+    type: stored?.type ?? (opening ? 'income' : 'expense'),
+    amount: stored ? amountText(stored.amount) : '',
+    currency: stored?.currency ?? defaultCurrency,
+    categoryId: stored?.categoryId ?? null,
+    projectId: stored?.projectId ?? preset.projectId ?? null,
+    date: stored?.date ?? preset.date ?? today(),
+    note: stored?.note ?? '',
+  });
+  const { values } = form;
+  const [id, setId] = useState(stored?.id);
+  const [notice, setNotice] = useState<string>();
+  const amountInput = useRef<TextInput>(null);
+
+  async function store(): Promise<number> {
+    const amount = accepted('amount', readAmount(values.amount, numberStyle, values.currency));
+    const note = accepted('note', readText(values.note, MAX_LENGTH.note));
+    setNotice(undefined);
+    await writeBook(saveRecord<'transactions'>, 'transactions', id, { ...values, amount, note, opening });
+    return amount;
+  }
+
+  const save = () => store().then(form.close);
+
+  async function saveAndAddAnother() {
+    const amount = await store();
+    form.reset({ ...values, amount: '', categoryId: null, note: '' });
+    setNotice(t('transaction.saved', { amount: money(amount, values.currency) }));
+    amountInput.current?.focus();
+  }
+
+  function duplicate() {
+    setId(undefined);
+    form.set({ date: today() });
+    setNotice(t('transaction.copying'));
+  }
+
+  async function remove({ id: storedId, amount, currency }: Transaction) {
+    const title = t('transaction.deleteQuestion', { amount: money(amount, currency) });
+    if (!(await confirm({ title, yes: t('common.delete'), destructive: true }))) return;
+    await deleteWithUndo('transactions', [storedId], t('transaction.deleted'));
+    form.close();
+  }
+
+  return (
+    <FormScreen
+      title={t(opening ? 'transaction.opening' : id ? 'transaction.edit' : 'transaction.add')}
+      form={form}
+      onSave={save}
+      footer={notice && <Notice kind="done" text={notice} />}
+    >
+      {opening ? (
+        <Text tone="inkSoft">{t('transaction.openingHint')}</Text>
+      ) : (
+        <TypeSegments
+          value={values.type}
+          onChange={(type) => type !== values.type && form.set({ type, categoryId: null })}
+        />
+      )}
+      <AmountCard
+        {...form.field('amount')}
+        currency={values.currency}
+        onCurrencyChange={(currency) => form.set({ currency })}
+        autoFocus
+        onSubmit={() => void form.run(save)}
+        inputRef={amountInput}
+      />
+      {!opening && <CategoryField kind={values.type} {...form.field('categoryId')} />}
+      <DateField {...form.field('date')} />
+      <NoteField
+        {...form.field('note')}
+        type={opening ? null : values.type}
+        onSuggestion={({ note, categoryId }) =>
+          form.set({ note, categoryId: categoryId ?? values.categoryId })
+        }
+      />
+      {!id && !opening && (
+        <Button
+          look="secondary"
+          icon="add"
+          label={t('transaction.saveAndAdd')}
+          onPress={() => void form.run(saveAndAddAnother)}
+        />
+      )}
+      {id && stored && (
+        <Line wrap>
+          {!opening && (
+            <Button
+              grow
+              look="secondary"
+              icon="duplicate"
+              label={t('transaction.duplicate')}
+              onPress={duplicate}
+            />
+          )}
+          <Button
+            grow
+            look="danger"
+            icon="delete"
+            label={t('common.delete')}
+            onPress={() => void form.run(() => remove(stored))}
+          />
+        </Line>
+      )}
+    </FormScreen>
+  );
+}
