@@ -6,11 +6,12 @@ export const PHONE = {
   locale: 'en-US',
 } satisfies BrowserContextOptions;
 
-/** Stands in for the phone's text size setting, from the next load on. */
-export const setTextSize = (page: Page, percent: number): Promise<unknown> =>
-  page.addInitScript((size) => {
-    addEventListener('readystatechange', () => (document.documentElement.style.fontSize = `${size}%`), true);
-  }, percent);
+/** Stands in for the phone's text size setting, now and after each load. */
+export async function setTextSize(page: Page, percent: number): Promise<void> {
+  const resize = `document.documentElement.style.fontSize = '${percent}%'`;
+  await page.addInitScript(`document.addEventListener('readystatechange', () => ${resize})`);
+  await page.evaluate(resize);
+}
 
 /** Waits until fonts are in and the screen has stopped changing. */
 export const settle = (page: Page): Promise<void> =>

@@ -1,12 +1,14 @@
 import { startLocal } from '../server/src/local';
 
 const DEFAULT_PORT = 8787;
+/** The demo backend's accounts and backups, in the current folder. */
+const DATA_DIR = '.data';
 
 /** Serves the app and its backend on loopback, at `PORT`, until the process is told to stop. */
-export async function serveApp(webDir: string, dataDir: string): Promise<void> {
+export async function serveApp(webDir: string): Promise<void> {
   const port = Number(process.env.PORT || DEFAULT_PORT);
   try {
-    const { url, close } = await startLocal({ port, webDir, dataDir });
+    const { url, close } = await startLocal({ port, webDir, dataDir: DATA_DIR });
     console.log(`Personal Business Ledger is at ${url}`);
     for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, close);
   } catch (error) {

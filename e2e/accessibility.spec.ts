@@ -1,0 +1,35 @@
+import axe from 'axe-core';
+import { expect, test } from './app';
+import { overflowingText, smallTargets } from './layoutFaults';
+import { setTextSize, settle } from './phone';
+import { SCREENS, visit } from './screens';
+
+async function seriousViolations(page) {
+  // A report's preview is a frame in which no script runs.
+  const { violations } = await page.evaluate(() =>
+    window.axe.run({ iframes: false, resultTypes: ['violations'] }),
+  );
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html}`));
+}
+
+for (const screen of SCREENS) {
+  test(`${screen.name} is accessible in light, in dark and with text at 200%`, async ({ app, page }) => {
+    await visit(app, screen);
+    await page.evaluate(axe.source);
+    expect.soft(await smallTargets(page), 'targets under 48 dp').toEqual([]);
+
+    for (const colorScheme of ['light', 'dark']) {
+      await page.emulateMedia({ colorScheme });
+      await settle(page);
+      expect.soft(await seriousViolations(page), `axe in ${colorScheme}`).toEqual([]);
+    }
+
+    await page.setViewportSize({ width: 320, height: 640 });
+    await setTextSize(page, 200);
+    await settle(page);
+    expect.soft(await smallTargets(page), 'targets under 48 dp at 320 px').toEqual([]);
+    expect.soft(await overflowingText(page), 'text that overflows at 200%').toEqual([]);
+  });
+}
