@@ -28,8 +28,9 @@ export function messageUses() {
   const strings = new Set<string>();
   const calls: MessageCall[] = [];
 
-  for (const file of readdirSync(SOURCE, { recursive: true, encoding: 'utf8' })) {
-    if (!/\.tsx?$/.test(file) || file.includes('.test.')) continue;
+  // The app's config holds the texts that the phone's system draws.
+  for (const file of [...readdirSync(SOURCE, { recursive: true, encoding: 'utf8' }), '../app.config.js']) {
+    if (!/\.(tsx?|js)$/.test(file) || file.includes('.test.')) continue;
     const source = ts.createSourceFile(
       file,
       readFileSync(join(SOURCE, file), 'utf8'),

@@ -1,0 +1,44 @@
+import type { Page } from '@playwright/test';
+import type { LocaleSettings } from '../../mobile/src/i18n/locale';
+
+type Factory = (...parameters: unknown[]) => void;
+type I18n = typeof import('../../mobile/src/i18n');
+
+declare const i18n: I18n;
+
+/** Watches Metro define its modules, and keeps the one that exports `applyLocale`. */
+function exposeI18n(): void {
+  let define: (factory: Factory, ...rest: unknown[]) => void;
+  const watching =
+    (factory: Factory): Factory =>
+    (...parameters) => {
+      factory(...parameters);
+      const { exports } = parameters[4] as { exports: unknown };
+      if (exports instanceof Object && 'applyLocale' in exports) Object.assign(window, { i18n: exports });
+    };
+  Object.defineProperty(window, '__d', {
+    set: (metros) => (define = metros),
+    get:
+      () =>
+      (factory: Factory, ...rest: unknown[]) =>
+        define(watching(factory), ...rest),
+  });
+}
+
+/** From the next load on, `switchLanguage` works on any screen. */
+export const allowSwitching = (page: Page): Promise<unknown> => page.addInitScript(exposeI18n);
+
+/**
+ * Does what choosing a language in Settings does, without leaving the screen. Going to each screen once, and
+ * not once in each language, is what keeps the walk within minutes.
+ */
+export const switchLanguage = (page: Page, settings: LocaleSettings): Promise<void> =>
+  page.evaluate(async (chosen) => {
+    await i18n.applyLocale(chosen);
+    // A script's font arrives after its first text, and lists measure their rows after that.
+    for (let before = ''; before !== document.body.innerHTML || document.fonts.status !== 'loaded';) {
+      before = document.body.innerHTML;
+      await document.fonts.ready;
+      for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
+    }
+  }, settings);
