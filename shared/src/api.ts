@@ -5,7 +5,7 @@ const MIB = 1024 * 1024;
 
 export const API_LIMITS = {
   compressedBytes: 64 * MIB,
-  unpackedBytes: 512 * MIB,
+  unpackedBytes: 256 * MIB,
   /** How long after signing in a session may delete its account. */
   recentSignInMs: 5 * 60_000,
 } as const;

@@ -26,6 +26,10 @@ export async function findOrAddUser(db: Database, subject: string): Promise<stri
   return user!.id;
 }
 
+export async function userExists(db: Database, userId: string): Promise<boolean> {
+  return (await db.$count(users, eq(users.id, userId))) > 0;
+}
+
 /** Everything else that the user owns goes by cascade. */
 export async function deleteUser(db: Database, userId: string): Promise<void> {
   await db.delete(users).where(eq(users.id, userId));

@@ -1,6 +1,7 @@
 import { ReadableStream } from 'node:stream/web';
 import { BACKUP_HEADERS, type BackupInfo } from '@ledger/shared';
 import { Hono, type HonoRequest } from 'hono';
+import { userExists } from '../db/accounts';
 import {
   addChunk,
   discardUpload,
@@ -62,7 +63,7 @@ export const backupRoutes = new Hono<ApiEnv>()
     const { db } = c.var;
     const { userId } = c.var.session;
     const checkConditions = conditionsOf(c.req);
-    checkSize(Number(c.req.header('Content-Length') ?? 0), 'compressedBytes');
+    checkSize(Number(c.req.header('Content-Length') ?? 0), 'compressed');
     // Checked now to spare a doomed upload, and again under the lock, where it counts.
     checkConditions(await findBackup(db, userId));
     await countAction(db, userId, 'uploads');
@@ -79,6 +80,7 @@ export const backupRoutes = new Hono<ApiEnv>()
       return c.body(null, 200, headersOf(backup));
     } catch (error) {
       await discardUpload(db, uploadId);
+      if (!(await userExists(db, userId))) throw new ApiError('signed_out', 'The account has been deleted.');
       throw error;
     }
   })

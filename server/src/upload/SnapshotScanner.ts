@@ -13,6 +13,15 @@ const outlineSchema = snapshotHeadSchema.extend({ tables: z.record(z.string(), z
 
 export type SnapshotSummary = z.infer<typeof snapshotHeadSchema> & { records: number };
 
+const PLAIN_TEXT = /[^"\\]+/y;
+
+/** Most of a snapshot is the inside of strings, which a regular expression crosses much faster than a loop. */
+function endOfPlainText(text: string, at: number): number {
+  PLAIN_TEXT.lastIndex = at;
+  PLAIN_TEXT.test(text);
+  return PLAIN_TEXT.lastIndex - 1;
+}
+
 function checkLength(part: string): string {
   if (part.length <= MAX_PART_LENGTH) return part;
   throw new ApiError('too_large', `A row, or all that is not a row, may hold ${MAX_PART_LENGTH} characters.`);
@@ -44,7 +53,8 @@ export class SnapshotScanner {
       const char = text.charCodeAt(at);
       if (this.escaped) this.escaped = false;
       else if (char === QUOTE) this.inString = !this.inString;
-      else if (this.inString) this.escaped = char === BACKSLASH;
+      else if (this.inString && char === BACKSLASH) this.escaped = true;
+      else if (this.inString) at = endOfPlainText(text, at);
       else if (char === OPEN_ARRAY || char === OPEN_OBJECT) {
         if (++this.depth !== ROW_DEPTH || char !== OPEN_ARRAY) continue;
         this.keep(text.slice(from, at + 1));

@@ -7,10 +7,9 @@ const CHUNK_BYTES = 256 * 1024;
 
 const notGzip = () => new ApiError('invalid_snapshot', 'The body is not whole, gzip-compressed UTF-8 text.');
 
-export function checkSize(bytes: number, limit: keyof typeof API_LIMITS & `${string}Bytes`): void {
-  if (bytes <= API_LIMITS[limit]) return;
-  const form = limit.replace('Bytes', '');
-  throw new ApiError('too_large', `A snapshot may hold ${API_LIMITS[limit]} bytes, ${form}.`);
+export function checkSize(bytes: number, form: 'compressed' | 'unpacked'): void {
+  const limit = API_LIMITS[`${form}Bytes`];
+  if (bytes > limit) throw new ApiError('too_large', `A snapshot may hold ${limit} bytes, ${form}.`);
 }
 
 /** Gathers whatever pieces the network delivers into chunks worth a database row. */
@@ -37,7 +36,7 @@ async function scan(unpacked: AsyncIterable<Buffer>): Promise<SnapshotSummary> {
   let size = 0;
   try {
     for await (const piece of unpacked) {
-      checkSize((size += piece.length), 'unpackedBytes');
+      checkSize((size += piece.length), 'unpacked');
       scanner.write(decoder.decode(piece, { stream: true }));
     }
     scanner.write(decoder.decode());
@@ -59,7 +58,7 @@ export async function receiveSnapshot(
   let size = 0;
   try {
     for await (const chunk of inChunks(body)) {
-      checkSize(size + chunk.length, 'compressedBytes');
+      checkSize(size + chunk.length, 'compressed');
       await Promise.race([scanned, new Promise((written) => gunzip.write(chunk, written))]);
       await store(size, chunk);
       size += chunk.length;
