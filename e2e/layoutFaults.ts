@@ -14,7 +14,8 @@ export const smallTargets = (page: Page): Promise<string[]> =>
       (controls, [target, narrowDay]) =>
         controls.flatMap((control) => {
           const { width, height } = control.getBoundingClientRect();
-          const leastWidth = innerWidth < narrowDay.below ? narrowDay.width : target;
+          const squeezed = innerWidth < narrowDay.below && control.dataset.testid === 'calendar-day';
+          const leastWidth = squeezed ? narrowDay.width : target;
           if (Math.round(width) >= leastWidth && Math.round(height) >= target) return [];
           return `${control.ariaLabel ?? control.textContent} is ${Math.round(width)}×${Math.round(height)}`;
         }),

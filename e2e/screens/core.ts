@@ -1,0 +1,80 @@
+import type { Screen } from '.';
+import type { App } from '../driver';
+import { SAMPLE } from '../sampleBook';
+
+async function editTransaction(app: App): Promise<void> {
+  await app.row(SAMPLE.note).click();
+  await app.heading('transaction.edit').waitFor();
+}
+
+export const screens: Screen[] = [
+  { name: 'onboarding', book: 'none', open: (app) => app.button('onboarding.continue').waitFor() },
+  { name: 'home', open: (app) => app.row(SAMPLE.note).waitFor() },
+  { name: 'home-empty', book: 'empty', open: (app) => app.message('home.empty').waitFor() },
+  {
+    name: 'transaction-add',
+    async open(app) {
+      await app.tap('transaction.add');
+      await app.type('common.amount', app.locale.digits('120+45×2'));
+    },
+  },
+  {
+    name: 'transaction-refused',
+    async open(app) {
+      await app.go('home', 'transaction.addOpening', 'common.save');
+      await app.page.getByRole('alert').waitFor();
+    },
+  },
+  {
+    name: 'transaction-calendar',
+    async open(app) {
+      await app.go('home', 'transaction.add', 'common.otherDay');
+      await app.button('common.nextMonth').waitFor();
+    },
+  },
+  { name: 'transaction-edit', open: editTransaction },
+  {
+    name: 'transaction-delete',
+    async open(app) {
+      await editTransaction(app);
+      await app.tap('common.delete');
+      await app.page.getByRole('dialog').waitFor();
+    },
+  },
+  {
+    name: 'more',
+    async open(app) {
+      await app.go('more');
+      await app.heading('tab.more').waitFor();
+    },
+  },
+  {
+    name: 'categories',
+    async open(app) {
+      await app.go('more', 'category.title');
+      await app.message('preset.food').waitFor();
+    },
+  },
+  {
+    name: 'category-add',
+    async open(app) {
+      await app.go('more', 'category.title', 'category.add');
+      await app.field('common.name').waitFor();
+    },
+  },
+  {
+    name: 'settings',
+    async open(app) {
+      await app.go('more', 'settings.title');
+      await app.heading('settings.title').waitFor();
+    },
+  },
+  {
+    name: 'settings-business',
+    async open(app) {
+      await app.go('more', 'settings.title');
+      await app.row(app.t('settings.business')).click();
+      await app.field('settings.businessName').waitFor();
+    },
+  },
+];
