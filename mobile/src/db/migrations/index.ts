@@ -4,6 +4,7 @@ import * as plans from './001-plans';
 import * as transactions from './002-transactions';
 import * as ledger from './003-ledger';
 import * as stock from './004-stock';
+import * as keptBook from './005-kept-book';
 import { createRollup, type Rollup } from './rollup';
 
 interface Migration {
@@ -12,7 +13,7 @@ interface Migration {
 }
 
 /** A database's `user_version` counts the migrations that it has had. A released one never changes. */
-const MIGRATIONS: Migration[] = [plans, transactions, ledger, stock];
+const MIGRATIONS: Migration[] = [plans, transactions, ledger, stock, keptBook];
 
 export const ROLLUPS = MIGRATIONS.flatMap((migration) => migration.rollups);
 

@@ -1,3 +1,12 @@
+import { AccountScreen } from '../../screens/account/AccountScreen';
 import type { Area } from '../area';
 
-export const account: Area = {};
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      Account: undefined;
+    }
+  }
+}
+
+export const account: Area = { pages: { Account: () => AccountScreen } };

@@ -1,0 +1,18 @@
+import { Button } from '../../components/Button';
+import { useLocale } from '../../i18n';
+import { backupJobStore } from '../../stores/backupJob';
+import { signInAndOfferRestore } from './backupActions';
+import { act } from './job';
+
+interface Props {
+  look?: 'primary' | 'secondary';
+  /** Runs once the user is signed in, and has restored the account's backup or turned it down. */
+  onSignedIn?: () => Promise<unknown>;
+}
+
+export function SignInButton({ look, onSignedIn }: Props) {
+  const { t } = useLocale();
+  const busy = backupJobStore((state) => state.busy);
+  const onPress = () => act(async () => (await signInAndOfferRestore()) && onSignedIn?.());
+  return <Button look={look} label={t('account.signIn')} disabled={busy} onPress={onPress} />;
+}

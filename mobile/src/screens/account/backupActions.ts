@@ -1,0 +1,88 @@
+import { API_LIMITS, SCHEMA_VERSION, type BackupInfo, type Session } from '@ledger/shared';
+import { currentLocale, type MessageKey } from '../../i18n';
+import { today } from '../../lib/clock';
+import { safeFileName } from '../../lib/fileName';
+import { stepOf, type Progress } from '../../lib/progress';
+import { Refusal } from '../../lib/refusal';
+import { pickFile, saveFile, shareFile, type OutgoingFile } from '../../platform/files';
+import { backUp, inspectCloud, packBook } from '../../services/backup';
+import { fromCloud, fromFile, fromKeptBook, restore, type Replacement } from '../../services/restore';
+import { withProgress } from '../../stores/backupJob';
+import { appBook, cloudOf, sessionStore } from '../../stores/session';
+import { reloadSettings } from '../../stores/settings';
+import { say } from './job';
+import { askToBackUp, askToRestore, summaryOf } from './questions';
+import { signIn } from './sessionActions';
+
+const currentSession = async () => sessionStore.getState().session ?? signIn();
+const inspect = (session: Session) =>
+  withProgress('account.connecting', () => inspectCloud(cloudOf(session)));
+
+export async function backUpNow(): Promise<void> {
+  const session = await currentSession();
+  if (!session) return;
+  const done = await withProgress('backup.working', (step) => backUp(cloudOf(session), askToBackUp, step));
+  if (done) say('backup.done');
+}
+
+async function replaceBook(work: (progress: Progress) => Promise<void>): Promise<void> {
+  await withProgress('restore.working', work);
+  await reloadSettings();
+  say('restore.done');
+}
+
+/** Asks before the download, which on a slow line is the long part. */
+async function restoreStored(session: Session, stored: BackupInfo): Promise<void> {
+  if (stored.schemaVersion > SCHEMA_VERSION) throw new Refusal('backup.newer');
+  if (!(await askToRestore('backup.cloud', summaryOf(stored)))) return;
+  await replaceBook(async (progress) => {
+    const replacement = await fromCloud(cloudOf(session), stepOf(progress, 0, 0.6));
+    if (replacement.stored?.etag !== stored.etag) throw new Refusal('backup.changedMeanwhile');
+    await restore(appBook, replacement, stepOf(progress, 0.6, 1));
+  });
+}
+
+export async function restoreFromCloud(): Promise<void> {
+  const session = await currentSession();
+  if (!session) return;
+  const { stored } = await inspect(session);
+  if (!stored) throw new Refusal('backup.none');
+  await restoreStored(session, stored);
+}
+
+/** Returns whether the user signed in. */
+export async function signInAndOfferRestore(): Promise<boolean> {
+  const session = await signIn();
+  if (!session) return false;
+  const { stored, foreign } = await inspect(session);
+  if (stored && foreign) await restoreStored(session, stored);
+  return true;
+}
+
+async function restoreLocal(source: MessageKey, read: (progress: Progress) => Promise<Replacement>) {
+  const replacement = await withProgress('restore.checking', read);
+  if (!(await askToRestore(source, replacement.snapshot.summary))) return;
+  await replaceBook((progress) => restore(appBook, replacement, progress));
+}
+
+export async function restoreFromFile(): Promise<void> {
+  const file = await pickFile();
+  if (!file) return;
+  if (file.size > API_LIMITS.compressedBytes) throw new Refusal('backup.tooLarge');
+  await restoreLocal('backup.file', async (progress) => fromFile(appBook, await file.bytes(), progress));
+}
+
+export const restoreKeptBook = (): Promise<void> =>
+  restoreLocal('restore.keptBook', (progress) => fromKeptBook(appBook, progress));
+
+async function backupFile(): Promise<OutgoingFile> {
+  const { bytes } = await withProgress('backup.working', (progress) => packBook(appBook, progress));
+  const name = safeFileName(`${currentLocale().t('common.appName')} ${today()}`, 'json.gz');
+  return { name, mimeType: 'application/gzip', content: bytes };
+}
+
+export async function saveBackupFile(): Promise<void> {
+  if (await saveFile(await backupFile())) say('backup.fileSaved');
+}
+
+export const shareBackupFile = async (): Promise<void> => shareFile(await backupFile());

@@ -1,0 +1,60 @@
+import { sql } from 'drizzle-orm';
+import type { Book, Db } from '../src/db/book';
+import { addRecord, RECORD_TYPES, setDeleted } from '../src/db/records';
+import { readSettings, writeSettings } from '../src/db/settings';
+import { KINDS } from '../src/db/snapshot/kinds';
+import { customerDraft, entryDraft, transactionDraft } from './drafts';
+
+/**
+ * Adds every kind of record, with optional fields both set and null, and `text` wherever a note goes.
+ * The book gains a balance of USD 69.50 and BDT −1,200, and dues of BDT 400.
+ */
+export async function addEveryRecord(db: Db, text = 'চাল · أرز · 🍚 "a" \\ \n\u0000 end'): Promise<void> {
+  const [date, currency] = ['2026-03-10', 'BDT'];
+  await writeSettings(db, { businessName: 'দোকান', businessAddress: text, weekStart: 6 });
+
+  const categoryId = await addRecord(db, 'categories', { name: 'Tea', kind: 'expense', preset: null });
+  const projectId = await addRecord(db, 'projects', { name: 'A', client: 'B', status: 'active', currency });
+  await addRecord(db, 'projects', { name: 'C', client: null, status: 'closed', currency });
+  const budget = { name: 'Budget', amount: 10_000, currency };
+  await addRecord(db, 'budgets', { ...budget, categoryId, period: 'monthly', start: null, end: null });
+  await addRecord(db, 'budgets', { ...budget, categoryId: null, period: 'custom', start: date, end: date });
+
+  for (const fields of [
+    { type: 'income', amount: 10_000, opening: true },
+    { amount: 3050, note: text },
+    { amount: 120_000, currency, categoryId, projectId },
+  ] as const) {
+    await addRecord(db, 'transactions', transactionDraft(fields));
+  }
+  await setDeleted(db, 'transactions', [await addRecord(db, 'transactions', transactionDraft())], true);
+
+  const details = { phone: '+880 1700-000000', note: text, language: 'bn', creditLimit: 1, remindedAt: 1 };
+  const customerId = await addRecord(db, 'customers', customerDraft({ name: 'রহিম', currency, ...details }));
+  await addRecord(db, 'customers', customerDraft({ archived: true }));
+  const sale = entryDraft(customerId, { amount: 70_000, description: text, promisedDate: '2026-04-01' });
+  const entryId = await addRecord(db, 'ledgerEntries', sale);
+  await addRecord(db, 'ledgerEdits', { ...sale, entryId, amount: 7000 });
+  const discount = entryDraft(customerId, { kind: 'payment', mark: 'discount', amount: 30_000 });
+  await addRecord(db, 'ledgerEntries', discount);
+
+  const product = { name: 'Rice', unit: 'kg', currency, quantity: 5500 };
+  const productId = await addRecord(db, 'products', { ...product, sku: 'R1', price: 80, lowStockAt: 1000 });
+  await addRecord(db, 'products', { ...product, sku: null, price: null, lowStockAt: null });
+  await addRecord(db, 'stockMoves', { productId, delta: -250, reason: text, date });
+}
+
+/** The settings and every stored column of every record, in order; read with no help from the backup code. */
+export function contentsOf(book: Book): Promise<Record<string, unknown>> {
+  return book.read(async (db) => {
+    const contents: Record<string, unknown> = { settings: [await readSettings(db)] };
+    for (const kind of KINDS) {
+      const rows = await db
+        .select()
+        .from(RECORD_TYPES[kind].table)
+        .orderBy(sql`seq`);
+      contents[kind] = rows.map((row) => ({ ...row, seq: undefined }));
+    }
+    return contents;
+  });
+}
