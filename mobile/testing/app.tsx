@@ -1,8 +1,7 @@
 import type { Settings } from '@ledger/shared';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { Modal, Platform } from 'react-native';
 import { App } from '../src/App';
-import { hideToast } from '../src/components/Toast';
 import type { Db } from '../src/db/book';
 import { connectToBook } from '../src/platform/sqlite';
 import { closeBook } from '../src/stores/book';
@@ -11,11 +10,7 @@ import { connect, startedBook } from './sqlite';
 // Screen tests run the whole app: real navigation, and real SQLite in place of the phone's.
 jest.mock('../src/platform/sqlite', () => ({ connectToBook: jest.fn() }));
 
-afterEach(async () => {
-  act(hideToast);
-  screen.unmount();
-  await closeBook();
-});
+afterEach(closeBook);
 
 /** Starts the app on this database, or on none that can be opened. */
 export function launch(connection: ReturnType<typeof connect> | Error): void {
@@ -37,17 +32,23 @@ export async function startApp(settings: Partial<Settings> = {}, fill?: (db: Db)
 }
 
 /** A screen's module is first run when it opens, which takes a while under Jest. */
-const PATIENT = { timeout: 30_000 };
+const PATIENT = { timeout: 10_000 };
 
-/** Taps the frontmost control with this label, once it is there. */
+/** The frontmost control with this label, once it is there: in the open sheet or dialog, if there is one. */
+const control = (label: string | RegExp) =>
+  waitFor(() => {
+    const modal = screen.UNSAFE_queryAllByType(Modal).at(-1);
+    return (modal ? within(modal) : screen).getAllByLabelText(label).at(-1)!;
+  }, PATIENT);
+
 export async function tap(label: string | RegExp): Promise<void> {
-  const controls = await screen.findAllByLabelText(label, {}, PATIENT);
-  await act(async () => fireEvent.press(controls.at(-1)!));
+  const found = await control(label);
+  await act(async () => fireEvent.press(found));
 }
 
 export async function type(label: string, text: string): Promise<void> {
-  const fields = await screen.findAllByLabelText(label, {}, PATIENT);
-  await act(async () => fireEvent.changeText(fields.at(-1)!, text));
+  const found = await control(label);
+  await act(async () => fireEvent.changeText(found, text));
 }
 
 /** Picks from the platform's picker: a dialog on Android, a wheel with Done on iOS. */

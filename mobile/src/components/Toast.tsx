@@ -1,3 +1,4 @@
+import { useLayoutEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastManager, { Toast } from 'toastify-react-native';
@@ -47,6 +48,8 @@ const config = {
 
 /** Shows what `showToast` says, above the "+" so that the next entry need not wait. The app has one. */
 export function ToastHost() {
+  // The library leaves its timer running when it is unmounted.
+  useLayoutEffect(() => hideToast, []);
   const bottomOffset = useSafeAreaInsets().bottom + size.tabBar + CLEAR_OF_ADD_BUTTON;
   return (
     <ToastManager
