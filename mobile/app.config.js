@@ -4,19 +4,22 @@ const path = require('node:path');
 
 const LOCALES = path.join(__dirname, 'src/i18n/locales');
 
+/** A language is one JSON file, or a folder of them. */
+function read(entry) {
+  if (entry.endsWith('.json')) return require(path.join(LOCALES, entry));
+  return { ...read(`${entry}/common.json`), ...read(`${entry}/lock.json`) };
+}
+
 const messages = Object.fromEntries(
-  readdirSync(LOCALES).map((entry) => [
-    path.basename(entry, '.json'),
-    require(path.join(LOCALES, entry, entry.endsWith('.json') ? '' : 'lock.json')),
-  ]),
+  readdirSync(LOCALES).map((entry) => [path.basename(entry, '.json'), read(entry)]),
 );
 
 const iosTexts = (texts) => ({
-  CFBundleDisplayName: texts['system.appName'],
+  CFBundleDisplayName: texts['common.appName'],
   NSContactsUsageDescription: texts['system.contactsReason'],
   NSFaceIDUsageDescription: texts['system.faceIdReason'],
 });
-const androidTexts = (texts) => ({ app_name: texts['system.appName'] });
+const androidTexts = (texts) => ({ app_name: texts['common.appName'] });
 
 const locales = Object.fromEntries(
   Object.entries(messages).map(([code, texts]) => [
@@ -29,7 +32,7 @@ if (messages.id) locales.in = { android: androidTexts(messages.id) };
 
 module.exports = ({ config }) => ({
   ...config,
-  name: messages.en['system.appName'],
+  name: messages.en['common.appName'],
   locales,
   ios: { ...config.ios, infoPlist: { ...iosTexts(messages.en), CFBundleAllowMixedLocalizations: true } },
 });

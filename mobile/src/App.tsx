@@ -15,6 +15,7 @@ import { useLocale } from './i18n';
 import { RootNavigator } from './navigation/RootNavigator';
 import { describePage } from './platform/host';
 import { KeyboardProvider } from './platform/keyboard';
+import { LockGate } from './screens/lock/LockGate';
 import { OnboardingScreen } from './screens/onboarding/OnboardingScreen';
 import { settingsStore, useSettings } from './stores/settings';
 import { SchemeContext } from './theme';
@@ -56,7 +57,9 @@ export function App() {
               {startUp.state === 'failed' ? (
                 <Failure failed="error.cannotOpen" error={startUp.error} onRetry={startUp.retry} />
               ) : (
-                <OpenBook />
+                <LockGate>
+                  <OpenBook />
+                </LockGate>
               )}
             </Themed>
           )}

@@ -5,6 +5,7 @@ import { useLocale } from '../i18n';
 import { readAmount } from '../lib/amount';
 import { Refusal } from '../lib/refusal';
 import { radius, size, space, themedStyles, useColors } from '../theme';
+import { MOST_SCALE } from '../theme/type';
 import { Card } from './Card';
 import { useCurrencyOptions } from './CurrencyField';
 import { FieldError, TextField, type TextFieldProps } from './Field';
@@ -75,6 +76,7 @@ export function AmountCard({ label, value, onChange, error, currency, onCurrency
             value={value}
             onChangeText={onChange}
             inputMode="decimal"
+            maxFontSizeMultiplier={MOST_SCALE.amount}
             autoFocus={input.autoFocus}
             onSubmitEditing={input.onSubmit}
             placeholder={digits(0)}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocale } from '../i18n';
+import { useLockStatus } from '../stores/appLock';
 import { radius, size, space, themedStyles } from '../theme';
 import { IconButton } from './Button';
 import { Direction, Line } from './Layout';
@@ -16,8 +17,11 @@ interface Props {
 /** A dimmed layer over the whole app. A tap beside its content, or the back button, closes it. */
 export function Overlay({ title, onClose, children, style }: Props & { style: StyleProp<ViewStyle> }) {
   const styles = useStyles();
+  // A modal is a window of its own, which the app lock's screen does not cover.
+  const lock = useLockStatus();
   return (
     <Modal
+      visible={lock !== 'locked'}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -25,7 +29,7 @@ export function Overlay({ title, onClose, children, style }: Props & { style: St
       onRequestClose={onClose}
     >
       <Direction>
-        <View style={[styles.scrim, style]}>
+        <View style={[styles.scrim, style, lock === 'away' && styles.unseen]}>
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
           {children}
         </View>
@@ -61,6 +65,7 @@ export function Sheet({ title, onClose, children, list }: Props & { list?: boole
 
 const useStyles = themedStyles((colors) => ({
   scrim: { flex: 1, alignItems: 'center', backgroundColor: colors.scrim },
+  unseen: { opacity: 0 },
   sheet: {
     width: '100%',
     maxWidth: size.page,

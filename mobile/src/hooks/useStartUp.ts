@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { loadFonts } from '../platform/fonts';
 import { keepStorage, restart } from '../platform/host';
+import { loadLock } from '../stores/appLock';
 import { fallBackToDeviceSettings, reloadSettings } from '../stores/settings';
 import { followClock } from '../stores/today';
 
@@ -13,7 +14,7 @@ export function useStartUp(): StartUp {
   useEffect(() => {
     async function open() {
       try {
-        await Promise.all([reloadSettings(), loadFonts()]);
+        await Promise.all([reloadSettings(), loadLock(), loadFonts()]);
         keepStorage();
         setStartUp({ state: 'open' });
       } catch (error) {

@@ -11,6 +11,7 @@ test.each([
   ['उधार बाकी है।', ['devanagari:उधार बाकी है।']],
   ['র\u200d্যাব', ['bengali:র\u200d্যাব']],
   ['ملف PDF جاهز', ['arabic:ملف', 'latin: PDF ', 'arabic:جاهز']],
+  ['\u2068\u200f١٢٠\u00a0ر.س.\u200f\u2069', ['arabic:\u2068\u200f١٢٠\u00a0ر.س.\u200f\u2069']],
   ['৳1,200', ['bengali:৳', 'latin:1,200']],
   ['1\u202f200 ₫', ['latin:1', 'signs:\u202f', 'latin:200 ', 'signs:₫']],
 ])('each part of “%s” gets the font of its script', (text, runs) => {

@@ -27,7 +27,7 @@ const OTHER_SCRIPTS = Object.keys(RANGES) as OtherScript[];
 const WRITTEN_SCRIPTS: Script[] = ['arabic', 'bengali', 'devanagari', 'tamil'];
 
 /** False for the fonts that only lend a sign. */
-export const isWritten = (script: Script): boolean => WRITTEN_SCRIPTS.includes(script);
+const isWritten = (script: Script): boolean => WRITTEN_SCRIPTS.includes(script);
 
 const rangesOf = (script: OtherScript) =>
   isWritten(script) ? `${RANGES[script]} ${FOLLOWERS}` : RANGES[script];
@@ -37,12 +37,14 @@ const characterClass = (ranges: string) => `[${ranges.replace(/\w{4}/g, '\\u$&')
 export const unicodeRange = (script: Script): string =>
   script === 'latin' ? 'U+0-10FFFF' : `U+${rangesOf(script).replace(/ /g, ',U+')}`;
 
-// Spaces and plain punctuation between a script's words stay in its run, so that a sentence is one run.
+const DIRECTION_MARK = characterClass('200E-200F 202A-202E 2066-2069');
+
+// Spaces, plain punctuation and direction marks stay in the run around them, so that a sentence is one run.
 function runPattern(script: OtherScript): string {
   const first = characterClass(RANGES[script]);
-  return isWritten(script)
-    ? `(${first}(?:[ ,.:/-]{0,3}${characterClass(rangesOf(script))})*)`
-    : `(${first}+)`;
+  if (!isWritten(script)) return `(${first}+)`;
+  const next = `[ \\u00a0,.:/-]{0,3}(?:${characterClass(rangesOf(script))}|${DIRECTION_MARK})`;
+  return `(${DIRECTION_MARK}{0,4}${first}(?:${next})*)`;
 }
 
 const RUN = new RegExp(OTHER_SCRIPTS.map(runPattern).join('|'), 'g');

@@ -87,14 +87,14 @@ test.each(LANGUAGES)(
     const texts = (await messages()).default;
     const androidCode = code === 'id' ? 'in' : code.replace('-', '+');
     const android = read(`${MAIN}/res/values-b+${androidCode}/strings.xml`).replaceAll('\\', '');
-    expect(android).toContain(texts['system.appName']);
+    expect(android).toContain(texts['common.appName']);
     expect(read(`ios/Ledger/Supporting/${code}.lproj/InfoPlist.strings`).split('\n')).toEqual([
-      `CFBundleDisplayName = "${texts['system.appName']}";`,
+      `CFBundleDisplayName = "${texts['common.appName']}";`,
       `NSContactsUsageDescription = "${texts['system.contactsReason']}";`,
       `NSFaceIDUsageDescription = "${texts['system.faceIdReason']}";`,
     ]);
     // Expo does not escape a straight quote, which would end the string.
-    for (const key of ['system.appName', 'system.contactsReason', 'system.faceIdReason']) {
+    for (const key of ['common.appName', 'system.contactsReason', 'system.faceIdReason']) {
       expect(texts[key]).toMatch(/^[^"\\]+$/);
     }
   },

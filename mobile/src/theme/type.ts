@@ -6,7 +6,12 @@ const LATIN_LEADING = 1.3;
 const LEAST_NON_LATIN_SIZE = 13;
 
 /** Large sizes are legible already, and five tabs share one row, so these follow the text size setting only so far. */
-const MOST_SCALE: Partial<Record<TextVariant, number>> = { amount: 1.2, balance: 1.2, title: 1.3, tab: 1.15 };
+export const MOST_SCALE: Partial<Record<TextVariant, number>> = {
+  amount: 1.2,
+  balance: 1.2,
+  title: 1.3,
+  tab: 1.15,
+};
 
 export function typeMetrics(variant: TextVariant, script: Script) {
   const { size, weight } = typeScale[variant];

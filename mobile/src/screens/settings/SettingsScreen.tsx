@@ -11,6 +11,7 @@ import { Text } from '../../components/Text';
 import { useSetting } from '../../hooks/useSetting';
 import { useLocale } from '../../i18n';
 import { useSettings } from '../../stores/settings';
+import { LockSetting } from '../lock/LockSetting';
 import { CountryField, DateFormatField, DigitsField, WeekStartField } from './FormatFields';
 
 export function SettingsScreen() {
@@ -47,6 +48,7 @@ export function SettingsScreen() {
         end="next"
         onPress={() => navigation.navigate('BusinessForm')}
       />
+      <LockSetting />
       <Text variant="caption" tone="inkSoft" align="center">
         {t('settings.version', { version: digits(Constants.expoConfig?.version ?? '') })}
       </Text>
