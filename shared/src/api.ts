@@ -8,6 +8,8 @@ export const API_LIMITS = {
   unpackedBytes: 256 * MIB,
   /** How long after signing in a session may delete its account. */
   recentSignInMs: 5 * 60_000,
+  /** How long the app waits on a call that makes no progress. */
+  stallMs: 15_000,
 } as const;
 
 /** Every error code of the API, with its HTTP status. */

@@ -1,6 +1,5 @@
+import { API_LIMITS } from '@ledger/shared';
 import { BackendFailure, type OnProgress } from './backend';
-
-const STALL_MS = 15_000;
 
 export interface Exchange {
   method: 'GET' | 'HEAD' | 'POST' | 'PUT' | 'DELETE';
@@ -25,7 +24,7 @@ export function exchange(url: string, request: Exchange): Promise<XMLHttpRequest
       stall = setTimeout(() => {
         fail();
         xhr.abort();
-      }, STALL_MS);
+      }, API_LIMITS.stallMs);
     };
     const reportTo = (listener?: OnProgress) => (event: ProgressEvent) => {
       restartTimer();

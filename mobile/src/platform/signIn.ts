@@ -1,4 +1,4 @@
-import type { AppPlatform, Credential, SignInProvider } from '@ledger/shared';
+import { API_LIMITS, type AppPlatform, type Credential, type SignInProvider } from '@ledger/shared';
 import { applicationId } from 'expo-application';
 import { AuthRequest, exchangeCodeAsync, Prompt, ResponseType } from 'expo-auth-session';
 import { randomUUID } from 'expo-crypto';
@@ -9,6 +9,17 @@ import { Platform } from 'react-native';
 maybeCompleteAuthSession();
 
 export const appPlatform = Platform.OS as AppPlatform;
+
+/** The library's request has no timeout of its own, and would leave the screen waiting for ever. */
+function inTime<T>(request: Promise<T>): Promise<T> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error('The sign-in provider did not answer')),
+      API_LIMITS.stallMs,
+    );
+    request.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
 
 /**
  * Lets the person choose an account; null if they back out.
@@ -36,7 +47,7 @@ export async function askForCredential(provider: SignInProvider): Promise<Creden
   if (tokenEndpoint) {
     const extraParams = { code_verifier: request.codeVerifier! };
     const grant = { clientId, redirectUri, code: result.params.code!, extraParams };
-    idToken = (await exchangeCodeAsync(grant, { tokenEndpoint })).idToken;
+    idToken = (await inTime(exchangeCodeAsync(grant, { tokenEndpoint }))).idToken;
   }
   if (!idToken) throw new Error('The sign-in provider sent no ID token');
   return { idToken, nonce };
