@@ -1,0 +1,72 @@
+import type { LedgerEntry } from '@ledger/shared';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useLocale } from '../i18n';
+import { balanceText, entryName } from '../i18n/ledger';
+import { effectOf } from '../lib/dues';
+import { Amount } from './Amount';
+import { Disc, Row } from './Row';
+import { Text } from './Text';
+
+type Entry = Pick<LedgerEntry, 'id' | 'kind' | 'mark' | 'amount' | 'description' | 'promisedDate'>;
+
+interface Props {
+  /** With a `balance`, the running balance stands beneath the amount. */
+  entry: Entry & { edited?: boolean; balance?: number };
+  currency: string;
+  /** For lists of several customers' entries. */
+  customerName?: string;
+  /** The day in words, for lists that have no day headers. */
+  day?: string;
+  /** Marks what a search matched. */
+  highlight?: (text: string) => ReactNode;
+  /** While several rows are being picked: whether this one is, and what a tap does in place of editing. */
+  selection?: { selected: boolean; toggle: () => void };
+}
+
+function discOf({ kind, mark }: Entry) {
+  if (mark) return { icon: mark === 'opening' ? 'history' : 'category', tone: 'actionInk' } as const;
+  return kind === 'credit'
+    ? ({ icon: 'ledger', tone: 'lossInk' } as const)
+    : ({ icon: 'wallet', tone: 'gainInk' } as const);
+}
+
+export function EntryRow({ entry, currency, customerName, day, highlight = String, selection }: Props) {
+  const locale = useLocale();
+  const { t, money } = locale;
+  const navigation = useNavigation();
+
+  const [title = '', ...details] = [
+    customerName,
+    entry.description,
+    entryName(locale, entry),
+    day,
+    entry.promisedDate && t('ledger.promisedFor', { day: locale.day(entry.promisedDate) }),
+    entry.edited && t('ledger.edited'),
+  ].filter((part): part is string => !!part);
+  const effect = effectOf(entry);
+  const balance = entry.balance === undefined ? null : balanceText(locale, entry.balance, currency);
+  const figures = [money(effect, currency, { signed: true }), balance && t('ledger.balanceIs', { balance })];
+
+  return (
+    <Row
+      title={highlight(title)}
+      caption={details.length > 0 && highlight(details.join(' · '))}
+      label={[title, ...details, ...figures].filter(Boolean).join(', ')}
+      leading={selection?.selected ? <Disc icon="check" /> : <Disc {...discOf(entry)} />}
+      trailing={
+        <>
+          <Amount value={effect} currency={currency} signed tone={effect < 0 ? 'gainInk' : 'ink'} />
+          {balance && (
+            <Text variant="caption" tone="inkSoft" align="end">
+              {balance}
+            </Text>
+          )}
+        </>
+      }
+      role={selection ? 'checkbox' : 'button'}
+      aria-checked={selection?.selected}
+      onPress={selection?.toggle ?? (() => navigation.navigate('EntryForm', { id: entry.id }))}
+    />
+  );
+}
