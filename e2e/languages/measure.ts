@@ -16,9 +16,13 @@ export interface Shown {
 function measureInPage(): Shown[] {
   const SLACK = 1.5;
   const root = [...document.querySelectorAll('[aria-modal="true"]')].at(-1) ?? document.body;
+  // Screens beneath the top one are hidden from screen readers, but so is small text that a label repeats.
+  const beneath = [...root.querySelectorAll('[aria-hidden="true"]')].filter(
+    ({ clientHeight }) => clientHeight > innerHeight / 2,
+  );
   const onTop = (selector: string) =>
     [...root.querySelectorAll<HTMLElement>(selector)].filter(
-      (element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]'),
+      (element) => element.checkVisibility() && !beneath.some((screen) => screen.contains(element)),
     );
   const pokesSideways = (inner: DOMRect, outer: DOMRect) =>
     inner.left < outer.left - SLACK || inner.right > outer.right + SLACK;
@@ -92,7 +96,7 @@ function measureInPage(): Shown[] {
 
 export const measureTexts = (page: Page): Promise<Shown[]> => page.evaluate(measureInPage);
 
-/** An element's visible characters as they stand on the screen, from left to right. */
+/** An element's visible characters as they stand on the screen: line by line, from left to right. */
 export const fromLeftToRight = (locator: Locator): Promise<string> =>
   locator.evaluate((element) => {
     const characters = [];
@@ -102,11 +106,12 @@ export const fromLeftToRight = (locator: Locator): Promise<string> =>
         const range = new Range();
         range.setStart(node, index);
         range.setEnd(node, index + character.length);
-        characters.push({ character, left: range.getBoundingClientRect().left });
+        const { left, top, height } = range.getBoundingClientRect();
+        characters.push({ character, left, middle: top + height / 2, height });
       }
     }
     return characters
-      .sort((a, b) => a.left - b.left)
+      .sort((a, b) => (Math.abs(a.middle - b.middle) > a.height / 2 ? a.middle - b.middle : a.left - b.left))
       .map(({ character }) => character)
       .join('');
   });

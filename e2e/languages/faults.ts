@@ -1,0 +1,32 @@
+import type { Locale } from '../../mobile/src/i18n/locale';
+import type { MessageKey } from '../../mobile/src/i18n/messages';
+import type { Shown } from './measure';
+
+const INVISIBLE = /\p{Cf}/gu;
+/** Digits that belong to a name and keep their script: R-25, UTF-8, ledger-2027.csv. */
+const NAME_WITH_DIGITS = /[A-Za-z][-_.]?\d[\w.-]*/g;
+/** The digits setting shows one sample of each choice. */
+const DIGITS_SAMPLE = /^(123|١٢٣|۱۲۳|१२३|১২৩|௧௨௩)$/;
+
+/** What is wrong with the room that a text has. Enlarged text may break words, but never a number. */
+export function layoutFaults({ text, overflows, cut = [], broken = [] }: Shown, enlarged: boolean): string[] {
+  const split = enlarged ? broken.filter((word) => /\p{N}/u.test(word)) : broken;
+  return [
+    overflows && `"${text}" overflows`,
+    cut.length > 0 && `"${text}" is cut off at "${cut[0]}"`,
+    split.length > 0 && `"${text}" breaks inside "${split[0]}"`,
+  ].filter((fault) => typeof fault === 'string');
+}
+
+/** What is wrong with a text's wording in this locale. */
+export function wordingFaults(shown: Shown, locale: Locale, english: Locale): string[] {
+  const text = shown.text.replace(INVISIBLE, '');
+  const ownDigits = locale.digits('0123456789');
+  const digits = DIGITS_SAMPLE.test(text) ? [] : [...text.replace(NAME_WITH_DIGITS, '').matchAll(/\p{Nd}/gu)];
+  return [
+    text.match(/[a-z]+\.[a-z.]*[a-z]/gi)?.some((word) => english.t(word as MessageKey) !== word) &&
+      `"${text}" holds a raw key`,
+    /\{\w+\}|\bundefined\b|\bNaN\b|\[object /.test(text) && `"${text}" holds an unfilled value`,
+    digits.some(([digit]) => !ownDigits.includes(digit)) && `"${text}" is not in the digits ${ownDigits}`,
+  ].filter((fault) => typeof fault === 'string');
+}
