@@ -1,4 +1,4 @@
-import { ReadableStream } from 'node:stream/web';
+import { ReadableStream as NodeStream } from 'node:stream/web';
 import { BACKUP_HEADERS, type BackupInfo } from '@ledger/shared';
 import { Hono, type HonoRequest } from 'hono';
 import { userExists } from '../db/accounts';
@@ -56,7 +56,7 @@ export const backupRoutes = new Hono<ApiEnv>()
         c.env.outgoing.destroy();
       }
     }
-    return c.body(ReadableStream.from(download(backup)), 200, headers);
+    return c.body(NodeStream.from(download(backup)) as ReadableStream, 200, headers);
   })
 
   .put('/backup', signedIn, async (c) => {
