@@ -11,7 +11,9 @@ async function seriousViolations(page) {
   );
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html}`));
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html}`.replace(/\s+/g, ' ')),
+    );
 }
 
 for (const screen of SCREENS) {

@@ -26,20 +26,28 @@ export const smallTargets = (page: Page): Promise<string[]> =>
 export const overflowingText = (page: Page): Promise<string[]> =>
   page.locator('[dir]:visible:not([aria-hidden="true"] *)').evaluateAll((elements) =>
     elements.flatMap((element) => {
-      const { textOverflow } = getComputedStyle(element);
-      if (![...element.childNodes].some((node) => node instanceof Text) || textOverflow === 'ellipsis')
-        return [];
+      const texts = [...element.childNodes].filter((node) => node instanceof Text);
+      if (texts.length === 0 || getComputedStyle(element).textOverflow === 'ellipsis') return [];
 
-      const range = document.createRange();
-      range.selectNodeContents(element);
-      const text = range.getBoundingClientRect();
       let slides = false;
       for (let outer = element.parentElement; outer; outer = outer.parentElement) {
         slides ||= outer.scrollWidth > outer.clientWidth && getComputedStyle(outer).overflowX === 'auto';
       }
       const control = element.closest('button, a, [tabindex="0"]')?.getBoundingClientRect();
-      const offScreen = !slides && (text.left < -1 || text.right > innerWidth + 1);
-      const offControl = control && (text.left < control.left - 1 || text.right > control.right + 1);
-      return offScreen || offControl ? element.textContent : [];
+      const bounds = [control, !slides && { left: 0, right: innerWidth }].filter((box) => !!box);
+
+      // Word by word, since the space that ends a line hangs outside it, unseen.
+      const words = texts.flatMap((text) =>
+        [...text.data.matchAll(/\S+/g)].map(({ 0: word, index }) => {
+          const range = new Range();
+          range.setStart(text, index);
+          range.setEnd(text, index + word.length);
+          return range.getBoundingClientRect();
+        }),
+      );
+      const fits = words.every(({ left, right }) =>
+        bounds.every((box) => left >= box.left - 1 && right <= box.right + 1),
+      );
+      return fits ? [] : element.textContent;
     }),
   );

@@ -1,0 +1,109 @@
+import { sql } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import { seedBook } from '../bench/seededBook';
+import type { Book, Db } from '../mobile/src/db/book';
+import { deleteCategory } from '../mobile/src/db/categories';
+import { deleteCustomer } from '../mobile/src/db/customers';
+import { addEntries, changeEntry } from '../mobile/src/db/ledgerEntries';
+import * as plans from '../mobile/src/db/migrations/001-plans';
+import * as transactions from '../mobile/src/db/migrations/002-transactions';
+import { createRollup } from '../mobile/src/db/migrations/rollup';
+import { addRecord, changeRecord, getRecord, setDeleted } from '../mobile/src/db/records';
+import { listReferences } from '../mobile/src/db/snapshot/kinds';
+import { snapshotOfParts } from '../mobile/src/db/snapshot/read';
+import { captureBook } from '../mobile/src/db/snapshot/write';
+import { unwatched } from '../mobile/src/lib/progress';
+import { fromKeptBook, restore } from '../mobile/src/services/restore';
+import { entryDraft, transactionDraft } from '../mobile/testing/drafts';
+import { connect, startedBook } from '../mobile/testing/sqlite';
+import { seededRandom, type Random } from '../scripts/random';
+
+/** One thing that a user does, and is told is saved. */
+export type Step = (book: Book) => Promise<unknown>;
+
+/** Opening the book comes before the first step. The same seed gives the same book and the same steps. */
+export interface Job {
+  createBook(file: string, seed: number): Promise<void>;
+  steps(seed: number): Promise<Step[]>;
+}
+
+async function seeded(size: number, seed: number, file?: string): Promise<Book> {
+  const book = await startedBook({}, connect(file));
+  await book.write(seedBook, { size, seed, shape: 'ordinary' });
+  return book;
+}
+
+const createSeededBook = async (file: string, seed: number) => (await seeded(500, seed, file)).close();
+
+async function anyId(db: Db, random: Random, table: string, where = 'deleted = 0'): Promise<string> {
+  return random.pick(
+    await db.values<[string]>(sql.raw(`SELECT id FROM ${table} WHERE ${where} ORDER BY seq`)),
+  )[0];
+}
+
+const anyAmount = (random: Random) => 1 + random.below(100_000);
+const LONG_NOTE = 'ধার '.repeat(100);
+
+/** Writes of one statement and of several. */
+const WRITES: ((db: Db, random: Random) => Promise<unknown>)[] = [
+  (db, random) =>
+    addRecord(db, 'transactions', transactionDraft({ amount: anyAmount(random), note: LONG_NOTE })),
+  async (db, random) =>
+    changeRecord(db, 'transactions', await anyId(db, random, 'transactions'), { amount: anyAmount(random) }),
+  async (db, random) => setDeleted(db, 'transactions', [await anyId(db, random, 'transactions')], true),
+  async (db, random) => {
+    const sale = entryDraft(await anyId(db, random, 'customers'), { amount: anyAmount(random) });
+    return addEntries(db, [sale, { ...sale, kind: 'payment', amount: anyAmount(random) }]);
+  },
+  async (db, random) => {
+    const entry = (await getRecord(db, 'ledgerEntries', await anyId(db, random, 'ledger_entries')))!;
+    return changeEntry(db, entry.id, entryDraft(entry.customerId, { amount: anyAmount(random) }));
+  },
+  async (db, random) => deleteCustomer(db, await anyId(db, random, 'customers')),
+  async (db, random) => deleteCategory(db, await anyId(db, random, 'categories', 'TRUE')),
+];
+const ROUNDS = 8;
+
+const writing: Job = {
+  createBook: createSeededBook,
+  steps: async (seed) =>
+    Array.from({ length: ROUNDS * WRITES.length }, (_item, index) => {
+      return (book) => book.write(WRITES[index % WRITES.length]!, seededRandom(seed + index));
+    }),
+};
+
+/** Restores a larger book, then undoes that. */
+const restoring: Job = {
+  createBook: createSeededBook,
+  async steps(seed) {
+    const other = await seeded(1500, seed + 1);
+    const { parts } = await other.read(captureBook, randomUUID());
+    const snapshot = await snapshotOfParts(parts, await other.read(listReferences), unwatched);
+    return [
+      (book) => restore(book, { snapshot }, unwatched),
+      async (book) => restore(book, await fromKeptBook(book, unwatched), unwatched),
+    ];
+  },
+};
+
+/** Opens a book that has transactions, and has had only the first two migrations. */
+const migrating: Job = {
+  async createBook(file, seed) {
+    const current = `${file}.current`;
+    await createSeededBook(current, seed);
+    const old = connect(file);
+    for (const { statements, rollups } of [plans, transactions]) {
+      await old.exec([statements, ...rollups.map(createRollup)].join('\n'));
+    }
+    await old.values('ATTACH ? AS current', [current]);
+    for (const table of ['settings', 'categories', 'projects', 'budgets', 'transactions']) {
+      await old.exec(`INSERT INTO ${table} SELECT * FROM current.${table}`);
+    }
+    await old.exec('PRAGMA user_version = 2');
+    await old.close();
+  },
+  steps: async () => [],
+};
+
+export const JOBS = { writing, restoring, migrating };
+export type JobName = keyof typeof JOBS;
