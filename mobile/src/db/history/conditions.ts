@@ -6,7 +6,7 @@ type Condition = SQL | false | '' | undefined;
 
 function joined(conditions: Condition[], operator: 'AND' | 'OR'): SQL {
   const given = conditions.filter((condition): condition is SQL => Boolean(condition));
-  return sql`(${sql.join(given, sql.raw(` ${operator} `))})`;
+  return given.length === 1 && given[0] ? given[0] : sql`(${sql.join(given, sql.raw(` ${operator} `))})`;
 }
 export const allOf = (conditions: Condition[]): SQL => joined(conditions, 'AND');
 
@@ -25,9 +25,12 @@ function matchesWord(source: Source<unknown>, word: SearchWord): SQL {
   );
 }
 
-function matchesTerm(source: Source<unknown>, { words, dates }: SearchTerm): SQL {
+function matchesTerm(source: Source<unknown>, { words, readings = [] }: SearchTerm): SQL {
   const asWords = allOf(words.map((word) => matchesWord(source, word)));
-  return dates ? joined([onDates(dates), asWords], 'OR') : asWords;
+  const asRead = readings.map(({ dates, amount }) =>
+    allOf([amount && inRange(amount), dates && onDates(dates)]),
+  );
+  return joined([...asRead, asWords], 'OR');
 }
 
 /** All that the filter asks of a row but its period, the cheapest test first. */

@@ -1,27 +1,33 @@
 import { sql, type SQL } from 'drizzle-orm';
-import { ALL_TIME, monthOf } from '../../lib/days';
+import { ALL_TIME, monthOf, type Day } from '../../lib/days';
 import { picksRows, type BookName, type HistoryFilter } from '../../lib/history/filter';
 import { isWholeMonths } from '../../lib/history/periods';
 import type { KeyedTotals, Totals } from '../../lib/history/totals';
 import type { Db } from '../book';
 import { allOf, conditionsOf, onDates } from './conditions';
-import { SOURCES, type Source } from './sources';
+import { among, SOURCES, type Source } from './sources';
 
 /** `group` is the category, or in the business book the customer. */
 type Grouping = 'all' | 'day' | 'month' | 'group';
 
-function fromRecords(source: Source<unknown>, filter: HistoryFilter, by: Grouping): SQL {
+/** `days` takes the place of a period when the days lie far apart, as those of a page of search results do. */
+type Selection = HistoryFilter & { days?: Day[] };
+
+const during = ({ days, period }: Selection) =>
+  days ? sql`date IN ${among(days)}` : period && onDates(period);
+
+function fromRecords(source: Source<unknown>, filter: Selection, by: Grouping): SQL {
   const key = { all: "''", day: 'date', month: 'substr(date, 1, 7)', group: source.group }[by];
   const select = `SELECT ${key}, ${source.currency}, count(*), ${source.sums} FROM ${source.table(filter)}`;
-  const where = allOf([filter.period && onDates(filter.period), ...conditionsOf(source, filter)]);
+  const where = allOf([during(filter), ...conditionsOf(source, filter)]);
   return sql`${sql.raw(select)} WHERE ${where}`;
 }
 
 /** Null when no table of kept totals can answer. */
-function fromKeptTotals(source: Source<unknown>, filter: HistoryFilter, by: Grouping): SQL | null {
+function fromKeptTotals(source: Source<unknown>, filter: Selection, by: Grouping): SQL | null {
   if (picksRows(filter)) return null;
-  const { period = ALL_TIME, currency } = filter;
-  const monthly = by !== 'day' && isWholeMonths(period);
+  const { period = ALL_TIME, days, currency } = filter;
+  const monthly = by !== 'day' && !days && isWholeMonths(period);
   const table = by === 'group' ? monthly && source.kept.group : source.kept[monthly ? 'month' : 'day'];
   if (!table) return null;
 
@@ -32,19 +38,17 @@ function fromKeptTotals(source: Source<unknown>, filter: HistoryFilter, by: Grou
     group: 'categoryId',
   }[by];
   const select = sql.raw(`SELECT ${key}, currency, sum(count), ${source.keptSums} FROM ${table}`);
-  const during = monthly
+  const when = monthly
     ? sql`month BETWEEN ${monthOf(period.from)} AND ${monthOf(period.to)}`
-    : onDates(period);
-  return currency
-    ? sql`${select} WHERE ${during} AND currency = ${currency}`
-    : sql`${select} WHERE ${during}`;
+    : during({ period, days });
+  return sql`${select} WHERE ${allOf([when, currency && sql`currency = ${currency}`])}`;
 }
 
 /** The totals of every row that passes the filter, in order of key and then of currency. */
 export async function totalsBy(
   db: Db,
   book: BookName,
-  filter: HistoryFilter,
+  filter: Selection,
   by: Grouping,
 ): Promise<KeyedTotals[]> {
   const source = SOURCES[book];

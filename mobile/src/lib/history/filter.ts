@@ -27,10 +27,17 @@ export interface SearchWord {
   amount?: AmountRange;
 }
 
-/** Matches a row that lies in its dates, or that matches each of its words. */
+/** What some words mean apart from their letters. It has one part or both, and a row must match each. */
+export interface Reading {
+  dates?: Dates;
+  amount?: AmountRange;
+}
+
+/** Matches a row that matches each of its words, or one of its readings, so that neither hides the other. */
 export interface SearchTerm {
   words: SearchWord[];
-  dates?: Dates;
+  /** The likeliest first. */
+  readings?: Reading[];
 }
 
 /** A row must pass every part that is given. */

@@ -1,5 +1,45 @@
-import { monthOf, monthPeriod, type Period } from '../days';
+import {
+  ALL_TIME,
+  dayPeriod,
+  isWithin,
+  monthOf,
+  monthPeriod,
+  shiftDay,
+  shiftMonth,
+  weekPeriod,
+  yearOf,
+  yearPeriod,
+  type Day,
+  type Period,
+} from '../days';
+
+export type Unit = 'day' | 'month';
 
 /** Whether the period runs from the first day of a month to the last day of one. */
 export const isWholeMonths = ({ from, to }: Period): boolean =>
   from.endsWith('-01') && to === monthPeriod(monthOf(to)).to;
+
+export const samePeriod = (a: Period, b: Period): boolean => a.from === b.from && a.to === b.to;
+
+/** The day itself, or its month. */
+export const periodAround = (day: Day, unit: Unit): Period =>
+  unit === 'day' ? dayPeriod(day) : monthPeriod(monthOf(day));
+
+/** The day that is some days or months away; in a month, its first. It stays put at the ends of the calendar. */
+export function stepFrom(day: Day, unit: Unit, steps: number): Day {
+  const reached = unit === 'day' ? shiftDay(day, steps) : `${shiftMonth(monthOf(day), steps)}-01`;
+  return isWithin(reached, ALL_TIME) ? reached : day;
+}
+
+/** The periods that have a name, both in search and in the list of presets. */
+export const namedPeriods = (today: Day, weekStart: number) => ({
+  today: dayPeriod(today),
+  yesterday: dayPeriod(shiftDay(today, -1)),
+  thisWeek: weekPeriod(today, weekStart),
+  lastWeek: weekPeriod(shiftDay(today, -7), weekStart),
+  thisMonth: periodAround(today, 'month'),
+  lastMonth: periodAround(stepFrom(today, 'month', -1), 'month'),
+  thisYear: yearPeriod(yearOf(today)),
+  lastYear: yearPeriod(yearOf(today) - 1),
+});
+export type PeriodName = keyof ReturnType<typeof namedPeriods>;

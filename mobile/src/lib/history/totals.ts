@@ -17,7 +17,18 @@ export interface KeyedTotals extends Totals {
   key: string;
 }
 
+export const NO_TOTALS = { count: 0, plus: 0, minus: 0, reduced: 0, opening: 0 };
+
 export const netOf = ({ plus, minus, reduced }: Totals): number => plus - minus - reduced;
 
 /** What the rows add to the balance. */
 export const changeOf = (totals: Totals): number => netOf(totals) + totals.opening;
+
+/** The same figures, with those of one currency moved to the front. */
+export const withFirst = <Figures extends { currency: string }>(
+  currency: string,
+  all: Figures[],
+): Figures[] => [
+  ...all.filter((figures) => figures.currency === currency),
+  ...all.filter((figures) => figures.currency !== currency),
+];

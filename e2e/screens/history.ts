@@ -1,0 +1,67 @@
+import type { Screen } from '.';
+import type { MessageKey } from '../../mobile/src/i18n/messages';
+import { today } from '../../mobile/src/lib/clock';
+import { monthOf } from '../../mobile/src/lib/days';
+import type { App } from '../driver';
+import { SAMPLE } from '../sampleBook';
+
+async function open(app: App, ...keys: MessageKey[]): Promise<void> {
+  await app.go('home', 'history.title');
+  await app.message('history.net').first().waitFor();
+  for (const key of keys) await app.tap(key);
+}
+
+async function search(app: App, text: string): Promise<void> {
+  await open(app);
+  await app.type('common.search', text);
+}
+
+export const screens: Screen[] = [
+  { name: 'history', open },
+  { name: 'history-calendar', open: (app) => open(app, 'history.calendar') },
+  { name: 'history-day', open: (app) => open(app, 'history.day') },
+  { name: 'history-by-category', open: (app) => open(app, 'history.byCategory') },
+  { name: 'history-business', open: (app) => open(app, 'history.business') },
+  { name: 'history-dates', open: (app) => open(app, 'history.dates') },
+  { name: 'history-amount', open: (app) => open(app, 'common.amount') },
+  { name: 'history-categories', open: (app) => open(app, 'common.category') },
+  {
+    name: 'history-empty',
+    book: 'empty',
+    async open(app) {
+      await app.go('home', 'history.title');
+      await app.message('history.empty').waitFor();
+    },
+  },
+  {
+    name: 'history-year',
+    async open(app) {
+      await open(app);
+      await app.row(app.locale.month(monthOf(today()))).click();
+    },
+  },
+  {
+    name: 'history-search',
+    async open(app) {
+      await search(app, 'sales >=500');
+      await app.message('history.records', { count: 2 }).waitFor();
+    },
+  },
+  {
+    name: 'history-no-match',
+    async open(app) {
+      await search(app, 'rent yesterday');
+      await app
+        .row(app.t('history.drop', { filter: '' }).trim())
+        .nth(1)
+        .waitFor();
+    },
+  },
+  {
+    name: 'history-selection',
+    async open(app) {
+      await open(app, 'history.select');
+      await app.page.getByRole('checkbox', { name: SAMPLE.note }).click();
+    },
+  },
+];

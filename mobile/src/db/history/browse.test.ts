@@ -1,0 +1,103 @@
+import { expect, test } from 'vitest';
+import { transactionDraft } from '../../../testing/drafts';
+import { connect, startedBook, wrongTotals } from '../../../testing/sqlite';
+import { monthPeriod } from '../../lib/days';
+import { listCategories } from '../categories';
+import { addRecord } from '../records';
+import { listByDay, periodBalances } from './browse';
+import { recategorize } from './recategorize';
+import { findRows } from './rows';
+import { totalsBy } from './totals';
+import { waysOut } from './waysOut';
+
+const add = (book, fields) => book.write(addRecord, 'transactions', transactionDraft(fields));
+const period = monthPeriod('2026-03');
+
+test('an empty month offers the nearest day with a record', async () => {
+  const book = await startedBook();
+  const nearest = async (filter) => (await book.read(waysOut, { book: 'personal', filter })).nearest;
+  expect(await nearest({ period })).toBeNull();
+  await add(book, { date: '2025-12-01' });
+  expect(await nearest({ period })).toBe('2025-12-01');
+  await add(book, { date: '2026-04-05', type: 'income' });
+  expect(await nearest({ period })).toBe('2026-04-05');
+  expect(await nearest({ period, side: 'minus' })).toBe('2025-12-01');
+});
+
+test('an empty result names the one filter that hides the rows', async () => {
+  const book = await startedBook();
+  await add(book, { note: 'shop rent' });
+  const drop = async (filter) => (await book.read(waysOut, { book: 'personal', filter })).drop;
+  const terms = (...words) => words.map((text) => ({ words: [{ text }] }));
+  expect(await drop({ side: 'minus', currency: 'EUR', terms: terms('rent') })).toBe('currency');
+  expect(await drop({ side: 'minus', terms: terms('house', 'rent') })).toBe(0);
+  expect(await drop({ side: 'plus', currency: 'EUR' })).toBeNull();
+});
+
+test('changing the category of several rows can be undone, and never puts income among expenses', async () => {
+  const book = await startedBook();
+  const [food, transport, rent] = (await book.read(listCategories)).map(({ id }) => id);
+  const ids = [
+    await add(book, { categoryId: food }),
+    await add(book, { categoryId: transport }),
+    await add(book),
+  ];
+  const filed = async () =>
+    (await book.read(findRows, 'personal', { side: 'minus' })).rows.map((row) => row.categoryId);
+
+  const undo = await book.write(recategorize, [{ ids, categoryId: rent }]);
+  expect(await filed()).toEqual([rent, rent, rent]);
+  await book.write(recategorize, undo);
+  expect(await filed()).toEqual([null, transport, food]);
+
+  const mixed = [...ids, await add(book, { type: 'income' })];
+  await expect(book.write(recategorize, [{ ids: mixed, categoryId: rent }])).rejects.toThrow(
+    'history.mixedTypes',
+  );
+  expect(await filed()).toEqual([null, transport, food]);
+  expect(await book.read(wrongTotals)).toEqual([]);
+});
+
+async function plansOf(query, ...args) {
+  const connection = connect();
+  const book = await startedBook({}, connection);
+  const { values } = connection;
+  const plans = [];
+  connection.values = async (text, params) => {
+    plans.push(...(await values(`EXPLAIN QUERY PLAN ${text}`, params)).map((step) => step[3]));
+    return values(text, params);
+  };
+  await book.read(query, ...args);
+  return plans.join('\n');
+}
+
+test.each(['personal', 'business'])('a page of the %s book is read in order from an index', async (book) => {
+  const terms = [{ words: [{ text: 'rent', categoryIds: ['a'], amount: { min: 1, max: 2 } }] }];
+  for (const filter of [
+    { period },
+    { terms },
+    { period, side: 'plus', currency: 'USD', groupIds: ['a'], terms },
+  ]) {
+    const plan = await plansOf(listByDay, { book, filter }, { date: '2026-03-10', seq: 9 });
+    expect(plan).toMatch(/SEARCH row USING INDEX \w+_by_date \(.*date<\?/);
+    expect(plan).not.toContain('TEMP B-TREE');
+  }
+});
+
+test('a project’s rows are read from its own index', async () => {
+  const plan = await plansOf(findRows, 'personal', { projectId: 'a' });
+  expect(plan).toBe('SEARCH row USING INDEX transactions_by_project (projectId=?)');
+});
+
+test('browsing a month takes its figures from the kept totals, and never from the records', async () => {
+  const plans = [await plansOf(totalsBy, 'personal', { period }, 'group')];
+  for (const book of ['personal', 'business']) {
+    for (const by of ['all', 'day', 'month'])
+      plans.push(await plansOf(totalsBy, book, { period, currency: 'USD' }, by));
+    plans.push(await plansOf(periodBalances, book, period));
+  }
+  for (const plan of plans) {
+    expect(plan).toMatch(/SEARCH \w+_totals USING PRIMARY KEY/);
+    expect(plan).not.toMatch(/SCAN| row /);
+  }
+});

@@ -1,0 +1,61 @@
+import { ALL_TIME, monthOf, shiftDay, type Day, type Period } from '../../lib/days';
+import type { BookName, HistoryFilter } from '../../lib/history/filter';
+import { changeOf, type Totals } from '../../lib/history/totals';
+import type { Db, Page } from '../book';
+import { findRows, type HistoryCursor, type RowOf } from './rows';
+import { totalsBy, totalsOf } from './totals';
+
+/** The totals are of the whole day, although its rows may run on into the next page. */
+export interface DayHeading {
+  date: Day;
+  totals: Totals[];
+}
+export type HistoryItem = DayHeading | RowOf[BookName];
+
+/** The rows of one book that pass a filter. */
+export interface Listing {
+  book: BookName;
+  filter: HistoryFilter;
+}
+
+/** A page of rows, with a heading before each day's first. */
+export async function listByDay(
+  db: Db,
+  { book, filter }: Listing,
+  after: HistoryCursor | null,
+): Promise<Page<HistoryItem, HistoryCursor>> {
+  const { rows, next } = await findRows(db, book, filter, { after });
+  const days = [...new Set(rows.map(({ date }) => date))].filter((date) => date !== after?.date);
+  const totals =
+    days.length > 0 ? await totalsBy(db, book, { ...filter, period: undefined, days }, 'day') : [];
+
+  const items = rows.flatMap((row, index): HistoryItem[] => {
+    const { date } = row;
+    if (date === (rows[index - 1] ?? after)?.date) return [row];
+    return [{ date, totals: totals.filter(({ key }) => key === date) }, row];
+  });
+  return { rows: items, next };
+}
+
+export interface PeriodBalance {
+  currency: string;
+  opening: number;
+  closing: number;
+}
+
+/** The balance before and after a period, in each currency that had records by its end. */
+export async function periodBalances(db: Db, book: BookName, period: Period): Promise<PeriodBalance[]> {
+  // Whole months and then a few days, so that the cost does not grow with the days in the book.
+  const firstOfMonth = `${monthOf(period.from)}-01`;
+  const before = [
+    ...(await totalsOf(db, book, { period: { from: ALL_TIME.from, to: shiftDay(firstOfMonth, -1) } })),
+    ...(await totalsOf(db, book, { period: { from: firstOfMonth, to: shiftDay(period.from, -1) } })),
+  ];
+  const byEnd = [...before, ...(await totalsOf(db, book, { period }))];
+  const balance = (totals: Totals[], currency: string) =>
+    totals.reduce((sum, part) => sum + (part.currency === currency ? changeOf(part) : 0), 0);
+
+  return [...new Set(byEnd.map(({ currency }) => currency))]
+    .sort()
+    .map((currency) => ({ currency, opening: balance(before, currency), closing: balance(byEnd, currency) }));
+}

@@ -1,0 +1,38 @@
+import { and, eq, ne } from 'drizzle-orm';
+import { now } from '../../lib/clock';
+import { Refusal } from '../../lib/refusal';
+import type { Db } from '../book';
+import { getRecord } from '../records';
+import { isAmong, isLive } from '../schema/columns';
+import { transactions } from '../schema/transactions';
+
+/** Some transactions, and the category that they are to have. */
+export interface Filing {
+  ids: string[];
+  categoryId: string | null;
+}
+
+async function file(db: Db, { ids, categoryId }: Filing): Promise<void> {
+  const chosen = isAmong(transactions.id, ids);
+  if (categoryId) {
+    const category = await getRecord(db, 'categories', categoryId);
+    if (!category) throw new Refusal('error.recordGone');
+    const misfits = await db.$count(transactions, and(chosen, ne(transactions.type, category.kind)));
+    if (misfits > 0) throw new Refusal('history.mixedTypes');
+  }
+  await db.update(transactions).set({ categoryId, updatedAt: now() }).where(chosen);
+}
+
+/** Returns the filings that take the change back. An opening balance has no category, and is left as it is. */
+export async function recategorize(db: Db, filings: Filing[]): Promise<Filing[]> {
+  const before = new Map<string | null, string[]>();
+  for (const { ids, categoryId } of filings) {
+    const rows = await db
+      .select({ id: transactions.id, categoryId: transactions.categoryId })
+      .from(transactions)
+      .where(and(isAmong(transactions.id, ids), isLive(transactions), eq(transactions.opening, false)));
+    for (const row of rows) before.set(row.categoryId, [...(before.get(row.categoryId) ?? []), row.id]);
+    await file(db, { ids: rows.map(({ id }) => id), categoryId });
+  }
+  return [...before].map(([categoryId, ids]) => ({ ids, categoryId }));
+}

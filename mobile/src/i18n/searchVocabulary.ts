@@ -1,0 +1,62 @@
+import { readSignedAmount } from '../lib/amount';
+import type { Day } from '../lib/days';
+import { fold } from '../lib/fold';
+import { namedPeriods, type PeriodName } from '../lib/history/periods';
+import type { Vocabulary } from '../lib/history/search';
+import { dateKey } from '../lib/history/searchDates';
+import type { Locale } from './locale';
+import common from './locales/en/common.json';
+import history from './locales/en/history.json';
+
+const ENGLISH = { ...common, ...history };
+const ENGLISH_MONTHS =
+  'january february march april may june july august september october november december'.split(' ');
+
+export const PERIOD_NAMES = {
+  today: 'common.today',
+  yesterday: 'common.yesterday',
+  thisWeek: 'history.thisWeek',
+  lastWeek: 'history.lastWeek',
+  thisMonth: 'common.thisMonth',
+  lastMonth: 'history.lastMonth',
+  thisYear: 'history.thisYear',
+  lastYear: 'history.lastYear',
+} as const satisfies Record<PeriodName, keyof typeof ENGLISH>;
+
+/** The words that search understands: English ones, and the language's own, which win where both use a word. */
+export function searchVocabulary(
+  locale: Locale,
+  today: Day,
+  categories: { id: string; name: string }[],
+): Vocabulary {
+  const { long, short, inDates } = locale.monthNames;
+  const months = [
+    ENGLISH_MONTHS,
+    ENGLISH_MONTHS.map((name) => name.slice(0, 3)),
+    short,
+    inDates,
+    long,
+  ].flatMap((names) => names.map((name, index) => [dateKey(name), index + 1] as const));
+  const periods = Object.entries(namedPeriods(today, locale.weekStart)).flatMap(([name, period]) => {
+    const key = PERIOD_NAMES[name as PeriodName];
+    return [ENGLISH[key], locale.t(key)].map((words) => [dateKey(words), period] as const);
+  });
+
+  // A keypad may have only the mark that the language does not use.
+  const marks = locale.numberStyle.decimal === '.' ? (['.', ','] as const) : ([',', '.'] as const);
+  function readNumber(text: string): number | null {
+    const amount = marks
+      .map((mark) => readSignedAmount(text, mark))
+      .find((reading) => typeof reading === 'number');
+    return amount !== undefined && amount >= 0 ? amount : null;
+  }
+
+  return {
+    today,
+    dateOrder: locale.dateOrder,
+    months: new Map([['sept', 9], ...months]),
+    periods: new Map(periods),
+    readNumber,
+    categories: categories.map(({ id, name }) => ({ id, name: fold(name) })),
+  };
+}

@@ -1,0 +1,40 @@
+import type { Side } from './filter';
+import type { KeyedTotals } from './totals';
+
+/** One category's or customer's part of a side. Percentages are whole. */
+export interface Share {
+  groupId: string;
+  amount: number;
+  percent: number;
+  /** From the period before; null when that had nothing to compare with. */
+  change: number | null;
+}
+
+export interface Breakdown {
+  currency: string;
+  side: Side;
+  total: number;
+  /** Largest first. */
+  shares: Share[];
+}
+
+/** One for each currency and side that has an amount. */
+export function breakdowns(totals: KeyedTotals[], before: KeyedTotals[], sides: Side[]): Breakdown[] {
+  const earlier = new Map(before.map((group) => [group.currency + group.key, group]));
+  const currencies = [...new Set(totals.map(({ currency }) => currency))].sort();
+
+  function breakdown(currency: string, side: Side): Breakdown {
+    const groups = totals.filter((group) => group.currency === currency && group[side] > 0);
+    const total = groups.reduce((sum, group) => sum + group[side], 0);
+    const shares = groups.map(({ key, [side]: amount }) => {
+      const was = earlier.get(currency + key)?.[side];
+      const change = was ? Math.round(((amount - was) / was) * 100) : null;
+      return { groupId: key, amount, percent: Math.round((amount / total) * 100), change };
+    });
+    return { currency, side, total, shares: shares.sort((a, b) => b.amount - a.amount) };
+  }
+
+  return currencies
+    .flatMap((currency) => sides.map((side) => breakdown(currency, side)))
+    .filter(({ total }) => total > 0);
+}

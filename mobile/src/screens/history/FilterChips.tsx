@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { Button } from '../../components/Button';
+import { Chip, Chips } from '../../components/Chip';
+import { PickerSheet } from '../../components/PickerSheet';
+import { useLocale } from '../../i18n';
+import { activePicks, isBrowsing, periodOf, withoutFilters, type Picks } from '../../lib/history/view';
+import { toggled } from '../../lib/toggled';
+import { AmountSheet } from './AmountSheet';
+import { PeriodSheet } from './PeriodSheet';
+import { useChoices } from './useChoices';
+import type { History } from './useHistory';
+import { periodText, readingText } from './words';
+
+const PICKS = ['side', 'groupIds', 'currency', 'amount', 'projectId'] as const;
+
+/** What the search understood, then the filters. Those in use come first, so none is hidden off the edge. */
+export function FilterChips({ history }: { history: History }) {
+  const locale = useLocale();
+  const { t } = locale;
+  const { view, change, terms } = history;
+  const { options, titles, chosenText } = useChoices(history);
+  const [open, setOpen] = useState<keyof Picks | 'range' | null>(null);
+  const close = () => setOpen(null);
+  const pick = (picks: Picks) => change({ picks: { ...view.picks, ...picks } });
+
+  const active = activePicks(view.picks);
+  const offersProjects = view.book === 'personal' && options.projectId.length > 0;
+  const unused = PICKS.filter((name) => !active.includes(name) && (name !== 'projectId' || offersProjects));
+  const browsing = isBrowsing(view);
+  const groupIds = view.picks.groupIds ?? [];
+
+  const chip = (name: keyof Picks | 'range', title: string, chosen?: string, selected = Boolean(chosen)) => (
+    <Chip
+      key={name}
+      text={chosen ?? title}
+      label={chosen ? `${title}, ${chosen}` : title}
+      selected={selected}
+      end="expand"
+      onPress={() => setOpen(name)}
+    />
+  );
+  const pickChip = (name: keyof Picks) => chip(name, titles[name], chosenText(name));
+
+  return (
+    <>
+      {/* A change of filters slides the chips back to their start. */}
+      <Chips scroll key={`${active} ${Boolean(view.range)} ${browsing}`}>
+        {(active.length > 0 || view.range) && (
+          <Chip icon="close" text={t('history.clear')} onPress={() => change(withoutFilters(view))} />
+        )}
+        {terms.map(({ readings: [reading], without }, index) => {
+          const text = reading && readingText(locale, reading);
+          return text ? (
+            <Chip
+              key={index}
+              text={text}
+              label={t('history.drop', { filter: text })}
+              selected
+              end="close"
+              onPress={() => change({ search: without })}
+            />
+          ) : null;
+        })}
+        {active.map(pickChip)}
+        {!browsing &&
+          chip('range', t('history.dates'), periodText(locale, periodOf(view)), Boolean(view.range))}
+        {unused.map(pickChip)}
+        {browsing && chip('range', t('history.dates'))}
+      </Chips>
+
+      {open === 'range' && <PeriodSheet view={view} onPick={(range) => change({ range })} onClose={close} />}
+      {open === 'amount' && (
+        <AmountSheet picks={view.picks} onPick={(amount) => pick({ amount })} onClose={close} />
+      )}
+      {open === 'groupIds' && (
+        <PickerSheet
+          multiple
+          title={titles.groupIds}
+          options={[{ value: null, label: t('history.any') }, ...options.groupIds]}
+          selected={groupIds.length > 0 ? groupIds : [null]}
+          onPick={(id) => pick({ groupIds: id === null ? [] : toggled(groupIds, id) })}
+          onClose={close}
+          footer={<Button label={t('common.done')} onPress={close} />}
+        />
+      )}
+      {(open === 'side' || open === 'currency' || open === 'projectId') && (
+        <PickerSheet
+          title={titles[open]}
+          options={[{ value: undefined, label: t('history.any') }, ...options[open]]}
+          selected={[view.picks[open]]}
+          onPick={(value) => pick({ [open]: value })}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}

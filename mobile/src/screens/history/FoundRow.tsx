@@ -1,0 +1,53 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { EntryRow } from '../../components/EntryRow';
+import { Text } from '../../components/Text';
+import { TransactionRow } from '../../components/TransactionRow';
+import type { RowOf } from '../../db/history/rows';
+import type { BookName } from '../../lib/history/filter';
+import { highlight } from '../../lib/history/highlight';
+import { space, themedStyles, tint } from '../../theme';
+
+interface Props {
+  row: RowOf[BookName];
+  categoryName: string;
+  /** The folded words of the search, with spaces between them. */
+  words?: string;
+  /** Undefined unless rows are being selected. */
+  selected?: boolean;
+  onToggle: (id: string) => void;
+}
+
+/** A row of either book. Its props are plain values, so that a keystroke or a tick redraws only what changed. */
+export const FoundRow = memo(function FoundRow({ row, categoryName, words, selected, onToggle }: Props) {
+  const styles = useStyles();
+  const mark = (text: string) =>
+    highlight(text, words?.split(' ') ?? []).map((run, index) =>
+      run.matched ? (
+        <Text key={index} tone="onAction" testID="match" style={styles.match}>
+          {run.text}
+        </Text>
+      ) : (
+        run.text
+      ),
+    );
+  const shared = {
+    highlight: words ? mark : undefined,
+    selection: selected === undefined ? undefined : { selected, toggle: () => onToggle(row.id) },
+  };
+  return (
+    <View testID="record" style={[styles.row, selected && styles.selected]}>
+      {'type' in row ? (
+        <TransactionRow transaction={row} categoryName={categoryName} {...shared} />
+      ) : (
+        <EntryRow entry={row} currency={row.currency} customerName={row.customerName} {...shared} />
+      )}
+    </View>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  row: { paddingHorizontal: space.lg, borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.rule },
+  selected: { backgroundColor: tint(colors.actionFill) },
+  match: { backgroundColor: colors.actionFill },
+}));

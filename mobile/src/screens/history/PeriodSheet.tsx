@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { Button } from '../../components/Button';
+import { Chip, Chips } from '../../components/Chip';
+import { CalendarField } from '../../components/DateField';
+import { Sheet } from '../../components/Sheet';
+import { useLocale } from '../../i18n';
+import { PERIOD_NAMES } from '../../i18n/searchVocabulary';
+import { ALL_TIME, type Period } from '../../lib/days';
+import { namedPeriods, periodAround, samePeriod } from '../../lib/history/periods';
+import { periodOf, type HistoryView } from '../../lib/history/view';
+import { useToday } from '../../stores/today';
+
+const PRESETS = ['thisWeek', 'lastWeek', 'thisMonth', 'lastMonth', 'thisYear', 'lastYear'] as const;
+
+interface Props {
+  view: HistoryView;
+  onPick: (period: Period) => void;
+  onClose: () => void;
+}
+
+export function PeriodSheet({ view, onPick, onClose }: Props) {
+  const { t, weekStart } = useLocale();
+  const named = namedPeriods(useToday(), weekStart);
+  const current = periodOf(view);
+  const [{ from, to }, setDays] = useState(
+    samePeriod(current, ALL_TIME) ? periodAround(view.day, view.unit) : current,
+  );
+
+  function pick(period: Period) {
+    onClose();
+    onPick(period);
+  }
+  const preset = (text: string, period: Period) => (
+    <Chip key={text} text={text} selected={samePeriod(period, current)} onPress={() => pick(period)} />
+  );
+
+  return (
+    <Sheet title={t('history.dates')} onClose={onClose}>
+      <Chips>
+        {PRESETS.map((name) => preset(t(PERIOD_NAMES[name]), named[name]))}
+        {preset(t('history.allTime'), ALL_TIME)}
+      </Chips>
+      <CalendarField
+        label={t('history.firstDay')}
+        value={from}
+        onChange={(day) => setDays({ from: day, to })}
+      />
+      <CalendarField
+        label={t('history.lastDay')}
+        value={to}
+        onChange={(day) => setDays({ from, to: day })}
+        error={to < from ? t('history.datesReversed') : undefined}
+      />
+      <Button label={t('history.apply')} disabled={to < from} onPress={() => pick({ from, to })} />
+    </Sheet>
+  );
+}

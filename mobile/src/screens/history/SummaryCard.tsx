@@ -1,0 +1,111 @@
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Amount, Figure } from '../../components/Amount';
+import { Button } from '../../components/Button';
+import { useCardStyles } from '../../components/Card';
+import { Divider, Line, Stack } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import type { Listing } from '../../db/history/browse';
+import { summarize, type Summary } from '../../db/history/figures';
+import { useLocale } from '../../i18n';
+import { ALL_TIME } from '../../lib/days';
+import type { BookName } from '../../lib/history/filter';
+import { netOf, withFirst } from '../../lib/history/totals';
+import { useSettings } from '../../stores/settings';
+import { space, type ColorName } from '../../theme';
+import { useFigures } from './useFigures';
+import { BOOK_WORDS, periodText } from './words';
+
+/** More than these would push the rows off the screen. */
+const CURRENCIES_SHOWN = 3;
+
+/** The totals of all the rows that a listing has, one currency at a time. */
+export const SummaryCard = memo(function SummaryCard({
+  listing,
+  counted,
+}: {
+  listing: Listing;
+  counted: boolean;
+}) {
+  const locale = useLocale();
+  const { defaultCurrency } = useSettings();
+  const { card } = useCardStyles();
+  const summaries = useFigures(summarize, listing);
+  const [showsAll, setShowsAll] = useState(false);
+  const [height, setHeight] = useState(0);
+
+  // The card keeps its size while new figures are read, so that the rows beneath it do not jump.
+  if (!summaries) return <View style={[card, { height }]} />;
+  if (summaries.length === 0) return null;
+  const shown = withFirst(defaultCurrency, summaries).slice(0, showsAll ? undefined : CURRENCIES_SHOWN);
+  const count = summaries.reduce((sum, { totals }) => sum + totals.count, 0);
+  return (
+    <Stack
+      gap="xs"
+      style={[card, styles.card]}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
+      {counted && (
+        <Line spread wrap aria-live="polite" style={styles.tight}>
+          <Text variant="button">{locale.t('history.records', { count })}</Text>
+          <Text variant="label" tone="inkSoft">
+            {periodText(locale, listing.filter.period ?? ALL_TIME)}
+          </Text>
+        </Line>
+      )}
+      {shown.map((summary, index) => (
+        <Stack gap="xs" key={summary.currency}>
+          {index > 0 && <Divider />}
+          <CurrencySummary book={listing.book} {...summary} />
+        </Stack>
+      ))}
+      {shown.length < summaries.length && (
+        <Button look="link" label={locale.t('history.allCurrencies')} onPress={() => setShowsAll(true)} />
+      )}
+    </Stack>
+  );
+});
+
+function CurrencySummary({ book, currency, totals, balance }: Summary & { book: BookName }) {
+  const { t, money } = useLocale();
+  const words = BOOK_WORDS[book];
+  const small = { currency, variant: 'label' } as const;
+  const column = (label: string, value: number, tone?: ColorName, signed?: boolean) => (
+    <View accessible style={styles.column}>
+      <Text variant="caption" tone="inkSoft">
+        {label}
+      </Text>
+      <Amount value={value} currency={currency} tone={tone} signed={signed} />
+    </View>
+  );
+  return (
+    <>
+      {totals.count > 0 && (
+        <Line wrap spread style={styles.tight}>
+          {column(t(words.plus), totals.plus, book === 'personal' ? 'gainInk' : 'ink')}
+          {column(t(words.minus), totals.minus, book === 'personal' ? 'ink' : 'gainInk')}
+          {column(t('history.net'), netOf(totals), 'ink', true)}
+        </Line>
+      )}
+      {totals.reduced > 0 && <Figure label={t('ledger.reduced')} value={totals.reduced} {...small} />}
+      {totals.opening !== 0 && (
+        <Figure label={t('history.carried')} value={totals.opening} signed {...small} />
+      )}
+      {balance && (
+        <Line wrap spread style={styles.tight}>
+          {(['opening', 'closing'] as const).map((end) => (
+            <Text key={end} variant="caption" tone="inkSoft" style={styles.column}>
+              {t(words[end], { amount: money(balance[end], currency) })}
+            </Text>
+          ))}
+        </Line>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: space.sm, paddingHorizontal: space.md },
+  tight: { rowGap: 0 },
+  column: { maxWidth: '100%' },
+});

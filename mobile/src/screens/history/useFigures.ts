@@ -1,0 +1,31 @@
+import { useEffect, useState } from 'react';
+import type { Db } from '../../db/book';
+import type { Listing } from '../../db/history/browse';
+import { useRead } from '../../hooks/useRead';
+
+const TYPING_PAUSE_MS = 250;
+
+/** Reads run one at a time, so summing a search after every letter would hold up the next letter's rows. */
+function useOnceTypingPauses(listing: Listing): Listing | null {
+  const wanted = JSON.stringify(listing);
+  const [settled, setSettled] = useState<string>();
+  const searching = Boolean(listing.filter.terms?.length);
+  useEffect(() => {
+    if (!searching) return;
+    const timer = setTimeout(setSettled, TYPING_PAUSE_MS, wanted);
+    return () => clearTimeout(timer);
+  }, [wanted, searching]);
+  return !searching || settled === wanted ? listing : null;
+}
+
+type Figures<Result> = (db: Db, listing: Listing) => Promise<Result>;
+
+async function answer<Result>(db: Db, query: Figures<Result>, listing: Listing | null) {
+  return listing && { question: JSON.stringify(listing), figures: await query(db, listing) };
+}
+
+/** Figures over all the rows of a listing. Undefined until they are in: those of another listing never stand in. */
+export function useFigures<Result>(query: Figures<Result>, listing: Listing): Result | undefined {
+  const found = useRead(answer<Result>, query, useOnceTypingPauses(listing));
+  return found?.question === JSON.stringify(listing) ? found.figures : undefined;
+}

@@ -1,0 +1,40 @@
+import { useMemo, useState } from 'react';
+import { listByDay, type HistoryItem, type Listing } from '../../db/history/browse';
+import { useCategories, type Categories } from '../../hooks/useCategories';
+import { usePages, type Pages } from '../../hooks/useRead';
+import { useLocale } from '../../i18n';
+import { searchVocabulary } from '../../i18n/searchVocabulary';
+import { UNCATEGORIZED, type BookName } from '../../lib/history/filter';
+import { readSearch, type TypedTerm } from '../../lib/history/search';
+import { filterOf, firstView, type HistoryView } from '../../lib/history/view';
+import { useToday } from '../../stores/today';
+
+export interface History {
+  view: HistoryView;
+  change: (changes: Partial<HistoryView>) => void;
+  /** What the search was understood as. */
+  terms: TypedTerm[];
+  /** What the view asks for. */
+  asked: Listing;
+  /** Their `filter` is what the rows on screen answer. Figures are read for that, so they follow the rows. */
+  pages: Pages<HistoryItem, Listing>;
+  categories: Categories | undefined;
+}
+
+export function useHistory(book: BookName): History {
+  const locale = useLocale();
+  const today = useToday();
+  const categories = useCategories();
+  const [view, setView] = useState(() => firstView(book, today));
+
+  const vocabulary = useMemo(() => {
+    const named = [...(categories?.all ?? []), { id: UNCATEGORIZED, name: locale.t('category.none') }];
+    return searchVocabulary(locale, today, named);
+  }, [locale, today, categories]);
+  const terms = useMemo(() => readSearch(view.search, vocabulary), [view.search, vocabulary]);
+  const asked = useMemo(() => ({ book: view.book, filter: filterOf(view, terms) }), [view, terms]);
+  const pages = usePages(listByDay, asked);
+
+  const change = (changes: Partial<HistoryView>) => setView((current) => ({ ...current, ...changes }));
+  return { view, change, terms, asked, pages, categories };
+}

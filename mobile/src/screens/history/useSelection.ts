@@ -1,0 +1,33 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import type { HistoryItem, Listing } from '../../db/history/browse';
+import type { RowOf } from '../../db/history/rows';
+import type { Pages } from '../../hooks/useRead';
+import type { BookName } from '../../lib/history/filter';
+import { toggled } from '../../lib/toggled';
+
+export interface Selection {
+  active: boolean;
+  /** Only rows of the list: one that a filter has since hidden is never changed unseen. */
+  rows: RowOf[BookName][];
+  start: () => void;
+  toggle: (id: string) => void;
+  end: () => void;
+}
+
+export function useSelection(pages: Pages<HistoryItem, Listing>): Selection {
+  const [ids, setIds] = useState<string[] | null>(null);
+  const end = () => setIds(null);
+  const toggle = useCallback((id: string) => setIds((chosen) => toggled(chosen ?? [], id)), []);
+  // Going back first leaves the selection.
+  usePreventRemove(ids !== null, end);
+
+  const rows = ids ? pages.rows?.filter((item) => 'id' in item).filter(({ id }) => ids.includes(id)) : [];
+  return {
+    active: ids !== null,
+    rows: rows ?? [],
+    start: () => setIds((chosen) => chosen ?? []),
+    toggle,
+    end,
+  };
+}
