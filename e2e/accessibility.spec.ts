@@ -1,8 +1,9 @@
 import axe from 'axe-core';
 import { expect, test } from './app';
-import { overflowingText, smallTargets } from './layoutFaults';
+import { measureTexts } from './languages/measure';
 import { setTextSize, settle } from './phone';
 import { SCREENS, visit } from './screens';
+import { smallTargets } from './smallTargets';
 
 async function seriousViolations(page) {
   // A report's preview is a frame in which no script runs.
@@ -32,6 +33,7 @@ for (const screen of SCREENS) {
     await setTextSize(page, 200);
     await settle(page);
     expect.soft(await smallTargets(page), 'targets under 48 dp at 320 px').toEqual([]);
-    expect.soft(await overflowingText(page), 'text that overflows at 200%').toEqual([]);
+    const overflowing = (await measureTexts(page)).filter(({ overflows }) => overflows);
+    expect.soft(overflowing, 'text that overflows at 200%').toEqual([]);
   });
 }
