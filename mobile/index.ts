@@ -3,6 +3,8 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { App } from './src/App';
 import { startCrashReports } from './src/platform/crashes';
 import { prepareHost } from './src/platform/host';
+// Run at once, since it is what closes a browser's sign-in window.
+import './src/platform/signIn';
 
 prepareHost();
 startCrashReports();

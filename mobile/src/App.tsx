@@ -17,11 +17,13 @@ import { describePage } from './platform/host';
 import { KeyboardProvider } from './platform/keyboard';
 import { LockGate } from './screens/lock/LockGate';
 import { OnboardingScreen } from './screens/onboarding/OnboardingScreen';
+import { startAutomaticBackup } from './stores/automaticBackup';
 import { settingsStore, useSettings } from './stores/settings';
 import { SchemeContext } from './theme';
 
 function OpenBook() {
   const started = settingsStore((state) => state.started);
+  useEffect(() => startAutomaticBackup(), []);
   return (
     <SWRConfig value={READ_CONFIG}>
       <ErrorBoundary>{started ? <RootNavigator /> : <OnboardingScreen />}</ErrorBoundary>

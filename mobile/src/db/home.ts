@@ -1,5 +1,6 @@
 import { dayPeriod, monthOf, monthPeriod, type Day } from '../lib/days';
 import type { Db } from './book';
+import { runningBudgets } from './budgets';
 import { balances, flows } from './totals';
 import { latestTransactions } from './transactions';
 
@@ -11,6 +12,7 @@ export async function homeSummary(db: Db, today: Day) {
     balances: await balances(db),
     today: await flows(db, dayPeriod(today)),
     month: await flows(db, monthPeriod(monthOf(today))),
+    budgets: await runningBudgets(db, today),
     latest: await latestTransactions(db, LATEST),
   };
 }

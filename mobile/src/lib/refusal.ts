@@ -23,7 +23,8 @@ export function accepted<T>(field: string, reading: T | Refusal): T {
 
 /** Trimmed text, refused when it is longer than the field holds. */
 export function readText(text: string, maxLength: number): string | Refusal {
-  const trimmed = text.trim();
+  // Half of a surrogate pair would come back from SQLite as three characters.
+  const trimmed = text.trim().replace(/[\ud800-\udfff]/gu, '\ufffd');
   return trimmed.length > maxLength ? new Refusal('error.tooLong', { count: maxLength }) : trimmed;
 }
 

@@ -1,3 +1,17 @@
+import { BudgetFormScreen } from '../../screens/budgets/BudgetFormScreen';
+import { BudgetsScreen } from '../../screens/budgets/BudgetsScreen';
 import type { Area } from '../area';
 
-export const budgets: Area = {};
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      Budgets: undefined;
+      BudgetForm: { id: string } | undefined;
+    }
+  }
+}
+
+export const budgets: Area = {
+  pages: { Budgets: () => BudgetsScreen },
+  forms: { BudgetForm: () => BudgetFormScreen },
+};

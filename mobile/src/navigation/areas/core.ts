@@ -16,7 +16,8 @@ declare global {
       Settings: undefined;
       BusinessForm: undefined;
       /** With an `id` it edits; the others preset a new transaction. */
-      TransactionForm: { id?: string; date?: Day; projectId?: string; opening?: boolean } | undefined;
+      TransactionForm:
+        { id?: string; date?: Day; projectId?: string; currency?: string; opening?: boolean } | undefined;
     }
   }
 }

@@ -1,3 +1,5 @@
+import { ProjectDetailScreen } from '../../screens/projects/ProjectDetailScreen';
+import { ProjectFormScreen } from '../../screens/projects/ProjectFormScreen';
 import { ProjectsScreen } from '../../screens/projects/ProjectsScreen';
 import type { Area } from '../area';
 
@@ -5,8 +7,13 @@ declare global {
   namespace ReactNavigation {
     interface RootParamList {
       Projects: undefined;
+      ProjectDetail: { id: string };
+      ProjectForm: { id: string } | undefined;
     }
   }
 }
 
-export const projects: Area = { pages: { Projects: () => ProjectsScreen } };
+export const projects: Area = {
+  pages: { Projects: () => ProjectsScreen, ProjectDetail: () => ProjectDetailScreen },
+  forms: { ProjectForm: () => ProjectFormScreen },
+};

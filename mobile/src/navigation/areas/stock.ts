@@ -1,3 +1,6 @@
+import { AdjustStockScreen } from '../../screens/stock/AdjustStockScreen';
+import { ProductDetailScreen } from '../../screens/stock/ProductDetailScreen';
+import { ProductFormScreen } from '../../screens/stock/ProductFormScreen';
 import { StockScreen } from '../../screens/stock/StockScreen';
 import type { Area } from '../area';
 
@@ -5,8 +8,14 @@ declare global {
   namespace ReactNavigation {
     interface RootParamList {
       Stock: undefined;
+      ProductDetail: { id: string };
+      ProductForm: { id: string } | undefined;
+      AdjustStock: { id: string };
     }
   }
 }
 
-export const stock: Area = { pages: { Stock: () => StockScreen } };
+export const stock: Area = {
+  pages: { Stock: () => StockScreen, ProductDetail: () => ProductDetailScreen },
+  forms: { ProductForm: () => ProductFormScreen, AdjustStock: () => AdjustStockScreen },
+};

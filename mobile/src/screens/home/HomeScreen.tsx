@@ -14,6 +14,7 @@ import { useLocale } from '../../i18n';
 import { nearDay } from '../../i18n/nearDay';
 import { useToday } from '../../stores/today';
 import { BalanceCard } from './BalanceCard';
+import { BudgetsCard } from './BudgetsCard';
 import { FlowCard } from './FlowCard';
 
 export function HomeScreen() {
@@ -31,6 +32,7 @@ export function HomeScreen() {
         <>
           <BalanceCard balances={summary.balances} />
           <FlowCard today={summary.today} month={summary.month} />
+          <BudgetsCard budgets={summary.budgets} />
           <SectionTitle title={t('home.latest')} />
           <Card rows>
             {summary.latest.length === 0 && <EmptyState text={t('home.empty')} />}

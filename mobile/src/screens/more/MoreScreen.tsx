@@ -7,8 +7,14 @@ import { Screen } from '../../components/Screen';
 import { useLocale } from '../../i18n';
 
 const GROUPS = [
-  [{ route: 'Categories', icon: 'category', label: 'category.title' }],
-  [{ route: 'Settings', icon: 'settings', label: 'settings.title' }],
+  [
+    { route: 'Categories', icon: 'category', label: 'category.title' },
+    { route: 'Budgets', icon: 'budget', label: 'budget.title' },
+  ],
+  [
+    { route: 'Settings', icon: 'settings', label: 'settings.title' },
+    { route: 'Account', icon: 'account', label: 'account.title' },
+  ],
 ] as const;
 
 export function MoreScreen() {

@@ -11,12 +11,16 @@ import { Text } from '../../components/Text';
 import { attempt } from '../../hooks/actions';
 import { useSetting } from '../../hooks/useSetting';
 import { useLocale } from '../../i18n';
+import { backupJobStore } from '../../stores/backupJob';
 import { finishOnboarding } from '../../stores/settings';
 import { size, space } from '../../theme';
+import { BackupProgress } from '../account/BackupProgress';
+import { SignInButton } from '../account/SignInButton';
 
 export function OnboardingScreen() {
   const { t } = useLocale();
   const { bottom } = useSafeAreaInsets();
+  const busy = backupJobStore((state) => state.busy);
   return (
     <Page>
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + space.xl }]}>
@@ -33,7 +37,13 @@ export function OnboardingScreen() {
           <LanguageField {...useSetting('language')} />
           <CurrencyField {...useSetting('defaultCurrency')} />
         </Card>
-        <Button label={t('onboarding.continue')} onPress={() => void attempt(finishOnboarding)} />
+        <Button
+          label={t('onboarding.continue')}
+          disabled={busy}
+          onPress={() => void attempt(finishOnboarding)}
+        />
+        <SignInButton look="secondary" onSignedIn={finishOnboarding} />
+        <BackupProgress />
       </ScrollView>
     </Page>
   );

@@ -1,6 +1,63 @@
+import type { Project } from '@ledger/shared';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Card } from '../../components/Card';
+import { Stack } from '../../components/Layout';
+import { List } from '../../components/List';
 import { Screen } from '../../components/Screen';
+import { EmptyState } from '../../components/Status';
+import { Text } from '../../components/Text';
+import { Touch } from '../../components/Touch';
+import { projectsWithLines, type ProjectWithLines } from '../../db/projects';
+import { useRead } from '../../hooks/useRead';
 import { useLocale } from '../../i18n';
+import { ProjectLines } from './ProjectLines';
+import { StatusSegments } from './StatusSegments';
+
+function ProjectCard({ project: { id, name, client, lines } }: { project: ProjectWithLines }) {
+  const { t, money } = useLocale();
+  const navigation = useNavigation();
+  const profits = lines.map(({ profit, currency }) => money(profit, currency));
+  return (
+    <Touch
+      label={[name, t('project.profit'), ...profits].join(', ')}
+      onPress={() => navigation.navigate('ProjectDetail', { id })}
+    >
+      <Card>
+        <Stack gap="none">
+          <Text variant="heading">{name}</Text>
+          {client && (
+            <Text variant="caption" tone="inkSoft">
+              {client}
+            </Text>
+          )}
+        </Stack>
+        <ProjectLines lines={lines} />
+      </Card>
+    </Touch>
+  );
+}
 
 export function ProjectsScreen() {
-  return <Screen root title={useLocale().t('tab.projects')} />;
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const [status, setStatus] = useState<Project['status']>('active');
+  const projects = useRead(projectsWithLines)?.filter((project) => project.status === status);
+  return (
+    <Screen
+      root
+      list
+      title={t('tab.projects')}
+      add={{ label: t('project.add'), onPress: () => navigation.navigate('ProjectForm') }}
+    >
+      <List
+        cards
+        header={<StatusSegments value={status} onChange={setStatus} />}
+        rows={projects}
+        keyOf={({ id }) => id}
+        empty={<EmptyState text={t(status === 'active' ? 'project.empty' : 'project.noneClosed')} />}
+        renderRow={(project) => <ProjectCard project={project} />}
+      />
+    </Screen>
+  );
 }

@@ -4,13 +4,13 @@ import type { TextInput } from 'react-native';
 import { AmountCard } from '../../components/AmountField';
 import { Button } from '../../components/Button';
 import { DateField } from '../../components/DateField';
-import { confirm } from '../../components/Dialog';
+import { DeleteButton } from '../../components/DeleteButton';
 import { FormScreen } from '../../components/FormScreen';
 import { Line } from '../../components/Layout';
 import { Notice } from '../../components/Status';
 import { Text } from '../../components/Text';
 import { TypeSegments } from '../../components/TypeSegments';
-import { saveRecord } from '../../db/records';
+import { getRecord, saveRecord } from '../../db/records';
 import { deleteWithUndo } from '../../hooks/actions';
 import type { Routes, ScreenProps } from '../../hooks/routes';
 import { useForm } from '../../hooks/useForm';
@@ -19,10 +19,11 @@ import { useLocale } from '../../i18n';
 import { readAmount } from '../../lib/amount';
 import { today } from '../../lib/clock';
 import { accepted, readText } from '../../lib/refusal';
-import { writeBook } from '../../stores/book';
+import { readBook, writeBook } from '../../stores/book';
 import { useSettings } from '../../stores/settings';
 import { CategoryField } from './CategoryField';
 import { NoteField } from './NoteField';
+import { ProjectField } from './ProjectField';
 
 export function TransactionFormScreen({ route: { params = {} } }: ScreenProps<'TransactionForm'>) {
   const stored = useRecord('transactions', params.id);
@@ -41,7 +42,7 @@ function TransactionForm({ stored, preset }: Props) {
   const form = useForm({
     type: stored?.type ?? (opening ? 'income' : 'expense'),
     amount: stored ? amountText(stored.amount) : '',
-    currency: stored?.currency ?? defaultCurrency,
+    currency: stored?.currency ?? preset.currency ?? defaultCurrency,
     categoryId: stored?.categoryId ?? null,
     projectId: stored?.projectId ?? preset.projectId ?? null,
     date: stored?.date ?? preset.date ?? today(),
@@ -69,17 +70,14 @@ function TransactionForm({ stored, preset }: Props) {
     amountInput.current?.focus();
   }
 
-  function duplicate() {
+  async function duplicate() {
+    // A copy is a new transaction, which a closed project does not take.
+    const project = values.projectId
+      ? await readBook(getRecord<'projects'>, 'projects', values.projectId)
+      : null;
     setId(undefined);
-    form.set({ date: today() });
+    form.set({ date: today(), projectId: project?.status === 'active' ? project.id : null });
     setNotice(t('transaction.copying'));
-  }
-
-  async function remove({ id: storedId, amount, currency }: Transaction) {
-    const title = t('transaction.deleteQuestion', { amount: money(amount, currency) });
-    if (!(await confirm({ title, yes: t('common.delete'), destructive: true }))) return;
-    await deleteWithUndo('transactions', [storedId], t('transaction.deleted'));
-    form.close();
   }
 
   return (
@@ -114,6 +112,7 @@ function TransactionForm({ stored, preset }: Props) {
           form.set({ note, categoryId: categoryId ?? values.categoryId })
         }
       />
+      {!opening && <ProjectField keeps={id && stored?.projectId} {...form.field('projectId')} />}
       {!id && !opening && (
         <Button
           look="secondary"
@@ -130,15 +129,13 @@ function TransactionForm({ stored, preset }: Props) {
               look="secondary"
               icon="duplicate"
               label={t('transaction.duplicate')}
-              onPress={duplicate}
+              onPress={() => void form.run(duplicate)}
             />
           )}
-          <Button
-            grow
-            look="danger"
-            icon="delete"
-            label={t('common.delete')}
-            onPress={() => void form.run(() => remove(stored))}
+          <DeleteButton
+            form={form}
+            question={t('transaction.deleteQuestion', { amount: money(stored.amount, stored.currency) })}
+            onDelete={() => deleteWithUndo('transactions', [id], t('transaction.deleted'))}
           />
         </Line>
       )}

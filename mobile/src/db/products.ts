@@ -1,0 +1,97 @@
+import { MAX_QUANTITY, type Product, type StockMove } from '@ledger/shared';
+import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { today } from '../lib/clock';
+import { dayOf, type Day, type Period } from '../lib/days';
+import { Refusal } from '../lib/refusal';
+import type { Db, Page } from './book';
+import { addRecord, changeRecord, type Draft } from './records';
+import { isLive, sumOf } from './schema/columns';
+import { products, stockMoves, stockTotals } from './schema/stock';
+
+export type StockedProduct = Product & { inStock: number };
+
+const inStock = sql<number>`${products.quantity} + coalesce(${stockTotals.moved}, 0)`;
+const itsTotal = eq(stockTotals.productId, products.id);
+
+/** What the stock list shows of each product. */
+export async function listProducts(db: Db) {
+  const { id, name, sku, unit, lowStockAt } = products;
+  return db
+    .select({ id, name, sku, unit, lowStockAt, inStock })
+    .from(products)
+    .leftJoin(stockTotals, itsTotal)
+    .where(isLive(products))
+    .orderBy(name);
+}
+
+export async function getProduct(db: Db, id: string): Promise<StockedProduct | null> {
+  const [product] = await db
+    .select({ ...getTableColumns(products), inStock })
+    .from(products)
+    .leftJoin(stockTotals, itsTotal)
+    .where(and(eq(products.id, id), isLive(products)));
+  return product ?? null;
+}
+
+/** An edit leaves the starting quantity alone: only a move changes what is in stock. */
+export async function saveProduct(db: Db, id: string | undefined, draft: Draft<'products'>): Promise<void> {
+  const { quantity: _quantity, ...details } = draft;
+  await (id ? changeRecord(db, 'products', id, details) : addRecord(db, 'products', draft));
+}
+
+export async function adjustStock(db: Db, productId: string, delta: number, reason: string): Promise<void> {
+  const product = await getProduct(db, productId);
+  if (!product) throw new Refusal('error.recordGone');
+  if (delta === 0) throw new Refusal('stock.zero', {}, 'quantity');
+  if (product.inStock + delta < 0) throw new Refusal('stock.notEnough', {}, 'quantity');
+  if (product.inStock + delta > MAX_QUANTITY) throw new Refusal('error.totalTooLarge', {}, 'quantity');
+  await addRecord(db, 'stockMoves', { productId, delta, reason, date: today() });
+}
+
+const MOVES_PER_PAGE = 50;
+
+/** A product's history, newest first. */
+export async function stockMovesPage(
+  db: Db,
+  productId: string,
+  after: { date: Day; seq: number } | null,
+): Promise<Page<StockMove, { date: Day; seq: number }>> {
+  const { date, seq } = stockMoves;
+  const rows = await db
+    .select()
+    .from(stockMoves)
+    .where(
+      and(
+        eq(stockMoves.productId, productId),
+        after ? sql`(${date}, ${seq}) < (${after.date}, ${after.seq})` : undefined,
+      ),
+    )
+    .orderBy(desc(date), desc(seq))
+    .limit(MOVES_PER_PAGE);
+  return { rows, next: rows[MOVES_PER_PAGE - 1] ?? null };
+}
+
+/** The products of a currency that there were by the period's end: what came and went in it, and what was left. */
+export async function stockDuring(db: Db, { from, to }: Period, currency: string) {
+  const { name, sku, unit, price, lowStockAt, createdAt } = products;
+  const { date, delta } = stockMoves;
+  const rows = await db
+    .select({
+      name,
+      sku,
+      unit,
+      price,
+      lowStockAt,
+      createdAt,
+      moves: sql<number>`count(${delta})`,
+      added: sumOf(sql`iif(${date} >= ${from}, max(${delta}, 0), 0)`),
+      removed: sumOf(sql`iif(${date} >= ${from}, max(-${delta}, 0), 0)`),
+      inStock: sql<number>`${products.quantity} + ${sumOf(delta)}`,
+    })
+    .from(products)
+    .leftJoin(stockMoves, and(eq(stockMoves.productId, products.id), sql`${date} <= ${to}`))
+    .where(and(isLive(products), eq(products.currency, currency)))
+    .groupBy(products.seq)
+    .orderBy(name);
+  return rows.filter((row) => row.moves > 0 || dayOf(row.createdAt) <= to);
+}

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { Line } from '../../components/Layout';
+import { ProgressBar } from '../../components/Status';
+import { Text } from '../../components/Text';
+import { Touch } from '../../components/Touch';
+import type { SpentBudget } from '../../db/budgets';
+import { useLocale } from '../../i18n';
+import { budgetLevel, percentSpent } from '../../lib/budgets';
+import { space } from '../../theme';
+
+const TONES = {
+  within: { bar: 'gainFill', ink: 'ink' },
+  near: { bar: 'actionFill', ink: 'actionInk' },
+  over: { bar: 'lossFill', ink: 'lossInk' },
+} as const;
+
+/** Spent against the limit. A tap edits the budget. */
+export function BudgetBar({ budget, caption }: { budget: SpentBudget; caption?: string }) {
+  const { t, money, percent } = useLocale();
+  const navigation = useNavigation();
+  const { id, name, amount, spent, currency } = budget;
+  const tones = TONES[budgetLevel(budget)];
+  const used = percent(percentSpent(budget));
+  const progress = t('budget.spentOf', { spent: money(spent, currency), limit: money(amount, currency) });
+  const rest = t(spent > amount ? 'budget.over' : 'budget.left', {
+    amount: money(Math.abs(amount - spent), currency),
+  });
+  return (
+    <Touch
+      label={[name, used, progress, rest].join(', ')}
+      onPress={() => navigation.navigate('BudgetForm', { id })}
+      style={styles.budget}
+    >
+      <Line spread>
+        <Text style={styles.shrink}>{name}</Text>
+        <Text variant="button" tone={tones.ink}>
+          {used}
+        </Text>
+      </Line>
+      {caption && (
+        <Text variant="caption" tone="inkSoft">
+          {caption}
+        </Text>
+      )}
+      <ProgressBar label={name} share={spent / amount} tone={tones.bar} />
+      <Line spread wrap style={styles.figures}>
+        <Text variant="caption" tone="inkSoft" style={styles.shrink}>
+          {progress}
+        </Text>
+        <Text variant="label" tone={tones.ink} style={styles.shrink}>
+          {rest}
+        </Text>
+      </Line>
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  budget: { gap: space.xs },
+  shrink: { flexShrink: 1 },
+  figures: { rowGap: 0 },
+});

@@ -1,0 +1,18 @@
+import type { Project } from '@ledger/shared';
+import { Segments } from '../../components/Segments';
+import type { FieldProps } from '../../hooks/useForm';
+import { useLocale } from '../../i18n';
+
+export function StatusSegments(field: FieldProps<Project['status']>) {
+  const { t } = useLocale();
+  return (
+    <Segments
+      label={t('project.status')}
+      options={[
+        { value: 'active', label: t('project.active') },
+        { value: 'closed', label: t('project.closed') },
+      ]}
+      {...field}
+    />
+  );
+}

@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+import { Button, IconButton } from '../../components/Button';
+import { Card, SectionTitle } from '../../components/Card';
+import { Divider, Line, Stack } from '../../components/Layout';
+import { List } from '../../components/List';
+import { Disc, Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { Badge, EmptyState } from '../../components/Status';
+import { Text } from '../../components/Text';
+import { getProduct, stockMovesPage, type StockedProduct } from '../../db/products';
+import type { ScreenProps } from '../../hooks/routes';
+import { useLeaveWhenGone } from '../../hooks/useLeaveWhenGone';
+import { usePages, useRead } from '../../hooks/useRead';
+import { useLocale } from '../../i18n';
+import { isLow } from '../../lib/stock';
+import { quantityIn } from './quantityIn';
+
+function ProductCard({ product }: { product: StockedProduct }) {
+  const locale = useLocale();
+  const { t, money } = locale;
+  const { sku, unit, price, currency, quantity, lowStockAt, inStock } = product;
+  const details = [
+    [t('stock.sku'), sku],
+    [t('stock.price'), price !== null && money(price, currency)],
+    [t('stock.starting'), quantityIn(locale, quantity, unit)],
+    [t('stock.lowAt'), lowStockAt !== null && quantityIn(locale, lowStockAt, unit)],
+  ] as const;
+  return (
+    <Card>
+      <Line spread wrap>
+        <Stack gap="none" accessible testID="in-stock" style={narrowing}>
+          <Text variant="label" tone="inkSoft">
+            {t('stock.inStock')}
+          </Text>
+          <Text variant="balance">{quantityIn(locale, inStock, unit)}</Text>
+        </Stack>
+        {isLow(product) && <Badge text={t('stock.low')} tone="lossInk" />}
+      </Line>
+      <Divider />
+      {details.map(
+        ([label, value]) =>
+          value && (
+            <Line key={label} spread wrap accessible>
+              <Text variant="label" tone="inkSoft" style={narrowing}>
+                {label}
+              </Text>
+              <Text style={narrowing}>{value}</Text>
+            </Line>
+          ),
+      )}
+    </Card>
+  );
+}
+
+const narrowing = { maxWidth: '100%' } as const;
+
+export function ProductDetailScreen({ route: { params } }: ScreenProps<'ProductDetail'>) {
+  const locale = useLocale();
+  const { t, day } = locale;
+  const navigation = useNavigation();
+  const product = useRead(getProduct, params.id);
+  const moves = usePages(stockMovesPage, params.id);
+  useLeaveWhenGone(product);
+  if (!product) return null;
+
+  return (
+    <Screen
+      list
+      title={product.name}
+      actions={
+        <IconButton
+          icon="edit"
+          label={t('stock.edit')}
+          onPress={() => navigation.navigate('ProductForm', params)}
+        />
+      }
+    >
+      <List
+        header={
+          <>
+            <ProductCard product={product} />
+            <Button label={t('stock.adjust')} onPress={() => navigation.navigate('AdjustStock', params)} />
+            <SectionTitle title={t('stock.history')} />
+          </>
+        }
+        rows={moves.rows}
+        onEndReached={moves.loadMore}
+        keyOf={({ id }) => id}
+        empty={<EmptyState text={t('stock.noHistory')} />}
+        renderRow={({ delta, reason, date }) => (
+          <Row
+            leading={<Disc icon={delta > 0 ? 'add' : 'remove'} tone={delta > 0 ? 'gainInk' : 'lossInk'} />}
+            title={reason || t(delta > 0 ? 'stock.added' : 'stock.removed')}
+            caption={day(date)}
+            trailing={
+              <Text variant="button">{quantityIn(locale, delta, product.unit, { signed: true })}</Text>
+            }
+          />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import { MAX_LENGTH, type Product } from '@ledger/shared';
+import { AmountField } from '../../components/AmountField';
+import { CurrencyField } from '../../components/CurrencyField';
+import { DeleteButton } from '../../components/DeleteButton';
+import { TextField } from '../../components/Field';
+import { FormScreen } from '../../components/FormScreen';
+import { saveProduct } from '../../db/products';
+import { deleteWithUndo } from '../../hooks/actions';
+import type { ScreenProps } from '../../hooks/routes';
+import { useForm } from '../../hooks/useForm';
+import { useRecord } from '../../hooks/useRecord';
+import { useLocale } from '../../i18n';
+import { readAmount, readQuantity } from '../../lib/amount';
+import { accepted, readName, readText } from '../../lib/refusal';
+import { writeBook } from '../../stores/book';
+import { useSettings } from '../../stores/settings';
+
+export function ProductFormScreen({ route }: ScreenProps<'ProductForm'>) {
+  const stored = useRecord('products', route.params?.id);
+  return stored === undefined ? null : <ProductForm stored={stored} />;
+}
+
+function ProductForm({ stored }: { stored: Product | null }) {
+  const { t, amountText, quantityText, numberStyle } = useLocale();
+  const { defaultCurrency } = useSettings();
+  const form = useForm({
+    name: stored?.name ?? '',
+    quantity: '',
+    unit: stored?.unit ?? '',
+    price: stored?.price ? amountText(stored.price) : '',
+    currency: stored?.currency ?? defaultCurrency,
+    lowStockAt: typeof stored?.lowStockAt === 'number' ? quantityText(stored.lowStockAt) : '',
+    sku: stored?.sku ?? '',
+  });
+  const { values } = form;
+
+  async function save() {
+    const quantityAt = (name: 'quantity' | 'lowStockAt') =>
+      values[name].trim() ? accepted(name, readQuantity(values[name], numberStyle)) : null;
+    await writeBook(saveProduct, stored?.id, {
+      name: accepted('name', readName(values.name, MAX_LENGTH.name)),
+      quantity: quantityAt('quantity') ?? 0,
+      unit: accepted('unit', readText(values.unit, MAX_LENGTH.code)),
+      price: values.price.trim()
+        ? accepted('price', readAmount(values.price, numberStyle, values.currency))
+        : null,
+      currency: values.currency,
+      lowStockAt: quantityAt('lowStockAt'),
+      sku: accepted('sku', readText(values.sku, MAX_LENGTH.code)) || null,
+    });
+    form.close();
+  }
+
+  return (
+    <FormScreen title={t(stored ? 'stock.edit' : 'stock.add')} form={form} onSave={save}>
+      <TextField label={t('common.name')} {...form.field('name')} autoFocus={!stored} />
+      {!stored && <TextField label={t('stock.starting')} {...form.field('quantity')} inputMode="decimal" />}
+      <TextField
+        label={t('stock.unit')}
+        hint={t('stock.unitHint')}
+        {...form.field('unit')}
+        autoCapitalize="none"
+      />
+      <AmountField label={t('stock.price')} currency={values.currency} {...form.field('price')} />
+      <CurrencyField {...form.field('currency')} />
+      <TextField label={t('stock.lowAt')} {...form.field('lowStockAt')} inputMode="decimal" />
+      <TextField label={t('stock.sku')} {...form.field('sku')} autoCorrect={false} />
+      {stored && (
+        <DeleteButton
+          form={form}
+          question={t('common.deleteQuestion', { name: stored.name })}
+          onDelete={() => deleteWithUndo('products', [stored.id], t('stock.deleted'))}
+        />
+      )}
+    </FormScreen>
+  );
+}
