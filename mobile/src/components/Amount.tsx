@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useLocale } from '../i18n';
+import { plainNumberText } from '../lib/numberText';
 import type { ColorName, TextVariant } from '../theme';
 import { Line } from './Layout';
 import { Text } from './Text';
@@ -19,7 +20,8 @@ const LARGE_LENGTH = 13;
 
 export function Amount({ value, currency, signed, variant = 'button', tone }: Props) {
   const text = useLocale().money(value, currency, { signed });
-  const tooLong = (variant === 'balance' || variant === 'amount') && text.length > LARGE_LENGTH;
+  const tooLong =
+    (variant === 'balance' || variant === 'amount') && plainNumberText(text).length > LARGE_LENGTH;
   return (
     <Text variant={tooLong ? 'heading' : variant} tone={tone} style={styles.amount}>
       {text}

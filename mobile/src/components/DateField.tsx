@@ -2,6 +2,7 @@ import { useState } from 'react';
 import type { FieldProps } from '../hooks/useForm';
 import { useLocale } from '../i18n';
 import { ALL_TIME, isWithin, monthOf, shiftDay, shiftMonth, yearOf, type Day } from '../lib/days';
+import { textRoom } from '../platform/host';
 import { useToday } from '../stores/today';
 import { Button } from './Button';
 import { Calendar } from './Calendar';
@@ -62,7 +63,7 @@ export function DaySheet({ title, value, onPick, onClose, onClear }: SheetProps)
   );
 }
 
-const stepperRoom = { flexGrow: 1, minWidth: 190 };
+const stepperRoom = { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(176) };
 
 /** The day of an entry: today and yesterday are one tap, any other day is on a calendar. */
 export function DateField({ label, value, onChange, error }: FieldProps<Day> & { label?: string }) {

@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect, useRef, type ReactNode, type Ref } from 'react';
+import { createContext, useContext, useEffect, useRef, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import type { FieldProps } from '../hooks/useForm';
 import { useLocale } from '../i18n';
@@ -86,8 +86,9 @@ export function TextField({ label, hint, error, value, onChange, ...input }: Tex
 export function SearchField({ label, value, onChange, ...input }: Omit<TextFieldProps, 'error' | 'hint'>) {
   const { t } = useLocale();
   const styles = useFieldStyles();
+  const [focused, setFocused] = useState(false);
   return (
-    <View style={[styles.well, styles.face, styles.search]}>
+    <View style={[styles.well, styles.face, styles.search, focused && styles.focused]}>
       <Icon name="search" tone="inkSoft" />
       <TextInput
         role="searchbox"
@@ -99,6 +100,8 @@ export function SearchField({ label, value, onChange, ...input }: Omit<TextField
         autoCorrect={false}
         autoCapitalize="none"
         returnKeyType="search"
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
         style={[styles.searchInput, useInputStyle('body', value || label)]}
         {...input}
       />
@@ -123,6 +126,7 @@ export const useFieldStyles = themedStyles((colors) => ({
     borderWidth: StyleSheet.hairlineWidth,
     borderColor: colors.rule,
     backgroundColor: colors.well,
+    outlineColor: colors.actionInk,
   },
   /** A well that shows a value and an icon. */
   face: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
@@ -130,5 +134,6 @@ export const useFieldStyles = themedStyles((colors) => ({
   refused: { borderColor: colors.lossInk, borderWidth: 1 },
   tall: { minHeight: size.target * 2, textAlignVertical: 'top' },
   search: { borderRadius: radius.button, paddingVertical: 0, paddingHorizontal: 0, paddingStart: space.md },
-  searchInput: { flex: 1, minWidth: 0, minHeight: size.target },
+  searchInput: { flex: 1, minWidth: 0, minHeight: size.target, outlineWidth: 0, outlineStyle: 'solid' },
+  focused: { borderColor: colors.actionInk },
 }));

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Form } from '../hooks/useForm';
 import { useLocale } from '../i18n';
+import { textRoom } from '../platform/host';
 import { KeyboardAwareScrollView, KeyboardStickyView } from '../platform/keyboard';
 import { size, space, themedStyles } from '../theme';
 import { Button } from './Button';
@@ -87,7 +88,7 @@ const useStyles = themedStyles((colors) => ({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: colors.rule,
   },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: '30%' },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(96) },
   fields: { gap: space.md, padding: space.lg },
   footer: {
     paddingHorizontal: space.lg,

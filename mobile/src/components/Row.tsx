@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { textRoom } from '../platform/host';
 import { radius, size, space, tint, useColors, type ColorName } from '../theme';
 import { useCardStyles } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -83,7 +84,7 @@ const styles = StyleSheet.create({
   },
   card: { paddingVertical: space.md },
   middle: { rowGap: 0, justifyContent: 'flex-end' },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(104) },
   trailing: { alignItems: 'flex-end', maxWidth: '100%' },
   disc: {
     minWidth: size.disc,

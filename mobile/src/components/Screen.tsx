@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocale } from '../i18n';
+import { textRoom } from '../platform/host';
 import { size, space, themedStyles } from '../theme';
 import { AddButton, IconButton } from './Button';
 import { Line } from './Layout';
@@ -76,8 +77,8 @@ const useStyles = themedStyles((colors) => ({
   canvas: { flex: 1, alignItems: 'center', backgroundColor: colors.canvas },
   page: { flex: 1, width: '100%', maxWidth: size.page },
   bar: { minHeight: size.row, padding: space.xs, alignContent: 'center' },
-  rootBar: { paddingStart: space.lg, paddingTop: space.sm },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: '35%' },
+  rootBar: { paddingHorizontal: space.lg, paddingTop: space.sm },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(104) },
   rootTitle: { flexGrow: 1, flexShrink: 1 },
   actions: { marginStart: 'auto' },
   body: { flex: 1 },

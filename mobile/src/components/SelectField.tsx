@@ -108,6 +108,13 @@ export function SelectField<Value>({ hint, ...select }: SelectProps<Value> & { h
 }
 
 const styles = StyleSheet.create({
-  // Not quite zero: TalkBack passes over a view that is wholly transparent.
-  hidden: { position: 'absolute', top: 0, start: 0, width: '100%', height: '100%', opacity: 0.01 },
+  // Not quite zero on Android: TalkBack passes over a view that is wholly transparent.
+  hidden: {
+    position: 'absolute',
+    top: 0,
+    start: 0,
+    width: '100%',
+    height: '100%',
+    opacity: Platform.OS === 'android' ? 0.01 : 0,
+  },
 });

@@ -29,7 +29,7 @@ export function TransactionRow({ transaction, categoryName, day, highlight = Str
     <Row
       title={highlight(note || kind)}
       caption={caption && highlight(caption)}
-      label={[note, kind, money(value, currency, { signed: true }), day].filter(Boolean).join(', ')}
+      label={[note, kind, day, money(value, currency, { signed: true })].filter(Boolean).join(', ')}
       leading={
         <Disc
           icon={icon}

@@ -1,5 +1,5 @@
 import { getRandomValues } from 'expo-crypto';
-import type { ViewProps } from 'react-native';
+import { PixelRatio, type DimensionValue, type ViewProps } from 'react-native';
 
 /** Hermes has no `crypto`, which record ids need. */
 export function prepareHost(): void {
@@ -10,6 +10,9 @@ export function prepareHost(): void {
 export const directionProps = (direction: 'ltr' | 'rtl', _language: string): ViewProps => ({
   style: { flex: 1, direction },
 });
+
+/** A length that grows with the user's text size. */
+export const textRoom = (dp: number): DimensionValue => dp * PixelRatio.getFontScale();
 
 /** A phone's files are never evicted, and only one copy of the app runs: there is nothing to ask for. */
 export function keepStorage(): void {}

@@ -1,9 +1,11 @@
-import type { ViewProps } from 'react-native';
+import type { DimensionValue, ViewProps } from 'react-native';
 
 export function prepareHost(): void {}
 
 export const directionProps = (direction: 'ltr' | 'rtl', language: string): ViewProps =>
   ({ style: { flex: 1 }, dir: direction, lang: language }) as ViewProps;
+
+export const textRoom = (dp: number) => `${dp / 16}rem` as DimensionValue;
 
 /** Asks the browser not to evict the book when the disk runs low. */
 export function keepStorage(): void {

@@ -26,8 +26,16 @@ export function HomeScreen() {
   const categories = useCategories();
 
   const add = { label: t('transaction.add'), onPress: () => navigation.navigate('TransactionForm') };
+  const history = (
+    <Button
+      look="link"
+      icon="search"
+      label={t('history.title')}
+      onPress={() => navigation.navigate('History')}
+    />
+  );
   return (
-    <Screen root title={t('tab.home')} add={add} footer={<AdBanner />}>
+    <Screen root title={t('tab.home')} actions={history} add={add} footer={<AdBanner />}>
       {summary && categories && (
         <>
           <BalanceCard balances={summary.balances} />

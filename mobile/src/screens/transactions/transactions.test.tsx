@@ -29,7 +29,7 @@ test('an expense is "+", the digits and Save, and one more tap files it', async 
   await tap('Food');
   await tap('Save');
   await balanceIs('-$210.00');
-  expect(screen.getByLabelText('Food, -$210.00, Today')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Food, Today, -$210.00')).toBeOnTheScreen();
 });
 
 test('two quick taps on Save make one record; the same entry made twice makes two', async () => {
@@ -64,7 +64,7 @@ test('an earlier note is suggested, and brings its category', async () => {
   await type('Note', 'lu');
   await tap('Use the earlier note “Lunch”');
   await tap('Save');
-  expect(await screen.findByLabelText('Lunch, Food, -$3.00, Today')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Lunch, Food, Today, -$3.00')).toBeOnTheScreen();
 });
 
 test('a duplicate is a new entry dated today, and the first stays', async () => {
@@ -134,5 +134,5 @@ test('a category can be added from the form, but not twice', async () => {
   await type('Name', 'Tea');
   await tap('Save');
   await tap('Save');
-  expect(await screen.findByLabelText('Tea, -$4.00, Today')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Tea, Today, -$4.00')).toBeOnTheScreen();
 });
