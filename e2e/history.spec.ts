@@ -13,6 +13,17 @@ const thisMonth = monthOf(today());
 const lastMonth = shiftMonth(thisMonth, -1);
 const records = (app: App) => app.page.getByTestId('record');
 
+/** From the top down: the list reuses its elements, so their order in the page says nothing. */
+async function expectRows(app: App, patterns: RegExp[]): Promise<void> {
+  const texts = () =>
+    records(app).evaluateAll((rows) =>
+      rows
+        .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
+        .map((row) => row.textContent),
+    );
+  await expect.poll(texts).toEqual(patterns.map((pattern) => expect.stringMatching(pattern)));
+}
+
 async function addTransactions(db: Db, rows: Fields[]): Promise<void> {
   const categories = await listCategories(db);
   const drafts = rows.map(({ preset, ...fields }) => {
@@ -43,8 +54,8 @@ test('acceptance check 8: searching "rent" lists only the matching rows', async 
     { note: 'Rent of a van' },
   ]);
   await app.type('common.search', 'rent');
-  await expect(records(app)).toHaveText([/Rent of a van/, /Shop rent/]);
-  await expect(app.page.getByTestId('match')).toHaveText(['Rent', 'rent']);
+  await expectRows(app, [/Rent of a van/, /Shop rent/]);
+  await expect(app.page.getByTestId('match')).toHaveText([/^rent$/i, /^rent$/i]);
   await expect(app.message('history.records', { count: 2 })).toBeVisible();
   await expect(app.text('$310.00')).toBeVisible();
 });
@@ -56,10 +67,10 @@ test('a typed date and amount become chips, and removing one widens the search',
     { note: 'rent three', date: '2020-04-01', amount: 600_00 },
   ]);
   await app.type('common.search', 'rent march >500');
-  await expect(records(app)).toHaveText([/rent one/]);
+  await expectRows(app, [/rent one/]);
   await app.tap('history.drop', { filter: 'March' });
   await expect(app.field('common.search')).toHaveValue('rent >500');
-  await expect(records(app)).toHaveText([/rent three/, /rent one/]);
+  await expectRows(app, [/rent three/, /rent one/]);
 });
 
 test('a month shows its balances, its categories open their rows, and its calendar opens a day', async ({
@@ -76,19 +87,19 @@ test('a month shows its balances, its categories open their rows, and its calend
 
   await app.tap('history.byCategory');
   await app.row('Food, $30.00, 25%, +50% from the month before').click();
-  await expect(records(app)).toHaveText([/Rice/]);
+  await expectRows(app, [/Rice/]);
   await app.tap('history.clear');
 
   await app.tap('history.calendar');
   await app.row(`${app.locale.dayInFull(`${thisMonth}-01`)}, 1 record`).click();
-  await expect(records(app)).toHaveText([/Rice/]);
+  await expectRows(app, [/Rice/]);
   await expect(app.message('history.closing', { amount: '$450.00' })).toBeVisible();
 
   await app.tap('history.previousDay');
   await app.tap('transaction.add');
   await app.type('common.amount', '7');
   await app.tap('common.save');
-  await expect(records(app)).toHaveText([/\$7\.00/]);
+  await expectRows(app, [/\$7\.00/]);
 });
 
 test('a month of nine years ago is three taps away, and an empty one offers the nearest', async ({ app }) => {
@@ -97,13 +108,13 @@ test('a month of nine years ago is three taps away, and an empty one offers the 
   await app.row(app.locale.month(thisMonth)).click();
   await app.page.getByRole('checkbox', { name: String(year) }).click();
   await app.row(`May ${year}`).click();
-  await expect(records(app)).toHaveText([/Old/]);
+  await expectRows(app, [/Old/]);
 
   await app.tap('common.nextMonth');
   await app.tap('history.goTo', { period: `May ${year}` });
-  await expect(records(app)).toHaveText([/Old/]);
+  await expectRows(app, [/Old/]);
   await app.tap('common.today');
-  await expect(records(app)).toHaveText([/New/]);
+  await expectRows(app, [/New/]);
 });
 
 for (const [language, from, to] of [
@@ -122,7 +133,7 @@ for (const [language, from, to] of [
       await touch.send('Input.dispatchTouchEvent', { type: step ? 'touchMove' : 'touchStart', touchPoints });
     }
     await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-    await expect(records(app)).toHaveText([/Before/]);
+    await expectRows(app, [/Before/]);
   });
 }
 
@@ -135,10 +146,10 @@ test('chips narrow the list, and an empty result names the one to drop', async (
   ]);
   await app.tap('common.category');
   await app.tap('preset.food');
-  await app.type('common.search', 'uncat');
+  await app.field('common.search').last().fill('uncat');
   await app.tap('category.none');
   await app.tap('common.done');
-  await expect(records(app)).toHaveText([/Fee/, /Loose/, /Rice/]);
+  await expectRows(app, [/Fee/, /Loose/, /Rice/]);
 
   await app.tap('common.amount');
   await app.type('history.least', '60');
@@ -146,7 +157,7 @@ test('chips narrow the list, and an empty result names the one to drop', async (
   await app.tap('history.drop', { filter: '60 or more' });
   await app.tap('common.currency');
   await app.page.getByRole('radio', { name: 'EUR' }).click();
-  await expect(records(app)).toHaveText([/Fee/]);
+  await expectRows(app, [/Fee/]);
   await app.tap('history.clear');
   await expect(records(app)).toHaveCount(4);
 });
@@ -191,14 +202,14 @@ test('several rows change category or are deleted together, and Undo takes it ba
   await selectTwo();
   await app.tap('history.changeCategory');
   await app.tap('preset.bills');
-  await expect(records(app)).toHaveText([/Food/, /Bills/, /Bills/]);
+  await expectRows(app, [/Food/, /Bills/, /Bills/]);
   await app.tap('common.undo');
-  await expect(records(app)).toHaveText([/Food/, /Uncategorized/, /Food/]);
+  await expectRows(app, [/Food/, /Uncategorized/, /Food/]);
 
   await selectTwo();
   await app.tap('common.delete');
   await app.tap('common.delete');
-  await expect(records(app)).toHaveText([/Three/]);
+  await expectRows(app, [/Three/]);
   await app.tap('common.undo');
   await expect(records(app)).toHaveCount(3);
 });
@@ -214,7 +225,7 @@ test('the business book shows who took credit and who paid, apart from personal 
     await addRecord(db, 'ledgerEntries', entryDraft(id, { date: today(), amount: 300_00, kind: 'payment' }));
   });
   await app.tap('history.business');
-  await expect(records(app)).toHaveText([/Corner Stall.*\$300/, /Corner Stall.*\$700/]);
+  await expectRows(app, [/Corner Stall.*\$300/, /Corner Stall.*\$700/]);
   await expect(app.message('history.duesAfter', { amount: '$400.00' })).toBeVisible();
 
   await app.type('common.search', 'corner oil');

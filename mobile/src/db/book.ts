@@ -9,7 +9,8 @@ export interface Connection {
   close(): Promise<void>;
 }
 
-export type Db = SqliteRemoteDatabase;
+/** `plain` skips drizzle, for the few queries that take less time to run than to build. */
+export type Db = SqliteRemoteDatabase & { plain: Connection['values'] };
 /** Every read and write is a function of this shape. */
 export type Query<Args extends unknown[], Result> = (db: Db, ...args: Args) => Promise<Result>;
 
@@ -50,10 +51,12 @@ export async function openBook(connection: Connection): Promise<Book> {
     throw error;
   }
 
-  const db = drizzle(async (sql, params, method) => {
-    const rows = await connection.values(sql, params);
+  const plain: Connection['values'] = (sql, params) => connection.values(sql, params);
+  const orm = drizzle(async (sql, params, method) => {
+    const rows = await plain(sql, params);
     return { rows: (method === 'get' ? rows[0] : rows) as unknown[] };
   });
+  const db = Object.assign(orm, { plain });
 
   let lastJob: Promise<unknown> = Promise.resolve();
   function enqueue<Result>(job: () => Promise<Result>): Promise<Result> {

@@ -1,8 +1,8 @@
-import { sql } from 'drizzle-orm';
 import type { Day } from '../../lib/days';
 import type { BookName, HistoryFilter } from '../../lib/history/filter';
 import type { Db, Page } from '../book';
-import { allOf, conditionsOf } from './conditions';
+import { allOf, clause, raw } from './clause';
+import { conditionsOf } from './conditions';
 import { SOURCES, type RowOf } from './sources';
 
 export type { FoundEntry, FoundTransaction, RowOf } from './sources';
@@ -33,18 +33,21 @@ export async function findRows<Name extends BookName>(
   // The cursor takes the place of one end of the period, so that the index is entered at the cursor.
   const where = allOf([
     after && oldestFirst
-      ? sql`(date, seq) > (${after.date}, ${after.seq})`
-      : period && sql`date >= ${period.from}`,
+      ? clause`(date, seq) > (${after.date}, ${after.seq})`
+      : period && clause`date >= ${period.from}`,
     after && !oldestFirst
-      ? sql`(date, seq) < (${after.date}, ${after.seq})`
-      : period && sql`date <= ${period.to}`,
+      ? clause`(date, seq) < (${after.date}, ${after.seq})`
+      : period && clause`date <= ${period.to}`,
     ...conditionsOf(source, filter),
   ]);
-  const select = sql.raw(`SELECT ${source.columns} FROM ${source.table(filter)}`);
-  const order = sql.raw(oldestFirst ? 'date, seq' : 'date DESC, seq DESC');
-  const found = await db.values(sql`${select} WHERE ${where} ORDER BY ${order} LIMIT ${size + 1}`);
+  const select = raw(`SELECT json_array(${source.columns}) AS fields FROM ${source.table(filter)}`);
+  const order = raw(oldestFirst ? 'date, seq' : 'date DESC, seq DESC');
+  // The page leaves SQLite as one text, which is far quicker than a value at a time.
+  const { text, params } = clause`SELECT '[' || coalesce(group_concat(fields), '') || ']'
+    FROM (${select} WHERE ${where} ORDER BY ${order} LIMIT ${size + 1})`;
+  const found: never[] = JSON.parse((await db.plain(text, params))[0]?.[0] as string);
 
-  const rows = (found.slice(0, size) as never[]).map(source.toRow);
+  const rows = found.slice(0, size).map(source.toRow);
   const last = found.length > size ? rows.at(-1) : undefined;
   return { rows, next: last ? { date: last.date, seq: last.seq } : null };
 }

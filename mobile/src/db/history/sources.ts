@@ -1,7 +1,7 @@
 import type { LedgerEntry, Transaction } from '@ledger/shared';
-import { sql, type SQL } from 'drizzle-orm';
 import type { BookName, HistoryFilter, SearchWord, Side } from '../../lib/history/filter';
 import type { ListedTransaction } from '../transactions';
+import { among, clause, type Clause } from './clause';
 
 export type FoundTransaction = ListedTransaction & Pick<Transaction, 'projectId'>;
 export type FoundEntry = Omit<LedgerEntry, 'createdAt' | 'updatedAt' | 'deleted'> & {
@@ -14,29 +14,24 @@ export interface RowOf {
   business: FoundEntry;
 }
 
-/**
- * All that differs between the two books. The SQL is plain text, since drizzle's builder would cost more than
- * these queries do. The searched table is always `row`.
- */
+/** All that differs between the two books, as SQL. The searched table is always `row`. */
 export interface Source<Row> {
   /** Names its index: left to choose, SQLite takes one that has to sort every match. */
   table: (filter: HistoryFilter) => string;
   columns: string;
   toRow: (values: never) => Row;
   currency: string;
-  inCurrency: (currency: string) => SQL;
+  inCurrency: (currency: string) => Clause;
   group: string;
   sides: Record<Side, string>;
   /** Where a word is looked for beside the row's own text. */
-  named: (word: SearchWord) => SQL | undefined;
+  named: (word: SearchWord) => Clause | undefined;
   /** `plus`, `minus`, `reduced` and `opening`, summed over records and over kept totals. */
   sums: string;
   keptSums: string;
   /** The tables of kept totals. */
   kept: { day: string; month: string; group?: string };
 }
-
-export const among = (values: string[]): SQL => sql`(SELECT value FROM json_each(${JSON.stringify(values)}))`;
 
 /** The values of a row's fields, in the order given. */
 type Values<Row, Fields extends (keyof Row)[]> = { [Index in keyof Fields]: Row[Fields[Index]] };
@@ -61,11 +56,11 @@ const personal: Source<FoundTransaction> = {
     opening: Boolean(row[9]),
   }),
   currency: 'currency',
-  inCurrency: (currency) => sql`currency = ${currency}`,
+  inCurrency: (currency) => clause`currency = ${currency}`,
   group: "coalesce(categoryId, '')",
   sides: { plus: "type = 'income'", minus: "type = 'expense'" },
   named: ({ categoryIds }) =>
-    categoryIds?.length ? sql`coalesce(categoryId, '') IN ${among(categoryIds)}` : undefined,
+    categoryIds?.length ? clause`coalesce(categoryId, '') IN ${among(categoryIds)}` : undefined,
   sums: `sum(iif(type = 'income' AND NOT opening, amount, 0)), sum(iif(type = 'expense' AND NOT opening, amount, 0)),
     0, sum(iif(opening, iif(type = 'income', amount, -amount), 0))`,
   keptSums: 'sum(income), sum(expense), 0, sum(opening)',
@@ -97,10 +92,10 @@ const business: Source<FoundEntry> = {
     promisedDate: row[10],
   }),
   currency: ofCustomer('currency'),
-  inCurrency: (currency) => sql`customerId IN (SELECT id FROM customers WHERE currency = ${currency})`,
+  inCurrency: (currency) => clause`customerId IN (SELECT id FROM customers WHERE currency = ${currency})`,
   group: 'customerId',
   sides: { plus: "kind = 'credit'", minus: "kind = 'payment'" },
-  named: ({ text }) => sql`customerId IN (SELECT id FROM customers WHERE instr(fold, ${text}))`,
+  named: ({ text }) => clause`customerId IN (SELECT id FROM customers WHERE instr(fold, ${text}))`,
   sums: `sum(iif(kind = 'credit' AND mark IS NOT 'opening', amount, 0)),
     sum(iif(kind = 'payment' AND mark IS NULL, amount, 0)), sum(iif(kind = 'payment' AND mark <> 'opening', amount, 0)),
     sum(iif(mark = 'opening', iif(kind = 'credit', amount, -amount), 0))`,

@@ -1,11 +1,11 @@
-import { sql, type SQL } from 'drizzle-orm';
 import { ALL_TIME, monthOf, type Day } from '../../lib/days';
 import { picksRows, type BookName, type HistoryFilter } from '../../lib/history/filter';
 import { isWholeMonths } from '../../lib/history/periods';
 import type { KeyedTotals, Totals } from '../../lib/history/totals';
 import type { Db } from '../book';
-import { allOf, conditionsOf, onDates } from './conditions';
-import { among, SOURCES, type Source } from './sources';
+import { allOf, among, clause, raw, type Clause } from './clause';
+import { conditionsOf, onDates } from './conditions';
+import { SOURCES, type Source } from './sources';
 
 /** `group` is the category, or in the business book the customer. */
 type Grouping = 'all' | 'day' | 'month' | 'group';
@@ -14,17 +14,17 @@ type Grouping = 'all' | 'day' | 'month' | 'group';
 type Selection = HistoryFilter & { days?: Day[] };
 
 const during = ({ days, period }: Selection) =>
-  days ? sql`date IN ${among(days)}` : period && onDates(period);
+  days ? clause`date IN ${among(days)}` : period && onDates(period);
 
-function fromRecords(source: Source<unknown>, filter: Selection, by: Grouping): SQL {
+function fromRecords(source: Source<unknown>, filter: Selection, by: Grouping): Clause {
   const key = { all: "''", day: 'date', month: 'substr(date, 1, 7)', group: source.group }[by];
   const select = `SELECT ${key}, ${source.currency}, count(*), ${source.sums} FROM ${source.table(filter)}`;
   const where = allOf([during(filter), ...conditionsOf(source, filter)]);
-  return sql`${sql.raw(select)} WHERE ${where}`;
+  return clause`${raw(select)} WHERE ${where}`;
 }
 
 /** Null when no table of kept totals can answer. */
-function fromKeptTotals(source: Source<unknown>, filter: Selection, by: Grouping): SQL | null {
+function fromKeptTotals(source: Source<unknown>, filter: Selection, by: Grouping): Clause | null {
   if (picksRows(filter)) return null;
   const { period = ALL_TIME, days, currency } = filter;
   const monthly = by !== 'day' && !days && isWholeMonths(period);
@@ -37,11 +37,11 @@ function fromKeptTotals(source: Source<unknown>, filter: Selection, by: Grouping
     month: monthly ? 'month' : 'substr(date, 1, 7)',
     group: 'categoryId',
   }[by];
-  const select = sql.raw(`SELECT ${key}, currency, sum(count), ${source.keptSums} FROM ${table}`);
+  const select = raw(`SELECT ${key}, currency, sum(count), ${source.keptSums} FROM ${table}`);
   const when = monthly
-    ? sql`month BETWEEN ${monthOf(period.from)} AND ${monthOf(period.to)}`
+    ? clause`month BETWEEN ${monthOf(period.from)} AND ${monthOf(period.to)}`
     : during({ period, days });
-  return sql`${select} WHERE ${allOf([when, currency && sql`currency = ${currency}`])}`;
+  return clause`${select} WHERE ${allOf([when, currency && clause`currency = ${currency}`])}`;
 }
 
 /** The totals of every row that passes the filter, in order of key and then of currency. */
@@ -53,9 +53,8 @@ export async function totalsBy(
 ): Promise<KeyedTotals[]> {
   const source = SOURCES[book];
   const select = fromKeptTotals(source, filter, by) ?? fromRecords(source, filter, by);
-  const rows = await db.values<[string, string, number, number, number, number, number]>(
-    sql`${select} GROUP BY 1, 2 ORDER BY 1, 2`,
-  );
+  const { text, params } = clause`${select} GROUP BY 1, 2 ORDER BY 1, 2`;
+  const rows = (await db.plain(text, params)) as [string, string, number, number, number, number, number][];
   return rows.map(([key, currency, count, plus, minus, reduced, opening]) => ({
     key,
     currency,

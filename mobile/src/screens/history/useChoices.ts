@@ -2,7 +2,7 @@ import type { Option } from '../../components/PickerSheet';
 import type { Db } from '../../db/book';
 import { listCustomers } from '../../db/customers';
 import { totalsOf } from '../../db/history/totals';
-import { listProjects } from '../../db/history/projects';
+import { listProjects } from '../../db/projects';
 import { useRead } from '../../hooks/useRead';
 import { useLocale } from '../../i18n';
 import { UNCATEGORIZED, type BookName } from '../../lib/history/filter';
