@@ -1,18 +1,24 @@
-import type { Book } from '../src/db/book';
+import type { Book, Db } from '../src/db/book';
 import { addCustomers, type CustomerDetails } from '../src/db/customers';
 import { addEntries, type EntryDraft } from '../src/db/ledgerEntries';
 import { customerDraft, entryDraft } from './drafts';
 
 /** Adds a customer and their entries. */
-export async function customerWith(
-  book: Book,
+export async function addAccount(
+  db: Db,
   details: Partial<CustomerDetails>,
   ...entries: Partial<EntryDraft>[]
 ): Promise<{ id: string; entryIds: string[] }> {
-  const [id = ''] = await book.write(addCustomers, [customerDraft(details)]);
+  const [id = ''] = await addCustomers(db, [customerDraft(details)]);
   const drafts = entries.map((fields) => entryDraft(id, fields));
-  return { id, entryIds: await book.write(addEntries, drafts) };
+  return { id, entryIds: await addEntries(db, drafts) };
 }
+
+export const customerWith = (
+  book: Book,
+  details: Partial<CustomerDetails>,
+  ...entries: Partial<EntryDraft>[]
+) => book.write(addAccount, details, ...entries);
 
 export const sale = (amount: number, date = '2026-06-30'): Partial<EntryDraft> => ({ amount, date });
 export const payment = (amount: number, date?: string): Partial<EntryDraft> => ({

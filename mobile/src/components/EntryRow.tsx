@@ -46,13 +46,14 @@ export function EntryRow({ entry, currency, customerName, day, highlight = Strin
   ].filter((part): part is string => !!part);
   const effect = effectOf(entry);
   const balance = entry.balance === undefined ? null : balanceText(locale, entry.balance, currency);
-  const figures = [money(effect, currency, { signed: true }), balance && t('ledger.balanceIs', { balance })];
 
   return (
     <Row
       title={highlight(title)}
       caption={details.length > 0 && highlight(details.join(' · '))}
-      label={[title, ...details, ...figures].filter(Boolean).join(', ')}
+      label={[title, ...details, money(effect, currency, { signed: true }), balance]
+        .filter(Boolean)
+        .join(', ')}
       leading={selection?.selected ? <Disc icon="check" /> : <Disc {...discOf(entry)} />}
       trailing={
         <>

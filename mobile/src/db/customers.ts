@@ -12,7 +12,7 @@ import { customers, customerTotals, ledgerEntries } from './schema/ledger';
 
 export type CustomerWithBalance = Customer & { balance: number };
 export type CustomerAccount = CustomerWithBalance &
-  Pick<ListedCustomer, 'overdue' | 'lastPayment'> & { entryCount: number };
+  Pick<ListedCustomer, 'overdue' | 'lastPayment'> & { entryCount: number; hasOpening: boolean };
 
 /** Null when there is no such customer, or they have been deleted. */
 export async function getCustomer(db: Db, id: string, today: Day): Promise<CustomerAccount | null> {
@@ -21,6 +21,9 @@ export async function getCustomer(db: Db, id: string, today: Day): Promise<Custo
       ...getTableColumns(customers),
       ...standingColumns(today),
       entryCount: sql<number>`coalesce(${customerTotals.count}, 0)`,
+      hasOpening: sql`coalesce(${customerTotals.openingDue} + ${customerTotals.openingAdvance}, 0)`.mapWith(
+        Boolean,
+      ),
     })
     .from(customers)
     .leftJoin(customerTotals, eq(customerTotals.customerId, customers.id))
@@ -38,32 +41,40 @@ export type CustomerDetails = Omit<Draft<'customers'>, 'archived' | 'remindedAt'
 /** A due (credit) or an advance (payment) carried over from a paper book, and the date that it runs from. */
 export type Opening = Pick<LedgerEntry, 'kind' | 'amount' | 'date'>;
 
+type DetailsAndOpening = CustomerDetails & { opening?: Opening | null };
+
+function openingEntries(customerId: string, opening?: Opening | null): LedgerEntry[] {
+  if (!opening) return [];
+  return [
+    newRecord('ledgerEntries', {
+      ...opening,
+      customerId,
+      mark: 'opening',
+      promisedDate: null,
+      description: '',
+    }),
+  ];
+}
+
 /** Returns their ids, in order. */
-export async function addCustomers(
-  db: Db,
-  added: readonly (CustomerDetails & { opening?: Opening | null })[],
-): Promise<string[]> {
+export async function addCustomers(db: Db, added: readonly DetailsAndOpening[]): Promise<string[]> {
   const records = added.map((details) =>
     newRecord('customers', { ...details, archived: false, remindedAt: null }),
   );
-  const openings = records.flatMap(({ id: customerId }, index) => {
-    const opening = added[index]?.opening;
-    return opening
-      ? newRecord('ledgerEntries', {
-          ...opening,
-          customerId,
-          mark: 'opening',
-          promisedDate: null,
-          description: '',
-        })
-      : [];
-  });
   await insertRecords(db, 'customers', records);
-  await insertRecords(db, 'ledgerEntries', openings);
+  await insertRecords(
+    db,
+    'ledgerEntries',
+    records.flatMap(({ id }, index) => openingEntries(id, added[index]?.opening)),
+  );
   return records.map(({ id }) => id);
 }
 
-export async function changeCustomer(db: Db, id: string, details: CustomerDetails): Promise<void> {
+export async function changeCustomer(
+  db: Db,
+  id: string,
+  { opening, ...details }: DetailsAndOpening,
+): Promise<void> {
   const [withEntries] = await db
     .select({ currency: customers.currency })
     .from(customers)
@@ -71,7 +82,8 @@ export async function changeCustomer(db: Db, id: string, details: CustomerDetail
     .where(eq(customers.id, id));
   if (withEntries && withEntries.currency !== details.currency)
     throw new Refusal('ledger.currencyFixed', {}, 'currency');
-  await changeRecord(db, 'customers', id, details);
+  await changeRecord(db, 'customers', id, opening ? { ...details, archived: false } : details);
+  await insertRecords(db, 'ledgerEntries', openingEntries(id, opening));
 }
 
 /** The names of other customers who have this name, or this phone number. */

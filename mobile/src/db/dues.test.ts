@@ -103,7 +103,7 @@ test.each([
   const seen = [];
   let cursor = null;
   do {
-    const page = await book.read(pageEntries, id, period, cursor);
+    const page = await book.read(pageEntries, { customerId: id, period }, cursor);
     seen.push(...balancesOf(page.rows));
     cursor = page.next;
   } while (cursor);

@@ -66,8 +66,7 @@ const PAGE_SIZE = 30;
 /** Newest first; within a day, the last written comes first. */
 export async function pageEntries(
   db: Db,
-  customer: string,
-  period: Period,
+  { customerId: customer, period }: { customerId: string; period: Period },
   cursor: EntryCursor | null,
 ): Promise<Page<RunningEntry, EntryCursor>> {
   const found = await runningEntries(db, customer, period, cursor, PAGE_SIZE + 1);

@@ -24,3 +24,7 @@ export function balanceText({ t, money }: Locale, balance: number, currency: str
     amount: money(Math.abs(balance), currency),
   });
 }
+
+/** The word that stands beside a balance shown without its sign. */
+export const standingWord = ({ t }: Locale, balance: number): string =>
+  t(balance > 0 ? 'ledger.due' : balance < 0 ? 'ledger.advance' : 'ledger.settled');

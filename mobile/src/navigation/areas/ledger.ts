@@ -1,5 +1,10 @@
 import type { LedgerEntry } from '@ledger/shared';
 import type { Day } from '../../lib/days';
+import { CustomerDetailScreen } from '../../screens/customers/CustomerDetailScreen';
+import { CustomerFormScreen } from '../../screens/customers/CustomerFormScreen';
+import { EntryFormScreen } from '../../screens/entries/EntryFormScreen';
+import { DebtorsScreen } from '../../screens/ledger/DebtorsScreen';
+import { DuesScreen } from '../../screens/ledger/DuesScreen';
 import { LedgerScreen } from '../../screens/ledger/LedgerScreen';
 import type { Area } from '../area';
 
@@ -19,4 +24,12 @@ declare global {
   }
 }
 
-export const ledger: Area = { pages: { Ledger: () => LedgerScreen } };
+export const ledger: Area = {
+  pages: {
+    Ledger: () => LedgerScreen,
+    Dues: () => DuesScreen,
+    Debtors: () => DebtorsScreen,
+    CustomerDetail: () => CustomerDetailScreen,
+  },
+  forms: { CustomerForm: () => CustomerFormScreen, EntryForm: () => EntryFormScreen },
+};

@@ -1,0 +1,3 @@
+import type { ContactPicker } from './contacts';
+
+export const pickContact: ContactPicker = null;

@@ -1,0 +1,109 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { Amount } from '../../components/Amount';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Divider, Line, Stack } from '../../components/Layout';
+import { Badge } from '../../components/Status';
+import { Text } from '../../components/Text';
+import { setArchived, type CustomerAccount } from '../../db/customers';
+import { attempt, attemptWrite, offerUndo } from '../../hooks/actions';
+import { useLocale } from '../../i18n';
+import { standingWord } from '../../i18n/ledger';
+import { nearDay } from '../../i18n/nearDay';
+import { dayOf } from '../../lib/days';
+import { callPhone } from '../../services/messages';
+import { useToday } from '../../stores/today';
+import { space } from '../../theme';
+
+function Actions({ customer: { id, phone, balance, archived } }: { customer: CustomerAccount }) {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  async function toggleArchived() {
+    const done = await attemptWrite(setArchived, id, !archived);
+    if (done && !archived) offerUndo(t('ledger.customerArchived'), setArchived, id, false);
+  }
+  if (!phone && balance < 0) return null;
+  return (
+    <>
+      <Divider />
+      <Line wrap style={styles.actions}>
+        {phone && (
+          <Button
+            grow
+            look="link"
+            icon="call"
+            label={t('ledger.call')}
+            onPress={() => void attempt(() => callPhone(phone))}
+          />
+        )}
+        {balance > 0 && (
+          <Button
+            grow
+            look="link"
+            icon="remind"
+            label={t('ledger.remind')}
+            onPress={() => navigation.navigate('CustomerMessage', { customerId: id })}
+          />
+        )}
+        {balance === 0 && (
+          <Button
+            grow
+            look="link"
+            icon="archive"
+            label={t(archived ? 'ledger.unarchive' : 'ledger.archive')}
+            onPress={() => void toggleArchived()}
+          />
+        )}
+      </Line>
+    </>
+  );
+}
+
+/** What the customer owes, and the ways to reach them. */
+export function AccountCard({ customer }: { customer: CustomerAccount }) {
+  const locale = useLocale();
+  const { t, money } = locale;
+  const today = useToday();
+  const { balance, currency, overdue, phone, creditLimit, remindedAt, note } = customer;
+  const tone = balance < 0 ? 'gainInk' : 'ink';
+  const facts = [
+    phone && locale.phone(phone),
+    creditLimit && t('ledger.limitIs', { amount: money(creditLimit, currency) }),
+    remindedAt && t('ledger.lastReminded', { day: nearDay(locale, dayOf(remindedAt), today) }),
+  ].filter(Boolean);
+
+  return (
+    <Card rows>
+      <Stack gap="xs" style={styles.standing}>
+        <Line spread wrap>
+          <Text variant="label" tone="inkSoft">
+            {t('ledger.outstanding')}
+          </Text>
+          {overdue > 0 && (
+            <Badge tone="lossInk" text={t('ledger.amountOverdue', { amount: money(overdue, currency) })} />
+          )}
+          {customer.archived && <Badge text={t('ledger.archived')} />}
+        </Line>
+        <Line wrap accessible testID="customer-balance" style={styles.balance}>
+          <Amount value={Math.abs(balance)} currency={currency} variant="balance" tone={tone} />
+          <Text variant="heading" tone={tone}>
+            {standingWord(locale, balance)}
+          </Text>
+        </Line>
+        {[facts.join(' · '), note].filter(Boolean).map((text, index) => (
+          <Text key={index} variant="caption" tone="inkSoft">
+            {text}
+          </Text>
+        ))}
+      </Stack>
+      <Actions customer={customer} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  standing: { paddingTop: space.sm, paddingBottom: space.md },
+  balance: { alignItems: 'baseline', rowGap: 0 },
+  actions: { rowGap: 0, marginBottom: -space.xs },
+});

@@ -1,0 +1,134 @@
+import { useState } from 'react';
+import { AmountField } from '../../components/AmountField';
+import { Button } from '../../components/Button';
+import { CurrencyField } from '../../components/CurrencyField';
+import { confirm } from '../../components/Dialog';
+import { Field, TextField } from '../../components/Field';
+import { FormScreen } from '../../components/FormScreen';
+import { SelectField } from '../../components/SelectField';
+import { Notice } from '../../components/Status';
+import { Text } from '../../components/Text';
+import {
+  addCustomers,
+  changeCustomer,
+  deleteCustomer,
+  getCustomer,
+  restoreCustomer,
+  type CustomerAccount,
+} from '../../db/customers';
+import { offerUndo } from '../../hooks/actions';
+import { useFrontNavigation, type Routes, type ScreenProps } from '../../hooks/routes';
+import { useForm } from '../../hooks/useForm';
+import { useRead } from '../../hooks/useRead';
+import { useLocale } from '../../i18n';
+import { LANGUAGES } from '../../i18n/languages';
+import { balanceText } from '../../i18n/ledger';
+import { writeBook } from '../../stores/book';
+import { useSettings } from '../../stores/settings';
+import { useToday } from '../../stores/today';
+import { blankCustomer, customerValues, readCustomer } from './customerValues';
+import { IdentityFields } from './IdentityFields';
+import { OpeningFields } from './OpeningFields';
+
+export function CustomerFormScreen({ route: { params = {} } }: ScreenProps<'CustomerForm'>) {
+  const stored = useRead(getCustomer, params.id ?? '', useToday());
+  return stored === undefined ? null : <CustomerForm opened={stored} preset={params} />;
+}
+
+interface Props {
+  opened: CustomerAccount | null;
+  preset: NonNullable<Routes['CustomerForm']>;
+}
+
+function CustomerForm({ opened, preset: { name = '', phone = '' } }: Props) {
+  const locale = useLocale();
+  const { t, numberStyle } = locale;
+  const front = useFrontNavigation();
+  const { defaultCurrency } = useSettings();
+  // As it was when the form opened, so that the form keeps its shape while it closes after a save.
+  const [stored] = useState(opened);
+  const form = useForm(
+    stored ? customerValues(stored, locale) : { ...blankCustomer(defaultCurrency), name, phone },
+  );
+  const { values } = form;
+  const [added, setAdded] = useState<string>();
+
+  async function save() {
+    const details = readCustomer(values, numberStyle);
+    if (stored) return writeBook(changeCustomer, stored.id, details).then(form.close);
+    const [id = ''] = await writeBook(addCustomers, [details]);
+    form.close();
+    front.navigate('CustomerDetail', { id });
+  }
+
+  async function saveAndAddAnother() {
+    const details = readCustomer(values, numberStyle);
+    await writeBook(addCustomers, [details]);
+    form.reset(blankCustomer(values.currency));
+    setAdded(details.name);
+  }
+
+  async function remove(customer: CustomerAccount) {
+    const { balance, currency } = customer;
+    const owed = balance ? balanceText(locale, balance, currency) : locale.money(0, currency);
+    const agreed = await confirm({
+      title: t('common.deleteQuestion', { name: customer.name }),
+      message: [t('ledger.deleteOutstanding', { balance: owed }), t('ledger.deleteTakesEntries')],
+      yes: t('common.delete'),
+      destructive: true,
+    });
+    if (!agreed) return;
+    offerUndo(t('ledger.customerDeleted'), restoreCustomer, await writeBook(deleteCustomer, customer.id));
+    form.close();
+  }
+
+  return (
+    <FormScreen
+      title={t(stored ? 'ledger.editCustomer' : 'ledger.addCustomer')}
+      form={form}
+      onSave={save}
+      footer={
+        added && !values.name && <Notice kind="done" text={t('ledger.customerAdded', { name: added })} />
+      }
+    >
+      <IdentityFields key={added} id={stored?.id} form={form} />
+      {stored?.entryCount ? (
+        <Field label={t('common.currency')} hint={t('ledger.currencyFixed')}>
+          <Text>{locale.currencyName(values.currency)}</Text>
+        </Field>
+      ) : (
+        <CurrencyField {...form.field('currency')} />
+      )}
+      {!stored?.hasOpening && <OpeningFields form={form} />}
+      <AmountField
+        label={t('ledger.creditLimit')}
+        currency={values.currency}
+        {...form.field('creditLimit')}
+      />
+      <SelectField
+        label={t('ledger.language')}
+        options={[
+          { value: null, label: t('ledger.appLanguage') },
+          ...LANGUAGES.map((language) => ({ value: language.code as string, label: language.name })),
+        ]}
+        {...form.field('language')}
+      />
+      <TextField label={t('common.note')} multiline {...form.field('note')} />
+      {stored ? (
+        <Button
+          look="danger"
+          icon="delete"
+          label={t('ledger.deleteCustomer')}
+          onPress={() => void form.run(() => remove(stored))}
+        />
+      ) : (
+        <Button
+          look="secondary"
+          icon="add"
+          label={t('transaction.saveAndAdd')}
+          onPress={() => void form.run(saveAndAddAnother)}
+        />
+      )}
+    </FormScreen>
+  );
+}

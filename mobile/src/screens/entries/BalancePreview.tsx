@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { Line } from '../../components/Layout';
+import { Notice } from '../../components/Status';
+import { Text } from '../../components/Text';
+import type { CustomerAccount } from '../../db/customers';
+import { useLocale } from '../../i18n';
+import { balanceText } from '../../i18n/ledger';
+
+interface Props {
+  customer: CustomerAccount;
+  /** What saving would add to the balance; null while no amount is typed. */
+  change: number | null;
+}
+
+/** The balance before and after saving, and what the shopkeeper should know first. It never stops a save. */
+export function BalancePreview({ customer: { balance, currency, creditLimit }, change }: Props) {
+  const locale = useLocale();
+  const { t, money } = locale;
+  const after = balance + (change ?? 0);
+  return (
+    <>
+      {after < 0 && after < balance && (
+        <Notice kind="warning" text={t('ledger.overpaid', { amount: money(-after, currency) })} />
+      )}
+      {creditLimit !== null && after > creditLimit && after > balance && (
+        <Notice kind="warning" text={t('ledger.overLimit', { amount: money(creditLimit, currency) })} />
+      )}
+      <Line spread wrap style={styles.line}>
+        <View accessible testID="balance-before" style={styles.side}>
+          <Text variant="caption" tone="inkSoft">
+            {t('ledger.balanceBefore')}
+          </Text>
+          <Text>{balanceText(locale, balance, currency)}</Text>
+        </View>
+        {change !== null && (
+          <>
+            <Icon name="next" tone="inkSoft" />
+            <View accessible testID="balance-after" style={styles.side}>
+              <Text variant="caption" tone="inkSoft" align="end">
+                {t('ledger.balanceAfter')}
+              </Text>
+              <Text variant="button" align="end">
+                {balanceText(locale, after, currency)}
+              </Text>
+            </View>
+          </>
+        )}
+      </Line>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ line: { rowGap: 0 }, side: { maxWidth: '100%' } });

@@ -1,0 +1,137 @@
+import { MAX_AMOUNT, type LedgerEntry } from '@ledger/shared';
+import { useState } from 'react';
+import { AmountCard } from '../../components/AmountField';
+import { Button } from '../../components/Button';
+import { CustomerField } from '../../components/CustomerField';
+import { FormScreen } from '../../components/FormScreen';
+import { showToast } from '../../components/Toast';
+import { addCustomers, getCustomer, type CustomerAccount } from '../../db/customers';
+import { addEntries, changeEntry } from '../../db/ledgerEntries';
+import { useFrontNavigation, type Routes, type ScreenProps } from '../../hooks/routes';
+import { useForm } from '../../hooks/useForm';
+import { useRead } from '../../hooks/useRead';
+import { useRecord } from '../../hooks/useRecord';
+import { useLocale } from '../../i18n';
+import { today } from '../../lib/clock';
+import { effectOf } from '../../lib/dues';
+import { Refusal } from '../../lib/refusal';
+import { writeBook } from '../../stores/book';
+import { useSettings } from '../../stores/settings';
+import { blankCustomer, readCustomer } from '../customers/customerValues';
+import { BalancePreview } from './BalancePreview';
+import { EarlierVersions } from './EarlierVersions';
+import { EntryDetails } from './EntryDetails';
+import { readEntries, typedEffect, type EntryValues } from './entryValues';
+import { KindSegments } from './KindSegments';
+import { StoredEntryActions } from './StoredEntryActions';
+
+export function EntryFormScreen({ route: { params = {} } }: ScreenProps<'EntryForm'>) {
+  const stored = useRecord('ledgerEntries', params.id);
+  return stored === undefined ? null : <EntryForm stored={stored} preset={params} />;
+}
+
+interface Props {
+  stored: LedgerEntry | null;
+  preset: NonNullable<Routes['EntryForm']>;
+}
+
+function EntryForm({ stored, preset }: Props) {
+  const { t, money, amountText, numberStyle } = useLocale();
+  const front = useFrontNavigation();
+  const { defaultCurrency } = useSettings();
+  const form = useForm<EntryValues>({
+    customerId: stored?.customerId ?? preset.customerId ?? null,
+    kind: stored?.kind ?? preset.kind ?? 'credit',
+    mark: stored?.mark ?? null,
+    amount: stored ? amountText(stored.amount) : '',
+    paidNow: '',
+    date: stored?.date ?? preset.date ?? today(),
+    promisedDate: stored?.promisedDate ?? null,
+    description: stored?.description ?? '',
+  });
+  const { values } = form;
+
+  // Held from the save onwards, or the closing form would count the entry twice.
+  const [asSaved, setAsSaved] = useState<CustomerAccount>();
+  const latest = useRead(getCustomer, values.customerId ?? '', today());
+  const customer = asSaved ?? latest;
+  if (customer === undefined) return null;
+
+  const currency = customer?.currency ?? defaultCurrency;
+  const replaced = stored && stored.customerId === customer?.id ? effectOf(stored) : 0;
+  const effect = typedEffect(values, numberStyle, currency);
+  const owed = customer?.balance ?? 0;
+
+  /** Closes the form, and gives a way to open the receipt. */
+  async function store() {
+    if (customer?.id !== values.customerId) throw new Refusal('ledger.chooseCustomer', {}, 'customerId');
+    const drafts = readEntries(values, numberStyle, customer);
+    const entryIds = stored
+      ? await writeBook(changeEntry, stored.id, drafts[0]).then(() => [stored.id])
+      : await writeBook(addEntries, drafts);
+    setAsSaved(customer);
+    form.close();
+    return {
+      name: customer.name,
+      openReceipt: () => front.navigate('CustomerMessage', { customerId: customer.id, entryIds }),
+    };
+  }
+
+  async function save() {
+    const { name, openReceipt } = await store();
+    if (!stored)
+      showToast(t('ledger.saved', { name }), {
+        action: { label: t('ledger.receipt'), onPress: openReceipt },
+      });
+  }
+
+  async function addCustomer(name: string) {
+    const details = readCustomer({ ...blankCustomer(defaultCurrency), name }, numberStyle);
+    const [customerId] = await writeBook(addCustomers, [details]);
+    form.set({ customerId });
+  }
+
+  return (
+    <FormScreen
+      title={stored ? t('ledger.editEntry') : (customer?.name ?? t('ledger.newEntry'))}
+      form={form}
+      onSave={save}
+      footer={
+        customer && <BalancePreview customer={customer} change={effect === null ? null : effect - replaced} />
+      }
+    >
+      {stored && <EarlierVersions entry={stored} currency={currency} />}
+      {!preset.customerId && (
+        <CustomerField
+          {...form.field('customerId')}
+          currency={stored ? currency : undefined}
+          autoOpen={!stored}
+          onAdd={stored ? undefined : (name) => void form.run(() => addCustomer(name))}
+        />
+      )}
+      <KindSegments opening={values.mark === 'opening'} {...form.field('kind')} />
+      {values.kind === 'payment' && !stored && owed > 0 && owed <= MAX_AMOUNT && (
+        <Button
+          look="secondary"
+          label={t('ledger.fullAmount', { amount: money(owed, currency) })}
+          onPress={() => form.set({ amount: amountText(owed) })}
+        />
+      )}
+      <AmountCard
+        {...form.field('amount')}
+        currency={currency}
+        autoFocus={!!preset.customerId}
+        onSubmit={() => void form.run(save)}
+      />
+      <EntryDetails form={form} currency={currency} isNew={!stored} />
+      {stored && (
+        <StoredEntryActions
+          entry={stored}
+          currency={currency}
+          form={form}
+          onReceipt={async () => (await store()).openReceipt()}
+        />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,52 @@
+import { Figure } from '../../components/Amount';
+import { Card, SectionTitle } from '../../components/Card';
+import { Divider } from '../../components/Layout';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { ledgerDues } from '../../db/dues';
+import type { ScreenProps } from '../../hooks/routes';
+import { useRead } from '../../hooks/useRead';
+import { useLocale } from '../../i18n';
+import { outstanding } from '../../lib/dues';
+import { useToday } from '../../stores/today';
+import { AgeingCard } from './AgeingCard';
+import { FigureLines } from './FigureLines';
+import { allTimeFigures, splitFigures, tradeFigures } from './figures';
+
+export function DuesScreen({ route: { params } }: ScreenProps<'Dues'>) {
+  const { t } = useLocale();
+  const { currency } = params;
+  const dues = useRead(ledgerDues, useToday())?.find((one) => one.currency === currency);
+  return (
+    <Screen title={t('ledger.duesIn', { currency })}>
+      {dues && (
+        <>
+          <Card>
+            <FigureLines figures={allTimeFigures(dues.allTime)} currency={currency} />
+            <Divider />
+            <Figure
+              label={t('ledger.outstanding')}
+              value={outstanding(dues.allTime)}
+              currency={currency}
+              variant="heading"
+            />
+            <FigureLines figures={splitFigures(dues)} currency={currency} />
+            {dues.allTime.reduced > 0 && (
+              <Text variant="caption" tone="inkSoft">
+                {t('ledger.reducedHint')}
+              </Text>
+            )}
+          </Card>
+          <Card>
+            <SectionTitle title={t('common.today')} />
+            <FigureLines figures={tradeFigures(dues.day)} currency={currency} />
+            <Divider />
+            <SectionTitle title={t('common.thisMonth')} />
+            <FigureLines figures={tradeFigures(dues.month)} currency={currency} />
+          </Card>
+          <AgeingCard currency={currency} />
+        </>
+      )}
+    </Screen>
+  );
+}
