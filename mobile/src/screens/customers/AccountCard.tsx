@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 import { Amount } from '../../components/Amount';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -12,7 +12,6 @@ import { useLocale } from '../../i18n';
 import { standingWord } from '../../i18n/ledger';
 import { nearDay } from '../../i18n/nearDay';
 import { dayOf } from '../../lib/days';
-import { callPhone } from '../../services/messages';
 import { useToday } from '../../stores/today';
 import { space } from '../../theme';
 
@@ -34,7 +33,7 @@ function Actions({ customer: { id, phone, balance, archived } }: { customer: Cus
             look="link"
             icon="call"
             label={t('ledger.call')}
-            onPress={() => void attempt(() => callPhone(phone))}
+            onPress={() => void attempt(() => Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`))}
           />
         )}
         {balance > 0 && (
