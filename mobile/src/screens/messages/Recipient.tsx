@@ -1,0 +1,47 @@
+import { IconButton } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Line, Stack } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import type { CustomerAccount } from '../../db/customers';
+import { attempt } from '../../hooks/actions';
+import { useLocale } from '../../i18n';
+import { balanceText } from '../../i18n/ledger';
+import { internationalPhone } from '../../lib/phone';
+import { callPhone } from '../../services/messages';
+import { useSettings } from '../../stores/settings';
+
+/** Who the message goes to, and what the sender should know before it does. */
+export function Recipient({ customer }: { customer: CustomerAccount }) {
+  const locale = useLocale();
+  const { t } = locale;
+  const { country } = useSettings();
+  const { name, phone, balance, currency, remindedAt } = customer;
+  const remarks = [
+    phone ? locale.phone(phone) : t('messages.noPhone'),
+    phone && !internationalPhone(phone, country) && t('messages.phoneIncomplete'),
+    remindedAt && t('messages.remindedAt', { date: locale.moment(remindedAt) }),
+  ];
+  return (
+    <Card>
+      <Line>
+        <Stack grow gap="none">
+          <Text variant="heading">{name}</Text>
+          <Text tone={balance > 0 ? 'lossInk' : 'gainInk'}>{balanceText(locale, balance, currency)}</Text>
+          {remarks.filter(Boolean).map((remark) => (
+            <Text key={String(remark)} variant="caption" tone="inkSoft">
+              {remark}
+            </Text>
+          ))}
+        </Stack>
+        {phone && (
+          <IconButton
+            icon="call"
+            tone="actionInk"
+            label={t('ledger.call')}
+            onPress={() => void attempt(() => callPhone(phone))}
+          />
+        )}
+      </Line>
+    </Card>
+  );
+}

@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { ActionBar } from '../../components/ActionBar';
+import { Button } from '../../components/Button';
+import { Line, Stack } from '../../components/Layout';
+import { Screen } from '../../components/Screen';
+import { EmptyState, ProgressBar } from '../../components/Status';
+import { Text } from '../../components/Text';
+import { showToast } from '../../components/Toast';
+import { attempt } from '../../hooks/actions';
+import type { ScreenProps } from '../../hooks/routes';
+import { useLocale } from '../../i18n';
+import { Refusal } from '../../lib/refusal';
+import { PageViewer } from '../../platform/PageViewer';
+import { PREVIEW_PAGES, type PreparedReport } from '../../services/reports';
+import { REPORT_TITLES } from '../../services/reports/contents';
+import { space } from '../../theme';
+import { paper } from '../../theme/paper';
+import { usePreparedReport } from './usePreparedReport';
+
+export function ReportPreviewScreen({ route: { params } }: ScreenProps<'ReportPreview'>) {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const report = usePreparedReport(params);
+  return (
+    <Screen list title={t(REPORT_TITLES[params.type])}>
+      {typeof report === 'number' ? (
+        <Stack style={styles.waiting}>
+          <Text tone="inkSoft" align="center">
+            {t('reports.preparing')}
+          </Text>
+          <ProgressBar label={t('reports.preparing')} share={report} tone="actionFill" />
+        </Stack>
+      ) : report instanceof Refusal ? (
+        <EmptyState
+          text={t(report.key, report.values)}
+          action={{ label: t('common.back'), onPress: navigation.goBack }}
+        />
+      ) : (
+        <Preview report={report} />
+      )}
+    </Screen>
+  );
+}
+
+function Preview({ report }: { report: PreparedReport }) {
+  const { t } = useLocale();
+  const [busy, setBusy] = useState<'share' | 'save' | null>(null);
+  const running = useRef(false);
+
+  const output = (how: 'share' | 'save') => async () => {
+    if (running.current) return;
+    running.current = true;
+    setBusy(how);
+    await attempt(async () => {
+      if (await (await report.pdf())[how]()) showToast(t('reports.saved'));
+    });
+    running.current = false;
+    setBusy(null);
+  };
+
+  return (
+    <>
+      <PageViewer
+        html={report.preview}
+        label={t('reports.preview')}
+        width={paper.width + 2 * paper.surround}
+      />
+      <ActionBar>
+        {report.pages > PREVIEW_PAGES && (
+          <Text variant="caption" tone="inkSoft" aria-live="polite">
+            {busy
+              ? t('reports.preparing')
+              : t('reports.previewCut', { shown: PREVIEW_PAGES, pages: report.pages })}
+          </Text>
+        )}
+        <Line wrap>
+          <Button
+            grow
+            look="secondary"
+            icon="save"
+            label={t('common.save')}
+            busy={busy === 'save'}
+            onPress={output('save')}
+          />
+          <Button
+            grow
+            icon="share"
+            label={t('reports.share')}
+            busy={busy === 'share'}
+            onPress={output('share')}
+          />
+        </Line>
+      </ActionBar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ waiting: { padding: space.xxl } });

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Button } from '../../components/Button';
+import { CurrencyField } from '../../components/CurrencyField';
+import { CustomerField } from '../../components/CustomerField';
+import { Screen } from '../../components/Screen';
+import { SelectField } from '../../components/SelectField';
+import { useLocale } from '../../i18n';
+import { monthOf, monthPeriod } from '../../lib/days';
+import { REPORT_TITLES } from '../../services/reports/contents';
+import { REPORT_TYPES, type ReportType } from '../../services/reports/report';
+import { useSettings } from '../../stores/settings';
+import { useToday } from '../../stores/today';
+import { RangeField } from './RangeField';
+
+export function ReportsScreen() {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const [type, setType] = useState<ReportType>('transactions');
+  const [period, setPeriod] = useState(monthPeriod(monthOf(useToday())));
+  const [currency, setCurrency] = useState(useSettings().defaultCurrency);
+  const [customerId, setCustomerId] = useState<string | null>(null);
+  const [tried, setTried] = useState(false);
+
+  function generate() {
+    if (type !== 'statement') navigation.navigate('ReportPreview', { type, period, currency });
+    else if (customerId) navigation.navigate('ReportPreview', { type, period, customerId });
+    else setTried(true);
+  }
+
+  return (
+    <Screen title={t('reports.title')}>
+      <SelectField
+        label={t('common.type')}
+        options={REPORT_TYPES.map((value) => ({ value, label: t(REPORT_TITLES[value]) }))}
+        value={type}
+        onChange={setType}
+      />
+      {type === 'statement' ? (
+        <CustomerField
+          value={customerId}
+          onChange={setCustomerId}
+          error={tried && !customerId ? t('reports.customerNeeded') : undefined}
+        />
+      ) : (
+        <CurrencyField value={currency} onChange={setCurrency} />
+      )}
+      <RangeField value={period} onChange={setPeriod} />
+      <Button icon="report" label={t('reports.generate')} onPress={generate} />
+    </Screen>
+  );
+}

@@ -1,0 +1,135 @@
+import { linesFor, widthFor } from '../../lib/textRoom';
+import { lineHeightOf, paper, paperType } from '../../theme/paper';
+import { sumOf, type Cell, type Column, type Report, type Words } from './report';
+
+/** A part of a page that is never split, and the height that it takes at most. */
+export interface Block {
+  html: string;
+  height: number;
+}
+
+const ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' };
+export const escapeHtml = (text: string): string => text.replace(/[&<>"]/g, (sign) => ENTITIES[sign]!);
+
+export function wordsOf(cell: Cell): Words[] {
+  return cell
+    .map((words) => (typeof words === 'string' ? { text: words } : words))
+    .filter((words): words is Words => Boolean(words && words.text));
+}
+
+function paragraph({ text, variant = 'body', tone, typed }: Words): string {
+  const content = typed ? `<bdi>${escapeHtml(text)}</bdi>` : escapeHtml(text);
+  return `<p class="${tone ? `${variant} ${tone}` : variant}">${content}</p>`;
+}
+
+export const paragraphs = (cell: Cell): string => wordsOf(cell).map(paragraph).join('');
+
+const widthOf = ({ text, variant = 'body' }: Words) => widthFor(text, paperType[variant].size);
+
+function heightOf(cell: Cell, width: number, leading: number): number {
+  return sumOf(
+    wordsOf(cell),
+    ({ text, variant = 'body' }) =>
+      linesFor(text, paperType[variant].size, width) * lineHeightOf(variant, leading),
+  );
+}
+
+const { gap, cell: padding } = paper;
+const WIDTH = paper.width - 2 * paper.margin;
+
+export function headerBlock(start: Cell, end: Cell, leading: number): Block {
+  const half = (WIDTH - gap) / 2;
+  return {
+    html: `<header><div>${paragraphs(start)}</div><div class="end">${paragraphs(end)}</div></header>`,
+    height:
+      Math.max(heightOf(start, half, leading), heightOf(end, half, leading)) + 2 * gap + paper.headerRule,
+  };
+}
+
+export function summaryBlock({ headline, figures }: NonNullable<Report['summary']>, leading: number): Block {
+  const half = (WIDTH - 3 * gap) / 2;
+  // An amount must not break across lines, so a very long one is set smaller.
+  const fitted = wordsOf(headline).map((words): Words =>
+    words.variant === 'balance' && widthOf(words) > half ? { ...words, variant: 'title' } : words,
+  );
+  const pairs = joined(
+    figures.map(([label, value]) => {
+      const figure: Words = { text: value, variant: 'strong' };
+      const room = Math.max(half - gap - widthOf(figure), 2 * gap);
+      return {
+        html: `<div class="pair">${paragraphs([label, figure])}</div>`,
+        height: heightOf([label], room, leading),
+      };
+    }),
+  );
+  return {
+    html: `<aside><div>${paragraphs(fitted)}</div><div>${pairs.html}</div></aside>`,
+    height: Math.max(heightOf(fitted, half, leading), pairs.height) + 3 * gap,
+  };
+}
+
+const LEAST_COLUMN = 76;
+const WORD_COLUMN = 90;
+/** Of the table's width. Past it, dates and figures are set smaller, so that text keeps some room. */
+const MOST_FIXED = 0.76;
+const CLASSES = { date: ' class="fixed"', word: '', text: '', figure: ' class="fixed end"' };
+
+function columnWidths(columns: Column[], rows: Cell[][]) {
+  const wanted = columns.map(({ kind, title }, index) => {
+    if (kind === 'text') return 0;
+    if (kind === 'word') return WORD_COLUMN;
+    const titleWords = title.split(' ').map((text) => widthOf({ text, variant: 'label' }));
+    let widest = Math.max(LEAST_COLUMN, ...titleWords);
+    for (const row of rows)
+      for (const words of wordsOf(row[index] ?? [])) widest = Math.max(widest, widthOf(words));
+    return widest;
+  });
+  const room = WIDTH - 2 * padding.across * columns.length;
+  const fixed = sumOf(wanted, (width) => width);
+  const fit = Math.min(1, (room * MOST_FIXED) / fixed);
+  const textWidth = (room - fixed * fit) / wanted.filter((width) => !width).length;
+  return { fit, widths: wanted.map((width) => Math.floor(width ? width * fit : textWidth)) };
+}
+
+/** Sizes the columns for all of these rows, so that they stand in the same place on every page. */
+export function tableFor(columns: Column[], rows: Cell[][], leading: number) {
+  const { fit, widths } = columnWidths(columns, rows);
+  const frame = 2 * padding.down + padding.rule;
+
+  function row(cells: Cell[], look?: 'total'): Block {
+    let html = '';
+    let height = 0;
+    columns.forEach(({ kind }, index) => {
+      const cell = cells[index] ?? [];
+      html += `<td${CLASSES[kind]}>${paragraphs(cell)}</td>`;
+      height = Math.max(height, heightOf(cell, CLASSES[kind] ? Infinity : widths[index]!, leading));
+    });
+    return { html: `<tr${look ? ` class="${look}"` : ''}>${html}</tr>`, height: height + frame };
+  }
+
+  const titles = columns.map(({ title, kind }, index) => {
+    const cell: Cell = [{ text: title, variant: 'label' }];
+    const style = `width:${widths[index]! + 2 * padding.across}px`;
+    return {
+      html: `<th style="${style}"${kind === 'figure' ? ' class="end"' : ''}>${paragraphs(cell)}</th>`,
+      height: heightOf(cell, widths[index]!, leading),
+    };
+  });
+  const head = `<thead><tr>${titles.map(({ html }) => html).join('')}</tr></thead>`;
+
+  return {
+    row,
+    notice: (text: string): Block => ({
+      html: `<tr><td class="none" colspan="${columns.length}">${paragraphs([text])}</td></tr>`,
+      height: heightOf([text], WIDTH, leading) + frame,
+    }),
+    headHeight: Math.max(...titles.map(({ height }) => height)) + frame,
+    around: (body: string) =>
+      `<table style="--figures:${fit.toFixed(3)}">${head}<tbody>${body}</tbody></table>`,
+  };
+}
+
+export const joined = (blocks: Block[]): Block => ({
+  html: blocks.map(({ html }) => html).join(''),
+  height: sumOf(blocks, ({ height }) => height),
+});

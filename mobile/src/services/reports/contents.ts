@@ -1,0 +1,106 @@
+import type { Settings } from '@ledger/shared';
+import type { Db } from '../../db/book';
+import { getCustomer } from '../../db/customers';
+import { currenciesInUse } from '../../db/totals';
+import { loadLocale, type Locale, type MessageKey } from '../../i18n';
+import { now, today } from '../../lib/clock';
+import { ALL_TIME, monthOf, monthPeriod, type Period } from '../../lib/days';
+import { safeFileName } from '../../lib/fileName';
+import { Refusal } from '../../lib/refusal';
+import { customerLocale } from '../customerLocale';
+import { budgetsReport } from './budgets';
+import { ledgerReport } from './ledger';
+import type { Contents } from './pages';
+import { projectsReport } from './projects';
+import {
+  checkLength,
+  sumOf,
+  typed,
+  type Report,
+  type ReportReader,
+  type ReportRequest,
+  type ReportType,
+} from './report';
+import { statementReport } from './statement';
+import { stockReport } from './stock';
+import { transactionsReport } from './transactions';
+
+export const REPORT_TITLES: Record<ReportType, MessageKey> = {
+  transactions: 'reports.transactions',
+  statement: 'reports.statement',
+  ledger: 'reports.ledger',
+  stock: 'reports.stock',
+  projects: 'reports.projects',
+  budgets: 'reports.budgets',
+};
+
+const READERS: Record<Exclude<ReportType, 'statement'>, ReportReader> = {
+  transactions: transactionsReport,
+  ledger: ledgerReport,
+  stock: stockReport,
+  projects: projectsReport,
+  budgets: budgetsReport,
+};
+
+function periodText({ t, day, period }: Locale, { from, to }: Period): string {
+  if (from === ALL_TIME.from)
+    return to === ALL_TIME.to ? t('history.allTime') : t('reports.until', { date: day(to) });
+  return to === ALL_TIME.to ? t('reports.since', { date: day(from) }) : period({ from, to });
+}
+
+function periodInName({ from, to }: Period): string {
+  const month = monthPeriod(monthOf(from));
+  if (from === month.from && to === month.to) return monthOf(from);
+  const ends = [from !== ALL_TIME.from && from, to === ALL_TIME.to ? today() : to];
+  return [...new Set(ends.filter(Boolean))].join(' ');
+}
+
+/** Leaves room in a file's name for its dates. */
+const LONGEST_NAME = 32;
+
+function contentsOf(
+  settings: Settings,
+  request: ReportRequest,
+  locale: Locale,
+  reports: Report[],
+  about = '',
+): Contents {
+  const title = locale.t(REPORT_TITLES[request.type]);
+  const name = [...`${about} ${title}`].slice(0, LONGEST_NAME).join('');
+  return {
+    locale,
+    title,
+    fileName: safeFileName(`${name} ${periodInName(request.period)}`, 'pdf'),
+    shop: [
+      typed(settings.businessName, 'title'),
+      typed(settings.businessAddress, 'caption'),
+      settings.businessPhone && typed(locale.phone(settings.businessPhone), 'caption'),
+    ],
+    period: periodText(locale, request.period),
+    made: locale.t('reports.made', { date: locale.moment(now()) }),
+    reports,
+  };
+}
+
+/** One read of the book, so that no write comes between a report's rows and its totals. */
+export async function readContents(db: Db, settings: Settings, request: ReportRequest): Promise<Contents> {
+  const { type, period, currency, customerId = '' } = request;
+  if (type === 'statement') {
+    const customer = await getCustomer(db, customerId, today());
+    if (!customer) throw new Refusal('ledger.customerGone');
+    const locale = await customerLocale(settings, customer);
+    const scope = { locale, period, currency: customer.currency, today: today() };
+    return contentsOf(settings, request, locale, [await statementReport(db, scope, customer)], customer.name);
+  }
+
+  const locale = await loadLocale(settings);
+  const reports: Report[] = [];
+  for (const code of currency
+    ? [currency]
+    : new Set([settings.defaultCurrency, ...(await currenciesInUse(db))])) {
+    reports.push(await READERS[type](db, { locale, period, currency: code, today: today() }));
+    checkLength(sumOf(reports, ({ rows }) => rows.length));
+  }
+  const withRows = reports.filter(({ rows }) => rows.length > 0);
+  return contentsOf(settings, request, locale, withRows.length ? withRows : reports.slice(0, 1), currency);
+}

@@ -1,0 +1,76 @@
+import { periodAccounts, type PeriodAccount } from '../../db/statements';
+import { NO_TRADE, totalDues, type Trade } from '../../lib/dues';
+import { accountFigures, balanceCell, closingHeadline, totalPayments, type Account } from './dues';
+import {
+  checkLength,
+  currencySubject,
+  strong,
+  sumOf,
+  typed,
+  type Cell,
+  type ReportReader,
+  type ReportScope,
+} from './report';
+
+function figures(
+  scope: ReportScope,
+  { broughtForward, trade, closing }: Account,
+  variant?: 'strong',
+): Cell[] {
+  const amount = (value: number): Cell => [{ text: scope.locale.money(value, scope.currency), variant }];
+  return [
+    balanceCell(scope, broughtForward, variant),
+    amount(totalDues(trade)),
+    amount(totalPayments(trade)),
+    balanceCell(scope, closing, variant),
+  ];
+}
+
+function together(accounts: PeriodAccount[]): Account {
+  const trade = { ...NO_TRADE };
+  for (const part of Object.keys(trade) as (keyof Trade)[])
+    trade[part] = sumOf(accounts, (one) => one.trade[part]);
+  return {
+    broughtForward: sumOf(accounts, (one) => one.broughtForward),
+    trade,
+    closing: sumOf(accounts, (one) => one.closing),
+  };
+}
+
+/** Each customer who has an entry in the period or a balance at its end, highest due first. */
+export const ledgerReport: ReportReader = async (db, scope) => {
+  const { locale, period, currency } = scope;
+  const { t, money } = locale;
+  const accounts = (await periodAccounts(db, period, { currency })).filter(
+    ({ count, closing }) => count || closing,
+  );
+  checkLength(accounts.length);
+  const all = together(accounts);
+  const toCollect = sumOf(accounts, ({ closing }) => Math.max(closing, 0));
+  const advances = toCollect - all.closing;
+
+  return {
+    subject: currencySubject(scope),
+    summary: {
+      headline: [
+        ...closingHeadline(scope, all.closing),
+        advances > 0 && t('reports.toCollect', { amount: money(toCollect, currency) }),
+        advances > 0 && t('reports.advancesHeld', { amount: money(advances, currency) }),
+      ],
+      figures: accountFigures(scope, all),
+    },
+    columns: [
+      { title: t('ledger.customer'), kind: 'text' },
+      { title: t('ledger.broughtForward'), kind: 'figure' },
+      { title: t('reports.credit'), kind: 'figure' },
+      { title: t('reports.paid'), kind: 'figure' },
+      { title: t('ledger.closing'), kind: 'figure' },
+    ],
+    rows: accounts.map((account) => () => [
+      [typed(account.name), account.phone && typed(locale.phone(account.phone), 'caption')],
+      ...figures(scope, account),
+    ]),
+    totals: accounts.length ? [[[strong(t('reports.total'))], ...figures(scope, all, 'strong')]] : [],
+    empty: accounts.every(({ count }) => count === 0),
+  };
+};

@@ -1,0 +1,136 @@
+import type { Locale } from '../../i18n';
+import { stepOf, type Progress } from '../../lib/progress';
+import { tallestScript } from '../../lib/scripts';
+import { paper, paperStyles } from '../../theme/paper';
+import { typeMetrics } from '../../theme/type';
+import {
+  escapeHtml,
+  headerBlock,
+  joined,
+  paragraphs,
+  summaryBlock,
+  tableFor,
+  wordsOf,
+  type Block,
+} from './blocks';
+import { caption, type Cell, type Report } from './report';
+
+// iOS prints a table's header only once, however many pages the table runs to. So the pages are cut here,
+// and each carries its own header, column titles and number.
+
+/** What a PDF says, before it is laid out. */
+export interface Contents {
+  locale: Locale;
+  title: string;
+  fileName: string;
+  shop: Cell;
+  period: string;
+  /** When it was made. */
+  made: string;
+  /** Each starts a new page. */
+  reports: Report[];
+}
+
+export interface Pages {
+  /** Each page's HTML. */
+  sheets: string[];
+  /** Every character on the pages, for choosing fonts. */
+  text: string;
+  leading: number;
+}
+
+const ROWS_PER_STEP = 1000;
+const LEAST_LEADING = 1.5;
+
+async function inSteps<Item, Result>(items: Item[], make: (item: Item) => Result, progress: Progress) {
+  const results: Result[] = [];
+  for (const item of items) {
+    if (results.push(make(item)) % ROWS_PER_STEP === 0) await progress(results.length / items.length);
+  }
+  return results;
+}
+
+/** Fills one page after another. The first has `taken` less room. */
+function cut(blocks: Block[], room: number, taken: number): Block[][] {
+  const pages: Block[][] = [[]];
+  let used = taken;
+  for (const block of blocks) {
+    if (used > 0 && used + block.height > room) {
+      pages.push([]);
+      used = 0;
+    }
+    pages.at(-1)!.push(block);
+    used += block.height;
+  }
+  return pages;
+}
+
+async function pagesOf(
+  contents: Contents,
+  report: Report,
+  rows: Cell[][],
+  leading: number,
+  progress: Progress,
+) {
+  const { locale, title, shop, period } = contents;
+  const header = headerBlock(
+    shop,
+    [{ text: title, variant: 'title' }, ...report.subject, caption(period)],
+    leading,
+  );
+  const summary = joined(report.summary ? [summaryBlock(report.summary, leading)] : []);
+  const table = tableFor(report.columns, [report.lead ?? [], ...rows, ...report.totals], leading);
+
+  const blocks = await inSteps(rows, (cells) => table.row(cells), progress);
+  if (report.empty) blocks.unshift(table.notice(locale.t('reports.noRecords')));
+  if (report.lead) blocks.unshift(table.row(report.lead));
+  // The totals take the last row with them, so that they never stand alone on a page.
+  blocks.push(joined([...blocks.splice(-1), ...report.totals.map((cells) => table.row(cells, 'total'))]));
+
+  const room = paper.height - 2 * paper.margin - header.height - table.headHeight;
+  return cut(blocks, room, summary.height).map(
+    (page, index) => header.html + (index ? '' : summary.html) + table.around(joined(page).html),
+  );
+}
+
+const textOf = (cells: Cell[]) => cells.map((cell) => wordsOf(cell).map(({ text }) => text)).join();
+
+export async function layOut(contents: Contents, progress: Progress): Promise<Pages> {
+  const { locale, title, shop, made, reports } = contents;
+  const step = (index: number) =>
+    stepOf(progress, index / reports.length / 2, (index + 1) / reports.length / 2);
+
+  const worded: Cell[][][] = [];
+  for (const report of reports) worded.push(await inSteps(report.rows, (row) => row(), step(worded.length)));
+  const around = reports.flatMap(({ subject, summary, totals }) => [
+    subject,
+    summary?.headline ?? [],
+    ...totals.flat(),
+  ]);
+  const text = [[[title, made], shop, ...around], ...worded.flat()].map(textOf).join();
+  const leading = Math.max(LEAST_LEADING, typeMetrics('body', tallestScript(text)).leading);
+
+  const bodies: string[] = [];
+  for (const [index, report] of reports.entries()) {
+    bodies.push(...(await pagesOf(contents, report, worded[index]!, leading, step(reports.length + index))));
+  }
+  const sheets = bodies.map((body, index) => {
+    const number = locale.t('reports.page', { page: index + 1, pages: bodies.length });
+    return `<section>${body}<footer>${paragraphs([caption(made), caption(number)])}</footer></section>`;
+  });
+  return { sheets, text, leading };
+}
+
+/** The document may run no script and fetch nothing. `fonts` is CSS that embeds and selects them. */
+export function documentOf(
+  { locale, fileName }: Contents,
+  { sheets, leading }: Pages,
+  fonts: string,
+): string {
+  return `<!doctype html><html lang="${locale.language}" dir="${locale.direction}"><head><meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; font-src data:">
+<meta name="viewport" content="width=${paper.width + 2 * paper.surround}">
+<meta name="format-detection" content="telephone=no">
+<title>${escapeHtml(fileName.replace(/\.pdf$/, ''))}</title>
+<style>${fonts}${paperStyles(leading)}</style></head><body>${sheets.join('\n')}</body></html>`;
+}

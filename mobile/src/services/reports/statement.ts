@@ -1,0 +1,78 @@
+import type { Db } from '../../db/book';
+import type { CustomerAccount } from '../../db/customers';
+import { listEntries, periodAccounts, type RunningEntry } from '../../db/statements';
+import { entryName } from '../../i18n/ledger';
+import { isWithin } from '../../lib/days';
+import { totalDues } from '../../lib/dues';
+import { accountFigures, balanceCell, closingHeadline, totalPayments } from './dues';
+import { caption, checkLength, strong, typed, type Cell, type Report, type ReportScope } from './report';
+
+function entryRow(scope: ReportScope, entry: RunningEntry): Cell[] {
+  const { locale } = scope;
+  const { t, money, day } = locale;
+  const amount = money(entry.amount, scope.currency);
+  const plainSale = entry.kind === 'credit' && !entry.mark;
+  const remarks = [
+    entry.promisedDate && t('messages.promised', { date: day(entry.promisedDate) }),
+    entry.edited && t('ledger.edited'),
+  ];
+  return [
+    [day(entry.date)],
+    [
+      // The column already says that it is a sale.
+      plainSale && entry.description ? typed(entry.description) : entryName(locale, entry),
+      !plainSale && typed(entry.description, 'caption'),
+      caption(remarks.filter(Boolean).join(' · ')),
+    ],
+    [entry.kind === 'credit' && amount],
+    [entry.kind === 'payment' && { text: amount, tone: 'gain' }],
+    balanceCell(scope, entry.balance),
+  ];
+}
+
+export async function statementReport(
+  db: Db,
+  scope: ReportScope,
+  customer: CustomerAccount,
+): Promise<Report> {
+  const { locale, period, currency, today } = scope;
+  const { t, money } = locale;
+  const account = (await periodAccounts(db, period, { customerId: customer.id }))[0]!;
+  checkLength(account.count);
+  const entries = await listEntries(db, customer.id, period);
+
+  // What is overdue is known for today's balance only.
+  const overdue = isWithin(today, period) && account.closing === customer.balance ? customer.overdue : 0;
+  return {
+    subject: [
+      typed(customer.name, 'strong'),
+      customer.phone && typed(locale.phone(customer.phone), 'caption'),
+    ],
+    summary: {
+      headline: [
+        ...closingHeadline(scope, account.closing),
+        overdue > 0 && t('messages.overdue', { amount: money(overdue, currency) }),
+      ],
+      figures: accountFigures(scope, account),
+    },
+    columns: [
+      { title: t('common.date'), kind: 'date' },
+      { title: t('ledger.description'), kind: 'text' },
+      { title: t('reports.credit'), kind: 'figure' },
+      { title: t('reports.paid'), kind: 'figure' },
+      { title: t('common.balance'), kind: 'figure' },
+    ],
+    lead: [[], [t('ledger.broughtForward')], [], [], balanceCell(scope, account.broughtForward)],
+    rows: entries.map((entry) => () => entryRow(scope, entry)),
+    totals: [
+      [
+        [],
+        [strong(t('reports.total'))],
+        [strong(money(totalDues(account.trade), currency))],
+        [strong(money(totalPayments(account.trade), currency))],
+      ],
+      [[], [strong(t('ledger.closing'))], [], [], balanceCell(scope, account.closing, 'strong')],
+    ],
+    empty: entries.length === 0,
+  };
+}
