@@ -6,7 +6,7 @@ const PACKED_PER_STEP = 16_384;
 const UNPACKED_PER_STEP = 65_536;
 const TRAILER_BYTES = 8;
 
-export const lengthOf = (parts: Uint8Array[]): number => parts.reduce((sum, part) => sum + part.length, 0);
+const lengthOf = (parts: Uint8Array[]): number => parts.reduce((sum, part) => sum + part.length, 0);
 
 export function joinBytes(parts: Uint8Array[]): Uint8Array<ArrayBuffer> {
   const whole = new Uint8Array(lengthOf(parts));

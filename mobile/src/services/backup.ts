@@ -1,10 +1,11 @@
 import type { BackupInfo } from '@ledger/shared';
+import { strToU8 } from 'fflate';
 import type { Backend } from '../api/backend';
-import { deviceId, noteInStep, readBackupState, writeBackupState } from '../db/backupState';
+import { noteInStep, readBackupState, writeBackupState } from '../db/backupState';
 import type { Book } from '../db/book';
 import { readSettings } from '../db/settings';
 import { listDeletions, purgeDeletions } from '../db/snapshot/purge';
-import { captureBook } from '../db/snapshot/write';
+import { writeSnapshot } from '../db/snapshot/write';
 import { now } from '../lib/clock';
 import { gzip } from '../lib/gzip';
 import { stepOf, type Progress } from '../lib/progress';
@@ -26,8 +27,10 @@ export const isOverdue = (lastBackupAt: number): boolean => now() - lastBackupAt
 
 /** The book as a backup file, and the deletions that this file holds. */
 export async function packBook(book: OpenBook, progress: Progress) {
-  const { parts, header, deletions } = await book.write(async (db) => ({
-    ...(await captureBook(db, await deviceId(db))),
+  const parts: Uint8Array[] = [];
+  // Packing is the slow step, so it waits until the book is free for saves again.
+  const { header, deletions } = await book.write(async (db) => ({
+    header: await writeSnapshot(db, (part) => parts.push(strToU8(part))),
     deletions: await listDeletions(db),
   }));
   return { bytes: await gzip(parts, progress), header, deletions };

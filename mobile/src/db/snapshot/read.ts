@@ -1,4 +1,5 @@
 import { API_LIMITS, isLiveRecord, settingsSchema, type Settings, type SnapshotHeader } from '@ledger/shared';
+import { strToU8 } from 'fflate';
 import { z } from 'zod';
 import { gunzip, isGzip } from '../../lib/gzip';
 import { stepOf, type Progress } from '../../lib/progress';
@@ -70,10 +71,10 @@ export async function unpackSnapshot(bytes: Uint8Array, references: Reference[],
 }
 
 /** Reads a snapshot that was kept without compression. */
-export function snapshotOfParts(parts: Uint8Array[], references: Reference[], progress: Progress) {
+export function snapshotOfParts(parts: string[], references: Reference[], progress: Progress) {
   async function feed(take: (piece: Uint8Array) => void, step: Progress) {
     for (const [index, part] of parts.entries()) {
-      take(part);
+      take(strToU8(part));
       await step(index / parts.length);
     }
   }

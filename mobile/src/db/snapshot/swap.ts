@@ -1,6 +1,6 @@
 import { getTableName, ne, sql } from 'drizzle-orm';
 import { stepOf, type Progress } from '../../lib/progress';
-import { deviceId, writeBackupState } from '../backupState';
+import { writeBackupState } from '../backupState';
 import type { Db } from '../book';
 import { ROLLUPS } from '../migrations';
 import { recount } from '../migrations/rollup';
@@ -8,9 +8,9 @@ import { insertRecords, RECORD_TYPES, type RecordOf } from '../records';
 import { keptBook } from '../schema/keptBook';
 import { device, settings } from '../schema/settings';
 import { readSettings, writeSettings } from '../settings';
-import { KINDS } from './kinds';
+import { KINDS, summarizeBook } from './kinds';
 import type { Snapshot } from './read';
-import { captureBook } from './write';
+import { writeSnapshot } from './write';
 
 const RECORDS_PER_STEP = 2000;
 
@@ -34,13 +34,12 @@ async function refill(db: Db, fill: () => Promise<void>): Promise<void> {
 }
 
 async function keepBook(db: Db): Promise<void> {
-  const { summary, parts } = await captureBook(db, await deviceId(db));
   await db.delete(keptBook);
-  for (const part of parts) await db.insert(keptBook).values({ part });
-  await writeBackupState(db, { keptBook: summary });
+  await writeSnapshot(db, (part) => db.insert(keptBook).values({ part }));
+  await writeBackupState(db, { keptBook: await summarizeBook(db) });
 }
 
-export async function readKeptBook(db: Db): Promise<Uint8Array[]> {
+export async function readKeptBook(db: Db): Promise<string[]> {
   const rows = await db.select().from(keptBook).orderBy(keptBook.seq);
   return rows.map(({ part }) => part);
 }

@@ -1,4 +1,4 @@
-import type { Session } from '@ledger/shared';
+import type { Session, SignInProvider } from '@ledger/shared';
 import { backend } from '../../api';
 import { BackendFailure } from '../../api/backend';
 import { confirm } from '../../components/Dialog';
@@ -14,10 +14,16 @@ import { appBook, beginSession, endSession } from '../../stores/session';
 import { reloadSettings } from '../../stores/settings';
 import { say } from './job';
 
+// A browser blocks a window that opens long after the tap, so a second try does not wait for the server.
+let providerToRetry: SignInProvider | undefined;
+
 /** Null when the user backs out. */
 async function openSession(): Promise<Session | null> {
-  const provider = await withProgress('account.connecting', () => backend.signInProvider(appPlatform));
+  const provider =
+    providerToRetry ?? (await withProgress('account.connecting', () => backend.signInProvider(appPlatform)));
+  providerToRetry = undefined;
   const credential = await askForCredential(provider).catch(() => {
+    providerToRetry = provider;
     throw new Refusal('account.signInFailed');
   });
   return credential && withProgress('account.connecting', () => backend.signIn(credential));
