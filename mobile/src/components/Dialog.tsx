@@ -69,6 +69,8 @@ const useStyles = themedStyles((colors) => ({
     width: '100%',
     maxWidth: 400,
     borderRadius: radius.dialog,
+    borderWidth: 1,
+    borderColor: colors.rule,
     backgroundColor: colors.panel,
   },
   content: { gap: space.md, padding: space.xl },

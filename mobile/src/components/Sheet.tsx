@@ -71,6 +71,8 @@ const useStyles = themedStyles((colors) => ({
     maxWidth: size.page,
     maxHeight: '85%',
     borderRadius: radius.chip,
+    borderBottomWidth: 1,
+    borderColor: colors.rule,
     backgroundColor: colors.panel,
   },
   listSheet: { height: '65%' },

@@ -60,6 +60,8 @@ const useStyles = themedStyles((colors) => ({
   tab: {
     flexGrow: 1,
     flexShrink: 1,
+    minWidth: '17%',
+    paddingHorizontal: 2,
     alignItems: 'center',
     justifyContent: 'flex-start',
     minHeight: size.tabBar,

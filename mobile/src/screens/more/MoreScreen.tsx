@@ -10,6 +10,7 @@ const GROUPS = [
   [
     { route: 'Categories', icon: 'category', label: 'category.title' },
     { route: 'Budgets', icon: 'budget', label: 'budget.title' },
+    { route: 'Reports', icon: 'report', label: 'reports.title' },
   ],
   [
     { route: 'Settings', icon: 'settings', label: 'settings.title' },
