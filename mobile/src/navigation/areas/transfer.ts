@@ -1,3 +1,14 @@
+import type { BookName, HistoryFilter } from '../../lib/history/filter';
+import { ExportScreen } from '../../screens/transfer/ExportScreen';
 import type { Area } from '../area';
 
-export const transfer: Area = {};
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      /** With a book and a filter, it exports only those rows. */
+      Export: { book: BookName; filter: HistoryFilter } | undefined;
+    }
+  }
+}
+
+export const transfer: Area = { pages: { Export: () => ExportScreen } };

@@ -1,0 +1,75 @@
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Line, Stack } from '../../components/Layout';
+import { Disc, Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { showToast } from '../../components/Toast';
+import type { ScreenProps } from '../../hooks/routes';
+import { useRead } from '../../hooks/useRead';
+import { useLocale } from '../../i18n';
+import { today } from '../../lib/clock';
+import { safeFileName } from '../../lib/fileName';
+import type { HistoryFilter } from '../../lib/history/filter';
+import { saveFile, shareFile, type OutgoingFile } from '../../platform/files';
+import { countExported, exportCsv, type ExportKind } from '../../services/csvExport';
+import { backupJobStore, withProgress } from '../../stores/backupJob';
+import { readBook } from '../../stores/book';
+import { BackupProgress } from '../account/BackupProgress';
+import { act } from '../account/job';
+
+const KINDS = {
+  personal: { title: 'transfer.transactions', icon: 'wallet' },
+  customers: { title: 'transfer.customers', icon: 'customer' },
+  business: { title: 'export.entries', icon: 'ledger' },
+} as const;
+
+function ExportCard({ kind, filter = {} }: { kind: ExportKind; filter?: HistoryFilter }) {
+  const locale = useLocale();
+  const { t } = locale;
+  const count = useRead(countExported, kind, filter);
+  const disabled = backupJobStore((state) => state.busy) || !count;
+  const title = t(KINDS[kind].title);
+
+  async function makeFile(): Promise<OutgoingFile> {
+    const content = await withProgress('export.working', (progress) =>
+      readBook(exportCsv, kind, { locale, filter, progress }),
+    );
+    return { name: safeFileName(`${title} ${today()}`, 'csv'), mimeType: 'text/csv', content };
+  }
+  async function save() {
+    if (await saveFile(await makeFile())) showToast(t('export.saved'));
+  }
+  const share = async () => shareFile(await makeFile());
+
+  const look = { grow: true, look: 'secondary', disabled } as const;
+  return (
+    <Card>
+      <Stack role="group" aria-label={title}>
+        <Row
+          leading={<Disc icon={KINDS[kind].icon} />}
+          title={title}
+          caption={count !== undefined && t('transfer.rows', { count })}
+        />
+        <Line wrap>
+          <Button {...look} icon="save" label={t('backup.saveFile')} onPress={() => act(save)} />
+          <Button {...look} icon="share" label={t('backup.shareFile')} onPress={() => act(share)} />
+        </Line>
+      </Stack>
+    </Card>
+  );
+}
+
+export function ExportScreen({ route: { params } }: ScreenProps<'Export'>) {
+  const { t } = useLocale();
+  return (
+    <Screen title={t('export.title')} footer={<BackupProgress />}>
+      <Text tone="inkSoft">{t(params ? 'export.resultHint' : 'export.hint')}</Text>
+      {params ? (
+        <ExportCard kind={params.book} filter={params.filter} />
+      ) : (
+        (Object.keys(KINDS) as ExportKind[]).map((kind) => <ExportCard key={kind} kind={kind} />)
+      )}
+    </Screen>
+  );
+}
