@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Form } from '../hooks/useForm';
 import { useLocale } from '../i18n';
 import { textRoom } from '../platform/host';
-import { KeyboardAwareScrollView, KeyboardStickyView } from '../platform/keyboard';
+import { KeyboardAwareScrollView } from '../platform/keyboard';
 import { size, space, themedStyles } from '../theme';
+import { ActionBar } from './ActionBar';
 import { Button } from './Button';
 import { RevealContext } from './Field';
 import { Line, Stack } from './Layout';
@@ -34,7 +34,6 @@ export function FormScreen({ title, form, onSave, saveLabel, footer, children }:
   const { t } = useLocale();
   const navigation = useNavigation();
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
   const scroll = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   const content = useRef<View>(null);
   const [footerHeight, setFooterHeight] = useState(0);
@@ -65,16 +64,13 @@ export function FormScreen({ title, form, onSave, saveLabel, footer, children }:
           <RevealContext value={reveal}>{children}</RevealContext>
         </View>
       </KeyboardAwareScrollView>
-      <KeyboardStickyView
-        offset={{ opened: bottom }}
-        style={[styles.footer, { paddingBottom: bottom + space.sm }]}
-      >
+      <ActionBar>
         <Stack gap="sm" onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height + space.lg)}>
           {form.error && <Notice kind="error" text={form.error} />}
           {footer}
           <Button {...save} />
         </Stack>
-      </KeyboardStickyView>
+      </ActionBar>
     </Page>
   );
 }
@@ -90,11 +86,4 @@ const useStyles = themedStyles((colors) => ({
   },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(96) },
   fields: { gap: space.md, padding: space.lg },
-  footer: {
-    paddingHorizontal: space.lg,
-    paddingTop: space.sm,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.rule,
-    backgroundColor: colors.canvas,
-  },
 }));
