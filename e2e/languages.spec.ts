@@ -3,9 +3,9 @@ import { addRecord } from '../mobile/src/db/records';
 import { today } from '../mobile/src/lib/clock';
 import { transactionDraft } from '../mobile/testing/drafts';
 import { expect, test } from './app';
-import { layoutFaults, wordingFaults } from './languages/faults';
+import { englishAmong, layoutFaults, wordingFaults } from './languages/faults';
 import { fromLeftToRight, measureTexts } from './languages/measure';
-import { allowSwitching, switchLanguage } from './languages/switch';
+import { allowSwitching, englishMessages, switchLanguage } from './languages/switch';
 import { localeFor } from './locale';
 import { SCREENS, visit } from './screens';
 
@@ -13,30 +13,49 @@ const CODES = LANGUAGES.map(({ code }) => code);
 const nameOf = (language) => LANGUAGES.find(({ code }) => code === language).name;
 const middleOf = async (locator) => locator.boundingBox().then(({ x, width }) => x + width / 2);
 
+const setTextPercent = (page, size) =>
+  page.evaluate((percent) => (document.documentElement.style.fontSize = `${percent}%`), size);
+
+/** The faults of the screen that is open, in these settings. */
+async function faultsIn(page, settings, english) {
+  const locale = localeFor(settings);
+  const faults = [];
+  for (const size of [200, 100]) {
+    await setTextPercent(page, size);
+    await switchLanguage(page, settings);
+    const texts = await measureTexts(page);
+    expect(texts.length).toBeGreaterThan(1);
+    faults.push(
+      ...texts.flatMap((shown) => layoutFaults(shown, size > 100).map((fault) => `${fault} at ${size}%`)),
+    );
+    faults.push(...texts.flatMap((shown) => wordingFaults(shown, locale, english)));
+    if (settings.language === 'bn')
+      faults.push(...englishAmong(texts, english).map((text) => `"${text}" is English`));
+  }
+  return [...new Set(faults)].map((fault) => `${settings.language}: ${fault}`);
+}
+
 test.describe('at 320 px', () => {
   test.use({ viewport: { width: 320, height: 640 } });
 
   for (const screen of SCREENS) {
     test(`${screen.name} is whole in every language, also with text at 200%`, async ({ app, page }) => {
+      test.slow();
       await allowSwitching(page);
       await visit(app, screen);
+      const english = await englishMessages(page);
+      const settingsIn = (language) => ({ ...app.settings, language, country: null, digits: 'local' });
+
+      // A dialog or a toast keeps the words that it opened with, so it is opened anew in each language.
+      await switchLanguage(page, settingsIn('bn'));
+      const keepsItsWords = englishAmong(await measureTexts(page), english).length > 0;
+
       const faults = [];
-      for (const size of [100, 200]) {
-        await page.evaluate((percent) => (document.documentElement.style.fontSize = `${percent}%`), size);
-        for (const language of CODES) {
-          const settings = { ...app.settings, language, country: null, digits: 'local' };
-          const locale = localeFor(settings);
-          await switchLanguage(page, settings);
-          const texts = await measureTexts(page);
-          expect(texts.length).toBeGreaterThan(1);
-          const found = texts.flatMap((shown) => [
-            ...layoutFaults(shown, size > 100),
-            ...(size > 100 ? [] : wordingFaults(shown, locale, app.locale)),
-          ]);
-          faults.push(...found.map((fault) => `${language} at ${size}%: ${fault}`));
-        }
+      for (const language of CODES) {
+        if (keepsItsWords) await visit(app, screen, settingsIn(language));
+        faults.push(...(await faultsIn(page, settingsIn(language), english)));
       }
-      expect([...new Set(faults)]).toEqual([]);
+      expect(faults).toEqual([]);
     });
   }
 });

@@ -1,5 +1,5 @@
 import type { Locale } from '../../mobile/src/i18n/locale';
-import type { MessageKey } from '../../mobile/src/i18n/messages';
+import type { Messages } from '../../mobile/src/i18n/translate';
 import type { Shown } from './measure';
 
 const INVISIBLE = /\p{Cf}/gu;
@@ -19,14 +19,23 @@ export function layoutFaults({ text, overflows, cut = [], broken = [] }: Shown, 
 }
 
 /** What is wrong with a text's wording in this locale. */
-export function wordingFaults(shown: Shown, locale: Locale, english: Locale): string[] {
+export function wordingFaults(shown: Shown, locale: Locale, english: Messages): string[] {
   const text = shown.text.replace(INVISIBLE, '');
   const ownDigits = locale.digits('0123456789');
   const digits = DIGITS_SAMPLE.test(text) ? [] : [...text.replace(NAME_WITH_DIGITS, '').matchAll(/\p{Nd}/gu)];
   return [
-    text.match(/[a-z]+\.[a-z.]*[a-z]/gi)?.some((word) => english.t(word as MessageKey) !== word) &&
-      `"${text}" holds a raw key`,
+    text.match(/[a-z]+\.[a-z.]*[a-z]/gi)?.some((word) => word in english) && `"${text}" holds a raw key`,
     /\{\w+\}|\bundefined\b|\bNaN\b|\[object /.test(text) && `"${text}" holds an unfilled value`,
     digits.some(([digit]) => !ownDigits.includes(digit)) && `"${text}" is not in the digits ${ownDigits}`,
   ].filter((fault) => typeof fault === 'string');
+}
+
+/** The texts that are English sentences of the app's. A single word could be the user's own. */
+export function englishAmong(texts: Shown[], english: Messages): string[] {
+  const patterns = Object.values(english)
+    .flatMap((message) => (typeof message === 'string' ? message : Object.values(message)))
+    .filter((message) => message.includes(' ') && /[a-z]{5}/i.test(message.replace(/\{\w+\}/g, '')))
+    .map((message) => message.replace(/[$()*+.?[\\\]^|]/g, '\\$&').replace(/\{\w+\}/g, '.+'));
+  const sentence = new RegExp(`^(${patterns.join('|')})$`);
+  return texts.map(({ text }) => text.replace(INVISIBLE, '')).filter((text) => sentence.test(text));
 }

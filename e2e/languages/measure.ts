@@ -3,8 +3,6 @@ import type { Locator, Page } from '@playwright/test';
 /** One piece of text on the top screen, and what its layout does to it. */
 export interface Shown {
   text: string;
-  /** A label that only a screen reader speaks. */
-  spoken?: boolean;
   /** It pokes out of a box that holds it, or off the screen. */
   overflows?: boolean;
   /** The words that an ellipsis or a limit on lines hides. */
@@ -90,7 +88,7 @@ function measureInPage(): Shown[] {
   return [
     ...[...blocks].map(measureText),
     ...onTop('input[placeholder]').map(measureHint),
-    ...onTop('[aria-label]').map((element) => ({ text: element.ariaLabel!, spoken: true })),
+    ...onTop('[aria-label]').map((element) => ({ text: element.ariaLabel! })),
   ];
 }
 

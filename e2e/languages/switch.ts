@@ -1,20 +1,26 @@
 import type { Page } from '@playwright/test';
 import type { LocaleSettings } from '../../mobile/src/i18n/locale';
+import type { Messages } from '../../mobile/src/i18n/translate';
 
 type Factory = (...parameters: unknown[]) => void;
-type I18n = typeof import('../../mobile/src/i18n');
+type I18n = typeof import('../../mobile/src/i18n') & typeof import('../../mobile/src/i18n/languages');
 
 declare const i18n: I18n;
 
-/** Watches Metro define its modules, and keeps the one that exports `applyLocale`. */
+/** Watches Metro define its modules, and keeps what the app's i18n exports. */
 function exposeI18n(): void {
+  const found = {};
+  Object.assign(window, { i18n: found });
   let define: (factory: Factory, ...rest: unknown[]) => void;
   const watching =
     (factory: Factory): Factory =>
     (...parameters) => {
       factory(...parameters);
       const { exports } = parameters[4] as { exports: unknown };
-      if (exports instanceof Object && 'applyLocale' in exports) Object.assign(window, { i18n: exports });
+      if (!(exports instanceof Object)) return;
+      for (const name of ['applyLocale', 'LANGUAGES'].filter((wanted) => wanted in exports)) {
+        Object.defineProperty(found, name, { get: () => Reflect.get(exports, name), configurable: true });
+      }
     };
   Object.defineProperty(window, '__d', {
     set: (metros) => (define = metros),
@@ -42,3 +48,6 @@ export const switchLanguage = (page: Page, settings: LocaleSettings): Promise<vo
       for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
     }
   }, settings);
+
+export const englishMessages = (page: Page): Promise<Messages> =>
+  page.evaluate(async () => (await i18n.LANGUAGES[0].messages()).default);
