@@ -65,7 +65,7 @@ export const screens: Screen[] = [
   },
   onCustomer('customer-edit', async (app) => {
     await app.tap('ledger.editCustomer');
-    await app.button('ledger.deleteCustomer').waitFor();
+    await app.button('common.delete').waitFor();
   }),
   onCustomer('entry-sale', async (app) => {
     await app.tap('ledger.creditSale');

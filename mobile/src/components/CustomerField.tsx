@@ -5,6 +5,7 @@ import type { FieldProps } from '../hooks/useForm';
 import { usePages } from '../hooks/useRead';
 import { useRecord } from '../hooks/useRecord';
 import { useLocale } from '../i18n';
+import { joinFacts } from '../i18n/facts';
 import { balanceText } from '../i18n/ledger';
 import { useSettings } from '../stores/settings';
 import { useToday } from '../stores/today';
@@ -68,7 +69,7 @@ function CustomerSheet({ value, onChange, currency, onAdd, onClose }: Props & { 
           return (
             <Row
               title={customer.name}
-              caption={details.join(' · ')}
+              caption={joinFacts(locale, details)}
               label={[customer.name, ...details].join(', ')}
               role="radio"
               aria-checked={customer.id === value}

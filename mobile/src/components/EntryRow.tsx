@@ -2,6 +2,7 @@ import type { LedgerEntry } from '@ledger/shared';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useLocale } from '../i18n';
+import { joinFacts } from '../i18n/facts';
 import { balanceText, entryName } from '../i18n/ledger';
 import { effectOf } from '../lib/dues';
 import { Amount } from './Amount';
@@ -50,7 +51,7 @@ export function EntryRow({ entry, currency, customerName, day, highlight = Strin
   return (
     <Row
       title={highlight(title)}
-      caption={details.length > 0 && highlight(details.join(' · '))}
+      caption={details.length > 0 && highlight(joinFacts(locale, details))}
       label={[title, ...details, money(effect, currency, { signed: true }), balance]
         .filter(Boolean)
         .join(', ')}

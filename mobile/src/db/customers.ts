@@ -10,9 +10,8 @@ import { changeRecord, insertRecords, newRecord, setDeleted, type Draft } from '
 import { isLive } from './schema/columns';
 import { customers, customerTotals, ledgerEntries } from './schema/ledger';
 
-export type CustomerWithBalance = Customer & { balance: number };
-export type CustomerAccount = CustomerWithBalance &
-  Pick<ListedCustomer, 'overdue' | 'lastPayment'> & { entryCount: number; hasOpening: boolean };
+export type CustomerAccount = Customer &
+  Pick<ListedCustomer, 'balance' | 'overdue' | 'lastPayment'> & { entryCount: number; hasOpening: boolean };
 
 /** Null when there is no such customer, or they have been deleted. */
 export async function getCustomer(db: Db, id: string, today: Day): Promise<CustomerAccount | null> {
@@ -31,9 +30,21 @@ export async function getCustomer(db: Db, id: string, today: Day): Promise<Custo
   return customer ?? null;
 }
 
-/** All of them, archived ones too, by name. */
+type CustomerWithBalance = Pick<CustomerAccount, 'id' | 'name' | 'phone' | 'note' | 'currency' | 'balance'>;
+
+/** All of them, archived ones too, by name. Plain SQL: mapping so many rows through drizzle takes longer than reading them. */
 export async function listCustomers(db: Db): Promise<CustomerWithBalance[]> {
-  return db.select().from(customers).where(isLive(customers)).orderBy(customers.fold, customers.seq);
+  const rows = await db.values<[string, string, string | null, string | null, string, number]>(
+    sql`SELECT id, name, phone, note, currency, balance FROM customers WHERE deleted = 0 ORDER BY fold, seq`,
+  );
+  return rows.map(([id, name, phone, note, currency, balance]) => ({
+    id,
+    name,
+    phone,
+    note,
+    currency,
+    balance,
+  }));
 }
 
 /** The fields of a customer that a person fills in. */

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Amount } from '../../components/Amount';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -9,9 +9,11 @@ import { Text } from '../../components/Text';
 import { setArchived, type CustomerAccount } from '../../db/customers';
 import { attempt, attemptWrite, offerUndo } from '../../hooks/actions';
 import { useLocale } from '../../i18n';
+import { joinFacts } from '../../i18n/facts';
 import { standingWord } from '../../i18n/ledger';
 import { nearDay } from '../../i18n/nearDay';
 import { dayOf } from '../../lib/days';
+import { callPhone } from '../../services/messages';
 import { useToday } from '../../stores/today';
 import { space } from '../../theme';
 
@@ -33,7 +35,7 @@ function Actions({ customer: { id, phone, balance, archived } }: { customer: Cus
             look="link"
             icon="call"
             label={t('ledger.call')}
-            onPress={() => void attempt(() => Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`))}
+            onPress={() => void attempt(() => callPhone(phone))}
           />
         )}
         {balance > 0 && (
@@ -70,7 +72,7 @@ export function AccountCard({ customer }: { customer: CustomerAccount }) {
     phone && locale.phone(phone),
     creditLimit && t('ledger.limitIs', { amount: money(creditLimit, currency) }),
     remindedAt && t('ledger.lastReminded', { day: nearDay(locale, dayOf(remindedAt), today) }),
-  ].filter(Boolean);
+  ];
 
   return (
     <Card rows>
@@ -90,8 +92,8 @@ export function AccountCard({ customer }: { customer: CustomerAccount }) {
             {standingWord(locale, balance)}
           </Text>
         </Line>
-        {[facts.join(' · '), note].filter(Boolean).map((text, index) => (
-          <Text key={index} variant="caption" tone="inkSoft">
+        {[joinFacts(locale, facts), note].filter(Boolean).map((text, index) => (
+          <Text key={index} numberOfLines={4} variant="caption" tone="inkSoft">
             {text}
           </Text>
         ))}

@@ -1,5 +1,5 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { Button, IconButton } from '../../components/Button';
 import { EntryRow } from '../../components/EntryRow';
 import { Line } from '../../components/Layout';
@@ -9,6 +9,7 @@ import { EmptyState } from '../../components/Status';
 import { getCustomer } from '../../db/customers';
 import { pageEntries } from '../../db/statements';
 import type { ScreenProps } from '../../hooks/routes';
+import { useLeaveWhenGone } from '../../hooks/useLeaveWhenGone';
 import { usePages, useRead } from '../../hooks/useRead';
 import { useLocale } from '../../i18n';
 import { nearDay } from '../../i18n/nearDay';
@@ -31,11 +32,7 @@ function CustomerDetail({ customerId }: { customerId: string }) {
   const { period } = choice;
   const customer = useRead(getCustomer, customerId, today);
   const { rows, loadMore } = usePages(pageEntries, { customerId, period });
-
-  const inFront = useIsFocused();
-  useEffect(() => {
-    if (customer === null && inFront) navigation.goBack();
-  }, [customer, inFront, navigation]);
+  useLeaveWhenGone(customer);
 
   if (!customer) return null;
   const write = (kind: 'credit' | 'payment') => () => navigation.navigate('EntryForm', { customerId, kind });

@@ -2,31 +2,22 @@ import { useState } from 'react';
 import { AmountField } from '../../components/AmountField';
 import { Button } from '../../components/Button';
 import { CurrencyField } from '../../components/CurrencyField';
-import { confirm } from '../../components/Dialog';
 import { Field, TextField } from '../../components/Field';
 import { FormScreen } from '../../components/FormScreen';
 import { SelectField } from '../../components/SelectField';
 import { Notice } from '../../components/Status';
 import { Text } from '../../components/Text';
-import {
-  addCustomers,
-  changeCustomer,
-  deleteCustomer,
-  getCustomer,
-  restoreCustomer,
-  type CustomerAccount,
-} from '../../db/customers';
-import { offerUndo } from '../../hooks/actions';
+import { addCustomers, changeCustomer, getCustomer, type CustomerAccount } from '../../db/customers';
 import { useFrontNavigation, type Routes, type ScreenProps } from '../../hooks/routes';
 import { useForm } from '../../hooks/useForm';
 import { useRead } from '../../hooks/useRead';
 import { useLocale } from '../../i18n';
 import { LANGUAGES } from '../../i18n/languages';
-import { balanceText } from '../../i18n/ledger';
 import { writeBook } from '../../stores/book';
 import { useSettings } from '../../stores/settings';
 import { useToday } from '../../stores/today';
 import { blankCustomer, customerValues, readCustomer } from './customerValues';
+import { DeleteCustomerButton } from './DeleteCustomerButton';
 import { IdentityFields } from './IdentityFields';
 import { OpeningFields } from './OpeningFields';
 
@@ -68,20 +59,6 @@ function CustomerForm({ opened, preset: { name = '', phone = '' } }: Props) {
     setAdded(details.name);
   }
 
-  async function remove(customer: CustomerAccount) {
-    const { balance, currency } = customer;
-    const owed = balance ? balanceText(locale, balance, currency) : locale.money(0, currency);
-    const agreed = await confirm({
-      title: t('common.deleteQuestion', { name: customer.name }),
-      message: [t('ledger.deleteOutstanding', { balance: owed }), t('ledger.deleteTakesEntries')],
-      yes: t('common.delete'),
-      destructive: true,
-    });
-    if (!agreed) return;
-    offerUndo(t('ledger.customerDeleted'), restoreCustomer, await writeBook(deleteCustomer, customer.id));
-    form.close();
-  }
-
   return (
     <FormScreen
       title={t(stored ? 'ledger.editCustomer' : 'ledger.addCustomer')}
@@ -115,12 +92,7 @@ function CustomerForm({ opened, preset: { name = '', phone = '' } }: Props) {
       />
       <TextField label={t('common.note')} multiline {...form.field('note')} />
       {stored ? (
-        <Button
-          look="danger"
-          icon="delete"
-          label={t('ledger.deleteCustomer')}
-          onPress={() => void form.run(() => remove(stored))}
-        />
+        <DeleteCustomerButton customer={stored} form={form} />
       ) : (
         <Button
           look="secondary"

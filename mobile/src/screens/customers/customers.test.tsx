@@ -54,8 +54,8 @@ test('deleting a customer states what is outstanding, and Undo brings it all bac
   await tap(/^Rahim, /);
   await tap('Edit customer');
   await see('The currency cannot change once there are entries.');
-  await tap('Delete customer');
-  await see('Outstanding: $400.00 due.');
+  await tap('Delete');
+  await see(/^Outstanding: \$400\.00 due\./);
   await tap('Delete');
   await see(/^No customers yet/);
   await tap('Undo');

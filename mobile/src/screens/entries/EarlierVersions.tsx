@@ -6,6 +6,7 @@ import { Text } from '../../components/Text';
 import { listEarlierVersions } from '../../db/ledgerEntries';
 import { useRead } from '../../hooks/useRead';
 import { useLocale } from '../../i18n';
+import { joinFacts } from '../../i18n/facts';
 import { entryName } from '../../i18n/ledger';
 
 /** What an edited entry said before, and when it was changed. */
@@ -29,7 +30,7 @@ export function EarlierVersions({ entry, currency }: { entry: LedgerEntry; curre
         return (
           <Stack key={version.id} gap="none" testID="earlier-version">
             <Figure label={entryName(locale, version)} value={version.amount} currency={currency} />
-            <Text>{details.filter(Boolean).join(' · ')}</Text>
+            <Text variant="caption">{joinFacts(locale, details)}</Text>
             <Text variant="caption" tone="inkSoft">
               {t('ledger.changedAt', { moment: locale.moment(version.createdAt) })}
             </Text>

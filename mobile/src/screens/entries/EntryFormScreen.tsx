@@ -113,6 +113,7 @@ function EntryForm({ stored, preset }: Props) {
       {values.kind === 'payment' && !stored && owed > 0 && owed <= MAX_AMOUNT && (
         <Button
           look="secondary"
+          icon="wallet"
           label={t('ledger.fullAmount', { amount: money(owed, currency) })}
           onPress={() => form.set({ amount: amountText(owed) })}
         />

@@ -1,6 +1,6 @@
 import type { LedgerEntry } from '@ledger/shared';
 import { Button } from '../../components/Button';
-import { confirm } from '../../components/Dialog';
+import { DeleteButton } from '../../components/DeleteButton';
 import { Line } from '../../components/Layout';
 import { deleteEntries, restoreEntries } from '../../db/ledgerEntries';
 import { offerUndo } from '../../hooks/actions';
@@ -20,13 +20,6 @@ interface Props {
 export function StoredEntryActions({ entry, currency, form, onReceipt }: Props) {
   const { t, money } = useLocale();
 
-  async function remove() {
-    const title = t('ledger.deleteEntryQuestion', { amount: money(entry.amount, currency) });
-    if (!(await confirm({ title, yes: t('common.delete'), destructive: true }))) return;
-    offerUndo(t('ledger.entryDeleted'), restoreEntries, await writeBook(deleteEntries, [entry.id]));
-    form.close();
-  }
-
   return (
     <Line wrap>
       <Button
@@ -36,12 +29,12 @@ export function StoredEntryActions({ entry, currency, form, onReceipt }: Props) 
         label={t('ledger.receipt')}
         onPress={() => void form.run(onReceipt)}
       />
-      <Button
-        grow
-        look="danger"
-        icon="delete"
-        label={t('common.delete')}
-        onPress={() => void form.run(remove)}
+      <DeleteButton
+        form={form}
+        question={t('ledger.deleteEntryQuestion', { amount: money(entry.amount, currency) })}
+        onDelete={async () =>
+          offerUndo(t('ledger.entryDeleted'), restoreEntries, await writeBook(deleteEntries, [entry.id]))
+        }
       />
     </Line>
   );

@@ -81,7 +81,7 @@ export function LedgerScreen() {
             !wanted && (
               <Stack gap="xs" style={styles.header}>
                 <TotalsCards dues={dues} />
-                <RecentCustomers />
+                {view.filter === 'all' && <RecentCustomers />}
                 <ChosenView view={view} onChange={setView} />
               </Stack>
             )

@@ -43,15 +43,16 @@ function TotalsCard({ dues, style }: { dues: Dues; style?: ViewStyle }) {
       onPress={() => navigation.navigate('Dues', { currency })}
       style={[useCardStyles().card, styles.card, style]}
     >
-      <Line>
-        <View style={styles.headline}>
-          <Text variant="label" tone="inkSoft">
+      <View>
+        <Line gap="xs">
+          <Text variant="label" tone="inkSoft" style={styles.headline}>
             {title}
           </Text>
-          <Amount value={outstanding(allTime)} currency={currency} variant="balance" />
-        </View>
-        <Icon name="next" tone="actionInk" size={size.tabIcon} />
-      </Line>
+          <Icon name="budget" tone="actionInk" />
+          <Icon name="next" tone="actionInk" />
+        </Line>
+        <Amount value={outstanding(allTime)} currency={currency} variant="balance" />
+      </View>
       <Cells figures={totals} currency={currency} />
       {split.length > 0 && <Cells figures={split} currency={currency} />}
     </Touch>
@@ -77,7 +78,7 @@ export function TotalsCards({ dues }: { dues: Dues[] }) {
 }
 
 const styles = StyleSheet.create({
-  card: { justifyContent: 'flex-start', gap: space.xs, paddingVertical: space.md },
+  card: { justifyContent: 'flex-start', gap: space.sm, paddingVertical: space.md },
   headline: { flex: 1 },
   cells: { rowGap: space.xs, alignItems: 'flex-end' },
   cell: { maxWidth: '100%' },
