@@ -59,7 +59,7 @@ test('deleting a customer states what is outstanding, and Undo brings it all bac
   await tap('Delete');
   await see(/^No customers yet/);
   await tap('Undo');
-  expect(await screen.findByLabelText(/^Rahim, .*\$400\.00 due$/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^Rahim, \$400\.00 due/)).toBeOnTheScreen();
 });
 
 test('an archived customer leaves the list, and stays in the totals', async () => {
@@ -71,5 +71,5 @@ test('an archived customer leaves the list, and stays in the totals', async () =
   expect(screen.getByLabelText(/Total dues \$700\.00, Total collected \$700\.00/)).toBeOnTheScreen();
   await tap('Filter and sort');
   await tap('Archived');
-  expect(await screen.findByLabelText(/^Rahim, Archived/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^Rahim, Settled, Archived/)).toBeOnTheScreen();
 });

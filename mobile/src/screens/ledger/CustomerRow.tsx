@@ -1,25 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
-import { Amount } from '../../components/Amount';
-import { Disc, Row } from '../../components/Row';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useCardStyles } from '../../components/Card';
+import { Line, Stack } from '../../components/Layout';
+import { Disc } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { Touch } from '../../components/Touch';
 import type { ListedCustomer } from '../../db/customerList';
-import { useLocale } from '../../i18n';
-import { standingWord } from '../../i18n/ledger';
+import { useLocale, type Locale } from '../../i18n';
+import { joinFacts } from '../../i18n/facts';
+import { balanceText } from '../../i18n/ledger';
 import { nearDay } from '../../i18n/nearDay';
+import type { Day } from '../../lib/days';
 import { useToday } from '../../stores/today';
+import { space } from '../../theme';
 
-function Standing({ balance, currency }: ListedCustomer) {
-  const locale = useLocale();
-  return (
-    <>
-      {balance !== 0 && (
-        <Amount value={Math.abs(balance)} currency={currency} tone={balance < 0 ? 'gainInk' : 'ink'} />
-      )}
-      <Text variant="caption" tone={balance < 0 ? 'gainInk' : 'inkSoft'}>
-        {standingWord(locale, balance)}
-      </Text>
-    </>
-  );
+/** On a narrower phone the name needs the room. */
+const DISC_FROM_WIDTH = 375;
+
+function lastPaid(locale: Locale, { lastPayment, currency }: ListedCustomer, today: Day): string {
+  if (!lastPayment) return locale.t('ledger.noPayment');
+  const { amount, date } = lastPayment;
+  return locale.t('ledger.lastPaid', {
+    amount: locale.money(amount, currency),
+    day: nearDay(locale, date, today),
+  });
 }
 
 /** `withPhone` tells namesakes apart in a search. */
@@ -28,39 +32,56 @@ export function CustomerRow({ customer, withPhone }: { customer: ListedCustomer;
   const { t, money } = locale;
   const navigation = useNavigation();
   const today = useToday();
-  const { id, name, phone, currency, balance, lastPayment, oldestDue, inBand } = customer;
+  const { width } = useWindowDimensions();
+  const { id, name, phone, currency, balance, oldestDue, inBand } = customer;
 
-  const details = [
+  const standing = balanceText(locale, balance, currency);
+  const overdue =
+    customer.overdue > 0 && t('ledger.amountOverdue', { amount: money(customer.overdue, currency) });
+  const details = joinFacts(locale, [
     customer.archived && t('ledger.archived'),
     withPhone && phone && locale.phone(phone),
     oldestDue && t('ledger.dueSince', { day: locale.day(oldestDue) }),
     inBand && t('ledger.amountInBand', { amount: money(inBand, currency) }),
-    lastPayment
-      ? t('ledger.lastPaid', {
-          amount: money(lastPayment.amount, currency),
-          day: nearDay(locale, lastPayment.date, today),
-        })
-      : t('ledger.noPayment'),
-  ].filter(Boolean);
-  const overdue =
-    customer.overdue > 0 && t('ledger.amountOverdue', { amount: money(customer.overdue, currency) });
-  const standing =
-    `${balance ? money(Math.abs(balance), currency) : ''} ${standingWord(locale, balance)}`.trim();
+    lastPaid(locale, customer, today),
+  ]);
 
   return (
-    <Row
-      card
-      title={name}
-      caption={
-        <>
-          {overdue && <Text tone="lossInk">{`${overdue}\n`}</Text>}
-          {details.join('\n')}
-        </>
-      }
-      label={[name, overdue, ...details, standing].filter(Boolean).join(', ')}
-      leading={<Disc letter={[...name][0]?.toUpperCase()} />}
-      trailing={<Standing {...customer} />}
+    <Touch
+      label={[name, standing, overdue, details].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('CustomerDetail', { id })}
-    />
+      style={[useCardStyles().card, styles.card]}
+    >
+      {width >= DISC_FROM_WIDTH && <Disc letter={[...name][0]?.toUpperCase()} />}
+      <Stack grow gap="none">
+        <Line wrap style={styles.top}>
+          <Text numberOfLines={2} style={styles.name}>
+            {name}
+          </Text>
+          <Text
+            variant="button"
+            tone={balance > 0 ? 'ink' : balance < 0 ? 'gainInk' : 'inkSoft'}
+            style={styles.standing}
+          >
+            {standing}
+          </Text>
+        </Line>
+        {overdue && (
+          <Text variant="caption" tone="lossInk">
+            {overdue}
+          </Text>
+        )}
+        <Text variant="caption" tone="inkSoft">
+          {details}
+        </Text>
+      </Stack>
+    </Touch>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md },
+  top: { rowGap: 0, alignItems: 'baseline' },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: '35%' },
+  standing: { maxWidth: '100%' },
+});

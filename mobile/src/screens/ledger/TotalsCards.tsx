@@ -12,6 +12,8 @@ import { outstanding } from '../../lib/dues';
 import { size, space } from '../../theme';
 import { allTimeFigures, splitFigures, type NamedFigure } from './figures';
 
+const SPLIT_FROM_HEIGHT = 600;
+
 function Cells({ figures, currency }: { figures: NamedFigure[]; currency: string }) {
   const { t } = useLocale();
   return (
@@ -34,8 +36,9 @@ function TotalsCard({ dues, style }: { dues: Dues; style?: ViewStyle }) {
   const { currency, allTime } = dues;
   const title = t('ledger.outstandingIn', { currency });
   const totals = allTimeFigures(allTime);
-  // With no advances, all that is outstanding is to collect.
-  const split = dues.advances > 0 ? splitFigures(dues) : [];
+  // With no advances, all that is outstanding is to collect. A short phone keeps the room for customers.
+  const tall = useWindowDimensions().height >= SPLIT_FROM_HEIGHT;
+  const split = dues.advances > 0 && tall ? splitFigures(dues) : [];
   const spoken = [...totals, ...split].map(([label, value]) => `${t(label)} ${money(value, currency)}`);
   return (
     <Touch
