@@ -19,7 +19,7 @@ const PRESET_NAMES: Record<NonNullable<Category['preset']>, MessageKey> = {
 };
 
 /** A category's name as the user sees it. */
-export function categoryName({ t }: Locale, category: Category | undefined): string {
+export function categoryName({ t }: Locale, category: Pick<Category, 'name' | 'preset'> | undefined): string {
   if (!category) return t('category.none');
   return category.preset ? t(PRESET_NAMES[category.preset]) : category.name;
 }

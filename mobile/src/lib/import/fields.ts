@@ -40,3 +40,18 @@ export const TYPE_NAMES = {
 
 /** The place of each field's column in the file. */
 export type Columns = Partial<Record<Field, number>>;
+
+/** An amount is in one column or in a debit and a credit column, so choosing one way clears the other. */
+export function withColumn(columns: Columns, field: Field, column: number | undefined): Columns {
+  const changed = { ...columns, [field]: column };
+  if (column === undefined) return changed;
+  if (field === 'amount') return { ...changed, debit: undefined, credit: undefined };
+  return field === 'debit' || field === 'credit' ? { ...changed, amount: undefined } : changed;
+}
+
+/** The first field that an import cannot do without, and that has no column. */
+export function missingField(kind: ImportKind, { name, date, amount, debit, credit }: Columns): Field | null {
+  if (kind === 'customers') return name === undefined ? 'name' : null;
+  if (date === undefined) return 'date';
+  return (amount ?? debit ?? credit) === undefined ? 'amount' : null;
+}

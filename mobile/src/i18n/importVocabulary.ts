@@ -1,0 +1,91 @@
+import { STARTING_CATEGORIES } from '@ledger/shared';
+import { CURRENCIES } from '../lib/currencies';
+import type { Day } from '../lib/days';
+import { dateKey } from '../lib/history/searchDates';
+import { EXPORTED_FIELDS, FIELD_NAMES, TYPE_NAMES, type Field } from '../lib/import/fields';
+import { COMMON_HEADERS, COMMON_TYPES, wordKey, type RowType, type Vocabulary } from '../lib/import/words';
+import { loadLocale } from '.';
+import { categoryName } from './categories';
+import { LANGUAGES } from './languages';
+import type { Locale, LocaleSettings } from './locale';
+
+const otherHeaders = ({ t }: Locale): Partial<Record<Field, string[]>> => ({
+  type: [t('common.income') + t('common.expense'), t('common.expense') + t('common.income')],
+  debit: [t('common.expense')],
+  credit: [t('common.income')],
+  name: [t('ledger.customer')],
+  due: [t('ledger.openingDue'), t('ledger.due'), t('common.balance'), t('common.amount')],
+});
+
+function headerWords(locales: Locale[]): Vocabulary['headers'] {
+  const wordsOf = (field: Field) => [
+    ...locales.map(({ t }) => t(FIELD_NAMES[field])),
+    ...COMMON_HEADERS[field].split(','),
+    ...locales.flatMap((locale) => otherHeaders(locale)[field] ?? []),
+  ];
+  const fields = Object.keys(FIELD_NAMES) as Field[];
+  const entries = fields.map((field) => [field, wordsOf(field).map(wordKey)]);
+  return Object.fromEntries(entries);
+}
+
+function typeWords(locales: Locale[]): Vocabulary['types'] {
+  const words = [
+    ...Object.entries(COMMON_TYPES).flatMap(([type, list]) =>
+      list.split(',').map((word) => ({ type, word })),
+    ),
+    ...locales.flatMap(({ t }) => Object.entries(TYPE_NAMES).map(([type, key]) => ({ type, word: t(key) }))),
+  ];
+  return new Map(words.map(({ type, word }) => [wordKey(word.trim()), type as RowType]));
+}
+
+function presetsIn(locale: Locale) {
+  return (['expense', 'income'] as const).flatMap((kind) =>
+    STARTING_CATEGORIES[kind].map((preset) => ({
+      kind,
+      preset,
+      name: categoryName(locale, { preset, name: preset }),
+    })),
+  );
+}
+
+/** A file may come from a phone set to any language. Where two use one word, the interface language wins. */
+export async function importVocabulary(settings: LocaleSettings, today: Day): Promise<Vocabulary> {
+  const own = await loadLocale(settings);
+  const all = await Promise.all(LANGUAGES.map(({ code }) => loadLocale({ ...settings, language: code })));
+  const ownLast = [...all].reverse().concat(own);
+
+  function languageOf(header: string[]): Locale {
+    const keys = header.map(wordKey);
+    const matches = ({ t }: Locale) =>
+      EXPORTED_FIELDS.transactions.filter((field) => keys.includes(wordKey(t(FIELD_NAMES[field])))).length;
+    return all.reduce((best, locale) => (matches(locale) > matches(best) ? locale : best), own);
+  }
+
+  const months = ownLast.flatMap(({ monthNames: { long, short, inDates } }) =>
+    [long.map((name) => name.slice(0, 3)).filter((name) => /^\w+$/.test(name)), short, inDates, long]
+      .filter((names) => new Set(names).size === 12)
+      .flatMap((names) => names.map((name, index) => [dateKey(name), index + 1] as const)),
+  );
+  const weekdays = all.flatMap(({ weekdayNames: { long, short } }) => [...long, ...short].map(dateKey));
+
+  return {
+    headers: headerWords([own, ...all]),
+    types: typeWords(ownLast),
+    dates: {
+      today,
+      dateOrder: own.dateOrder,
+      months: new Map([['sept', 9], ...months]),
+      periods: new Map(),
+      weekdays: new Set(weekdays),
+    },
+    currencyNames: new Map(
+      [own, ...all.slice(0, 1)].flatMap(({ currencyName }) =>
+        CURRENCIES.flatMap((code) =>
+          [code, currencyName(code)].map((name) => [wordKey(name), code] as const),
+        ),
+      ),
+    ),
+    signsOf: (currency) => [...new Set(all.flatMap(({ numberStyle }) => numberStyle.signsOf(currency)))],
+    presetsFor: (header) => presetsIn(languageOf(header)),
+  };
+}

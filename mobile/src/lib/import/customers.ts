@@ -1,0 +1,32 @@
+import { MAX_LENGTH, type Customer } from '@ledger/shared';
+import type { CsvRow } from '../csv/read';
+import type { Day } from '../days';
+import { readPhone } from '../phone';
+import { Refusal } from '../refusal';
+import { isBlank, statesSide } from './money';
+import { cellReaders, rejectCell, type Layout } from './rows';
+import type { Vocabulary } from './words';
+
+export type ImportedCustomer = Pick<Customer, 'name' | 'phone' | 'note' | 'currency'> & {
+  /** Below zero it is an advance. */
+  balance: number;
+  /** The day from which the balance is owed. */
+  date: Day;
+};
+
+export function customerReader(layout: Layout, vocabulary: Vocabulary) {
+  const { cell, day, text, money } = cellReaders(layout, vocabulary);
+
+  return (row: CsvRow): ImportedCustomer => {
+    const name = text(row, 'name', MAX_LENGTH.name) || rejectCell('name', '');
+    // An apostrophe is how a spreadsheet keeps a number's leading zero.
+    const written = cell(row, 'phone').replace(/^'/, '');
+    const phone = isBlank(written) ? null : readPhone(written);
+    if (phone instanceof Refusal) return rejectCell('phone', written);
+    // In an account book "Dr" is owed to the shop, and on a statement it is the reverse.
+    if (statesSide(cell(row, 'due'))) rejectCell('due', cell(row, 'due'));
+    const { amount: balance, currency } = money(row, 'due');
+    const date = cell(row, 'date') ? day(row) : vocabulary.dates.today;
+    return { name, phone, note: text(row, 'note', MAX_LENGTH.note) || null, currency, balance, date };
+  };
+}

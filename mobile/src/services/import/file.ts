@@ -1,0 +1,31 @@
+import type { LocaleSettings } from '../../i18n';
+import { importVocabulary } from '../../i18n/importVocabulary';
+import { today } from '../../lib/clock';
+import { checkFileSize } from '../../lib/csv/read';
+import type { Columns, ImportKind } from '../../lib/import/fields';
+import { currencyInHeader, matchColumns, readTable, type Table } from '../../lib/import/table';
+import type { Vocabulary } from '../../lib/import/words';
+import type { PickedFile } from '../../platform/files';
+
+export interface ImportFile {
+  kind: ImportKind;
+  name: string;
+  table: Table;
+  vocabulary: Vocabulary;
+  /** What the header suggests, for the user to confirm or change. */
+  proposal: { columns: Columns; currency: string };
+}
+
+export async function openImportFile(
+  picked: PickedFile,
+  kind: ImportKind,
+  settings: LocaleSettings,
+): Promise<ImportFile> {
+  checkFileSize(picked.size);
+  const vocabulary = await importVocabulary(settings, today());
+  const table = readTable(await picked.bytes(), kind, vocabulary);
+  const columns = matchColumns(table, kind, vocabulary);
+  const moneyHeader = table.header[columns.amount ?? columns.debit ?? columns.credit ?? columns.due ?? -1];
+  const currency = currencyInHeader(moneyHeader) ?? settings.defaultCurrency;
+  return { kind, name: picked.name, table, vocabulary, proposal: { columns, currency } };
+}

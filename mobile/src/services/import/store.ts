@@ -1,0 +1,74 @@
+import type { Db } from '../../db/book';
+import { addCustomers } from '../../db/customers';
+import { rememberImport } from '../../db/imports';
+import { insertRecords, newRecord } from '../../db/records';
+import type { Locale } from '../../i18n';
+import type { ImportedCustomer } from '../../lib/import/customers';
+import type { ImportedTransaction } from '../../lib/import/transactions';
+import type { Progress } from '../../lib/progress';
+import type { ImportFile } from './file';
+import { nameResolver } from './names';
+import type { Drafts } from './preview';
+
+const ROWS_PER_BATCH = 1000;
+
+async function inBatches<Draft>(
+  drafts: Draft[],
+  store: (batch: Draft[]) => Promise<string[]>,
+  progress: Progress,
+) {
+  const ids: string[] = [];
+  for (let start = 0; start < drafts.length; start += ROWS_PER_BATCH) {
+    await progress(start / drafts.length);
+    ids.push(...(await store(drafts.slice(start, start + ROWS_PER_BATCH))));
+  }
+  return ids;
+}
+
+function storeCustomers(db: Db, batch: ImportedCustomer[]): Promise<string[]> {
+  return addCustomers(
+    db,
+    batch.map(({ balance, date, ...details }) => ({
+      ...details,
+      language: null,
+      creditLimit: null,
+      opening:
+        balance === 0 ? null : { kind: balance > 0 ? 'credit' : 'payment', amount: Math.abs(balance), date },
+    })),
+  );
+}
+
+/** Run as one write, so that a file is imported whole or not at all. */
+export async function storeImport(
+  db: Db,
+  file: ImportFile,
+  taken: Drafts,
+  locale: Locale,
+  progress: Progress,
+): Promise<void> {
+  const { added, idsOf } = await nameResolver(db, file, locale);
+
+  async function storeTransactions(batch: ImportedTransaction[]): Promise<string[]> {
+    const [categories, projects] = [added.categories.length, added.projects.length];
+    const records = batch.map((draft) => newRecord('transactions', { ...draft, ...idsOf(draft) }));
+    await insertRecords(db, 'categories', added.categories.slice(categories));
+    await insertRecords(db, 'projects', added.projects.slice(projects));
+    await insertRecords(db, 'transactions', records);
+    return records.map(({ id }) => id);
+  }
+
+  const ids = await (taken.kind === 'customers'
+    ? inBatches(taken.drafts, (batch) => storeCustomers(db, batch), progress)
+    : inBatches(taken.drafts, storeTransactions, progress));
+  const [firstId, lastId] = [ids[0], ids.at(-1)];
+  if (!firstId || !lastId) return;
+  await rememberImport(db, {
+    kind: taken.kind,
+    fileName: file.name,
+    count: ids.length,
+    firstId,
+    lastId,
+    categoryIds: added.categories.map(({ id }) => id),
+    projectIds: added.projects.map(({ id }) => id),
+  });
+}
