@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import type { Db } from '../mobile/src/db/book';
 import { listCategories } from '../mobile/src/db/categories';
 import { addRecord, insertRecords, newRecord, type Draft } from '../mobile/src/db/records';
@@ -177,6 +178,10 @@ test('coming back from an edit keeps the search and the place', async ({ app }) 
   await expect(row).toContainText('$77.00');
   await expect(row).toBeInViewport();
   await expect(app.field('common.search')).toHaveValue('item');
+
+  await app.go('more');
+  await app.go('home');
+  await expect(row).toBeInViewport();
 });
 
 test('scrolling through 5,000 rows keeps only a few screens of them mounted', async ({ app }) => {
@@ -196,6 +201,7 @@ test('scrolling through 5,000 rows keeps only a few screens of them mounted', as
 test('several rows change category or are deleted together, and Undo takes it back', async ({ app }) => {
   await openWith(app, [{ preset: 'food', note: 'One' }, { note: 'Two' }, { preset: 'food', note: 'Three' }]);
   async function selectTwo() {
+    await app.tap('history.actions');
     await app.tap('history.select');
     for (const name of ['One', 'Two']) await app.page.getByRole('checkbox', { name }).click();
   }
@@ -232,4 +238,32 @@ test('the business book shows who took credit and who paid, apart from personal 
   await expect(records(app)).toHaveCount(1);
   await records(app).click();
   await expect(app.field('common.amount')).toHaveValue('700');
+});
+
+test('a project’s chip lists its rows, which can be exported; the period goes to a report in one tap', async ({
+  app,
+}) => {
+  await openWith(app, [{ note: 'Lunch' }], async (db) => {
+    const projectId = await addRecord(db, 'projects', {
+      name: 'Fair',
+      client: null,
+      status: 'closed',
+      currency: 'USD',
+    });
+    await addTransactions(db, [{ note: 'Banner', projectId }]);
+  });
+  await app.tap('project.one');
+  await app.page.getByRole('radio', { name: 'Fair' }).click();
+  await expectRows(app, [/Banner/]);
+
+  await app.tap('history.actions');
+  await app.tap('history.export');
+  const download = app.page.waitForEvent('download');
+  await app.tap('common.save');
+  const file = await readFile(await (await download).path(), 'utf8');
+  expect([file.includes('Banner'), file.includes('Lunch')]).toEqual([true, false]);
+
+  await app.tap('common.back');
+  await app.tap('history.report');
+  await expect(app.page.frameLocator('iframe').getByText('Lunch')).toBeVisible();
 });

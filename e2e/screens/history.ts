@@ -22,6 +22,7 @@ export const screens: Screen[] = [
   { name: 'history-day', open: (app) => open(app, 'history.day') },
   { name: 'history-by-category', open: (app) => open(app, 'history.byCategory') },
   { name: 'history-business', open: (app) => open(app, 'history.business') },
+  { name: 'history-actions', open: (app) => open(app, 'history.actions') },
   { name: 'history-dates', open: (app) => open(app, 'history.dates') },
   { name: 'history-amount', open: (app) => open(app, 'common.amount') },
   { name: 'history-categories', open: (app) => open(app, 'common.category') },
@@ -60,7 +61,7 @@ export const screens: Screen[] = [
   {
     name: 'history-selection',
     async open(app) {
-      await open(app, 'history.select');
+      await open(app, 'history.actions', 'history.select');
       await app.page.getByRole('checkbox', { name: SAMPLE.note }).click();
     },
   },

@@ -5,7 +5,7 @@ import { breakdowns } from './breakdown';
 import { highlight } from './highlight';
 import { namedPeriods, stepFrom } from './periods';
 import { readSearch } from './search';
-import { firstView, inBook, inUnit, periodOf } from './view';
+import { firstView, inBook, inMode, periodOf } from './view';
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -59,8 +59,8 @@ test('a search covers all time unless a period is chosen, and clearing it return
 
 test('the Day view of this month opens at today', () => {
   const view = firstView('personal', '2026-03-01');
-  expect(inUnit(view, 'day', '2026-03-10').day).toBe('2026-03-10');
-  expect(inUnit(view, 'day', '2026-04-10').day).toBe('2026-03-01');
+  expect(inMode(view, 'day', '2026-03-10').day).toBe('2026-03-10');
+  expect(inMode(view, 'day', '2026-04-10').day).toBe('2026-03-01');
 });
 
 test('a category chosen in one book does not empty the other', () => {

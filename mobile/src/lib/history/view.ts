@@ -1,39 +1,49 @@
 import { ALL_TIME, isWithin, type Day, type Period } from '../days';
 import type { BookName, HistoryFilter, SearchTerm } from './filter';
-import { periodAround, samePeriod, type Unit } from './periods';
+import { periodAround, samePeriod, stepFrom, type Unit } from './periods';
 
 /** What the chips choose. */
 export type Picks = Pick<HistoryFilter, 'side' | 'groupIds' | 'currency' | 'amount' | 'projectId'>;
 
+/** A day's rows, or a month's: alone, beneath its calendar, or as bars by category or customer. */
+export type Mode = 'day' | 'month' | 'calendar' | 'groups';
+
 /** All that the user has chosen on the History screen. */
 export interface HistoryView {
   book: BookName;
-  unit: Unit;
+  mode: Mode;
   /** The day that is browsed, or a day in the month that is. */
   day: Day;
   /** A chosen period, which takes the place of browsing. */
   range: Period | null;
   search: string;
   picks: Picks;
-  /** What stands beneath the totals: the rows, a calendar and the rows, or bars by category or customer. */
-  layout: 'rows' | 'calendar' | 'groups';
 }
 
 export const firstView = (book: BookName, today: Day): HistoryView => ({
   book,
-  unit: 'month',
+  mode: 'month',
   day: today,
   range: null,
   search: '',
   picks: {},
-  layout: 'rows',
 });
 
 /** Whether the arrows decide the period. A search leaves them, and covers all time unless a period is chosen. */
 export const isBrowsing = ({ range, search }: HistoryView): boolean => !range && !search.trim();
 
+const unitOf = ({ mode }: HistoryView): Unit => (mode === 'day' ? 'day' : 'month');
+
+/** The day or month that the arrows are at. */
+export const browsedPeriod = (view: HistoryView): Period => periodAround(view.day, unitOf(view));
+
+export const stepped = (view: HistoryView, steps: number): HistoryView => ({
+  ...view,
+  day: stepFrom(view.day, unitOf(view), steps),
+});
+
 export const periodOf = (view: HistoryView): Period =>
-  isBrowsing(view) ? periodAround(view.day, view.unit) : (view.range ?? ALL_TIME);
+  isBrowsing(view) ? browsedPeriod(view) : (view.range ?? ALL_TIME);
 
 export function filterOf(view: HistoryView, terms: SearchTerm[]): HistoryFilter {
   const period = periodOf(view);
@@ -47,10 +57,11 @@ export function inBook(view: HistoryView, book: BookName): HistoryView {
 }
 
 /** A month opens at today when today is in it. */
-export function inUnit(view: HistoryView, unit: Unit, today: Day): HistoryView {
-  const opensToday = view.unit === 'month' && isWithin(today, periodAround(view.day, 'month'));
-  return { ...view, unit, day: opensToday ? today : view.day };
-}
+export const inMode = (view: HistoryView, mode: Mode, today: Day): HistoryView => ({
+  ...view,
+  mode,
+  day: isWithin(today, browsedPeriod(view)) ? today : view.day,
+});
 
 export const activePicks = (picks: Picks): (keyof Picks)[] =>
   (['amount', 'groupIds', 'projectId', 'side', 'currency'] as const).filter((name) =>

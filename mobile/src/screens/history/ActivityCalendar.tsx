@@ -29,6 +29,6 @@ export function ActivityCalendar({ history: { view, change, asked } }: { history
   }
 
   return (
-    <Calendar month={monthOf(view.day)} markOf={markOf} onPick={(day) => change({ unit: 'day', day })} />
+    <Calendar month={monthOf(view.day)} markOf={markOf} onPick={(day) => change({ mode: 'day', day })} />
   );
 }

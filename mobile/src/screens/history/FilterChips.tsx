@@ -1,10 +1,14 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Chip, Chips } from '../../components/Chip';
 import { PickerSheet } from '../../components/PickerSheet';
 import { useLocale } from '../../i18n';
+import { isWithin } from '../../lib/days';
 import { activePicks, isBrowsing, periodOf, withoutFilters, type Picks } from '../../lib/history/view';
 import { toggled } from '../../lib/toggled';
+import { useToday } from '../../stores/today';
+import { space } from '../../theme';
 import { AmountSheet } from './AmountSheet';
 import { PeriodSheet } from './PeriodSheet';
 import { useChoices } from './useChoices';
@@ -27,6 +31,8 @@ export function FilterChips({ history }: { history: History }) {
   const offersProjects = view.book === 'personal' && options.projectId.length > 0;
   const unused = PICKS.filter((name) => !active.includes(name) && (name !== 'projectId' || offersProjects));
   const browsing = isBrowsing(view);
+  const today = useToday();
+  const away = browsing && !isWithin(today, periodOf(view));
   const groupIds = view.picks.groupIds ?? [];
 
   const chip = (name: keyof Picks | 'range', title: string, chosen?: string, selected = Boolean(chosen)) => (
@@ -42,9 +48,10 @@ export function FilterChips({ history }: { history: History }) {
   const pickChip = (name: keyof Picks) => chip(name, titles[name], chosenText(name));
 
   return (
-    <>
+    <View style={styles.gutter}>
       {/* A change of filters slides the chips back to their start. */}
-      <Chips scroll key={`${active} ${Boolean(view.range)} ${browsing}`}>
+      <Chips scroll key={`${active} ${Boolean(view.range)} ${browsing} ${away}`}>
+        {away && <Chip icon="calendar" text={t('common.today')} onPress={() => change({ day: today })} />}
         {(active.length > 0 || view.range) && (
           <Chip icon="close" text={t('history.clear')} onPress={() => change(withoutFilters(view))} />
         )}
@@ -92,6 +99,8 @@ export function FilterChips({ history }: { history: History }) {
           onClose={close}
         />
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ gutter: { paddingStart: space.lg } });

@@ -60,7 +60,7 @@ export function GroupList({ history, header }: { history: History; header: React
         label={[name, money(share.amount, currency), percent(share.percent), trend]
           .filter(Boolean)
           .join(', ')}
-        onPress={() => change({ picks, layout: 'rows' })}
+        onPress={() => change({ picks, mode: 'month' })}
         style={styles.share}
       >
         <Line spread wrap>

@@ -59,6 +59,7 @@ test('a selected row that a search has hidden is not deleted', async () => {
   const { database } = await startApp({}, adding({ note: 'Rice' }, { note: 'Rent' }));
   await tap('History');
   await see('Net');
+  await tap('More actions');
   await tap('Select records');
   await tap(/^Rice/);
   await tap(/^Rent/);

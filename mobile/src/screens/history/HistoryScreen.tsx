@@ -1,27 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
-import { IconButton } from '../../components/Button';
-import { SearchField } from '../../components/Field';
-import { Stack } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../hooks/routes';
 import { useLocale } from '../../i18n';
-import { stepFrom } from '../../lib/history/periods';
-import { isBrowsing } from '../../lib/history/view';
-import { space } from '../../theme';
+import { inBook, isBrowsing, stepped } from '../../lib/history/view';
 import { ActivityCalendar } from './ActivityCalendar';
 import { FilterChips } from './FilterChips';
 import { GroupList } from './GroupList';
 import { PeriodBar } from './PeriodBar';
 import { RecordList } from './RecordList';
+import { SearchBar } from './SearchBar';
 import { SelectionBar } from './SelectionBar';
 import { SummaryCard } from './SummaryCard';
 import { Swipe } from './Swipe';
+import { Tabs } from './Tabs';
 import { useHistory } from './useHistory';
 import { useSelection } from './useSelection';
 import { BOOK_WORDS } from './words';
 
-const LONGEST_SEARCH = 200;
+const BOOKS = ['personal', 'business'] as const;
 
 export function HistoryScreen({ route }: ScreenProps<'History'>) {
   const { t } = useLocale();
@@ -30,29 +26,29 @@ export function HistoryScreen({ route }: ScreenProps<'History'>) {
   const { view, change, pages } = history;
   const selection = useSelection(pages);
   const browsing = isBrowsing(view);
-  const personal = view.book === 'personal';
 
   function add() {
-    const preset = { date: browsing && view.unit === 'day' ? view.day : undefined };
-    if (personal) navigation.navigate('TransactionForm', preset);
+    const preset = { date: browsing && view.mode === 'day' ? view.day : undefined };
+    if (view.book === 'personal') navigation.navigate('TransactionForm', preset);
     else navigation.navigate('EntryForm', preset);
   }
   function select() {
     selection.start();
-    change({ layout: 'rows' });
+    if (view.mode !== 'day') change({ mode: 'month' });
   }
 
-  const actions = (
-    <>
-      <IconButton icon="select" label={t('history.select')} onPress={select} disabled={!pages.rows?.length} />
-    </>
+  const books = (
+    <Tabs
+      label={t('history.book')}
+      options={BOOKS.map((book) => ({ value: book, label: t(BOOK_WORDS[book].name) }))}
+      value={view.book}
+      onChange={(book) => change(inBook(view, book))}
+    />
   );
   const header = (
     <>
       <PeriodBar history={history} />
-      {browsing && view.unit === 'month' && view.layout === 'calendar' && (
-        <ActivityCalendar history={history} />
-      )}
+      {browsing && view.mode === 'calendar' && <ActivityCalendar history={history} />}
       <SummaryCard listing={pages.filter} counted={!browsing} />
     </>
   );
@@ -61,24 +57,14 @@ export function HistoryScreen({ route }: ScreenProps<'History'>) {
     <Screen
       list
       title={t('history.title')}
-      actions={actions}
+      actions={books}
       add={selection.active ? undefined : { label: t(BOOK_WORDS[view.book].add), onPress: add }}
       footer={selection.active && <SelectionBar history={history} selection={selection} />}
     >
-      <Stack gap="none" style={styles.search}>
-        <SearchField
-          label={t('common.search')}
-          value={view.search}
-          onChange={(search) => change({ search })}
-          maxLength={LONGEST_SEARCH}
-        />
-        <FilterChips history={history} />
-      </Stack>
-      <Swipe
-        enabled={browsing && !selection.active}
-        onStep={(step) => change({ day: stepFrom(view.day, view.unit, step) })}
-      >
-        {view.layout === 'groups' ? (
+      <SearchBar history={history} onSelect={select} />
+      <FilterChips history={history} />
+      <Swipe enabled={browsing && !selection.active} onStep={(step) => change(stepped(view, step))}>
+        {view.mode === 'groups' ? (
           <GroupList history={history} header={header} />
         ) : (
           <RecordList history={history} header={header} selection={selection} />
@@ -87,5 +73,3 @@ export function HistoryScreen({ route }: ScreenProps<'History'>) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ search: { paddingHorizontal: space.lg } });

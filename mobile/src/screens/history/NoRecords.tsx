@@ -25,7 +25,7 @@ export function NoRecords({ history }: { history: History }) {
     if (typeof drop === 'string')
       return dropping(chosenText(drop), { picks: { ...view.picks, [drop]: undefined } });
     if (nearest && isBrowsing(view)) {
-      const period = view.unit === 'day' ? locale.dayInFull(nearest) : locale.month(monthOf(nearest));
+      const period = view.mode === 'day' ? locale.dayInFull(nearest) : locale.month(monthOf(nearest));
       return { label: t('history.goTo', { period }), onPress: () => change({ day: nearest }) };
     }
     if (nearest && view.range) return dropping(periodText(locale, view.range), { range: ALL_TIME });

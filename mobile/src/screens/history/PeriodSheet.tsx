@@ -6,8 +6,8 @@ import { Sheet } from '../../components/Sheet';
 import { useLocale } from '../../i18n';
 import { PERIOD_NAMES } from '../../i18n/searchVocabulary';
 import { ALL_TIME, type Period } from '../../lib/days';
-import { namedPeriods, periodAround, samePeriod } from '../../lib/history/periods';
-import { periodOf, type HistoryView } from '../../lib/history/view';
+import { namedPeriods, samePeriod } from '../../lib/history/periods';
+import { browsedPeriod, periodOf, type HistoryView } from '../../lib/history/view';
 import { useToday } from '../../stores/today';
 
 const PRESETS = ['thisWeek', 'lastWeek', 'thisMonth', 'lastMonth', 'thisYear', 'lastYear'] as const;
@@ -22,9 +22,7 @@ export function PeriodSheet({ view, onPick, onClose }: Props) {
   const { t, weekStart } = useLocale();
   const named = namedPeriods(useToday(), weekStart);
   const current = periodOf(view);
-  const [{ from, to }, setDays] = useState(
-    samePeriod(current, ALL_TIME) ? periodAround(view.day, view.unit) : current,
-  );
+  const [{ from, to }, setDays] = useState(samePeriod(current, ALL_TIME) ? browsedPeriod(view) : current);
 
   function pick(period: Period) {
     onClose();

@@ -12,7 +12,7 @@ import { ALL_TIME } from '../../lib/days';
 import type { BookName } from '../../lib/history/filter';
 import { netOf, withFirst } from '../../lib/history/totals';
 import { useSettings } from '../../stores/settings';
-import { space, type ColorName } from '../../theme';
+import { space } from '../../theme';
 import { useFigures } from './useFigures';
 import { BOOK_WORDS, periodText } from './words';
 
@@ -66,25 +66,30 @@ export const SummaryCard = memo(function SummaryCard({
   );
 });
 
+const ALIGNED = [{ alignItems: 'flex-start' }, { alignItems: 'center' }, { alignItems: 'flex-end' }] as const;
+
 function CurrencySummary({ book, currency, totals, balance }: Summary & { book: BookName }) {
   const { t, money } = useLocale();
   const words = BOOK_WORDS[book];
   const small = { currency, variant: 'label' } as const;
-  const column = (label: string, value: number, tone?: ColorName, signed?: boolean) => (
-    <View accessible style={styles.column}>
-      <Text variant="caption" tone="inkSoft">
-        {label}
-      </Text>
-      <Amount value={value} currency={currency} tone={tone} signed={signed} />
-    </View>
-  );
+  const personal = book === 'personal';
+  const columns = [
+    { label: t(words.plus), value: totals.plus, tone: personal ? 'gainInk' : 'ink' },
+    { label: t(words.minus), value: totals.minus, tone: personal ? 'ink' : 'gainInk' },
+    { label: t('history.net'), value: netOf(totals), signed: true },
+  ] as const;
   return (
     <>
       {totals.count > 0 && (
         <Line wrap spread style={styles.tight}>
-          {column(t(words.plus), totals.plus, book === 'personal' ? 'gainInk' : 'ink')}
-          {column(t(words.minus), totals.minus, book === 'personal' ? 'ink' : 'gainInk')}
-          {column(t('history.net'), netOf(totals), 'ink', true)}
+          {columns.map(({ label, ...amount }, index) => (
+            <View key={label} accessible style={[styles.column, ALIGNED[index]]}>
+              <Text variant="caption" tone="inkSoft">
+                {label}
+              </Text>
+              <Amount currency={currency} {...amount} />
+            </View>
+          ))}
         </Line>
       )}
       {totals.reduced > 0 && <Figure label={t('ledger.reduced')} value={totals.reduced} {...small} />}
@@ -94,7 +99,7 @@ function CurrencySummary({ book, currency, totals, balance }: Summary & { book: 
       {balance && (
         <Line wrap spread style={styles.tight}>
           {(['opening', 'closing'] as const).map((end) => (
-            <Text key={end} variant="caption" tone="inkSoft" style={styles.column}>
+            <Text key={end} variant="caption" tone="inkSoft" style={styles.balance}>
               {t(words[end], { amount: money(balance[end], currency) })}
             </Text>
           ))}
@@ -107,5 +112,6 @@ function CurrencySummary({ book, currency, totals, balance }: Summary & { book: 
 const styles = StyleSheet.create({
   card: { paddingVertical: space.sm, paddingHorizontal: space.md },
   tight: { rowGap: 0 },
-  column: { maxWidth: '100%' },
+  column: { minWidth: '30%', maxWidth: '100%' },
+  balance: { maxWidth: '100%' },
 });

@@ -53,7 +53,7 @@ export function useChoices({ view: { book, picks }, categories }: History) {
     groupIds: t(words.group),
     currency: t('common.currency'),
     amount: t('common.amount'),
-    projectId: t('history.project'),
+    projectId: t('project.one'),
   };
 
   function chosenText(name: keyof Picks): string | undefined {

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { IconButton } from '../../components/Button';
+import { SearchField } from '../../components/Field';
+import type { IconName } from '../../components/Icon';
+import { Line, Stack } from '../../components/Layout';
+import { Disc, Row } from '../../components/Row';
+import { Sheet } from '../../components/Sheet';
+import { useLocale } from '../../i18n';
+import { periodOf } from '../../lib/history/view';
+import { space } from '../../theme';
+import type { History } from './useHistory';
+
+const LONGEST_SEARCH = 200;
+
+/** The search field, and what can be done with the records that are listed. */
+export function SearchBar({ history, onSelect }: { history: History; onSelect: () => void }) {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const [open, setOpen] = useState(false);
+  const { view, change, asked } = history;
+
+  function report() {
+    const type = view.book === 'personal' ? 'transactions' : 'ledger';
+    navigation.navigate('ReportPreview', { type, period: periodOf(view), currency: view.picks.currency });
+  }
+  const action = (icon: IconName, title: string, act: () => void) => (
+    <Row
+      title={title}
+      leading={<Disc icon={icon} />}
+      onPress={() => {
+        setOpen(false);
+        act();
+      }}
+    />
+  );
+
+  return (
+    <Line gap="none" style={styles.bar}>
+      <Stack grow>
+        <SearchField
+          label={t('common.search')}
+          value={view.search}
+          onChange={(search) => change({ search })}
+          maxLength={LONGEST_SEARCH}
+        />
+      </Stack>
+      {/* A report holds a whole period, which is not what a search shows. */}
+      {!view.search && <IconButton icon="report" label={t('history.report')} onPress={report} />}
+      <IconButton icon="more" label={t('history.actions')} onPress={() => setOpen(true)} />
+      {open && (
+        <Sheet title={t('history.actions')} onClose={() => setOpen(false)}>
+          <Stack gap="none">
+            {action('select', t('history.select'), onSelect)}
+            {action('export', t('history.export'), () => navigation.navigate('Export', asked))}
+          </Stack>
+        </Sheet>
+      )}
+    </Line>
+  );
+}
+
+const styles = StyleSheet.create({ bar: { paddingStart: space.lg, paddingEnd: space.xs } });
