@@ -1,5 +1,6 @@
 import { MAX_AMOUNT, type LedgerEntry } from '@ledger/shared';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { AmountCard } from '../../components/AmountField';
 import { Button } from '../../components/Button';
 import { CustomerField } from '../../components/CustomerField';
@@ -30,6 +31,9 @@ export function EntryFormScreen({ route: { params = {} } }: ScreenProps<'EntryFo
   return stored === undefined ? null : <EntryForm stored={stored} preset={params} />;
 }
 
+/** Past this text size the balance scrolls with the fields: above the keyboard it would cover them. */
+const LARGE_TEXT = 1.3;
+
 interface Props {
   stored: LedgerEntry | null;
   preset: NonNullable<Routes['EntryForm']>;
@@ -39,6 +43,7 @@ function EntryForm({ stored, preset }: Props) {
   const { t, money, amountText, numberStyle } = useLocale();
   const front = useFrontNavigation();
   const { defaultCurrency } = useSettings();
+  const largeText = useWindowDimensions().fontScale > LARGE_TEXT;
   const form = useForm<EntryValues>({
     customerId: stored?.customerId ?? preset.customerId ?? null,
     kind: stored?.kind ?? preset.kind ?? 'credit',
@@ -91,14 +96,15 @@ function EntryForm({ stored, preset }: Props) {
     form.set({ customerId });
   }
 
+  const preview = customer && (
+    <BalancePreview customer={customer} change={effect === null ? null : effect - replaced} />
+  );
   return (
     <FormScreen
       title={stored ? t('ledger.editEntry') : (customer?.name ?? t('ledger.newEntry'))}
       form={form}
       onSave={save}
-      footer={
-        customer && <BalancePreview customer={customer} change={effect === null ? null : effect - replaced} />
-      }
+      footer={!largeText && preview}
     >
       {stored && <EarlierVersions entry={stored} currency={currency} />}
       {!preset.customerId && (
@@ -124,6 +130,7 @@ function EntryForm({ stored, preset }: Props) {
         autoFocus={!!preset.customerId}
         onSubmit={() => void form.run(save)}
       />
+      {largeText && preview}
       <EntryDetails form={form} currency={currency} isNew={!stored} />
       {stored && (
         <StoredEntryActions

@@ -51,7 +51,7 @@ test('the full amount is one tap; overpaying warns and is allowed', async () => 
   await tap('Full amount: $400.00');
   await shows('balance-after', 'Settled');
   await type('Amount', '450');
-  await see('This is more than is owed. $50.00 will be kept as an advance.');
+  await see('More than is owed: $50.00 stays as an advance.');
   await tap('Save');
   await shows('customer-balance', '$50.00advance');
 });

@@ -35,7 +35,12 @@ export function CustomerList({ query, header, empty }: Props) {
     navigation.navigate('ReminderRound', { customerIds: await readBook(listCustomerIds, shown) });
   }
   const reminder = shown.filter === 'overdue' && !!rows?.length && (
-    <Button icon="remind" label={t('ledger.remindAll')} onPress={() => void attempt(remindAll)} />
+    <Button
+      look="secondary"
+      icon="remind"
+      label={t('ledger.remindAll')}
+      onPress={() => void attempt(remindAll)}
+    />
   );
 
   return (
