@@ -5,7 +5,7 @@ import { transactionDraft } from '../mobile/testing/drafts';
 import { expect, test } from './app';
 import { englishAmong, layoutFaults, wordingFaults } from './languages/faults';
 import { fromLeftToRight, measureTexts } from './languages/measure';
-import { allowSwitching, englishMessages, switchLanguage } from './languages/switch';
+import { allowSwitching, englishMessages, layOutAt, switchLanguage } from './languages/switch';
 import { localeFor } from './locale';
 import { SCREENS, visit } from './screens';
 
@@ -13,16 +13,13 @@ const CODES = LANGUAGES.map(({ code }) => code);
 const nameOf = (language) => LANGUAGES.find(({ code }) => code === language).name;
 const middleOf = async (locator) => locator.boundingBox().then(({ x, width }) => x + width / 2);
 
-const setTextPercent = (page, size) =>
-  page.evaluate((percent) => (document.documentElement.style.fontSize = `${percent}%`), size);
-
 /** The faults of the screen that is open, in these settings. */
 async function faultsIn(page, settings, english) {
   const locale = localeFor(settings);
   const faults = [];
-  for (const size of [200, 100]) {
-    await setTextPercent(page, size);
-    await switchLanguage(page, settings);
+  await switchLanguage(page, settings);
+  for (const size of [100, 200]) {
+    await layOutAt(page, size);
     const texts = await measureTexts(page);
     expect(texts.length).toBeGreaterThan(1);
     faults.push(
@@ -48,6 +45,7 @@ test.describe('at 320 px', () => {
 
       // A dialog or a toast keeps the words that it opened with, so it is opened anew in each language.
       await switchLanguage(page, settingsIn('bn'));
+      await layOutAt(page, 100);
       const keepsItsWords = englishAmong(await measureTexts(page), english).length > 0;
 
       const faults = [];

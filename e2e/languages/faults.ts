@@ -3,17 +3,20 @@ import type { Messages } from '../../mobile/src/i18n/translate';
 import type { Shown } from './measure';
 
 const INVISIBLE = /\p{Cf}/gu;
-/** Digits that belong to a name and keep their script: R-25, UTF-8, ledger-2027.csv. */
-const NAME_WITH_DIGITS = /[A-Za-z][-_.]?\d[\w.-]*/g;
+/** Digits that belong to a name and keep their script: R-25, UTF-8, ledger-2027.csv, an e-mail address. */
+const NAME_WITH_DIGITS = /\S+@\S+|[A-Za-z][-_.]?\d[\w.-]*/g;
 /** The digits setting shows one sample of each choice. */
 const DIGITS_SAMPLE = /^(123|١٢٣|۱۲۳|१२३|১২৩|௧௨௩)$/;
 
-/** What is wrong with the room that a text has. Enlarged text may break words, but never a number. */
-export function layoutFaults({ text, overflows, cut = [], broken = [] }: Shown, enlarged: boolean): string[] {
+/** What is wrong with the room that a text has. Enlarged, it may break words or outgrow a field, never a number. */
+export function layoutFaults(
+  { text, hint, overflows, cut = [], broken = [] }: Shown,
+  enlarged: boolean,
+): string[] {
   const split = enlarged ? broken.filter((word) => /\p{N}/u.test(word)) : broken;
   return [
     overflows && `"${text}" overflows`,
-    cut.length > 0 && `"${text}" is cut off at "${cut[0]}"`,
+    cut.length > 0 && !(hint && enlarged) && `"${text}" is cut off at "${cut[0]}"`,
     split.length > 0 && `"${text}" breaks inside "${split[0]}"`,
   ].filter((fault) => typeof fault === 'string');
 }

@@ -3,6 +3,8 @@ import type { Locator, Page } from '@playwright/test';
 /** One piece of text on the top screen, and what its layout does to it. */
 export interface Shown {
   text: string;
+  /** It is an empty field's placeholder. */
+  hint?: boolean;
   /** It pokes out of a box that holds it, or off the screen. */
   overflows?: boolean;
   /** The words that an ellipsis or a limit on lines hides. */
@@ -76,7 +78,7 @@ function measureInPage(): Shown[] {
       font: `${fontSize} ${fontFamily}`,
     });
     const room = field.clientWidth - parseFloat(paddingLeft) - parseFloat(paddingRight);
-    return { text, cut: pen.measureText(text).width > room + SLACK ? [text] : [] };
+    return { text, hint: true, cut: pen.measureText(text).width > room + SLACK ? [text] : [] };
   }
 
   const blocks = new Set<HTMLElement>();

@@ -38,16 +38,20 @@ export const allowSwitching = (page: Page): Promise<unknown> => page.addInitScri
  * Does what choosing a language in Settings does, without leaving the screen. Going to each screen once, and
  * not once in each language, is what keeps the walk within minutes.
  */
-export const switchLanguage = (page: Page, settings: LocaleSettings): Promise<void> =>
-  page.evaluate(async (chosen) => {
-    await i18n.applyLocale(chosen);
-    // A script's font arrives after its first text, and lists measure their rows after that.
+export async function switchLanguage(page: Page, settings: LocaleSettings): Promise<void> {
+  await page.evaluate((chosen) => i18n.applyLocale(chosen), settings);
+}
+
+/** Sets the text size, and waits for the layout: a script's font comes late, and lists measure after that. */
+export const layOutAt = (page: Page, percent: number): Promise<void> =>
+  page.evaluate(async (size) => {
+    document.documentElement.style.fontSize = `${size}%`;
     for (let before = ''; before !== document.body.innerHTML || document.fonts.status !== 'loaded';) {
       before = document.body.innerHTML;
       await document.fonts.ready;
       for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
     }
-  }, settings);
+  }, percent);
 
 export const englishMessages = (page: Page): Promise<Messages> =>
   page.evaluate(async () => (await i18n.LANGUAGES[0].messages()).default);

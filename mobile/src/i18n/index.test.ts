@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { formatsOf, localeSettings, visible } from '../../testing/locales';
 import { applyLocale, currentLocale, loadLocale } from '.';
 import { deviceDefaults } from './defaults';
+import { LANGUAGES } from './languages';
 
 const FORMS = Object.fromEntries(['zero', 'one', 'two', 'few', 'many', 'other'].map((form) => [form, form]));
 
@@ -90,3 +91,14 @@ test.each([
 ])('the device %j starts in %s, %s, %s', (locales, language, country, defaultCurrency) => {
   expect(deviceDefaults(locales)).toEqual({ language, country, defaultCurrency });
 });
+
+test.each(LANGUAGES)(
+  'a device in $code gets that language whatever its region, such as Portugal',
+  ({ code }) => {
+    expect(deviceDefaults([device(`${code}-PT`)])).toEqual({
+      language: code,
+      country: 'PT',
+      defaultCurrency: 'EUR',
+    });
+  },
+);
