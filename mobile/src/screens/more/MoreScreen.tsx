@@ -13,6 +13,10 @@ const GROUPS = [
     { route: 'Reports', icon: 'report', label: 'reports.title' },
   ],
   [
+    { route: 'Import', icon: 'import', label: 'import.title' },
+    { route: 'Export', icon: 'export', label: 'export.title' },
+  ],
+  [
     { route: 'Settings', icon: 'settings', label: 'settings.title' },
     { route: 'Account', icon: 'account', label: 'account.title' },
   ],
