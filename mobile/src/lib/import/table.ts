@@ -106,15 +106,28 @@ export function readTable(bytes: Uint8Array, kind: ImportKind, vocabulary: Vocab
   };
 }
 
+/** A bank's "Type" often says how it was paid, and a column of "Income" and "Expense" may have any name. */
+function typeColumn({ header, rows }: Table, named: Columns, { types }: Vocabulary): number | undefined {
+  const typesIn = (column: number) =>
+    rows.slice(0, SAMPLE_ROWS).map(({ cells }) => types.get(wordKey(cells[column] ?? '')));
+  const saysSides = (column: number) => {
+    const said = typesIn(column);
+    if (column !== named.type)
+      return said.every(Boolean) && said.includes('income') && said.includes('expense');
+    return said.filter(Boolean).length * 2 >= said.length && said.some((type) => type && type !== 'transfer');
+  };
+  const others = named.amount === undefined ? [] : header.map((_name, column) => column);
+  return [named.type ?? [], others].flat().find(saysSides);
+}
+
 /** The columns that the header names, as a first proposal. */
-export function matchColumns({ header, rows }: Table, kind: ImportKind, vocabulary: Vocabulary): Columns {
-  const { amount, debit, credit, type, ...others } = columnsNamed(header, kind, vocabulary);
+export function matchColumns(table: Table, kind: ImportKind, vocabulary: Vocabulary): Columns {
+  const named = columnsNamed(table.header, kind, vocabulary);
+  const { amount, debit, credit, ...others } = named;
   const twoSided = amount === undefined || (debit !== undefined && credit !== undefined);
-  // A bank's "Type" often says how it was paid: card, cheque, transfer.
-  const said = rows
-    .slice(0, SAMPLE_ROWS)
-    .map(({ cells }) => vocabulary.types.get(wordKey(cells[type ?? -1] ?? '')));
-  const tellsSide =
-    said.filter(Boolean).length * 2 >= said.length && said.some((word) => word && word !== 'transfer');
-  return { ...others, ...(twoSided ? { debit, credit } : { amount }), ...(tellsSide && { type }) };
+  return {
+    ...others,
+    ...(twoSided ? { debit, credit } : { amount }),
+    type: typeColumn(table, named, vocabulary),
+  };
 }

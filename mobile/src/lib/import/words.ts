@@ -62,3 +62,8 @@ export const COMMON_TYPES: Record<RowType, string> = {
   transfer: `transfer, transfers, transfer in, transfer out, internal transfer, umbuchung, transfert, virement interne,
     traspaso, transferencia`,
 };
+
+/** What the last line of a list is called when it adds up the others. */
+export const TOTAL_WORDS = `total, totals, grand total, subtotal, total due, sum, summe, gesamt, somme, suma, soma,
+  total geral, total general, jumlah, jumla, toplam, tổng cộng, итого, всего, মোট, সর্বমোট, कुल, एकूण, மொத்தம், کل,
+  المجموع, الإجمالي`;
