@@ -1,4 +1,4 @@
-import { chromium, type BrowserContextOptions } from '@playwright/test';
+import { chromium, type BrowserContext, type BrowserContextOptions } from '@playwright/test';
 import { chromiumOptions } from '../scripts/chromium';
 import { webBuild } from '../scripts/webBuild';
 import { startLocal } from '../server/src/local';
@@ -7,19 +7,22 @@ import { PHONE } from './phone';
 
 type NewApp = (options?: BrowserContextOptions) => Promise<App>;
 
-/** Serves the app and opens a browser for a script. Each `newApp` is another phone. */
+/** Serves the app to a script. Each `newApp` is another phone. */
 export async function withBrowser(work: (newApp: NewApp) => Promise<void>): Promise<void> {
   const server = await startLocal({ port: 0, webDir: webBuild() });
-  const browser = await chromium.launch(chromiumOptions());
+  const phones: BrowserContext[] = [];
   try {
     await work(async (options) => {
-      const context = await browser.newContext({ ...PHONE, baseURL: server.url, ...options });
+      // A temporary profile on disk. A private window keeps its files in memory, where large writes crawl.
+      const settings = { ...chromiumOptions(), ...PHONE, baseURL: server.url, ...options };
+      const phone = await chromium.launchPersistentContext('', settings);
+      phones.push(phone);
       // tsx wraps named functions in this helper, those that are sent to the page included.
-      await context.addInitScript('globalThis.__name = (value) => value');
-      return new App(await context.newPage());
+      await phone.addInitScript('globalThis.__name = (value) => value');
+      return new App(await phone.newPage());
     });
   } finally {
-    await browser.close();
+    for (const phone of phones) await phone.close();
     await server.close();
   }
 }

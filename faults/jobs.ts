@@ -14,6 +14,7 @@ import { snapshotOfParts } from '../mobile/src/db/snapshot/read';
 import { captureBook } from '../mobile/src/db/snapshot/write';
 import { unwatched } from '../mobile/src/lib/progress';
 import { fromKeptBook, restore } from '../mobile/src/services/restore';
+import { importCsv } from '../mobile/testing/csv';
 import { entryDraft, transactionDraft } from '../mobile/testing/drafts';
 import { connect, startedBook } from '../mobile/testing/sqlite';
 import { seededRandom, type Random } from '../scripts/random';
@@ -72,6 +73,24 @@ const writing: Job = {
     }),
 };
 
+const ROWS_PER_FILE = 2500;
+
+/** Imports transactions that bring new categories, then customers with their dues. */
+const importing: Job = {
+  createBook: createSeededBook,
+  async steps(seed) {
+    const random = seededRandom(seed);
+    const csv = (header: string, rowAt: (index: number) => string) =>
+      [header, ...Array.from({ length: ROWS_PER_FILE }, (_item, index) => rowAt(index))].join('\n');
+    const expenses = csv(
+      'Date,Type,Amount,Category,Note',
+      (index) => `2026-03-25,Expense,${anyAmount(random)}.50,Kind ${Math.floor(index / 100)},Row ${index}`,
+    );
+    const customers = csv('Name,Due', (index) => `Imported ${index},${anyAmount(random)}.50`);
+    return [(book) => importCsv(book, expenses), (book) => importCsv(book, customers, { kind: 'customers' })];
+  },
+};
+
 /** Restores a larger book, then undoes that. */
 const restoring: Job = {
   createBook: createSeededBook,
@@ -105,5 +124,5 @@ const migrating: Job = {
   steps: async () => [],
 };
 
-export const JOBS = { writing, restoring, migrating };
+export const JOBS = { writing, importing, restoring, migrating };
 export type JobName = keyof typeof JOBS;
