@@ -259,7 +259,7 @@ test('a project’s chip lists its rows, which can be exported; the period goes 
   await app.tap('history.actions');
   await app.tap('history.export');
   const download = app.page.waitForEvent('download');
-  await app.tap('common.save');
+  await app.tap('backup.saveFile');
   const file = await readFile(await (await download).path(), 'utf8');
   expect([file.includes('Banner'), file.includes('Lunch')]).toEqual([true, false]);
 

@@ -10,6 +10,9 @@ const CLUSTER = /[^](?:[\u094d\u09cd][\u0915-\u0939\u0995-\u09b9]|\p{M}|\u200c|\
 
 /** Cuts text into the runs that hold one of the folded words, and the runs between them. */
 export function highlight(text: string, words: readonly string[]): TextRun[] {
+  const plain = fold(text);
+  if (!words.some((word) => plain.includes(word))) return [{ text, matched: false }];
+
   const clusters = text.match(CLUSTER) ?? [];
   const folded = clusters.map(fold);
   const whole = folded.join('');

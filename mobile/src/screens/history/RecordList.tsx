@@ -17,6 +17,9 @@ interface Props {
   selection: Selection;
 }
 
+/** Every row that is drawn ahead of the screen is drawn again for each letter typed. */
+const DRAWN_AHEAD = 200;
+
 const kindOf = (item: HistoryItem) => ('totals' in item ? 'day' : 'type' in item ? 'transaction' : 'entry');
 
 /** The rows by day, each day's header staying in sight while its rows pass. */
@@ -60,6 +63,7 @@ export function RecordList({ history, header, selection }: Props) {
       empty={<NoRecords history={history} />}
       onEndReached={pages.loadMore}
       onEndReachedThreshold={2}
+      drawDistance={DRAWN_AHEAD}
       keyboardDismissMode="on-drag"
       ItemSeparatorComponent={null}
       contentContainerStyle={styles.content}
