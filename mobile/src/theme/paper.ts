@@ -62,7 +62,8 @@ th{border-color:${ink};vertical-align:bottom}
 .fixed{--fit:var(--figures)}
 .end{text-align:end}
 .total td{background:${well}}
-.none{text-align:center}
+.continued td{border-color:transparent}
+.none td{text-align:center}
 footer{position:absolute;left:${margin}px;right:${margin}px;bottom:${gap}px}
 @media screen{
   body{padding:${surround}px}

@@ -19,9 +19,7 @@ export function ReminderRoundScreen({ route }: ScreenProps<'ReminderRound'>) {
   const customerId = customerIds[turn];
   const total = customerIds.length;
 
-  const move = (step: number) => async () => {
-    if (await mayDiscard(form)) setTurn(turn + step);
-  };
+  const move = (step: number) => () => void mayDiscard(form).then((agreed) => agreed && setTurn(turn + step));
   function next(id: string) {
     form.set(UNEDITED);
     setReminded(new Set(reminded).add(id));

@@ -26,13 +26,11 @@ export const paragraphs = (cell: Cell): string => wordsOf(cell).map(paragraph).j
 
 const widthOf = ({ text, variant = 'body' }: Words) => widthFor(text, paperType[variant].size);
 
-function heightOf(cell: Cell, width: number, leading: number): number {
-  return sumOf(
-    wordsOf(cell),
-    ({ text, variant = 'body' }) =>
-      linesFor(text, paperType[variant].size, width) * lineHeightOf(variant, leading),
-  );
-}
+const linesOf = ({ text, variant = 'body' }: Words, width: number) =>
+  linesFor(text, paperType[variant].size, width);
+
+const heightOf = (cell: Cell, width: number, leading: number) =>
+  sumOf(wordsOf(cell), (words) => linesOf(words, width) * lineHeightOf(words.variant ?? 'body', leading));
 
 const { gap, cell: padding } = paper;
 const WIDTH = paper.width - 2 * paper.margin;
@@ -72,6 +70,8 @@ const LEAST_COLUMN = 76;
 const WORD_COLUMN = 90;
 /** Of the table's width. Past it, dates and figures are set smaller, so that text keeps some room. */
 const MOST_FIXED = 0.76;
+/** A longer note goes beneath its row, across the page. In its column it could be taller than a page. */
+const MOST_LINES = 5;
 const CLASSES = { date: ' class="fixed"', word: '', text: '', figure: ' class="fixed end"' };
 
 function columnWidths(columns: Column[], rows: Cell[][]) {
@@ -96,15 +96,28 @@ export function tableFor(columns: Column[], rows: Cell[][], leading: number) {
   const { fit, widths } = columnWidths(columns, rows);
   const frame = 2 * padding.down + padding.rule;
 
-  function row(cells: Cell[], look?: 'total'): Block {
+  const across = (cell: Cell, look = ''): Block => ({
+    html: `<tr class="${look}"><td colspan="${columns.length}">${paragraphs(cell)}</td></tr>`,
+    height: heightOf(cell, WIDTH - 2 * padding.across, leading) + frame,
+  });
+
+  function row(cells: Cell[], look = ''): Block {
+    const long: Words[] = [];
     let html = '';
     let height = 0;
     columns.forEach(({ kind }, index) => {
-      const cell = cells[index] ?? [];
-      html += `<td${CLASSES[kind]}>${paragraphs(cell)}</td>`;
-      height = Math.max(height, heightOf(cell, CLASSES[kind] ? Infinity : widths[index]!, leading));
+      const width = CLASSES[kind] ? Infinity : widths[index]!;
+      const kept: Words[] = [];
+      for (const words of wordsOf(cells[index] ?? []))
+        (linesOf(words, width) > MOST_LINES ? long : kept).push(words);
+      html += `<td${CLASSES[kind]}>${paragraphs(kept)}</td>`;
+      height = Math.max(height, heightOf(kept, width, leading));
     });
-    return { html: `<tr${look ? ` class="${look}"` : ''}>${html}</tr>`, height: height + frame };
+    const block = {
+      html: `<tr class="${long.length ? 'continued' : look}">${html}</tr>`,
+      height: height + frame,
+    };
+    return long.length ? joined([block, across(long)]) : block;
   }
 
   const titles = columns.map(({ title, kind }, index) => {
@@ -119,10 +132,7 @@ export function tableFor(columns: Column[], rows: Cell[][], leading: number) {
 
   return {
     row,
-    notice: (text: string): Block => ({
-      html: `<tr><td class="none" colspan="${columns.length}">${paragraphs([text])}</td></tr>`,
-      height: heightOf([text], WIDTH, leading) + frame,
-    }),
+    notice: (text: string) => across([text], 'none'),
     headHeight: Math.max(...titles.map(({ height }) => height)) + frame,
     around: (body: string) =>
       `<table style="--figures:${fit.toFixed(3)}">${head}<tbody>${body}</tbody></table>`,

@@ -73,11 +73,10 @@ async function pagesOf(
   progress: Progress,
 ) {
   const { locale, title, shop, period } = contents;
-  const header = headerBlock(
-    shop,
-    [{ text: title, variant: 'title' }, ...report.subject, caption(period)],
-    leading,
-  );
+  const heading: Cell = [{ text: title, variant: 'title' }, ...report.subject, caption(period)];
+  const header = wordsOf(shop).length
+    ? headerBlock(shop, heading, leading)
+    : headerBlock(heading, [], leading);
   const summary = joined(report.summary ? [summaryBlock(report.summary, leading)] : []);
   const table = tableFor(report.columns, [report.lead ?? [], ...rows, ...report.totals], leading);
 

@@ -1,0 +1,261 @@
+import fc from 'fast-check';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { transactionDraft } from '../../../testing/drafts';
+import { customerWith, payment, sale } from '../../../testing/ledger';
+import { visible } from '../../../testing/locales';
+import { startedBook, TEST_SETTINGS } from '../../../testing/sqlite';
+import { deleteCustomer } from '../../db/customers';
+import { ledgerDues } from '../../db/dues';
+import { changeEntry } from '../../db/ledgerEntries';
+import { addRecord, getRecord } from '../../db/records';
+import { ALL_TIME, monthPeriod, shiftDay } from '../../lib/days';
+import { outstanding, totalDues } from '../../lib/dues';
+import { unwatched } from '../../lib/progress';
+import { wordsOf } from './blocks';
+import { readContents } from './contents';
+import { documentOf, layOut } from './pages';
+import { REPORT_TYPES } from './report';
+
+const JUNE = monthPeriod('2026-06');
+const ENTRIES = [
+  sale(500_00, '2026-03-01'),
+  sale(200_00, '2026-05-15'),
+  sale(100_00, '2026-06-20'),
+  payment(550_00, '2026-06-01'),
+];
+
+let book;
+beforeEach(async () => {
+  vi.useFakeTimers({ now: new Date(2026, 5, 30, 12), toFake: ['Date'] });
+  book = await startedBook();
+});
+afterEach(() => vi.useRealTimers());
+
+const textOf = (cell = []) =>
+  visible(
+    wordsOf(cell)
+      .map(({ text }) => text)
+      .join(' '),
+  );
+
+async function report(type, request = {}, settings = {}) {
+  const contents = await book.read(
+    readContents,
+    { ...TEST_SETTINGS, ...settings },
+    { type, period: JUNE, ...request },
+  );
+  const table = contents.reports.flatMap(({ lead, rows, totals }) => [
+    ...(lead ? [lead] : []),
+    ...rows.map((row) => row()),
+    ...totals,
+  ]);
+  return {
+    ...contents,
+    table: table.map((cells) => cells.map(textOf)),
+    headline: textOf(contents.reports[0].summary?.headline),
+    figures: Object.fromEntries(contents.reports[0].summary?.figures ?? []),
+    html: documentOf(contents, await layOut(contents, unwatched), ''),
+  };
+}
+
+async function statement(entries, details = {}, request = {}, settings = {}) {
+  const { id } = await customerWith(book, details, ...entries);
+  return report('statement', { customerId: id, ...request }, settings);
+}
+
+const spend = (fields) =>
+  book.write(addRecord, 'transactions', transactionDraft({ date: '2026-06-10', ...fields }));
+
+test.each([[ENTRIES], [[...ENTRIES].reverse()]])(
+  'June’s statement brings 700 forward, then shows 150 and 250',
+  async (entries) => {
+    const { table, headline, fileName } = await statement(entries);
+    expect(table.map((cells) => cells.slice(1))).toEqual([
+      ['Brought forward', '', '', '$700.00'],
+      ['Payment received', '', '$550.00', '$150.00'],
+      ['Credit sale', '$100.00', '', '$250.00'],
+      ['Total', '$100.00', '$550.00'],
+      ['Closing balance', '', '', '$250.00'],
+    ]);
+    expect(headline).toBe('Closing balance $250.00 due Overdue: $150.00');
+    expect(fileName).toBe('Customer-A-Customer-statement-2026-06.pdf');
+  },
+);
+
+test('a period without entries says "No records", and still gives the balance', async () => {
+  const { html, headline } = await statement(ENTRIES, {}, { period: monthPeriod('2026-04') });
+  expect(html).toContain('No records');
+  expect(headline).toBe('Closing balance $500.00 due');
+});
+
+test('a discount has its own line, and is not among the payments received', async () => {
+  const { figures, headline } = await statement([
+    sale(1020_00),
+    payment(1000_00),
+    { ...payment(20_00), mark: 'discount' },
+  ]);
+  expect(Object.values(figures)).toEqual(['$0.00', '+$1,020.00', '-$1,000.00', '-$20.00']);
+  expect(headline).toBe('Closing balance Settled');
+});
+
+test('an advance and an edited entry are said in words', async () => {
+  const { id, entryIds } = await customerWith(book, {}, payment(10_00));
+  const entry = await book.read(getRecord, 'ledgerEntries', entryIds[0]);
+  const { customerId, kind, mark, date, promisedDate, description } = entry;
+  await book.write(changeEntry, entry.id, {
+    customerId,
+    kind,
+    mark,
+    date,
+    promisedDate,
+    description,
+    amount: 50_00,
+  });
+  const { table } = await report('statement', { customerId: id });
+  expect(table[1].slice(1)).toEqual(['Payment received Edited', '', '$50.00', '$50.00 advance']);
+});
+
+test('users’ text is never markup or a path, and a long name leaves room for the dates', async () => {
+  const typed = '<b>A & "B"</b>/..';
+  const shop = { businessName: typed, businessAddress: typed, businessPhone: typed };
+  const { html, fileName } = await statement([{ ...sale(1), description: typed }], { name: typed }, {}, shop);
+  expect(html).not.toContain('<b>');
+  expect(html.split('&lt;b&gt;A &amp; &quot;B&quot;&lt;/b&gt;/..')).toHaveLength(6);
+  expect(fileName).toBe('b-A-B-b-Customer-state-2026-06.pdf');
+  const long = await statement(
+    [],
+    { name: 'x'.repeat(60) },
+    { period: { from: '2026-01-05', to: '2026-02-04' } },
+  );
+  expect(long.fileName).toMatch(/^x+-2026-01-05-2026-02-04\.pdf$/);
+});
+
+test('a statement follows the customer’s language and currency, and the choice of 0–9', async () => {
+  const arabic = { language: 'ar', currency: 'EGP' };
+  const local = await statement(ENTRIES, arabic, { currency: 'USD' }, { country: 'EG' });
+  expect(local.html).toContain('<html lang="ar" dir="rtl">');
+  expect(local.headline).toContain('٢٥٠٫٠٠ ج.م');
+  const latin = await statement(ENTRIES, arabic, {}, { country: 'EG', digits: 'latin' });
+  expect(latin.html).not.toMatch(/[٠-٩]/);
+});
+
+test('a deleted customer’s statement is refused', async () => {
+  const { id } = await customerWith(book, {});
+  await book.write(deleteCustomer, id);
+  await expect(report('statement', { customerId: id })).rejects.toThrow('ledger.customerGone');
+});
+
+test('the ledger summary agrees with the Ledger tab, whatever was entered', async () => {
+  const entry = fc.record({
+    amount: fc.integer({ min: 1, max: 900_00 }),
+    date: fc.integer({ min: 0, max: 90 }).map((age) => shiftDay('2026-06-30', -age)),
+    sort: fc.constantFrom(
+      ['credit', null],
+      ['credit', 'opening'],
+      ['payment', null],
+      ['payment', 'return'],
+      ['payment', 'opening'],
+    ),
+  });
+  const ledgers = fc.array(fc.array(entry, { minLength: 1, maxLength: 6 }), { minLength: 1, maxLength: 4 });
+  const agrees = fc.asyncProperty(ledgers, async (customers) => {
+    book = await startedBook();
+    for (const entries of customers) {
+      await customerWith(
+        book,
+        {},
+        ...entries.map(({ sort: [kind, mark], ...rest }) => ({ ...rest, kind, mark })),
+      );
+    }
+    const [{ allTime, month }] = await book.read(ledgerDues, '2026-06-30');
+    const [june, always] = [await report('ledger'), await report('ledger', { period: ALL_TIME })];
+    const cents = (text) => Number(text.replace(/[^\d-]/g, '')) || 0;
+    expect(cents(always.table.at(-1)[2])).toBe(totalDues(allTime));
+    expect(cents(june.figures['Payments received']) + month.collected).toBe(0);
+    expect(Object.values(june.figures).reduce((sum, text) => sum + cents(text), 0)).toBe(
+      outstanding(allTime),
+    );
+  });
+  await fc.assert(agrees, { seed: 9, numRuns: 25 });
+});
+
+test('currencies are never summed: each has its own pages, unless one is chosen', async () => {
+  await spend({ amount: 30_50 });
+  await spend({ amount: 7_00, currency: 'EUR' });
+  const totals = async (request) =>
+    (await report('transactions', request)).table
+      .filter((cells) => cells[1] === 'Total')
+      .map((cells) => cells[4]);
+  expect(await totals({})).toEqual(['$30.50', '€7.00']);
+  expect(await totals({ currency: 'EUR' })).toEqual(['€7.00']);
+});
+
+test('a closed project appears, and its expense in another currency has its own line', async () => {
+  const project = { name: 'Fair', client: null, status: 'closed', currency: 'USD' };
+  const projectId = await book.write(addRecord, 'projects', project);
+  await spend({ projectId, type: 'income', amount: 1000_00 });
+  await spend({ projectId, amount: 400_00 });
+  await spend({ projectId, amount: 500_00, currency: 'EGP' });
+  await spend({ projectId, amount: 99_00, date: '2026-05-31' });
+  expect((await report('projects', { currency: 'USD' })).table).toEqual([
+    ['Fair', 'Closed', '$1,000.00', '$400.00', '$600.00'],
+    ['Fair', 'Closed', 'EGP 0.00', 'EGP 500.00', '-EGP 500.00'],
+    ['Total in USD', '', '$1,000.00', '$400.00', '$600.00'],
+  ]);
+});
+
+test('a monthly budget is listed month by month, each month whole', async () => {
+  const budget = {
+    name: 'All',
+    categoryId: null,
+    amount: 100_00,
+    currency: 'USD',
+    period: 'monthly',
+    start: null,
+    end: null,
+  };
+  await book.write(addRecord, 'budgets', budget);
+  await spend({ amount: 100_01, date: '2026-05-02' });
+  await spend({ amount: 85_00 });
+  const { table } = await report('budgets', { period: { from: '2026-05-20', to: '2026-12-31' } });
+  expect(table.map((cells) => cells.slice(1))).toEqual([
+    ['May 2026', '$100.00', '$100.01', '101% $0.01 over'],
+    ['June 2026', '$100.00', '$85.00', '85% $15.00 left'],
+  ]);
+});
+
+test.each(REPORT_TYPES)('the %s report of a range before the book began says "No records"', async (type) => {
+  const { id } = await customerWith(book, {}, ...ENTRIES);
+  const named = { name: 'Any', currency: 'USD' };
+  await spend({
+    projectId: await book.write(addRecord, 'projects', { ...named, client: null, status: 'active' }),
+  });
+  await book.write(addRecord, 'products', {
+    ...named,
+    sku: null,
+    unit: '',
+    price: null,
+    quantity: 1000,
+    lowStockAt: null,
+  });
+  await book.write(addRecord, 'budgets', {
+    ...named,
+    categoryId: null,
+    amount: 1,
+    period: 'monthly',
+    start: null,
+    end: null,
+  });
+  expect((await report(type, { customerId: id })).html).not.toContain('No records');
+  expect((await report(type, { customerId: id, period: monthPeriod('2020-01') })).html).toContain(
+    'No records',
+  );
+});
+
+test('a long report tells its progress, which only goes forward', async () => {
+  const { reports, ...contents } = await report('transactions');
+  const rows = Array.from({ length: 3000 }, () => () => [['row']]);
+  const told = [];
+  await layOut({ ...contents, reports: [{ ...reports[0], rows }] }, async (done) => void told.push(done));
+  expect(told).toEqual([1, 2, 3, 4, 5, 6].map((step) => expect.closeTo(step / 6)));
+});
