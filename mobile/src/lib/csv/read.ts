@@ -1,4 +1,3 @@
-import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import Papa from 'papaparse';
 import { Refusal } from '../refusal';
 import { unguarded } from './write';
@@ -23,7 +22,9 @@ export function checkFileSize(bytes: number): void {
 }
 
 /** UTF-8, or UTF-16 with its byte-order mark. Anything else is refused, never guessed at. */
-export function decodeText(bytes: Uint8Array): string {
+export async function decodeText(bytes: Uint8Array): Promise<string> {
+  // The phone's own decoder knows only UTF-8. This one is loaded when needed, as it sets itself up on load.
+  const { getBOMEncoding, TextDecoder } = await import('@exodus/bytes/encoding-lite.js');
   let text;
   try {
     text = new TextDecoder(getBOMEncoding(bytes) ?? 'utf-8', { fatal: true }).decode(bytes);

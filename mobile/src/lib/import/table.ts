@@ -1,12 +1,4 @@
-import {
-  decodeText,
-  DELIMITERS,
-  fileTooLarge,
-  HEAD_ROWS,
-  MAX_ROWS,
-  parseRows,
-  type CsvRow,
-} from '../csv/read';
+import { DELIMITERS, fileTooLarge, HEAD_ROWS, MAX_ROWS, parseRows, type CsvRow } from '../csv/read';
 import { CURRENCIES } from '../currencies';
 import { toLatinDigits } from '../digits';
 import { Refusal } from '../refusal';
@@ -82,8 +74,7 @@ function usualLength(rows: CsvRow[]): number {
   return lengths.sort((a, b) => a - b)[Math.floor((lengths.length - 1) / 2)] ?? 0;
 }
 
-export function readTable(bytes: Uint8Array, kind: ImportKind, vocabulary: Vocabulary): Table {
-  const text = decodeText(bytes);
+export function readTable(text: string, kind: ImportKind, vocabulary: Vocabulary): Table {
   const known = knownHeader(text, kind, vocabulary);
   const all = parseRows(text, known?.delimiter, MAX_ROWS + HEAD_ROWS + 1);
   if (all.brokenLine) throw new Refusal('import.badQuote', { line: all.brokenLine });

@@ -1,7 +1,7 @@
 import type { LocaleSettings } from '../../i18n';
 import { importVocabulary } from '../../i18n/importVocabulary';
 import { today } from '../../lib/clock';
-import { checkFileSize } from '../../lib/csv/read';
+import { checkFileSize, decodeText } from '../../lib/csv/read';
 import type { Columns, ImportKind } from '../../lib/import/fields';
 import { currencyInHeader, matchColumns, readTable, type Table } from '../../lib/import/table';
 import type { Vocabulary } from '../../lib/import/words';
@@ -23,7 +23,7 @@ export async function openImportFile(
 ): Promise<ImportFile> {
   checkFileSize(picked.size);
   const vocabulary = await importVocabulary(settings, today());
-  const table = readTable(await picked.bytes(), kind, vocabulary);
+  const table = readTable(await decodeText(await picked.bytes()), kind, vocabulary);
   const columns = matchColumns(table, kind, vocabulary);
   const moneyHeader = table.header[columns.amount ?? columns.debit ?? columns.credit ?? columns.due ?? -1];
   const currency = currencyInHeader(moneyHeader) ?? settings.defaultCurrency;
