@@ -32,7 +32,8 @@ export function numberSystems(locale) {
   return {
     usual: numbers.defaultNumberingSystem === 'latn' ? 'latin' : 'local',
     latin: numberConventions(numbers, 'latn'),
-    local: native === 'latn' ? undefined : numberConventions(numbers, native),
+    // Tamil has digits of its own, but no country uses them day to day.
+    local: ['latn', 'tamldec'].includes(native) ? undefined : numberConventions(numbers, native),
   };
 }
 
