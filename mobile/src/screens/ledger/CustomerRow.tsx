@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useCardStyles } from '../../components/Card';
-import { Line, Stack } from '../../components/Layout';
-import { Disc } from '../../components/Row';
+import { Line } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touch } from '../../components/Touch';
 import type { ListedCustomer } from '../../db/customerList';
@@ -13,9 +12,6 @@ import { nearDay } from '../../i18n/nearDay';
 import type { Day } from '../../lib/days';
 import { useToday } from '../../stores/today';
 import { space } from '../../theme';
-
-/** On a narrower phone the name needs the room. */
-const DISC_FROM_WIDTH = 375;
 
 function lastPaid(locale: Locale, { lastPayment, currency }: ListedCustomer, today: Day): string {
   if (!lastPayment) return locale.t('ledger.noPayment');
@@ -32,7 +28,6 @@ export function CustomerRow({ customer, withPhone }: { customer: ListedCustomer;
   const { t, money } = locale;
   const navigation = useNavigation();
   const today = useToday();
-  const { width } = useWindowDimensions();
   const { id, name, phone, currency, balance, oldestDue, inBand } = customer;
 
   const standing = balanceText(locale, balance, currency);
@@ -52,35 +47,32 @@ export function CustomerRow({ customer, withPhone }: { customer: ListedCustomer;
       onPress={() => navigation.navigate('CustomerDetail', { id })}
       style={[useCardStyles().card, styles.card]}
     >
-      {width >= DISC_FROM_WIDTH && <Disc letter={[...name][0]?.toUpperCase()} />}
-      <Stack grow gap="none">
-        <Line wrap style={styles.top}>
-          <Text numberOfLines={2} style={styles.name}>
-            {name}
-          </Text>
-          <Text
-            variant="button"
-            tone={balance > 0 ? 'ink' : balance < 0 ? 'gainInk' : 'inkSoft'}
-            style={styles.standing}
-          >
-            {standing}
-          </Text>
-        </Line>
-        {overdue && (
-          <Text variant="caption" tone="lossInk">
-            {overdue}
-          </Text>
-        )}
-        <Text variant="caption" tone="inkSoft">
-          {details}
+      <Line wrap style={styles.top}>
+        <Text numberOfLines={2} style={styles.name}>
+          {name}
         </Text>
-      </Stack>
+        <Text
+          variant="button"
+          tone={balance > 0 ? 'ink' : balance < 0 ? 'gainInk' : 'inkSoft'}
+          style={styles.standing}
+        >
+          {standing}
+        </Text>
+      </Line>
+      {overdue && (
+        <Text variant="caption" tone="lossInk">
+          {overdue}
+        </Text>
+      )}
+      <Text variant="caption" tone="inkSoft">
+        {details}
+      </Text>
     </Touch>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md },
+  card: { paddingVertical: space.md },
   top: { rowGap: 0, alignItems: 'baseline' },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: '35%' },
   standing: { maxWidth: '100%' },
