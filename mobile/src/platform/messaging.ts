@@ -5,7 +5,7 @@ import { Linking, Share } from 'react-native';
 export const openDialler = (number: string): Promise<void> => Linking.openURL(`tel:${number}`);
 
 /** `number` is international. Without one, WhatsApp asks whom to write to. */
-export function openWhatsApp(number: string | null, text: string): Promise<void> {
+export async function openWhatsApp(number: string | null, text: string): Promise<void> {
   const phone = number ? `phone=${number.replace('+', '')}&` : '';
   return Linking.openURL(`whatsapp://send?${phone}text=${encodeURIComponent(text)}`);
 }

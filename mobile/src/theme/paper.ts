@@ -36,7 +36,7 @@ export function paperStyles(leading: number): string {
   const variants = (Object.keys(paperType) as PaperVariant[]).map((variant) => {
     const { size, bold } = paperType[variant];
     const font = `font-size:calc(${size}px * var(--fit,1));font-weight:${bold ? 700 : 400}`;
-    return `.${variant}{${font};line-height:${lineHeightOf(variant, leading)}px}`;
+    return `${variant === 'body' ? 'p' : `.${variant}`}{${font};line-height:${lineHeightOf(variant, leading)}px}`;
   });
   return `
 @page{size:A4;margin:0}
@@ -67,6 +67,6 @@ th{border-color:${ink};vertical-align:bottom}
 footer{position:absolute;left:${margin}px;right:${margin}px;bottom:${gap}px}
 @media screen{
   body{padding:${surround}px}
-  section{margin-bottom:${surround}px;outline:1px solid ${rule}}
+  section{margin-bottom:${surround}px;outline:2px solid ${rule}}
 }`;
 }

@@ -23,14 +23,12 @@ import { Recipient } from './Recipient';
 import { mayDiscard, type MessageForm } from './useMessageForm';
 
 const LANGUAGE_OPTIONS = LANGUAGES.map(({ code, name }) => ({ value: code, label: name }));
-/** Room for lines that wrap. */
-const SPARE_LINES = 2;
 
 interface Props {
   request: MessageRequest;
   form: MessageForm;
   /** The message has been handed to another app. */
-  onOpened: () => void;
+  onOpened: () => void | Promise<void>;
   /** Stands above the customer. */
   children?: ReactNode;
 }
@@ -52,7 +50,7 @@ export function Composer({ request, form, onOpened, children }: Props) {
     void form.run(async () => {
       if (!(await openMessage(channel, customer, text))) return;
       if (!request.entryIds) await recordReminder(customer.id);
-      onOpened();
+      await onOpened();
     });
 
   async function changeLanguage(language: string) {
@@ -75,7 +73,6 @@ export function Composer({ request, form, onOpened, children }: Props) {
           onChange={(typed) => form.set({ text: typed === draft.text ? null : typed })}
           label={t('messages.message')}
           multiline
-          numberOfLines={text.split('\n').length + SPARE_LINES}
         />
         <SelectField<string>
           label={t('ledger.language')}

@@ -9,6 +9,9 @@ import { useLocale } from '../../i18n';
 import { Composer } from './Composer';
 import { mayDiscard, UNEDITED, useMessageForm } from './useMessageForm';
 
+/** The next customer waits this long, or a double tap would remind them too, unseen. */
+const DOUBLE_TAP_MS = 600;
+
 /** One customer after another. Back from the other app, the user finds the next one ready. */
 export function ReminderRoundScreen({ route }: ScreenProps<'ReminderRound'>) {
   const { customerIds } = route.params;
@@ -20,7 +23,8 @@ export function ReminderRoundScreen({ route }: ScreenProps<'ReminderRound'>) {
   const total = customerIds.length;
 
   const move = (step: number) => () => void mayDiscard(form).then((agreed) => agreed && setTurn(turn + step));
-  function next(id: string) {
+  async function next(id: string) {
+    await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
     form.set(UNEDITED);
     setReminded(new Set(reminded).add(id));
     setTurn(turn + 1);

@@ -3,8 +3,7 @@ import { sendSMSAsync } from 'expo-sms';
 import { Linking, Share } from 'react-native';
 import { choose, see, startApp, tap, type } from '../../../testing/app';
 import { customerDraft, entryDraft } from '../../../testing/drafts';
-import { listCustomers } from '../../db/customers';
-import { addRecord } from '../../db/records';
+import { addRecord, getRecord } from '../../db/records';
 
 jest.mock('expo-sms', () => ({ sendSMSAsync: jest.fn() }));
 
@@ -17,9 +16,11 @@ beforeEach(() => {
 });
 
 async function openLedger(...names) {
+  const ids = [];
   const { book } = await startApp({ country: 'BD', businessName: 'Corner Grocery' }, async (db) => {
     for (const [index, name] of names.entries()) {
       const id = await addRecord(db, 'customers', customerDraft({ name, phone: `01700-00000${index}` }));
+      ids.push(id);
       await addRecord(
         db,
         'ledgerEntries',
@@ -28,8 +29,10 @@ async function openLedger(...names) {
     }
   });
   await tap('Ledger');
-  return async () =>
-    (await book.read(listCustomers)).filter(({ remindedAt }) => remindedAt).map(({ name }) => name);
+  return async () => {
+    const customers = await Promise.all(ids.map((id) => book.read(getRecord, 'customers', id)));
+    return customers.filter(({ remindedAt }) => remindedAt).map(({ name }) => name);
+  };
 }
 
 async function openReminder() {

@@ -19,7 +19,8 @@ export function wordsOf(cell: Cell): Words[] {
 
 function paragraph({ text, variant = 'body', tone, typed }: Words): string {
   const content = typed ? `<bdi>${escapeHtml(text)}</bdi>` : escapeHtml(text);
-  return `<p class="${tone ? `${variant} ${tone}` : variant}">${content}</p>`;
+  const classes = tone ? `${variant} ${tone}` : variant;
+  return classes === 'body' ? `<p>${content}</p>` : `<p class="${classes}">${content}</p>`;
 }
 
 export const paragraphs = (cell: Cell): string => wordsOf(cell).map(paragraph).join('');

@@ -1,3 +1,4 @@
+import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import type { Locale } from '../../i18n';
 import { stepOf, type Progress } from '../../lib/progress';
 import { tallestScript } from '../../lib/scripts';
@@ -13,7 +14,7 @@ import {
   wordsOf,
   type Block,
 } from './blocks';
-import { caption, type Cell, type Report } from './report';
+import { caption, checkLength, sumOf, type Cell, type Report } from './report';
 
 // iOS prints a table's header only once, however many pages the table runs to. So the pages are cut here,
 // and each carries its own header, column titles and number.
@@ -41,6 +42,8 @@ export interface Pages {
 
 const ROWS_PER_STEP = 1000;
 const LEAST_LEADING = 1.5;
+/** Android's web view, which prints, loads nothing past 20 MiB of base64. The fonts take their share of that. */
+const MOST_BYTES = 12 * 2 ** 20;
 
 async function inSteps<Item, Result>(items: Item[], make: (item: Item) => Result, progress: Progress) {
   const results: Result[] = [];
@@ -117,6 +120,9 @@ export async function layOut(contents: Contents, progress: Progress): Promise<Pa
     const number = locale.t('reports.page', { page: index + 1, pages: bodies.length });
     return `<section>${body}<footer>${paragraphs([caption(made), caption(number)])}</footer></section>`;
   });
+  const rows = sumOf(reports, (report) => report.rows.length);
+  const bytes = sumOf(sheets, (sheet) => utf8fromStringLoose(sheet).length);
+  checkLength(rows, Math.floor((rows * MOST_BYTES) / bytes));
   return { sheets, text, leading };
 }
 

@@ -80,6 +80,6 @@ export const sumOf = <Row>(rows: Row[], valueOf: (row: Row) => number): number =
 
 export const MOST_ROWS = 20_000;
 
-export function checkLength(rows: number): void {
-  if (rows > MOST_ROWS) throw new Refusal('reports.tooLong', { rows, limit: MOST_ROWS });
+export function checkLength(rows: number, limit = MOST_ROWS): void {
+  if (rows > limit) throw new Refusal('reports.tooLong', { rows, limit });
 }

@@ -259,3 +259,13 @@ test('a long report tells its progress, which only goes forward', async () => {
   await layOut({ ...contents, reports: [{ ...reports[0], rows }] }, async (done) => void told.push(done));
   expect(told).toEqual([1, 2, 3, 4, 5, 6].map((step) => expect.closeTo(step / 6)));
 });
+
+test('notes that make a report too large for Android to print ask for a shorter range', async () => {
+  const { reports, ...contents } = await report('transactions');
+  const rows = Array.from({ length: 9000 }, () => () => [[], [], ['অ'.repeat(500)]]);
+  const refusal = await layOut({ ...contents, reports: [{ ...reports[0], rows }] }, unwatched).catch(
+    (error) => error,
+  );
+  expect(refusal.key).toBe('reports.tooLong');
+  expect(refusal.values.limit).toBeLessThan(9000);
+});
