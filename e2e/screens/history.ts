@@ -1,7 +1,7 @@
 import type { Screen } from '.';
 import type { MessageKey } from '../../mobile/src/i18n/messages';
 import { today } from '../../mobile/src/lib/clock';
-import { monthOf } from '../../mobile/src/lib/days';
+import { monthOf, shiftDay } from '../../mobile/src/lib/days';
 import type { App } from '../driver';
 import { SAMPLE } from '../sampleBook';
 
@@ -52,10 +52,7 @@ export const screens: Screen[] = [
     name: 'history-no-match',
     async open(app) {
       await search(app, 'rent yesterday');
-      await app
-        .row(app.t('history.drop', { filter: '' }).trim())
-        .nth(1)
-        .waitFor();
+      await app.message('history.drop', { filter: app.locale.dayInFull(shiftDay(today(), -1)) }).waitFor();
     },
   },
   {

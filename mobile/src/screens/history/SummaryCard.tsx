@@ -1,23 +1,22 @@
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Amount, Figure } from '../../components/Amount';
 import { Button } from '../../components/Button';
 import { useCardStyles } from '../../components/Card';
 import { Divider, Line, Stack } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import type { Listing } from '../../db/history/browse';
-import { summarize, type Summary } from '../../db/history/figures';
+import { summarize } from '../../db/history/figures';
 import { useLocale } from '../../i18n';
 import { ALL_TIME } from '../../lib/days';
-import type { BookName } from '../../lib/history/filter';
-import { netOf, withFirst } from '../../lib/history/totals';
+import { withFirst } from '../../lib/history/totals';
 import { useSettings } from '../../stores/settings';
 import { space } from '../../theme';
+import { CurrencySummary } from './CurrencySummary';
 import { useFigures } from './useFigures';
-import { BOOK_WORDS, periodText } from './words';
+import { periodText } from './words';
 
 /** More than these would push the rows off the screen. */
-const CURRENCIES_SHOWN = 3;
+const CURRENCIES_SHOWN = 2;
 
 /** The totals of all the rows that a listing has, one currency at a time. */
 export const SummaryCard = memo(function SummaryCard({
@@ -66,52 +65,7 @@ export const SummaryCard = memo(function SummaryCard({
   );
 });
 
-const ALIGNED = [{ alignItems: 'flex-start' }, { alignItems: 'center' }, { alignItems: 'flex-end' }] as const;
-
-function CurrencySummary({ book, currency, totals, balance }: Summary & { book: BookName }) {
-  const { t, money } = useLocale();
-  const words = BOOK_WORDS[book];
-  const small = { currency, variant: 'label' } as const;
-  const personal = book === 'personal';
-  const columns = [
-    { label: t(words.plus), value: totals.plus, tone: personal ? 'gainInk' : 'ink' },
-    { label: t(words.minus), value: totals.minus, tone: personal ? 'ink' : 'gainInk' },
-    { label: t('history.net'), value: netOf(totals), signed: true },
-  ] as const;
-  return (
-    <>
-      {totals.count > 0 && (
-        <Line wrap spread style={styles.tight}>
-          {columns.map(({ label, ...amount }, index) => (
-            <View key={label} accessible style={[styles.column, ALIGNED[index]]}>
-              <Text variant="caption" tone="inkSoft">
-                {label}
-              </Text>
-              <Amount currency={currency} {...amount} />
-            </View>
-          ))}
-        </Line>
-      )}
-      {totals.reduced > 0 && <Figure label={t('ledger.reduced')} value={totals.reduced} {...small} />}
-      {totals.opening !== 0 && (
-        <Figure label={t('history.carried')} value={totals.opening} signed {...small} />
-      )}
-      {balance && (
-        <Line wrap spread style={styles.tight}>
-          {(['opening', 'closing'] as const).map((end) => (
-            <Text key={end} variant="caption" tone="inkSoft" style={styles.balance}>
-              {t(words[end], { amount: money(balance[end], currency) })}
-            </Text>
-          ))}
-        </Line>
-      )}
-    </>
-  );
-}
-
 const styles = StyleSheet.create({
   card: { paddingVertical: space.sm, paddingHorizontal: space.md },
   tight: { rowGap: 0 },
-  column: { minWidth: '30%', maxWidth: '100%' },
-  balance: { maxWidth: '100%' },
 });

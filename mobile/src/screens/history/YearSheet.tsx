@@ -16,7 +16,6 @@ import type { HistoryView } from '../../lib/history/view';
 import { useSettings } from '../../stores/settings';
 import { radius, size, space, themedStyles } from '../../theme';
 import type { History } from './useHistory';
-import { BOOK_WORDS } from './words';
 
 const distinct = <Value,>(values: Value[]) => [...new Set(values)];
 
@@ -50,24 +49,22 @@ export function YearSheet({
   function cell(name: string, index: number) {
     const month = makeMonth(year, index + 1);
     const totals = drawn.find(({ key }) => key === month);
-    const sides = totals ? (['plus', 'minus'] as const).map((side) => ({ side, amount: totals[side] })) : [];
-    const spoken = sides.map(
-      ({ side, amount }) => `${t(BOOK_WORDS[view.book][side])} ${money(amount, currency)}`,
-    );
+    const amounts = totals ? [totals.plus, 0 - totals.minus] : [];
+    const texts = amounts.map((amount) => money(amount, currency, { signed: true }));
     return (
       <Touch
         key={index}
-        label={[monthText(month), ...spoken].join(', ')}
+        label={[name, ...texts, monthText(month)].join(', ')}
         onPress={() => open({ day: `${month}-01` })}
         style={[styles.month, month === monthOf(view.day) && styles.current]}
       >
         <Text variant="label">{name}</Text>
-        {sides.map(({ side, amount }, position) => (
+        {amounts.map((amount, side) => (
           <View key={side}>
             <Text variant="caption" tone="inkSoft">
-              {money(side === 'plus' ? amount : -amount, currency, { signed: true })}
+              {texts[side]}
             </Text>
-            <View style={[styles.bar, fills[position], { width: `${(amount / largest) * 100}%` }]} />
+            <View style={[styles.bar, fills[side], { width: `${(Math.abs(amount) / largest) * 100}%` }]} />
           </View>
         ))}
       </Touch>
