@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { Keyboard, ScrollView } from 'react-native';
 import { create } from 'zustand';
 import { useLocale } from '../i18n';
@@ -9,6 +10,8 @@ import { Text } from './Text';
 
 interface Question {
   title: string;
+  /** Figures that the answer depends on, shown above the message. */
+  detail?: ReactNode;
   /** One or more paragraphs. */
   message?: string | string[];
   /** Names the action, such as "Delete". */
@@ -41,13 +44,14 @@ export function DialogHost() {
   const styles = useStyles();
   const { asked } = dialogStore();
   if (!asked) return null;
-  const { title, message = [], yes, no = t('common.cancel'), destructive, answer } = asked;
+  const { title, detail, message = [], yes, no = t('common.cancel'), destructive, answer } = asked;
   return (
     <Overlay title={title} onClose={() => answer(false)} style={styles.centred}>
       <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
         <Text variant="heading" role="heading">
           {title}
         </Text>
+        {detail}
         {[message].flat().map((paragraph) => (
           <Text key={paragraph} tone="inkSoft">
             {paragraph}

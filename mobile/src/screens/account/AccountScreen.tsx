@@ -28,7 +28,9 @@ interface ActionProps {
 function Action({ says, icon, run, look = 'secondary' }: ActionProps) {
   const { t } = useLocale();
   const busy = backupJobStore((state) => state.busy);
-  return <Button grow label={t(says)} icon={icon} look={look} disabled={busy} onPress={() => act(run)} />;
+  return (
+    <Button grow label={t(says)} icon={icon} look={look} disabled={busy} onPress={() => void act(run)} />
+  );
 }
 
 function Hint({ says }: { says: MessageKey }) {
@@ -55,7 +57,7 @@ export function AccountScreen() {
 
   return (
     <Screen title={t('account.title')} footer={<BackupProgress />}>
-      <Card>
+      <Card rows={session !== null}>
         <Row
           leading={<Disc icon="customer" tone={session ? 'gainInk' : 'inkSoft'} />}
           title={t(session ? 'account.signedIn' : 'account.signedOut')}

@@ -13,6 +13,6 @@ interface Props {
 export function SignInButton({ look, onSignedIn }: Props) {
   const { t } = useLocale();
   const busy = backupJobStore((state) => state.busy);
-  const onPress = () => act(async () => (await signInAndOfferRestore()) && onSignedIn?.());
+  const onPress = () => void act(async () => (await signInAndOfferRestore()) && onSignedIn?.());
   return <Button look={look} label={t('account.signIn')} disabled={busy} onPress={onPress} />;
 }
