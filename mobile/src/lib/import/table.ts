@@ -22,6 +22,8 @@ const SAMPLE_ROWS = 200;
 const isFigure = (cell: string) =>
   /^[^\p{L}\d]*\d[^\p{L}]*$|^\d.*\d\d$/u.test(toLatinDigits(cell.slice(0, 100)));
 const filled = ({ cells }: CsvRow) => cells.filter(Boolean).length;
+/** Spreadsheets can save thousands of empty columns after the last one in use. */
+const widthOf = ({ cells }: CsvRow) => cells.map(Boolean).lastIndexOf(true) + 1;
 
 /** "Amount (EUR)" and "Amount in EUR" name a currency. */
 export const currencyInHeader = (name = ''): string | undefined =>
@@ -89,7 +91,10 @@ export function readTable(text: string, kind: ImportKind, vocabulary: Vocabulary
 
   const names = header?.cells ?? Array<string>(usualLength(rows)).fill('');
   return {
-    header: names,
+    header: names.slice(
+      0,
+      all.rows.reduce((widest, row) => Math.max(widest, widthOf(row)), 0),
+    ),
     rows,
     strays: all.rows.slice(0, start).filter(({ cells }) => cells.filter(isFigure).length > 1),
     // Only a comma turns up unquoted inside a number, where it would shift 1,234.50 into two cells.

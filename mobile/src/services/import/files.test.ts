@@ -45,6 +45,11 @@ describe('a file as people save it gives the clean result', () => {
     expect(rows).toEqual(['2026-03-25 expense 123456 USD Miete']);
   });
 
+  test('empty columns at the end are not offered', async () => {
+    const { file } = await openCsv(CLEAN.replaceAll('\n', `${','.repeat(5000)}\n`));
+    expect(file.table.header).toEqual(['Date', 'Amount', 'Note']);
+  });
+
   test('a file without a header keeps its first row', async () => {
     const columns = { date: 0, amount: 1, note: 2 };
     expect((await read(CLEAN.replace(/.*\n/, ''), { columns })).rows).toEqual(CLEAN_ROWS);
