@@ -10,11 +10,13 @@ interface Props extends ViewProps {
   grow?: boolean;
 }
 
-const gapOf = (gap: Props['gap']) => ({ gap: gap && gap !== 'none' ? space[gap] : 0 });
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries({ ...space, none: 0 }).map(([name, gap]) => [name, { gap }])),
+);
 
 /** Children one beneath the other. */
 export function Stack({ gap = 'md', grow, style, ...props }: Props) {
-  return <View style={[gapOf(gap), grow && styles.grow, style]} {...props} />;
+  return <View style={[gaps[gap], grow && styles.grow, style]} {...props} />;
 }
 
 interface LineProps extends Props {
@@ -30,7 +32,7 @@ export function Line({ gap = 'sm', grow, wrap, spread, style, ...props }: LinePr
     <View
       style={[
         styles.line,
-        gapOf(gap),
+        gaps[gap],
         grow && styles.grow,
         wrap && styles.wrap,
         spread && styles.spread,
