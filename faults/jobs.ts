@@ -1,5 +1,4 @@
 import { sql } from 'drizzle-orm';
-import { randomUUID } from 'node:crypto';
 import { seedBook } from '../bench/seededBook';
 import type { Book, Db } from '../mobile/src/db/book';
 import { deleteCategory } from '../mobile/src/db/categories';
@@ -9,11 +8,9 @@ import * as plans from '../mobile/src/db/migrations/001-plans';
 import * as transactions from '../mobile/src/db/migrations/002-transactions';
 import { createRollup } from '../mobile/src/db/migrations/rollup';
 import { addRecord, changeRecord, getRecord, setDeleted } from '../mobile/src/db/records';
-import { listReferences } from '../mobile/src/db/snapshot/kinds';
-import { snapshotOfParts } from '../mobile/src/db/snapshot/read';
-import { captureBook } from '../mobile/src/db/snapshot/write';
 import { unwatched } from '../mobile/src/lib/progress';
-import { fromKeptBook, restore } from '../mobile/src/services/restore';
+import { packBook } from '../mobile/src/services/backup';
+import { fromFile, fromKeptBook, restore } from '../mobile/src/services/restore';
 import { importCsv } from '../mobile/testing/csv';
 import { entryDraft, transactionDraft } from '../mobile/testing/drafts';
 import { connect, startedBook } from '../mobile/testing/sqlite';
@@ -96,10 +93,9 @@ const restoring: Job = {
   createBook: createSeededBook,
   async steps(seed) {
     const other = await seeded(1500, seed + 1);
-    const { parts } = await other.read(captureBook, randomUUID());
-    const snapshot = await snapshotOfParts(parts, await other.read(listReferences), unwatched);
+    const replacement = await fromFile(other, (await packBook(other, unwatched)).bytes, unwatched);
     return [
-      (book) => restore(book, { snapshot }, unwatched),
+      (book) => restore(book, replacement, unwatched),
       async (book) => restore(book, await fromKeptBook(book, unwatched), unwatched),
     ];
   },
