@@ -1,9 +1,8 @@
-import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { shiftDay, type Day } from '../lib/days';
 import { BAND_ENDS, DAYS_TO_PAY } from '../lib/dues';
 import type { Db } from './book';
-import { isLive } from './schema/columns';
-import { customers } from './schema/ledger';
+import { sumOf } from './schema/columns';
 
 // Payments clear the oldest credit first, so what a customer owes is always their newest credit. Ageing
 // therefore reads the balance and the last few months of sales, however long the history is.
@@ -54,18 +53,33 @@ export interface Ageing {
   /** What is owed in each band, youngest first. They add up to what there is to collect. */
   bands: number[];
   overdue: number;
-  overdueCustomers: number;
 }
 
 /** Of one currency's customers. A sale dated after today is in the youngest band. */
 export async function ageing(db: Db, currency: string, today: Day): Promise<Ageing> {
-  const upTo = [...BAND_ENDS, null].map((_end, band) => sql`coalesce(sum(${unpaidUpTo(band, today)}), 0)`);
-  const owing = and(isLive(customers), eq(customers.currency, currency), gt(customers.balance, 0));
-  const [reached = []] = await db.values<number[]>(
-    sql`SELECT ${sql.join(upTo, sql`, `)} FROM customers WHERE ${owing}`,
+  const starts = BAND_ENDS.map((end) => shiftDay(today, -end));
+  const creditSince = starts.map(
+    (start, band) => sql`sum(iif(date >= ${start}, amount, 0)) AS ${sql.raw(`since${band}`)}`,
   );
-  const [[overdue, overdueCustomers] = [0, 0]] = await db.values<[number, number]>(sql`
-    WITH late AS MATERIALIZED (SELECT ${overdueOn(today)} AS amount FROM customers WHERE ${owing})
-    SELECT coalesce(sum(amount), 0), count(*) FROM late WHERE amount > 0`);
-  return { bands: reached.map((sum, band) => sum - (reached[band - 1] ?? 0)), overdue, overdueCustomers };
+  const unpaidSums = starts.map((_start, band) => sumOf(sql.raw(`min(customers.balance, since${band})`)));
+  const owing = sql`customers.currency = ${currency} AND customers.balance > 0`;
+
+  // The last months lie together in the index by date; visiting every customer's entries would read it all.
+  // Whoever has neither a recent sale nor a promise still to come is overdue in full.
+  const [[toCollect = 0, inTime = 0, ...reached] = []] = await db.values<number[]>(sql`
+    SELECT
+      (SELECT coalesce(sum(toCollect), 0) FROM due_totals WHERE currency = ${currency}),
+      (SELECT ${sumOf(sql`customers.balance - ${overdueOn(today)}`)} FROM customers WHERE ${owing} AND id IN (
+        SELECT customerId FROM ledger_entries
+        WHERE deleted = 0 AND kind = 'credit' AND date >= ${shiftDay(today, -DAYS_TO_PAY)}
+        UNION ALL SELECT customerId FROM ledger_entries WHERE promisedDate >= ${today})),
+      ${sql.join(unpaidSums, sql`, `)}
+    FROM (
+      SELECT customerId, ${sql.join(creditSince, sql`, `)} FROM ledger_entries INDEXED BY ledger_entries_by_date
+      WHERE deleted = 0 AND kind = 'credit' AND date >= ${starts.at(-1)} GROUP BY customerId
+    ) CROSS JOIN customers ON customers.id = customerId WHERE ${owing}`);
+  return {
+    bands: [...reached, toCollect].map((sum, band) => sum - (reached[band - 1] ?? 0)),
+    overdue: toCollect - inTime,
+  };
 }

@@ -6,19 +6,15 @@ import { Icon } from '../../components/Icon';
 import { Divider, Line, Stack } from '../../components/Layout';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
-import { ageing } from '../../db/ageing';
-import { useRead } from '../../hooks/useRead';
+import type { Ageing } from '../../db/ageing';
 import { useLocale } from '../../i18n';
 import { BAND_NAMES } from '../../i18n/ledger';
-import { useToday } from '../../stores/today';
 import { radius, size, space, useColors } from '../../theme';
 
-export function AgeingCard({ currency }: { currency: string }) {
+export function AgeingCard({ aged, currency }: { aged: Ageing; currency: string }) {
   const { t, money } = useLocale();
   const navigation = useNavigation();
   const colors = useColors();
-  const aged = useRead(ageing, currency, useToday());
-  if (!aged) return null;
 
   const fills = [colors.gainFill, colors.actionFill, colors.lossFill, colors.ink];
   const bands = BAND_NAMES.map((name, band) => ({

@@ -3,6 +3,7 @@ import { Card, SectionTitle } from '../../components/Card';
 import { Divider } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { ageing } from '../../db/ageing';
 import { ledgerDues } from '../../db/dues';
 import type { ScreenProps } from '../../hooks/routes';
 import { useRead } from '../../hooks/useRead';
@@ -16,7 +17,9 @@ import { allTimeFigures, splitFigures, tradeFigures } from './figures';
 export function DuesScreen({ route: { params } }: ScreenProps<'Dues'>) {
   const { t } = useLocale();
   const { currency } = params;
-  const dues = useRead(ledgerDues, useToday())?.find((one) => one.currency === currency);
+  const today = useToday();
+  const dues = useRead(ledgerDues, today)?.find((one) => one.currency === currency);
+  const aged = useRead(ageing, currency, today);
   return (
     <Screen title={t('ledger.duesIn', { currency })}>
       {dues && (
@@ -44,7 +47,7 @@ export function DuesScreen({ route: { params } }: ScreenProps<'Dues'>) {
             <SectionTitle title={t('common.thisMonth')} />
             <FigureLines figures={tradeFigures(dues.month)} currency={currency} />
           </Card>
-          <AgeingCard currency={currency} />
+          {aged && <AgeingCard aged={aged} currency={currency} />}
         </>
       )}
     </Screen>
