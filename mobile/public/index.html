@@ -18,6 +18,15 @@
       #root {
         display: flex;
       }
+      /* A covered screen keeps its size: at zero, a list would mount all of its rows and lose its place. */
+      #root div[style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
+      /* As on a phone, a field of several lines grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #0b0d10;

@@ -133,7 +133,13 @@ function CurrencyButton(field: FieldProps<string>) {
 const useStyles = themedStyles((colors) => {
   const key = { alignItems: 'center', borderRadius: radius.field, backgroundColor: colors.well } as const;
   return {
-    input: { minHeight: size.row, padding: 0, outlineWidth: 0, outlineStyle: 'solid' },
+    input: {
+      minHeight: size.row,
+      padding: 0,
+      writingDirection: 'ltr',
+      outlineWidth: 0,
+      outlineStyle: 'solid',
+    },
     key: { ...key, flex: 1 },
     currency: {
       ...key,

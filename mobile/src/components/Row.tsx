@@ -31,7 +31,7 @@ export function Row({ title, caption, label, leading, trailing, end, card, onPre
       {leading}
       <Line grow wrap style={styles.middle}>
         <View style={styles.words}>
-          <Text numberOfLines={2}>{title}</Text>
+          <Text numberOfLines={4}>{title}</Text>
           {caption ? (
             <Text variant="caption" tone="inkSoft">
               {caption}
@@ -51,25 +51,11 @@ export function Row({ title, caption, label, leading, trailing, end, card, onPre
   );
 }
 
-/** The tinted circle that leads a row, holding an icon or a name's first letter. */
-export function Disc({
-  icon,
-  letter,
-  tone = 'actionInk',
-}: {
-  icon?: IconName;
-  letter?: string;
-  tone?: ColorName;
-}) {
+/** The tinted circle that leads a row. */
+export function Disc({ icon, tone = 'actionInk' }: { icon: IconName; tone?: ColorName }) {
   return (
-    <View aria-hidden style={[styles.disc, { backgroundColor: tint(useColors()[tone]) }]}>
-      {icon ? (
-        <Icon name={icon} tone={tone} />
-      ) : (
-        <Text variant="label" align="center">
-          {letter}
-        </Text>
-      )}
+    <View style={[styles.disc, { backgroundColor: tint(useColors()[tone]) }]}>
+      <Icon name={icon} tone={tone} />
     </View>
   );
 }

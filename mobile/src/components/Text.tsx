@@ -1,5 +1,10 @@
 import { Children, createContext, isValidElement, useContext, useMemo, type ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 import { useLocale } from '../i18n';
 import type { Align } from '../lib/alignment';
 import { tallestScript, type Script } from '../lib/scripts';
@@ -16,6 +21,9 @@ export interface TextProps extends NativeTextProps {
 
 const Outer = createContext<{ variant: TextVariant; tone: ColorName; script: Script } | null>(null);
 const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] };
+
+// A browser would let a long word push its box wider than the parent; a phone breaks the word.
+const block = StyleSheet.create({ text: { minWidth: 0, maxWidth: '100%' } });
 
 function plainText(node: ReactNode): string {
   if (typeof node === 'string') return node;
@@ -63,7 +71,7 @@ export function Text({ variant: ownVariant, tone: ownTone, align, style, childre
         fontOf(script, metrics.weight),
         textSize(metrics),
         { color: colors[tone] },
-        !outer && { textAlign: textSide(align ?? 'start', direction) },
+        !outer && [block.text, { textAlign: textSide(align ?? 'start', direction) }],
         style,
       ]}
     >
