@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { customerWith, payment, sale } from '../../testing/ledger';
 import { visible } from '../../testing/locales';
+import { ENTRIES } from '../../testing/reports';
 import { startedBook, TEST_SETTINGS } from '../../testing/sqlite';
 import { deleteEntries } from '../db/ledgerEntries';
 import { draftMessage } from './messageText';
@@ -11,12 +12,6 @@ const SHOP = {
   businessName: 'Corner Grocery',
   businessPhone: '01700 000000',
 };
-const ENTRIES = [
-  sale(500_00, '2026-03-01'),
-  sale(200_00, '2026-05-15'),
-  sale(100_00, '2026-06-20'),
-  payment(550_00, '2026-06-01'),
-];
 
 async function setUp(details, entries, settings = {}) {
   const book = await startedBook();

@@ -1,28 +1,16 @@
 import fc from 'fast-check';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { transactionDraft } from '../../../testing/drafts';
-import { customerWith, payment, sale } from '../../../testing/ledger';
-import { visible } from '../../../testing/locales';
-import { startedBook, TEST_SETTINGS } from '../../../testing/sqlite';
-import { deleteCustomer } from '../../db/customers';
+import { customerWith } from '../../../testing/ledger';
+import { ENTRIES, readReport } from '../../../testing/reports';
+import { startedBook } from '../../../testing/sqlite';
 import { ledgerDues } from '../../db/dues';
-import { changeEntry } from '../../db/ledgerEntries';
-import { addRecord, getRecord } from '../../db/records';
+import { addRecord } from '../../db/records';
 import { ALL_TIME, monthPeriod, shiftDay } from '../../lib/days';
 import { outstanding, totalDues } from '../../lib/dues';
 import { unwatched } from '../../lib/progress';
-import { wordsOf } from './blocks';
-import { readContents } from './contents';
-import { documentOf, layOut } from './pages';
+import { layOut } from './pages';
 import { REPORT_TYPES } from './report';
-
-const JUNE = monthPeriod('2026-06');
-const ENTRIES = [
-  sale(500_00, '2026-03-01'),
-  sale(200_00, '2026-05-15'),
-  sale(100_00, '2026-06-20'),
-  payment(550_00, '2026-06-01'),
-];
 
 let book;
 beforeEach(async () => {
@@ -31,119 +19,11 @@ beforeEach(async () => {
 });
 afterEach(() => vi.useRealTimers());
 
-const textOf = (cell = []) =>
-  visible(
-    wordsOf(cell)
-      .map(({ text }) => text)
-      .join(' '),
-  );
-
-async function report(type, request = {}, settings = {}) {
-  const contents = await book.read(
-    readContents,
-    { ...TEST_SETTINGS, ...settings },
-    { type, period: JUNE, ...request },
-  );
-  const table = contents.reports.flatMap(({ lead, rows, totals }) => [
-    ...(lead ? [lead] : []),
-    ...rows.map((row) => row()),
-    ...totals,
-  ]);
-  return {
-    ...contents,
-    table: table.map((cells) => cells.map(textOf)),
-    headline: textOf(contents.reports[0].summary?.headline),
-    figures: Object.fromEntries(contents.reports[0].summary?.figures ?? []),
-    html: documentOf(contents, await layOut(contents, unwatched), ''),
-  };
-}
-
-async function statement(entries, details = {}, request = {}, settings = {}) {
-  const { id } = await customerWith(book, details, ...entries);
-  return report('statement', { customerId: id, ...request }, settings);
-}
+const report = (type, request = {}, settings = {}) =>
+  readReport(book, { type, period: monthPeriod('2026-06'), ...request }, settings);
 
 const spend = (fields) =>
   book.write(addRecord, 'transactions', transactionDraft({ date: '2026-06-10', ...fields }));
-
-test.each([[ENTRIES], [[...ENTRIES].reverse()]])(
-  'June’s statement brings 700 forward, then shows 150 and 250',
-  async (entries) => {
-    const { table, headline, fileName } = await statement(entries);
-    expect(table.map((cells) => cells.slice(1))).toEqual([
-      ['Brought forward', '', '', '$700.00'],
-      ['Payment received', '', '$550.00', '$150.00'],
-      ['Credit sale', '$100.00', '', '$250.00'],
-      ['Total', '$100.00', '$550.00'],
-      ['Closing balance', '', '', '$250.00'],
-    ]);
-    expect(headline).toBe('Closing balance $250.00 due Overdue: $150.00');
-    expect(fileName).toBe('Customer-A-Customer-statement-2026-06.pdf');
-  },
-);
-
-test('a period without entries says "No records", and still gives the balance', async () => {
-  const { html, headline } = await statement(ENTRIES, {}, { period: monthPeriod('2026-04') });
-  expect(html).toContain('No records');
-  expect(headline).toBe('Closing balance $500.00 due');
-});
-
-test('a discount has its own line, and is not among the payments received', async () => {
-  const { figures, headline } = await statement([
-    sale(1020_00),
-    payment(1000_00),
-    { ...payment(20_00), mark: 'discount' },
-  ]);
-  expect(Object.values(figures)).toEqual(['$0.00', '+$1,020.00', '-$1,000.00', '-$20.00']);
-  expect(headline).toBe('Closing balance Settled');
-});
-
-test('an advance and an edited entry are said in words', async () => {
-  const { id, entryIds } = await customerWith(book, {}, payment(10_00));
-  const entry = await book.read(getRecord, 'ledgerEntries', entryIds[0]);
-  const { customerId, kind, mark, date, promisedDate, description } = entry;
-  await book.write(changeEntry, entry.id, {
-    customerId,
-    kind,
-    mark,
-    date,
-    promisedDate,
-    description,
-    amount: 50_00,
-  });
-  const { table } = await report('statement', { customerId: id });
-  expect(table[1].slice(1)).toEqual(['Payment received Edited', '', '$50.00', '$50.00 advance']);
-});
-
-test('users’ text is never markup or a path, and a long name leaves room for the dates', async () => {
-  const typed = '<b>A & "B"</b>/..';
-  const shop = { businessName: typed, businessAddress: typed, businessPhone: typed };
-  const { html, fileName } = await statement([{ ...sale(1), description: typed }], { name: typed }, {}, shop);
-  expect(html).not.toContain('<b>');
-  expect(html.split('&lt;b&gt;A &amp; &quot;B&quot;&lt;/b&gt;/..')).toHaveLength(6);
-  expect(fileName).toBe('b-A-B-b-Customer-state-2026-06.pdf');
-  const long = await statement(
-    [],
-    { name: 'x'.repeat(60) },
-    { period: { from: '2026-01-05', to: '2026-02-04' } },
-  );
-  expect(long.fileName).toMatch(/^x+-2026-01-05-2026-02-04\.pdf$/);
-});
-
-test('a statement follows the customer’s language and currency, and the choice of 0–9', async () => {
-  const arabic = { language: 'ar', currency: 'EGP' };
-  const local = await statement(ENTRIES, arabic, { currency: 'USD' }, { country: 'EG' });
-  expect(local.html).toContain('<html lang="ar" dir="rtl">');
-  expect(local.headline).toContain('٢٥٠٫٠٠ ج.م');
-  const latin = await statement(ENTRIES, arabic, {}, { country: 'EG', digits: 'latin' });
-  expect(latin.html).not.toMatch(/[٠-٩]/);
-});
-
-test('a deleted customer’s statement is refused', async () => {
-  const { id } = await customerWith(book, {});
-  await book.write(deleteCustomer, id);
-  await expect(report('statement', { customerId: id })).rejects.toThrow('ledger.customerGone');
-});
 
 test('the ledger summary agrees with the Ledger tab, whatever was entered', async () => {
   const entry = fc.record({
