@@ -108,3 +108,9 @@ test.each([
   } while (cursor);
   expect(seen).toEqual(Array.from({ length: last - first + 1 }, (_, index) => last - index));
 });
+
+test('the currency with the most customers leads, and of equals the default one', async () => {
+  const book = await startedBook();
+  for (const currency of ['EUR', 'USD', 'INR', 'INR']) await customerWith(book, { currency });
+  expect((await book.read(ledgerDues, TODAY)).map(({ currency }) => currency)).toEqual(['INR', 'USD', 'EUR']);
+});

@@ -22,8 +22,10 @@ export interface Dues {
   day: Trade;
 }
 
-/** The currency with the most customers comes first. */
-export const mainCurrencyFirst: SQL = sql`${dueTotals.count} DESC, ${dueTotals.currency}`;
+/** The currency with the most customers comes first; of equals, the default one. */
+export const mainCurrencyFirst: SQL = sql`${dueTotals.count} DESC,
+  ${dueTotals.currency} IS NOT (SELECT value ->> '$' FROM settings WHERE key = 'defaultCurrency'),
+  ${dueTotals.currency}`;
 
 /** One for each currency that has customers. */
 export async function ledgerDues(db: Db, today: Day): Promise<Dues[]> {

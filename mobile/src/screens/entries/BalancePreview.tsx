@@ -51,4 +51,4 @@ export function BalancePreview({ customer: { balance, currency, creditLimit }, c
   );
 }
 
-const styles = StyleSheet.create({ line: { rowGap: 0 }, side: { maxWidth: '100%' } });
+const styles = StyleSheet.create({ line: { rowGap: 0 }, side: { flexGrow: 1, maxWidth: '100%' } });

@@ -1,11 +1,11 @@
 import { MAX_AMOUNT, type LedgerEntry } from '@ledger/shared';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { AmountCard } from '../../components/AmountField';
 import { Button } from '../../components/Button';
 import { CustomerField } from '../../components/CustomerField';
 import { FormScreen } from '../../components/FormScreen';
-import { showToast } from '../../components/Toast';
+import { hideToast, showToast } from '../../components/Toast';
 import { addCustomers, getCustomer, type CustomerAccount } from '../../db/customers';
 import { addEntries, changeEntry } from '../../db/ledgerEntries';
 import { useFrontNavigation, type Routes, type ScreenProps } from '../../hooks/routes';
@@ -28,6 +28,10 @@ import { StoredEntryActions } from './StoredEntryActions';
 
 export function EntryFormScreen({ route: { params = {} } }: ScreenProps<'EntryForm'>) {
   const stored = useRecord('ledgerEntries', params.id);
+  // The offer of the last customer's receipt must not cover the next one's form.
+  useEffect(() => {
+    if (params.customerId) hideToast();
+  }, [params.customerId]);
   return stored === undefined ? null : <EntryForm stored={stored} preset={params} />;
 }
 
