@@ -84,3 +84,18 @@ test('the export is a file in which a formula is text', async ({ app }) => {
     "2026-03-25,Expense,-30.50,USD,,,'=1+1 চাল",
   );
 });
+
+test('History exports only the rows that it shows', async ({ app }) => {
+  await app.start({}, async (db) => {
+    for (const note of ['rent', 'tea']) await addRecord(db, 'transactions', transactionDraft({ note }));
+  });
+  await app.go('home', 'history.title');
+  await app.type('common.search', 'rent');
+  await expect(app.row('tea')).toHaveCount(0);
+  await app.tap('history.actions');
+  await app.tap('history.export');
+  const download = app.page.waitForEvent('download');
+  await app.tap('backup.saveFile');
+  const lines = (await readFile(await (await download).path(), 'utf8')).trim().split('\r\n');
+  expect(lines.slice(1)).toEqual([expect.stringMatching(/,rent$/)]);
+});

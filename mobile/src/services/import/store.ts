@@ -25,6 +25,10 @@ async function inBatches<Draft>(
   return ids;
 }
 
+/** Scattered dates touch every page of the date index in every batch. A day's rows keep the file's order. */
+const byDate = (drafts: ImportedTransaction[]) =>
+  [...drafts].sort((a, b) => Number(a.date > b.date) - Number(a.date < b.date));
+
 function storeCustomers(db: Db, batch: ImportedCustomer[]): Promise<string[]> {
   return addCustomers(
     db,
@@ -59,7 +63,7 @@ export async function storeImport(
 
   const ids = await (taken.kind === 'customers'
     ? inBatches(taken.drafts, (batch) => storeCustomers(db, batch), progress)
-    : inBatches(taken.drafts, storeTransactions, progress));
+    : inBatches(byDate(taken.drafts), storeTransactions, progress));
   const [firstId, lastId] = [ids[0], ids.at(-1)];
   if (!firstId || !lastId) return;
   await rememberImport(db, {
