@@ -12,7 +12,7 @@ import { BOOK_WORDS } from './words';
 const CHARACTER_WIDTH = 8.5;
 const MARGINS = 72;
 const ALIGNED = ['flex-start', 'center', 'flex-end'] as const;
-const DIRECTION_MARKS = /[\u061c\u200e\u200f\u2066-\u2069]/g;
+const DIRECTION_MARKS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 
 /** In, out and net: side by side, or one beneath the other when the amounts are too long for that. */
 export function CurrencySummary({ book, currency, totals, balance }: Summary & { book: BookName }) {
