@@ -73,7 +73,7 @@ export function SelectionBar({ history, selection }: { history: History; selecti
         icon="delete"
         tone="lossInk"
         label={t('common.delete')}
-        onPress={remove}
+        onPress={() => void remove()}
         disabled={count === 0}
       />
       {picking && (
