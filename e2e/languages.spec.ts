@@ -141,7 +141,7 @@ for (const [language, digits, seen] of [
   ['ar', 'local', 'US$٣٩٬٨٠٥٫٥٧-'],
   ['ur', 'latin', '-$39,805.57'],
   ['ur', 'local', '-$۳۹٬۸۰۵٫۵۷'],
-].filter(([language]) => CODES.includes(language))) {
+]) {
   test(`a negative amount beside a Latin note keeps its order in ${language} with ${digits} digits`, async ({
     app,
   }) => {

@@ -11,6 +11,6 @@ export const localeFor = (settings: Settings): Locale =>
   createLocale(
     settings.language as Language,
     settings,
-    load(`../mobile/src/i18n/locales/${settings.language}/index.ts`).default,
+    load(`../mobile/src/i18n/locales/${settings.language}.json`),
     load(`../mobile/src/i18n/cldr/${settings.language}.json`),
   );

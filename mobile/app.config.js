@@ -4,14 +4,8 @@ const path = require('node:path');
 
 const LOCALES = path.join(__dirname, 'src/i18n/locales');
 
-/** A language is one JSON file, or a folder of them. */
-function read(entry) {
-  if (entry.endsWith('.json')) return require(path.join(LOCALES, entry));
-  return { ...read(`${entry}/common.json`), ...read(`${entry}/lock.json`) };
-}
-
 const messages = Object.fromEntries(
-  readdirSync(LOCALES).map((entry) => [path.basename(entry, '.json'), read(entry)]),
+  readdirSync(LOCALES).map((entry) => [path.basename(entry, '.json'), require(path.join(LOCALES, entry))]),
 );
 
 const iosTexts = (texts) => ({

@@ -47,7 +47,7 @@ function conventionsOf(language) {
 const listed = [...readFileSync(pathOf('i18n/languages.ts'), 'utf8').matchAll(/code: '(\w+)'/g)].map(
   ([, code]) => code,
 );
-const languages = [...new Set([...listed, ...'hi mr ta ur es pt fr de id vi tr ru sw'.split(' ')])].sort();
+const languages = listed.sort();
 
 await writeJson('lib/cldr.json', world());
 for (const language of languages) await writeJson(`i18n/cldr/${language}.json`, conventionsOf(language));

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { ListedTransaction } from '../db/transactions';
 import { useLocale } from '../i18n';
+import { joinFacts } from '../i18n/facts';
 import { Amount } from './Amount';
 import { Disc, Row } from './Row';
 
@@ -17,12 +18,13 @@ interface Props {
 }
 
 export function TransactionRow({ transaction, categoryName, day, highlight = String, selection }: Props) {
-  const { t, money } = useLocale();
+  const locale = useLocale();
+  const { t, money } = locale;
   const navigation = useNavigation();
   const { id, type, amount, currency, note, opening } = transaction;
 
   const kind = opening ? t('transaction.opening') : categoryName;
-  const caption = [note && kind, day].filter(Boolean).join(' · ');
+  const caption = joinFacts(locale, [note && kind, day]);
   const value = type === 'income' ? amount : -amount;
   const icon = selection?.selected ? 'check' : opening ? 'wallet' : type;
   return (

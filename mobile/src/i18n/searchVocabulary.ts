@@ -5,10 +5,8 @@ import { namedPeriods, type PeriodName } from '../lib/history/periods';
 import type { Vocabulary } from '../lib/history/search';
 import { dateKey } from '../lib/history/searchDates';
 import type { Locale } from './locale';
-import common from './locales/en/common.json';
-import history from './locales/en/history.json';
+import type { MessageKey } from './messages';
 
-const ENGLISH = { ...common, ...history };
 const ENGLISH_MONTHS =
   'january february march april may june july august september october november december'.split(' ');
 
@@ -21,7 +19,7 @@ export const PERIOD_NAMES = {
   lastMonth: 'history.lastMonth',
   thisYear: 'history.thisYear',
   lastYear: 'history.lastYear',
-} as const satisfies Record<PeriodName, keyof typeof ENGLISH>;
+} as const satisfies Record<PeriodName, MessageKey>;
 
 /** The words that search understands: English ones, and the language's own, which win where both use a word. */
 export function searchVocabulary(
@@ -38,8 +36,10 @@ export function searchVocabulary(
     long,
   ].flatMap((names) => names.map((name, index) => [dateKey(name), index + 1] as const));
   const periods = Object.entries(namedPeriods(today, locale.weekStart)).flatMap(([name, period]) => {
-    const key = PERIOD_NAMES[name as PeriodName];
-    return [ENGLISH[key], locale.t(key)].map((words) => [dateKey(words), period] as const);
+    const english = name.replace(/[A-Z]/, ' $&');
+    return [english, locale.t(PERIOD_NAMES[name as PeriodName])].map(
+      (words) => [dateKey(words), period] as const,
+    );
   });
 
   // A keypad may have only the mark that the language does not use.

@@ -47,7 +47,8 @@ function runPattern(script: OtherScript): string {
   return `(${DIRECTION_MARK}{0,4}${first}(?:${next})*)`;
 }
 
-const RUN = new RegExp(OTHER_SCRIPTS.map(runPattern).join('|'), 'g');
+// The last choice is an Indic full stop after something Latin, such as an amount in 0–9.
+const RUN = new RegExp([...OTHER_SCRIPTS.map(runPattern), '([।॥])'].join('|'), 'g');
 
 /** Cuts text into pieces that one font can draw. */
 export function splitByScript(text: string): Run[] {
@@ -55,7 +56,10 @@ export function splitByScript(text: string): Run[] {
   let done = 0;
   for (let match = RUN.exec(text); match; match = RUN.exec(text)) {
     if (match.index > done) runs.push({ script: 'latin', text: text.slice(done, match.index) });
-    runs.push({ script: OTHER_SCRIPTS[match.indexOf(match[0], 1) - 1]!, text: match[0] });
+    const script =
+      OTHER_SCRIPTS[match.indexOf(match[0], 1) - 1] ??
+      (otherScriptsIn(text).includes('bengali') ? 'bengali' : 'devanagari');
+    runs.push({ script, text: match[0] });
     done = RUN.lastIndex;
   }
   if (done < text.length) runs.push({ script: 'latin', text: text.slice(done) });

@@ -2,7 +2,7 @@ import { AppState } from 'react-native';
 import { BackendFailure } from '../api/backend';
 import { reportCrash } from '../platform/crashes';
 import { backUpIfDue } from '../services/backup';
-import { runBackupJob, withProgress } from './backupJob';
+import { runJob, withProgress } from './job';
 import { cloudOf, endIfExpired, loadSession, sessionStore } from './session';
 
 async function backUpInBackground(): Promise<void> {
@@ -16,9 +16,9 @@ async function backUpInBackground(): Promise<void> {
 
 /** Call once the book is open. Resumes the session, and backs up in the background until stopped. */
 export function startAutomaticBackup(): () => void {
-  runBackupJob(loadSession).catch(reportCrash);
+  runJob(loadSession).catch(reportCrash);
   const subscription = AppState.addEventListener('change', (state) => {
-    if (state === 'background') void runBackupJob(backUpInBackground);
+    if (state === 'background') void runJob(backUpInBackground);
   });
   return () => subscription.remove();
 }

@@ -13,7 +13,7 @@ export const FIELD_NAMES = {
   category: 'common.category',
   project: 'project.one',
   note: 'common.note',
-  name: 'common.name',
+  name: 'ledger.name',
   phone: 'common.phone',
   due: 'ledger.outstanding',
 } as const satisfies Record<string, MessageKey>;

@@ -10,11 +10,11 @@ import { readBackupState, type BackupState } from '../../db/backupState';
 import { useRead } from '../../hooks/useRead';
 import { useLocale, type MessageKey } from '../../i18n';
 import { isOverdue } from '../../services/backup';
-import { backupJobStore } from '../../stores/backupJob';
+import { jobStore } from '../../stores/job';
 import { sessionStore } from '../../stores/session';
 import * as backups from './backupActions';
-import { BackupProgress } from './BackupProgress';
-import { act } from './job';
+import { JobProgress } from '../../components/JobProgress';
+import { act } from '../../hooks/job';
 import { deleteAccount, signOut } from './sessionActions';
 import { SignInButton } from './SignInButton';
 
@@ -27,7 +27,7 @@ interface ActionProps {
 
 function Action({ says, icon, run, look = 'secondary' }: ActionProps) {
   const { t } = useLocale();
-  const busy = backupJobStore((state) => state.busy);
+  const busy = jobStore((state) => state.busy);
   return (
     <Button grow label={t(says)} icon={icon} look={look} disabled={busy} onPress={() => void act(run)} />
   );
@@ -56,7 +56,7 @@ export function AccountScreen() {
   const warning = warningOf(state, session !== null);
 
   return (
-    <Screen title={t('account.title')} footer={<BackupProgress />}>
+    <Screen title={t('account.title')} footer={<JobProgress />}>
       <Card rows={session !== null}>
         <Row
           leading={<Disc icon="customer" tone={session ? 'gainInk' : 'inkSoft'} />}

@@ -1,8 +1,8 @@
 import { Button } from '../../components/Button';
 import { useLocale } from '../../i18n';
-import { backupJobStore } from '../../stores/backupJob';
+import { jobStore } from '../../stores/job';
 import { signInAndOfferRestore } from './backupActions';
-import { act } from './job';
+import { act } from '../../hooks/job';
 
 interface Props {
   look?: 'primary' | 'secondary';
@@ -12,7 +12,7 @@ interface Props {
 
 export function SignInButton({ look, onSignedIn }: Props) {
   const { t } = useLocale();
-  const busy = backupJobStore((state) => state.busy);
+  const busy = jobStore((state) => state.busy);
   const onPress = () => void act(async () => (await signInAndOfferRestore()) && onSignedIn?.());
   return <Button look={look} label={t('account.signIn')} disabled={busy} onPress={onPress} />;
 }

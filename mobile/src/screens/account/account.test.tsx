@@ -9,7 +9,7 @@ import { setCrashUser } from '../../platform/crashes';
 import { clearCachedFiles } from '../../platform/files';
 import { askForCredential } from '../../platform/signIn';
 import { clearToken, readToken, saveToken } from '../../platform/token';
-import { backupJobStore } from '../../stores/backupJob';
+import { jobStore } from '../../stores/job';
 
 jest.mock('../../api', () => ({ backend: require('../../../testing/memoryBackend').createMemoryBackend() }));
 jest.mock('../../platform/signIn', () => ({ askForCredential: jest.fn() }));
@@ -26,7 +26,7 @@ jest.mock('expo-secure-store', () => {
 });
 
 const chooses = (name) => askForCredential.mockImplementation(async () => credentialFor(name));
-const idle = () => waitFor(() => expect(backupJobStore.getState().busy).toBe(false));
+const idle = () => waitFor(() => expect(jobStore.getState().busy).toBe(false));
 
 async function openAccount(fill = addEveryRecord) {
   const { book } = await startApp({}, fill);

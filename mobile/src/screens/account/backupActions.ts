@@ -7,10 +7,10 @@ import { Refusal } from '../../lib/refusal';
 import { pickFile, saveFile, shareFile, type OutgoingFile } from '../../platform/files';
 import { backUp, inspectCloud, packBook } from '../../services/backup';
 import { fromCloud, fromFile, fromKeptBook, restore, type Replacement } from '../../services/restore';
-import { withProgress } from '../../stores/backupJob';
+import { withProgress } from '../../stores/job';
 import { appBook, cloudOf, sessionStore } from '../../stores/session';
 import { reloadSettings } from '../../stores/settings';
-import { say } from './job';
+import { say } from '../../hooks/job';
 import { askToBackUp, askToRestore, summaryOf } from './questions';
 import { signIn } from './sessionActions';
 

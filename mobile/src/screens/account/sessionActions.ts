@@ -8,11 +8,11 @@ import { Refusal } from '../../lib/refusal';
 import { clearCachedFiles } from '../../platform/files';
 import { appPlatform, askForCredential } from '../../platform/signIn';
 import { wipe } from '../../services/restore';
-import { withProgress } from '../../stores/backupJob';
+import { withProgress } from '../../stores/job';
 import { writeBook } from '../../stores/book';
 import { appBook, beginSession, endSession } from '../../stores/session';
 import { reloadSettings } from '../../stores/settings';
-import { say } from './job';
+import { say } from '../../hooks/job';
 
 // A browser blocks a window that opens long after the tap, so a second try does not wait for the server.
 let providerToRetry: SignInProvider | undefined;

@@ -7,22 +7,24 @@ import { listBudgets, type SpentBudget } from '../../db/budgets';
 import { useCategories } from '../../hooks/useCategories';
 import { useRead } from '../../hooks/useRead';
 import { useLocale } from '../../i18n';
+import { joinFacts } from '../../i18n/facts';
 import { monthOf } from '../../lib/days';
 import { useToday } from '../../stores/today';
 import { BudgetBar } from './BudgetBar';
 
 export function BudgetsScreen() {
-  const { t, month, period } = useLocale();
+  const locale = useLocale();
+  const { t, month, period } = locale;
   const navigation = useNavigation();
   const thisMonth = monthOf(useToday());
   const budgets = useRead(listBudgets, thisMonth);
   const categories = useCategories();
 
   const captionOf = (budget: SpentBudget) =>
-    [
+    joinFacts(locale, [
       budget.categoryId ? categories?.nameOf(budget.categoryId) : t('budget.allExpenses'),
       budget.period === 'monthly' ? month(thisMonth) : period(budget),
-    ].join(' · ');
+    ]);
   return (
     <Screen
       list

@@ -34,7 +34,7 @@ export function IdentityFields({ id, form }: { id?: string; form: Form<CustomerV
         />
       )}
       <TextField
-        label={t('common.name')}
+        label={t('ledger.name')}
         autoFocus={!id && !name}
         autoCapitalize="words"
         autoCorrect={false}

@@ -19,7 +19,7 @@ const NAMES: Record<CustomerFilter | CustomerSort, MessageKey> = {
   settled: 'ledger.settled',
   archived: 'ledger.archived',
   due: 'ledger.highestDue',
-  name: 'common.name',
+  name: 'ledger.name',
   activity: 'ledger.latestActivity',
   oldest: 'ledger.oldestDue',
 };

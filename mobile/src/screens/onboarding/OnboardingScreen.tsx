@@ -11,16 +11,16 @@ import { Text } from '../../components/Text';
 import { attempt } from '../../hooks/actions';
 import { useSetting } from '../../hooks/useSetting';
 import { useLocale } from '../../i18n';
-import { backupJobStore } from '../../stores/backupJob';
+import { jobStore } from '../../stores/job';
 import { finishOnboarding } from '../../stores/settings';
 import { size, space } from '../../theme';
-import { BackupProgress } from '../account/BackupProgress';
+import { JobProgress } from '../../components/JobProgress';
 import { SignInButton } from '../account/SignInButton';
 
 export function OnboardingScreen() {
   const { t } = useLocale();
   const { bottom } = useSafeAreaInsets();
-  const busy = backupJobStore((state) => state.busy);
+  const busy = jobStore((state) => state.busy);
   return (
     <Page>
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + space.xl }]}>
@@ -43,7 +43,7 @@ export function OnboardingScreen() {
           onPress={() => void attempt(finishOnboarding)}
         />
         <SignInButton look="secondary" onSignedIn={finishOnboarding} />
-        <BackupProgress />
+        <JobProgress />
       </ScrollView>
     </Page>
   );

@@ -13,10 +13,10 @@ import { safeFileName } from '../../lib/fileName';
 import type { HistoryFilter } from '../../lib/history/filter';
 import { saveFile, shareFile, type OutgoingFile } from '../../platform/files';
 import { countExported, exportCsv, type ExportKind } from '../../services/csvExport';
-import { backupJobStore, withProgress } from '../../stores/backupJob';
+import { jobStore, withProgress } from '../../stores/job';
 import { readBook } from '../../stores/book';
-import { BackupProgress } from '../account/BackupProgress';
-import { act } from '../account/job';
+import { JobProgress } from '../../components/JobProgress';
+import { act } from '../../hooks/job';
 
 const KINDS = {
   personal: { title: 'transfer.transactions', icon: 'wallet' },
@@ -28,7 +28,7 @@ function ExportCard({ kind, filter = {} }: { kind: ExportKind; filter?: HistoryF
   const locale = useLocale();
   const { t } = locale;
   const count = useRead(countExported, kind, filter);
-  const disabled = backupJobStore((state) => state.busy) || !count;
+  const disabled = jobStore((state) => state.busy) || !count;
   const title = t(KINDS[kind].title);
 
   async function makeFile(): Promise<OutgoingFile> {
@@ -63,7 +63,7 @@ function ExportCard({ kind, filter = {} }: { kind: ExportKind; filter?: HistoryF
 export function ExportScreen({ route: { params } }: ScreenProps<'Export'>) {
   const { t } = useLocale();
   return (
-    <Screen title={t('export.title')} footer={<BackupProgress />}>
+    <Screen title={t('export.title')} footer={<JobProgress />}>
       <Text tone="inkSoft">{t(params ? 'export.resultHint' : 'export.hint')}</Text>
       {params ? (
         <ExportCard kind={params.book} filter={params.filter} />

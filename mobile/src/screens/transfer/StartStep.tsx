@@ -9,15 +9,15 @@ import { undoableImport, undoImport, type LastImport } from '../../db/imports';
 import { useRead } from '../../hooks/useRead';
 import { useLocale } from '../../i18n';
 import type { ImportKind } from '../../lib/import/fields';
-import { backupJobStore } from '../../stores/backupJob';
+import { jobStore } from '../../stores/job';
 import { writeBook } from '../../stores/book';
-import { act, say } from '../account/job';
+import { act, say } from '../../hooks/job';
 import { StepFrame } from './StepFrame';
 import type { ImportFlow } from './useImport';
 
 function LastImportCard({ kind, fileName, count }: LastImport) {
   const { t } = useLocale();
-  const busy = backupJobStore((state) => state.busy);
+  const busy = jobStore((state) => state.busy);
 
   async function undo() {
     const message = t(kind === 'customers' ? 'import.undoCustomers' : 'import.undoTransactions');

@@ -5,9 +5,9 @@ import { Stack } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { Notice } from '../../components/Status';
 import { useLocale } from '../../i18n';
-import { backupJobStore } from '../../stores/backupJob';
+import { jobStore } from '../../stores/job';
 import { space } from '../../theme';
-import { BackupProgress } from '../account/BackupProgress';
+import { JobProgress } from '../../components/JobProgress';
 
 interface Props {
   error: string | undefined;
@@ -20,10 +20,10 @@ interface Props {
 /** One step of an import, with its failure, progress and main action always in view. */
 export function StepFrame({ error, action, list, children }: Props) {
   const { t } = useLocale();
-  const busy = backupJobStore((state) => state.busy);
+  const busy = jobStore((state) => state.busy);
   const footer = (
     <>
-      <BackupProgress />
+      <JobProgress />
       {(error || action) && (
         <Stack style={styles.footer}>
           {error && <Notice kind="error" text={error} />}

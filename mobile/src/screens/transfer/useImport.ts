@@ -9,7 +9,7 @@ import { explainFailure } from '../../services/failures';
 import { openImportFile, type ImportFile } from '../../services/import/file';
 import { previewImport, type Choices, type Preview } from '../../services/import/preview';
 import { storeImport } from '../../services/import/store';
-import { runBackupJob, withProgress } from '../../stores/backupJob';
+import { runJob, withProgress } from '../../stores/job';
 import { readBook, writeBook } from '../../stores/book';
 import { useSettings } from '../../stores/settings';
 
@@ -32,7 +32,7 @@ export function useImport() {
   const [error, setError] = useState<string>();
 
   const go = (work: () => Promise<Step>) =>
-    runBackupJob(async () => {
+    runJob(async () => {
       setError(undefined);
       try {
         setStep(await work());

@@ -1,3 +1,4 @@
+import { joinFacts } from '../../i18n/facts';
 import type { Db } from '../../db/book';
 import type { CustomerAccount } from '../../db/customers';
 import { listEntries, periodAccounts, type RunningEntry } from '../../db/statements';
@@ -22,7 +23,7 @@ function entryRow(scope: ReportScope, entry: RunningEntry): Cell[] {
       // The column already says that it is a sale.
       plainSale && entry.description ? typed(entry.description) : entryName(locale, entry),
       !plainSale && typed(entry.description, 'caption'),
-      caption(remarks.filter(Boolean).join(' · ')),
+      caption(joinFacts(locale, remarks)),
     ],
     [entry.kind === 'credit' && amount],
     [entry.kind === 'payment' && { text: amount, tone: 'gain' }],
@@ -60,7 +61,7 @@ export async function statementReport(
       { title: t('ledger.description'), kind: 'text' },
       { title: t('reports.credit'), kind: 'figure' },
       { title: t('reports.paid'), kind: 'figure' },
-      { title: t('common.balance'), kind: 'figure' },
+      { title: t('reports.balance'), kind: 'figure' },
     ],
     lead: [[], [t('ledger.broughtForward')], [], [], balanceCell(scope, account.broughtForward)],
     rows: entries.map((entry) => () => entryRow(scope, entry)),

@@ -1,15 +1,15 @@
 import { StyleSheet } from 'react-native';
-import { Line, Stack } from '../../components/Layout';
-import { ProgressBar } from '../../components/Status';
-import { Text } from '../../components/Text';
-import { useLocale } from '../../i18n';
-import { backupJobStore } from '../../stores/backupJob';
-import { space } from '../../theme';
+import { Line, Stack } from './Layout';
+import { ProgressBar } from './Status';
+import { Text } from './Text';
+import { useLocale } from '../i18n';
+import { jobStore } from '../stores/job';
+import { space } from '../theme';
 
-/** What the running sign-in, backup or restore is doing; nothing when there is none. */
-export function BackupProgress() {
+/** What the running job is doing; nothing when there is none. */
+export function JobProgress() {
   const { t, percent } = useLocale();
-  const work = backupJobStore((state) => state.work);
+  const work = jobStore((state) => state.work);
   if (!work) return null;
   return (
     <Stack gap="sm" style={styles.progress}>

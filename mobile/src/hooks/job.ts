@@ -1,10 +1,10 @@
-import { BackendFailure, type FailureKind } from '../../api/backend';
-import { hideToast, showToast } from '../../components/Toast';
-import { attempt } from '../../hooks/actions';
-import { currentLocale, type MessageKey } from '../../i18n';
-import { Refusal } from '../../lib/refusal';
-import { runBackupJob } from '../../stores/backupJob';
-import { endIfExpired } from '../../stores/session';
+import { BackendFailure, type FailureKind } from '../api/backend';
+import { hideToast, showToast } from '../components/Toast';
+import { attempt } from './actions';
+import { currentLocale, type MessageKey } from '../i18n';
+import { Refusal } from '../lib/refusal';
+import { runJob } from '../stores/job';
+import { endIfExpired } from '../stores/session';
 
 const EXPLANATIONS: Record<FailureKind, MessageKey> = {
   offline: 'account.offline',
@@ -23,7 +23,7 @@ function inWords(error: unknown): never {
 
 /** Runs what a button asks for, and says why when it fails. */
 export const act = (action: () => Promise<unknown>): Promise<void> =>
-  runBackupJob(() => {
+  runJob(() => {
     hideToast();
     return attempt(() => action().catch(endIfExpired).catch(inWords));
   });

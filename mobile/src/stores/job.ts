@@ -11,16 +11,16 @@ interface JobState {
   work: { label: MessageKey; done: number } | null;
 }
 
-export const backupJobStore = create<JobState>(() => ({ busy: false, work: null }));
+export const jobStore = create<JobState>(() => ({ busy: false, work: null }));
 
-/** Signing in, backing up, restoring and wiping take turns: a job asked for during another is dropped. */
-export async function runBackupJob(job: () => Promise<unknown>): Promise<void> {
-  if (backupJobStore.getState().busy) return;
-  backupJobStore.setState({ busy: true });
+/** Long jobs, such as backing up, restoring and importing, take turns: a job asked for during another is dropped. */
+export async function runJob(job: () => Promise<unknown>): Promise<void> {
+  if (jobStore.getState().busy) return;
+  jobStore.setState({ busy: true });
   try {
     await job();
   } finally {
-    backupJobStore.setState({ busy: false });
+    jobStore.setState({ busy: false });
   }
 }
 
@@ -30,15 +30,15 @@ export async function withProgress<Result>(
   work: (progress: Progress) => Promise<Result>,
 ): Promise<Result> {
   let resumed = performance.now();
-  backupJobStore.setState({ work: { label, done: 0 } });
+  jobStore.setState({ work: { label, done: 0 } });
   try {
     return await work(async (done) => {
       if (performance.now() - resumed < LONGEST_STEP_MS) return;
-      backupJobStore.setState({ work: { label, done } });
+      jobStore.setState({ work: { label, done } });
       await nextTurn();
       resumed = performance.now();
     });
   } finally {
-    backupJobStore.setState({ work: null });
+    jobStore.setState({ work: null });
   }
 }
