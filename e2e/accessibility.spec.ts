@@ -17,6 +17,9 @@ async function seriousViolations(page) {
     );
 }
 
+// Tall enough for a whole screen: axe skips what is scrolled away, and misreads a row that the edge cuts.
+test.use({ viewport: { width: 390, height: 2000 } });
+
 for (const screen of SCREENS) {
   test(`${screen.name} is accessible in light, in dark and with text at 200%`, async ({ app, page }) => {
     await visit(app, screen);

@@ -11,7 +11,7 @@ import { Touch, type TouchProps } from './Touch';
 interface Props extends Pick<TouchProps, 'role' | 'aria-checked' | 'onLongPress'> {
   title: ReactNode;
   caption?: ReactNode;
-  /** What a screen reader says: all that the row shows. A row with only a text title needs none. */
+  /** What a screen reader says: all that the row shows. A row with only a title and caption in text needs none. */
   label?: string;
   leading?: ReactNode;
   /** An amount or a badge. It drops beneath the title when both do not fit. */
@@ -45,7 +45,12 @@ export function Row({ title, caption, label, leading, trailing, end, card, onPre
   );
   if (!onPress) return <View style={style}>{content}</View>;
   return (
-    <Touch {...touch} label={label ?? String(title)} onPress={onPress} style={style}>
+    <Touch
+      {...touch}
+      label={label ?? [title, caption].filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={style}
+    >
       {content}
     </Touch>
   );
