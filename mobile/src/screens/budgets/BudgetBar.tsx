@@ -28,7 +28,7 @@ export function BudgetBar({ budget, caption }: { budget: SpentBudget; caption?: 
   });
   return (
     <Touch
-      label={[name, used, progress, rest].join(', ')}
+      label={[name, used, caption, progress, rest].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('BudgetForm', { id })}
       style={styles.budget}
     >

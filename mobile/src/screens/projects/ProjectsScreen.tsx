@@ -17,10 +17,17 @@ import { StatusSegments } from './StatusSegments';
 function ProjectCard({ project: { id, name, client, lines } }: { project: ProjectWithLines }) {
   const { t, money } = useLocale();
   const navigation = useNavigation();
-  const profits = lines.map(({ profit, currency }) => money(profit, currency));
+  const figures = lines.flatMap(({ income, expense, profit, currency }) => [
+    t('common.income'),
+    money(income, currency),
+    t('common.expense'),
+    money(expense, currency),
+    t('project.profit'),
+    money(profit, currency),
+  ]);
   return (
     <Touch
-      label={[name, t('project.profit'), ...profits].join(', ')}
+      label={[name, client, ...figures].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('ProjectDetail', { id })}
     >
       <Card>

@@ -52,7 +52,7 @@ export function StockScreen() {
               leading={<Disc icon="stock" />}
               title={product.name}
               caption={product.sku}
-              label={[product.name, quantity, low].filter(Boolean).join(', ')}
+              label={[product.name, product.sku, quantity, low].filter(Boolean).join(', ')}
               trailing={
                 <>
                   <Text variant="button">{quantity}</Text>
