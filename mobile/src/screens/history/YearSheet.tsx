@@ -115,8 +115,7 @@ export function YearSheet({
 const useStyles = themedStyles((colors) => ({
   months: { alignItems: 'stretch' },
   month: {
-    flexGrow: 1,
-    minWidth: '31%',
+    minWidth: '32%',
     maxWidth: '100%',
     justifyContent: 'flex-start',
     padding: space.xs,
