@@ -76,8 +76,8 @@ test('a budget whose days are over is not running', async () => {
     'budgets',
     budget({ period: 'custom', start: '2026-03-01', end: '2026-03-10' }),
   );
-  expect(await book.read(runningBudgets, '2026-03-10')).toHaveLength(1);
-  expect(await book.read(runningBudgets, '2026-03-11')).toEqual([]);
+  expect(await book.read(runningBudgets, '2026-03-10', 3)).toHaveLength(1);
+  expect(await book.read(runningBudgets, '2026-03-11', 3)).toEqual([]);
 });
 
 test('deleting a category takes its budget, and never widens it to all expenses', async () => {

@@ -1,53 +1,48 @@
 import type { Budget } from '@ledger/shared';
 import { eq } from 'drizzle-orm';
-import { splitAtMonths } from '../lib/budgets';
-import { isWithin, monthOf, monthPeriod, type Day, type Month, type Period } from '../lib/days';
-import type { KeyedTotals } from '../lib/history/totals';
+import { monthOf, monthPeriod, type Day, type Month, type Period } from '../lib/days';
 import type { Db } from './book';
-import { totalsBy } from './history/totals';
 import { budgets } from './schema/plans';
 
 /** A budget with the days that it covers, and the expenses of its currency and category in them. */
-export type SpentBudget = Budget & Period & { spent: number };
+export type SpentBudget = Omit<Budget, 'createdAt' | 'start' | 'end'> & Period & { spent: number };
 
-/** In the order made, those that `wanted` keeps. Monthly budgets cover `month`. */
+// Sums totals kept by day, so a budget costs its number of days, however many records they hold.
+const WITH_SPENDING = `
+  WITH dated AS (SELECT *, coalesce(start, ?) AS "from", coalesce("end", ?) AS "to" FROM budgets)
+  SELECT id, name, categoryId, amount, currency, period, "from", "to", coalesce(iif(categoryId IS NULL,
+    (SELECT sum(expense) FROM day_totals WHERE date BETWEEN "from" AND "to" AND currency = dated.currency),
+    (SELECT sum(expense) FROM category_spending
+      WHERE categoryId = dated.categoryId AND currency = dated.currency AND date BETWEEN "from" AND "to")
+  ), 0) AS spent
+  FROM dated`;
+
 async function withSpending(
   db: Db,
   month: Month,
-  wanted: (period: Period) => boolean,
+  rest: string,
+  params: unknown[] = [],
 ): Promise<SpentBudget[]> {
-  const byCategory = new Map<string, KeyedTotals[]>();
-  async function spendingIn(period: Period): Promise<KeyedTotals[]> {
-    const key = period.from + period.to;
-    const totals = byCategory.get(key) ?? (await totalsBy(db, 'personal', { period }, 'group'));
-    byCategory.set(key, totals);
-    return totals;
-  }
-
-  const listed: SpentBudget[] = [];
-  for (const budget of await db.select().from(budgets).orderBy(budgets.seq)) {
-    const { start, end, currency, categoryId } = budget;
-    const period = budget.period === 'custom' && start && end ? { from: start, to: end } : monthPeriod(month);
-    if (!wanted(period)) continue;
-    let spent = 0;
-    for (const part of splitAtMonths(period)) {
-      for (const totals of await spendingIn(part)) {
-        if (totals.currency === currency && (categoryId ?? totals.key) === totals.key) spent += totals.minus;
-      }
-    }
-    listed.push({ ...budget, ...period, spent });
-  }
-  return listed;
+  const whole = monthPeriod(month);
+  const rows = await db.plain(`${WITH_SPENDING} ${rest}`, [whole.from, whole.to, ...params]);
+  return rows.map(
+    ([id, name, categoryId, amount, currency, period, from, to, spent]) =>
+      ({ id, name, categoryId, amount, currency, period, from, to, spent }) as SpentBudget,
+  );
 }
 
+/** In the order made. Monthly budgets cover `month`. */
 export const listBudgets = (db: Db, month: Month): Promise<SpentBudget[]> =>
-  withSpending(db, month, () => true);
+  withSpending(db, month, 'ORDER BY seq');
 
-/** The budgets that cover today, the most used up first. */
-export async function runningBudgets(db: Db, today: Day): Promise<SpentBudget[]> {
-  const running = await withSpending(db, monthOf(today), (period) => isWithin(today, period));
-  return running.sort((a, b) => b.spent / b.amount - a.spent / a.amount);
-}
+/** The most used up of the budgets that cover today. */
+export const runningBudgets = (db: Db, today: Day, limit: number): Promise<SpentBudget[]> =>
+  withSpending(
+    db,
+    monthOf(today),
+    'WHERE ? BETWEEN "from" AND "to" ORDER BY 1.0 * spent / amount DESC, seq LIMIT ?',
+    [today, limit],
+  );
 
 export async function deleteBudget(db: Db, id: string): Promise<void> {
   await db.delete(budgets).where(eq(budgets.id, id));

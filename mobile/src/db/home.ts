@@ -4,6 +4,7 @@ import { runningBudgets } from './budgets';
 import { balances, flows } from './totals';
 import { latestTransactions } from './transactions';
 
+const BUDGETS = 3;
 const LATEST = 10;
 
 /** Home's figures in one read, so that they always agree with each other. */
@@ -12,7 +13,7 @@ export async function homeSummary(db: Db, today: Day) {
     balances: await balances(db),
     today: await flows(db, dayPeriod(today)),
     month: await flows(db, monthPeriod(monthOf(today))),
-    budgets: await runningBudgets(db, today),
+    budgets: await runningBudgets(db, today, BUDGETS),
     latest: await latestTransactions(db, LATEST),
   };
 }

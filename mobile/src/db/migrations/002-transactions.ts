@@ -42,6 +42,13 @@ export const rollups: Rollup[] = [
     },
   },
   {
+    table: 'category_spending',
+    source: 'transactions',
+    where: "row.deleted = 0 AND row.type = 'expense' AND NOT row.opening AND row.categoryId IS NOT NULL",
+    keys: { categoryId: 'row.categoryId', currency: 'row.currency', date: 'row.date' },
+    sums: { expense: 'row.amount' },
+  },
+  {
     ...transactionTotals,
     table: 'project_totals',
     where: 'row.deleted = 0 AND row.projectId IS NOT NULL',

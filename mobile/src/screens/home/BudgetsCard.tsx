@@ -5,8 +5,6 @@ import type { SpentBudget } from '../../db/budgets';
 import { useLocale } from '../../i18n';
 import { BudgetBar } from '../budgets/BudgetBar';
 
-const SHOWN = 3;
-
 /** The most used up of the running budgets. */
 export function BudgetsCard({ budgets }: { budgets: SpentBudget[] }) {
   const { t } = useLocale();
@@ -18,7 +16,7 @@ export function BudgetsCard({ budgets }: { budgets: SpentBudget[] }) {
         <Button look="link" label={t('budget.seeAll')} onPress={() => navigation.navigate('Budgets')} />
       </SectionTitle>
       <Card>
-        {budgets.slice(0, SHOWN).map((budget) => (
+        {budgets.map((budget) => (
           <BudgetBar key={budget.id} budget={budget} />
         ))}
       </Card>
