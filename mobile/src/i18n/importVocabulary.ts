@@ -9,6 +9,9 @@ import { categoryName } from './categories';
 import { LANGUAGES } from './languages';
 import type { Locale, LocaleSettings } from './locale';
 
+/** Spellings that CLDR lacks. German Excel writes March as "Mrz". */
+const OTHER_MONTHS = Object.entries({ sept: 9, mrz: 3, maerz: 3, janner: 1 });
+
 const otherHeaders = ({ t }: Locale): Partial<Record<Field, string[]>> => ({
   type: [t('common.income') + t('common.expense'), t('common.expense') + t('common.income')],
   debit: [t('common.expense')],
@@ -74,7 +77,7 @@ export async function importVocabulary(settings: LocaleSettings, today: Day): Pr
     dates: {
       today,
       dateOrder: own.dateOrder,
-      months: new Map([['sept', 9], ...months]),
+      months: new Map([...OTHER_MONTHS, ...months]),
       periods: new Map(),
       weekdays: new Set(weekdays),
     },

@@ -7,19 +7,24 @@ import { decideColumn, remembered, type Doubt } from './readings';
 import { wordKey, type Vocabulary } from './words';
 
 const LONGEST = 100;
-/** Banks write "500.00 Dr" for money out, and "Cr" for money in. */
-const SIDE = /([\d ])([dc]r)\.?$/i;
+/** Banks write "500.00 Dr" for money out, and "Cr" for money in. German ones write "S" and "H". */
+const SIDE = /([\d ])([dc]r\.?|[SH])$/i;
+const OUT = /[\d ](dr\.?|S)$/i;
+/** A whole amount as German writes it by hand: "850,-". That dash is no minus. */
+const NO_CENTS = /(\d)([,.])[-–—]{1,2}(?!\d)/;
 const NUMBER = /\d(?:[\d.,٫٬' ]*\d)?/;
 
 /** Statements put a dash in the column that a row does not use. */
 export const isBlank = (cell: string): boolean => /^[-–— ]*$/.test(cell);
 
+const withCents = (cell: string) => cell.replace(NO_CENTS, (_all, digit, mark) => `${digit}${mark}00`);
+
 export const statesSide = (cell: string): boolean => SIDE.test(cell);
 
 /** Written as `-5`, `5-`, `(5)` or `5 Dr`, and not zero. The dash of "500/-" is no minus. */
 export function isNegative(cell: string): boolean {
-  const text = plainNumberText(cell.slice(0, LONGEST));
-  return /[1-9]/.test(text) && /^\D*[-(]\D*[\d.,٫٬' ]+\D*$|\d[^\d/]*-$|[\d ]dr\.?$/i.test(text);
+  const text = plainNumberText(withCents(cell.slice(0, LONGEST)));
+  return /[1-9]/.test(text) && (/^\D*[-(]\D*[\d.,٫٬' ]+\D*$|\d[^\d/]*-$/.test(text) || OUT.test(text));
 }
 
 /** Whether an amount says by itself which way the money went. */
@@ -27,14 +32,13 @@ export const isSigned = (cell: string): boolean =>
   isNegative(cell) || statesSide(cell) || cell.startsWith('+');
 
 export function readMoney(cell: string, decimal: DecimalMark, signs: string[]): number | Refusal {
-  const side = SIDE.exec(cell)?.[2]?.toLowerCase();
-  const amount = readSignedAmount(cell.replace(SIDE, '$1').replace(/^'/, ''), decimal, signs);
-  return side === 'dr' && typeof amount === 'number' ? -Math.abs(amount) : amount;
+  const amount = readSignedAmount(withCents(cell).replace(SIDE, '$1').replace(/^'/, ''), decimal, signs);
+  return OUT.test(cell) && typeof amount === 'number' ? -Math.abs(amount) : amount;
 }
 
 /** The digits and marks of a cell, without what stands around them. */
 export const numberIn = (cell: string): string => {
-  const text = plainNumberText(cell.slice(0, LONGEST));
+  const text = plainNumberText(withCents(cell.slice(0, LONGEST)));
   return /^-?([.,]\d+)$/.exec(text)?.[1] ?? NUMBER.exec(text)?.[0] ?? '';
 };
 
@@ -56,7 +60,7 @@ export function decideDecimal(cells: Iterable<string>): DecimalMark | Doubt<Deci
 export const signIn = (cell: string): string =>
   /^[\d.,+ -]*$/.test(cell)
     ? ''
-    : plainNumberText(cell.slice(0, LONGEST))
+    : plainNumberText(withCents(cell.slice(0, LONGEST)))
         .replace(SIDE, '$1')
         .replace(NUMBER, '')
         .replace(/[-+()' ]|\/[-=]?$/g, '');

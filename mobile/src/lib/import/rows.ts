@@ -86,12 +86,14 @@ export function cellReaders({ columns, currency: assumed, order, decimal }: Layo
       const [text, stated] = [cell(row, field), cell(row, 'currency')];
       const ofRow = named(stated, assumed) ?? rejectCell('currency', stated);
       const sign = signIn(text);
-      const currency = named(sign, ofRow) ?? ofRow;
+      const ofSign = named(sign, ofRow);
+      const currency = ofSign ?? ofRow;
       if (stated && currency !== ofRow)
         reject({ key: 'import.otherCurrency', values: { sign, currency: ofRow } });
       // Spreadsheets show zero as a dash, beside the currency's sign.
       const isZero = isBlank(text.replace(/\p{Sc}/gu, ''));
-      const amount = isZero ? 0 : readMoney(text, decimal, sign ? signsOf(currency) : []);
+      const signs = sign ? [...signsOf(currency), ...(ofSign ? [sign] : [])] : [];
+      const amount = isZero ? 0 : readMoney(text, decimal, signs);
       if (typeof amount === 'number') return { amount, currency };
       return amount.key === 'amount.twoDecimals' || amount.key === 'amount.tooLarge'
         ? reject({ key: amount.key, values: amount.values })

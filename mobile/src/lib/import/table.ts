@@ -32,7 +32,7 @@ export const currencyInHeader = (name = ''): string | undefined =>
 function headerKey(name: string): string {
   const currency = currencyInHeader(name);
   const bare = name.slice(0, 100).replace(/\(.*\)|\[.*\]/, '');
-  return wordKey(currency ? bare.replace(new RegExp(`( in| en| em)? ${currency}`), '') : bare);
+  return wordKey(bare.replace(new RegExp(`( in| en| em)? (${currency ?? 'Euro'}|\\p{Sc})`, 'u'), ''));
 }
 
 function columnsNamed(header: string[], kind: ImportKind, { headers }: Vocabulary): Columns {
@@ -116,6 +116,25 @@ function typeColumn({ header, rows }: Table, named: Columns, { types }: Vocabula
   return [named.type ?? [], others].flat().find(saysSides);
 }
 
+/** Codes straight after the amounts are their currency, under any name. Others may be those of a price abroad. */
+function codeColumn({ rows }: Table, { amount }: Columns): number | undefined {
+  if (amount === undefined) return undefined;
+  const cells = rows.slice(0, SAMPLE_ROWS).map(({ cells }) => cells[amount + 1] ?? '');
+  return cells.filter((cell) => CURRENCIES.includes(cell)).length * 2 > cells.length ? amount + 1 : undefined;
+}
+
+/** Beside a "Description", a column of "Notes" is often empty. */
+function noteColumn({ header, rows }: Table, { note }: Columns, kind: ImportKind, vocabulary: Vocabulary) {
+  if (note === undefined) return undefined;
+  const other = columnsNamed(
+    header.map((name, column) => (column === note ? '' : name)),
+    kind,
+    vocabulary,
+  ).note;
+  const filledIn = (column: number) => rows.slice(0, SAMPLE_ROWS).filter(({ cells }) => cells[column]).length;
+  return other !== undefined && filledIn(other) > filledIn(note) * 2 ? other : note;
+}
+
 /** The columns that the header names, as a first proposal. */
 export function matchColumns(table: Table, kind: ImportKind, vocabulary: Vocabulary): Columns {
   const named = columnsNamed(table.header, kind, vocabulary);
@@ -125,5 +144,7 @@ export function matchColumns(table: Table, kind: ImportKind, vocabulary: Vocabul
     ...others,
     ...(twoSided ? { debit, credit } : { amount }),
     type: typeColumn(table, named, vocabulary),
+    note: noteColumn(table, named, kind, vocabulary),
+    currency: named.currency ?? codeColumn(table, named),
   };
 }

@@ -16,6 +16,7 @@ export type ImportedTransaction = Pick<
 };
 
 const SAMPLE_ROWS = 2000;
+const LONGEST_TYPE = 30;
 
 export function transactionReader(
   rows: CsvRow[],
@@ -69,18 +70,26 @@ export function transactionReader(
     };
   }
 
+  // With no type column to say so, a spreadsheet's first line often names the money that it starts from.
+  const isCalledOpening = (row: CsvRow) =>
+    columns.type === undefined &&
+    [cell(row, 'note'), cell(row, 'category')].some(
+      (words) => words.length <= LONGEST_TYPE && typeOfWord(words) === 'opening',
+    );
+
   return (row: CsvRow): ImportedTransaction => {
     const date = day(row);
     const stated = statedType(row);
     if (stated === 'transfer') reject({ key: 'import.transfer' });
     const { type, amount, currency } = twoSided ? fromTwoColumns(row) : fromOneColumn(row);
+    const opening = stated === 'opening' || (stated !== 'expense' && isCalledOpening(row));
     return {
       type,
       amount,
       currency,
       date,
-      opening: stated === 'opening',
-      category: text(row, 'category', MAX_LENGTH.category),
+      opening,
+      category: opening ? '' : text(row, 'category', MAX_LENGTH.category),
       project: text(row, 'project', MAX_LENGTH.name),
       note: text(row, 'note', MAX_LENGTH.note),
     };

@@ -3,6 +3,7 @@ import { importVocabulary } from '../../i18n/importVocabulary';
 import { today } from '../../lib/clock';
 import { checkFileSize, decodeText } from '../../lib/csv/read';
 import type { Columns, ImportKind } from '../../lib/import/fields';
+import { currencyReader } from '../../lib/import/money';
 import { currencyInHeader, matchColumns, readTable, type Table } from '../../lib/import/table';
 import type { Vocabulary } from '../../lib/import/words';
 import type { PickedFile } from '../../platform/files';
@@ -26,6 +27,11 @@ export async function openImportFile(
   const table = readTable(await decodeText(await picked.bytes()), kind, vocabulary);
   const columns = matchColumns(table, kind, vocabulary);
   const moneyHeader = table.header[columns.amount ?? columns.debit ?? columns.credit ?? columns.due ?? -1];
-  const currency = currencyInHeader(moneyHeader) ?? settings.defaultCurrency;
+  const signed = currencyReader(vocabulary)(
+    /\p{Sc}/u.exec(moneyHeader ?? '')?.[0] ?? '',
+    settings.defaultCurrency,
+  );
+  const currency =
+    currencyInHeader(moneyHeader) ?? (typeof signed === 'string' ? signed : settings.defaultCurrency);
   return { kind, name: picked.name, table, vocabulary, proposal: { columns, currency } };
 }

@@ -45,6 +45,37 @@ describe('a file as people save it gives the clean result', () => {
     expect(rows).toEqual(['2026-03-25 expense 123456 USD Miete']);
   });
 
+  test.each(
+    Object.entries({
+      'a sign in the header, Mrz, and a dash for no cents':
+        'Belegdatum;Bezeichnung;Art;Betrag in €\n25. Mrz 26;Miete;Ausgabe;1.850,-\n2. Apr 26;Lohn;Einnahme;20,--',
+      'S and H': 'Buchungstag;Text;Umsatz (€)\n25.03.2026;Miete;1.850,00 S\n02.04.2026;Lohn;20,00 H',
+      'the name of the currency':
+        'Datum;Notiz;Betrag\n25.03.2026;Miete;-1.850,- Euro\n02.04.2026;Lohn;20 Euro',
+      'an empty column of notes':
+        'Datum;Beschreibung;Betrag;Notiz\n25.03.2026;Miete;-1850 €;\n02.04.2026;Lohn;20 €;',
+      Waehrung: 'Datum;Waehrung;Notiz;Betrag\n25.03.2026;EUR;Miete;-1850\n02.04.2026;EUR;Lohn;20',
+      'codes under any name': 'Datum;Notiz;Betrag;Whg\n25.03.2026;Miete;-1850;EUR\n02.04.2026;Lohn;20;EUR',
+    }),
+  )('a German file with %s', async (_name, content) => {
+    const rows = ['2026-03-25 expense 185000 EUR Miete', '2026-04-02 income 2000 EUR Lohn'];
+    expect(await read(content)).toEqual({ rows, leftOut: [] });
+  });
+
+  test('a dash for no cents is not a minus', async () => {
+    expect((await openCsv('Datum;Betrag\n25.03.2026;850,-')).answers.direction).toBeNull();
+  });
+
+  test('a row that is called the opening balance is not income, unless a type column says so', async () => {
+    const totalsOf = async (content) => (await importCsv(await startedBook(), content)).totals;
+    expect(
+      await totalsOf('Datum;Text;Einnahme;Ausgabe\n25.03.2026;Anfangsbestand;25;\n26.03.2026;Lohn;9;'),
+    ).toEqual([{ currency: 'USD', plus: 900, minus: 0, opening: 2500 }]);
+    expect(await totalsOf('Date,Type,Amount,Note\n2026-03-25,Income,25,Opening balance')).toEqual([
+      { currency: 'USD', plus: 2500, minus: 0, opening: 0 },
+    ]);
+  });
+
   test('empty columns at the end are not offered', async () => {
     const { file } = await openCsv(CLEAN.replaceAll('\n', `${','.repeat(5000)}\n`));
     expect(file.table.header).toEqual(['Date', 'Amount', 'Note']);
