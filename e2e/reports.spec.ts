@@ -1,4 +1,4 @@
-import { insertRecords, newRecord } from '../mobile/src/db/records';
+import { addRecord, insertRecords, newRecord } from '../mobile/src/db/records';
 import { today } from '../mobile/src/lib/clock';
 import { MOST_ROWS } from '../mobile/src/services/reports/report';
 import { transactionDraft } from '../mobile/testing/drafts';
@@ -55,6 +55,22 @@ for (const [type, lines] of Object.entries(PRINTED)) {
     for (const line of ['Corner Grocery', 'All time', ...lines]) expect(pages[0]).toContain(line);
   });
 }
+
+test('a report leaves out no currency, unless one is chosen', async ({ app }) => {
+  await app.start({}, async (db) => {
+    for (const currency of ['USD', 'EUR'])
+      await addRecord(db, 'transactions', transactionDraft({ date: today(), currency }));
+  });
+  await app.go('more', 'reports.title', 'reports.generate');
+  expect((await sharePdf(app)).pages).toEqual([
+    expect.stringContaining('$10.00'),
+    expect.stringContaining('€10.00'),
+  ]);
+  await app.tap('common.back');
+  await app.choose('common.currency', 'EUR');
+  await app.tap('reports.generate');
+  expect((await sharePdf(app)).pages).toEqual([expect.stringContaining('€10.00')]);
+});
 
 test('an empty range prints "No records"', async ({ app }) => {
   await app.start();

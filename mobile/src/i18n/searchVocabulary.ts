@@ -1,6 +1,8 @@
 import { readSignedAmount } from '../lib/amount';
+import { CURRENCIES } from '../lib/currencies';
 import type { Day } from '../lib/days';
 import { fold } from '../lib/fold';
+import { OPENING } from '../lib/history/filter';
 import { namedPeriods, type PeriodName } from '../lib/history/periods';
 import type { Vocabulary } from '../lib/history/search';
 import { dateKey } from '../lib/history/searchDates';
@@ -51,12 +53,20 @@ export function searchVocabulary(
     return amount !== undefined && amount >= 0 ? amount : null;
   }
 
+  // Case is kept, since "cup" and "pen" are codes too. A lone letter is more likely a unit.
+  const bare = (sign: string) => sign.replace(/[.\u061c\u200e\u200f]/g, '');
+  const isCurrency = (word: string) =>
+    !/^[a-z]?$/i.test(bare(word)) &&
+    CURRENCIES.some((code) => [code, ...locale.numberStyle.signsOf(code)].map(bare).includes(bare(word)));
+  const opening = { id: OPENING, name: locale.t('transaction.opening') };
+
   return {
     today,
     dateOrder: locale.dateOrder,
     months: new Map([['sept', 9], ...months]),
     periods: new Map(periods),
     readNumber,
-    categories: categories.map(({ id, name }) => ({ id, name: fold(name) })),
+    isCurrency,
+    categories: [...categories, opening].map(({ id, name }) => ({ id, name: fold(name) })),
   };
 }

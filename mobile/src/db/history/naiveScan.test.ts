@@ -125,7 +125,9 @@ function passes(row, filter) {
       : month === dates.month && date === (dates.date ?? date));
   const has = (word) =>
     fold(row.text).includes(word.text) ||
-    (row.name ? row.name.includes(word.text) : word.groups?.includes(row.group)) ||
+    (row.name
+      ? row.name.includes(word.text)
+      : word.groups?.includes(row.group) && (row.groupId || !row.mark)) ||
     (word.amount && inRange(word.amount));
   return (
     on(filter.period) &&

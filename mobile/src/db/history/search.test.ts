@@ -76,6 +76,30 @@ test.each([
   expect(await search(typed)).toEqual(notes);
 });
 
+test.each([
+  ['30,50 €', 'de', ['this']],
+  ['this USD 30.50', 'en', ['this']],
+  ['٣٠٫٥٠ ج.م.', 'ar', ['this']],
+  ['>100 ج.م', 'ar', ['2 cups']],
+  ['2026 €', 'de', ['2 cups']],
+  ['2 cup', 'en', ['2 cups']],
+])('%s, an amount beside a word in %s, finds %j', async (typed, language, notes) => {
+  const { search } = await bookWith(
+    [
+      { note: 'this', amount: 30_50 },
+      { note: '2 cups', amount: 2026_00 },
+      { note: 'two', amount: 2_00 },
+    ],
+    { language },
+  );
+  expect(await search(typed)).toEqual(notes);
+});
+
+test('an opening balance is found by the name that its row shows', async () => {
+  const { search } = await bookWith([{ note: 'Cash', type: 'income', opening: true }, { note: 'Tea' }]);
+  expect(await search('opening')).toEqual(['Cash']);
+});
+
 const DATED = [
   { note: 'a', date: '2025-03-12' },
   { note: 'b', date: '2026-03-12' },

@@ -1,5 +1,11 @@
 import type { LedgerEntry, Transaction } from '@ledger/shared';
-import type { BookName, HistoryFilter, SearchWord, Side } from '../../lib/history/filter';
+import {
+  OPENING,
+  type BookName,
+  type HistoryFilter,
+  type SearchWord,
+  type Side,
+} from '../../lib/history/filter';
 import type { ListedTransaction } from '../transactions';
 import { among, clause, type Clause } from './clause';
 
@@ -60,7 +66,9 @@ const personal: Source<FoundTransaction> = {
   group: "coalesce(categoryId, '')",
   sides: { plus: "type = 'income'", minus: "type = 'expense'" },
   named: ({ categoryIds }) =>
-    categoryIds?.length ? clause`coalesce(categoryId, '') IN ${among(categoryIds)}` : undefined,
+    categoryIds?.length
+      ? clause`coalesce(categoryId, iif(opening, ${OPENING}, '')) IN ${among(categoryIds)}`
+      : undefined,
   sums: `sum(iif(type = 'income' AND NOT opening, amount, 0)), sum(iif(type = 'expense' AND NOT opening, amount, 0)),
     0, sum(iif(opening, iif(type = 'income', amount, -amount), 0))`,
   keptSums: 'sum(income), sum(expense), 0, sum(opening)',

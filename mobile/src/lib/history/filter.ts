@@ -9,6 +9,9 @@ export type Side = 'plus' | 'minus';
 /** Stands for "no category" among group ids. */
 export const UNCATEGORIZED = '';
 
+/** Stands for "Opening balance" in a search, which such a row shows in place of a category. */
+export const OPENING = 'opening';
+
 /** Hundredths, both ends included. */
 export interface AmountRange {
   min: number;

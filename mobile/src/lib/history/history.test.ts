@@ -92,6 +92,7 @@ test('whatever is typed, each word lands in one term, and highlighting leaves th
     months: new Map([['march', 3]]),
     periods: new Map([['last month', monthPeriod('2026-05')]]),
     readNumber: (text) => (/^\d{1,9}$/.test(text) ? Number(text) * 100 : null),
+    isCurrency: (word) => word === '€',
     categories: [],
   };
   const piece = fc.constantFrom(

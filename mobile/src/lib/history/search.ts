@@ -7,6 +7,8 @@ import { findMonth, readDates, type DateWords } from './searchDates';
 export interface Vocabulary extends DateWords {
   /** Hundredths, or null when the text is not one number. */
   readNumber: (text: string) => number | null;
+  /** Whether a word, as typed, is a currency's sign or code. */
+  isCurrency: (word: string) => boolean;
   /** Names are folded. */
   categories: { id: string; name: string }[];
 }
@@ -55,12 +57,26 @@ function readingsOf(text: string, vocabulary: Vocabulary): Reading[] {
     const amount = number && others.length === 0 ? vocabulary.readNumber(number) : null;
     return month && amount ? [{ dates }, { dates: { month }, amount: exactly(amount) }] : [{ dates }];
   }
+  return amountsOf(text, vocabulary);
+}
+
+function amountsOf(text: string, vocabulary: Vocabulary): Reading[] {
   const isOneFigure = /^\S+$|^\d{1,3}( \d{3})+([.,]\d\d?)?$/.test(text);
   const amount =
     readComparison(text, vocabulary) ??
     readRange(text, vocabulary) ??
     (isOneFigure ? readFigure(text, vocabulary) : null);
   return amount ? [{ amount }] : [];
+}
+
+/** An amount with its currency as a word of its own, as lists print it: "4,35 €", "USD 20". */
+function pricesOf(typedWords: string[], vocabulary: Vocabulary): Reading[] {
+  const [first = '', last = ''] = [typedWords[0], typedWords.at(-1)];
+  const priced = (figures: string[], sign: string) => {
+    const readings = amountsOf(fold(figures.join(' ')), vocabulary);
+    return readings.length > 0 && vocabulary.isCurrency(sign) ? readings : undefined;
+  };
+  return priced(typedWords.slice(0, -1), last) ?? priced(typedWords.slice(1), first) ?? [];
 }
 
 function readWord(text: string, vocabulary: Vocabulary): SearchWord {
@@ -78,6 +94,7 @@ export function readSearch(typed: string, vocabulary: Vocabulary): TypedTerm[] {
     let readings: Reading[] = [];
     for (end = Math.min(start + LONGEST_PHRASE, words.length); ; end--) {
       readings = readingsOf(words.slice(start, end).join(' '), vocabulary);
+      if (readings.length === 0) readings = pricesOf(typedWords.slice(start, end), vocabulary);
       if (readings.length > 0 || end === start + 1) break;
     }
     terms.push({

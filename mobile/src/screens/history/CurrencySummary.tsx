@@ -14,10 +14,26 @@ const MARGINS = 72;
 const ALIGNED = ['flex-start', 'center', 'flex-end'] as const;
 const DIRECTION_MARKS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 
-/** In, out and net: side by side, or one beneath the other when the amounts are too long for that. */
-export function CurrencySummary({ book, currency, totals, balance }: Summary & { book: BookName }) {
-  const { t, money } = useLocale();
+/** Whether the figures of every currency fit in three columns, so that a card has one layout throughout. */
+export function useFitsSideBySide(summaries: Summary[]): boolean {
+  const { money } = useLocale();
   const { width, fontScale } = useWindowDimensions();
+  return summaries.every(({ currency, totals }) =>
+    [totals.plus, totals.minus, netOf(totals)].every((value) => {
+      const { length } = money(value, currency).replace(DIRECTION_MARKS, '');
+      return length * ALIGNED.length * CHARACTER_WIDTH * fontScale <= width - MARGINS;
+    }),
+  );
+}
+
+interface Props extends Summary {
+  book: BookName;
+  sideBySide: boolean;
+}
+
+/** In, out and net: side by side, or one beneath the other when the amounts are too long for that. */
+export function CurrencySummary({ book, currency, totals, balance, sideBySide }: Props) {
+  const { t, money } = useLocale();
   const words = BOOK_WORDS[book];
   const personal = book === 'personal';
   const figures = [
@@ -25,10 +41,6 @@ export function CurrencySummary({ book, currency, totals, balance }: Summary & {
     { label: t(words.minus), value: totals.minus, tone: personal ? 'ink' : 'gainInk' },
     { label: t('history.net'), value: netOf(totals), signed: true },
   ] as const;
-  const longest = Math.max(
-    ...figures.map(({ value }) => money(value, currency).replace(DIRECTION_MARKS, '').length),
-  );
-  const sideBySide = longest * figures.length * CHARACTER_WIDTH * fontScale <= width - MARGINS;
   const small = { currency, variant: 'label' } as const;
 
   const flows = sideBySide ? (

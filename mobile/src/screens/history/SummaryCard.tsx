@@ -11,7 +11,7 @@ import { ALL_TIME } from '../../lib/days';
 import { withFirst } from '../../lib/history/totals';
 import { useSettings } from '../../stores/settings';
 import { space } from '../../theme';
-import { CurrencySummary } from './CurrencySummary';
+import { CurrencySummary, useFitsSideBySide } from './CurrencySummary';
 import { useFigures } from './useFigures';
 import { periodText } from './words';
 
@@ -32,11 +32,12 @@ export const SummaryCard = memo(function SummaryCard({
   const summaries = useFigures(summarize, listing);
   const [showsAll, setShowsAll] = useState(false);
   const [height, setHeight] = useState(0);
+  const shown = withFirst(defaultCurrency, summaries ?? []).slice(0, showsAll ? undefined : CURRENCIES_SHOWN);
+  const sideBySide = useFitsSideBySide(shown);
 
   // The card keeps its size while new figures are read, so that the rows beneath it do not jump.
   if (!summaries) return <View style={[card, { height }]} />;
   if (summaries.length === 0) return null;
-  const shown = withFirst(defaultCurrency, summaries).slice(0, showsAll ? undefined : CURRENCIES_SHOWN);
   const count = summaries.reduce((sum, { totals }) => sum + totals.count, 0);
   return (
     <Stack
@@ -55,7 +56,7 @@ export const SummaryCard = memo(function SummaryCard({
       {shown.map((summary, index) => (
         <Stack gap="xs" key={summary.currency}>
           {index > 0 && <Divider />}
-          <CurrencySummary book={listing.book} {...summary} />
+          <CurrencySummary book={listing.book} sideBySide={sideBySide} {...summary} />
         </Stack>
       ))}
       {shown.length < summaries.length && (

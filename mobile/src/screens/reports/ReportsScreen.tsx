@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button } from '../../components/Button';
-import { CurrencyField } from '../../components/CurrencyField';
+import { useCurrencyOptions } from '../../components/CurrencyField';
 import { CustomerField } from '../../components/CustomerField';
 import { Screen } from '../../components/Screen';
 import { SelectField } from '../../components/SelectField';
@@ -18,7 +18,8 @@ export function ReportsScreen() {
   const navigation = useNavigation();
   const [type, setType] = useState<ReportType>('transactions');
   const [period, setPeriod] = useState(monthPeriod(monthOf(useToday())));
-  const [currency, setCurrency] = useState(useSettings().defaultCurrency);
+  const [currency, setCurrency] = useState<string>();
+  const currencies = useCurrencyOptions(useSettings().defaultCurrency);
   const [customerId, setCustomerId] = useState<string | null>(null);
   const [tried, setTried] = useState(false);
 
@@ -43,7 +44,12 @@ export function ReportsScreen() {
           error={tried && !customerId ? t('reports.customerNeeded') : undefined}
         />
       ) : (
-        <CurrencyField value={currency} onChange={setCurrency} />
+        <SelectField
+          label={t('common.currency')}
+          options={[{ value: undefined, label: t('history.any') }, ...currencies]}
+          value={currency}
+          onChange={setCurrency}
+        />
       )}
       <RangeField value={period} onChange={setPeriod} />
       <Button icon="report" label={t('reports.generate')} onPress={generate} />

@@ -1,7 +1,7 @@
 import type { Settings } from '@ledger/shared';
 import type { Db } from '../../db/book';
+import { everyCurrency } from '../../db/currencies';
 import { getCustomer } from '../../db/customers';
-import { currenciesInUse } from '../../db/totals';
 import { loadLocale, type Locale, type MessageKey } from '../../i18n';
 import { now, today } from '../../lib/clock';
 import { ALL_TIME, monthOf, monthPeriod, type Period } from '../../lib/days';
@@ -97,7 +97,7 @@ export async function readContents(db: Db, settings: Settings, request: ReportRe
   const reports: Report[] = [];
   for (const code of currency
     ? [currency]
-    : new Set([settings.defaultCurrency, ...(await currenciesInUse(db))])) {
+    : new Set([settings.defaultCurrency, ...(await everyCurrency(db))])) {
     reports.push(await READERS[type](db, { locale, period, currency: code, today: today() }));
     checkLength(sumOf(reports, ({ rows }) => rows.length));
   }

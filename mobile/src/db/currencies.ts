@@ -1,0 +1,14 @@
+import { union } from 'drizzle-orm/sqlite-core';
+import type { Db } from './book';
+import { budgets } from './schema/plans';
+import { products } from './schema/stock';
+import { currenciesInUse } from './totals';
+
+/** Those in use, and those that only a product or a budget names. It reads every product, so forms do without. */
+export async function everyCurrency(db: Db): Promise<string[]> {
+  const named = await union(
+    db.select({ currency: products.currency }).from(products),
+    db.select({ currency: budgets.currency }).from(budgets),
+  );
+  return [...new Set([...(await currenciesInUse(db)), ...named.map(({ currency }) => currency)])];
+}
