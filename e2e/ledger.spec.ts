@@ -49,6 +49,28 @@ test('on a small phone the first customers show without scrolling', async ({ app
   await expect(app.row(/^Station Road Bakery/)).toBeInViewport({ ratio: 0.5 });
 });
 
+test('on a small phone one customer’s advance does not hide another’s debt', async ({ app }) => {
+  await app.page.setViewportSize({ width: 320, height: 568 });
+  await app.start({}, async (db) => {
+    await addAccount(db, { name: 'Rahim' }, sale(700_00), payment(300_00));
+    await addAccount(db, { name: 'Mina' }, sale(100_00), payment(150_00));
+  });
+  await app.go('ledger');
+  for (const figure of ['$800.00', '$450.00', '$350.00', '$400.00', '$50.00'])
+    await expect(app.text(figure)).toBeInViewport({ ratio: 1 });
+  await expect(app.row(/^Rahim/)).toBeInViewport({ ratio: 1 });
+});
+
+test('the full amount stays in sight in the room that a keyboard leaves', async ({ app }) => {
+  await app.start({}, (db) => addAccount(db, { name: 'Rahim' }, sale(400_00)));
+  await app.go('ledger');
+  await app.row(/^Rahim/).click();
+  await app.tap('ledger.payment');
+  await app.page.setViewportSize({ width: 360, height: 330 });
+  await app.field('ledger.description').scrollIntoViewIfNeeded();
+  await expect(app.button('ledger.fullAmount', { amount: '$400.00' })).toBeInViewport({ ratio: 1 });
+});
+
 test('a sale is a recent customer, "Credit sale", digits and Save; a double tap saves it once', async ({
   app,
 }) => {

@@ -54,7 +54,7 @@ function CustomerSheet({ value, onChange, currency, onAdd, onClose }: Props & { 
   return (
     <Sheet title={t('ledger.chooseCustomer')} onClose={onClose} list>
       <Stack style={styles.search}>
-        <SearchField label={t('ledger.search')} value={search} onChange={setSearch} />
+        <SearchField autoFocus label={t('ledger.search')} value={search} onChange={setSearch} />
       </Stack>
       <List
         rows={rows}

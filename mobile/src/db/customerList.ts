@@ -103,6 +103,7 @@ export interface ListedCustomer {
   balance: number;
   archived: boolean;
   overdue: number;
+  remindedAt: number | null;
   lastPayment: Payment | null;
   /** Read only for the list that is sorted by it. */
   oldestDue: Day | null;
@@ -120,7 +121,7 @@ export interface CustomerCursor {
 const PAGE_SIZE = 30;
 
 function selectCustomers(db: Db, query: CustomerQuery, after: CustomerCursor | null, limit: number) {
-  const { seq, id, name, phone, currency, balance } = customers;
+  const { seq, id, name, phone, currency, balance, remindedAt } = customers;
   const key = SORT_KEYS[query.sort ?? 'due'];
   const position = sql`${key}, customers.fold, customers.seq`;
   const isAfter = after ? sql`(${position}) > (${after.key}, ${after.fold}, ${after.seq})` : undefined;
@@ -133,6 +134,7 @@ function selectCustomers(db: Db, query: CustomerQuery, after: CustomerCursor | n
       phone,
       currency,
       balance,
+      remindedAt,
       ...standingColumns(query.today),
       oldestDue: query.sort === 'oldest' ? oldestDue : sql<null>`NULL`,
       inBand: query.band === undefined ? sql<null>`NULL` : dueInBand(query.band, query.today),
@@ -172,13 +174,13 @@ export async function pageCustomers(
   };
 }
 
-/** Everyone that the query lists, highest due first. */
-export async function listCustomerIds(db: Db, query: CustomerQuery): Promise<string[]> {
+/** Everyone that the query lists, least recently reminded first, so that a broken-off round carries on. */
+export async function listReminderTurns(db: Db, query: CustomerQuery): Promise<string[]> {
   const rows = await db
     .select({ id: customers.id })
     .from(customers)
     .where(matches(query))
-    .orderBy(customers.currency, desc(customers.balance), customers.fold);
+    .orderBy(customers.remindedAt, customers.currency, desc(customers.balance), customers.fold);
   return rows.map(({ id }) => id);
 }
 

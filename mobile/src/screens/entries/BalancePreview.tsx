@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Line } from '../../components/Layout';
@@ -11,10 +12,12 @@ interface Props {
   customer: CustomerAccount;
   /** What saving would add to the balance; null while no amount is typed. */
   change: number | null;
+  /** Stands where the balance after will be. */
+  children?: ReactNode;
 }
 
 /** The balance before and after saving, and what the shopkeeper should know first. It never stops a save. */
-export function BalancePreview({ customer: { balance, currency, creditLimit }, change }: Props) {
+export function BalancePreview({ customer: { balance, currency, creditLimit }, change, children }: Props) {
   const locale = useLocale();
   const { t, money } = locale;
   const after = balance + (change ?? 0);
@@ -33,6 +36,7 @@ export function BalancePreview({ customer: { balance, currency, creditLimit }, c
           </Text>
           <Text>{balanceText(locale, balance, currency)}</Text>
         </View>
+        {children}
         {change !== null && (
           <>
             <Icon name="next" tone="inkSoft" />

@@ -28,10 +28,8 @@ import { StoredEntryActions } from './StoredEntryActions';
 
 export function EntryFormScreen({ route: { params = {} } }: ScreenProps<'EntryForm'>) {
   const stored = useRecord('ledgerEntries', params.id);
-  // The offer of the last customer's receipt must not cover the next one's form.
-  useEffect(() => {
-    if (params.customerId) hideToast();
-  }, [params.customerId]);
+  // The offer of the last receipt must not cover this form, nor outlive a correction of its entry.
+  useEffect(hideToast, []);
   return stored === undefined ? null : <EntryForm stored={stored} preset={params} />;
 }
 
@@ -88,7 +86,8 @@ function EntryForm({ stored, preset }: Props) {
 
   async function save() {
     const { name, openReceipt } = await store();
-    if (!stored)
+    // A moved entry vanishes from the page beneath, so it too says where it went.
+    if (stored?.customerId !== values.customerId)
       showToast(t('ledger.saved', { name }), {
         action: { label: t('ledger.receipt'), onPress: openReceipt },
       });
@@ -100,8 +99,18 @@ function EntryForm({ stored, preset }: Props) {
     form.set({ customerId });
   }
 
+  const offersAll = values.kind === 'payment' && !stored && !values.amount && owed > 0 && owed <= MAX_AMOUNT;
   const preview = customer && (
-    <BalancePreview customer={customer} change={effect === null ? null : effect - replaced} />
+    <BalancePreview customer={customer} change={effect === null ? null : effect - replaced}>
+      {offersAll && (
+        <Button
+          grow
+          look="secondary"
+          label={t('ledger.fullAmount', { amount: money(owed, currency) })}
+          onPress={() => form.set({ amount: amountText(owed) })}
+        />
+      )}
+    </BalancePreview>
   );
   return (
     <FormScreen
@@ -120,14 +129,6 @@ function EntryForm({ stored, preset }: Props) {
         />
       )}
       <KindSegments opening={values.mark === 'opening'} {...form.field('kind')} />
-      {values.kind === 'payment' && !stored && owed > 0 && owed <= MAX_AMOUNT && (
-        <Button
-          look="secondary"
-          icon="wallet"
-          label={t('ledger.fullAmount', { amount: money(owed, currency) })}
-          onPress={() => form.set({ amount: amountText(owed) })}
-        />
-      )}
       <AmountCard
         {...form.field('amount')}
         currency={currency}

@@ -96,6 +96,20 @@ test('an edited entry is marked and shows what it was; it moves only within its 
   await shows('customer-balance', 'Settled');
 });
 
+test('after a sale is moved, the receipt on offer is for the right customer', async () => {
+  await openCustomer({});
+  await tap('Credit sale');
+  await type('Amount', '500');
+  await tap('Save');
+  await tap(/^Credit sale, Today/);
+  await tap('Customer, Rahim');
+  await tap('Mina, Settled');
+  await tap('Save');
+  await see('Saved for Mina');
+  await tap('Send receipt');
+  expect(await screen.findByLabelText('Message')).toHaveDisplayValue(/Mina[^]*balance due is \$500\.00/);
+});
+
 test('deleting an entry asks, then offers Undo', async () => {
   await openCustomer({}, { ...sale(500_00), description: 'Rice' });
   await tap(/^Rice/);

@@ -4,7 +4,7 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { List } from '../../components/List';
 import {
-  listCustomerIds,
+  listReminderTurns,
   pageCustomers,
   type CustomerQuery,
   type ListedCustomer,
@@ -32,7 +32,7 @@ export function CustomerList({ query, header, empty }: Props) {
   }, [shown.search, shown.filter, shown.sort]);
 
   async function remindAll() {
-    navigation.navigate('ReminderRound', { customerIds: await readBook(listCustomerIds, shown) });
+    navigation.navigate('ReminderRound', { customerIds: await readBook(listReminderTurns, shown) });
   }
   const reminder = shown.filter === 'overdue' && !!rows?.length && (
     <Button
@@ -49,7 +49,13 @@ export function CustomerList({ query, header, empty }: Props) {
       ref={list}
       rows={rows}
       keyOf={({ id }) => id}
-      renderRow={(customer) => <CustomerRow customer={customer} withPhone={!!shown.search} />}
+      renderRow={(customer) => (
+        <CustomerRow
+          customer={customer}
+          withPhone={!!shown.search}
+          withReminder={shown.filter === 'overdue'}
+        />
+      )}
       onEndReached={loadMore}
       empty={empty(!!shown.search)}
       header={

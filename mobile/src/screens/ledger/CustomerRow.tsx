@@ -9,7 +9,7 @@ import { useLocale, type Locale } from '../../i18n';
 import { joinFacts } from '../../i18n/facts';
 import { balanceText } from '../../i18n/ledger';
 import { nearDay } from '../../i18n/nearDay';
-import type { Day } from '../../lib/days';
+import { dayOf, type Day } from '../../lib/days';
 import { useToday } from '../../stores/today';
 import { space } from '../../theme';
 
@@ -22,28 +22,37 @@ function lastPaid(locale: Locale, { lastPayment, currency }: ListedCustomer, tod
   });
 }
 
-/** `withPhone` tells namesakes apart in a search. */
-export function CustomerRow({ customer, withPhone }: { customer: ListedCustomer; withPhone: boolean }) {
+interface Props {
+  customer: ListedCustomer;
+  /** Tells namesakes apart in a search. */
+  withPhone: boolean;
+  withReminder: boolean;
+}
+
+export function CustomerRow({ customer, withPhone, withReminder }: Props) {
   const locale = useLocale();
   const { t, money } = locale;
   const navigation = useNavigation();
   const today = useToday();
-  const { id, name, phone, currency, balance, oldestDue, inBand } = customer;
+  const { id, name, phone, currency, balance, oldestDue, inBand, remindedAt } = customer;
 
   const standing = balanceText(locale, balance, currency);
   const overdue =
     customer.overdue > 0 && t('ledger.amountOverdue', { amount: money(customer.overdue, currency) });
-  const details = joinFacts(locale, [
+  const facts = joinFacts(locale, [
     customer.archived && t('ledger.archived'),
     withPhone && phone && locale.phone(phone),
     oldestDue && t('ledger.dueSince', { day: locale.day(oldestDue) }),
     inBand && t('ledger.amountInBand', { amount: money(inBand, currency) }),
-    lastPaid(locale, customer, today),
+    withReminder &&
+      remindedAt &&
+      t('ledger.lastReminded', { day: nearDay(locale, dayOf(remindedAt), today) }),
   ]);
+  const details = [facts, lastPaid(locale, customer, today)].filter(Boolean);
 
   return (
     <Touch
-      label={[name, standing, overdue, details].filter(Boolean).join(', ')}
+      label={[name, standing, overdue, ...details].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('CustomerDetail', { id })}
       style={[useCardStyles().card, styles.card]}
     >
@@ -64,9 +73,11 @@ export function CustomerRow({ customer, withPhone }: { customer: ListedCustomer;
           {overdue}
         </Text>
       )}
-      <Text variant="caption" tone="inkSoft">
-        {details}
-      </Text>
+      {details.map((line, index) => (
+        <Text key={index} variant="caption" tone="inkSoft">
+          {line}
+        </Text>
+      ))}
     </Touch>
   );
 }

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } fro
 import { Amount } from '../../components/Amount';
 import { useCardStyles } from '../../components/Card';
 import { Icon } from '../../components/Icon';
-import { Line } from '../../components/Layout';
+import { Divider, Line } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touch } from '../../components/Touch';
 import type { Dues } from '../../db/dues';
@@ -12,14 +12,16 @@ import { outstanding } from '../../lib/dues';
 import { size, space } from '../../theme';
 import { allTimeFigures, splitFigures, type NamedFigure } from './figures';
 
-const SPLIT_FROM_HEIGHT = 600;
+/** On a shorter screen the outstanding amount is set small, to keep the room for customers. */
+const LARGE_FROM_HEIGHT = 660;
 
 function Cells({ figures, currency }: { figures: NamedFigure[]; currency: string }) {
   const { t } = useLocale();
+  const minWidth = `${Math.floor(100 / figures.length)}%` as const;
   return (
-    <Line wrap gap="lg" style={styles.cells}>
+    <Line wrap gap="none" style={styles.cells}>
       {figures.map(([label, value]) => (
-        <View key={label} style={styles.cell}>
+        <View key={label} style={[styles.cell, { minWidth }]}>
           <Text variant="caption" tone="inkSoft">
             {t(label)}
           </Text>
@@ -36,9 +38,9 @@ function TotalsCard({ dues, style }: { dues: Dues; style?: ViewStyle }) {
   const { currency, allTime } = dues;
   const title = t('ledger.outstandingIn', { currency });
   const totals = allTimeFigures(allTime);
-  // With no advances, all that is outstanding is to collect. A short phone keeps the room for customers.
-  const tall = useWindowDimensions().height >= SPLIT_FROM_HEIGHT;
-  const split = dues.advances > 0 && tall ? splitFigures(dues) : [];
+  const large = useWindowDimensions().height >= LARGE_FROM_HEIGHT;
+  // With no advances, all that is outstanding is to collect.
+  const split = dues.advances > 0 ? splitFigures(dues) : [];
   const spoken = [...totals, ...split].map(([label, value]) => `${t(label)} ${money(value, currency)}`);
   return (
     <Touch
@@ -48,16 +50,24 @@ function TotalsCard({ dues, style }: { dues: Dues; style?: ViewStyle }) {
     >
       <View>
         <Line gap="xs">
-          <Text variant="label" tone="inkSoft" style={styles.headline}>
-            {title}
-          </Text>
-          <Icon name="budget" tone="actionInk" />
+          <Line spread wrap style={styles.headline}>
+            <Text variant="label" tone="inkSoft">
+              {title}
+            </Text>
+            {!large && <Amount value={outstanding(allTime)} currency={currency} variant="heading" />}
+          </Line>
+          {large && <Icon name="budget" tone="actionInk" />}
           <Icon name="next" tone="actionInk" />
         </Line>
-        <Amount value={outstanding(allTime)} currency={currency} variant="balance" />
+        {large && <Amount value={outstanding(allTime)} currency={currency} variant="balance" />}
       </View>
       <Cells figures={totals} currency={currency} />
-      {split.length > 0 && <Cells figures={split} currency={currency} />}
+      {split.length > 0 && (
+        <>
+          <Divider />
+          <Cells figures={split} currency={currency} />
+        </>
+      )}
     </Touch>
   );
 }
@@ -81,10 +91,10 @@ export function TotalsCards({ dues }: { dues: Dues[] }) {
 }
 
 const styles = StyleSheet.create({
-  card: { justifyContent: 'flex-start', gap: space.sm, paddingVertical: space.md },
-  headline: { flex: 1 },
+  card: { justifyContent: 'flex-start', gap: space.xs, paddingVertical: space.md },
+  headline: { flex: 1, rowGap: 0 },
   cells: { rowGap: space.xs, alignItems: 'flex-end' },
-  cell: { maxWidth: '100%' },
+  cell: { maxWidth: '100%', paddingEnd: space.sm },
   slider: { marginHorizontal: -space.lg },
   slides: { gap: space.sm, paddingHorizontal: space.lg },
 });

@@ -98,3 +98,14 @@ test('the overdue are reminded in turn, and one customer’s text never goes to 
   ]);
   expect(await reminded()).toEqual(['First', 'Third']);
 });
+
+test('a round that was broken off carries on with those not yet reminded', async () => {
+  await openLedger('First', 'Second');
+  for (const label of ['Filter and sort', 'Overdue', 'Remind all in turn', 'SMS']) await tap(label);
+  await see('Customer 2 of 2');
+  await tap('Back');
+  expect(await screen.findByLabelText(/^First, .*Last reminded: Today/)).toBeOnTheScreen();
+  await tap('Remind all in turn');
+  await see('Customer 1 of 2');
+  expect(message()).toMatch(/Second/);
+});
