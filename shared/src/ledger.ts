@@ -4,22 +4,22 @@ import {
   currencySchema,
   daySchema,
   idSchema,
-  MAX_LENGTH,
   nameSchema,
   noteSchema,
   recordFields,
   softDeletedFields,
+  textSchema,
   timestampSchema,
 } from './values';
 
 export const customerSchema = z.object({
   ...softDeletedFields,
   name: nameSchema,
-  phone: z.string().max(MAX_LENGTH.phone).nullable(),
+  phone: textSchema('phone').nullable(),
   note: noteSchema.nullable(),
   currency: currencySchema,
   /** The language of this customer's reminders and statements; null follows the app. */
-  language: z.string().max(MAX_LENGTH.code).nullable(),
+  language: textSchema('code').nullable(),
   creditLimit: amountSchema.nullable(),
   archived: z.boolean(),
   remindedAt: timestampSchema.nullable(),

@@ -1,12 +1,12 @@
 import { z } from 'zod';
-import { currencySchema, MAX_LENGTH } from './values';
+import { currencySchema, textSchema } from './values';
 
 /** `language` writes dates the way that the language and region do. */
 export const DATE_FORMATS = ['language', 'dd/MM/yyyy', 'MM/dd/yyyy', 'yyyy-MM-dd', 'dd.MM.yyyy'] as const;
 
 /** The settings that belong to a book, and so travel with its backup. */
 export const settingsSchema = z.object({
-  language: z.string().min(2).max(MAX_LENGTH.code),
+  language: textSchema('code').min(2),
   /** ISO 3166 code. Decides number marks and the week's first day, and completes local phone numbers. */
   country: z
     .string()
@@ -19,8 +19,8 @@ export const settingsSchema = z.object({
   /** 0 is Sunday; null follows the country. */
   weekStart: z.int().min(0).max(6).nullable(),
   theme: z.enum(['system', 'light', 'dark']),
-  businessName: z.string().max(MAX_LENGTH.name),
-  businessPhone: z.string().max(MAX_LENGTH.phone),
-  businessAddress: z.string().max(MAX_LENGTH.address),
+  businessName: textSchema('name'),
+  businessPhone: textSchema('phone'),
+  businessAddress: textSchema('address'),
 });
 export type Settings = z.infer<typeof settingsSchema>;

@@ -4,20 +4,20 @@ import {
   currencySchema,
   daySchema,
   idSchema,
-  MAX_LENGTH,
   MAX_QUANTITY,
   nameSchema,
   noteSchema,
   quantitySchema,
   recordFields,
   softDeletedFields,
+  textSchema,
 } from './values';
 
 export const productSchema = z.object({
   ...softDeletedFields,
   name: nameSchema,
-  sku: z.string().max(MAX_LENGTH.code).nullable(),
-  unit: z.string().max(MAX_LENGTH.code),
+  sku: textSchema('code').nullable(),
+  unit: textSchema('code'),
   price: amountSchema.nullable(),
   currency: currencySchema,
   /** The starting quantity. What is in stock is this plus the product's moves. */

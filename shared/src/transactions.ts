@@ -4,10 +4,10 @@ import {
   currencySchema,
   daySchema,
   idSchema,
-  MAX_LENGTH,
   noteSchema,
   recordFields,
   softDeletedFields,
+  textSchema,
 } from './values';
 
 export const transactionTypeSchema = z.enum(['income', 'expense']);
@@ -34,7 +34,7 @@ export const STARTING_CATEGORIES = {
 
 export const categorySchema = z.object({
   ...recordFields,
-  name: z.string().min(1).max(MAX_LENGTH.category),
+  name: textSchema('category').min(1),
   kind: transactionTypeSchema,
   /** Set on a starting category, whose shown name follows the language until it is renamed. */
   preset: z.enum([...STARTING_CATEGORIES.expense, ...STARTING_CATEGORIES.income]).nullable(),

@@ -5,6 +5,8 @@ const KNOWN_CAUSES: [RegExp, Refusal][] = [
   [/disk is full|SQLITE_FULL|quota|no space/i, new Refusal('error.diskFull')],
   [/NoModificationAllowedError|Access Handle/i, new Refusal('error.otherTab')],
   [/malformed|not a database/i, new Refusal('error.bookDamaged')],
+  // A form left open through a restore can point to a record that went with the replaced book.
+  [/FOREIGN KEY constraint/, new Refusal('error.recordGone')],
   [new RegExp(EXACT_TOTAL), new Refusal('error.totalTooLarge')],
 ];
 

@@ -17,17 +17,21 @@ export interface LastImport {
   kind: ImportKind;
   fileName: string;
   count: number;
+  finishedAt: number;
   firstId: string;
   lastId: string;
   categoryIds: string[];
   projectIds: string[];
 }
 
+/** With the `seq` of its first and last records, which a restore may have changed. */
+type StoredImport = LastImport & { from: number; to: number };
+
 export const rememberImport = (db: Db, lastImport: LastImport | null): Promise<void> =>
   writeDeviceValues(db, { lastImport });
 
 /** Null when there is none, or when the book no longer holds the records that mark it. */
-export async function undoableImport(db: Db): Promise<(LastImport & { from: number; to: number }) | null> {
+export async function undoableImport(db: Db): Promise<StoredImport | null> {
   const { lastImport } = await readDeviceValues<{ lastImport: LastImport | null }>(db);
   if (!lastImport) return null;
   const { table } = RECORD_TYPES[lastImport.kind];
@@ -43,16 +47,17 @@ export async function undoableImport(db: Db): Promise<(LastImport & { from: numb
 
 const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
 
-async function removeTransactions(db: Db, from: number, to: number): Promise<void> {
+async function removeTransactions(db: Db, { from, to }: StoredImport): Promise<void> {
   const imported = and(between(transactions.seq, from, to), isLive(transactions));
   const ids = idsOf(await db.select({ id: transactions.id }).from(transactions).where(imported));
   await setDeleted(db, 'transactions', ids, true);
 }
 
-/** A customer who has had a sale or a payment since stays, with the opening due. */
-async function removeCustomers(db: Db, from: number, to: number): Promise<void> {
+/** A customer stays, with the opening due, if any entry of theirs has been made or corrected since. */
+async function removeCustomers(db: Db, { from, to, finishedAt }: StoredImport): Promise<void> {
   const untouched = sql`NOT EXISTS (SELECT 1 FROM ledger_entries AS entry
-    WHERE entry.customerId = customers.id AND entry.deleted = 0 AND entry.mark IS NOT 'opening')`;
+    WHERE entry.customerId = customers.id AND entry.deleted = 0
+      AND (entry.mark IS NOT 'opening' OR entry.updatedAt > ${finishedAt}))`;
   const imported = and(between(customers.seq, from, to), isLive(customers), untouched);
   const ids = idsOf(await db.select({ id: customers.id }).from(customers).where(imported));
   const theirs = and(isAmong(ledgerEntries.customerId, ids), isLive(ledgerEntries));
@@ -65,7 +70,7 @@ async function removeCustomers(db: Db, from: number, to: number): Promise<void> 
 export async function undoImport(db: Db): Promise<void> {
   const last = await undoableImport(db);
   if (!last) throw new Refusal('error.recordGone');
-  await (last.kind === 'customers' ? removeCustomers : removeTransactions)(db, last.from, last.to);
+  await (last.kind === 'customers' ? removeCustomers : removeTransactions)(db, last);
   for (const id of last.categoryIds) {
     const use = await categoryUse(db, id);
     if (use.transactions + use.budgets === 0) await deleteCategory(db, id);

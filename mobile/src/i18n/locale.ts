@@ -52,8 +52,8 @@ export interface Locale {
   moment: (timestamp: number) => string;
   /** The order in which the date format setting writes a date's parts. */
   dateOrder: 'dmy' | 'mdy' | 'ymd';
-  /** January first. `inDates` is the form that follows a day's number: Russian "марта". */
-  monthNames: { long: string[]; short: string[]; inDates: string[] };
+  /** January first. The forms `inDates` follow a day's number: Russian "марта". */
+  monthNames: { long: string[]; short: string[]; inDates: string[]; shortInDates: string[] };
   /** Sunday first. */
   weekdayNames: { long: string[]; short: string[]; narrow: string[] };
   /** 0 is Sunday. */

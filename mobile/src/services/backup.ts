@@ -5,6 +5,7 @@ import { noteInStep, readBackupState, writeBackupState } from '../db/backupState
 import type { Book } from '../db/book';
 import { readSettings } from '../db/settings';
 import { listDeletions, purgeDeletions } from '../db/snapshot/purge';
+import { checkSize, withinLimit } from '../db/snapshot/size';
 import { writeSnapshot } from '../db/snapshot/write';
 import { now } from '../lib/clock';
 import { gzip } from '../lib/gzip';
@@ -28,12 +29,15 @@ export const isOverdue = (lastBackupAt: number): boolean => now() - lastBackupAt
 /** The book as a backup file, and the deletions that this file holds. */
 export async function packBook(book: OpenBook, progress: Progress) {
   const parts: Uint8Array[] = [];
+  const take = withinLimit((part) => parts.push(part));
   // Packing is the slow step, so it waits until the book is free for saves again.
   const { header, deletions } = await book.write(async (db) => ({
-    header: await writeSnapshot(db, (part) => parts.push(strToU8(part))),
+    header: await writeSnapshot(db, (part) => take(strToU8(part))),
     deletions: await listDeletions(db),
   }));
-  return { bytes: await gzip(parts, progress), header, deletions };
+  const bytes = await gzip(parts, progress);
+  checkSize(bytes.length, 'compressed');
+  return { bytes, header, deletions };
 }
 
 /** Finds what the cloud holds. A backup that this device neither wrote nor restored suspends automatic backup. */

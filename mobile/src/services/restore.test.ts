@@ -1,3 +1,4 @@
+import { API_LIMITS, MAX_LENGTH } from '@ledger/shared';
 import { getTableName, sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
@@ -9,6 +10,8 @@ import { addEveryRecord, contentsOf } from '../../testing/everyRecord';
 import { connect, startedBook, wrongTotals } from '../../testing/sqlite';
 import { readBackupState } from '../db/backupState';
 import { openBook } from '../db/book';
+import { listCategories } from '../db/categories';
+import { causeOf } from '../db/failures';
 import { ROLLUPS } from '../db/migrations';
 import { addRecord, insertRecords, newRecord, RECORD_TYPES } from '../db/records';
 import { readDeviceValues, writeDeviceValues } from '../db/settings';
@@ -87,6 +90,14 @@ describe('restoring', () => {
     await fc.assert(property, { seed: 7, numRuns: 25 });
   });
 
+  it('takes a book whose longest note was cut in the middle of an emoji', async () => {
+    const start = 'x'.repeat(MAX_LENGTH.note - 1);
+    const from = await startedBook();
+    await from.write(addRecord, 'transactions', transactionDraft({ note: start + '🍚'[0] }));
+    const to = await copy(from, await startedBook());
+    expect((await contentsOf(to)).transactions).toMatchObject([{ note: `${start}\ufffd` }]);
+  });
+
   it('keeps the order of a long book, whatever its ids, and reports progress up to the end', async () => {
     const from = await startedBook();
     const records = Array.from({ length: 4321 }, (_, index) =>
@@ -138,6 +149,30 @@ describe('undoing a restore', () => {
     await undo(book);
     expect(await contentsOf(book)).toEqual(after);
   });
+});
+
+it.each(['compressedBytes', 'unpackedBytes'])(
+  'a book past the limit on %s gives no backup that would be refused, and a restore over it can be undone',
+  async (limit) => {
+    const book = await fullBook();
+    const before = await contentsOf(book);
+    await copy(await startedBook(), book);
+    const limits = { ...API_LIMITS };
+    onTestFinished(() => void Object.assign(API_LIMITS, limits));
+    Object.assign(API_LIMITS, { [limit]: 500 });
+
+    await undo(book);
+    expect(await contentsOf(book)).toEqual(before);
+    await expect(packBook(book, unwatched)).rejects.toThrow('backup.tooLarge');
+  },
+);
+
+it('a save that points to a record of the replaced book says that the record is gone', async () => {
+  const book = await fullBook();
+  const [category] = await book.read(listCategories);
+  await copy(await startedBook(), book);
+  const saving = book.write(addRecord, 'transactions', transactionDraft({ categoryId: category.id }));
+  expect((await saving.catch(causeOf)).key).toBe('error.recordGone');
 });
 
 it('wiping leaves no trace of the book, or of the kept one, in the file', async () => {

@@ -1,5 +1,5 @@
 import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
-import { API_LIMITS, SCHEMA_VERSION, snapshotSchema } from '@ledger/shared';
+import { SCHEMA_VERSION, snapshotSchema } from '@ledger/shared';
 import { joinBytes } from '../../lib/gzip';
 import { Refusal } from '../../lib/refusal';
 
@@ -18,7 +18,6 @@ export function documentParser() {
   const outline: string[] = [];
   const recordLines: unknown[][] = [];
   let unfinished: Uint8Array[] = [];
-  let size = 0;
 
   function endLine(): void {
     const line = utf8toStringLoose(joinBytes(unfinished));
@@ -32,8 +31,6 @@ export function documentParser() {
   }
 
   function take(piece: Uint8Array): void {
-    size += piece.length;
-    if (size > API_LIMITS.unpackedBytes) throw new Refusal('backup.tooLarge');
     let start = 0;
     for (let end; (end = piece.indexOf(NEWLINE, start)) >= 0; start = end + 1) {
       unfinished.push(piece.subarray(start, end));

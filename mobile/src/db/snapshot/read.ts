@@ -1,4 +1,4 @@
-import { API_LIMITS, isLiveRecord, settingsSchema, type Settings, type SnapshotHeader } from '@ledger/shared';
+import { isLiveRecord, settingsSchema, type Settings, type SnapshotHeader } from '@ledger/shared';
 import { strToU8 } from 'fflate';
 import { z } from 'zod';
 import { gunzip, isGzip } from '../../lib/gzip';
@@ -7,6 +7,7 @@ import { Refusal } from '../../lib/refusal';
 import { RECORD_TYPES, type RecordKind } from '../records';
 import { documentParser } from './document';
 import { COUNTED_KINDS, KINDS, type BookSummary, type Reference } from './kinds';
+import { checkSize, withinLimit } from './size';
 
 type Row = { id: string } & Record<string, unknown>;
 
@@ -66,11 +67,11 @@ async function readSnapshot(
 /** Reads a backup from the cloud or a file, or refuses it whole. */
 export async function unpackSnapshot(bytes: Uint8Array, references: Reference[], progress: Progress) {
   if (!isGzip(bytes)) throw new Refusal('backup.notABackup');
-  if (bytes.length > API_LIMITS.compressedBytes) throw new Refusal('backup.tooLarge');
-  return readSnapshot((take, step) => gunzip(bytes, take, step), references, progress);
+  checkSize(bytes.length, 'compressed');
+  return readSnapshot((take, step) => gunzip(bytes, withinLimit(take), step), references, progress);
 }
 
-/** Reads a snapshot that was kept without compression. */
+/** Reads a snapshot that was kept without compression. No size limit applies: an undo must always work. */
 export function snapshotOfParts(parts: string[], references: Reference[], progress: Progress) {
   async function feed(take: (piece: Uint8Array) => void, step: Progress) {
     for (const [index, part] of parts.entries()) {

@@ -32,6 +32,8 @@ const LEAP_YEAR = 2000;
 const YEAR = /^\d{4}$/;
 const DATE = /^(\d{1,2})(?:st|nd|rd|th|er|o|ই|শে|লা|রা|ঠা)?$/;
 const LINKING_WORD = / (?:of|de|del)(?= )/g;
+/** "Year", as Vietnamese writes it before the figures and Russian after them. */
+const YEAR_WORD = / nam( \d{4})|(\d{4}) (?:г|года?)$/;
 
 function isLikelyYear(text: string, today: Day): boolean {
   const ahead = Number(text) - yearOf(today);
@@ -69,7 +71,8 @@ function readFigures(text: string, { today, dateOrder }: DateWords): Dates | nul
 export function findMonth(text: string, { months }: DateWords): { month: number; numbers: string[] } | null {
   const padded = ` ${dateKey(text)
     .replace(/(\D)[-/](?=\d)|(\d)[-/](?=\D)/g, '$1$2 ')
-    .replace(LINKING_WORD, '')} `;
+    .replace(LINKING_WORD, '')
+    .replace(YEAR_WORD, '$1$2')} `;
   for (const [name, month] of months) {
     if (!padded.includes(` ${name} `)) continue;
     const numbers = padded.replace(` ${name} `, ' ').split(' ').filter(Boolean);

@@ -1,14 +1,17 @@
 import { API_LIMITS } from '@ledger/shared';
 import { screen, waitFor } from '@testing-library/react-native';
 import { see, startApp, tap } from '../../../testing/app';
+import { transactionDraft } from '../../../testing/drafts';
 import { addEveryRecord, contentsOf } from '../../../testing/everyRecord';
 import { credentialFor } from '../../../testing/memoryBackend';
 import { backend } from '../../api';
 import { writeBackupState } from '../../db/backupState';
+import { addRecord } from '../../db/records';
 import { setCrashUser } from '../../platform/crashes';
 import { clearCachedFiles } from '../../platform/files';
 import { askForCredential } from '../../platform/signIn';
 import { clearToken, readToken, saveToken } from '../../platform/token';
+import { writeBook } from '../../stores/book';
 import { jobStore } from '../../stores/job';
 
 jest.mock('../../api', () => ({ backend: require('../../../testing/memoryBackend').createMemoryBackend() }));
@@ -71,6 +74,24 @@ it('a backup that is days old is shown as out of date', async () => {
   await tap('Back up now');
   await see('Your book is backed up');
   await waitFor(() => expect(screen.queryByText(/out of date/)).toBeNull());
+});
+
+it('a record made while a restore is downloading is not replaced unasked', async () => {
+  const book = await openSignedIn(async () => undefined);
+  await tap('Back up now');
+  await see('Your book is backed up');
+  const { getBackup } = backend;
+  jest.spyOn(backend, 'getBackup').mockImplementationOnce(async (token) => {
+    await writeBook(addRecord, 'transactions', transactionDraft());
+    return getBackup(token);
+  });
+  await tap('Restore');
+  await see('Book on this phone');
+  await tap('Restore');
+  await see('1 record');
+  await tap('Cancel');
+  await idle();
+  expect((await contentsOf(book)).transactions).toHaveLength(1);
 });
 
 it('a token left by an earlier install is not used', async () => {

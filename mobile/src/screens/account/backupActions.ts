@@ -1,8 +1,10 @@
-import { API_LIMITS, SCHEMA_VERSION, type BackupInfo, type Session } from '@ledger/shared';
+import { SCHEMA_VERSION, type BackupInfo, type Session } from '@ledger/shared';
+import { summarizeBook } from '../../db/snapshot/kinds';
+import { checkSize } from '../../db/snapshot/size';
 import { currentLocale, type MessageKey } from '../../i18n';
 import { today } from '../../lib/clock';
 import { safeFileName } from '../../lib/fileName';
-import { stepOf, type Progress } from '../../lib/progress';
+import type { Progress } from '../../lib/progress';
 import { Refusal } from '../../lib/refusal';
 import { pickFile, saveFile, shareFile, type OutgoingFile } from '../../platform/files';
 import { backUp, inspectCloud, packBook } from '../../services/backup';
@@ -25,8 +27,8 @@ export async function backUpNow(): Promise<void> {
   if (done) say('backup.done');
 }
 
-async function replaceBook(work: (progress: Progress) => Promise<void>): Promise<void> {
-  await withProgress('restore.working', work);
+async function replaceBook(replacement: Replacement): Promise<void> {
+  await withProgress('restore.working', (progress) => restore(appBook, replacement, progress));
   await reloadSettings();
   say('restore.done');
 }
@@ -34,12 +36,15 @@ async function replaceBook(work: (progress: Progress) => Promise<void>): Promise
 /** Asks before the download, which on a slow line is the long part. */
 async function restoreStored(session: Session, stored: BackupInfo): Promise<void> {
   if (stored.schemaVersion > SCHEMA_VERSION) throw new Refusal('backup.newer');
-  if (!(await askToRestore('backup.cloud', summaryOf(stored)))) return;
-  await replaceBook(async (progress) => {
-    const replacement = await fromCloud(cloudOf(session), stepOf(progress, 0, 0.6));
-    if (replacement.stored?.etag !== stored.etag) throw new Refusal('backup.changedMeanwhile');
-    await restore(appBook, replacement, stepOf(progress, 0.6, 1));
-  });
+  const ask = () => askToRestore('backup.cloud', summaryOf(stored));
+  const shown = await appBook.read(summarizeBook);
+  if (!(await ask())) return;
+  const replacement = await withProgress('restore.working', (step) => fromCloud(cloudOf(session), step));
+  if (replacement.stored?.etag !== stored.etag) throw new Refusal('backup.changedMeanwhile');
+  // The app stays usable during the download, and the answer did not cover what was recorded in that time.
+  const { at, records } = await appBook.read(summarizeBook);
+  if ((at !== shown.at || records !== shown.records) && !(await ask())) return;
+  await replaceBook(replacement);
 }
 
 export async function restoreFromCloud(): Promise<void> {
@@ -62,13 +67,13 @@ export async function signInAndOfferRestore(): Promise<boolean> {
 async function restoreLocal(source: MessageKey, read: (progress: Progress) => Promise<Replacement>) {
   const replacement = await withProgress('restore.checking', read);
   if (!(await askToRestore(source, replacement.snapshot.summary))) return;
-  await replaceBook((progress) => restore(appBook, replacement, progress));
+  await replaceBook(replacement);
 }
 
 export async function restoreFromFile(): Promise<void> {
   const file = await pickFile();
   if (!file) return;
-  if (file.size > API_LIMITS.compressedBytes) throw new Refusal('backup.tooLarge');
+  checkSize(file.size, 'compressed');
   await restoreLocal('backup.file', async (progress) => fromFile(appBook, await file.bytes(), progress));
 }
 

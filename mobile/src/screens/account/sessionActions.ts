@@ -78,9 +78,9 @@ async function offerWipe(): Promise<void> {
   if (!agreed) return;
   try {
     await withProgress('account.wiping', () => wipe(appBook));
-    await clearCachedFiles();
   } finally {
-    await reloadSettings();
+    // Also when the wipe's last step, rewriting the file, has failed for want of space.
+    await Promise.all([clearCachedFiles(), reloadSettings()]);
   }
 }
 

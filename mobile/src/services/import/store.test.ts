@@ -1,5 +1,5 @@
 import { STARTING_CATEGORIES } from '@ledger/shared';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { exportedCsv, importCsv, openCsv } from '../../../testing/csv';
 import { entryDraft, transactionDraft } from '../../../testing/drafts';
 import { localeSettings } from '../../../testing/locales';
@@ -163,6 +163,17 @@ describe('customers', () => {
     expect(textOf(await exportedCsv(source, 'business'))).toMatch(
       /রহিম,Opening due,1500\.50,USD.*Ana,Opening advance,-20\.00,USD/s,
     );
+  });
+
+  test('whose opening due was typed in afterwards stay when the import is undone', async () => {
+    const book = await startedBook();
+    await importCsv(book, 'Name,Phone\nAna,\nBo,', { kind });
+    const [ana] = await book.read(listCustomers);
+    vi.setSystemTime(Date.now() + 1000);
+    onTestFinished(() => void vi.useRealTimers());
+    await book.write(addRecord, 'ledgerEntries', entryDraft(ana.id, { mark: 'opening', amount: 500 }));
+    await book.write(undoImport);
+    expect(await book.read(listed)).toEqual([['Ana', null, 500]]);
   });
 
   test('who have bought since stay when the import is undone', async () => {

@@ -3,6 +3,7 @@ import { addCustomers } from '../../db/customers';
 import { rememberImport } from '../../db/imports';
 import { insertRecords, newRecord } from '../../db/records';
 import type { Locale } from '../../i18n';
+import { now } from '../../lib/clock';
 import type { ImportedCustomer } from '../../lib/import/customers';
 import type { ImportedTransaction } from '../../lib/import/transactions';
 import type { Progress } from '../../lib/progress';
@@ -70,6 +71,7 @@ export async function storeImport(
     kind: taken.kind,
     fileName: file.name,
     count: ids.length,
+    finishedAt: now(),
     firstId,
     lastId,
     categoryIds: added.categories.map(({ id }) => id),
