@@ -13,7 +13,7 @@ import { READ_CONFIG } from './hooks/useRead';
 import { useStartUp } from './hooks/useStartUp';
 import { useLocale } from './i18n';
 import { RootNavigator } from './navigation/RootNavigator';
-import { describePage } from './platform/host';
+import { applyTheme, describePage } from './platform/host';
 import { KeyboardProvider } from './platform/keyboard';
 import { LockGate } from './screens/lock/LockGate';
 import { OnboardingScreen } from './screens/onboarding/OnboardingScreen';
@@ -38,6 +38,7 @@ function Themed({ children }: { children: ReactNode }) {
   const { theme } = useSettings();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = theme === 'system' ? systemScheme : theme;
+  useEffect(() => applyTheme(theme), [theme]);
   useEffect(hideSplash, []);
   useEffect(() => describePage({ language, title: t('common.appName') }), [language, t]);
   return (

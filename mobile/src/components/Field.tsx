@@ -2,6 +2,7 @@ import { createContext, useContext, useEffect, useRef, useState, type ReactNode,
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import type { FieldProps } from '../hooks/useForm';
 import { useLocale } from '../i18n';
+import { useVoiceOver } from '../platform/voiceOver';
 import { radius, size, space, themedStyles, useColors } from '../theme';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
@@ -18,6 +19,7 @@ export function FieldError({ error }: { error?: string }) {
   useEffect(() => {
     if (error && view.current) reveal(view.current);
   }, [error, reveal]);
+  useVoiceOver(error);
   if (!error) return null;
   return (
     <View ref={view} role="alert" aria-live="polite" accessible>

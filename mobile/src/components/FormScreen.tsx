@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Form } from '../hooks/useForm';
 import { useLocale } from '../i18n';
@@ -13,6 +13,7 @@ import { Line, Stack } from './Layout';
 import { Page } from './Screen';
 import { Notice } from './Status';
 import { Text } from './Text';
+import { hideToast } from './Toast';
 
 interface Props {
   title: string;
@@ -37,6 +38,9 @@ export function FormScreen({ title, form, onSave, saveLabel, footer, children }:
   const scroll = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   const content = useRef<View>(null);
   const [footerHeight, setFooterHeight] = useState(0);
+
+  // Above the keyboard, a toast from before would cover the fields, with its Undo under a thumb.
+  useEffect(hideToast, []);
 
   const save = { label: saveLabel ?? t('common.save'), onPress: () => void form.run(onSave) };
   const reveal = useCallback((view: View) => {

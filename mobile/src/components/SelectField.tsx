@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { FieldProps } from '../hooks/useForm';
 import { useLocale } from '../i18n';
@@ -25,6 +25,9 @@ interface FaceProps {
 /** The platform's picker carries strings, and null needs one too. */
 const keyOf = (value: unknown) => String(value ?? '');
 
+const labelOf = <Value,>({ options, value }: { options: Option<Value>[]; value: Value }) =>
+  options.find((option) => option.value === value)?.label;
+
 function NativePicker<Value>({
   label,
   options,
@@ -33,18 +36,26 @@ function NativePicker<Value>({
   hidden,
 }: SelectProps<Value> & { hidden?: boolean }) {
   const { ink } = useColors();
+  // A form draws again at each key, and there are many currencies.
+  const items = useMemo(
+    () =>
+      options.map((option) => (
+        <Picker.Item key={keyOf(option.value)} value={keyOf(option.value)} label={option.label} />
+      )),
+    [options],
+  );
   return (
     <Picker
       aria-label={label}
+      // Phones ignore the line above, and TalkBack reads this one in place of the choice.
+      accessibilityLabel={hidden ? [label, labelOf({ options, value })].join(', ') : label}
       prompt={label}
       selectedValue={keyOf(value)}
       onValueChange={(_key, index) => options[index] && onChange(options[index].value)}
       style={hidden && styles.hidden}
       itemStyle={{ color: ink }}
     >
-      {options.map((option) => (
-        <Picker.Item key={keyOf(option.value)} value={keyOf(option.value)} label={option.label} />
-      ))}
+      {items}
     </Picker>
   );
 }
@@ -53,13 +64,15 @@ function NativePicker<Value>({
 function WheelSelect<Value>({ style, children, ...select }: SelectProps<Value> & FaceProps) {
   const { t } = useLocale();
   const [turned, setTurned] = useState<{ value: Value } | null>(null);
-  const text = select.options.find(({ value }) => value === select.value)?.label;
+  const text = labelOf(select);
+  // With nothing chosen the wheel rests on its first row, so that row is what Done takes.
+  const resting = text === undefined ? select.options[0] : select;
   return (
     <>
       <Touch
         label={select.label}
         aria-valuetext={text}
-        onPress={() => setTurned({ value: select.value })}
+        onPress={() => resting && setTurned({ value: resting.value })}
         style={style}
       >
         {children}
@@ -81,7 +94,9 @@ function WheelSelect<Value>({ style, children, ...select }: SelectProps<Value> &
 }
 
 /** The platform's own picker behind a face that we draw, so that it has the app's fonts and direction. */
-export function Select<Value>(props: SelectProps<Value> & FaceProps) {
+export function Select<Value>({ onChange, ...given }: SelectProps<Value> & FaceProps) {
+  // Phones also report a pick of what was chosen already.
+  const props = { ...given, onChange: (value: Value) => value !== given.value && onChange(value) };
   if (Platform.OS === 'ios') return <WheelSelect {...props} />;
   return (
     <View>
@@ -98,9 +113,7 @@ export function SelectField<Value>({ hint, ...select }: SelectProps<Value> & { h
   return (
     <Field label={select.label} hint={hint} error={select.error}>
       <Select {...select} style={[field.well, field.face, !!select.error && field.refused]}>
-        <Text style={field.faceText}>
-          {select.options.find(({ value }) => value === select.value)?.label}
-        </Text>
+        <Text style={field.faceText}>{labelOf(select)}</Text>
         <Icon name="expand" tone="inkSoft" />
       </Select>
     </Field>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocale } from '../i18n';
+import { useModalTurn } from '../platform/modalTurn';
 import { useLockStatus } from '../stores/appLock';
 import { radius, size, space, themedStyles } from '../theme';
 import { IconButton } from './Button';
@@ -19,9 +20,10 @@ export function Overlay({ title, onClose, children, style }: Props & { style: St
   const styles = useStyles();
   // A modal is a window of its own, which the app lock's screen does not cover.
   const lock = useLockStatus();
+  const mayShow = useModalTurn();
   return (
     <Modal
-      visible={lock !== 'locked'}
+      visible={mayShow && lock !== 'locked'}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -29,8 +31,14 @@ export function Overlay({ title, onClose, children, style }: Props & { style: St
       onRequestClose={onClose}
     >
       <Direction>
-        <View style={[styles.scrim, style, lock === 'away' && styles.unseen]}>
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View onAccessibilityEscape={onClose} style={[styles.scrim, style, lock === 'away' && styles.unseen]}>
+          <Pressable
+            aria-hidden
+            accessible={false}
+            tabIndex={-1}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
           {children}
         </View>
       </Direction>
@@ -54,7 +62,11 @@ export function Sheet({ title, onClose, children, list }: Props & { list?: boole
         {list ? (
           children
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.fitted}
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
         )}
@@ -76,6 +88,8 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.panel,
   },
   listSheet: { height: '65%' },
+  // On a phone, a child that may grow stretches its parent to the greatest height allowed.
+  fitted: { flexGrow: 0 },
   bar: { paddingStart: space.lg, padding: space.xs },
   title: { flex: 1 },
   content: { gap: space.md, padding: space.lg, paddingTop: 0 },

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useVoiceOver } from '../platform/voiceOver';
 import { radius, size, space, tint, useColors, type ColorName } from '../theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -50,6 +51,7 @@ const NOTICES = {
 /** A message that stays on the screen, and is read out when it appears. */
 export function Notice({ text, kind }: { text: string; kind: keyof typeof NOTICES }) {
   const { tone, icon } = NOTICES[kind];
+  useVoiceOver(text);
   return (
     <Line
       role="alert"

@@ -22,8 +22,8 @@ export interface TextProps extends NativeTextProps {
 const Outer = createContext<{ variant: TextVariant; tone: ColorName; script: Script } | null>(null);
 const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] };
 
-// A browser would let a long word push its box wider than the parent; a phone breaks the word.
-const block = StyleSheet.create({ text: { minWidth: 0, maxWidth: '100%' } });
+// Left alone, a browser lets a long word widen its box, and a phone lets text push its neighbours off a line.
+const block = StyleSheet.create({ text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' } });
 
 function plainText(node: ReactNode): string {
   if (typeof node === 'string') return node;
@@ -64,6 +64,8 @@ export function Text({ variant: ownVariant, tone: ownTone, align, style, childre
   return (
     <NativeText
       maxFontSizeMultiplier={metrics.mostScale}
+      // Unlike a view, native text does not know `aria-live`.
+      accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
       {...flow?.props}
       {...props}
       style={[

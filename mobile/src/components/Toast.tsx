@@ -1,9 +1,13 @@
 import { useLayoutEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastManager, { Toast } from 'toastify-react-native';
+import { currentLocale } from '../i18n';
+import { KeyboardStickyView } from '../platform/keyboard';
+import { isVoiceOverOn } from '../platform/voiceOver';
 import { radius, SchemeContext, size, space, themedStyles } from '../theme';
 import { Button } from './Button';
+import { confirm } from './Dialog';
 import { Icon } from './Icon';
 import { Line } from './Layout';
 import { CLEAR_OF_ADD_BUTTON } from './Screen';
@@ -14,10 +18,18 @@ interface Options {
   action?: { label: string; onPress: () => void };
 }
 
+/** The library wraps a toast in one touchable, and VoiceOver cannot reach a button inside that. */
+async function offerInDialog(title: string, { label, onPress }: NonNullable<Options['action']>) {
+  if (!(await isVoiceOverOn())) return;
+  hideToast();
+  if (await confirm({ title, yes: label, no: currentLocale().t('common.close') })) onPress();
+}
+
 export function showToast(text: string, options: Options = {}): void {
   AccessibilityInfo.announceForAccessibility(text);
   const visibilityTime = options.action || options.failed ? 8000 : 3000;
   Toast.show({ type: 'default', text1: text, props: options, visibilityTime });
+  if (options.action) void offerInDialog(text, options.action);
 }
 
 export const hideToast = (): void => Toast.hide();
@@ -46,23 +58,26 @@ const config = {
   ),
 };
 
-/** Shows what `showToast` says, above the "+" so that the next entry need not wait. The app has one. */
+/** Shows what `showToast` says, above the keyboard and the "+". The app has one. */
 export function ToastHost() {
   // The library leaves its timer running when it is unmounted.
   useLayoutEffect(() => hideToast, []);
-  const bottomOffset = useSafeAreaInsets().bottom + size.tabBar + CLEAR_OF_ADD_BUTTON;
+  const tabBar = useSafeAreaInsets().bottom + size.tabBar;
   return (
-    <ToastManager
-      config={config}
-      useModal={false}
-      showProgressBar={false}
-      position="bottom"
-      bottomOffset={bottomOffset}
-    />
+    <KeyboardStickyView offset={{ opened: tabBar }} style={[StyleSheet.absoluteFill, useStyles().layer]}>
+      <ToastManager
+        config={config}
+        useModal={false}
+        showProgressBar={false}
+        position="bottom"
+        bottomOffset={tabBar + CLEAR_OF_ADD_BUTTON}
+      />
+    </KeyboardStickyView>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
+  layer: { pointerEvents: 'box-none' },
   toast: {
     width: '92%',
     maxWidth: size.page,

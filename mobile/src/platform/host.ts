@@ -1,5 +1,5 @@
 import { getRandomValues } from 'expo-crypto';
-import { PixelRatio, type DimensionValue, type ViewProps } from 'react-native';
+import { Appearance, PixelRatio, type DimensionValue, type ViewProps } from 'react-native';
 
 /** Hermes has no `crypto`, which record ids need. */
 export function prepareHost(): void {
@@ -10,6 +10,10 @@ export function prepareHost(): void {
 export const directionProps = (direction: 'ltr' | 'rtl', _language: string): ViewProps => ({
   style: { flex: 1, direction },
 });
+
+/** What the phone draws for the app, such as the keyboard and pickers, follows the app's theme. */
+export const applyTheme = (theme: 'system' | 'light' | 'dark'): void =>
+  Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
 
 /** A length that grows with the user's text size. */
 export const textRoom = (dp: number): DimensionValue => dp * PixelRatio.getFontScale();

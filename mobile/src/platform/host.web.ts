@@ -5,6 +5,8 @@ export function prepareHost(): void {}
 export const directionProps = (direction: 'ltr' | 'rtl', language: string): ViewProps =>
   ({ style: { flex: 1 }, dir: direction, lang: language }) as ViewProps;
 
+export function applyTheme(_theme: 'system' | 'light' | 'dark'): void {}
+
 export const textRoom = (dp: number) => `${dp / 16}rem` as DimensionValue;
 
 /** Asks the browser not to evict the book when the disk runs low. */

@@ -5,6 +5,8 @@ const KEPT_STATEMENTS = 100;
 
 export async function connectToBook(): Promise<Connection> {
   const database = await openDatabaseAsync('book.db');
+  // An iPhone's ordinary sync stops at the drive's cache, which a dead battery loses. Others ignore this.
+  await database.execAsync('PRAGMA fullfsync = ON');
   // Preparing and finalizing are each a trip to SQLite's thread, so recent statements are kept, oldest first.
   const kept = new Map<string, SQLiteStatement>();
   // Finalizing a failed statement repeats its error, without the cause.

@@ -23,7 +23,11 @@ export function OnboardingScreen() {
   const busy = jobStore((state) => state.busy);
   return (
     <Page>
-      <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + space.xl }]}>
+      {/* Without this, a tap in the language sheet would only close the keyboard. */}
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom: bottom + space.xl }]}
+      >
         <Stack gap="sm" style={styles.welcome}>
           <Icon name="ledger" tone="actionInk" size={size.row} />
           <Text variant="title" role="heading" align="center">
