@@ -71,6 +71,21 @@ test('the full amount stays in sight in the room that a keyboard leaves', async 
   await expect(app.button('ledger.fullAmount', { amount: '$400.00' })).toBeInViewport({ ratio: 1 });
 });
 
+test('a tap on the open Ledger tab brings back the recent customers, with long names cut short', async ({
+  app,
+}) => {
+  await app.start({}, async (db) => {
+    for (let index = 0; index < 25; index++) await addAccount(db, { name: `Shop ${index}` }, sale(1_00));
+    await addAccount(db, { name: 'Nur Jahan Begum by the north mosque' }, sale(9_00));
+  });
+  await app.go('ledger');
+  await app.row(/^Nur Jahan/).hover();
+  await app.page.mouse.wheel(0, 1000);
+  await expect(app.text('Nur Jahan Begum…')).not.toBeInViewport();
+  await app.go('ledger');
+  await expect(app.text('Nur Jahan Begum…')).toBeInViewport();
+});
+
 test('a sale is a recent customer, "Credit sale", digits and Save; a double tap saves it once', async ({
   app,
 }) => {

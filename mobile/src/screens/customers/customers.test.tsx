@@ -41,7 +41,7 @@ test('a contact fills in name and phone, and a number that another customer has 
   expect(requestPermissionsAsync).not.toHaveBeenCalled();
   if (Platform.OS === 'android') {
     await tap('Choose from contacts');
-    await see(/may not read contacts/);
+    await see(/not allowed to read contacts/);
     jest.mocked(requestPermissionsAsync).mockResolvedValue({ granted: true });
   }
   await tap('Choose from contacts');

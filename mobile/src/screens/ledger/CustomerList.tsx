@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
@@ -26,6 +26,7 @@ export function CustomerList({ query, header, empty }: Props) {
   const navigation = useNavigation();
   const { rows, filter: shown, loadMore } = usePages(pageCustomers, query);
   const list = useRef<FlashListRef<ListedCustomer>>(null);
+  useScrollToTop(list);
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0 });

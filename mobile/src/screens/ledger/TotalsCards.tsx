@@ -17,11 +17,10 @@ const LARGE_FROM_HEIGHT = 660;
 
 function Cells({ figures, currency }: { figures: NamedFigure[]; currency: string }) {
   const { t } = useLocale();
-  const minWidth = `${Math.floor(100 / figures.length)}%` as const;
   return (
-    <Line wrap gap="none" style={styles.cells}>
+    <Line wrap gap="md" style={styles.cells}>
       {figures.map(([label, value]) => (
-        <View key={label} style={[styles.cell, { minWidth }]}>
+        <View key={label} style={[styles.cell, figures.length === 3 ? styles.third : styles.half]}>
           <Text variant="caption" tone="inkSoft">
             {t(label)}
           </Text>
@@ -94,7 +93,9 @@ const styles = StyleSheet.create({
   card: { justifyContent: 'flex-start', gap: space.xs, paddingVertical: space.md },
   headline: { flex: 1, rowGap: 0 },
   cells: { rowGap: space.xs, alignItems: 'flex-end' },
-  cell: { maxWidth: '100%', paddingEnd: space.sm },
+  cell: { maxWidth: '100%' },
+  half: { minWidth: '46%' },
+  third: { flexGrow: 1 },
   slider: { marginHorizontal: -space.lg },
   slides: { gap: space.sm, paddingHorizontal: space.lg },
 });
