@@ -4,7 +4,7 @@ import { gzipSync } from 'node:zlib';
 export const HEAD = { schemaVersion: 1, createdAt: 1_800_000_000_000, deviceId: 'phone-1' };
 
 /** Rows that compress poorly: about 100 bytes each, packed. */
-export const rows = (count: number) =>
+const rows = (count: number) =>
   Array.from({ length: count }, () => ({ id: randomUUID(), note: randomBytes(75).toString('base64') }));
 
 export const packed = (fields: object = {}) =>

@@ -1,9 +1,10 @@
 import { MAX_QUANTITY, type Product, type StockMove } from '@ledger/shared';
 import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import { today } from '../lib/clock';
-import { dayOf, type Day, type Period } from '../lib/days';
+import { dayOf, type Period } from '../lib/days';
 import { Refusal } from '../lib/refusal';
 import type { Db, Page } from './book';
+import { pageByDate, type DateCursor } from './paging';
 import { addRecord, changeRecord, type Draft } from './records';
 import { isLive, sumOf } from './schema/columns';
 import { products, stockMoves, stockTotals } from './schema/stock';
@@ -54,8 +55,8 @@ const MOVES_PER_PAGE = 50;
 export async function stockMovesPage(
   db: Db,
   productId: string,
-  after: { date: Day; seq: number } | null,
-): Promise<Page<StockMove, { date: Day; seq: number }>> {
+  after: DateCursor | null,
+): Promise<Page<StockMove, DateCursor>> {
   const { date, seq } = stockMoves;
   const rows = await db
     .select()
@@ -67,8 +68,8 @@ export async function stockMovesPage(
       ),
     )
     .orderBy(desc(date), desc(seq))
-    .limit(MOVES_PER_PAGE);
-  return { rows, next: rows[MOVES_PER_PAGE - 1] ?? null };
+    .limit(MOVES_PER_PAGE + 1);
+  return pageByDate(rows, MOVES_PER_PAGE);
 }
 
 /** The products of a currency that there were by the period's end: what came and went in it, and what was left. */

@@ -1,8 +1,9 @@
 import type { LedgerEntry } from '@ledger/shared';
 import { and, between, desc, eq, gt, sql, type SQL } from 'drizzle-orm';
-import type { Day, Period } from '../lib/days';
+import type { Period } from '../lib/days';
 import { effectOf, outstanding, type Trade } from '../lib/dues';
 import type { Db, Page } from './book';
+import { pageByDate, type DateCursor } from './paging';
 import { isLive, sumOf } from './schema/columns';
 import { customers, ledgerEntries } from './schema/ledger';
 
@@ -14,17 +15,13 @@ export type ListedEntry = Omit<LedgerEntry, 'createdAt' | 'updatedAt' | 'deleted
   edited: boolean;
 };
 
-export const listedEntryColumns = {
+const listedEntryColumns = {
   ...{ seq, id, customerId, kind, mark, amount, date, promisedDate, description },
   edited: sql`EXISTS (SELECT 1 FROM ledger_edits WHERE entryId = ledger_entries.id)`.mapWith(Boolean),
 };
 
 /** `balance` is the customer's balance after this entry. */
 export type RunningEntry = ListedEntry & { balance: number };
-export interface EntryCursor {
-  date: Day;
-  seq: number;
-}
 
 const entriesOf = (customer: string | typeof customers.id) =>
   and(eq(customerId, customer), isLive(ledgerEntries));
@@ -38,7 +35,7 @@ async function runningEntries(
   db: Db,
   customer: string,
   period: Period,
-  after: EntryCursor | null,
+  after: DateCursor | null,
   limit: number,
 ) {
   const later = after ? sql`(${date}, ${seq}) >= (${after.date}, ${after.seq})` : gt(date, period.to);
@@ -67,11 +64,9 @@ const PAGE_SIZE = 30;
 export async function pageEntries(
   db: Db,
   { customerId: customer, period }: { customerId: string; period: Period },
-  cursor: EntryCursor | null,
-): Promise<Page<RunningEntry, EntryCursor>> {
-  const found = await runningEntries(db, customer, period, cursor, PAGE_SIZE + 1);
-  const last = found.length > PAGE_SIZE ? found[PAGE_SIZE - 1] : undefined;
-  return { rows: found.slice(0, PAGE_SIZE), next: last ? { date: last.date, seq: last.seq } : null };
+  cursor: DateCursor | null,
+): Promise<Page<RunningEntry, DateCursor>> {
+  return pageByDate(await runningEntries(db, customer, period, cursor, PAGE_SIZE + 1), PAGE_SIZE);
 }
 
 /** Every entry of the period, oldest first. */

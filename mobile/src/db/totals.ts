@@ -1,4 +1,4 @@
-import { between, sql, type Column } from 'drizzle-orm';
+import { between, sql } from 'drizzle-orm';
 import { union } from 'drizzle-orm/sqlite-core';
 import type { Period } from '../lib/days';
 import type { Db } from './book';
@@ -18,15 +18,11 @@ export interface Flow {
   expense: number;
 }
 
-/** What the rows of a table of totals add to the balance. */
-export const balanceOf = (totals: Record<'income' | 'expense' | 'opening', Column>) =>
-  sql<number>`${totals.opening} + ${totals.income} - ${totals.expense}`;
-
 /** One for each currency that has transactions. */
 export async function balances(db: Db): Promise<Balance[]> {
   // Plain SQL: the query builder takes thirty times as long as this query does.
   const rows = await db.values<[string, number]>(
-    sql`SELECT currency, ${balanceOf(currencyTotals)} FROM currency_totals ORDER BY currency`,
+    sql`SELECT currency, opening + income - expense FROM currency_totals ORDER BY currency`,
   );
   return rows.map(([currency, balance]) => ({ currency, balance }));
 }

@@ -11,8 +11,8 @@ export type ListedTransaction = Omit<Transaction, 'createdAt' | 'updatedAt' | 'd
 };
 
 const { seq, id, type, amount, currency, categoryId, date, note, opening } = transactions;
-export const listedColumns = { seq, id, type, amount, currency, categoryId, date, note, opening };
-export const newestFirst = [desc(date), desc(seq)];
+const listedColumns = { seq, id, type, amount, currency, categoryId, date, note, opening };
+const newestFirst = [desc(date), desc(seq)];
 
 export async function latestTransactions(db: Db, limit: number): Promise<ListedTransaction[]> {
   return db

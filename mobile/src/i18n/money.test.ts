@@ -1,6 +1,7 @@
 import { MAX_AMOUNT, MAX_QUANTITY } from '@ledger/shared';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { fuzzRuns } from '../../testing/fuzz';
 import { conventionsOf, FORMATTED_LANGUAGES, formatsOf, visible } from '../../testing/locales';
 import { readAmount, readQuantity } from '../lib/amount';
 import { CURRENCIES } from '../lib/currencies';
@@ -109,7 +110,7 @@ describe.each(FORMATTED_LANGUAGES)('%s', (language) => {
             }
           },
         ),
-        { seed: Number(process.env.FUZZ_SEED ?? 3), numRuns: Number(process.env.FUZZ_RUNS ?? 200) },
+        fuzzRuns({ seed: 3, numRuns: 200 }),
       );
     },
   );

@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { fuzzRuns } from '../../testing/fuzz';
 import { formatsOf } from '../../testing/locales';
 import { readAmount } from './amount';
 import { Refusal } from './refusal';
 
-const RUNS = { seed: Number(process.env.FUZZ_SEED ?? 2), numRuns: Number(process.env.FUZZ_RUNS ?? 3000) };
+const RUNS = fuzzRuns({ seed: 2, numRuns: 3000 });
 const STYLES = await Promise.all(['en', 'de', 'fr'].map(async (code) => (await formatsOf(code)).numberStyle));
 
 const valueOrNull = (reading) => (reading instanceof Refusal ? null : reading);

@@ -1,3 +1,5 @@
+import { withFirst } from './history/totals';
+
 /** Figures per currency with the default currency's first. With none at all, it gets the `zero` figures. */
 export function defaultFirst<Figures extends { currency: string }>(
   rows: Figures[],
@@ -5,6 +7,5 @@ export function defaultFirst<Figures extends { currency: string }>(
   zero: Omit<Figures, 'currency'>,
 ): Figures[] {
   if (rows.length === 0) return [{ ...zero, currency: defaultCurrency } as Figures];
-  const isDefault = ({ currency }: Figures) => currency === defaultCurrency;
-  return [...rows.filter(isDefault), ...rows.filter((row) => !isDefault(row))];
+  return withFirst(defaultCurrency, rows);
 }

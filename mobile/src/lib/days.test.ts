@@ -12,6 +12,7 @@ import {
   weekdayOf,
   weekPeriod,
   weeksOf,
+  withEnd,
 } from './days';
 
 const HOUR = 3_600_000;
@@ -106,4 +107,12 @@ test('a week and a calendar page start on the chosen day', () => {
   expect(weeksOf('2027-02', 1)).toHaveLength(4);
   expect(weeksOf('2027-02', 0)[0].slice(0, 2)).toEqual([null, '2027-02-01']);
   expect(weeksOf('2027-02', 0).flat().filter(Boolean)).toHaveLength(28);
+});
+
+test.each([
+  ['from', '2026-03-12', { from: '2026-03-12', to: '2026-03-20' }],
+  ['from', '2026-03-25', { from: '2026-03-25', to: '2026-03-25' }],
+  ['to', '2026-03-01', { from: '2026-03-01', to: '2026-03-01' }],
+])('moving a period\'s "%s" to %s never leaves it backwards', (end, day, moved) => {
+  expect(withEnd({ from: '2026-03-10', to: '2026-03-20' }, end, day)).toEqual(moved);
 });

@@ -54,6 +54,12 @@ export const monthPeriod = (month: Month): Period => ({
 });
 export const yearPeriod = (year: number): Period => ({ from: `${year}-01-01`, to: `${year}-12-31` });
 
+/** The period with one end moved. Moved past the other, it takes that along, so a period is never backwards. */
+export function withEnd(period: Period, end: keyof Period, day: Day): Period {
+  const moved = { ...period, [end]: day };
+  return moved.from <= moved.to ? moved : dayPeriod(day);
+}
+
 const daysIntoWeek = (day: Day, weekStart: number) => (weekdayOf(day) - weekStart + 7) % 7;
 
 export function weekPeriod(day: Day, weekStart: number): Period {

@@ -34,7 +34,6 @@ const totals = () => ({
 
 export const currencyTotals = sqliteTable('currency_totals', totals());
 export const dayTotals = sqliteTable('day_totals', { date: text().notNull(), ...totals() });
-export const monthTotals = sqliteTable('month_totals', { month: text().notNull(), ...totals() });
 /** `categoryId` is empty for what has no category. */
 export const categoryTotals = sqliteTable('category_totals', {
   month: text().notNull(),

@@ -2,6 +2,7 @@ import { SCHEMA_VERSION } from '@ledger/shared';
 import fc from 'fast-check';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { beforeAll, describe, expect, it } from 'vitest';
+import { fuzzRuns } from '../../../testing/fuzz';
 import { addEveryRecord, contentsOf } from '../../../testing/everyRecord';
 import { startedBook, wrongTotals } from '../../../testing/sqlite';
 import { unwatched } from '../../lib/progress';
@@ -9,7 +10,7 @@ import { Refusal } from '../../lib/refusal';
 import { packBook } from '../../services/backup';
 import { fromFile, restore } from '../../services/restore';
 
-const FUZZ = { seed: Number(process.env.FUZZ_SEED ?? 7), numRuns: Number(process.env.FUZZ_RUNS ?? 200) };
+const FUZZ = fuzzRuns({ seed: 7, numRuns: 200 });
 
 let book, bytes, text, whole;
 const read = async (file) => (await fromFile(book, file, unwatched)).snapshot;

@@ -1,12 +1,13 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { fuzzRuns } from '../../../testing/fuzz';
 import { localeSettings } from '../../../testing/locales';
 import { importVocabulary } from '../../i18n/importVocabulary';
 import { LANGUAGES } from '../../i18n/languages';
 import { DATE_ORDERS, dateText, readDay } from './dates';
 import { decideColumn } from './readings';
 
-const RUNS = { seed: Number(process.env.FUZZ_SEED ?? 8), numRuns: Number(process.env.FUZZ_RUNS ?? 400) };
+const RUNS = fuzzRuns({ seed: 8, numRuns: 400 });
 const { dates: words } = await importVocabulary(localeSettings('en'), '2026-06-30');
 const read = (text, order) => readDay(dateText(text), order, words);
 const decide = (cells) => decideColumn(cells, DATE_ORDERS, read);

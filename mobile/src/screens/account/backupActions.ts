@@ -1,6 +1,7 @@
 import { SCHEMA_VERSION, type BackupInfo, type Session } from '@ledger/shared';
 import { summarizeBook } from '../../db/snapshot/kinds';
 import { checkSize } from '../../db/snapshot/size';
+import { say } from '../../hooks/job';
 import { currentLocale, type MessageKey } from '../../i18n';
 import { today } from '../../lib/clock';
 import { safeFileName } from '../../lib/fileName';
@@ -12,7 +13,6 @@ import { fromCloud, fromFile, fromKeptBook, restore, type Replacement } from '..
 import { withProgress } from '../../stores/job';
 import { appBook, cloudOf, sessionStore } from '../../stores/session';
 import { reloadSettings } from '../../stores/settings';
-import { say } from '../../hooks/job';
 import { askToBackUp, askToRestore, summaryOf } from './questions';
 import { signIn } from './sessionActions';
 

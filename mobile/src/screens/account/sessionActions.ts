@@ -3,6 +3,7 @@ import { backend } from '../../api';
 import { BackendFailure } from '../../api/backend';
 import { confirm } from '../../components/Dialog';
 import { noteSignOut, writeBackupState } from '../../db/backupState';
+import { say } from '../../hooks/job';
 import { currentLocale } from '../../i18n';
 import { Refusal } from '../../lib/refusal';
 import { clearCachedFiles } from '../../platform/files';
@@ -12,7 +13,6 @@ import { withProgress } from '../../stores/job';
 import { writeBook } from '../../stores/book';
 import { appBook, beginSession, endSession } from '../../stores/session';
 import { reloadSettings } from '../../stores/settings';
-import { say } from '../../hooks/job';
 
 // A browser blocks a window that opens long after the tap, so a second try does not wait for the server.
 let providerToRetry: SignInProvider | undefined;

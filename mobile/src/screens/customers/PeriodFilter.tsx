@@ -1,10 +1,8 @@
-import { StyleSheet } from 'react-native';
-import { CalendarField } from '../../components/DateField';
-import { Line, Stack } from '../../components/Layout';
+import { PeriodFields } from '../../components/PeriodFields';
 import { Segments } from '../../components/Segments';
 import { Stepper } from '../../components/Stepper';
 import { useLocale } from '../../i18n';
-import { ALL_TIME, monthOf, monthPeriod, shiftMonth, type Day, type Period } from '../../lib/days';
+import { ALL_TIME, monthOf, monthPeriod, shiftMonth, type Period } from '../../lib/days';
 import { useToday } from '../../stores/today';
 
 export interface PeriodChoice {
@@ -22,7 +20,6 @@ export function PeriodFilter({ choice: { by, period }, onChange }: Props) {
   const { t } = locale;
   const today = useToday();
   const month = monthOf(by === 'all' ? today : period.to);
-  const setDates = (from: Day, to: Day) => onChange({ by, period: { from, to } });
 
   return (
     <>
@@ -47,26 +44,12 @@ export function PeriodFilter({ choice: { by, period }, onChange }: Props) {
         />
       )}
       {by === 'dates' && (
-        // An end that is moved past the other takes it along, so that the period is never backwards.
-        <Line wrap>
-          <Stack style={styles.end}>
-            <CalendarField
-              label={t('ledger.from')}
-              value={period.from}
-              onChange={(from) => setDates(from, from > period.to ? from : period.to)}
-            />
-          </Stack>
-          <Stack style={styles.end}>
-            <CalendarField
-              label={t('ledger.to')}
-              value={period.to}
-              onChange={(to) => setDates(to < period.from ? to : period.from, to)}
-            />
-          </Stack>
-        </Line>
+        <PeriodFields
+          labels={{ from: t('ledger.from'), to: t('ledger.to') }}
+          value={period}
+          onChange={(days) => onChange({ by, period: days })}
+        />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({ end: { flexGrow: 1, minWidth: 140 } });

@@ -1,5 +1,4 @@
-import { CalendarField } from '../../components/DateField';
-import { Line, Stack } from '../../components/Layout';
+import { PeriodFields } from '../../components/PeriodFields';
 import { SelectField } from '../../components/SelectField';
 import { useLocale, type MessageKey } from '../../i18n';
 import { PERIOD_NAMES } from '../../i18n/searchVocabulary';
@@ -14,7 +13,7 @@ interface Props {
   onChange: (period: Period) => void;
 }
 
-/** A named period, or any two days. A day moved past the other takes it along, so a range is never backwards. */
+/** A named period, or any two days. */
 export function RangeField({ value, onChange }: Props) {
   const { t, weekStart } = useLocale();
   const named = namedPeriods(useToday(), weekStart);
@@ -22,7 +21,6 @@ export function RangeField({ value, onChange }: Props) {
   presets.push(['history.allTime', ALL_TIME]);
   if (!presets.some(([, period]) => samePeriod(period, value))) presets.push(['reports.chosenDates', value]);
 
-  const { from, to } = value;
   return (
     <>
       <SelectField
@@ -31,26 +29,12 @@ export function RangeField({ value, onChange }: Props) {
         value={presets.findIndex(([, period]) => samePeriod(period, value))}
         onChange={(index) => onChange(presets[index]![1])}
       />
-      <Line wrap gap="md">
-        <Stack style={half}>
-          <CalendarField
-            label={t('history.firstDay')}
-            value={from === ALL_TIME.from ? null : from}
-            onChange={(day) => onChange({ from: day, to: day > to ? day : to })}
-            onClear={() => onChange({ from: ALL_TIME.from, to })}
-          />
-        </Stack>
-        <Stack style={half}>
-          <CalendarField
-            label={t('history.lastDay')}
-            value={to === ALL_TIME.to ? null : to}
-            onChange={(day) => onChange({ from: day < from ? day : from, to: day })}
-            onClear={() => onChange({ from, to: ALL_TIME.to })}
-          />
-        </Stack>
-      </Line>
+      <PeriodFields
+        openEnded
+        labels={{ from: t('history.firstDay'), to: t('history.lastDay') }}
+        value={value}
+        onChange={onChange}
+      />
     </>
   );
 }
-
-const half = { flexGrow: 1, flexBasis: 150 };

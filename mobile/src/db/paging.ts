@@ -1,0 +1,14 @@
+import type { Day } from '../lib/days';
+import type { Page } from './book';
+
+/** The last row of the page before, in a list that runs by date and then in the order made. */
+export interface DateCursor {
+  date: Day;
+  seq: number;
+}
+
+/** Ask for one row more than `size`: its being there says that another page follows. */
+export function pageByDate<Row extends DateCursor>(found: Row[], size: number): Page<Row, DateCursor> {
+  const last = found.length > size ? found[size - 1] : undefined;
+  return { rows: found.slice(0, size), next: last ? { date: last.date, seq: last.seq } : null };
+}
