@@ -23,7 +23,7 @@ test('acceptance 4: a payment lowers the due and the totals, and never the perso
   await app.tap('common.save');
 
   await app.go('ledger', 'ledger.addCustomer');
-  await app.type('common.name', 'Rahim');
+  await app.type('ledger.name', 'Rahim');
   await app.tap('common.save');
   await write(app, 'ledger.creditSale', '500');
   await write(app, 'ledger.creditSale', '200');

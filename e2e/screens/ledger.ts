@@ -59,7 +59,7 @@ export const screens: Screen[] = [
     name: 'customer-add',
     async open(app) {
       await app.go('ledger', 'ledger.addCustomer');
-      await app.type('common.name', SAMPLE.customer);
+      await app.type('ledger.name', SAMPLE.customer);
       await app.type('ledger.openingAmount', '250');
     },
   },

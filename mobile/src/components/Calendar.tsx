@@ -49,7 +49,7 @@ export function Calendar({ month, selected, onPick, markOf }: Props) {
     <View style={styles.calendar}>
       <View aria-hidden style={styles.week}>
         {weekdays.map((name, column) => (
-          <Text key={column} variant="caption" tone="inkSoft" align="center" style={styles.weekday}>
+          <Text key={column} variant="tab" tone="inkSoft" align="center" style={styles.weekday}>
             {name}
           </Text>
         ))}
