@@ -69,6 +69,7 @@ test('a typed date and amount become chips, and removing one widens the search',
   ]);
   await app.type('common.search', 'rent march >500');
   await expectRows(app, [/rent one/]);
+  await expect(app.message('history.records', { count: 1 }).locator('..')).toHaveText('1 record');
   await app.tap('history.drop', { filter: 'March' });
   await expect(app.field('common.search')).toHaveValue('rent >500');
   await expectRows(app, [/rent three/, /rent one/]);
@@ -218,6 +219,13 @@ test('several rows change category or are deleted together, and Undo takes it ba
   await expectRows(app, [/Three/]);
   await app.tap('common.undo');
   await expect(records(app)).toHaveCount(3);
+});
+
+test('holding a row selects it, and does not open it', async ({ app }) => {
+  await openWith(app, [{ note: 'One' }, { note: 'Two' }]);
+  await app.row('One,').click({ delay: 900 });
+  await app.page.getByRole('checkbox', { name: 'Two' }).click();
+  await expect(app.message('history.selected', { number: 2 })).toBeVisible();
 });
 
 test('the business book shows who took credit and who paid, apart from personal money', async ({ app }) => {

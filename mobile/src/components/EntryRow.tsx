@@ -23,6 +23,7 @@ interface Props {
   highlight?: (text: string) => ReactNode;
   /** While several rows are being picked: whether this one is, and what a tap does in place of editing. */
   selection?: { selected: boolean; toggle: () => void };
+  onLongPress?: () => void;
 }
 
 function discOf({ kind, mark }: Entry) {
@@ -32,7 +33,15 @@ function discOf({ kind, mark }: Entry) {
     : ({ icon: 'wallet', tone: 'gainInk' } as const);
 }
 
-export function EntryRow({ entry, currency, customerName, day, highlight = String, selection }: Props) {
+export function EntryRow({
+  entry,
+  currency,
+  customerName,
+  day,
+  highlight = String,
+  selection,
+  onLongPress,
+}: Props) {
   const locale = useLocale();
   const { t, money } = locale;
   const navigation = useNavigation();
@@ -68,6 +77,7 @@ export function EntryRow({ entry, currency, customerName, day, highlight = Strin
       }
       role={selection ? 'checkbox' : 'button'}
       aria-checked={selection?.selected}
+      onLongPress={onLongPress}
       onPress={selection?.toggle ?? (() => navigation.navigate('EntryForm', { id: entry.id }))}
     />
   );

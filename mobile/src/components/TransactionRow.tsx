@@ -15,9 +15,17 @@ interface Props {
   highlight?: (text: string) => ReactNode;
   /** While several rows are being picked: whether this one is, and what a tap does in place of editing. */
   selection?: { selected: boolean; toggle: () => void };
+  onLongPress?: () => void;
 }
 
-export function TransactionRow({ transaction, categoryName, day, highlight = String, selection }: Props) {
+export function TransactionRow({
+  transaction,
+  categoryName,
+  day,
+  highlight = String,
+  selection,
+  onLongPress,
+}: Props) {
   const locale = useLocale();
   const { t, money } = locale;
   const navigation = useNavigation();
@@ -43,6 +51,7 @@ export function TransactionRow({ transaction, categoryName, day, highlight = Str
       }
       role={selection ? 'checkbox' : 'button'}
       aria-checked={selection?.selected}
+      onLongPress={onLongPress}
       onPress={selection?.toggle ?? (() => navigation.navigate('TransactionForm', { id }))}
     />
   );

@@ -64,8 +64,14 @@ export async function importVocabulary(settings: LocaleSettings, today: Day): Pr
     return all.reduce((best, locale) => (matches(locale) > matches(best) ? locale : best), own);
   }
 
-  const months = ownLast.flatMap(({ monthNames: { long, short, inDates } }) =>
-    [long.map((name) => name.slice(0, 3)).filter((name) => /^\w+$/.test(name)), short, inDates, long]
+  const months = ownLast.flatMap(({ monthNames: { long, short, inDates, shortInDates } }) =>
+    [
+      long.map((name) => name.slice(0, 3)).filter((name) => /^\w+$/.test(name)),
+      shortInDates,
+      short,
+      inDates,
+      long,
+    ]
       .filter((names) => new Set(names).size === 12)
       .flatMap((names) => names.map((name, index) => [dateKey(name), index + 1] as const)),
   );

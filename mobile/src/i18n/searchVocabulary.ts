@@ -29,10 +29,11 @@ export function searchVocabulary(
   today: Day,
   categories: { id: string; name: string }[],
 ): Vocabulary {
-  const { long, short, inDates } = locale.monthNames;
+  const { long, short, inDates, shortInDates } = locale.monthNames;
   const months = [
     ENGLISH_MONTHS,
     ENGLISH_MONTHS.map((name) => name.slice(0, 3)),
+    shortInDates,
     short,
     inDates,
     long,

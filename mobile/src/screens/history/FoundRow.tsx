@@ -31,9 +31,11 @@ export const FoundRow = memo(function FoundRow({ row, categoryName, words, selec
         run.text
       ),
     );
+  const toggle = () => onToggle(row.id);
   const shared = {
+    onLongPress: toggle,
     highlight: words ? mark : undefined,
-    selection: selected === undefined ? undefined : { selected, toggle: () => onToggle(row.id) },
+    selection: selected === undefined ? undefined : { selected, toggle },
   };
   return (
     <View testID="record" style={[styles.row, selected && styles.selected]}>

@@ -39,6 +39,9 @@ export const SummaryCard = memo(function SummaryCard({
   if (!summaries) return <View style={[card, { height }]} />;
   if (summaries.length === 0) return null;
   const count = summaries.reduce((sum, { totals }) => sum + totals.count, 0);
+  // "All time" would mislabel the totals of a search for a month.
+  const { period, terms } = listing.filter;
+  const dated = terms?.some(({ readings }) => readings?.some(({ dates }) => dates));
   return (
     <Stack
       gap="xs"
@@ -49,7 +52,7 @@ export const SummaryCard = memo(function SummaryCard({
         <Line spread wrap aria-live="polite" style={styles.tight}>
           <Text variant="button">{locale.t('history.records', { count })}</Text>
           <Text variant="label" tone="inkSoft">
-            {periodText(locale, listing.filter.period ?? ALL_TIME)}
+            {!dated && periodText(locale, period ?? ALL_TIME)}
           </Text>
         </Line>
       )}
