@@ -147,7 +147,7 @@ test('chips narrow the list, and an empty result names the one to drop', async (
     { type: 'income', note: 'Fee', currency: 'EUR' },
   ]);
   await app.tap('common.category');
-  await app.tap('preset.food');
+  await app.page.getByRole('checkbox', { name: 'Food' }).click();
   await app.field('common.search').last().fill('uncat');
   await app.tap('category.none');
   await app.tap('common.done');

@@ -8,8 +8,8 @@ import { wordKey, type Vocabulary } from './words';
 
 const LONGEST = 100;
 /** Banks write "500.00 Dr" for money out, and "Cr" for money in. German ones write "S" and "H". */
-const SIDE = /([\d ])([dc]r\.?|[SH])$/i;
-const OUT = /[\d ](dr\.?|S)$/i;
+const SIDE = /([\d ])([DdCc][Rr]\.?|[SH])$/;
+const OUT = /[\d ]([Dd][Rr]\.?|S)$/;
 /** A whole amount as German writes it by hand: "850,-". That dash is no minus. */
 const NO_CENTS = /(\d)([,.])[-–—]{1,2}(?!\d)/;
 const NUMBER = /\d(?:[\d.,٫٬' ]*\d)?/;

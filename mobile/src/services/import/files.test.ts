@@ -62,6 +62,12 @@ describe('a file as people save it gives the clean result', () => {
     expect(await read(content)).toEqual({ rows, leftOut: [] });
   });
 
+  test('hours are not taken for a German credit', async () => {
+    expect((await read('Datum;Betrag\n25.03.2026;8h\n26.03.2026;-1')).leftOut).toEqual([
+      '2 import.unreadable amount',
+    ]);
+  });
+
   test('a dash for no cents is not a minus', async () => {
     expect((await openCsv('Datum;Betrag\n25.03.2026;850,-')).answers.direction).toBeNull();
   });
