@@ -11,7 +11,6 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Cloud from 'lucide-react-native/icons/cloud';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
@@ -68,7 +67,6 @@ const ICONS = {
   previous: ChevronLeft,
   next: ChevronRight,
   expand: ChevronDown,
-  collapse: ChevronUp,
   income: ArrowUp,
   expense: ArrowDown,
   wallet: Wallet,

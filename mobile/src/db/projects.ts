@@ -3,7 +3,8 @@ import { and, between, desc, eq, isNotNull, sql } from 'drizzle-orm';
 import { now } from '../lib/clock';
 import type { Period } from '../lib/days';
 import type { Db } from './book';
-import { findRows, type HistoryCursor } from './history/rows';
+import { findRows } from './history/rows';
+import type { DateCursor } from './paging';
 import { getRecord, setDeleted } from './records';
 import { isLive, sumOf } from './schema/columns';
 import { projects } from './schema/plans';
@@ -71,5 +72,5 @@ export async function deleteProject(db: Db, id: string): Promise<void> {
   await setDeleted(db, 'projects', [id], true);
 }
 
-export const projectTransactionsPage = (db: Db, projectId: string, after: HistoryCursor | null) =>
+export const projectTransactionsPage = (db: Db, projectId: string, after: DateCursor | null) =>
   findRows(db, 'personal', { projectId }, { after });

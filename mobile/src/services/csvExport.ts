@@ -1,8 +1,9 @@
-import type { Db } from '../db/book';
+import type { Db, Page } from '../db/book';
 import { listCategories } from '../db/categories';
 import { listCustomers } from '../db/customers';
-import { findRows, type HistoryCursor, type RowOf } from '../db/history/rows';
+import { findRows, type RowOf } from '../db/history/rows';
 import { totalsOf } from '../db/history/totals';
+import type { DateCursor } from '../db/paging';
 import { listProjects } from '../db/projects';
 import type { Locale } from '../i18n';
 import { categoryName } from '../i18n/categories';
@@ -40,16 +41,11 @@ async function bookLines<Name extends BookName>(
   const { decimal } = locale.numberStyle;
   const count = await countExported(db, book, filter);
   const lines = [csvLines([header], decimal)];
-  let after: HistoryCursor | null = null;
+  let after: DateCursor | null = null;
   do {
     await progress(((lines.length - 1) * ROWS_PER_PAGE) / (count || 1));
     const paging = { after, size: ROWS_PER_PAGE, oldestFirst: true };
-    const page: { rows: RowOf[Name][]; next: HistoryCursor | null } = await findRows(
-      db,
-      book,
-      filter,
-      paging,
-    );
+    const page: Page<RowOf[Name], DateCursor> = await findRows(db, book, filter, paging);
     lines.push(csvLines(page.rows.map(cellsOf), decimal));
     after = page.next;
   } while (after);

@@ -2,7 +2,8 @@ import { ALL_TIME, monthOf, shiftDay, type Day, type Period } from '../../lib/da
 import type { BookName, HistoryFilter } from '../../lib/history/filter';
 import { changeOf, type Totals } from '../../lib/history/totals';
 import type { Db, Page } from '../book';
-import { findRows, type HistoryCursor, type RowOf } from './rows';
+import type { DateCursor } from '../paging';
+import { findRows, type RowOf } from './rows';
 import { totalsBy, totalsOf } from './totals';
 
 /** The totals are of the whole day, although its rows may run on into the next page. */
@@ -22,8 +23,8 @@ export interface Listing {
 export async function listByDay(
   db: Db,
   { book, filter }: Listing,
-  after: HistoryCursor | null,
-): Promise<Page<HistoryItem, HistoryCursor>> {
+  after: DateCursor | null,
+): Promise<Page<HistoryItem, DateCursor>> {
   const { rows, next } = await findRows(db, book, filter, { after });
   const days = [...new Set(rows.map(({ date }) => date))].filter((date) => date !== after?.date);
   const totals =

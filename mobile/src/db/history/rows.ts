@@ -1,20 +1,14 @@
-import type { Day } from '../../lib/days';
 import type { BookName, HistoryFilter } from '../../lib/history/filter';
 import type { Db, Page } from '../book';
+import { pageByDate, type DateCursor } from '../paging';
 import { allOf, clause, raw } from './clause';
 import { conditionsOf } from './conditions';
 import { SOURCES, type RowOf } from './sources';
 
-export type { FoundEntry, FoundTransaction, RowOf } from './sources';
-
-/** The last row of the page before. */
-export interface HistoryCursor {
-  date: Day;
-  seq: number;
-}
+export type { FoundTransaction, RowOf } from './sources';
 
 interface Paging {
-  after?: HistoryCursor | null;
+  after?: DateCursor | null;
   size?: number;
   oldestFirst?: boolean;
 }
@@ -27,7 +21,7 @@ export async function findRows<Name extends BookName>(
   book: Name,
   filter: HistoryFilter,
   { after, size = PAGE_SIZE, oldestFirst = false }: Paging = {},
-): Promise<Page<RowOf[Name], HistoryCursor>> {
+): Promise<Page<RowOf[Name], DateCursor>> {
   const source = SOURCES[book];
   const { period } = filter;
   // The cursor takes the place of one end of the period, so that the index is entered at the cursor.
@@ -46,8 +40,5 @@ export async function findRows<Name extends BookName>(
   const { text, params } = clause`SELECT '[' || coalesce(group_concat(fields), '') || ']'
     FROM (${select} WHERE ${where} ORDER BY ${order} LIMIT ${size + 1})`;
   const found: never[] = JSON.parse((await db.plain(text, params))[0]?.[0] as string);
-
-  const rows = found.slice(0, size).map(source.toRow);
-  const last = found.length > size ? rows.at(-1) : undefined;
-  return { rows, next: last ? { date: last.date, seq: last.seq } : null };
+  return pageByDate(found.map(source.toRow), size);
 }

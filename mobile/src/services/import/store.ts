@@ -26,9 +26,15 @@ async function inBatches<Draft>(
   return ids;
 }
 
-/** Scattered dates touch every page of the date index in every batch. A day's rows keep the file's order. */
-const byDate = (drafts: ImportedTransaction[]) =>
-  [...drafts].sort((a, b) => Number(a.date > b.date) - Number(a.date < b.date));
+/**
+ * Scattered dates touch every page of the date index in every batch. A day's rows keep the order in which they
+ * happened, which is from the bottom up in a file that starts with its newest row.
+ */
+function byDate(drafts: ImportedTransaction[]): ImportedTransaction[] {
+  const newestFirst = (drafts[0]?.date ?? '') > (drafts.at(-1)?.date ?? '');
+  const rows = newestFirst ? [...drafts].reverse() : [...drafts];
+  return rows.sort((a, b) => Number(a.date > b.date) - Number(a.date < b.date));
+}
 
 function storeCustomers(db: Db, batch: ImportedCustomer[]): Promise<string[]> {
   return addCustomers(
