@@ -31,7 +31,10 @@ export const currencyInHeader = (name = ''): string | undefined =>
 
 function headerKey(name: string): string {
   const currency = currencyInHeader(name);
-  const bare = name.slice(0, 100).replace(/\(.*\)|\[.*\]/, '');
+  const bare = name
+    .slice(0, 100)
+    .normalize('NFKC')
+    .replace(/\(.*\)|\[.*\]/, '');
   return wordKey(bare.replace(new RegExp(`( in| en| em)? (${currency ?? 'Euro'}|\\p{Sc})`, 'u'), ''));
 }
 

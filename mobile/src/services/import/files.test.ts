@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { importCsv, openCsv } from '../../../testing/csv';
 import { localeSettings } from '../../../testing/locales';
 import { startedBook } from '../../../testing/sqlite';
+import { latestTransactions } from '../../db/transactions';
 import { MAX_ROWS } from '../../lib/csv/read';
 import { openImportFile } from './file';
 
@@ -49,7 +50,7 @@ describe('a file as people save it gives the clean result', () => {
     Object.entries({
       'a sign in the header, Mrz, and a dash for no cents':
         'Belegdatum;Bezeichnung;Art;Betrag in €\n25. Mrz 26;Miete;Ausgabe;1.850,-\n2. Apr 26;Lohn;Einnahme;20,--',
-      'S and H': 'Buchungstag;Text;Umsatz (€)\n25.03.2026;Miete;1.850,00 S\n02.04.2026;Lohn;20,00 H',
+      'S and H': 'Buchungstag;Text （kurz）;Umsatz (€)\n25.03.2026;Miete;1.850,00 S\n02.04.2026;Lohn;20,00 H',
       'the name of the currency':
         'Datum;Notiz;Betrag\n25.03.2026;Miete;-1.850,- Euro\n02.04.2026;Lohn;20 Euro',
       'an empty column of notes':
@@ -184,4 +185,14 @@ describe('a file is refused with its cause', () => {
       'import.tooLarge',
     );
   });
+});
+
+test.each([
+  ['newest', ['2026-03-02,-1,evening', '2026-03-02,-1,morning', '2026-03-01,-1,before']],
+  ['oldest', ['2026-03-01,-1,before', '2026-03-02,-1,morning', '2026-03-02,-1,evening']],
+])('a day’s rows keep their order in a file that starts with its %s', async (_end, lines) => {
+  const book = await startedBook();
+  await importCsv(book, ['Date,Amount,Note', ...lines].join('\n'));
+  const latest = await book.read(latestTransactions, 3);
+  expect(latest.map(({ note }) => note)).toEqual(['evening', 'morning', 'before']);
 });
