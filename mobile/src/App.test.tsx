@@ -16,8 +16,12 @@ const withFoodExpense = async (db) => {
 
 test('onboarding starts from the device’s language and currency', async () => {
   launch(connect());
-  await tap('সাইন ইন ছাড়াই শুরু করুন');
-  expect(await screen.findByTestId('balance-BDT')).toHaveTextContent(/০\.০০.?৳/);
+  const start = 'সাইন ইন ছাড়াই শুরু করুন';
+  await see(start);
+  // It is off for a moment, while a stored session is looked for.
+  await waitFor(() => expect(screen.getByLabelText(start)).toBeEnabled());
+  await tap(start);
+  expect(await screen.findByTestId('balance-BDT', {}, { timeout: 10_000 })).toHaveTextContent(/০\.০০.?৳/);
 });
 
 test('a book that cannot be opened says why, and no empty one is started', async () => {

@@ -1,6 +1,6 @@
 import type { Settings } from '@ledger/shared';
 import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
-import { Modal, Platform } from 'react-native';
+import { Modal, PixelRatio, Platform } from 'react-native';
 import { App } from '../src/App';
 import type { Db } from '../src/db/book';
 import { connectToBook } from '../src/platform/sqlite';
@@ -10,6 +10,8 @@ import { connect, startedBook } from './sqlite';
 // Screen tests run the whole app: real navigation, and real SQLite in place of the phone's.
 jest.mock('../src/platform/sqlite', () => ({ connectToBook: jest.fn() }));
 
+// Jest's phone has its text at twice the usual size.
+beforeEach(() => void jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(1));
 afterEach(closeBook);
 
 /** Starts the app on this database, or on none that can be opened. */

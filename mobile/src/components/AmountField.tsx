@@ -37,7 +37,7 @@ const OPERATORS = [
 ] as const;
 
 /** Longer text is set smaller, so that all of a sum stays in sight. */
-const LARGE_LENGTH = 10;
+const variantFor = ({ length }: string) => (length <= 6 ? 'amount' : length <= 9 ? 'title' : 'heading');
 
 interface Props extends FieldProps<string> {
   label?: string;
@@ -82,7 +82,7 @@ export function AmountCard({ label, value, onChange, error, currency, onCurrency
             placeholder={digits(0)}
             placeholderTextColor={useColors().inkSoft}
             style={[
-              useInputStyle(value.length > LARGE_LENGTH ? 'heading' : 'amount', value || digits(0)),
+              useInputStyle(variantFor(value), value || digits(0)),
               styles.input,
             ]}
           />

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Keyboard, ScrollView } from 'react-native';
 import { create } from 'zustand';
 import { useLocale } from '../i18n';
@@ -25,9 +25,11 @@ const dialogStore = create<{ asked: (Question & { answer: (yes: boolean) => void
   asked: null,
 }));
 
+const decline = () => dialogStore.getState().asked?.answer(false);
+
 /** Asks, and gives whether the user agreed. A new question takes an open one as declined. */
 export function confirm(question: Question): Promise<boolean> {
-  dialogStore.getState().asked?.answer(false);
+  decline();
   Keyboard.dismiss();
   return new Promise((resolve) => {
     function answer(yes: boolean) {
@@ -43,6 +45,8 @@ export function DialogHost() {
   const { t } = useLocale();
   const styles = useStyles();
   const { asked } = dialogStore();
+  // Android can rebuild the screens while the code lives on, and a question must not outlast its screen.
+  useEffect(() => decline, []);
   if (!asked) return null;
   const { title, detail, message = [], yes, no = t('common.cancel'), destructive, answer } = asked;
   return (

@@ -3,11 +3,11 @@ import { useCallback, useEffect, useRef, useState, type ComponentRef, type React
 import { StyleSheet, View } from 'react-native';
 import type { Form } from '../hooks/useForm';
 import { useLocale } from '../i18n';
-import { textRoom } from '../platform/host';
+import { textRoom, textScale } from '../platform/host';
 import { KeyboardAwareScrollView } from '../platform/keyboard';
 import { size, space, themedStyles } from '../theme';
 import { ActionBar } from './ActionBar';
-import { Button } from './Button';
+import { Button, IconButton } from './Button';
 import { RevealContext } from './Field';
 import { Line, Stack } from './Layout';
 import { Page } from './Screen';
@@ -30,6 +30,9 @@ interface Props {
 /** Room for a field above its error, when the error is scrolled into sight. */
 const FIELD_ROOM = size.target * 3;
 
+/** Past this text size Cancel, the title and Save would take a line each, and the room for the fields. */
+const LARGE_TEXT = 1.3;
+
 /** Cancel, title and Save; the fields; and Save again, above the keyboard. */
 export function FormScreen({ title, form, onSave, saveLabel, footer, children }: Props) {
   const { t } = useLocale();
@@ -42,6 +45,8 @@ export function FormScreen({ title, form, onSave, saveLabel, footer, children }:
   // Above the keyboard, a toast from before would cover the fields, with its Undo under a thumb.
   useEffect(hideToast, []);
 
+  const largeText = textScale() > LARGE_TEXT;
+  const cancel = { label: t('common.cancel'), onPress: () => navigation.goBack() };
   const save = { label: saveLabel ?? t('common.save'), onPress: () => void form.run(onSave) };
   const reveal = useCallback((view: View) => {
     if (!content.current) return;
@@ -53,11 +58,11 @@ export function FormScreen({ title, form, onSave, saveLabel, footer, children }:
   return (
     <Page>
       <Line spread wrap style={styles.bar}>
-        <Button look="quiet" label={t('common.cancel')} onPress={() => navigation.goBack()} />
-        <Text variant="heading" role="heading" align="center" style={styles.title}>
+        {largeText ? <IconButton icon="close" {...cancel} /> : <Button look="quiet" {...cancel} />}
+        <Text variant="heading" role="heading" align="center" numberOfLines={2} style={styles.title}>
           {title}
         </Text>
-        <Button look="link" {...save} />
+        {!largeText && <Button look="link" {...save} />}
       </Line>
       <KeyboardAwareScrollView
         ref={scroll}
@@ -88,6 +93,6 @@ const useStyles = themedStyles((colors) => ({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: colors.rule,
   },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(96) },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(96), paddingVertical: space.xs },
   fields: { gap: space.md, padding: space.lg },
 }));

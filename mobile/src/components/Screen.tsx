@@ -78,7 +78,7 @@ const useStyles = themedStyles((colors) => ({
   page: { flex: 1, width: '100%', maxWidth: size.page },
   bar: { minHeight: size.row, padding: space.xs, alignContent: 'center' },
   rootBar: { paddingHorizontal: space.lg, paddingTop: space.sm },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(104) },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(104), paddingVertical: space.xs },
   rootTitle: { flexGrow: 1, flexShrink: 1 },
   actions: { marginStart: 'auto' },
   body: { flex: 1 },

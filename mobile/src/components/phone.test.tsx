@@ -1,5 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Appearance, Modal, Platform, View } from 'react-native';
+import { AccessibilityInfo, Appearance, Modal, PixelRatio, Platform, View } from 'react-native';
 import { choose, see, startApp, tap, type } from '../../testing/app';
 import { TEST_SETTINGS } from '../../testing/sqlite';
 import { applyLocale } from '../i18n';
@@ -83,6 +83,19 @@ test('a toast does not stay over a form that opens', async () => {
   await tap('Add transaction');
   await type('Amount', '5');
   expect(screen.queryByText('Undo')).toBeNull();
+});
+
+test.each([
+  [1, 2],
+  [2, 1],
+])('with text at %i times its size, a form has %i Save and can be cancelled', async (scale, saves) => {
+  jest.mocked(PixelRatio.getFontScale).mockReturnValue(scale);
+  await startApp();
+  await tap('Add transaction');
+  await see('Amount');
+  expect(screen.getAllByLabelText('Save')).toHaveLength(saves);
+  await tap('Cancel');
+  expect(screen.queryByLabelText('Amount')).toBeNull();
 });
 
 test("the keyboard and pickers follow the app's theme", async () => {

@@ -15,8 +15,11 @@ export const directionProps = (direction: 'ltr' | 'rtl', _language: string): Vie
 export const applyTheme = (theme: 'system' | 'light' | 'dark'): void =>
   Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
 
+/** How many times its usual size the user has made text. */
+export const textScale = (): number => PixelRatio.getFontScale();
+
 /** A length that grows with the user's text size. */
-export const textRoom = (dp: number): DimensionValue => dp * PixelRatio.getFontScale();
+export const textRoom = (dp: number): DimensionValue => dp * textScale();
 
 /** A phone's files are never evicted, and only one copy of the app runs: there is nothing to ask for. */
 export function keepStorage(): void {}

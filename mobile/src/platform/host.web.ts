@@ -7,6 +7,8 @@ export const directionProps = (direction: 'ltr' | 'rtl', language: string): View
 
 export function applyTheme(_theme: 'system' | 'light' | 'dark'): void {}
 
+export const textScale = (): number => parseFloat(getComputedStyle(document.documentElement).fontSize) / 16;
+
 export const textRoom = (dp: number) => `${dp / 16}rem` as DimensionValue;
 
 /** Asks the browser not to evict the book when the disk runs low. */

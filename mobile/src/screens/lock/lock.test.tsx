@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { authenticateAsync, getEnrolledLevelAsync } from 'expo-local-authentication';
 import { AppState } from 'react-native';
 import { launch, see, startApp, tap, type } from '../../../testing/app';
@@ -122,7 +122,8 @@ test.each([60, -3600])(
     expect(screen.queryAllByText(/^Discard/, { includeHiddenElements: true })).toEqual([]);
 
     phoneAnswers(true);
-    await tap('Unlock');
+    // Not `tap`, which would look inside the hidden question.
+    await act(async () => fireEvent.press(screen.getByLabelText('Unlock')));
     await see(/^Discard/);
     expect(screen.getByDisplayValue('125', { includeHiddenElements: true })).toBeTruthy();
   },
