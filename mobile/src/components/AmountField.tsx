@@ -81,10 +81,7 @@ export function AmountCard({ label, value, onChange, error, currency, onCurrency
             onSubmitEditing={input.onSubmit}
             placeholder={digits(0)}
             placeholderTextColor={useColors().inkSoft}
-            style={[
-              useInputStyle(variantFor(value), value || digits(0)),
-              styles.input,
-            ]}
+            style={[useInputStyle(variantFor(value), value || digits(0)), styles.input]}
           />
         </Stack>
         {onCurrencyChange ? (
