@@ -3,12 +3,13 @@ import { useCallback, useEffect, useRef, useState, type ComponentRef, type React
 import { StyleSheet, View } from 'react-native';
 import type { Form } from '../hooks/useForm';
 import { useLocale } from '../i18n';
-import { textRoom, textScale } from '../platform/host';
+import { textRoom } from '../platform/host';
 import { KeyboardAwareScrollView } from '../platform/keyboard';
 import { size, space, themedStyles } from '../theme';
 import { ActionBar } from './ActionBar';
 import { Button, IconButton } from './Button';
 import { RevealContext } from './Field';
+import { isTextLarge } from './largeText';
 import { Line, Stack } from './Layout';
 import { Page } from './Screen';
 import { Notice } from './Status';
@@ -30,9 +31,6 @@ interface Props {
 /** Room for a field above its error, when the error is scrolled into sight. */
 const FIELD_ROOM = size.target * 3;
 
-/** Past this text size Cancel, the title and Save would take a line each, and the room for the fields. */
-const LARGE_TEXT = 1.3;
-
 /** Cancel, title and Save; the fields; and Save again, above the keyboard. */
 export function FormScreen({ title, form, onSave, saveLabel, footer, children }: Props) {
   const { t } = useLocale();
@@ -45,7 +43,7 @@ export function FormScreen({ title, form, onSave, saveLabel, footer, children }:
   // Above the keyboard, a toast from before would cover the fields, with its Undo under a thumb.
   useEffect(hideToast, []);
 
-  const largeText = textScale() > LARGE_TEXT;
+  const largeText = isTextLarge();
   const cancel = { label: t('common.cancel'), onPress: () => navigation.goBack() };
   const save = { label: saveLabel ?? t('common.save'), onPress: () => void form.run(onSave) };
   const reveal = useCallback((view: View) => {

@@ -1,6 +1,6 @@
 // File systems allow 255 bytes, and a character takes up to four. The rest is for the extension and a number.
 const LONGEST = 56;
-const NOT_KEPT = /[^\p{L}\p{M}\p{N}\u200c\u200d-]+/gu;
+const NOT_KEPT = /[^\p{L}\p{M}\p{N}\u200c-\u200d-]+/gu;
 const FALLBACK = 'ledger';
 
 /** A name that any file system and share sheet accepts, from words in any script: `Rahim-2027-02.pdf`. */

@@ -23,12 +23,3 @@ export const netOf = ({ plus, minus, reduced }: Totals): number => plus - minus 
 
 /** What the rows add to the balance. */
 export const changeOf = (totals: Totals): number => netOf(totals) + totals.opening;
-
-/** The same figures, with those of one currency moved to the front. */
-export const withFirst = <Figures extends { currency: string }>(
-  currency: string,
-  all: Figures[],
-): Figures[] => [
-  ...all.filter((figures) => figures.currency === currency),
-  ...all.filter((figures) => figures.currency !== currency),
-];

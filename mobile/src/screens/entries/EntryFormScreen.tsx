@@ -1,10 +1,10 @@
 import { MAX_AMOUNT, type LedgerEntry } from '@ledger/shared';
 import { useEffect, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { AmountCard } from '../../components/AmountField';
 import { Button } from '../../components/Button';
 import { CustomerField } from '../../components/CustomerField';
 import { FormScreen } from '../../components/FormScreen';
+import { isTextLarge } from '../../components/largeText';
 import { hideToast, showToast } from '../../components/Toast';
 import { addCustomers, getCustomer, type CustomerAccount } from '../../db/customers';
 import { addEntries, changeEntry } from '../../db/ledgerEntries';
@@ -33,9 +33,6 @@ export function EntryFormScreen({ route: { params = {} } }: ScreenProps<'EntryFo
   return stored === undefined ? null : <EntryForm stored={stored} preset={params} />;
 }
 
-/** Past this text size the balance scrolls with the fields: above the keyboard it would cover them. */
-const LARGE_TEXT = 1.3;
-
 interface Props {
   stored: LedgerEntry | null;
   preset: NonNullable<Routes['EntryForm']>;
@@ -45,7 +42,7 @@ function EntryForm({ stored, preset }: Props) {
   const { t, money, amountText, numberStyle } = useLocale();
   const front = useFrontNavigation();
   const { defaultCurrency } = useSettings();
-  const largeText = useWindowDimensions().fontScale > LARGE_TEXT;
+  const largeText = isTextLarge();
   const form = useForm<EntryValues>({
     customerId: stored?.customerId ?? preset.customerId ?? null,
     kind: stored?.kind ?? preset.kind ?? 'credit',

@@ -10,7 +10,7 @@ import { Touch } from '../../components/Touch';
 import { breakDown } from '../../db/history/figures';
 import { useLocale } from '../../i18n';
 import type { Breakdown, Share } from '../../lib/history/breakdown';
-import { withFirst } from '../../lib/history/totals';
+import { withFirst } from '../../lib/byCurrency';
 import { useSettings } from '../../stores/settings';
 import { space } from '../../theme';
 import { NoRecords } from './NoRecords';

@@ -8,7 +8,7 @@ import type { Listing } from '../../db/history/browse';
 import { summarize } from '../../db/history/figures';
 import { useLocale } from '../../i18n';
 import { ALL_TIME } from '../../lib/days';
-import { withFirst } from '../../lib/history/totals';
+import { withFirst } from '../../lib/byCurrency';
 import { useSettings } from '../../stores/settings';
 import { space } from '../../theme';
 import { CurrencySummary, useFitsSideBySide } from './CurrencySummary';

@@ -51,6 +51,8 @@ function TransactionForm({ stored, preset }: Props) {
   const { values } = form;
   const [id, setId] = useState(stored?.id);
   const [notice, setNotice] = useState<string>();
+  // Once it has been used, "Save and add another" stays above the keyboard.
+  const [repeating, setRepeating] = useState(false);
   const amountInput = useRef<TextInput>(null);
 
   async function store(): Promise<number> {
@@ -67,6 +69,7 @@ function TransactionForm({ stored, preset }: Props) {
     const amount = await store();
     form.reset({ ...values, amount: '', categoryId: null, note: '' });
     setNotice(t('transaction.saved', { amount: money(amount, values.currency) }));
+    setRepeating(true);
     amountInput.current?.focus();
   }
 
@@ -80,12 +83,25 @@ function TransactionForm({ stored, preset }: Props) {
     setNotice(t('transaction.copying'));
   }
 
+  const addAnother = !id && !opening && (
+    <Button
+      look="secondary"
+      icon="add"
+      label={t('transaction.saveAndAdd')}
+      onPress={() => void form.run(saveAndAddAnother)}
+    />
+  );
   return (
     <FormScreen
       title={t(opening ? 'transaction.opening' : id ? 'transaction.edit' : 'transaction.add')}
       form={form}
       onSave={save}
-      footer={notice && <Notice kind="done" text={notice} />}
+      footer={
+        <>
+          {notice && <Notice kind="done" text={notice} />}
+          {repeating && addAnother}
+        </>
+      }
     >
       {opening ? (
         <Text tone="inkSoft">{t('transaction.openingHint')}</Text>
@@ -113,14 +129,7 @@ function TransactionForm({ stored, preset }: Props) {
         }
       />
       {!opening && <ProjectField keeps={id && stored?.projectId} {...form.field('projectId')} />}
-      {!id && !opening && (
-        <Button
-          look="secondary"
-          icon="add"
-          label={t('transaction.saveAndAdd')}
-          onPress={() => void form.run(saveAndAddAnother)}
-        />
-      )}
+      {!repeating && addAnother}
       {id && stored && (
         <Line wrap>
           {!opening && (
