@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { radius, space, themedStyles } from '../theme';
 import { Icon, type IconName } from './Icon';
@@ -42,9 +42,23 @@ export function Chip({ text, label = text, onPress, selected, icon, end }: Props
   );
 }
 
+interface ChipsProps {
+  children: ReactNode;
+  scroll?: boolean;
+  /** When this changes, a sliding line goes back to its start. */
+  restartOn?: string;
+}
+
 /** Chips that wrap, or with `scroll` stay on one line that slides. */
-export function Chips({ children, scroll }: { children: ReactNode; scroll?: boolean }) {
+export function Chips({ children, scroll, restartOn }: ChipsProps) {
   const styles = useStyles();
+  const [slid, setSlid] = useState(false);
+  const [start, setStart] = useState({ restartOn, count: 0 });
+  // A new scroller begins at its start in either direction of writing, but is only worth making once slid.
+  if (start.restartOn !== restartOn) {
+    setStart({ restartOn, count: start.count + Number(slid) });
+    setSlid(false);
+  }
   const chips = (
     <Line wrap={!scroll} style={styles.chips}>
       {children}
@@ -53,6 +67,8 @@ export function Chips({ children, scroll }: { children: ReactNode; scroll?: bool
   if (!scroll) return chips;
   return (
     <ScrollView
+      key={start.count}
+      onScroll={() => setSlid(true)}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -47,6 +47,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import User from 'lucide-react-native/icons/user';
 import Wallet from 'lucide-react-native/icons/wallet';
 import X from 'lucide-react-native/icons/x';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useLocale } from '../i18n';
 import { size as sizes, useColors, type ColorName } from '../theme';
@@ -116,7 +117,7 @@ interface Props {
   size?: number;
 }
 
-export function Icon({ name, tone = 'ink', size = sizes.icon }: Props) {
+export const Icon = memo(function Icon({ name, tone = 'ink', size = sizes.icon }: Props) {
   const Glyph = ICONS[name];
   const mirrored = useLocale().direction === 'rtl' && MIRRORED.includes(name);
   return (
@@ -124,4 +125,4 @@ export function Icon({ name, tone = 'ink', size = sizes.icon }: Props) {
       <Glyph size={size} color={useColors()[tone]} strokeWidth={2} />
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { Children, createContext, isValidElement, useContext, useMemo, type ReactNode } from 'react';
+import { Children, createContext, isValidElement, memo, useContext, useMemo, type ReactNode } from 'react';
 import {
   StyleSheet,
   Text as NativeText,
@@ -20,10 +20,19 @@ export interface TextProps extends NativeTextProps {
 }
 
 const Outer = createContext<{ variant: TextVariant; tone: ColorName; script: Script } | null>(null);
-const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] };
 
 // Left alone, a browser lets a long word widen its box, and a phone lets text push its neighbours off a line.
-const block = StyleSheet.create({ text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' } });
+const BLOCK: TextStyle = { flexShrink: 1, minWidth: 0, maxWidth: '100%' };
+const letterings = new Map<string, TextStyle>();
+
+/** A registered style is far cheaper to apply than a new object, and a screen has hundreds of texts. */
+function registered(style: TextStyle): TextStyle {
+  const key = Object.values(style).join();
+  const known =
+    letterings.get(key) ?? StyleSheet.create({ style: { ...style, fontVariant: ['tabular-nums'] } }).style;
+  letterings.set(key, known);
+  return known;
+}
 
 function plainText(node: ReactNode): string {
   if (typeof node === 'string') return node;
@@ -32,7 +41,14 @@ function plainText(node: ReactNode): string {
 }
 
 /** All of the app's text. Weight comes from the variant: phones cannot embolden a bundled font by style. */
-export function Text({ variant: ownVariant, tone: ownTone, align, style, children, ...props }: TextProps) {
+export const Text = memo(function Text({
+  variant: ownVariant,
+  tone: ownTone,
+  align,
+  style,
+  children,
+  ...props
+}: TextProps) {
   const outer = useContext(Outer);
   const { direction } = useLocale();
   const colors = useColors();
@@ -46,6 +62,12 @@ export function Text({ variant: ownVariant, tone: ownTone, align, style, childre
   const flow = outer ? undefined : paragraph(text, direction);
   const inherited = useMemo(() => ({ variant, tone, script }), [variant, tone, script]);
 
+  const lettering = registered({
+    ...fontOf(script, metrics.weight),
+    ...textSize(metrics),
+    color: colors[tone],
+    ...(outer ? {} : { ...BLOCK, textAlign: textSide(align ?? 'start', direction) }),
+  });
   const lettered = Children.map(children, (child) => {
     if (isValidElement(child)) return <Outer value={inherited}>{child}</Outer>;
     const runs = typeof child === 'string' ? fontRuns(child) : [];
@@ -68,17 +90,10 @@ export function Text({ variant: ownVariant, tone: ownTone, align, style, childre
       accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
       {...flow?.props}
       {...props}
-      style={[
-        TABULAR,
-        fontOf(script, metrics.weight),
-        textSize(metrics),
-        { color: colors[tone] },
-        !outer && [block.text, { textAlign: textSide(align ?? 'start', direction) }],
-        style,
-      ]}
+      style={[lettering, style]}
     >
       {flow?.mark}
       {lettered}
     </NativeText>
   );
-}
+});

@@ -27,16 +27,11 @@ export interface CustomerQuery {
 /** An archived customer comes back into view as soon as an edit or an import unsettles them. */
 export const isArchived = sql<boolean>`(customers.archived AND customers.balance = 0)`.mapWith(Boolean);
 
-const latestEntry = (value: string, condition = 'TRUE') =>
-  sql.raw(`(SELECT ${value} FROM ledger_entries AS entry
-    WHERE entry.customerId = customers.id AND entry.deleted = 0 AND ${condition}
-    ORDER BY entry.date DESC, entry.seq DESC LIMIT 1)`);
-
 /** Each ascends. Names break ties. */
 const SORT_KEYS: Record<CustomerSort, SQL> = {
   due: sql`-customers.balance`,
   name: sql`customers.fold`,
-  activity: sql`coalesce(${latestEntry('-(CAST(julianday(entry.date) AS INTEGER) * 1000000000 + entry.seq)')}, 0)`,
+  activity: sql`-customers.activity`,
   oldest: sql`coalesce(${oldestDue}, 'none')`,
 };
 
@@ -89,10 +84,12 @@ export const standingColumns = (today: Day) => ({
   archived: isArchived,
   overdue: overdueOn(today),
   /** The latest money received. */
-  lastPayment: latestEntry(
-    "json_object('date', entry.date, 'amount', entry.amount)",
-    "entry.kind = 'payment' AND entry.mark IS NULL",
-  ).mapWith((json: string): Payment | null => JSON.parse(json)),
+  lastPayment:
+    sql`(SELECT json_object('date', entry.date, 'amount', entry.amount) FROM ledger_entries AS entry
+    WHERE entry.customerId = customers.id AND entry.deleted = 0 AND entry.kind = 'payment' AND entry.mark IS NULL
+    ORDER BY entry.date DESC, entry.seq DESC LIMIT 1)`.mapWith((json: string): Payment | null =>
+      JSON.parse(json),
+    ),
 });
 
 export interface ListedCustomer {

@@ -163,6 +163,9 @@ async function expectCurrency(book, currency, accounts) {
   expect(await listed({ filter: 'owing', sort: 'oldest' }, 'oldestDue')).toEqual(
     nonZero(({ oldestDue }) => oldestDue),
   );
+  const latestDay = (id) => accounts.find((account) => account.id === id).entries.at(-1)?.date ?? '';
+  const byActivity = Object.keys(await listed({ sort: 'activity' }, 'id')).map(latestDay);
+  expect(byActivity).toEqual([...byActivity].sort().reverse());
   for (const band of [0, 1, 2, 3])
     expect(await listed({ band }, 'inBand')).toEqual(nonZero(({ bands }) => bands[band]));
 }

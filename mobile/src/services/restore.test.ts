@@ -47,7 +47,7 @@ describe('what a backup holds', () => {
   it.each(KINDS)('is every column of %s that is not derived', async (kind) => {
     const book = await fullBook();
     const table = getTableName(RECORD_TYPES[kind].table);
-    const columns = `SELECT name FROM pragma_table_info('${table}') WHERE name NOT IN ('seq', 'fold', 'balance')`;
+    const columns = `SELECT name FROM pragma_table_info('${table}') WHERE name NOT IN ('seq', 'fold', 'balance', 'activity')`;
     expect(await names(book, columns)).toEqual(fieldsOf(kind).sort());
     expect((await contentsOf(book))[kind]).not.toEqual([]);
   });

@@ -44,8 +44,9 @@ type Values<Row, Fields extends (keyof Row)[]> = { [Index in keyof Fields]: Row[
 type Shared = ['seq', 'id', 'date', 'amount', 'currency'];
 
 const personal: Source<FoundTransaction> = {
-  table: ({ projectId }) =>
-    `transactions AS row INDEXED BY transactions_by_${projectId ? 'project' : 'date'}`,
+  // One index holds all that a list shows; a search reads the narrower one, with the folded notes.
+  table: ({ projectId, terms }) =>
+    `transactions AS row INDEXED BY transactions_by_${projectId ? 'project' : terms?.length ? 'date_folded' : 'date'}`,
   columns: 'seq, id, date, amount, currency, type, categoryId, projectId, note, opening',
   toRow: (
     row: Values<FoundTransaction, [...Shared, 'type', 'categoryId', 'projectId', 'note', 'opening']>,

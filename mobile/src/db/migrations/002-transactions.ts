@@ -10,6 +10,8 @@ export const statements = `
   ) STRICT;
 
   CREATE INDEX transactions_by_date
+    ON transactions (date, seq, currency, type, opening, categoryId, amount, id, projectId, note) WHERE deleted = 0;
+  CREATE INDEX transactions_by_date_folded
     ON transactions (date, seq, currency, type, opening, categoryId, amount, fold) WHERE deleted = 0;
   CREATE INDEX transactions_by_project ON transactions (projectId, date, seq) WHERE projectId IS NOT NULL;
 `;

@@ -1,7 +1,15 @@
 import { EXACT_TOTAL, type Rollup } from './rollup';
 
-const changeBalance = (row: 'NEW' | 'OLD', sign: '+' | '-') => `
-  UPDATE customers SET balance = balance ${sign} iif(${row}.kind = 'credit', ${row}.amount, -${row}.amount)
+/** One number that orders entries by date and then as they were made. */
+const placeOf = (row: string) => `CAST(julianday(${row}.date) AS INTEGER) * 1000000000 + ${row}.seq`;
+const WITH_NEW_ENTRY = `max(activity, ${placeOf('NEW')})`;
+const LATEST_ENTRY = `coalesce((SELECT ${placeOf('entry')} FROM ledger_entries AS entry
+  WHERE customerId = customers.id AND entry.deleted = 0 ORDER BY date DESC, entry.seq DESC LIMIT 1), 0)`;
+
+// A live entry is removed for good only with its customer, so that leaves `activity` as it is.
+const changeBalance = (row: 'NEW' | 'OLD', sign: '+' | '-', activity = 'activity') => `
+  UPDATE customers SET activity = ${activity},
+    balance = balance ${sign} iif(${row}.kind = 'credit', ${row}.amount, -${row}.amount)
   WHERE id = ${row}.customerId AND ${row}.deleted = 0;`;
 
 export const statements = `
@@ -10,6 +18,7 @@ export const statements = `
     updatedAt INTEGER NOT NULL, deleted INTEGER NOT NULL,
     name TEXT NOT NULL, phone TEXT, note TEXT, currency TEXT NOT NULL, language TEXT,
     creditLimit INTEGER, archived INTEGER NOT NULL, remindedAt INTEGER, fold TEXT NOT NULL,
+    activity INTEGER NOT NULL DEFAULT 0,
     balance INTEGER NOT NULL DEFAULT 0
       CONSTRAINT ${EXACT_TOTAL} CHECK (abs(balance) <= ${Number.MAX_SAFE_INTEGER})
   ) STRICT;
@@ -39,9 +48,9 @@ export const statements = `
     ON ledger_entries (date, seq, customerId, kind, mark, amount, fold) WHERE deleted = 0;
   CREATE INDEX ledger_edits_by_entry ON ledger_edits (entryId);
 
-  CREATE TRIGGER balance_insert AFTER INSERT ON ledger_entries BEGIN ${changeBalance('NEW', '+')} END;
+  CREATE TRIGGER balance_insert AFTER INSERT ON ledger_entries BEGIN ${changeBalance('NEW', '+', WITH_NEW_ENTRY)} END;
   CREATE TRIGGER balance_update AFTER UPDATE ON ledger_entries
-    BEGIN ${changeBalance('OLD', '-')} ${changeBalance('NEW', '+')} END;
+    BEGIN ${changeBalance('OLD', '-', LATEST_ENTRY)} ${changeBalance('NEW', '+', WITH_NEW_ENTRY)} END;
   CREATE TRIGGER balance_delete AFTER DELETE ON ledger_entries BEGIN ${changeBalance('OLD', '-')} END;
 `;
 

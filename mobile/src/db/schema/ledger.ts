@@ -16,6 +16,8 @@ export const customers = sqliteTable('customers', {
   fold: text().notNull(),
   /** Σ credit − Σ payment. Triggers keep it, on the row itself so that an index can order the list by it. */
   balance: whole().default(0),
+  /** Higher for a later latest entry, and 0 with none. Kept by the same triggers. */
+  activity: whole().default(0),
 });
 
 const entryColumns = () => ({

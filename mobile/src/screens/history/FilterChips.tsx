@@ -49,8 +49,7 @@ export function FilterChips({ history }: { history: History }) {
 
   return (
     <View style={styles.gutter}>
-      {/* A change of filters slides the chips back to their start. */}
-      <Chips scroll key={`${active} ${Boolean(view.range)} ${browsing} ${away}`}>
+      <Chips scroll restartOn={`${active} ${Boolean(view.range)} ${browsing} ${away}`}>
         {away && <Chip icon="calendar" text={t('common.today')} onPress={() => change({ day: today })} />}
         {(active.length > 0 || view.range) && (
           <Chip icon="close" text={t('history.clear')} onPress={() => change(withoutFilters(view))} />

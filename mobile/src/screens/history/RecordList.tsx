@@ -18,7 +18,7 @@ interface Props {
 }
 
 /** Every row that is drawn ahead of the screen is drawn again for each letter typed. */
-const DRAWN_AHEAD = 200;
+const DRAWN_AHEAD = 120;
 
 const kindOf = (item: HistoryItem) => ('totals' in item ? 'day' : 'type' in item ? 'transaction' : 'entry');
 
