@@ -1,6 +1,6 @@
 import type { LedgerEntry } from '@ledger/shared';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useLocale } from '../i18n';
 import { joinFacts } from '../i18n/facts';
 import { balanceText, entryName } from '../i18n/ledger';
@@ -33,7 +33,7 @@ function discOf({ kind, mark }: Entry) {
     : ({ icon: 'wallet', tone: 'gainInk' } as const);
 }
 
-export function EntryRow({
+export const EntryRow = memo(function EntryRow({
   entry,
   currency,
   customerName,
@@ -81,4 +81,4 @@ export function EntryRow({
       onPress={selection?.toggle ?? (() => navigation.navigate('EntryForm', { id: entry.id }))}
     />
   );
-}
+});

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import type { ListedTransaction } from '../db/transactions';
 import { useLocale } from '../i18n';
 import { joinFacts } from '../i18n/facts';
@@ -18,7 +18,7 @@ interface Props {
   onLongPress?: () => void;
 }
 
-export function TransactionRow({
+export const TransactionRow = memo(function TransactionRow({
   transaction,
   categoryName,
   day,
@@ -55,4 +55,4 @@ export function TransactionRow({
       onPress={selection?.toggle ?? (() => navigation.navigate('TransactionForm', { id }))}
     />
   );
-}
+});
