@@ -275,3 +275,10 @@ test('a project’s chip lists its rows, which can be exported; the period goes 
   await app.tap('history.report');
   await expect(app.page.frameLocator('iframe').getByText('Lunch')).toBeVisible();
 });
+
+test('an amount that a search found is highlighted', async ({ app, page }) => {
+  await app.startWithSample();
+  await app.tap('history.title');
+  await app.type('common.search', '1275.50');
+  await expect(page.getByTestId('match')).toHaveText(['-$1,275.50']);
+});

@@ -3,6 +3,7 @@ import { useLocale } from '../i18n';
 import { plainNumberText } from '../lib/numberText';
 import type { ColorName, TextVariant } from '../theme';
 import { Line } from './Layout';
+import { Match } from './Match';
 import { Text } from './Text';
 
 interface Props {
@@ -13,18 +14,20 @@ interface Props {
   signed?: boolean;
   variant?: TextVariant;
   tone?: ColorName;
+  /** A search found this amount. */
+  matched?: boolean;
 }
 
 /** The longest amount that fits a narrow phone in the large sizes. */
 const LARGE_LENGTH = 13;
 
-export function Amount({ value, currency, signed, variant = 'button', tone }: Props) {
+export function Amount({ value, currency, signed, variant = 'button', tone, matched }: Props) {
   const text = useLocale().money(value, currency, { signed });
   const tooLong =
     (variant === 'balance' || variant === 'amount') && plainNumberText(text).length > LARGE_LENGTH;
   return (
     <Text variant={tooLong ? 'heading' : variant} tone={tone} style={styles.amount}>
-      {text}
+      {matched ? <Match text={text} /> : text}
     </Text>
   );
 }

@@ -21,6 +21,7 @@ interface Props {
   day?: string;
   /** Marks what a search matched. */
   highlight?: (text: string) => ReactNode;
+  amountMatched?: boolean;
   /** While several rows are being picked: whether this one is, and what a tap does in place of editing. */
   selection?: { selected: boolean; toggle: () => void };
   onLongPress?: () => void;
@@ -39,6 +40,7 @@ export const EntryRow = memo(function EntryRow({
   customerName,
   day,
   highlight = String,
+  amountMatched,
   selection,
   onLongPress,
 }: Props) {
@@ -67,7 +69,13 @@ export const EntryRow = memo(function EntryRow({
       leading={selection?.selected ? <Disc icon="check" /> : <Disc {...discOf(entry)} />}
       trailing={
         <>
-          <Amount value={effect} currency={currency} signed tone={effect < 0 ? 'gainInk' : 'ink'} />
+          <Amount
+            matched={amountMatched}
+            value={effect}
+            currency={currency}
+            signed
+            tone={effect < 0 ? 'gainInk' : 'ink'}
+          />
           {balance && (
             <Text variant="caption" tone="inkSoft" align="end">
               {balance}

@@ -13,6 +13,7 @@ interface Props {
   day?: string;
   /** Marks what a search matched. */
   highlight?: (text: string) => ReactNode;
+  amountMatched?: boolean;
   /** While several rows are being picked: whether this one is, and what a tap does in place of editing. */
   selection?: { selected: boolean; toggle: () => void };
   onLongPress?: () => void;
@@ -23,6 +24,7 @@ export const TransactionRow = memo(function TransactionRow({
   categoryName,
   day,
   highlight = String,
+  amountMatched,
   selection,
   onLongPress,
 }: Props) {
@@ -47,7 +49,13 @@ export const TransactionRow = memo(function TransactionRow({
         />
       }
       trailing={
-        <Amount value={value} currency={currency} signed tone={type === 'income' ? 'gainInk' : 'ink'} />
+        <Amount
+          matched={amountMatched}
+          value={value}
+          currency={currency}
+          signed
+          tone={type === 'income' ? 'gainInk' : 'ink'}
+        />
       }
       role={selection ? 'checkbox' : 'button'}
       aria-checked={selection?.selected}

@@ -59,3 +59,9 @@ export interface HistoryFilter {
 /** Whether anything but the period and the currency leaves rows out. */
 export const picksRows = ({ side, groupIds, amount, projectId, terms }: HistoryFilter): boolean =>
   Boolean(side || groupIds?.length || amount || projectId || terms?.length);
+
+/** Whether one of the search's words or readings asks for this amount. */
+export const searchesAmount = ({ terms = [] }: HistoryFilter, amount: number): boolean =>
+  terms.some(({ words, readings = [] }) =>
+    [...words, ...readings].some(({ amount: range }) => range && range.min <= amount && amount <= range.max),
+  );

@@ -57,6 +57,7 @@ export function AccountScreen() {
 
   return (
     <Screen title={t('account.title')} footer={<JobProgress />}>
+      {session?.email?.endsWith('@demo.invalid') && <Notice kind="warning" text={t('account.demo')} />}
       <Card rows={session !== null}>
         <Row
           leading={<Disc icon="customer" tone={session ? 'gainInk' : 'inkSoft'} />}

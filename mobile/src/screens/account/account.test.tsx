@@ -42,6 +42,7 @@ async function openSignedIn(fill?) {
   const book = await openAccount(fill);
   await tap('Sign in with Google');
   await see('owner@demo.invalid');
+  await see(/demo sign-in, not Google/);
   await idle();
   return book;
 }

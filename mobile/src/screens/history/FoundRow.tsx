@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EntryRow } from '../../components/EntryRow';
-import { Text } from '../../components/Text';
+import { Match } from '../../components/Match';
 import { TransactionRow } from '../../components/TransactionRow';
 import type { RowOf } from '../../db/history/rows';
 import type { BookName } from '../../lib/history/filter';
@@ -13,26 +13,29 @@ interface Props {
   categoryName: string;
   /** The folded words of the search, with spaces between them. */
   words?: string;
+  amountMatched: boolean;
   /** Undefined unless rows are being selected. */
   selected?: boolean;
   onToggle: (id: string) => void;
 }
 
 /** A row of either book. Its props are plain values, so that a keystroke or a tick redraws only what changed. */
-export const FoundRow = memo(function FoundRow({ row, categoryName, words, selected, onToggle }: Props) {
+export const FoundRow = memo(function FoundRow({
+  row,
+  categoryName,
+  words,
+  amountMatched,
+  selected,
+  onToggle,
+}: Props) {
   const styles = useStyles();
   const mark = (text: string) =>
     highlight(text, words?.split(' ') ?? []).map((run, index) =>
-      run.matched ? (
-        <Text key={index} tone="onAction" testID="match" style={styles.match}>
-          {run.text}
-        </Text>
-      ) : (
-        run.text
-      ),
+      run.matched ? <Match key={index} text={run.text} /> : run.text,
     );
   const toggle = () => onToggle(row.id);
   const shared = {
+    amountMatched,
     onLongPress: toggle,
     highlight: words ? mark : undefined,
     selection: selected === undefined ? undefined : { selected, toggle },
@@ -51,5 +54,4 @@ export const FoundRow = memo(function FoundRow({ row, categoryName, words, selec
 const useStyles = themedStyles((colors) => ({
   row: { paddingHorizontal: space.lg, borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.rule },
   selected: { backgroundColor: tint(colors.actionFill) },
-  match: { backgroundColor: colors.actionFill },
 }));

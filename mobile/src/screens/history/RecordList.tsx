@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { List } from '../../components/List';
 import { CLEAR_OF_ADD_BUTTON } from '../../components/Screen';
 import type { HistoryItem } from '../../db/history/browse';
+import { searchesAmount } from '../../lib/history/filter';
 import { space } from '../../theme';
 import { DayHeader } from './DayHeader';
 import { FoundRow } from './FoundRow';
@@ -46,6 +47,7 @@ export function RecordList({ history, header, selection }: Props) {
         row={item}
         categoryName={('type' in item && categories?.nameOf(item.categoryId)) || ''}
         words={words}
+        amountMatched={searchesAmount(filter, item.amount)}
         selected={selection.active ? selection.rows.includes(item) : undefined}
         onToggle={selection.toggle}
       />
