@@ -57,7 +57,7 @@ export function FormScreen({ title, form, onSave, saveLabel, footer, children }:
     <Page>
       <Line spread wrap style={styles.bar}>
         {largeText ? <IconButton icon="close" {...cancel} /> : <Button look="quiet" {...cancel} />}
-        <Text variant="heading" role="heading" align="center" numberOfLines={2} style={styles.title}>
+        <Text variant="heading" role="heading" align="center" numberOfLines={3} style={styles.title}>
           {title}
         </Text>
         {!largeText && <Button look="link" {...save} />}
