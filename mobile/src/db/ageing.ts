@@ -11,16 +11,19 @@ import { sumOf } from './schema/columns';
 const CREDITS = sql.raw(`ledger_entries AS credit
   WHERE credit.customerId = customers.id AND credit.deleted = 0 AND credit.kind = 'credit'`);
 
-const creditWhere = (condition: SQL) =>
-  sql`(SELECT coalesce(sum(credit.amount), 0) FROM ${CREDITS} AND ${condition})`;
+/** From totals kept by day, so that the busiest customer costs no more than their number of days. */
+const creditOnDays = (condition: SQL) =>
+  sql`(SELECT coalesce(sum(day.credit), 0) FROM credit_days AS day
+    WHERE day.customerId = customers.id AND ${condition})`;
 
 /** The part of a due that comes from credit given on that day or later. */
-const unpaidSince = (day: Day) => sql`min(customers.balance, ${creditWhere(sql`credit.date >= ${day}`)})`;
+const unpaidSince = (day: Day) => sql`min(customers.balance, ${creditOnDays(sql`day.date >= ${day}`)})`;
 
 /** All credit past the usual time to pay, corrected for each sale whose promised date says otherwise. */
 export function overdueOn(today: Day): SQL<number> {
   const earliestInTime = shiftDay(today, -DAYS_TO_PAY);
-  const newerCredit = creditWhere(sql`(credit.date, credit.seq) > (sale.date, sale.seq)`);
+  const newerCredit = sql`(${creditOnDays(sql`day.date > sale.date`)} + (SELECT coalesce(sum(credit.amount), 0)
+    FROM ${CREDITS} AND credit.date = sale.date AND credit.seq > sale.seq))`;
   const unpaid = sql`max(0, min(sale.amount, customers.balance - ${newerCredit}))`;
   const correction = sql`(
     SELECT coalesce(sum(iif(sale.promisedDate < ${today}, 1, -1) * ${unpaid}), 0)

@@ -75,6 +75,13 @@ export const rollups: Rollup[] = [
   { ...entryTotals, table: 'ledger_day_totals', keys: { date: 'row.date', currency } },
   { ...entryTotals, table: 'ledger_month_totals', keys: { month: 'substr(row.date, 1, 7)', currency } },
   {
+    table: 'credit_days',
+    source: 'ledger_entries',
+    where: "row.deleted = 0 AND row.kind = 'credit'",
+    keys: { customerId: 'row.customerId', date: 'row.date' },
+    sums: { credit: 'row.amount' },
+  },
+  {
     table: 'due_totals',
     source: 'customers',
     where: 'row.deleted = 0',
