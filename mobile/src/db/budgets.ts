@@ -7,15 +7,21 @@ import { budgets } from './schema/plans';
 /** A budget with the days that it covers, and the expenses of its currency and category in them. */
 export type SpentBudget = Omit<Budget, 'createdAt' | 'start' | 'end'> & Period & { spent: number };
 
-// Sums totals kept by day, so a budget costs its number of days, however many records they hold.
+/** The whole months that a budget touches, less the days of those months that it leaves out. */
+const spentIn = (months: string, days: string, match: string) => `
+  coalesce((SELECT sum(expense) FROM ${months} WHERE ${match} AND month IN (
+    SELECT month FROM month_totals WHERE month BETWEEN substr("from", 1, 7) AND "to")), 0)
+  - coalesce((SELECT sum(expense) FROM ${days} WHERE ${match} AND date > substr("from", 1, 7) AND date < "from"), 0)
+  - coalesce((SELECT sum(expense) FROM ${days} WHERE ${match} AND date > "to" AND date <= substr("to", 1, 8) || '31'), 0)`;
+
+// Only kept totals are read, so a budget costs the same however many records its days hold.
 const WITH_SPENDING = `
-  WITH dated AS (SELECT *, coalesce(start, ?) AS "from", coalesce("end", ?) AS "to" FROM budgets)
-  SELECT id, name, categoryId, amount, currency, period, "from", "to", coalesce(iif(categoryId IS NULL,
-    (SELECT sum(expense) FROM day_totals WHERE date BETWEEN "from" AND "to" AND currency = dated.currency),
-    (SELECT sum(expense) FROM category_spending
-      WHERE categoryId = dated.categoryId AND currency = dated.currency AND date BETWEEN "from" AND "to")
-  ), 0) AS spent
-  FROM dated`;
+  WITH dated AS (SELECT *, coalesce(start, ?) AS "from", coalesce("end", ?) AS "to" FROM budgets),
+    summed AS MATERIALIZED (SELECT *, iif(categoryId IS NULL,
+      ${spentIn('month_totals', 'day_totals', 'currency = dated.currency')},
+      ${spentIn('category_totals', 'category_spending', 'currency = dated.currency AND categoryId = dated.categoryId')}
+    ) AS spent FROM dated)
+  SELECT id, name, categoryId, amount, currency, period, "from", "to", spent FROM summed`;
 
 async function withSpending(
   db: Db,
