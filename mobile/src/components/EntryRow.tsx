@@ -1,30 +1,23 @@
 import type { LedgerEntry } from '@ledger/shared';
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactNode } from 'react';
+import { memo } from 'react';
 import { useLocale } from '../i18n';
 import { joinFacts } from '../i18n/facts';
 import { balanceText, entryName } from '../i18n/ledger';
 import { effectOf } from '../lib/dues';
 import { Amount } from './Amount';
+import type { RecordRowProps } from './recordRow';
 import { Disc, Row } from './Row';
 import { Text } from './Text';
 
 type Entry = Pick<LedgerEntry, 'id' | 'kind' | 'mark' | 'amount' | 'description' | 'promisedDate'>;
 
-interface Props {
+interface Props extends RecordRowProps {
   /** With a `balance`, the running balance stands beneath the amount. */
   entry: Entry & { edited?: boolean; balance?: number };
   currency: string;
   /** For lists of several customers' entries. */
   customerName?: string;
-  /** The day in words, for lists that have no day headers. */
-  day?: string;
-  /** Marks what a search matched. */
-  highlight?: (text: string) => ReactNode;
-  amountMatched?: boolean;
-  /** While several rows are being picked: whether this one is, and what a tap does in place of editing. */
-  selection?: { selected: boolean; toggle: () => void };
-  onLongPress?: () => void;
 }
 
 function discOf({ kind, mark }: Entry) {

@@ -1,22 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactNode } from 'react';
+import { memo } from 'react';
 import type { ListedTransaction } from '../db/transactions';
 import { useLocale } from '../i18n';
 import { joinFacts } from '../i18n/facts';
 import { Amount } from './Amount';
+import type { RecordRowProps } from './recordRow';
 import { Disc, Row } from './Row';
 
-interface Props {
+interface Props extends RecordRowProps {
   transaction: ListedTransaction;
   categoryName: string;
-  /** The day in words, for lists that have no day headers. */
-  day?: string;
-  /** Marks what a search matched. */
-  highlight?: (text: string) => ReactNode;
-  amountMatched?: boolean;
-  /** While several rows are being picked: whether this one is, and what a tap does in place of editing. */
-  selection?: { selected: boolean; toggle: () => void };
-  onLongPress?: () => void;
 }
 
 export const TransactionRow = memo(function TransactionRow({

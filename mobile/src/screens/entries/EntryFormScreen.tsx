@@ -1,11 +1,11 @@
 import { MAX_AMOUNT, type LedgerEntry } from '@ledger/shared';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { AmountCard } from '../../components/AmountField';
 import { Button } from '../../components/Button';
 import { CustomerField } from '../../components/CustomerField';
 import { FormScreen } from '../../components/FormScreen';
 import { isTextLarge } from '../../components/largeText';
-import { hideToast, showToast } from '../../components/Toast';
+import { showToast } from '../../components/Toast';
 import { addCustomers, getCustomer, type CustomerAccount } from '../../db/customers';
 import { addEntries, changeEntry } from '../../db/ledgerEntries';
 import { useFrontNavigation, type Routes, type ScreenProps } from '../../hooks/routes';
@@ -28,8 +28,6 @@ import { StoredEntryActions } from './StoredEntryActions';
 
 export function EntryFormScreen({ route: { params = {} } }: ScreenProps<'EntryForm'>) {
   const stored = useRecord('ledgerEntries', params.id);
-  // The offer of the last receipt must not cover this form, nor outlive a correction of its entry.
-  useEffect(hideToast, []);
   return stored === undefined ? null : <EntryForm stored={stored} preset={params} />;
 }
 

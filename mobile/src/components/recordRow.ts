@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+
+/** What a list may ask of a row of either book. */
+export interface RecordRowProps {
+  /** The day in words, for lists that have no day headers. */
+  day?: string;
+  /** Marks what a search matched. */
+  highlight?: (text: string) => ReactNode;
+  amountMatched?: boolean;
+  /** While several rows are being picked: whether this one is, and what a tap does in place of editing. */
+  selection?: { selected: boolean; toggle: () => void };
+  onLongPress?: () => void;
+}
