@@ -1,8 +1,8 @@
 // Writes this version's database and snapshot to fixtures/: `npx tsx mobile/testing/makeFixtures.ts`.
 // Those of a released version are never made again, since they stand for the books that people have.
-import { SCHEMA_VERSION } from '@ledger/shared';
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { DATABASE_VERSION } from '../src/db/migrations';
 import { unwatched } from '../src/lib/progress';
 import { packBook } from '../src/services/backup';
 import { addEveryRecord } from './everyRecord';
@@ -17,4 +17,4 @@ async function makeFixtures(folder: string): Promise<void> {
   await book.close();
 }
 
-void makeFixtures(join(__dirname, 'fixtures', `version-${SCHEMA_VERSION}`));
+void makeFixtures(join(__dirname, 'fixtures', `database-${DATABASE_VERSION}`));

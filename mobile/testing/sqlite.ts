@@ -55,7 +55,20 @@ export async function startedBook(settings: Partial<Settings> = {}, connection =
   return book;
 }
 
-/** The tables of kept totals that differ from a recount of their records. */
+/** Whether a search could miss a row: one of its words is neither listed for it nor marked as common. */
+async function missesAWord(db: Db, source: string): Promise<boolean> {
+  const words = await db.plain('SELECT word, seqs FROM search_words WHERE source = ?', [source]);
+  const listed = new Map(words.map(([word, seqs]) => [word, seqs && new Set(JSON.parse(`[${seqs}]`))]));
+  const rows = (await db.plain(`SELECT seq, fold FROM ${source}`)) as [number, string][];
+  return rows.some(([seq, text]) =>
+    text.split(' ').some((word) => {
+      const seqs = listed.get(word) as Set<number> | null | undefined;
+      return seqs !== null && !seqs?.has(seq);
+    }),
+  );
+}
+
+/** The tables of kept totals, and of words, that differ from a recount of their records. */
 export async function wrongTotals(db: Db): Promise<string[]> {
   const wrong = [];
   for (const rollup of ROLLUPS) {
@@ -66,6 +79,9 @@ export async function wrongTotals(db: Db): Promise<string[]> {
       ),
     );
     if (differences.length > 0) wrong.push(rollup.table);
+  }
+  for (const source of ['transactions', 'ledger_entries']) {
+    if (await missesAWord(db, source)) wrong.push(`search_words of ${source}`);
   }
   return wrong;
 }

@@ -40,7 +40,7 @@ describe('what a backup holds', () => {
   it("is every table that is not derived or the device's own", async () => {
     const backedUp = ['settings', ...KINDS.map((kind) => getTableName(RECORD_TYPES[kind].table))];
     expect(await names(await startedBook(), "SELECT name FROM sqlite_schema WHERE type = 'table'")).toEqual(
-      [...backedUp, ...ROLLUPS.map(({ table }) => table), 'device', 'kept_book'].sort(),
+      [...backedUp, ...ROLLUPS.map(({ table }) => table), 'search_words', 'device', 'kept_book'].sort(),
     );
   });
 

@@ -1,9 +1,10 @@
 import { expect, test } from 'vitest';
-import { transactionDraft } from '../../../testing/drafts';
+import { customerDraft, entryDraft, transactionDraft } from '../../../testing/drafts';
 import { connect, startedBook, wrongTotals } from '../../../testing/sqlite';
 import { monthPeriod } from '../../lib/days';
 import { listCategories } from '../categories';
-import { addRecord } from '../records';
+import { MOST_LISTED } from '../migrations/006-search';
+import { addRecord, insertRecords, newRecord } from '../records';
 import { listByDay, periodBalances } from './browse';
 import { recategorize } from './recategorize';
 import { findRows } from './rows';
@@ -58,9 +59,23 @@ test('changing the category of several rows can be undone, and never puts income
   expect(await book.read(wrongTotals)).toEqual([]);
 });
 
+/** In a book where "rent", an amount of 1.00 and having no category are common. */
 async function plansOf(query, ...args) {
   const connection = connect();
   const book = await startedBook({}, connection);
+  const customerId = await book.write(addRecord, 'customers', customerDraft());
+  const many = (kind, draft) =>
+    book.write(
+      insertRecords,
+      kind,
+      Array.from({ length: MOST_LISTED + 1 }, () => newRecord(kind, draft)),
+    );
+  await many('transactions', transactionDraft({ note: 'rent', amount: 100, date: '2026-04-01' }));
+  await many(
+    'ledgerEntries',
+    entryDraft(customerId, { description: 'rent', amount: 100, date: '2026-04-01' }),
+  );
+
   const { values } = connection;
   const plans = [];
   connection.values = async (text, params) => {
@@ -71,18 +86,39 @@ async function plansOf(query, ...args) {
   return plans.join('\n');
 }
 
-test.each(['personal', 'business'])('a page of the %s book is read in order from an index', async (book) => {
-  const terms = [{ words: [{ text: 'rent', categoryIds: ['a'], amount: { min: 1, max: 2 } }] }];
-  for (const filter of [
-    { period },
-    { terms },
-    { period, side: 'plus', currency: 'USD', groupIds: ['a'], terms },
-  ]) {
-    const plan = await plansOf(listByDay, { book, filter }, { date: '2026-03-10', seq: 9 });
-    expect(plan).toMatch(/SEARCH row USING (COVERING )?INDEX \w+_by_date(_folded)? \(.*date<\?/);
-    expect(plan).not.toContain('TEMP B-TREE');
-  }
-});
+const finding = (word, readings = []) => ({ terms: [{ words: [word], readings }] });
+
+test.each(['personal', 'business'])(
+  'what is common in the %s book is read in order from an index',
+  async (book) => {
+    for (const filter of [
+      { period },
+      finding({ text: 'rent', categoryIds: ['a'], amount: { min: 1, max: 2 } }),
+      finding({ text: '1', amount: { min: 100, max: 199 } }),
+      { period, side: 'plus', currency: 'USD', ...finding({ text: 'en' }) },
+    ]) {
+      const plan = await plansOf(listByDay, { book, filter }, { date: '2026-03-10', seq: 9 });
+      expect(plan).toMatch(/SEARCH row USING (COVERING )?INDEX \w+_by_date(_folded)? \(.*date<\?/);
+      expect(plan).not.toContain('TEMP B-TREE');
+    }
+  },
+);
+
+test.each(['personal', 'business'])(
+  'what is rare in the %s book is found without reading it all',
+  async (book) => {
+    for (const filter of [
+      finding({ text: 'saffron', categoryIds: ['a'], amount: { min: 1, max: 2 } }),
+      finding({ text: 'march' }, [{ dates: { month: 3 } }]),
+      { ...finding({ text: 'rent' }), groupIds: ['a'] },
+      { amount: { min: 1, max: 2 } },
+    ]) {
+      const plan = await plansOf(findRows, book, filter);
+      expect(plan).toContain('SEARCH row USING INTEGER PRIMARY KEY');
+      expect(plan).not.toMatch(/SCAN (row|transactions|ledger_entries)/);
+    }
+  },
+);
 
 test('a project’s rows are read from its own index', async () => {
   const plan = await plansOf(findRows, 'personal', { projectId: 'a' });

@@ -27,5 +27,5 @@ function joined(conditions: Condition[], operator: string): Clause {
 export const allOf = (conditions: Condition[]): Clause => joined(conditions, ' AND ');
 export const anyOf = (conditions: Condition[]): Clause => joined(conditions, ' OR ');
 
-export const among = (values: string[]): Clause =>
+export const among = (values: (string | number)[]): Clause =>
   clause`(SELECT value FROM json_each(${JSON.stringify(values)}))`;

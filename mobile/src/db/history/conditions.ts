@@ -1,8 +1,8 @@
 import type { AmountRange, Dates, HistoryFilter, SearchTerm, SearchWord } from '../../lib/history/filter';
-import { allOf, among, anyOf, clause, raw, type Clause, type Condition } from './clause';
+import { allOf, anyOf, clause, raw, type Clause, type Condition } from './clause';
 import type { Source } from './sources';
 
-const inRange = ({ min, max }: AmountRange) => clause`amount BETWEEN ${min} AND ${max}`;
+export const inRange = ({ min, max }: AmountRange): Clause => clause`amount BETWEEN ${min} AND ${max}`;
 
 export function onDates(dates: Dates): Clause {
   if ('from' in dates) return clause`date BETWEEN ${dates.from} AND ${dates.to}`;
@@ -31,7 +31,7 @@ export function conditionsOf(source: Source<unknown>, filter: HistoryFilter): Co
     side && raw(source.sides[side]),
     amount && inRange(amount),
     currency && source.inCurrency(currency),
-    groupIds.length > 0 && clause`${raw(source.group)} IN ${among(groupIds)}`,
+    groupIds.length > 0 && source.inGroups(groupIds),
     ...terms.map((term) => matchesTerm(source, term)),
   ];
 }

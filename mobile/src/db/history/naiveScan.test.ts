@@ -1,13 +1,16 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { customerDraft, entryDraft, transactionDraft } from '../../../testing/drafts';
 import { startedBook } from '../../../testing/sqlite';
 import { fold } from '../../lib/fold';
 import { listCategories } from '../categories';
-import { addRecord, setDeleted } from '../records';
+import { addRecord, changeRecord, setDeleted } from '../records';
 import { listByDay, periodBalances } from './browse';
 import { findRows } from './rows';
 import { totalsBy } from './totals';
+
+// So low that, in these small books, some filters are looked up and others read from the newest row.
+vi.mock('../migrations/006-search', async (original) => ({ ...(await original()), MOST_LISTED: 20 }));
 
 const day = fc.constantFrom(
   '2025-03-01',
@@ -27,6 +30,8 @@ const maybe = (value) => fc.option(value, { nil: undefined, freq: 2 });
 const seldom = (value) => fc.oneof({ arbitrary: fc.constant(undefined), weight: 4 }, value);
 const groups = fc.subarray([0, 1, 2], { minLength: 1 });
 
+const text = fc.constantFrom('', 'Shop RENT', 'Café 50%', 'চাল', 'চুল a_b', ' "a",\\  rent\ncafe');
+
 const records = fc.array(
   fc.record({
     date: day,
@@ -34,7 +39,8 @@ const records = fc.array(
     side,
     currency,
     group: fc.nat(2),
-    text: fc.constantFrom('', 'Shop RENT', 'Café 50%', 'চাল', 'চুল a_b'),
+    text,
+    firstText: text,
     mark: fc.constantFrom(null, null, 'opening', 'discount'),
     inProject: fc.boolean(),
     gone: fc.constantFrom(false, false, false, true),
@@ -43,7 +49,7 @@ const records = fc.array(
 );
 const dates = fc.oneof(period, fc.constantFrom({ month: 3 }, { month: 3, date: 1 }));
 const word = fc.record({
-  text: fc.constantFrom('rent', 'cafe', '%', '_', 'চাল', 'e', 'name 1', 'absent'),
+  text: fc.constantFrom('rent', 'cafe', '%', '_', 'চাল', 'e', 'name 1', 'p r', '",\\', 'absent'),
   groups: seldom(groups),
   amount: seldom(range),
 });
@@ -77,21 +83,23 @@ async function store(rows) {
 
   const live = { personal: [], business: [] };
   for (const row of rows) {
-    const { date, amount, currency, text, group } = row;
+    const { date, amount, currency, firstText, text, group } = row;
     const [categoryId, customerId] = [categories[group], customers[group][currency]];
     const opening = row.mark === 'opening';
     const mark = opening || row.side === 'minus' ? row.mark : null;
     const type = row.side === 'plus' ? 'income' : 'expense';
     const kind = row.side === 'plus' ? 'credit' : 'payment';
-    const fields = { date, amount, currency, type, opening, note: text, categoryId: categoryId || null };
+    const fields = { date, amount, currency, type, opening, note: firstText, categoryId: categoryId || null };
     const id = await add(
       'transactions',
       transactionDraft({ ...fields, projectId: row.inProject ? projectId : null }),
     );
     const entryId = await add(
       'ledgerEntries',
-      entryDraft(customerId, { date, amount, kind, mark, description: text }),
+      entryDraft(customerId, { date, amount, kind, mark, description: firstText }),
     );
+    await book.write(changeRecord, 'transactions', id, { note: text });
+    await book.write(changeRecord, 'ledgerEntries', entryId, { description: text });
     if (row.gone) {
       await book.write(setDeleted, 'transactions', [id], true);
       await book.write(setDeleted, 'ledgerEntries', [entryId], true);

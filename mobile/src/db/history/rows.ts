@@ -1,8 +1,8 @@
 import type { BookName, HistoryFilter } from '../../lib/history/filter';
 import type { Db, Page } from '../book';
 import { pageByDate, type DateCursor } from '../paging';
-import { allOf, clause, raw } from './clause';
-import { conditionsOf } from './conditions';
+import { clause, raw } from './clause';
+import { rowsPassing } from './select';
 import { SOURCES, type RowOf } from './sources';
 
 export type { FoundTransaction, RowOf } from './sources';
@@ -25,20 +25,19 @@ export async function findRows<Name extends BookName>(
   const source = SOURCES[book];
   const { period } = filter;
   // The cursor takes the place of one end of the period, so that the index is entered at the cursor.
-  const where = allOf([
+  const from = await rowsPassing(db, source, filter, [
     after && oldestFirst
       ? clause`(date, seq) > (${after.date}, ${after.seq})`
       : period && clause`date >= ${period.from}`,
     after && !oldestFirst
       ? clause`(date, seq) < (${after.date}, ${after.seq})`
       : period && clause`date <= ${period.to}`,
-    ...conditionsOf(source, filter),
   ]);
-  const select = raw(`SELECT json_array(${source.columns}) AS fields FROM ${source.table(filter)}`);
+  const select = raw(`SELECT json_array(${source.columns}) AS fields`);
   const order = raw(oldestFirst ? 'date, seq' : 'date DESC, seq DESC');
   // The page leaves SQLite as one text, which is far quicker than a value at a time.
   const { text, params } = clause`SELECT '[' || coalesce(group_concat(fields), '') || ']'
-    FROM (${select} WHERE ${where} ORDER BY ${order} LIMIT ${size + 1})`;
+    FROM (${select} FROM ${from} ORDER BY ${order} LIMIT ${size + 1})`;
   const found: never[] = JSON.parse((await db.plain(text, params))[0]?.[0] as string);
   return pageByDate(found.map(source.toRow), size);
 }

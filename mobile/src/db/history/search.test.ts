@@ -6,8 +6,10 @@ import { categoryName } from '../../i18n/categories';
 import { searchVocabulary } from '../../i18n/searchVocabulary';
 import { readSearch } from '../../lib/history/search';
 import { listCategories, saveCategory } from '../categories';
-import { addRecord } from '../records';
+import { MOST_LISTED } from '../migrations/006-search';
+import { addRecord, insertRecords, newRecord } from '../records';
 import { findRows } from './rows';
+import { totalsOf } from './totals';
 
 async function bookWith(rows, settings = {}) {
   const book = await startedBook();
@@ -46,6 +48,21 @@ test.each([
     { note: 'rent', amount: 50_00 },
   ]);
   expect(await search(typed)).toEqual([note]);
+});
+
+test('every note with a word is still found as the word becomes common', async () => {
+  const { book, add } = await bookWith([{ note: 'brown sugar' }, { note: 'ricecake' }]);
+  const notes = Array.from({ length: MOST_LISTED - 2 }, () => transactionDraft({ note: 'rice' }));
+  await book.write(
+    insertRecords,
+    'transactions',
+    notes.map((draft) => newRecord('transactions', draft)),
+  );
+  for (let found = MOST_LISTED; found < MOST_LISTED + 4; found++) {
+    await add({ note: 'rice' });
+    const totals = await book.read(totalsOf, 'personal', { terms: [{ words: [{ text: 'rice' }] }] });
+    expect(totals).toMatchObject([{ count: found }]);
+  }
 });
 
 test.each(['30.5', '30,50', '৩০.৫০', '$30.50', '-30.50', '30', '30.'])(

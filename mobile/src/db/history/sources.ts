@@ -1,13 +1,14 @@
 import type { LedgerEntry, Transaction } from '@ledger/shared';
 import {
   OPENING,
+  UNCATEGORIZED,
   type BookName,
   type HistoryFilter,
   type SearchWord,
   type Side,
 } from '../../lib/history/filter';
 import type { ListedTransaction } from '../transactions';
-import { among, clause, type Clause } from './clause';
+import { among, clause, raw, type Clause } from './clause';
 
 export type FoundTransaction = ListedTransaction & Pick<Transaction, 'projectId'>;
 export type FoundEntry = Omit<LedgerEntry, 'createdAt' | 'updatedAt' | 'deleted'> & {
@@ -22,13 +23,15 @@ export interface RowOf {
 
 /** All that differs between the two books, as SQL. The searched table is always `row`. */
 export interface Source<Row> {
-  /** Names its index: left to choose, SQLite takes one that has to sort every match. */
-  table: (filter: HistoryFilter) => string;
+  table: string;
+  /** Left to choose, SQLite takes an index that has to sort every match. */
+  index: (filter: HistoryFilter) => string;
   columns: string;
   toRow: (values: never) => Row;
   currency: string;
   inCurrency: (currency: string) => Clause;
   group: string;
+  inGroups: (ids: string[]) => Clause;
   sides: Record<Side, string>;
   /** Where a word is looked for beside the row's own text. */
   named: (word: SearchWord) => Clause | undefined;
@@ -43,10 +46,15 @@ export interface Source<Row> {
 type Values<Row, Fields extends (keyof Row)[]> = { [Index in keyof Fields]: Row[Fields[Index]] };
 type Shared = ['seq', 'id', 'date', 'amount', 'currency'];
 
+/** Spelt as in the index `transactions_by_category`, or SQLite would not use it. */
+const shownAs = (ids: string[]) =>
+  clause`${raw(`coalesce(categoryId, iif(opening, '${OPENING}', ''))`)} IN ${among(ids)}`;
+
 const personal: Source<FoundTransaction> = {
+  table: 'transactions',
   // One index holds all that a list shows; a search reads the narrower one, with the folded notes.
-  table: ({ projectId, terms }) =>
-    `transactions AS row INDEXED BY transactions_by_${projectId ? 'project' : terms?.length ? 'date_folded' : 'date'}`,
+  index: ({ projectId, terms }) =>
+    `transactions_by_${projectId ? 'project' : terms?.length ? 'date_folded' : 'date'}`,
   columns: 'seq, id, date, amount, currency, type, categoryId, projectId, note, opening',
   toRow: (
     row: Values<FoundTransaction, [...Shared, 'type', 'categoryId', 'projectId', 'note', 'opening']>,
@@ -65,11 +73,9 @@ const personal: Source<FoundTransaction> = {
   currency: 'currency',
   inCurrency: (currency) => clause`currency = ${currency}`,
   group: "coalesce(categoryId, '')",
+  inGroups: (ids) => shownAs(ids.includes(UNCATEGORIZED) ? [...ids, OPENING] : ids),
   sides: { plus: "type = 'income'", minus: "type = 'expense'" },
-  named: ({ categoryIds }) =>
-    categoryIds?.length
-      ? clause`coalesce(categoryId, iif(opening, ${OPENING}, '')) IN ${among(categoryIds)}`
-      : undefined,
+  named: ({ categoryIds }) => (categoryIds?.length ? shownAs(categoryIds) : undefined),
   sums: `sum(iif(type = 'income' AND NOT opening, amount, 0)), sum(iif(type = 'expense' AND NOT opening, amount, 0)),
     0, sum(iif(opening, iif(type = 'income', amount, -amount), 0))`,
   keptSums: 'sum(income), sum(expense), 0, sum(opening)',
@@ -79,7 +85,8 @@ const personal: Source<FoundTransaction> = {
 const ofCustomer = (column: string) => `(SELECT ${column} FROM customers WHERE id = row.customerId)`;
 
 const business: Source<FoundEntry> = {
-  table: () => 'ledger_entries AS row INDEXED BY ledger_entries_by_date',
+  table: 'ledger_entries',
+  index: () => 'ledger_entries_by_date',
   columns: `seq, id, date, amount, ${ofCustomer('currency')}, kind, mark, customerId, ${ofCustomer('name')},
     description, promisedDate`,
   toRow: (
@@ -103,6 +110,7 @@ const business: Source<FoundEntry> = {
   currency: ofCustomer('currency'),
   inCurrency: (currency) => clause`customerId IN (SELECT id FROM customers WHERE currency = ${currency})`,
   group: 'customerId',
+  inGroups: (ids) => clause`customerId IN ${among(ids)}`,
   sides: { plus: "kind = 'credit'", minus: "kind = 'payment'" },
   named: ({ text }) => clause`customerId IN (SELECT id FROM customers WHERE instr(fold, ${text}))`,
   sums: `sum(iif(kind = 'credit' AND mark IS NOT 'opening', amount, 0)),

@@ -4,7 +4,8 @@ import { isWholeMonths } from '../../lib/history/periods';
 import type { KeyedTotals, Totals } from '../../lib/history/totals';
 import type { Db } from '../book';
 import { allOf, among, clause, raw, type Clause } from './clause';
-import { conditionsOf, onDates } from './conditions';
+import { onDates } from './conditions';
+import { rowsPassing } from './select';
 import { SOURCES, type Source } from './sources';
 
 /** `group` is the category, or in the business book the customer. */
@@ -16,11 +17,15 @@ type Selection = HistoryFilter & { days?: Day[] };
 const during = ({ days, period }: Selection) =>
   days ? clause`date IN ${among(days)}` : period && onDates(period);
 
-function fromRecords(source: Source<unknown>, filter: Selection, by: Grouping): Clause {
+async function fromRecords(
+  db: Db,
+  source: Source<unknown>,
+  filter: Selection,
+  by: Grouping,
+): Promise<Clause> {
   const key = { all: "''", day: 'date', month: 'substr(date, 1, 7)', group: source.group }[by];
-  const select = `SELECT ${key}, ${source.currency}, count(*), ${source.sums} FROM ${source.table(filter)}`;
-  const where = allOf([during(filter), ...conditionsOf(source, filter)]);
-  return clause`${raw(select)} WHERE ${where}`;
+  const select = `SELECT ${key}, ${source.currency}, count(*), ${source.sums}`;
+  return clause`${raw(select)} FROM ${await rowsPassing(db, source, filter, [during(filter)])}`;
 }
 
 /** Null when no table of kept totals can answer. */
@@ -52,7 +57,7 @@ export async function totalsBy(
   by: Grouping,
 ): Promise<KeyedTotals[]> {
   const source = SOURCES[book];
-  const select = fromKeptTotals(source, filter, by) ?? fromRecords(source, filter, by);
+  const select = fromKeptTotals(source, filter, by) ?? (await fromRecords(db, source, filter, by));
   const { text, params } = clause`${select} GROUP BY 1, 2 ORDER BY 1, 2`;
   const rows = (await db.plain(text, params)) as [string, string, number, number, number, number, number][];
   return rows.map(([key, currency, count, plus, minus, reduced, opening]) => ({

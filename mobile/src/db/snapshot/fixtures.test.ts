@@ -1,4 +1,3 @@
-import { SCHEMA_VERSION } from '@ledger/shared';
 import { copyFileSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -9,12 +8,17 @@ import { connect, startedBook, wrongTotals } from '../../../testing/sqlite';
 import { unwatched } from '../../lib/progress';
 import { fromFile, restore } from '../../services/restore';
 import { openBook } from '../book';
+import { DATABASE_VERSION } from '../migrations';
 import { balances } from '../totals';
 
-const VERSIONS = Array.from({ length: SCHEMA_VERSION }, (_, index) => index + 1);
+const FIRST_RELEASED = 5;
+const VERSIONS = Array.from(
+  { length: DATABASE_VERSION - FIRST_RELEASED + 1 },
+  (_, index) => FIRST_RELEASED + index,
+);
 
-describe.each(VERSIONS)('a book of format %i', (version) => {
-  const fixture = (name) => join(__dirname, `../../../testing/fixtures/version-${version}`, name);
+describe.each(VERSIONS)('a book of database version %i', (version) => {
+  const fixture = (name) => join(__dirname, `../../../testing/fixtures/database-${version}`, name);
   const snapshot = readFileSync(fixture('snapshot.json.gz'));
 
   async function expectWhole(book) {

@@ -1,7 +1,9 @@
 import { UNCOUNTED_TABLES } from '@ledger/shared';
-import { getTableName, sql } from 'drizzle-orm';
+import { getTableName, sql, type Table } from 'drizzle-orm';
 import type { Db } from '../book';
 import { RECORD_TYPES, type RecordKind } from '../records';
+import { ledgerTotals } from '../schema/ledger';
+import { currencyTotals } from '../schema/transactions';
 
 /** A kind comes after those that it points to. */
 export const KINDS = Object.keys(RECORD_TYPES) as RecordKind[];
@@ -41,12 +43,20 @@ export async function listReferences(db: Db): Promise<Reference[]> {
   }));
 }
 
+/** The two largest tables are counted as they change. */
+const KEPT_COUNTS: Partial<Record<RecordKind, Table>> = {
+  transactions: currencyTotals,
+  ledgerEntries: ledgerTotals,
+};
+
 export async function summarizeBook(db: Db): Promise<BookSummary> {
-  const parts = COUNTED_KINDS.map((kind) =>
-    isSoftDeleted(kind)
-      ? sql`SELECT max(updatedAt) AS at, sum(NOT deleted) AS records FROM ${RECORD_TYPES[kind].table}`
-      : sql`SELECT max(createdAt) AS at, count(*) AS records FROM ${RECORD_TYPES[kind].table}`,
-  );
+  const parts = COUNTED_KINDS.map((kind) => {
+    const { table } = RECORD_TYPES[kind];
+    const [changed, live] = isSoftDeleted(kind) ? ['updatedAt', 'NOT deleted'] : ['createdAt', 'TRUE'];
+    const kept = KEPT_COUNTS[kind];
+    const count = kept ? sql`sum(count) FROM ${kept}` : sql`sum(${sql.raw(live)}) FROM ${table}`;
+    return sql`SELECT (SELECT max(${sql.raw(changed)}) FROM ${table}) AS at, (SELECT ${count}) AS records`;
+  });
   const [at, records] = await db.get<[number | null, number]>(
     sql`SELECT max(at), coalesce(sum(records), 0) FROM (${sql.join(parts, sql` UNION ALL `)})`,
   );

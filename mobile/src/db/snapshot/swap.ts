@@ -28,6 +28,7 @@ async function refill(db: Db, fill: () => Promise<void>): Promise<void> {
   for (const [type, name] of upkeep) await db.run(sql.raw(`DROP ${type} "${name}"`));
   for (const table of [settings, ...tables].reverse()) await db.delete(table);
   for (const { table } of ROLLUPS) await db.run(sql.raw(`DELETE FROM ${table}`));
+  await db.run(sql`DELETE FROM search_words`);
   await fill();
   for (const rollup of ROLLUPS) await db.run(sql.raw(`INSERT INTO ${rollup.table} ${recount(rollup)}`));
   for (const [, , definition] of upkeep) await db.run(sql.raw(definition));
