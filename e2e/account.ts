@@ -18,7 +18,10 @@ export async function saveFile(app: App): Promise<Buffer> {
   return readFile(await download.path());
 }
 
-export async function restoreFile(app: App, buffer: Buffer): Promise<void> {
+/** Picks a file with this content, or the file at this path. */
+export async function restoreFile(app: App, file: Buffer | string): Promise<void> {
   const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.tap('restore.fromFile')]);
-  await chooser.setFiles({ name: 'backup.json.gz', mimeType: 'application/gzip', buffer });
+  await chooser.setFiles(
+    typeof file === 'string' ? file : { name: 'backup.json.gz', mimeType: 'application/gzip', buffer: file },
+  );
 }

@@ -8,9 +8,6 @@ import { sumOf } from './schema/columns';
 // therefore reads the balance and the last few months of sales, however long the history is.
 // Each expression here is about the `customers` row of the query that holds it.
 
-const CREDITS = sql.raw(`ledger_entries AS credit
-  WHERE credit.customerId = customers.id AND credit.deleted = 0 AND credit.kind = 'credit'`);
-
 /** From totals kept by day, so that the busiest customer costs no more than their number of days. */
 const creditOnDays = (condition: SQL) =>
   sql`(SELECT coalesce(sum(day.credit), 0) FROM credit_days AS day
@@ -23,7 +20,8 @@ const unpaidSince = (day: Day) => sql`min(customers.balance, ${creditOnDays(sql`
 export function overdueOn(today: Day): SQL<number> {
   const earliestInTime = shiftDay(today, -DAYS_TO_PAY);
   const newerCredit = sql`(${creditOnDays(sql`day.date > sale.date`)} + (SELECT coalesce(sum(credit.amount), 0)
-    FROM ${CREDITS} AND credit.date = sale.date AND credit.seq > sale.seq))`;
+    FROM ledger_entries AS credit WHERE credit.customerId = customers.id AND credit.deleted = 0
+      AND credit.kind = 'credit' AND credit.date = sale.date AND credit.seq > sale.seq))`;
   const unpaid = sql`max(0, min(sale.amount, customers.balance - ${newerCredit}))`;
   const correction = sql`(
     SELECT coalesce(sum(iif(sale.promisedDate < ${today}, 1, -1) * ${unpaid}), 0)
@@ -47,9 +45,8 @@ export const dueInBand = (band: number, today: Day): SQL<number> =>
 /** The date of the oldest credit that is not fully paid; null when nothing is owed. */
 export const oldestDue = sql<Day | null>`iif(customers.balance > 0, (
   SELECT date FROM (
-    SELECT credit.date,
-      sum(credit.amount) OVER (ORDER BY credit.date DESC, credit.seq DESC ROWS UNBOUNDED PRECEDING) AS reached
-    FROM ${CREDITS}
+    SELECT day.date, sum(day.credit) OVER (ORDER BY day.date DESC ROWS UNBOUNDED PRECEDING) AS reached
+    FROM credit_days AS day WHERE day.customerId = customers.id
   ) WHERE reached >= customers.balance LIMIT 1), NULL)`;
 
 export interface Ageing {
@@ -62,24 +59,23 @@ export interface Ageing {
 export async function ageing(db: Db, currency: string, today: Day): Promise<Ageing> {
   const starts = BAND_ENDS.map((end) => shiftDay(today, -end));
   const creditSince = starts.map(
-    (start, band) => sql`sum(iif(date >= ${start}, amount, 0)) AS ${sql.raw(`since${band}`)}`,
+    (start, band) => sql`sum(iif(date >= ${start}, credit, 0)) AS ${sql.raw(`since${band}`)}`,
   );
   const unpaidSums = starts.map((_start, band) => sumOf(sql.raw(`min(customers.balance, since${band})`)));
   const owing = sql`customers.currency = ${currency} AND customers.balance > 0`;
 
-  // The last months lie together in the index by date; visiting every customer's entries would read it all.
+  // The last months lie together in the index by date; visiting every customer's days would read it all.
   // Whoever has neither a recent sale nor a promise still to come is overdue in full.
   const [[toCollect = 0, inTime = 0, ...reached] = []] = await db.values<number[]>(sql`
     SELECT
       (SELECT coalesce(sum(toCollect), 0) FROM due_totals WHERE currency = ${currency}),
       (SELECT ${sumOf(sql`customers.balance - ${overdueOn(today)}`)} FROM customers WHERE ${owing} AND id IN (
-        SELECT customerId FROM ledger_entries
-        WHERE deleted = 0 AND kind = 'credit' AND date >= ${shiftDay(today, -DAYS_TO_PAY)}
+        SELECT customerId FROM credit_days INDEXED BY credit_days_by_date WHERE date >= ${shiftDay(today, -DAYS_TO_PAY)}
         UNION ALL SELECT customerId FROM ledger_entries WHERE promisedDate >= ${today})),
       ${sql.join(unpaidSums, sql`, `)}
     FROM (
-      SELECT customerId, ${sql.join(creditSince, sql`, `)} FROM ledger_entries INDEXED BY ledger_entries_by_date
-      WHERE deleted = 0 AND kind = 'credit' AND date >= ${starts.at(-1)} GROUP BY customerId
+      SELECT customerId, ${sql.join(creditSince, sql`, `)} FROM credit_days INDEXED BY credit_days_by_date
+      WHERE date >= ${starts.at(-1)} GROUP BY customerId
     ) CROSS JOIN customers ON customers.id = customerId WHERE ${owing}`);
   return {
     bands: [...reached, toCollect].map((sum, band) => sum - (reached[band - 1] ?? 0)),

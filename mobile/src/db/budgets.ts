@@ -10,7 +10,7 @@ export type SpentBudget = Omit<Budget, 'createdAt' | 'start' | 'end'> & Period &
 /** The whole months that a budget touches, less the days of those months that it leaves out. */
 const spentIn = (months: string, days: string, match: string) => `
   coalesce((SELECT sum(expense) FROM ${months} WHERE ${match} AND month IN (
-    SELECT month FROM month_totals WHERE month BETWEEN substr("from", 1, 7) AND "to")), 0)
+    SELECT month FROM month_totals WHERE currency = dated.currency AND month BETWEEN substr("from", 1, 7) AND "to")), 0)
   - coalesce((SELECT sum(expense) FROM ${days} WHERE ${match} AND date > substr("from", 1, 7) AND date < "from"), 0)
   - coalesce((SELECT sum(expense) FROM ${days} WHERE ${match} AND date > "to" AND date <= substr("to", 1, 8) || '31'), 0)`;
 

@@ -61,6 +61,16 @@ test.each([
   expect(await names(await shop(), query)).toEqual(listed);
 });
 
+test.each([
+  ['tr', ['Cem', 'Cuma', 'Çağla', 'Işık', 'İpek', 'Orhan', 'Ömer']],
+  ['es', ['Nuria', 'Ñaupa', 'Óscar', 'Pablo']],
+  ['ur', ['بلال', 'پرویز', 'تنویر', 'چاند', 'حامد', 'گل', 'لیاقت']],
+])('in %s, names follow that alphabet', async (language, listed) => {
+  const book = await startedBook({ language });
+  for (const name of [...listed].reverse()) await customerWith(book, { name });
+  expect(await names(book, { sort: 'name' })).toEqual(listed);
+});
+
 test('recent customers are those last written for, without the archived', async () => {
   const recent = await (await shop()).read(recentCustomers);
   expect(recent.map(({ name }) => name)).toEqual(['Ahead', 'Big', 'Old']);

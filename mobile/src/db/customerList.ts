@@ -4,11 +4,10 @@ import { fold } from '../lib/fold';
 import { PHONE_MARKS, readPhoneSearch, type PhoneSearch } from '../lib/phone';
 import { dueInBand, oldestDue, overdueOn } from './ageing';
 import type { Db, Page } from './book';
-import { mainCurrencyFirst } from './dues';
-import { isLive } from './schema/columns';
-import { customers, dueTotals } from './schema/ledger';
+import { ORDERS, type CustomerSort } from './customerOrder';
+import { isAmong, isLive } from './schema/columns';
+import { customers } from './schema/ledger';
 
-export type CustomerSort = 'due' | 'name' | 'activity' | 'oldest';
 export type CustomerFilter = 'all' | 'owing' | 'overdue' | 'advance' | 'settled' | 'archived';
 
 export interface CustomerQuery {
@@ -26,14 +25,6 @@ export interface CustomerQuery {
 
 /** An archived customer comes back into view as soon as an edit or an import unsettles them. */
 export const isArchived = sql<boolean>`(customers.archived AND customers.balance = 0)`.mapWith(Boolean);
-
-/** Each ascends. Names break ties. */
-const SORT_KEYS: Record<CustomerSort, SQL> = {
-  due: sql`-customers.balance`,
-  name: sql`customers.fold`,
-  activity: sql`-customers.activity`,
-  oldest: sql`coalesce(${oldestDue}, 'none')`,
-};
 
 const FILTERS: Record<CustomerFilter, (query: CustomerQuery) => SQL | undefined> = {
   all: ({ search }) => (search?.trim() ? undefined : not(isArchived)),
@@ -108,67 +99,30 @@ export interface ListedCustomer {
   inBand: number | null;
 }
 
-export interface CustomerCursor {
-  currency: string;
-  key: string | number;
-  fold: string;
-  seq: number;
-}
-
 const PAGE_SIZE = 30;
 
-function selectCustomers(db: Db, query: CustomerQuery, after: CustomerCursor | null, limit: number) {
-  const { seq, id, name, phone, currency, balance, remindedAt } = customers;
-  const key = SORT_KEYS[query.sort ?? 'due'];
-  const position = sql`${key}, customers.fold, customers.seq`;
-  const isAfter = after ? sql`(${position}) > (${after.key}, ${after.fold}, ${after.seq})` : undefined;
-  // The page is chosen first, so that figures are worked out for its rows alone.
-  const page = sql`SELECT seq FROM customers WHERE ${and(matches(query), isAfter)} ORDER BY ${position} LIMIT ${limit}`;
-  return db
-    .select({
-      id,
-      name,
-      phone,
-      currency,
-      balance,
-      remindedAt,
-      ...standingColumns(query.today),
-      oldestDue: query.sort === 'oldest' ? oldestDue : sql<null>`NULL`,
-      inBand: query.band === undefined ? sql<null>`NULL` : dueInBand(query.band, query.today),
-      cursor: { currency, key: sql<string | number>`${key}`, fold: customers.fold, seq },
-    })
-    .from(customers)
-    .where(sql`${seq} IN (${page})`)
-    .orderBy(position);
-}
-
-/** Amounts in two currencies cannot be compared, so the list by due takes one currency after another. */
-async function partsOf(db: Db, query: CustomerQuery): Promise<CustomerQuery[]> {
-  if (query.currency || (query.sort ?? 'due') !== 'due') return [query];
-  const rows = await db.select({ currency: dueTotals.currency }).from(dueTotals).orderBy(mainCurrencyFirst);
-  return rows.map(({ currency }) => ({ ...query, currency }));
-}
-
+/** The cursor is how many customers came before: a write has every page read again. */
 export async function pageCustomers(
   db: Db,
   query: CustomerQuery,
-  cursor: CustomerCursor | null,
-): Promise<Page<ListedCustomer, CustomerCursor>> {
-  const parts = await partsOf(db, query);
-  const first = Math.max(
-    0,
-    parts.findIndex(({ currency }) => currency === cursor?.currency),
-  );
-  const found = [];
-  for (const part of parts.slice(first)) {
-    if (found.length > PAGE_SIZE) break;
-    const after = part === parts[first] ? cursor : null;
-    found.push(...(await selectCustomers(db, part, after, PAGE_SIZE + 1 - found.length)));
-  }
-  return {
-    rows: found.slice(0, PAGE_SIZE),
-    next: found.length > PAGE_SIZE ? found[PAGE_SIZE - 1]!.cursor : null,
-  };
+  before: number | null,
+): Promise<Page<ListedCustomer, number>> {
+  const end = (before ?? 0) + PAGE_SIZE;
+  // The page is chosen first, so that figures are worked out for its rows alone.
+  const listed = await ORDERS[query.sort ?? 'due'](db, matches(query), end + 1);
+  const page = listed.slice(end - PAGE_SIZE, end);
+  const { seq, id, name, phone, currency, balance, remindedAt } = customers;
+  const rows = await db
+    .select({
+      ...{ seq, id, name, phone, currency, balance, remindedAt },
+      ...standingColumns(query.today),
+      oldestDue: query.sort === 'oldest' ? oldestDue : sql<null>`NULL`,
+      inBand: query.band === undefined ? sql<null>`NULL` : dueInBand(query.band, query.today),
+    })
+    .from(customers)
+    .where(isAmong(seq, page));
+  rows.sort((a, b) => page.indexOf(a.seq) - page.indexOf(b.seq));
+  return { rows, next: listed.length > end ? end : null };
 }
 
 /** Everyone that the query lists, least recently reminded first, so that a broken-off round carries on. */

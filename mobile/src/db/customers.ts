@@ -5,7 +5,9 @@ import { fold } from '../lib/fold';
 import { isSamePhone, readPhoneSearch } from '../lib/phone';
 import { Refusal } from '../lib/refusal';
 import type { Db } from './book';
+import { raw } from './clause';
 import { hasPhone, standingColumns, type ListedCustomer } from './customerList';
+import { jsonRows } from './jsonRows';
 import { changeRecord, insertRecords, newRecord, setDeleted, type Draft } from './records';
 import { isLive } from './schema/columns';
 import { customers, customerTotals, ledgerEntries } from './schema/ledger';
@@ -32,10 +34,12 @@ export async function getCustomer(db: Db, id: string, today: Day): Promise<Custo
 
 type CustomerWithBalance = Pick<CustomerAccount, 'id' | 'name' | 'phone' | 'note' | 'currency' | 'balance'>;
 
-/** All of them, archived ones too, by name. Plain SQL: mapping so many rows through drizzle takes longer than reading them. */
+/** All of them, archived ones too, in the order of their folded names. */
 export async function listCustomers(db: Db): Promise<CustomerWithBalance[]> {
-  const rows = await db.values<[string, string, string | null, string | null, string, number]>(
-    sql`SELECT id, name, phone, note, currency, balance FROM customers WHERE deleted = 0 ORDER BY fold, seq`,
+  const rows = await jsonRows<[string, string, string | null, string | null, string, number]>(
+    db,
+    'id, name, phone, note, currency, balance',
+    raw('customers WHERE deleted = 0 ORDER BY fold, seq'),
   );
   return rows.map(([id, name, phone, note, currency, balance]) => ({
     id,

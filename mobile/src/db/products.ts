@@ -4,6 +4,8 @@ import { today } from '../lib/clock';
 import { dayOf, type Period } from '../lib/days';
 import { Refusal } from '../lib/refusal';
 import type { Db, Page } from './book';
+import { raw } from './clause';
+import { jsonRows } from './jsonRows';
 import { pageByDate, type DateCursor } from './paging';
 import { addRecord, changeRecord, type Draft } from './records';
 import { isLive, sumOf } from './schema/columns';
@@ -14,15 +16,21 @@ export type StockedProduct = Product & { inStock: number };
 const inStock = sql<number>`${products.quantity} + coalesce(${stockTotals.moved}, 0)`;
 const itsTotal = eq(stockTotals.productId, products.id);
 
-/** What the stock list shows of each product. */
+/** What the stock list shows of each product, in no order: SQLite does not know a language's alphabet. */
 export async function listProducts(db: Db) {
-  const { id, name, sku, unit, lowStockAt } = products;
-  return db
-    .select({ id, name, sku, unit, lowStockAt, inStock })
-    .from(products)
-    .leftJoin(stockTotals, itsTotal)
-    .where(isLive(products))
-    .orderBy(name);
+  const rows = await jsonRows<[string, string, string | null, string, number | null, number]>(
+    db,
+    'id, name, sku, unit, lowStockAt, quantity + coalesce(moved, 0)',
+    raw('products LEFT JOIN stock_totals ON productId = id WHERE deleted = 0'),
+  );
+  return rows.map(([id, name, sku, unit, lowStockAt, inStock]) => ({
+    id,
+    name,
+    sku,
+    unit,
+    lowStockAt,
+    inStock,
+  }));
 }
 
 export async function getProduct(db: Db, id: string): Promise<StockedProduct | null> {
@@ -92,7 +100,6 @@ export async function stockDuring(db: Db, { from, to }: Period, currency: string
     .from(products)
     .leftJoin(stockMoves, and(eq(stockMoves.productId, products.id), sql`${date} <= ${to}`))
     .where(and(isLive(products), eq(products.currency, currency)))
-    .groupBy(products.seq)
-    .orderBy(name);
+    .groupBy(products.seq);
   return rows.filter((row) => row.moves > 0 || dayOf(row.createdAt) <= to);
 }

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { transactionDraft } from '../../testing/drafts';
 import { startedBook, wrongTotals } from '../../testing/sqlite';
 import { monthPeriod } from '../lib/days';
-import { deleteProject, getProject, projectsWithLines } from './projects';
+import { deleteProject, getProject, pageProjects, projectsDuring } from './projects';
 import { addRecord } from './records';
 import { balances } from './totals';
 
@@ -28,12 +28,26 @@ test('an expense in another currency is its own line, and leaves the profit alon
     { currency: 'EGP', income: 0, expense: 500_00, profit: -500_00 },
   ];
   expect((await book.read(getProject, projectId)).lines).toEqual(lines);
-  expect(await book.read(projectsWithLines)).toMatchObject([{ lines }]);
+  expect((await book.read(pageProjects, 'active', null)).rows).toMatchObject([{ lines }]);
+});
+
+test('the list pages through each project of a status once, newest first', async () => {
+  const book = await startedBook();
+  for (let index = 0; index < 50; index++) {
+    const status = index % 2 ? 'closed' : 'active';
+    await book.write(addRecord, 'projects', { name: `${index}`, client: null, status, currency: 'USD' });
+  }
+  const first = await book.read(pageProjects, 'closed', null);
+  const second = await book.read(pageProjects, 'closed', first.next);
+  expect([...first.rows, ...second.rows].map(({ name }) => Number(name))).toEqual(
+    Array.from({ length: 25 }, (_project, index) => 49 - 2 * index),
+  );
+  expect(second.next).toBeNull();
 });
 
 test('a period counts only its own transactions', async () => {
   const { book } = await bookWithProject();
-  expect(await book.read(projectsWithLines, monthPeriod('2026-04'))).toMatchObject([
+  expect(await book.read(projectsDuring, monthPeriod('2026-04'))).toMatchObject([
     { lines: [{ income: 0, profit: -400_00 }] },
   ]);
 });
@@ -42,7 +56,7 @@ test('a deleted project’s transactions stay in the balance, untagged', async (
   const { book, projectId } = await bookWithProject();
   const before = await book.read(balances);
   await book.write(deleteProject, projectId);
-  expect(await book.read(projectsWithLines)).toEqual([]);
+  expect((await book.read(pageProjects, 'active', null)).rows).toEqual([]);
   expect(await book.read(balances)).toEqual(before);
   expect(await book.read(wrongTotals)).toEqual([]);
 });

@@ -1,12 +1,12 @@
 import type { Project } from '@ledger/shared';
-import { and, between, desc, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, between, desc, eq, isNotNull, lte, sql } from 'drizzle-orm';
 import { now } from '../lib/clock';
 import type { Period } from '../lib/days';
-import type { Db } from './book';
+import type { Db, Page } from './book';
 import { findRows } from './history/rows';
 import type { DateCursor } from './paging';
 import { getRecord, setDeleted } from './records';
-import { isLive, sumOf } from './schema/columns';
+import { isAmong, isLive, sumOf } from './schema/columns';
 import { projects } from './schema/plans';
 import { projectTotals, transactions } from './schema/transactions';
 import type { Flow } from './totals';
@@ -46,21 +46,45 @@ export async function listProjects(db: Db): Promise<Project[]> {
   return db.select().from(projects).where(isLive(projects)).orderBy(desc(projects.seq));
 }
 
-/** Every project with its totals: of all time, or of the period. */
-export async function projectsWithLines(db: Db, period?: Period): Promise<ProjectWithLines[]> {
+function allWithLines(listed: Project[], flows: (Flow & { projectId: string | null })[]): ProjectWithLines[] {
   const byProject = new Map<string | null, Flow[]>();
-  for (const flow of await (period ? flowsDuring(db, period) : db.select().from(projectTotals))) {
-    byProject.set(flow.projectId, [...(byProject.get(flow.projectId) ?? []), flow]);
-  }
-  return (await listProjects(db)).map((project) => withLines(project, byProject.get(project.id) ?? []));
+  for (const flow of flows) byProject.set(flow.projectId, [...(byProject.get(flow.projectId) ?? []), flow]);
+  return listed.map((project) => withLines(project, byProject.get(project.id) ?? []));
+}
+
+async function withKeptLines(db: Db, listed: Project[]): Promise<ProjectWithLines[]> {
+  const ids = listed.map(({ id }) => id);
+  return allWithLines(
+    listed,
+    await db.select().from(projectTotals).where(isAmong(projectTotals.projectId, ids)),
+  );
+}
+
+/** Every project with its totals of the period. */
+export async function projectsDuring(db: Db, period: Period): Promise<ProjectWithLines[]> {
+  return allWithLines(await listProjects(db), await flowsDuring(db, period));
+}
+
+const PAGE_SIZE = 20;
+
+/** Newest first. The cursor is the `seq` of the next project. */
+export async function pageProjects(
+  db: Db,
+  status: Project['status'],
+  from: number | null,
+): Promise<Page<ProjectWithLines, number>> {
+  const found = await db
+    .select()
+    .from(projects)
+    .where(and(isLive(projects), eq(projects.status, status), from ? lte(projects.seq, from) : undefined))
+    .orderBy(desc(projects.seq))
+    .limit(PAGE_SIZE + 1);
+  return { rows: await withKeptLines(db, found.slice(0, PAGE_SIZE)), next: found[PAGE_SIZE]?.seq ?? null };
 }
 
 export async function getProject(db: Db, id: string): Promise<ProjectWithLines | null> {
   const project = await getRecord(db, 'projects', id);
-  return (
-    project &&
-    withLines(project, await db.select().from(projectTotals).where(eq(projectTotals.projectId, id)))
-  );
+  return project && (await withKeptLines(db, [project]))[0]!;
 }
 
 /** Its transactions stay, untagged. */

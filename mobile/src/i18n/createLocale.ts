@@ -1,4 +1,5 @@
 import { likelyCountryOf, weekStartOf } from '../lib/countries';
+import { nameOrder } from '../lib/names';
 import { leftToRight } from './bidi';
 import type { Conventions } from './conventions';
 import { dateWriter } from './dates';
@@ -28,7 +29,6 @@ export function createLocale(
   const rightToLeft = conventions.direction === 'rtl';
   const numbers = numberWriter(system, rightToLeft);
   const { signOf, signsOf } = currencySigns(conventions, settings.defaultCurrency);
-  let collator: Intl.Collator | undefined;
 
   return {
     language,
@@ -57,6 +57,6 @@ export function createLocale(
     currencyName: (currency) => conventions.currencies[currency]?.[0] ?? currency,
     currencySign: signOf,
     countryName: (code) => conventions.countries[code] ?? code,
-    compare: (a, b) => (collator ??= new Intl.Collator(language)).compare(a, b),
+    compare: nameOrder(language),
   };
 }

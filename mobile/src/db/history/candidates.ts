@@ -1,7 +1,7 @@
 import type { HistoryFilter, Reading, SearchTerm, SearchWord } from '../../lib/history/filter';
 import type { Db } from '../book';
 import { MOST_LISTED } from '../migrations/006-search';
-import { clause, raw, type Clause } from './clause';
+import { clause, raw, type Clause } from '../clause';
 import { inRange, onDates } from './conditions';
 import type { Source } from './sources';
 

@@ -1,7 +1,8 @@
 import type { BookName, HistoryFilter } from '../../lib/history/filter';
 import type { Db, Page } from '../book';
+import { jsonRows } from '../jsonRows';
 import { pageByDate, type DateCursor } from '../paging';
-import { clause, raw } from './clause';
+import { clause, raw } from '../clause';
 import { rowsPassing } from './select';
 import { SOURCES, type RowOf } from './sources';
 
@@ -33,11 +34,11 @@ export async function findRows<Name extends BookName>(
       ? clause`(date, seq) < (${after.date}, ${after.seq})`
       : period && clause`date <= ${period.to}`,
   ]);
-  const select = raw(`SELECT json_array(${source.columns}) AS fields`);
   const order = raw(oldestFirst ? 'date, seq' : 'date DESC, seq DESC');
-  // The page leaves SQLite as one text, which is far quicker than a value at a time.
-  const { text, params } = clause`SELECT '[' || coalesce(group_concat(fields), '') || ']'
-    FROM (${select} FROM ${from} ORDER BY ${order} LIMIT ${size + 1})`;
-  const found: never[] = JSON.parse((await db.plain(text, params))[0]?.[0] as string);
+  const found = await jsonRows<never>(
+    db,
+    source.columns,
+    clause`${from} ORDER BY ${order} LIMIT ${size + 1}`,
+  );
   return pageByDate(found.map(source.toRow), size);
 }

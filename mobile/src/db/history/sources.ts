@@ -8,7 +8,7 @@ import {
   type Side,
 } from '../../lib/history/filter';
 import type { ListedTransaction } from '../transactions';
-import { among, clause, raw, type Clause } from './clause';
+import { among, clause, raw, type Clause } from '../clause';
 
 export type FoundTransaction = ListedTransaction & Pick<Transaction, 'projectId'>;
 export type FoundEntry = Omit<LedgerEntry, 'createdAt' | 'updatedAt' | 'deleted'> & {

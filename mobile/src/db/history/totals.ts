@@ -3,7 +3,7 @@ import { picksRows, type BookName, type HistoryFilter } from '../../lib/history/
 import { isWholeMonths } from '../../lib/history/periods';
 import type { KeyedTotals, Totals } from '../../lib/history/totals';
 import type { Db } from '../book';
-import { allOf, among, clause, raw, type Clause } from './clause';
+import { allOf, among, clause, raw, type Clause } from '../clause';
 import { onDates } from './conditions';
 import { rowsPassing } from './select';
 import { SOURCES, type Source } from './sources';

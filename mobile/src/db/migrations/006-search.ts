@@ -30,6 +30,9 @@ export const statements = `
   ${searchable('ledger_entries')}
   CREATE INDEX transactions_by_category
     ON transactions (coalesce(categoryId, iif(opening, 'opening', ''))) WHERE deleted = 0;
+  CREATE INDEX credit_days_by_date ON credit_days (date, customerId, credit);
+  CREATE INDEX month_totals_by_currency ON month_totals (currency, month);
+  CREATE INDEX stock_moves_by_change ON stock_moves (createdAt);
 `;
 
 export const rollups: Rollup[] = [];

@@ -35,6 +35,12 @@ export function FilterChips({ history }: { history: History }) {
   const away = browsing && !isWithin(today, periodOf(view));
   const groupIds = view.picks.groupIds ?? [];
 
+  // Only once the sheet is open: a phone takes a while to sort thousands of names.
+  const groupsInOrder = () =>
+    view.book === 'business'
+      ? [...options.groupIds].sort((a, b) => locale.compare(a.label, b.label))
+      : options.groupIds;
+
   const chip = (name: keyof Picks | 'range', title: string, chosen?: string, selected = Boolean(chosen)) => (
     <Chip
       key={name}
@@ -82,7 +88,7 @@ export function FilterChips({ history }: { history: History }) {
         <PickerSheet
           multiple
           title={titles.groupIds}
-          options={[{ value: null, label: t('history.any') }, ...options.groupIds]}
+          options={[{ value: null, label: t('history.any') }, ...groupsInOrder()]}
           selected={groupIds.length > 0 ? groupIds : [null]}
           onPick={(id) => pick({ groupIds: id === null ? [] : toggled(groupIds, id) })}
           onClose={close}

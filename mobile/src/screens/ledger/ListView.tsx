@@ -1,7 +1,8 @@
 import { Chip, Chips } from '../../components/Chip';
 import { Field } from '../../components/Field';
 import { Sheet } from '../../components/Sheet';
-import type { CustomerFilter, CustomerSort } from '../../db/customerList';
+import type { CustomerFilter } from '../../db/customerList';
+import type { CustomerSort } from '../../db/customerOrder';
 import { useLocale, type MessageKey } from '../../i18n';
 
 interface ListView {

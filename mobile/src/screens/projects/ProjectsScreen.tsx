@@ -8,8 +8,8 @@ import { Screen } from '../../components/Screen';
 import { EmptyState } from '../../components/Status';
 import { Text } from '../../components/Text';
 import { Touch } from '../../components/Touch';
-import { projectsWithLines, type ProjectWithLines } from '../../db/projects';
-import { useRead } from '../../hooks/useRead';
+import { pageProjects, type ProjectWithLines } from '../../db/projects';
+import { usePages } from '../../hooks/useRead';
 import { useLocale } from '../../i18n';
 import { ProjectLines } from './ProjectLines';
 import { StatusSegments } from './StatusSegments';
@@ -49,7 +49,7 @@ export function ProjectsScreen() {
   const { t } = useLocale();
   const navigation = useNavigation();
   const [status, setStatus] = useState<Project['status']>('active');
-  const projects = useRead(projectsWithLines)?.filter((project) => project.status === status);
+  const { rows, filter: shown, loadMore } = usePages(pageProjects, status);
   return (
     <Screen
       root
@@ -60,9 +60,10 @@ export function ProjectsScreen() {
       <List
         cards
         header={<StatusSegments value={status} onChange={setStatus} />}
-        rows={projects}
+        rows={rows}
+        onEndReached={loadMore}
         keyOf={({ id }) => id}
-        empty={<EmptyState text={t(status === 'active' ? 'project.empty' : 'project.noneClosed')} />}
+        empty={<EmptyState text={t(shown === 'active' ? 'project.empty' : 'project.noneClosed')} />}
         renderRow={(project) => <ProjectCard project={project} />}
       />
     </Screen>

@@ -1,4 +1,4 @@
-import { projectsWithLines, type ProjectLine } from '../../db/projects';
+import { projectsDuring, type ProjectLine } from '../../db/projects';
 import {
   checkLength,
   currencySubject,
@@ -14,7 +14,7 @@ import {
 export const projectsReport: ReportReader = async (db, scope) => {
   const { locale, period, currency } = scope;
   const { t, money } = locale;
-  const listed = (await projectsWithLines(db, period)).flatMap((project) =>
+  const listed = (await projectsDuring(db, period)).flatMap((project) =>
     project.lines
       .filter((line) => [project.currency, line.currency].includes(currency))
       .map((line) => ({ project, line })),

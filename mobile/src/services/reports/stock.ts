@@ -8,6 +8,7 @@ export const stockReport: ReportReader = async (db, scope) => {
   const { t, money, quantity } = locale;
   const products = await stockDuring(db, period, currency);
   checkLength(products.length);
+  products.sort((a, b) => locale.compare(a.name, b.name));
   return {
     subject: currencySubject(scope),
     columns: [

@@ -1,0 +1,49 @@
+import { and, sql, type SQL } from 'drizzle-orm';
+import { nameOrder } from '../lib/names';
+import { oldestDue } from './ageing';
+import type { Db } from './book';
+import { mainCurrencyFirst } from './dues';
+import { readSettings } from './settings';
+
+export type CustomerSort = 'due' | 'name' | 'activity' | 'oldest';
+
+/** The `seq` of the first `count` customers who pass a condition. */
+type Order = (db: Db, where: SQL | undefined, count: number) => Promise<number[]>;
+
+/** Names break ties. */
+const firstBy = (key: SQL, where: SQL | undefined, count: number) =>
+  sql`SELECT seq FROM customers WHERE ${where} ORDER BY ${key}, customers.fold, customers.seq LIMIT ${count}`;
+
+const ascending =
+  (key: SQL): Order =>
+  async (db, where, count) =>
+    (await db.values<[number]>(firstBy(key, where, count))).flat();
+
+/** Amounts in two currencies cannot be compared, so one currency follows another, each read from the index. */
+const byDue: Order = async (db, where, count) => {
+  const ofOne = firstBy(sql`-customers.balance`, and(where, sql`customers.currency = part.value`), count);
+  const rows = await db.values<[number]>(sql`
+    SELECT listed.value
+    FROM json_each((SELECT json_group_array(currency ORDER BY ${mainCurrencyFirst}) FROM due_totals)) AS part
+    CROSS JOIN json_each((SELECT json_group_array(seq) FROM (${ofOne}))) AS listed LIMIT ${count}`);
+  return rows.flat();
+};
+
+/** SQLite does not know a language's alphabet. */
+const byName: Order = async (db, where, count) => {
+  const compare = nameOrder((await readSettings(db))!.language);
+  const [json] = await db.get<[string]>(
+    sql`SELECT json_group_array(json_array(seq, name)) FROM (SELECT seq, name FROM customers WHERE ${where} ORDER BY fold)`,
+  );
+  return (JSON.parse(json) as [number, string][])
+    .sort(([seq, name], [otherSeq, otherName]) => compare(name, otherName) || seq - otherSeq)
+    .slice(0, count)
+    .map(([seq]) => seq);
+};
+
+export const ORDERS: Record<CustomerSort, Order> = {
+  due: byDue,
+  name: byName,
+  activity: ascending(sql`-customers.activity`),
+  oldest: ascending(sql`coalesce(${oldestDue}, 'none')`),
+};
