@@ -1,5 +1,6 @@
 export * from './api';
 export * from './ledger';
+export * from './limits';
 export * from './plans';
 export * from './settings';
 export * from './snapshot';

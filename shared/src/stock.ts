@@ -1,10 +1,10 @@
 import { z } from 'zod';
+import { MAX_QUANTITY } from './limits';
 import {
   amountSchema,
   currencySchema,
   daySchema,
   idSchema,
-  MAX_QUANTITY,
   nameSchema,
   noteSchema,
   quantitySchema,

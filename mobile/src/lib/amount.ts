@@ -1,4 +1,4 @@
-import { MAX_AMOUNT, MAX_QUANTITY } from '@ledger/shared';
+import { MAX_AMOUNT, MAX_QUANTITY } from '@ledger/shared/limits';
 import { decimalsOf } from './currencies';
 import { markCurrencySigns, withoutCurrencySigns } from './currencySigns';
 import { parseNumber, plainNumberText, type Decimal, type DecimalMark } from './numberText';

@@ -1,4 +1,4 @@
-import { MAX_LENGTH } from '@ledger/shared';
+import { MAX_LENGTH } from '@ledger/shared/limits';
 import {
   AsYouType,
   getCountryCallingCode,

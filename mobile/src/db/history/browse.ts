@@ -19,13 +19,16 @@ export interface Listing {
   filter: HistoryFilter;
 }
 
+/** About three screens. A search reads the book until it has this many. */
+const PAGE_SIZE = 30;
+
 /** A page of rows, with a heading before each day's first. */
 export async function listByDay(
   db: Db,
   { book, filter }: Listing,
   after: DateCursor | null,
 ): Promise<Page<HistoryItem, DateCursor>> {
-  const { rows, next } = await findRows(db, book, filter, { after });
+  const { rows, next } = await findRows(db, book, filter, { after, size: PAGE_SIZE });
   const days = [...new Set(rows.map(({ date }) => date))].filter((date) => date !== after?.date);
   const totals =
     days.length > 0 ? await totalsBy(db, book, { ...filter, period: undefined, days }, 'day') : [];

@@ -1,4 +1,4 @@
-import { MAX_AMOUNT } from '@ledger/shared';
+import { MAX_AMOUNT } from '@ledger/shared/limits';
 import { readAmount, type NumberStyle } from '../amount';
 import { Refusal } from '../refusal';
 import type { AmountRange } from './filter';

@@ -1,4 +1,4 @@
-import { MAX_AMOUNT } from '@ledger/shared';
+import { MAX_AMOUNT } from '@ledger/shared/limits';
 import { fold } from '../fold';
 import type { AmountRange, Reading, SearchTerm, SearchWord } from './filter';
 import { findMonth, readDates, type DateWords } from './searchDates';

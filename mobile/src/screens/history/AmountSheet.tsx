@@ -1,4 +1,4 @@
-import { MAX_AMOUNT } from '@ledger/shared';
+import { MAX_AMOUNT } from '@ledger/shared/limits';
 import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/Field';

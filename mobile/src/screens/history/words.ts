@@ -1,4 +1,4 @@
-import { MAX_AMOUNT } from '@ledger/shared';
+import { MAX_AMOUNT } from '@ledger/shared/limits';
 import type { Locale, MessageKey } from '../../i18n';
 import { ALL_TIME, makeDay, monthOf, yearOf, yearPeriod, type Period } from '../../lib/days';
 import type { AmountRange, BookName, Dates, Reading } from '../../lib/history/filter';
