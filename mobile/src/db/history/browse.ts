@@ -3,7 +3,9 @@ import type { BookName, HistoryFilter } from '../../lib/history/filter';
 import { changeOf, type Totals } from '../../lib/history/totals';
 import type { Db, Page } from '../book';
 import type { DateCursor } from '../paging';
+import { candidatesOf } from './candidates';
 import { findRows, type RowOf } from './rows';
+import { SOURCES } from './sources';
 import { totalsBy, totalsOf } from './totals';
 
 /** The totals are of the whole day, although its rows may run on into the next page. */
@@ -28,10 +30,11 @@ export async function listByDay(
   { book, filter }: Listing,
   after: DateCursor | null,
 ): Promise<Page<HistoryItem, DateCursor>> {
-  const { rows, next } = await findRows(db, book, filter, { after, size: PAGE_SIZE });
+  const narrowed = { ...filter, candidates: await candidatesOf(db, SOURCES[book], filter) };
+  const { rows, next } = await findRows(db, book, narrowed, { after, size: PAGE_SIZE });
   const days = [...new Set(rows.map(({ date }) => date))].filter((date) => date !== after?.date);
   const totals =
-    days.length > 0 ? await totalsBy(db, book, { ...filter, period: undefined, days }, 'day') : [];
+    days.length > 0 ? await totalsBy(db, book, { ...narrowed, period: undefined, days }, 'day') : [];
 
   const items = rows.flatMap((row, index): HistoryItem[] => {
     const { date } = row;

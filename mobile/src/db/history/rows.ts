@@ -1,9 +1,9 @@
-import type { BookName, HistoryFilter } from '../../lib/history/filter';
+import type { BookName } from '../../lib/history/filter';
 import type { Db, Page } from '../book';
 import { jsonRows } from '../jsonRows';
 import { pageByDate, type DateCursor } from '../paging';
 import { clause, raw } from '../clause';
-import { rowsPassing } from './select';
+import { rowsPassing, type Narrowed } from './select';
 import { SOURCES, type RowOf } from './sources';
 
 export type { FoundTransaction, RowOf } from './sources';
@@ -20,7 +20,7 @@ const PAGE_SIZE = 50;
 export async function findRows<Name extends BookName>(
   db: Db,
   book: Name,
-  filter: HistoryFilter,
+  filter: Narrowed,
   { after, size = PAGE_SIZE, oldestFirst = false }: Paging = {},
 ): Promise<Page<RowOf[Name], DateCursor>> {
   const source = SOURCES[book];

@@ -5,14 +5,17 @@ import { allOf, among, clause, raw, type Clause, type Condition } from '../claus
 import { conditionsOf } from './conditions';
 import type { Source } from './sources';
 
+/** A filter whose candidates may have been looked up already, for several queries to share. */
+export type Narrowed = HistoryFilter & { candidates?: number[] | null };
+
 /** What follows `FROM` to select the rows that pass a filter. `when` takes the place of its period. */
 export async function rowsPassing(
   db: Db,
   source: Source<unknown>,
-  filter: HistoryFilter,
+  filter: Narrowed,
   when: Condition[],
 ): Promise<Clause> {
-  const candidates = await candidatesOf(db, source, filter);
+  const { candidates = await candidatesOf(db, source, filter) } = filter;
   const way = candidates ? 'NOT INDEXED' : `INDEXED BY ${source.index(filter)}`;
   const conditions = [
     candidates !== null && clause`seq IN ${among(candidates)}`,

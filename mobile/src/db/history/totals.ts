@@ -5,14 +5,14 @@ import type { KeyedTotals, Totals } from '../../lib/history/totals';
 import type { Db } from '../book';
 import { allOf, among, clause, raw, type Clause } from '../clause';
 import { onDates } from './conditions';
-import { rowsPassing } from './select';
+import { rowsPassing, type Narrowed } from './select';
 import { SOURCES, type Source } from './sources';
 
 /** `group` is the category, or in the business book the customer. */
 type Grouping = 'all' | 'day' | 'month' | 'group';
 
 /** `days` takes the place of a period when the days lie far apart, as those of a page of search results do. */
-type Selection = HistoryFilter & { days?: Day[] };
+type Selection = Narrowed & { days?: Day[] };
 
 const during = ({ days, period }: Selection) =>
   days ? clause`date IN ${among(days)}` : period && onDates(period);

@@ -1,7 +1,7 @@
 import type { Rollup } from './rollup';
 
 /** A word that is used more often than this loses its list: a search soon meets a page of it anyway. */
-export const MOST_LISTED = 1000;
+export const MOST_LISTED = 600;
 
 /** Lists a row under each of its words. `from` names the rows, when they are not a trigger's own. */
 const listWords = (source: string, row: string, from = '') => `

@@ -34,3 +34,16 @@ export function highlight(text: string, words: readonly string[]): TextRun[] {
   });
   return runs;
 }
+
+const EXCERPT_WORDS = 12;
+const WORDS_BEFORE_MATCH = 2;
+
+/** The part of a long text around its first match, which the few lines of a row could otherwise hide. */
+export function excerpt(text: string, words: readonly string[]): string {
+  const parts = text.split(/\s+/);
+  if (parts.length <= EXCERPT_WORDS) return text;
+  const match = parts.findIndex((part) => words.some((word) => fold(part).includes(word)));
+  const start = Math.max(0, match - WORDS_BEFORE_MATCH);
+  const end = start + EXCERPT_WORDS;
+  return `${start > 0 ? '… ' : ''}${parts.slice(start, end).join(' ')}${end < parts.length ? ' …' : ''}`;
+}

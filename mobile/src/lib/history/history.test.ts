@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { ALL_TIME, monthPeriod } from '../days';
 import { breakdowns } from './breakdown';
-import { highlight } from './highlight';
+import { excerpt, highlight } from './highlight';
 import { namedPeriods, stepFrom } from './periods';
 import { readSearch } from './search';
 import { firstView, inBook, inMode, periodOf } from './view';
@@ -83,6 +83,16 @@ test.each([
       .map((run) => (run.matched ? `[${run.text}]` : run.text))
       .join(''),
   ).toBe(marked);
+});
+
+test.each([
+  ['a b c d e f g h i j k l', 'l', 'a b c d e f g h i j k l'],
+  ['a b c d e f g h i j k l m n o p', 'b', 'a b c d e f g h i j k l …'],
+  ['a b c d e f g h i j k l m n o p', 'd', '… b c d e f g h i j k l m …'],
+  ['a b c d e f g h i j k l m n o Äpfel', 'apf', '… n o Äpfel'],
+  ['a b c d e f g h i j k l m n o p', '30', 'a b c d e f g h i j k l …'],
+])('of the note "%s", a search for %s shows "%s"', (note, word, shown) => {
+  expect(excerpt(note, [word])).toBe(shown);
 });
 
 test('whatever is typed, each word lands in one term, and highlighting leaves the text whole', () => {

@@ -5,7 +5,7 @@ import { Match } from '../../components/Match';
 import { TransactionRow } from '../../components/TransactionRow';
 import type { RowOf } from '../../db/history/rows';
 import type { BookName } from '../../lib/history/filter';
-import { highlight } from '../../lib/history/highlight';
+import { excerpt, highlight } from '../../lib/history/highlight';
 import { space, themedStyles, tint } from '../../theme';
 
 interface Props {
@@ -29,8 +29,10 @@ export const FoundRow = memo(function FoundRow({
   onToggle,
 }: Props) {
   const styles = useStyles();
+  const searched = words?.split(' ') ?? [];
+  const shown = (text: string) => (words ? excerpt(text, searched) : text);
   const mark = (text: string) =>
-    highlight(text, words?.split(' ') ?? []).map((run, index) =>
+    highlight(text, searched).map((run, index) =>
       run.matched ? <Match key={index} text={run.text} /> : run.text,
     );
   const toggle = () => onToggle(row.id);
@@ -43,9 +45,18 @@ export const FoundRow = memo(function FoundRow({
   return (
     <View testID="record" style={[styles.row, selected && styles.selected]}>
       {'type' in row ? (
-        <TransactionRow transaction={row} categoryName={categoryName} {...shared} />
+        <TransactionRow
+          transaction={{ ...row, note: shown(row.note) }}
+          categoryName={categoryName}
+          {...shared}
+        />
       ) : (
-        <EntryRow entry={row} currency={row.currency} customerName={row.customerName} {...shared} />
+        <EntryRow
+          entry={{ ...row, description: shown(row.description) }}
+          currency={row.currency}
+          customerName={row.customerName}
+          {...shared}
+        />
       )}
     </View>
   );
