@@ -26,7 +26,7 @@ export function Amount({ value, currency, signed, variant = 'button', tone, matc
   const tooLong =
     (variant === 'balance' || variant === 'amount') && plainNumberText(text).length > LARGE_LENGTH;
   return (
-    <Text variant={tooLong ? 'heading' : variant} tone={tone} style={styles.amount}>
+    <Text variant={tooLong ? 'heading' : variant} tone={tone}>
       {matched ? <Match text={text} /> : text}
     </Text>
   );
@@ -36,7 +36,7 @@ export function Amount({ value, currency, signed, variant = 'button', tone, matc
 export function Figure({ label, ...amount }: Props & { label: string }) {
   return (
     <Line spread wrap accessible style={styles.figure}>
-      <Text variant="label" tone="inkSoft" style={styles.label}>
+      <Text variant="label" tone="inkSoft">
         {label}
       </Text>
       <Amount {...amount} />
@@ -45,7 +45,5 @@ export function Figure({ label, ...amount }: Props & { label: string }) {
 }
 
 const styles = StyleSheet.create({
-  amount: { maxWidth: '100%' },
   figure: { rowGap: 0 },
-  label: { flexShrink: 1 },
 });

@@ -41,7 +41,7 @@ export function Button({ label, onPress, look = 'primary', icon, grow, busy, dis
       ]}
     >
       {busy ? <ActivityIndicator aria-hidden color={colors[ink]} /> : icon && <Icon name={icon} tone={ink} />}
-      <Text variant="button" tone={ink} align="center" style={styles.label}>
+      <Text variant="button" tone={ink} align="center">
         {label}
       </Text>
     </Touch>
@@ -83,7 +83,6 @@ const styles = StyleSheet.create({
   },
   filled: { borderRadius: radius.button, paddingHorizontal: space.lg },
   grow: { flexGrow: 1 },
-  label: { flexShrink: 1 },
   icon: { alignItems: 'center' },
   add: {
     position: 'absolute',

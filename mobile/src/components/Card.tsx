@@ -19,15 +19,13 @@ export function Card({ children, rows }: Props) {
 export function SectionTitle({ title, children }: { title: string; children?: ReactNode }) {
   return (
     <Line spread wrap>
-      <Text variant="heading" role="heading" style={shrink}>
+      <Text variant="heading" role="heading">
         {title}
       </Text>
       {children}
     </Line>
   );
 }
-
-const shrink = { flexShrink: 1 };
 
 export const useCardStyles = themedStyles((colors) => ({
   card: {

@@ -33,7 +33,7 @@ export function Chip({ text, label = text, onPress, selected, icon, end }: Props
     >
       <View style={[styles.chip, selected && styles.selected]}>
         {start && <Icon name={start} tone={tone} size={space.lg} />}
-        <Text variant="label" tone={tone} style={styles.text}>
+        <Text variant="label" tone={tone}>
           {text}
         </Text>
         {end && <Icon name={end} tone={tone} size={space.lg} />}
@@ -94,7 +94,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.well,
   },
   selected: { backgroundColor: colors.actionFill, borderColor: colors.actionFill },
-  text: { flexShrink: 1 },
   chips: { rowGap: 0 },
   scroll: { flexGrow: 0, flexShrink: 0 },
 }));

@@ -1,46 +1,27 @@
 import { View } from 'react-native';
 import { radius, space, themedStyles, useColors } from '../theme';
 import { Icon } from './Icon';
+import { Radios, type Choice } from './Radios';
 import { Text } from './Text';
-import { Touch } from './Touch';
 
-interface Props<Value> {
-  label: string;
-  /** A choice between kinds of money takes that kind's `fill`; others are amber. */
-  options: { value: Value; label: string; fill?: 'gainInk' | 'lossInk' }[];
-  value: Value;
-  onChange: (value: Value) => void;
-}
-
-export function Segments<Value>({ label, options, value, onChange }: Props<Value>) {
+/** A choice between kinds of money takes that kind's `fill`; others are amber. */
+export function Segments<Value>(choice: Choice<Value, { fill?: 'gainInk' | 'lossInk' }>) {
   const styles = useStyles();
   const colors = useColors();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
-      {options.map((option) => {
-        const selected = option.value === value;
-        const tone = !selected ? 'inkSoft' : option.fill ? 'onMoney' : 'onAction';
+    <Radios {...choice} style={styles.track} styleOf={() => styles.target}>
+      {({ label, fill }, selected) => {
+        const tone = !selected ? 'inkSoft' : fill ? 'onMoney' : 'onAction';
         return (
-          <Touch
-            key={option.label}
-            role="radio"
-            aria-checked={selected}
-            label={option.label}
-            onPress={() => onChange(option.value)}
-            style={styles.target}
-          >
-            <View
-              style={[styles.segment, selected && { backgroundColor: colors[option.fill ?? 'actionFill'] }]}
-            >
-              {selected && <Icon name="check" tone={tone} size={space.lg} />}
-              <Text variant="label" tone={tone} align="center" style={styles.text}>
-                {option.label}
-              </Text>
-            </View>
-          </Touch>
+          <View style={[styles.segment, selected && { backgroundColor: colors[fill ?? 'actionFill'] }]}>
+            {selected && <Icon name="check" tone={tone} size={space.lg} />}
+            <Text variant="label" tone={tone} align="center">
+              {label}
+            </Text>
+          </View>
         );
-      })}
-    </View>
+      }}
+    </Radios>
   );
 }
 
@@ -61,5 +42,4 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.sm,
     borderRadius: radius.field,
   },
-  text: { flexShrink: 1 },
 }));

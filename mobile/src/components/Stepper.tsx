@@ -18,7 +18,7 @@ interface Props {
 /** A day, month or year between two arrows. */
 export function Stepper({ title, previousLabel, nextLabel, onStep, onOpen }: Props) {
   const text = (
-    <Text variant="heading" align="center" aria-live="polite" style={onOpen ? styles.shrink : styles.grow}>
+    <Text variant="heading" align="center" aria-live="polite" style={!onOpen && styles.grow}>
       {title}
     </Text>
   );
@@ -40,6 +40,5 @@ export function Stepper({ title, previousLabel, nextLabel, onStep, onOpen }: Pro
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },
-  shrink: { flexShrink: 1 },
   button: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

@@ -3,7 +3,7 @@ import { customerDraft, entryDraft, transactionDraft } from '../../../testing/dr
 import { connect, startedBook, wrongTotals } from '../../../testing/sqlite';
 import { monthPeriod } from '../../lib/days';
 import { listCategories } from '../categories';
-import { MOST_LISTED } from '../migrations/006-search';
+import { MOST_LISTED } from '../migrations/006-lookups';
 import { addRecord, insertRecords, newRecord } from '../records';
 import { listByDay, periodBalances } from './browse';
 import { recategorize } from './recategorize';

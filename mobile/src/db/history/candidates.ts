@@ -1,6 +1,6 @@
 import type { HistoryFilter, Reading, SearchTerm, SearchWord } from '../../lib/history/filter';
 import type { Db } from '../book';
-import { MOST_LISTED } from '../migrations/006-search';
+import { MOST_LISTED } from '../migrations/006-lookups';
 import { clause, raw, type Clause } from '../clause';
 import { inRange, onDates } from './conditions';
 import type { Source } from './sources';

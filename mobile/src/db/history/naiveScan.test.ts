@@ -10,7 +10,7 @@ import { findRows } from './rows';
 import { totalsBy } from './totals';
 
 // So low that, in these small books, some filters are looked up and others read from the newest row.
-vi.mock('../migrations/006-search', async (original) => ({ ...(await original()), MOST_LISTED: 20 }));
+vi.mock('../migrations/006-lookups', async (original) => ({ ...(await original()), MOST_LISTED: 20 }));
 
 const day = fc.constantFrom(
   '2025-03-01',

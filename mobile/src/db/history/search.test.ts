@@ -6,7 +6,7 @@ import { categoryName } from '../../i18n/categories';
 import { searchVocabulary } from '../../i18n/searchVocabulary';
 import { readSearch } from '../../lib/history/search';
 import { listCategories, saveCategory } from '../categories';
-import { MOST_LISTED } from '../migrations/006-search';
+import { MOST_LISTED } from '../migrations/006-lookups';
 import { addRecord, insertRecords, newRecord } from '../records';
 import { findRows } from './rows';
 import { totalsOf } from './totals';

@@ -107,7 +107,7 @@ const business: Source<FoundEntry> = {
     description: row[9],
     promisedDate: row[10],
   }),
-  currency: ofCustomer('currency'),
+  currency: '(SELECT currency FROM customers INDEXED BY customers_by_id WHERE id = row.customerId)',
   inCurrency: (currency) => clause`customerId IN (SELECT id FROM customers WHERE currency = ${currency})`,
   group: 'customerId',
   inGroups: (ids) => clause`customerId IN ${among(ids)}`,

@@ -5,7 +5,7 @@ import * as transactions from './002-transactions';
 import * as ledger from './003-ledger';
 import * as stock from './004-stock';
 import * as keptBook from './005-kept-book';
-import * as search from './006-search';
+import * as search from './006-lookups';
 import { createRollup, type Rollup } from './rollup';
 
 interface Migration {

@@ -33,7 +33,7 @@ export function BudgetBar({ budget, caption }: { budget: SpentBudget; caption?: 
       style={styles.budget}
     >
       <Line spread>
-        <Text style={styles.shrink}>{name}</Text>
+        <Text>{name}</Text>
         <Text variant="button" tone={tones.ink}>
           {used}
         </Text>
@@ -45,10 +45,10 @@ export function BudgetBar({ budget, caption }: { budget: SpentBudget; caption?: 
       )}
       <ProgressBar label={name} share={spent / amount} tone={tones.bar} />
       <Line spread wrap style={styles.figures}>
-        <Text variant="caption" tone="inkSoft" style={styles.shrink}>
+        <Text variant="caption" tone="inkSoft">
           {progress}
         </Text>
-        <Text variant="label" tone={tones.ink} style={styles.shrink}>
+        <Text variant="label" tone={tones.ink}>
           {rest}
         </Text>
       </Line>
@@ -58,6 +58,5 @@ export function BudgetBar({ budget, caption }: { budget: SpentBudget; caption?: 
 
 const styles = StyleSheet.create({
   budget: { gap: space.xs },
-  shrink: { flexShrink: 1 },
   figures: { rowGap: 0 },
 });

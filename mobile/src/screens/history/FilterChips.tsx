@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Chip, Chips } from '../../components/Chip';
@@ -18,7 +18,7 @@ import { periodText, readingText } from './words';
 const PICKS = ['side', 'groupIds', 'currency', 'amount', 'projectId'] as const;
 
 /** What the search understood, then the filters. Those in use come first, so none is hidden off the edge. */
-export function FilterChips({ history }: { history: History }) {
+export const FilterChips = memo(function FilterChips({ history }: { history: History }) {
   const locale = useLocale();
   const { t } = locale;
   const { view, change, terms } = history;
@@ -106,6 +106,6 @@ export function FilterChips({ history }: { history: History }) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ gutter: { paddingStart: space.lg } });

@@ -16,8 +16,14 @@ import { space } from '../../theme';
 import { NoRecords } from './NoRecords';
 import { useGroups } from './useChoices';
 import { useFigures } from './useFigures';
-import type { History } from './useHistory';
+import type { History, HistoryPages } from './useHistory';
 import { BOOK_WORDS } from './words';
+
+interface Props {
+  history: History;
+  pages: HistoryPages;
+  header: ReactNode;
+}
 
 interface Item {
   breakdown: Breakdown;
@@ -26,9 +32,9 @@ interface Item {
 }
 
 /** The listing by category, or by customer. Each bar opens its rows. */
-export function GroupList({ history, header }: { history: History; header: ReactNode }) {
+export function GroupList({ history, pages, header }: Props) {
   const { t, money, percent } = useLocale();
-  const { view, change, pages, categories } = history;
+  const { view, change, categories } = history;
   const { defaultCurrency } = useSettings();
   const { book } = pages.filter;
   const found = useFigures(breakDown, pages.filter);
@@ -64,7 +70,7 @@ export function GroupList({ history, header }: { history: History; header: React
         style={styles.share}
       >
         <Line spread wrap>
-          <Text style={styles.shrink}>{name}</Text>
+          <Text>{name}</Text>
           <Amount value={share.amount} currency={currency} />
         </Line>
         <View aria-hidden>
@@ -76,7 +82,7 @@ export function GroupList({ history, header }: { history: History; header: React
         </View>
         <Line spread wrap>
           <Text variant="label">{percent(share.percent)}</Text>
-          <Text variant="caption" tone="inkSoft" style={styles.shrink}>
+          <Text variant="caption" tone="inkSoft">
             {trend}
           </Text>
         </Line>
@@ -99,5 +105,4 @@ export function GroupList({ history, header }: { history: History; header: React
 const styles = StyleSheet.create({
   title: { paddingVertical: space.sm },
   share: { gap: space.xs, paddingVertical: space.sm },
-  shrink: { flexShrink: 1 },
 });

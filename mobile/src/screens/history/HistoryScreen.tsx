@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { Screen } from '../../components/Screen';
+import { listByDay } from '../../db/history/browse';
 import type { ScreenProps } from '../../hooks/routes';
+import { usePages } from '../../hooks/useRead';
 import { useLocale } from '../../i18n';
 import { inBook, isBrowsing, stepped } from '../../lib/history/view';
 import { ActivityCalendar } from './ActivityCalendar';
@@ -23,7 +25,8 @@ export function HistoryScreen({ route }: ScreenProps<'History'>) {
   const { t } = useLocale();
   const navigation = useNavigation();
   const history = useHistory(route.params?.book ?? 'personal');
-  const { view, change, pages } = history;
+  const { view, change, asked } = history;
+  const pages = usePages(listByDay, asked);
   const selection = useSelection(pages);
   const browsing = isBrowsing(view);
 
@@ -31,10 +34,6 @@ export function HistoryScreen({ route }: ScreenProps<'History'>) {
     const preset = { date: browsing && view.mode === 'day' ? view.day : undefined };
     if (view.book === 'personal') navigation.navigate('TransactionForm', preset);
     else navigation.navigate('EntryForm', preset);
-  }
-  function select() {
-    selection.start();
-    if (view.mode !== 'day') change({ mode: 'month' });
   }
 
   const books = (
@@ -59,15 +58,15 @@ export function HistoryScreen({ route }: ScreenProps<'History'>) {
       title={t('history.title')}
       actions={books}
       add={selection.active ? undefined : { label: t(BOOK_WORDS[view.book].add), onPress: add }}
-      footer={selection.active && <SelectionBar history={history} selection={selection} />}
+      footer={selection.active && <SelectionBar history={history} pages={pages} selection={selection} />}
     >
-      <SearchBar history={history} onSelect={select} />
+      <SearchBar history={history} onSelect={selection.start} />
       <FilterChips history={history} />
       <Swipe enabled={browsing && !selection.active} onStep={(step) => change(stepped(view, step))}>
         {view.mode === 'groups' ? (
-          <GroupList history={history} header={header} />
+          <GroupList history={history} pages={pages} header={header} />
         ) : (
-          <RecordList history={history} header={header} selection={selection} />
+          <RecordList history={history} pages={pages} header={header} selection={selection} />
         )}
       </Swipe>
     </Screen>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { DaySheet } from '../../components/DateField';
 import { Stack } from '../../components/Layout';
 import { Stepper } from '../../components/Stepper';
@@ -12,7 +12,7 @@ import { BOOK_WORDS } from './words';
 import { YearSheet } from './YearSheet';
 
 /** Chooses how the records are shown, and while browsing the day or month. */
-export function PeriodBar({ history }: { history: History }) {
+export const PeriodBar = memo(function PeriodBar({ history }: { history: History }) {
   const { t } = useLocale();
   const today = useToday();
   const { view, change } = history;
@@ -36,7 +36,7 @@ export function PeriodBar({ history }: { history: History }) {
       {browsing && <Navigator history={history} />}
     </Stack>
   );
-}
+});
 
 function Navigator({ history }: { history: History }) {
   const { t, month, day: dayText } = useLocale();

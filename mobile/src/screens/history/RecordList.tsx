@@ -9,11 +9,12 @@ import { space } from '../../theme';
 import { DayHeader } from './DayHeader';
 import { FoundRow } from './FoundRow';
 import { NoRecords } from './NoRecords';
-import type { History } from './useHistory';
+import type { History, HistoryPages } from './useHistory';
 import type { Selection } from './useSelection';
 
 interface Props {
   history: History;
+  pages: HistoryPages;
   header: ReactNode;
   selection: Selection;
 }
@@ -24,8 +25,8 @@ const DRAWN_AHEAD = 120;
 const kindOf = (item: HistoryItem) => ('totals' in item ? 'day' : 'type' in item ? 'transaction' : 'entry');
 
 /** The rows by day, each day's header staying in sight while its rows pass. */
-export function RecordList({ history, header, selection }: Props) {
-  const { categories, pages } = history;
+export function RecordList({ history, pages, header, selection }: Props) {
+  const { categories } = history;
   const rows = categories && pages.rows;
   const { filter } = pages.filter;
   const words = useMemo(

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { SearchField } from '../../components/Field';
@@ -15,7 +15,13 @@ import type { History } from './useHistory';
 const LONGEST_SEARCH = 200;
 
 /** The search field, and what can be done with the records that are listed. */
-export function SearchBar({ history, onSelect }: { history: History; onSelect: () => void }) {
+export const SearchBar = memo(function SearchBar({
+  history,
+  onSelect,
+}: {
+  history: History;
+  onSelect: () => void;
+}) {
   const { t } = useLocale();
   const navigation = useNavigation();
   const [open, setOpen] = useState(false);
@@ -24,6 +30,10 @@ export function SearchBar({ history, onSelect }: { history: History; onSelect: (
   function report() {
     const type = view.book === 'personal' ? 'transactions' : 'ledger';
     navigation.navigate('ReportPreview', { type, period: periodOf(view), currency: view.picks.currency });
+  }
+  function select() {
+    onSelect();
+    if (view.mode !== 'day') change({ mode: 'month' });
   }
   const action = (icon: IconName, title: string, act: () => void) => (
     <Row
@@ -52,13 +62,13 @@ export function SearchBar({ history, onSelect }: { history: History; onSelect: (
       {open && (
         <Sheet title={t('history.actions')} onClose={() => setOpen(false)}>
           <Stack gap="none">
-            {action('select', t('history.select'), onSelect)}
+            {action('select', t('history.select'), select)}
             {action('export', t('history.export'), () => navigation.navigate('Export', asked))}
           </Stack>
         </Sheet>
       )}
     </Line>
   );
-}
+});
 
 const styles = StyleSheet.create({ bar: { paddingStart: space.lg, paddingEnd: space.xs } });

@@ -11,15 +11,21 @@ import { attempt, deleteWithUndo, offerUndo } from '../../hooks/actions';
 import { useLocale } from '../../i18n';
 import { writeBook } from '../../stores/book';
 import { space, themedStyles } from '../../theme';
-import type { History } from './useHistory';
+import type { History, HistoryPages } from './useHistory';
 import type { Selection } from './useSelection';
 
+interface Props {
+  history: History;
+  pages: HistoryPages;
+  selection: Selection;
+}
+
 /** What can be done to the selected rows. */
-export function SelectionBar({ history, selection }: { history: History; selection: Selection }) {
+export function SelectionBar({ history, pages, selection }: Props) {
   const { t } = useLocale();
   const styles = useStyles();
   const [picking, setPicking] = useState(false);
-  const personal = history.pages.filter.book === 'personal';
+  const personal = pages.filter.book === 'personal';
   const ids = selection.rows.map(({ id }) => id);
   const count = ids.length;
   const types = new Set(selection.rows.flatMap((row) => ('type' in row && !row.opening ? row.type : [])));

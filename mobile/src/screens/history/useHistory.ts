@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
-import { listByDay, type HistoryItem, type Listing } from '../../db/history/browse';
+import type { HistoryItem, Listing } from '../../db/history/browse';
 import { useCategories, type Categories } from '../../hooks/useCategories';
-import { usePages, type Pages } from '../../hooks/useRead';
+import type { Pages } from '../../hooks/useRead';
 import { useLocale } from '../../i18n';
 import { searchVocabulary } from '../../i18n/searchVocabulary';
 import { UNCATEGORIZED, type BookName } from '../../lib/history/filter';
@@ -16,11 +16,13 @@ export interface History {
   terms: TypedTerm[];
   /** What the view asks for. */
   asked: Listing;
-  /** Their `filter` is what the rows on screen answer. Figures are read for that, so they follow the rows. */
-  pages: Pages<HistoryItem, Listing>;
   categories: Categories | undefined;
 }
 
+/** Their `filter` is what the rows on screen answer. Figures are read for that, so they follow the rows. */
+export type HistoryPages = Pages<HistoryItem, Listing>;
+
+/** The same object until the view changes, so that the controls are not drawn again when rows arrive. */
 export function useHistory(book: BookName): History {
   const locale = useLocale();
   const today = useToday();
@@ -31,10 +33,10 @@ export function useHistory(book: BookName): History {
     const named = [...(categories?.all ?? []), { id: UNCATEGORIZED, name: locale.t('category.none') }];
     return searchVocabulary(locale, today, named);
   }, [locale, today, categories]);
-  const terms = useMemo(() => readSearch(view.search, vocabulary), [view.search, vocabulary]);
-  const asked = useMemo(() => ({ book: view.book, filter: filterOf(view, terms) }), [view, terms]);
-  const pages = usePages(listByDay, asked);
-
-  const change = (changes: Partial<HistoryView>) => setView((current) => ({ ...current, ...changes }));
-  return { view, change, terms, asked, pages, categories };
+  return useMemo(() => {
+    const terms = readSearch(view.search, vocabulary);
+    const asked = { book: view.book, filter: filterOf(view, terms) };
+    const change = (changes: Partial<HistoryView>) => setView((current) => ({ ...current, ...changes }));
+    return { view, change, terms, asked, categories };
+  }, [view, vocabulary, categories]);
 }

@@ -1,10 +1,9 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import type { HistoryItem, Listing } from '../../db/history/browse';
 import type { RowOf } from '../../db/history/rows';
-import type { Pages } from '../../hooks/useRead';
 import type { BookName } from '../../lib/history/filter';
 import { toggled } from '../../lib/toggled';
+import type { HistoryPages } from './useHistory';
 
 export interface Selection {
   active: boolean;
@@ -15,8 +14,9 @@ export interface Selection {
   end: () => void;
 }
 
-export function useSelection(pages: Pages<HistoryItem, Listing>): Selection {
+export function useSelection(pages: HistoryPages): Selection {
   const [ids, setIds] = useState<string[] | null>(null);
+  const start = useCallback(() => setIds((chosen) => chosen ?? []), []);
   const end = () => setIds(null);
   const toggle = useCallback((id: string) => setIds((chosen) => toggled(chosen ?? [], id)), []);
   // Going back first leaves the selection.
@@ -26,7 +26,7 @@ export function useSelection(pages: Pages<HistoryItem, Listing>): Selection {
   return {
     active: ids !== null,
     rows: rows ?? [],
-    start: () => setIds((chosen) => chosen ?? []),
+    start,
     toggle,
     end,
   };

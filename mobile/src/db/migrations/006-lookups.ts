@@ -31,6 +31,7 @@ export const statements = `
   CREATE INDEX transactions_by_category
     ON transactions (coalesce(categoryId, iif(opening, 'opening', ''))) WHERE deleted = 0;
   CREATE INDEX credit_days_by_date ON credit_days (date, customerId, credit);
+  CREATE INDEX customers_by_id ON customers (id, currency);
   CREATE INDEX month_totals_by_currency ON month_totals (currency, month);
   CREATE INDEX stock_moves_by_change ON stock_moves (createdAt);
 `;
