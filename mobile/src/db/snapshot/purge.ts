@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Db } from '../book';
+import { undoableImport } from '../imports';
 import { RECORD_TYPES, type RecordKind } from '../records';
 import { isSoftDeleted, KINDS, listReferences } from './kinds';
 
@@ -8,9 +9,12 @@ export type Deletions = [RecordKind, string][];
 
 export async function listDeletions(db: Db): Promise<Deletions> {
   const deletions: Deletions = [];
+  // An import is known by its first and last records, which must stay for as long as it can be undone.
+  const { firstId = '', lastId = '' } = (await undoableImport(db)) ?? {};
   for (const kind of KINDS.filter(isSoftDeleted)) {
     const [rows] = await db.get<[string]>(
-      sql`SELECT json_group_array(json_array(id, updatedAt)) FROM ${RECORD_TYPES[kind].table} WHERE deleted`,
+      sql`SELECT json_group_array(json_array(id, updatedAt)) FROM ${RECORD_TYPES[kind].table}
+        WHERE deleted AND id NOT IN (${firstId}, ${lastId})`,
     );
     deletions.push([kind, rows]);
   }

@@ -9,7 +9,8 @@ import { listCustomers } from '../../db/customers';
 import { findRows } from '../../db/history/rows';
 import { undoableImport, undoImport } from '../../db/imports';
 import { listProjects } from '../../db/projects';
-import { addRecord } from '../../db/records';
+import { addRecord, setDeleted } from '../../db/records';
+import { listDeletions, purgeDeletions } from '../../db/snapshot/purge';
 import { loadLocale } from '../../i18n';
 import { LANGUAGES } from '../../i18n/languages';
 import { unwatched } from '../../lib/progress';
@@ -118,6 +119,16 @@ test('undo removes what the import added, and keeps what was recorded before and
   expect(await book.read(listProjects)).toEqual([]);
   expect(await book.read(undoableImport)).toBeNull();
   expect(await book.read(wrongTotals)).toEqual([]);
+});
+
+test('an import can be undone after its first and last records were deleted and backed up', async () => {
+  const book = await startedBook();
+  await importCsv(book, 'Date,Amount,Note\n2026-01-01,-1,first\n2026-01-02,-2,middle\n2026-01-03,-3,last');
+  const { firstId, lastId } = await book.read(undoableImport);
+  await book.write(setDeleted, 'transactions', [firstId, lastId], true);
+  await book.write(purgeDeletions, await book.read(listDeletions));
+  await book.write(undoImport);
+  expect(await book.read(recordsOf)).toEqual([]);
 });
 
 test('an import that fails halfway leaves nothing behind', async () => {
