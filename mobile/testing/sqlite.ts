@@ -1,6 +1,7 @@
 import type { Settings } from '@ledger/shared';
 import Database from 'better-sqlite3';
 import { sql } from 'drizzle-orm';
+import { isDeepStrictEqual } from 'node:util';
 import { openBook, type Book, type Connection, type Db } from '../src/db/book';
 import { ROLLUPS } from '../src/db/migrations';
 import { recount } from '../src/db/migrations/rollup';
@@ -55,16 +56,25 @@ export async function startedBook(settings: Partial<Settings> = {}, connection =
   return book;
 }
 
-/** Whether a search could miss a row: one of its words is neither listed for it nor marked as common. */
-async function missesAWord(db: Db, source: string): Promise<boolean> {
-  const words = await db.plain('SELECT word, seqs FROM search_words WHERE source = ?', [source]);
-  const listed = new Map(words.map(([word, seqs]) => [word, seqs && new Set(JSON.parse(`[${seqs}]`))]));
-  const rows = (await db.plain(`SELECT seq, fold FROM ${source}`)) as [number, string][];
-  return rows.some(([seq, text]) =>
-    text.split(' ').some((word) => {
-      const seqs = listed.get(word) as Set<number> | null | undefined;
-      return seqs !== null && !seqs?.has(seq);
-    }),
+/** Whether each word that is not marked as common lists exactly its uses. */
+async function wordsAreRight(db: Db, source: string): Promise<boolean> {
+  const counted = new Map<unknown, string[]>();
+  for (const [seq, text] of await db.plain(`SELECT seq, fold FROM ${source}`)) {
+    for (const word of (text as string).split(' ')) {
+      if (!counted.get(word)?.push(String(seq))) counted.set(word, [String(seq)]);
+    }
+  }
+  const kept = await db.plain('SELECT word, uses, seqs FROM search_words WHERE source = ?', [source]);
+  const known = new Set(kept.map(([word]) => word));
+  return (
+    [...counted.keys()].every((word) => known.has(word)) &&
+    kept.every(([word, uses, seqs]) => {
+      const wanted = counted.get(word)?.sort();
+      return (
+        seqs === null ||
+        (uses === wanted?.length && isDeepStrictEqual(String(seqs).match(/\d+/g)?.sort(), wanted))
+      );
+    })
   );
 }
 
@@ -81,7 +91,7 @@ export async function wrongTotals(db: Db): Promise<string[]> {
     if (differences.length > 0) wrong.push(rollup.table);
   }
   for (const source of ['transactions', 'ledger_entries']) {
-    if (await missesAWord(db, source)) wrong.push(`search_words of ${source}`);
+    if (!(await wordsAreRight(db, source))) wrong.push(`search_words of ${source}`);
   }
   return wrong;
 }

@@ -39,6 +39,7 @@ function CustomerSheet({ value, onChange, currency, onAdd, onClose }: Props & { 
   const { rows, loadMore } = usePages(pageCustomers, {
     today: useToday(),
     sort: 'name',
+    language: locale.language,
     search,
     currency,
     country,

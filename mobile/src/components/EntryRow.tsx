@@ -33,6 +33,7 @@ export const EntryRow = memo(function EntryRow({
   customerName,
   day,
   highlight = String,
+  shorten = String,
   amountMatched,
   selection,
   onLongPress,
@@ -41,14 +42,16 @@ export const EntryRow = memo(function EntryRow({
   const { t, money } = locale;
   const navigation = useNavigation();
 
-  const [title = '', ...details] = [
-    customerName,
-    entry.description,
-    entryName(locale, entry),
-    day,
-    entry.promisedDate && t('ledger.promisedFor', { day: locale.day(entry.promisedDate) }),
-    entry.edited && t('ledger.edited'),
-  ].filter((part): part is string => !!part);
+  const factsWith = (description: string) =>
+    [
+      customerName,
+      description,
+      entryName(locale, entry),
+      day,
+      entry.promisedDate && t('ledger.promisedFor', { day: locale.day(entry.promisedDate) }),
+      entry.edited && t('ledger.edited'),
+    ].filter((part): part is string => !!part);
+  const [title = '', ...details] = factsWith(shorten(entry.description));
   const effect = effectOf(entry);
   const balance = entry.balance === undefined ? null : balanceText(locale, entry.balance, currency);
 
@@ -56,7 +59,7 @@ export const EntryRow = memo(function EntryRow({
     <Row
       title={highlight(title)}
       caption={details.length > 0 && highlight(joinFacts(locale, details))}
-      label={[title, ...details, money(effect, currency, { signed: true }), balance]
+      label={[...factsWith(entry.description), money(effect, currency, { signed: true }), balance]
         .filter(Boolean)
         .join(', ')}
       leading={selection?.selected ? <Disc icon="check" /> : <Disc {...discOf(entry)} />}

@@ -17,6 +17,7 @@ export const TransactionRow = memo(function TransactionRow({
   categoryName,
   day,
   highlight = String,
+  shorten = String,
   amountMatched,
   selection,
   onLongPress,
@@ -32,7 +33,7 @@ export const TransactionRow = memo(function TransactionRow({
   const icon = selection?.selected ? 'check' : opening ? 'wallet' : type;
   return (
     <Row
-      title={highlight(note || kind)}
+      title={highlight(shorten(note) || kind)}
       caption={caption && highlight(caption)}
       label={[note, kind, day, money(value, currency, { signed: true })].filter(Boolean).join(', ')}
       leading={

@@ -6,6 +6,8 @@ export interface RecordRowProps {
   day?: string;
   /** Marks what a search matched. */
   highlight?: (text: string) => ReactNode;
+  /** Chooses the part of the note that is shown. A screen reader is given all of it. */
+  shorten?: (note: string) => string;
   amountMatched?: boolean;
   /** While several rows are being picked: whether this one is, and what a tap does in place of editing. */
   selection?: { selected: boolean; toggle: () => void };

@@ -66,9 +66,18 @@ test.each([
   ['es', ['Nuria', 'Ñaupa', 'Óscar', 'Pablo']],
   ['ur', ['بلال', 'پرویز', 'تنویر', 'چاند', 'حامد', 'گل', 'لیاقت']],
 ])('in %s, names follow that alphabet', async (language, listed) => {
-  const book = await startedBook({ language });
+  const book = await startedBook();
   for (const name of [...listed].reverse()) await customerWith(book, { name });
-  expect(await names(book, { sort: 'name' })).toEqual(listed);
+  expect(await names(book, { sort: 'name', language })).toEqual(listed);
+});
+
+test('the order by name holds across pages where the alphabet differs from the folded one', async () => {
+  const book = await startedBook();
+  const listed = ['Cuma', 'Çağla'].flatMap((name) =>
+    Array.from({ length: 35 }, (_, index) => `${name} ${10 + index}`),
+  );
+  for (const name of listed) await customerWith(book, { name });
+  expect(await names(book, { sort: 'name', language: 'tr' })).toEqual(listed);
 });
 
 test('recent customers are those last written for, without the archived', async () => {

@@ -13,6 +13,8 @@ export type CustomerFilter = 'all' | 'owing' | 'overdue' | 'advance' | 'settled'
 export interface CustomerQuery {
   today: Day;
   sort?: CustomerSort;
+  /** Whose alphabet the order by name follows. */
+  language?: string;
   filter?: CustomerFilter;
   /** Only those who owe something in this ageing band. */
   band?: number;
@@ -109,7 +111,7 @@ export async function pageCustomers(
 ): Promise<Page<ListedCustomer, number>> {
   const end = (before ?? 0) + PAGE_SIZE;
   // The page is chosen first, so that figures are worked out for its rows alone.
-  const listed = await ORDERS[query.sort ?? 'due'](db, matches(query), end + 1);
+  const listed = await ORDERS[query.sort ?? 'due'](db, matches(query), end + 1, query.language ?? 'en');
   const page = listed.slice(end - PAGE_SIZE, end);
   const { seq, id, name, phone, currency, balance, remindedAt } = customers;
   const rows = await db

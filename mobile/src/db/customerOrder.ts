@@ -3,12 +3,11 @@ import { nameOrder } from '../lib/names';
 import { oldestDue } from './ageing';
 import type { Db } from './book';
 import { mainCurrencyFirst } from './dues';
-import { readSettings } from './settings';
 
 export type CustomerSort = 'due' | 'name' | 'activity' | 'oldest';
 
 /** The `seq` of the first `count` customers who pass a condition. */
-type Order = (db: Db, where: SQL | undefined, count: number) => Promise<number[]>;
+type Order = (db: Db, where: SQL | undefined, count: number, language: string) => Promise<number[]>;
 
 /** Names break ties. */
 const firstBy = (key: SQL, where: SQL | undefined, count: number) =>
@@ -29,16 +28,20 @@ const byDue: Order = async (db, where, count) => {
   return rows.flat();
 };
 
+type Named = [seq: number, name: string];
+
 /** SQLite does not know a language's alphabet. */
-const byName: Order = async (db, where, count) => {
-  const compare = nameOrder((await readSettings(db))!.language);
+const byName: Order = async (db, where, count, language) => {
   const [json] = await db.get<[string]>(
     sql`SELECT json_group_array(json_array(seq, name)) FROM (SELECT seq, name FROM customers WHERE ${where} ORDER BY fold)`,
   );
-  return (JSON.parse(json) as [number, string][])
-    .sort(([seq, name], [otherSeq, otherName]) => compare(name, otherName) || seq - otherSeq)
-    .slice(0, count)
-    .map(([seq]) => seq);
+  const compareNames = nameOrder(language);
+  const compare = (a: Named, b: Named) => compareNames(a[1], b[1]) || a[0] - b[0];
+  // A phone compares names slowly. Folded names are nearly in order, so one comparison rules most of them out.
+  const all: Named[] = JSON.parse(json);
+  const last = all.slice(0, count).sort(compare).at(-1)!;
+  const first = all.filter((named) => compare(named, last) <= 0).sort(compare);
+  return first.slice(0, count).map(([seq]) => seq);
 };
 
 export const ORDERS: Record<CustomerSort, Order> = {

@@ -58,7 +58,7 @@ function holding(source: Source<unknown>, text: string): Lookup {
     SELECT CASE
       WHEN EXISTS (SELECT 1 FROM ${words} AND seqs IS NULL) THEN NULL
       WHEN (SELECT sum(uses) FROM matched) >= ${TOO_MANY} THEN NULL
-      ELSE (SELECT '[' || coalesce(group_concat(seqs), '') || ']' FROM matched CROSS JOIN search_words ON search_words.rowid = id)
+      ELSE (SELECT '[' || rtrim(coalesce(group_concat(seqs, ''), ''), ',') || ']' FROM matched CROSS JOIN search_words ON search_words.rowid = id)
     END`);
 }
 

@@ -1,13 +1,14 @@
 import { expect, test } from 'vitest';
 import { customerDraft, entryDraft, transactionDraft } from '../../../testing/drafts';
-import { startedBook, TEST_SETTINGS } from '../../../testing/sqlite';
+import { startedBook, TEST_SETTINGS, wrongTotals } from '../../../testing/sqlite';
 import { loadLocale } from '../../i18n';
 import { categoryName } from '../../i18n/categories';
 import { searchVocabulary } from '../../i18n/searchVocabulary';
 import { readSearch } from '../../lib/history/search';
 import { listCategories, saveCategory } from '../categories';
 import { MOST_LISTED } from '../migrations/006-lookups';
-import { addRecord, insertRecords, newRecord } from '../records';
+import { addRecord, changeRecord, insertRecords, newRecord, setDeleted } from '../records';
+import { listDeletions, purgeDeletions } from '../snapshot/purge';
 import { findRows } from './rows';
 import { totalsOf } from './totals';
 
@@ -63,6 +64,20 @@ test('every note with a word is still found as the word becomes common', async (
     const totals = await book.read(totalsOf, 'personal', { terms: [{ words: [{ text: 'rice' }] }] });
     expect(totals).toMatchObject([{ count: found }]);
   }
+});
+
+test('the words of a note go when it is changed, or cleared for good', async () => {
+  const { book, add, search } = await bookWith(Array(120).fill({ note: 'tea' }));
+  const [changed, purged] = [await add({ note: 'tea tea loan' }), await add({ note: 'tea secret' })];
+  const [{ id: first }] = (await book.read(findRows, 'personal', {}, { oldestFirst: true })).rows;
+  await book.write(changeRecord, 'transactions', changed, { note: 'gift' });
+  await book.write(setDeleted, 'transactions', [first, purged], true);
+  await book.write(purgeDeletions, await book.read(listDeletions));
+
+  const words = await book.read((db) => db.plain('SELECT word, uses FROM search_words ORDER BY word'));
+  expect(Object.fromEntries(words)).toEqual({ gift: 1, tea: 119 });
+  expect(await book.read(wrongTotals)).toEqual([]);
+  expect(await search('gif')).toEqual(['gift']);
 });
 
 test.each(['30.5', '30,50', '৩০.৫০', '$30.50', '-30.50', '30', '30.'])(

@@ -3,20 +3,32 @@ import type { Rollup } from './rollup';
 /** A word that is used more often than this loses its list: a search soon meets a page of it anyway. */
 export const MOST_LISTED = 600;
 
-/** Lists a row under each of its words. `from` names the rows, when they are not a trigger's own. */
-const listWords = (source: string, row: string, from = '') => `
+const wordsOf = (row: string) => `json_each('[' || replace(json_quote(${row}.fold), ' ', '","') || ']')`;
+/** Marked at both ends, so that taking 12 off a list leaves 112 and 120 on it. */
+const entryOf = (row: string) => `(' ' || ${row}.seq || ',')`;
+
+/** Lists a row once for each use of a word. `from` names the rows, when they are not a trigger's own. */
+const list = (source: string, row: string, from = '') => `
   INSERT INTO search_words (source, word, uses, seqs)
-  SELECT '${source}', word.value, 1, ${row}.seq
-  FROM ${from} json_each('[' || replace(json_quote(${row}.fold), ' ', '","') || ']') AS word WHERE TRUE
-  ON CONFLICT DO UPDATE SET uses = uses + 1, seqs = iif(uses < ${MOST_LISTED}, seqs || ',' || excluded.seqs, NULL)
+  SELECT '${source}', word.value, 1, ${entryOf(row)} FROM ${from} ${wordsOf(row)} AS word WHERE TRUE
+  ON CONFLICT DO UPDATE SET uses = uses + 1, seqs = iif(uses < ${MOST_LISTED}, seqs || excluded.seqs, NULL)
     WHERE seqs IS NOT NULL;`;
 
-// Nothing is taken off a list. A search tests each listed row, so one too many costs only that test.
+function unlistOld(source: string): string {
+  const itsWords = `source = '${source}' AND word IN (SELECT value FROM ${wordsOf('OLD')})`;
+  const rest = `replace(seqs, ${entryOf('OLD')}, '')`;
+  return `
+    UPDATE search_words SET seqs = ${rest}, uses = uses - (length(seqs) - length(${rest})) / length(${entryOf('OLD')})
+    WHERE ${itsWords} AND seqs IS NOT NULL;
+    DELETE FROM search_words WHERE ${itsWords} AND uses = 0;`;
+}
+
 const searchable = (source: string) => `
-  ${listWords(source, 'row', `${source} AS row,`)}
-  CREATE TRIGGER ${source}_words_insert AFTER INSERT ON ${source} BEGIN ${listWords(source, 'NEW')} END;
+  ${list(source, 'row', `${source} AS row,`)}
+  CREATE TRIGGER ${source}_words_insert AFTER INSERT ON ${source} BEGIN ${list(source, 'NEW')} END;
   CREATE TRIGGER ${source}_words_update AFTER UPDATE OF fold ON ${source} WHEN NEW.fold <> OLD.fold
-    BEGIN ${listWords(source, 'NEW')} END;
+    BEGIN ${unlistOld(source)} ${list(source, 'NEW')} END;
+  CREATE TRIGGER ${source}_words_delete AFTER DELETE ON ${source} BEGIN ${unlistOld(source)} END;
   CREATE INDEX ${source}_by_amount ON ${source} (amount) WHERE deleted = 0;
   CREATE INDEX ${source}_by_change ON ${source} (updatedAt);`;
 

@@ -22,7 +22,7 @@ async function refill(db: Db, fill: () => Promise<void>): Promise<void> {
     ['insert', 'update', 'delete'].map((on) => `${table}_${on}`),
   );
   const upkeep = await db.values<[string, string, string]>(
-    sql`SELECT type, name, sql FROM sqlite_schema WHERE name IN ${triggers}
+    sql`SELECT type, name, sql FROM sqlite_schema WHERE name IN ${triggers} OR name GLOB '*_words_delete'
       OR (type = 'index' AND sql IS NOT NULL AND tbl_name IN ${tables.map((table) => getTableName(table))})`,
   );
   for (const [type, name] of upkeep) await db.run(sql.raw(`DROP ${type} "${name}"`));

@@ -35,15 +35,20 @@ export function highlight(text: string, words: readonly string[]): TextRun[] {
   return runs;
 }
 
-const EXCERPT_WORDS = 12;
-const WORDS_BEFORE_MATCH = 2;
+/** About as much as the lines of a row hold. */
+const SHOWN_WHOLE = 100;
+const [WORDS_BEFORE, WORDS_AFTER] = [2, 10];
+/** A number written in groups, as 1 250 000, is one word. */
+const WORD = /(?:\p{Nd}\s(?=\p{Nd})|\S)+/gu;
 
-/** The part of a long text around its first match, which the few lines of a row could otherwise hide. */
+/** The part of a long text in which the folded words are first found, or else its start. */
 export function excerpt(text: string, words: readonly string[]): string {
-  const parts = text.split(/\s+/);
-  if (parts.length <= EXCERPT_WORDS) return text;
-  const match = parts.findIndex((part) => words.some((word) => fold(part).includes(word)));
-  const start = Math.max(0, match - WORDS_BEFORE_MATCH);
-  const end = start + EXCERPT_WORDS;
+  if (text.length <= SHOWN_WHOLE) return text;
+  const parts = text.match(WORD) ?? [];
+  const found = words
+    .map((word) => parts.findIndex((part) => fold(part).includes(word)))
+    .filter((place) => place >= 0);
+  const start = found.length > 0 ? Math.max(0, Math.min(...found) - WORDS_BEFORE) : 0;
+  const end = Math.max(start + WORDS_BEFORE, ...found) + 1 + WORDS_AFTER;
   return `${start > 0 ? '… ' : ''}${parts.slice(start, end).join(' ')}${end < parts.length ? ' …' : ''}`;
 }

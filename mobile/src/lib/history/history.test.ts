@@ -85,14 +85,23 @@ test.each([
   ).toBe(marked);
 });
 
+const LONG_NOTE =
+  'Paid 1 250 000 for rice to the mill in town, with the rest to follow next week when the Äpfel have come in and been sold';
+
 test.each([
-  ['a b c d e f g h i j k l', 'l', 'a b c d e f g h i j k l'],
-  ['a b c d e f g h i j k l m n o p', 'b', 'a b c d e f g h i j k l …'],
-  ['a b c d e f g h i j k l m n o p', 'd', '… b c d e f g h i j k l m …'],
-  ['a b c d e f g h i j k l m n o Äpfel', 'apf', '… n o Äpfel'],
-  ['a b c d e f g h i j k l m n o p', '30', 'a b c d e f g h i j k l …'],
-])('of the note "%s", a search for %s shows "%s"', (note, word, shown) => {
-  expect(excerpt(note, [word])).toBe(shown);
+  ['rice', '… 1 250 000 for rice to the mill in town, with the rest to follow …'],
+  ['apf', '… when the Äpfel have come in and been sold'],
+  [
+    'sold town',
+    '… mill in town, with the rest to follow next week when the Äpfel have come in and been sold',
+  ],
+  ['30', 'Paid 1 250 000 for rice to the mill in town, with the rest to …'],
+])('of a long note, a search for %s shows "%s"', (typed, shown) => {
+  expect(excerpt(LONG_NOTE, typed.split(' '))).toBe(shown);
+});
+
+test('a note that fits its row is shown whole', () => {
+  expect(excerpt(LONG_NOTE.slice(0, 100), ['week'])).toBe(LONG_NOTE.slice(0, 100));
 });
 
 test('whatever is typed, each word lands in one term, and highlighting leaves the text whole', () => {

@@ -30,7 +30,6 @@ export const FoundRow = memo(function FoundRow({
 }: Props) {
   const styles = useStyles();
   const searched = words?.split(' ') ?? [];
-  const shown = (text: string) => (words ? excerpt(text, searched) : text);
   const mark = (text: string) =>
     highlight(text, searched).map((run, index) =>
       run.matched ? <Match key={index} text={run.text} /> : run.text,
@@ -40,23 +39,15 @@ export const FoundRow = memo(function FoundRow({
     amountMatched,
     onLongPress: toggle,
     highlight: words ? mark : undefined,
+    shorten: words ? (note: string) => excerpt(note, searched) : undefined,
     selection: selected === undefined ? undefined : { selected, toggle },
   };
   return (
     <View testID="record" style={[styles.row, selected && styles.selected]}>
       {'type' in row ? (
-        <TransactionRow
-          transaction={{ ...row, note: shown(row.note) }}
-          categoryName={categoryName}
-          {...shared}
-        />
+        <TransactionRow transaction={row} categoryName={categoryName} {...shared} />
       ) : (
-        <EntryRow
-          entry={{ ...row, description: shown(row.description) }}
-          currency={row.currency}
-          customerName={row.customerName}
-          {...shared}
-        />
+        <EntryRow entry={row} currency={row.currency} customerName={row.customerName} {...shared} />
       )}
     </View>
   );

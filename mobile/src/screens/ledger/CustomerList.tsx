@@ -22,9 +22,9 @@ interface Props {
 }
 
 export function CustomerList({ query, header, empty }: Props) {
-  const { t } = useLocale();
+  const { t, language } = useLocale();
   const navigation = useNavigation();
-  const { rows, filter: shown, loadMore } = usePages(pageCustomers, query);
+  const { rows, filter: shown, loadMore } = usePages(pageCustomers, { ...query, language });
   const list = useRef<FlashListRef<ListedCustomer>>(null);
   useScrollToTop(list);
 
