@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import type { Db } from '../mobile/src/db/book';
 import { listCategories } from '../mobile/src/db/categories';
+import { BUSY_DAY } from '../mobile/src/db/history/browse';
 import { addRecord, insertRecords, newRecord, type Draft } from '../mobile/src/db/records';
 import { today } from '../mobile/src/lib/clock';
 import { monthOf, shiftDay, shiftMonth, yearOf } from '../mobile/src/lib/days';
@@ -183,6 +184,15 @@ test('coming back from an edit keeps the search and the place', async ({ app }) 
   await app.go('more');
   await app.go('home');
   await expect(row).toBeInViewport();
+});
+
+test('a search of a very busy day still shows the whole day’s total', async ({ app }) => {
+  const tea = Array<Fields>(BUSY_DAY).fill({ note: 'Tea', type: 'expense', amount: 1_00 });
+  await openWith(app, [...tea, { note: 'Rent', type: 'expense', amount: 50_00 }]);
+  await app.type('common.search', 'tea');
+  await expect(app.page.getByRole('heading', { name: app.locale.dayInFull(today()) }).first()).toContainText(
+    app.money(-BUSY_DAY * 1_00),
+  );
 });
 
 test('scrolling through 5,000 rows keeps only a few screens of them mounted', async ({ app }) => {

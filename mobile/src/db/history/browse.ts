@@ -1,5 +1,5 @@
 import { ALL_TIME, monthOf, shiftDay, type Day, type Period } from '../../lib/days';
-import type { BookName, HistoryFilter } from '../../lib/history/filter';
+import { picksRows, type BookName, type HistoryFilter } from '../../lib/history/filter';
 import { changeOf, type Totals } from '../../lib/history/totals';
 import type { Db, Page } from '../book';
 import type { DateCursor } from '../paging';
@@ -11,7 +11,8 @@ import { totalsBy, totalsOf } from './totals';
 /** The totals are of the whole day, although its rows may run on into the next page. */
 export interface DayHeading {
   date: Day;
-  totals: Totals[];
+  /** Null when the rows should not wait for them. */
+  totals: Totals[] | null;
 }
 export type HistoryItem = DayHeading | RowOf[BookName];
 
@@ -24,6 +25,17 @@ export interface Listing {
 /** About three screens. A search reads the book until it has this many. */
 const PAGE_SIZE = 30;
 
+/** Summing the matches of a day with more records than this would hold up a page. */
+export const BUSY_DAY = 2000;
+
+/** Of a page's days, those whose totals are quick to read. The totals kept by day say which. */
+async function quickDays(db: Db, { book, filter }: Listing, days: Day[]): Promise<Day[]> {
+  if (!picksRows(filter)) return days;
+  const kept = await totalsBy(db, book, { days }, 'day');
+  const recordsOn = (day: Day) => kept.reduce((sum, { key, count }) => sum + (key === day ? count : 0), 0);
+  return days.filter((day) => recordsOn(day) <= BUSY_DAY);
+}
+
 /** A page of rows, with a heading before each day's first. */
 export async function listByDay(
   db: Db,
@@ -32,14 +44,15 @@ export async function listByDay(
 ): Promise<Page<HistoryItem, DateCursor>> {
   const narrowed = { ...filter, candidates: await candidatesOf(db, SOURCES[book], filter) };
   const { rows, next } = await findRows(db, book, narrowed, { after, size: PAGE_SIZE });
-  const days = [...new Set(rows.map(({ date }) => date))].filter((date) => date !== after?.date);
+  const headed = [...new Set(rows.map(({ date }) => date))].filter((date) => date !== after?.date);
+  const days = narrowed.candidates ? headed : await quickDays(db, { book, filter }, headed);
   const totals =
     days.length > 0 ? await totalsBy(db, book, { ...narrowed, period: undefined, days }, 'day') : [];
 
   const items = rows.flatMap((row, index): HistoryItem[] => {
     const { date } = row;
     if (date === (rows[index - 1] ?? after)?.date) return [row];
-    return [{ date, totals: totals.filter(({ key }) => key === date) }, row];
+    return [{ date, totals: days.includes(date) ? totals.filter(({ key }) => key === date) : null }, row];
   });
   return { rows: items, next };
 }

@@ -2,30 +2,49 @@ import { memo } from 'react';
 import { Amount } from '../../components/Amount';
 import { Line } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import type { DayHeading } from '../../db/history/browse';
+import type { DayHeading, Listing } from '../../db/history/browse';
+import { totalsByDay } from '../../db/history/figures';
 import { useLocale } from '../../i18n';
-import { changeOf } from '../../lib/history/totals';
+import { dayPeriod, type Day } from '../../lib/days';
+import { changeOf, type Totals } from '../../lib/history/totals';
 import { space, themedStyles } from '../../theme';
+import { useFigures } from './useFigures';
+
+const Changes = ({ totals }: { totals: Totals[] }) =>
+  totals.map((figures) => (
+    <Amount
+      key={figures.currency}
+      value={changeOf(figures)}
+      currency={figures.currency}
+      signed
+      variant="label"
+      tone="inkSoft"
+    />
+  ));
+
+/** For a day so busy that its rows were shown first. */
+function LateChanges({ listing: { book, filter }, day }: { listing: Listing; day: Day }) {
+  const totals = useFigures(totalsByDay, { book, filter: { ...filter, period: dayPeriod(day) } });
+  return <Changes totals={totals ?? []} />;
+}
 
 /** A day, and what its listed rows add to the balance in each currency. */
-export const DayHeader = memo(function DayHeader({ heading }: { heading: DayHeading }) {
+export const DayHeader = memo(function DayHeader({
+  heading,
+  listing,
+}: {
+  heading: DayHeading;
+  listing: Listing;
+}) {
   const { dayInFull } = useLocale();
   const styles = useStyles();
+  const { date, totals } = heading;
   return (
     <Line wrap accessible role="heading" style={styles.header}>
       <Text variant="label" tone="inkSoft" style={styles.day}>
-        {dayInFull(heading.date)}
+        {dayInFull(date)}
       </Text>
-      {heading.totals.map((totals) => (
-        <Amount
-          key={totals.currency}
-          value={changeOf(totals)}
-          currency={totals.currency}
-          signed
-          variant="label"
-          tone="inkSoft"
-        />
-      ))}
+      {totals ? <Changes totals={totals} /> : <LateChanges listing={listing} day={date} />}
     </Line>
   );
 });
@@ -38,5 +57,5 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: space.xs,
     backgroundColor: colors.well,
   },
-  day: { flexGrow: 1, flexShrink: 1 },
+  day: { flexGrow: 1 },
 }));

@@ -42,7 +42,7 @@ export function RecordList({ history, pages, header, selection }: Props) {
 
   const renderRow = (item: HistoryItem) =>
     'totals' in item ? (
-      <DayHeader heading={item} />
+      <DayHeader heading={item} listing={pages.filter} />
     ) : (
       <FoundRow
         row={item}
