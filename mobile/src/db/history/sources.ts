@@ -7,6 +7,7 @@ import {
   type SearchWord,
   type Side,
 } from '../../lib/history/filter';
+import { LISTED_COLUMNS } from '../migrations/006-lookups';
 import type { ListedTransaction } from '../transactions';
 import { among, clause, raw, type Clause } from '../clause';
 
@@ -55,7 +56,7 @@ const personal: Source<FoundTransaction> = {
   // One index holds all that a list shows; a search reads the narrower one, with the folded notes.
   index: ({ projectId, terms }) =>
     `transactions_by_${projectId ? 'project' : terms?.length ? 'date_folded' : 'date'}`,
-  columns: 'seq, id, date, amount, currency, type, categoryId, projectId, note, opening',
+  columns: LISTED_COLUMNS,
   toRow: (
     row: Values<FoundTransaction, [...Shared, 'type', 'categoryId', 'projectId', 'note', 'opening']>,
   ) => ({

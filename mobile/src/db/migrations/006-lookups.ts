@@ -32,7 +32,14 @@ const searchable = (source: string) => `
   CREATE INDEX ${source}_by_amount ON ${source} (amount) WHERE deleted = 0;
   CREATE INDEX ${source}_by_change ON ${source} (updatedAt);`;
 
+/** What a list shows of a transaction. The index by date holds it as JSON, the form in which a page is read. */
+export const LISTED_COLUMNS = 'seq, id, date, amount, currency, type, categoryId, projectId, note, opening';
+
 export const statements = `
+  DROP INDEX transactions_by_date;
+  CREATE INDEX transactions_by_date ON transactions
+    (date, seq, currency, type, opening, categoryId, amount, projectId, json_array(${LISTED_COLUMNS})) WHERE deleted = 0;
+
   CREATE TABLE search_words (
     source TEXT NOT NULL, word TEXT NOT NULL, uses INTEGER NOT NULL, seqs TEXT, UNIQUE (source, word)
   ) STRICT;

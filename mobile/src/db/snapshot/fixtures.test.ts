@@ -37,6 +37,8 @@ describe.each(VERSIONS)('a book of database version %i', (version) => {
     copyFileSync(fixture('book.sqlite'), join(folder, 'book.sqlite'));
     const book = await openBook(connect(join(folder, 'book.sqlite')));
     await expectWhole(book);
+    // An index holds JSON, so this fails if a later SQLite writes it differently. A REINDEX would mend that.
+    expect(await book.read((db) => db.plain('PRAGMA integrity_check'))).toEqual([['ok']]);
     await book.close();
   });
 
