@@ -4,16 +4,11 @@ import { listByDay } from '../../db/history/browse';
 import type { ScreenProps } from '../../hooks/routes';
 import { usePages } from '../../hooks/useRead';
 import { useLocale } from '../../i18n';
-import { inBook, isBrowsing, stepped } from '../../lib/history/view';
-import { ActivityCalendar } from './ActivityCalendar';
+import { inBook, isBrowsing } from '../../lib/history/view';
 import { FilterChips } from './FilterChips';
-import { GroupList } from './GroupList';
-import { PeriodBar } from './PeriodBar';
-import { RecordList } from './RecordList';
+import { Results } from './Results';
 import { SearchBar } from './SearchBar';
 import { SelectionBar } from './SelectionBar';
-import { SummaryCard } from './SummaryCard';
-import { Swipe } from './Swipe';
 import { Tabs } from './Tabs';
 import { useHistory } from './useHistory';
 import { useSelection } from './useSelection';
@@ -28,10 +23,9 @@ export function HistoryScreen({ route }: ScreenProps<'History'>) {
   const { view, change, asked } = history;
   const pages = usePages(listByDay, asked);
   const selection = useSelection(pages);
-  const browsing = isBrowsing(view);
 
   function add() {
-    const preset = { date: browsing && view.mode === 'day' ? view.day : undefined };
+    const preset = { date: isBrowsing(view) && view.mode === 'day' ? view.day : undefined };
     if (view.book === 'personal') navigation.navigate('TransactionForm', preset);
     else navigation.navigate('EntryForm', preset);
   }
@@ -44,13 +38,6 @@ export function HistoryScreen({ route }: ScreenProps<'History'>) {
       onChange={(book) => change(inBook(view, book))}
     />
   );
-  const header = (
-    <>
-      <PeriodBar history={history} />
-      {browsing && view.mode === 'calendar' && <ActivityCalendar history={history} />}
-      <SummaryCard listing={pages.filter} counted={!browsing} />
-    </>
-  );
 
   return (
     <Screen
@@ -62,13 +49,7 @@ export function HistoryScreen({ route }: ScreenProps<'History'>) {
     >
       <SearchBar history={history} onSelect={selection.start} />
       <FilterChips history={history} />
-      <Swipe enabled={browsing && !selection.active} onStep={(step) => change(stepped(view, step))}>
-        {view.mode === 'groups' ? (
-          <GroupList history={history} pages={pages} header={header} />
-        ) : (
-          <RecordList history={history} pages={pages} header={header} selection={selection} />
-        )}
-      </Swipe>
+      <Results history={history} pages={pages} selection={selection} />
     </Screen>
   );
 }

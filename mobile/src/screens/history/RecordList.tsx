@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { List } from '../../components/List';
 import { CLEAR_OF_ADD_BUTTON } from '../../components/Screen';
@@ -19,8 +19,7 @@ interface Props {
   selection: Selection;
 }
 
-/** Every row that is drawn ahead of the screen is drawn again for each letter typed. */
-const DRAWN_AHEAD = 120;
+const DRAWN_AHEAD = 250;
 
 const kindOf = (item: HistoryItem) => ('totals' in item ? 'day' : 'type' in item ? 'transaction' : 'entry');
 
@@ -39,6 +38,8 @@ export function RecordList({ history, pages, header, selection }: Props) {
   const list = useRef<FlashListRef<HistoryItem>>(null);
   const listing = JSON.stringify(pages.filter);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [listing]);
+  // Rows beyond the screen would be drawn again for each letter typed, so they wait for a scroll.
+  const [scrolled, setScrolled] = useState<string>();
 
   const renderRow = (item: HistoryItem) =>
     'totals' in item ? (
@@ -66,7 +67,8 @@ export function RecordList({ history, pages, header, selection }: Props) {
       empty={<NoRecords history={history} />}
       onEndReached={pages.loadMore}
       onEndReachedThreshold={2}
-      drawDistance={DRAWN_AHEAD}
+      onScroll={() => setScrolled(listing)}
+      drawDistance={scrolled === listing ? DRAWN_AHEAD : 0}
       keyboardDismissMode="on-drag"
       ItemSeparatorComponent={null}
       contentContainerStyle={styles.content}
