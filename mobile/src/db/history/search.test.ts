@@ -63,6 +63,10 @@ test('every note with a word is still found as the word becomes common', async (
     await add({ note: 'rice' });
     const totals = await book.read(totalsOf, 'personal', { terms: [{ words: [{ text: 'rice' }] }] });
     expect(totals).toMatchObject([{ count: found }]);
+    const { rows } = await book.read(findRows, 'personal', { terms: [{ words: [{ text: 'rice' }] }] });
+    expect(rows.map(({ seq }) => seq)).toEqual(
+      Array.from({ length: 50 }, (_row, index) => found + 1 - index),
+    );
   }
 });
 

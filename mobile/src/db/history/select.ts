@@ -8,6 +8,17 @@ import type { Source } from './sources';
 /** A filter whose candidates may have been looked up already, for several queries to share. */
 export type Narrowed = HistoryFilter & { candidates?: number[] | null };
 
+/** Each row that is fetched is a read of the disk, so more than these are first put in order by an index. */
+const MOST_FETCHED = 100;
+
+function wayTo(source: Source<unknown>, filter: HistoryFilter, candidates: number[] | null) {
+  if (!candidates) return { way: `INDEXED BY ${source.index(filter)}` };
+  return candidates.length <= MOST_FETCHED
+    ? { way: 'NOT INDEXED', listed: clause`seq IN ${among(candidates)}` }
+    : // The plus keeps SQLite from seeking every candidate on every day.
+      { way: `INDEXED BY ${source.table}_in_order`, listed: clause`+seq IN ${among(candidates)}` };
+}
+
 /** What follows `FROM` to select the rows that pass a filter. `when` takes the place of its period. */
 export async function rowsPassing(
   db: Db,
@@ -16,11 +27,7 @@ export async function rowsPassing(
   when: Condition[],
 ): Promise<Clause> {
   const { candidates = await candidatesOf(db, source, filter) } = filter;
-  const way = candidates ? 'NOT INDEXED' : `INDEXED BY ${source.index(filter)}`;
-  const conditions = [
-    candidates !== null && clause`seq IN ${among(candidates)}`,
-    ...when,
-    ...conditionsOf(source, filter),
-  ];
-  return clause`${raw(`${source.table} AS row ${way}`)} WHERE ${allOf(conditions)}`;
+  const { way, listed } = wayTo(source, filter, candidates);
+  const conditions = allOf([listed, ...when, ...conditionsOf(source, filter)]);
+  return clause`${raw(`${source.table} AS row ${way}`)} WHERE ${conditions}`;
 }

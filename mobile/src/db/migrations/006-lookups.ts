@@ -29,6 +29,7 @@ const searchable = (source: string) => `
   CREATE TRIGGER ${source}_words_update AFTER UPDATE OF fold ON ${source} WHEN NEW.fold <> OLD.fold
     BEGIN ${unlistOld(source)} ${list(source, 'NEW')} END;
   CREATE TRIGGER ${source}_words_delete AFTER DELETE ON ${source} BEGIN ${unlistOld(source)} END;
+  CREATE INDEX ${source}_in_order ON ${source} (date, seq) WHERE deleted = 0;
   CREATE INDEX ${source}_by_amount ON ${source} (amount) WHERE deleted = 0;
   CREATE INDEX ${source}_by_change ON ${source} (updatedAt);`;
 
