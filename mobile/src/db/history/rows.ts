@@ -1,8 +1,8 @@
 import type { BookName } from '../../lib/history/filter';
 import type { Db, Page } from '../book';
+import { clause, raw } from '../clause';
 import { jsonRows } from '../jsonRows';
 import { pageByDate, type DateCursor } from '../paging';
-import { clause, raw } from '../clause';
 import { rowsPassing, type Narrowed } from './select';
 import { SOURCES, type RowOf } from './sources';
 

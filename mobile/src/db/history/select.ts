@@ -1,7 +1,7 @@
 import type { HistoryFilter } from '../../lib/history/filter';
 import type { Db } from '../book';
-import { candidatesOf } from './candidates';
 import { allOf, among, clause, raw, type Clause, type Condition } from '../clause';
+import { candidatesOf } from './candidates';
 import { conditionsOf } from './conditions';
 import type { Source } from './sources';
 
