@@ -1,7 +1,7 @@
 import type { Settings } from '@ledger/shared';
 import { expect, type Page } from '@playwright/test';
-import type { Db } from '../mobile/src/db/book';
-import { connect, startedBook } from '../mobile/testing/sqlite';
+import type { Db } from '#/db/book';
+import { connect, startedBook } from '#testing/sqlite';
 
 /** Writes a book that is past onboarding, through the app's own queries. Returns what `fill` does. */
 export async function writeBookFile<Result>(

@@ -1,10 +1,10 @@
 import type { Settings } from '@ledger/shared';
 import type { Locator, Page } from '@playwright/test';
 import path from 'node:path';
-import type { Db } from '../mobile/src/db/book';
-import type { Locale } from '../mobile/src/i18n/locale';
-import type { MessageKey, MessageValues } from '../mobile/src/i18n/messages';
-import { TEST_SETTINGS } from '../mobile/testing/sqlite';
+import type { Db } from '#/db/book';
+import type { Locale } from '#/i18n/locale';
+import type { MessageKey, MessageValues } from '#/i18n/messages';
+import { TEST_SETTINGS } from '#testing/sqlite';
 import { inScratchFolder } from '../scripts/scratch';
 import { installBookFile, writeBookFile } from './bookFile';
 import { localeFor } from './locale';

@@ -1,8 +1,8 @@
 import type { Settings } from '@ledger/shared';
 import { createRequire } from 'node:module';
-import { createLocale } from '../mobile/src/i18n/createLocale';
-import type { Language } from '../mobile/src/i18n/languages';
-import type { Locale } from '../mobile/src/i18n/locale';
+import { createLocale } from '#/i18n/createLocale';
+import type { Language } from '#/i18n/languages';
+import type { Locale } from '#/i18n/locale';
 
 const load = createRequire(__filename);
 

@@ -1,9 +1,9 @@
-import type { Db } from '../mobile/src/db/book';
-import { listCategories } from '../mobile/src/db/categories';
-import { addRecord, type Draft } from '../mobile/src/db/records';
-import { today } from '../mobile/src/lib/clock';
-import { shiftDay } from '../mobile/src/lib/days';
-import { customerDraft, entryDraft, transactionDraft } from '../mobile/testing/drafts';
+import type { Db } from '#/db/book';
+import { listCategories } from '#/db/money/categories';
+import { addRecord, type Draft } from '#/db/records';
+import { today } from '#/lib/time/clock';
+import { shiftDay } from '#/lib/time/days';
+import { customerDraft, entryDraft, transactionDraft } from '#testing/drafts';
 
 /** Names in the sample book, by which a test finds a record. */
 export const SAMPLE = {

@@ -1,8 +1,8 @@
 import path from 'node:path';
 import { describe, expect, test } from 'vitest';
-import { openBook } from '../mobile/src/db/book';
-import { causeOf } from '../mobile/src/db/failures';
-import { connect } from '../mobile/testing/sqlite';
+import { openBook } from '#/db/book';
+import { causeOf } from '#/db/failures';
+import { connect } from '#testing/sqlite';
 import { inScratchFolder } from '../scripts/scratch';
 import { JOBS } from './jobs';
 import { killAtRandom } from './kill';

@@ -1,19 +1,19 @@
 import { sql } from 'drizzle-orm';
+import type { Book, Db } from '#/db/book';
+import * as plans from '#/db/migrations/001-plans';
+import * as transactions from '#/db/migrations/002-transactions';
+import { createRollup } from '#/db/migrations/rollup';
+import { deleteCategory } from '#/db/money/categories';
+import { addRecord, changeRecord, getRecord, setDeleted } from '#/db/records';
+import { deleteCustomer } from '#/db/shop/customers';
+import { addEntries, changeEntry } from '#/db/shop/entries';
+import { unwatched } from '#/lib/progress';
+import { packBook } from '#/services/backup/backup';
+import { fromFile, fromKeptBook, restore } from '#/services/backup/restore';
+import { importCsv } from '#testing/csv';
+import { entryDraft, transactionDraft } from '#testing/drafts';
+import { connect, startedBook } from '#testing/sqlite';
 import { seedBook } from '../bench/seededBook';
-import type { Book, Db } from '../mobile/src/db/book';
-import { deleteCategory } from '../mobile/src/db/categories';
-import { deleteCustomer } from '../mobile/src/db/customers';
-import { addEntries, changeEntry } from '../mobile/src/db/ledgerEntries';
-import * as plans from '../mobile/src/db/migrations/001-plans';
-import * as transactions from '../mobile/src/db/migrations/002-transactions';
-import { createRollup } from '../mobile/src/db/migrations/rollup';
-import { addRecord, changeRecord, getRecord, setDeleted } from '../mobile/src/db/records';
-import { unwatched } from '../mobile/src/lib/progress';
-import { packBook } from '../mobile/src/services/backup';
-import { fromFile, fromKeptBook, restore } from '../mobile/src/services/restore';
-import { importCsv } from '../mobile/testing/csv';
-import { entryDraft, transactionDraft } from '../mobile/testing/drafts';
-import { connect, startedBook } from '../mobile/testing/sqlite';
 import { seededRandom, type Random } from '../scripts/random';
 
 /** One thing that a user does, and is told is saved. */

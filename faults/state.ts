@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { createHash } from 'node:crypto';
-import { openBook } from '../mobile/src/db/book';
-import { connect, wrongTotals } from '../mobile/testing/sqlite';
+import { openBook } from '#/db/book';
+import { connect, wrongTotals } from '#testing/sqlite';
 
 const UUID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 const TIMESTAMP = /\b\d{13}\b/g;

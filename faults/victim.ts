@@ -1,6 +1,6 @@
 import { writeSync } from 'node:fs';
-import { openBook } from '../mobile/src/db/book';
-import { connect } from '../mobile/testing/sqlite';
+import { openBook } from '#/db/book';
+import { connect } from '#testing/sqlite';
 import { JOBS, type JobName } from './jobs';
 
 // The process that gets killed. It prints one character when it starts work, and one for each thing saved.

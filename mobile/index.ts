@@ -4,7 +4,7 @@ import { App } from './src/App';
 import { startCrashReports } from './src/platform/crashes';
 import { prepareHost } from './src/platform/host';
 // Run at once, since it is what closes a browser's sign-in window.
-import './src/platform/signIn';
+import './src/platform/account/signIn';
 
 prepareHost();
 startCrashReports();

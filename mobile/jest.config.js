@@ -33,6 +33,8 @@ function project(platform) {
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup', '<rootDir>/jest.setup.js'],
     moduleNameMapper: {
       ...preset.moduleNameMapper,
+      '^#/(.*)$': '<rootDir>/src/$1',
+      '^#testing/(.*)$': '<rootDir>/testing/$1',
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },

@@ -2,10 +2,10 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
+import { likelyCountryOf } from '#/lib/countries';
 import { PHONE, setTextSize } from '../e2e/phone';
 import { SCREENS, visit } from '../e2e/screens';
 import { withBrowser } from '../e2e/standalone';
-import { likelyCountryOf } from '../mobile/src/lib/countries';
 
 const option = (fallback: string) => ({ type: 'string', default: fallback }) as const;
 const { values } = parseArgs({

@@ -1,5 +1,5 @@
-import type { Locale } from '../../mobile/src/i18n/locale';
-import type { Messages } from '../../mobile/src/i18n/translate';
+import type { Locale } from '#/i18n/locale';
+import type { Messages } from '#/i18n/translate';
 import type { Shown } from './measure';
 
 const INVISIBLE = /\p{Cf}/gu;

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
-import type { LocaleSettings } from '../../mobile/src/i18n/locale';
-import type { Messages } from '../../mobile/src/i18n/translate';
+import type { LocaleSettings } from '#/i18n/locale';
+import type { Messages } from '#/i18n/translate';
 
 type Factory = (...parameters: unknown[]) => void;
-type I18n = typeof import('../../mobile/src/i18n') & typeof import('../../mobile/src/i18n/languages');
+type I18n = typeof import('#/i18n') & typeof import('#/i18n/languages');
 
 declare const i18n: I18n;
 

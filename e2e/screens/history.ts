@@ -1,9 +1,9 @@
-import type { Screen } from '.';
-import type { MessageKey } from '../../mobile/src/i18n/messages';
-import { today } from '../../mobile/src/lib/clock';
-import { monthOf, shiftDay } from '../../mobile/src/lib/days';
+import type { MessageKey } from '#/i18n/messages';
+import { today } from '#/lib/time/clock';
+import { monthOf, shiftDay } from '#/lib/time/days';
 import type { App } from '../driver';
 import { SAMPLE } from '../sampleBook';
+import type { Screen } from '.';
 
 async function open(app: App, ...keys: MessageKey[]): Promise<void> {
   await app.go('home', 'history.title');

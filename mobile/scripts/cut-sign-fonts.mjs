@@ -5,7 +5,7 @@ import { createRequire } from 'node:module';
 import subsetFont from 'subset-font';
 
 const require = createRequire(import.meta.url);
-const { otherScriptsIn } = require('../src/lib/scripts.ts');
+const { otherScriptsIn } = require('../src/lib/text/scripts.ts');
 
 const SOURCES = {
   signs: ['noto-sans', 'NotoSans'],

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { choose, launch, see, startApp, tap, type } from '../testing/app';
-import { transactionDraft } from '../testing/drafts';
-import { connect } from '../testing/sqlite';
-import { listCategories } from './db/categories';
+import { choose, launch, see, startApp, tap, type } from '#testing/app';
+import { transactionDraft } from '#testing/drafts';
+import { connect } from '#testing/sqlite';
+import { listCategories } from './db/money/categories';
 import { addRecord } from './db/records';
 
 jest.mock('expo-localization', () => ({

@@ -1,14 +1,14 @@
 import type { Settings } from '@ledger/shared';
 import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { Modal, PixelRatio, Platform } from 'react-native';
-import { App } from '../src/App';
-import type { Db } from '../src/db/book';
-import { connectToBook } from '../src/platform/sqlite';
-import { closeBook } from '../src/stores/book';
+import { App } from '#/App';
+import type { Db } from '#/db/book';
+import { connectToBook } from '#/platform/sqlite';
+import { closeBook } from '#/stores/book';
 import { connect, startedBook } from './sqlite';
 
 // Screen tests run the whole app: real navigation, and real SQLite in place of the phone's.
-jest.mock('../src/platform/sqlite', () => ({ connectToBook: jest.fn() }));
+jest.mock('#/platform/sqlite', () => ({ connectToBook: jest.fn() }));
 
 // Jest's phone has its text at twice the usual size.
 beforeEach(() => void jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(1));

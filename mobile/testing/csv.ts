@@ -1,12 +1,12 @@
-import { loadLocale, type LocaleSettings } from '../src/i18n';
-import type { Book } from '../src/db/book';
-import type { ImportKind } from '../src/lib/import/fields';
-import { examine } from '../src/lib/import/questions';
-import { unwatched } from '../src/lib/progress';
-import { exportCsv, type ExportKind } from '../src/services/csvExport';
-import { openImportFile } from '../src/services/import/file';
-import { previewImport, type Choices } from '../src/services/import/preview';
-import { storeImport } from '../src/services/import/store';
+import type { Book } from '#/db/book';
+import { loadLocale, type LocaleSettings } from '#/i18n';
+import type { ImportKind } from '#/lib/files/import/fields';
+import { examine } from '#/lib/files/import/questions';
+import { unwatched } from '#/lib/progress';
+import { exportCsv, type ExportKind } from '#/services/files/csvExport';
+import { openImportFile } from '#/services/files/import/file';
+import { previewImport, type Choices } from '#/services/files/import/preview';
+import { storeImport } from '#/services/files/import/store';
 import { localeSettings } from './locales';
 
 interface Options extends Partial<Choices> {

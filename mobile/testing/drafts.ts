@@ -1,4 +1,4 @@
-import type { Draft } from '../src/db/records';
+import type { Draft } from '#/db/records';
 
 export const transactionDraft = (fields: Partial<Draft<'transactions'>> = {}): Draft<'transactions'> => ({
   type: 'expense',

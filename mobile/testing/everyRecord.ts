@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
-import type { Book, Db } from '../src/db/book';
-import { addRecord, RECORD_TYPES, setDeleted } from '../src/db/records';
-import { readSettings, writeSettings } from '../src/db/settings';
-import { KINDS } from '../src/db/snapshot/kinds';
+import { KINDS } from '#/db/backup/snapshot/kinds';
+import type { Book, Db } from '#/db/book';
+import { addRecord, RECORD_TYPES, setDeleted } from '#/db/records';
+import { readSettings, writeSettings } from '#/db/settings';
 import { customerDraft, entryDraft, transactionDraft } from './drafts';
 
 /**

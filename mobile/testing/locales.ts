@@ -1,7 +1,7 @@
-import { CONVENTIONS } from '../src/i18n/cldr';
-import { createLocale } from '../src/i18n/createLocale';
-import type { Language, LocaleSettings } from '../src/i18n';
-import type { Messages } from '../src/i18n/translate';
+import type { Language, LocaleSettings } from '#/i18n';
+import { CONVENTIONS } from '#/i18n/cldr';
+import { createLocale } from '#/i18n/createLocale';
+import type { Messages } from '#/i18n/translate';
 
 export const FORMATTED_LANGUAGES = Object.keys(CONVENTIONS) as Language[];
 

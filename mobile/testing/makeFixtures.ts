@@ -2,9 +2,9 @@
 // Those of a released version are never made again, since they stand for the books that people have.
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { DATABASE_VERSION } from '../src/db/migrations';
-import { unwatched } from '../src/lib/progress';
-import { packBook } from '../src/services/backup';
+import { DATABASE_VERSION } from '#/db/migrations';
+import { unwatched } from '#/lib/progress';
+import { packBook } from '#/services/backup/backup';
 import { addEveryRecord } from './everyRecord';
 import { connect, startedBook } from './sqlite';
 

@@ -8,7 +8,7 @@ import {
 } from '@ledger/shared';
 import { gunzipSync, strFromU8 } from 'fflate';
 import { v4 as uuid } from 'uuid';
-import { type Backend, BackendFailure } from '../src/api/backend';
+import { type Backend, BackendFailure } from '#/api/backend';
 
 const FAULTS = { offline: 'offline', 401: 'signedOut', 500: 'unavailable' } as const;
 

@@ -1,12 +1,12 @@
 import type { Settings } from '@ledger/shared';
-import type { Book } from '../src/db/book';
-import { unwatched } from '../src/lib/progress';
-import { wordsOf } from '../src/services/reports/blocks';
-import { readContents } from '../src/services/reports/contents';
-import { documentOf, layOut } from '../src/services/reports/pages';
-import type { Cell, ReportRequest } from '../src/services/reports/report';
+import type { Book } from '#/db/book';
+import { unwatched } from '#/lib/progress';
+import { wordsOf } from '#/services/reports/blocks';
+import { readContents } from '#/services/reports/contents';
+import { documentOf, layOut } from '#/services/reports/pages';
+import type { Cell, ReportRequest } from '#/services/reports/report';
 import { visible } from './locales';
-import { payment, sale } from './ledger';
+import { payment, sale } from './shop';
 import { TEST_SETTINGS } from './sqlite';
 
 /** On 30 June 2026 these leave 250 due, of which 150 is overdue. */

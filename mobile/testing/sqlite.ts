@@ -2,10 +2,10 @@ import type { Settings } from '@ledger/shared';
 import Database from 'better-sqlite3';
 import { sql } from 'drizzle-orm';
 import { isDeepStrictEqual } from 'node:util';
-import { openBook, type Book, type Connection, type Db } from '../src/db/book';
-import { ROLLUPS } from '../src/db/migrations';
-import { recount } from '../src/db/migrations/rollup';
-import { startBook } from '../src/db/settings';
+import { openBook, type Book, type Connection, type Db } from '#/db/book';
+import { ROLLUPS } from '#/db/migrations';
+import { recount } from '#/db/migrations/rollup';
+import { startBook } from '#/db/settings';
 
 /** Real SQLite in Node, behind the same interface as the phone's. */
 export function connect(file = ':memory:'): Connection & { database: Database.Database } {

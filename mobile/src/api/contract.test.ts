@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { API_LIMITS } from '@ledger/shared';
 import { afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
 import XMLHttpRequest from 'xhr2';
+import { createMemoryBackend, credentialFor } from '#testing/memoryBackend';
 import { startLocal } from '../../../server/src/local';
 import { demoCredential } from '../../../server/testing/demoSignIn';
 import { HEAD, packed } from '../../../server/testing/snapshots';
-import { createMemoryBackend, credentialFor } from '../../testing/memoryBackend';
 import { createHttpBackend } from './httpBackend';
 
 vi.stubGlobal('XMLHttpRequest', XMLHttpRequest);

@@ -1,4 +1,4 @@
-import { isOnline } from '../platform/network';
+import { isOnline } from '#/platform/account/network';
 import { createHttpBackend } from './httpBackend';
 
 /** With no address set, paths stay relative, so that a web build calls the server that served it. */

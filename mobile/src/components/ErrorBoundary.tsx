@@ -1,13 +1,13 @@
 import { Component, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { causeOf } from '../db/failures';
-import { useLocale, type MessageKey } from '../i18n';
-import { reportCrash } from '../platform/crashes';
-import { refreshReads } from '../stores/book';
-import { space } from '../theme';
-import { Button } from './Button';
-import { Page } from './Screen';
-import { Text } from './Text';
+import { causeOf } from '#/db/failures';
+import { useLocale, type MessageKey } from '#/i18n';
+import { Button } from '#/kit/controls/Button';
+import { Page } from '#/kit/layout/Screen';
+import { Text } from '#/kit/text/Text';
+import { reportCrash } from '#/platform/crashes';
+import { refreshReads } from '#/stores/book';
+import { space } from '#/theme';
 
 interface FailureProps {
   failed: MessageKey;

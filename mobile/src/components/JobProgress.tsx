@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
-import { Line, Stack } from './Layout';
-import { ProgressBar } from './Status';
-import { Text } from './Text';
-import { useLocale } from '../i18n';
-import { jobStore } from '../stores/job';
-import { space } from '../theme';
+import { useLocale } from '#/i18n';
+import { Line, Stack } from '#/kit/layout/Layout';
+import { ProgressBar } from '#/kit/layout/Status';
+import { Text } from '#/kit/text/Text';
+import { jobStore } from '#/stores/job';
+import { space } from '#/theme';
 
 /** What the running job is doing; nothing when there is none. */
 export function JobProgress() {

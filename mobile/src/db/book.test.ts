@@ -3,12 +3,12 @@ import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterAll, expect, test } from 'vitest';
-import { transactionDraft } from '../../testing/drafts';
-import { connect, startedBook } from '../../testing/sqlite';
+import { transactionDraft } from '#testing/drafts';
+import { connect, startedBook } from '#testing/sqlite';
 import { openBook } from './book';
 import { causeOf } from './failures';
+import { balances } from './money/totals';
 import { addRecord, RECORD_TYPES } from './records';
-import { balances } from './totals';
 
 const folder = mkdtempSync(path.join(tmpdir(), 'book-'));
 afterAll(() => rmSync(folder, { recursive: true }));

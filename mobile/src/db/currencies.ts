@@ -1,8 +1,8 @@
 import { union } from 'drizzle-orm/sqlite-core';
 import type { Db } from './book';
+import { currenciesInUse } from './money/totals';
 import { budgets } from './schema/plans';
 import { products } from './schema/stock';
-import { currenciesInUse } from './totals';
 
 /** Those in use, and those that only a product or a budget names. It reads every product, so forms do without. */
 export async function everyCurrency(db: Db): Promise<string[]> {

@@ -1,4 +1,4 @@
-import { Refusal } from '../lib/refusal';
+import { Refusal } from '#/lib/refusal';
 import { EXACT_TOTAL } from './migrations/rollup';
 
 const KNOWN_CAUSES: [RegExp, Refusal][] = [

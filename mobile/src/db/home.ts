@@ -1,8 +1,8 @@
-import { dayPeriod, monthOf, monthPeriod, type Day } from '../lib/days';
+import { dayPeriod, monthOf, monthPeriod, type Day } from '#/lib/time/days';
 import type { Db } from './book';
-import { runningBudgets } from './budgets';
-import { balances, flows } from './totals';
-import { latestTransactions } from './transactions';
+import { runningBudgets } from './budgets/budgets';
+import { balances, flows } from './money/totals';
+import { latestTransactions } from './money/transactions';
 
 const BUDGETS = 3;
 const LATEST = 10;

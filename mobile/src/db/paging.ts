@@ -1,4 +1,4 @@
-import type { Day } from '../lib/days';
+import type { Day } from '#/lib/time/days';
 import type { Page } from './book';
 
 /** The last row of the page before, in a list that runs by date and then in the order made. */

@@ -13,15 +13,15 @@ import { eq, sql } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { v7 as uuid } from 'uuid';
 import type { z } from 'zod';
-import { now } from '../lib/clock';
-import { fold } from '../lib/fold';
-import { Refusal } from '../lib/refusal';
+import { Refusal } from '#/lib/refusal';
+import { fold } from '#/lib/text/fold';
+import { now } from '#/lib/time/clock';
 import type { Db } from './book';
 import { isAmong } from './schema/columns';
-import { customers, ledgerEdits, ledgerEntries } from './schema/ledger';
+import { categories, transactions } from './schema/money';
 import { budgets, projects } from './schema/plans';
+import { customers, ledgerEdits, ledgerEntries } from './schema/shop';
 import { products, stockMoves } from './schema/stock';
-import { categories, transactions } from './schema/transactions';
 
 interface RecordType {
   table: SQLiteTable & { id: SQLiteColumn };

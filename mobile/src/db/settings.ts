@@ -1,7 +1,7 @@
 import { settingsSchema, type Settings } from '@ledger/shared';
 import { sql } from 'drizzle-orm';
 import type { Db } from './book';
-import { addStartingCategories } from './categories';
+import { addStartingCategories } from './money/categories';
 import { device, settings } from './schema/settings';
 
 type KeyValueTable = typeof settings | typeof device;

@@ -1,9 +1,9 @@
-import { showToast } from '../components/Toast';
-import type { Query } from '../db/book';
-import { setDeleted } from '../db/records';
-import { currentLocale } from '../i18n';
-import { explainFailure } from '../services/failures';
-import { writeBook } from '../stores/book';
+import type { Query } from '#/db/book';
+import { setDeleted } from '#/db/records';
+import { currentLocale } from '#/i18n';
+import { showToast } from '#/kit/overlays/Toast';
+import { explainFailure } from '#/services/failures';
+import { writeBook } from '#/stores/book';
 
 /** Runs an action outside a form. Says why when it fails, and returns whether it worked. */
 export async function attempt(action: () => Promise<unknown>): Promise<boolean> {

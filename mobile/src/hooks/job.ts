@@ -1,10 +1,10 @@
-import { BackendFailure, type FailureKind } from '../api/backend';
-import { hideToast, showToast } from '../components/Toast';
+import { BackendFailure, type FailureKind } from '#/api/backend';
+import { currentLocale, type MessageKey } from '#/i18n';
+import { hideToast, showToast } from '#/kit/overlays/Toast';
+import { Refusal } from '#/lib/refusal';
+import { runJob } from '#/stores/job';
+import { endIfExpired } from '#/stores/session';
 import { attempt } from './actions';
-import { currentLocale, type MessageKey } from '../i18n';
-import { Refusal } from '../lib/refusal';
-import { runJob } from '../stores/job';
-import { endIfExpired } from '../stores/session';
 
 const EXPLANATIONS: Record<FailureKind, MessageKey> = {
   offline: 'account.offline',

@@ -1,9 +1,9 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { confirm } from '../components/Dialog';
-import { useLocale } from '../i18n';
-import type { Refusal } from '../lib/refusal';
-import { explainFailure } from '../services/failures';
+import { useLocale } from '#/i18n';
+import { confirm } from '#/kit/overlays/Dialog';
+import type { Refusal } from '#/lib/refusal';
+import { explainFailure } from '#/services/failures';
 
 /** What binds a field to its value. */
 export interface FieldProps<Value> {

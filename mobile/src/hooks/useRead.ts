@@ -1,8 +1,8 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useCallback, useContext, useRef, useState, useSyncExternalStore } from 'react';
 import useSWR, { unstable_serialize as serialize, type SWRConfiguration } from 'swr';
-import type { Page, Query } from '../db/book';
-import { readBook, revisionStore } from '../stores/book';
+import type { Page, Query } from '#/db/book';
+import { readBook, revisionStore } from '#/stores/book';
 
 const CACHED_ANSWERS = 200;
 

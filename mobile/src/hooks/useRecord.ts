@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { getRecord, type RecordKind, type RecordOf } from '../db/records';
-import { readBook } from '../stores/book';
+import { getRecord, type RecordKind, type RecordOf } from '#/db/records';
+import { readBook } from '#/stores/book';
 
 /**
  * The record that a form edits, read once and never from a cache. Undefined while it loads; null when there

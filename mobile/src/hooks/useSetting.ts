@@ -1,5 +1,5 @@
 import type { Settings } from '@ledger/shared';
-import { changeSettings, useSettings } from '../stores/settings';
+import { changeSettings, useSettings } from '#/stores/settings';
 import { attempt } from './actions';
 import type { FieldProps } from './useForm';
 

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
-import { loadFonts } from '../platform/fonts';
-import { keepStorage, restart } from '../platform/host';
-import { loadLock } from '../stores/appLock';
-import { fallBackToDeviceSettings, reloadSettings } from '../stores/settings';
-import { followClock } from '../stores/today';
+import { loadFonts } from '#/platform/fonts/fonts';
+import { keepStorage, restart } from '#/platform/host';
+import { followClock } from '#/platform/today';
+import { loadLock } from '#/stores/appLock';
+import { fallBackToDeviceSettings, reloadSettings } from '#/stores/settings';
 
 type StartUp = { state: 'opening' | 'open' } | { state: 'failed'; error: unknown; retry: () => void };
 

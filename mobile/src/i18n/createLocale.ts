@@ -1,5 +1,5 @@
-import { likelyCountryOf, weekStartOf } from '../lib/countries';
-import { nameOrder } from '../lib/names';
+import { likelyCountryOf, weekStartOf } from '#/lib/countries';
+import { nameOrder } from '#/lib/text/names';
 import { leftToRight } from './bidi';
 import type { Conventions } from './conventions';
 import { dateWriter } from './dates';

@@ -1,6 +1,6 @@
 import { DATE_FORMATS } from '@ledger/shared';
 import { expect, test } from 'vitest';
-import { conventionsOf, FORMATTED_LANGUAGES, formatsOf, visible } from '../../testing/locales';
+import { conventionsOf, FORMATTED_LANGUAGES, formatsOf, visible } from '#testing/locales';
 
 const DAY = '2027-03-05';
 const EVENING = new Date(2027, 2, 5, 18, 7).getTime();

@@ -1,5 +1,5 @@
 import type { Settings } from '@ledger/shared';
-import { dayOf, weekdayOf, type Day, type Month, type Period } from '../lib/days';
+import { dayOf, weekdayOf, type Day, type Month, type Period } from '#/lib/time/days';
 import { leftToRight } from './bidi';
 import type { DateConventions } from './conventions';
 

@@ -1,5 +1,5 @@
-import { COUNTRIES, currencyOfCountry, likelyCountryOf } from '../lib/countries';
-import { CURRENCIES } from '../lib/currencies';
+import { COUNTRIES, currencyOfCountry, likelyCountryOf } from '#/lib/countries';
+import { CURRENCIES } from '#/lib/money/currencies';
 import { LANGUAGES, type Language } from './languages';
 
 /** The parts of expo-localization's `getLocales()` that matter here. */

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { formatsOf, localeSettings, visible } from '../../testing/locales';
+import { formatsOf, localeSettings, visible } from '#testing/locales';
 import { applyLocale, currentLocale, loadLocale } from '.';
 import { deviceDefaults } from './defaults';
 import { LANGUAGES } from './languages';

@@ -1,6 +1,6 @@
 import type { Settings } from '@ledger/shared';
-import type { NumberStyle } from '../lib/amount';
-import type { Day, Month, Period } from '../lib/days';
+import type { NumberStyle } from '#/lib/money/amount';
+import type { Day, Month, Period } from '#/lib/time/days';
 import type { Language } from './languages';
 import type { MessageKey, MessageValues } from './messages';
 

@@ -1,8 +1,8 @@
 import * as pluralRules from 'make-plural/cardinals';
 import * as pluralCategories from 'make-plural/pluralCategories';
 import { describe, expect, test } from 'vitest';
-import { conventionsOf } from '../../testing/locales';
-import { messageUses } from '../../testing/messageUses';
+import { conventionsOf } from '#testing/locales';
+import { messageUses } from '#testing/messageUses';
 import { LANGUAGES } from './languages';
 
 /** Names that every language writes in Latin letters. */

@@ -1,10 +1,10 @@
 import { MAX_AMOUNT, MAX_QUANTITY } from '@ledger/shared';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { fuzzRuns } from '../../testing/fuzz';
-import { conventionsOf, FORMATTED_LANGUAGES, formatsOf, visible } from '../../testing/locales';
-import { readAmount, readQuantity } from '../lib/amount';
-import { CURRENCIES } from '../lib/currencies';
+import { readAmount, readQuantity } from '#/lib/money/amount';
+import { CURRENCIES } from '#/lib/money/currencies';
+import { fuzzRuns } from '#testing/fuzz';
+import { conventionsOf, FORMATTED_LANGUAGES, formatsOf, visible } from '#testing/locales';
 
 test.each([
   ['en', 'US', 'USD', '$1,234,567.50'],

@@ -1,4 +1,4 @@
-import { decimalsOf } from '../lib/currencies';
+import { decimalsOf } from '#/lib/money/currencies';
 import { isolate, leftToRight, turnsText } from './bidi';
 import type { Conventions, NumberConventions } from './conventions';
 import type { NumberWriter, Signed } from './numbers';

@@ -1,4 +1,4 @@
-import { shiftDay, type Day } from '../lib/days';
+import { shiftDay, type Day } from '#/lib/time/days';
 import type { Locale } from './locale';
 
 /** A day as one would say it today: "Today", "Yesterday", and otherwise its date. */

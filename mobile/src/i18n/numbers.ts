@@ -1,4 +1,4 @@
-import { toLatinDigits } from '../lib/digits';
+import { toLatinDigits } from '#/lib/text/digits';
 import { isolate } from './bidi';
 import type { NumberConventions } from './conventions';
 

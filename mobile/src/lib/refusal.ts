@@ -1,4 +1,4 @@
-import type { MessageKey, MessageValues } from '../i18n/messages';
+import type { MessageKey, MessageValues } from '#/i18n/messages';
 
 /** Input that a rule turns down. The screen shows the message, beneath `field` when one is named. */
 export class Refusal extends Error {

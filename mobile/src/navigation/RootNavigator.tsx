@@ -1,8 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { useLocale } from '../i18n';
-import { useColors } from '../theme';
+import { useLocale } from '#/i18n';
+import { useColors } from '#/theme';
 import { guardScreen, screensOf, Stack } from './Stack';
 import { TabBar, TABS } from './TabBar';
 

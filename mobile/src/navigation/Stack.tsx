@@ -1,18 +1,18 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
-import { ErrorBoundary } from '../components/ErrorBoundary';
+import { ErrorBoundary } from '#/components/ErrorBoundary';
 import type { Area } from './area';
-import { account } from './areas/account';
+import { backup } from './areas/backup';
 import { budgets } from './areas/budgets';
-import { core } from './areas/core';
+import { files } from './areas/files';
 import { history } from './areas/history';
-import { ledger } from './areas/ledger';
+import { money } from './areas/money';
 import { projects } from './areas/projects';
 import { reports } from './areas/reports';
+import { shop } from './areas/shop';
 import { stock } from './areas/stock';
-import { transfer } from './areas/transfer';
 
-const AREAS = [core, history, ledger, stock, projects, budgets, reports, account, transfer];
+const AREAS = [money, history, shop, stock, projects, budgets, reports, backup, files];
 
 export const Stack = createNativeStackNavigator();
 

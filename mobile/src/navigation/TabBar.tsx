@@ -1,10 +1,10 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../components/Icon';
-import { Text } from '../components/Text';
-import { Touch } from '../components/Touch';
-import { useLocale } from '../i18n';
-import { radius, size, space, themedStyles } from '../theme';
+import { useLocale } from '#/i18n';
+import { Touch } from '#/kit/controls/Touch';
+import { Icon } from '#/kit/text/Icon';
+import { Text } from '#/kit/text/Text';
+import { radius, size, space, themedStyles } from '#/theme';
 
 export const TABS = [
   { root: 'Home', icon: 'home', label: 'tab.home' },

@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import type { Routes, ScreenProps } from '../hooks/routes';
+import type { Routes, ScreenProps } from '#/hooks/routes';
 
 /** Each screen is given by a function, so that its module runs only when it is first opened. */
 type Screens = { [Name in keyof Routes]?: () => ComponentType<ScreenProps<Name>> };

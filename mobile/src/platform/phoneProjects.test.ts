@@ -3,8 +3,8 @@ import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } fr
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { LANGUAGES } from '../i18n/languages';
-import { palettes } from '../theme/colors';
+import { LANGUAGES } from '#/i18n/languages';
+import { palettes } from '#/theme/colors';
 
 const MOBILE = path.resolve(import.meta.dirname, '../..');
 const MODULES = path.join(MOBILE, '../node_modules');

@@ -1,5 +1,5 @@
 import { openDatabaseAsync, type SQLiteBindValue, type SQLiteStatement } from 'expo-sqlite';
-import type { Connection } from '../db/book';
+import type { Connection } from '#/db/book';
 
 const KEPT_STATEMENTS = 100;
 

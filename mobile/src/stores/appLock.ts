@@ -1,10 +1,10 @@
 import type { AppStateStatus } from 'react-native';
 import { create } from 'zustand';
-import { readDeviceValues, writeDeviceValues } from '../db/settings';
-import { currentLocale } from '../i18n';
-import { now } from '../lib/clock';
-import { Refusal } from '../lib/refusal';
-import { askForOwner } from '../platform/screenLock';
+import { readDeviceValues, writeDeviceValues } from '#/db/settings';
+import { currentLocale } from '#/i18n';
+import { Refusal } from '#/lib/refusal';
+import { now } from '#/lib/time/clock';
+import { askForOwner } from '#/platform/screenLock';
 import { readBook, writeBook } from './book';
 
 const GRACE_MS = 60_000;

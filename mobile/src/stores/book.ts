@@ -1,6 +1,6 @@
 import { create } from 'zustand';
-import { openBook, type Book, type Query } from '../db/book';
-import { connectToBook } from '../platform/sqlite';
+import { openBook, type Book, type Query } from '#/db/book';
+import { connectToBook } from '#/platform/sqlite';
 
 let book: Promise<Book> | undefined;
 

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
-import type { MessageKey } from '../i18n';
-import type { Progress } from '../lib/progress';
-import { nextTurn } from '../platform/nextTurn';
+import type { MessageKey } from '#/i18n';
+import type { Progress } from '#/lib/progress';
+import { nextTurn } from '#/platform/nextTurn';
 
 const LONGEST_STEP_MS = 50;
 

@@ -1,11 +1,11 @@
 import type { Session } from '@ledger/shared';
 import { create } from 'zustand';
-import { backend } from '../api';
-import { BackendFailure } from '../api/backend';
-import { noteSignIn, readBackupState } from '../db/backupState';
-import { setCrashUser } from '../platform/crashes';
-import { clearToken, readToken, saveToken } from '../platform/token';
-import type { Cloud, OpenBook } from '../services/backup';
+import { backend } from '#/api';
+import { BackendFailure } from '#/api/backend';
+import { noteSignIn, readBackupState } from '#/db/backup/state';
+import { clearToken, readToken, saveToken } from '#/platform/account/token';
+import { setCrashUser } from '#/platform/crashes';
+import type { Cloud, OpenBook } from '#/services/backup/backup';
 import { readBook, writeBook } from './book';
 
 export const sessionStore = create<{ session: Session | null }>(() => ({ session: null }));

@@ -1,9 +1,9 @@
 import type { Settings } from '@ledger/shared';
 import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
-import { readSettings, startBook, writeSettings } from '../db/settings';
-import { applyLocale } from '../i18n';
-import { deviceDefaults } from '../i18n/defaults';
+import { readSettings, startBook, writeSettings } from '#/db/settings';
+import { applyLocale } from '#/i18n';
+import { deviceDefaults } from '#/i18n/defaults';
 import { readBook, writeBook } from './book';
 
 const firstSettings = (): Settings => ({

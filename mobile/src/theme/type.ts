@@ -1,4 +1,4 @@
-import type { Script } from '../lib/scripts';
+import type { Script } from '#/lib/text/scripts';
 import { typeScale, type TextVariant } from './measures';
 
 const LEADING: Partial<Record<Script, number>> = { arabic: 1.8, bengali: 1.6, devanagari: 1.6, tamil: 1.6 };

@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
-import { customerDraft, entryDraft, transactionDraft } from '../../../testing/drafts';
-import { connect, startedBook, wrongTotals } from '../../../testing/sqlite';
-import { monthPeriod } from '../../lib/days';
-import { listCategories } from '../categories';
-import { MOST_LISTED } from '../migrations/006-lookups';
-import { addRecord, insertRecords, newRecord } from '../records';
+import { MOST_LISTED } from '#/db/migrations/006-lookups';
+import { listCategories } from '#/db/money/categories';
+import { addRecord, insertRecords, newRecord } from '#/db/records';
+import { monthPeriod } from '#/lib/time/days';
+import { customerDraft, entryDraft, transactionDraft } from '#testing/drafts';
+import { connect, startedBook, wrongTotals } from '#testing/sqlite';
 import { listByDay, periodBalances } from './browse';
 import { recategorize } from './recategorize';
 import { findRows } from './rows';

@@ -1,8 +1,8 @@
-import { ALL_TIME, monthOf, shiftDay, type Day, type Period } from '../../lib/days';
-import { picksRows, type BookName, type HistoryFilter } from '../../lib/history/filter';
-import { changeOf, type Totals } from '../../lib/history/totals';
-import type { Db, Page } from '../book';
-import type { DateCursor } from '../paging';
+import type { Db, Page } from '#/db/book';
+import type { DateCursor } from '#/db/paging';
+import { picksRows, type BookName, type HistoryFilter } from '#/lib/history/filter';
+import { changeOf, type Totals } from '#/lib/history/totals';
+import { ALL_TIME, monthOf, shiftDay, type Day, type Period } from '#/lib/time/days';
 import { candidatesOf } from './candidates';
 import { findRows, type RowOf } from './rows';
 import { SOURCES } from './sources';

@@ -1,7 +1,7 @@
-import type { HistoryFilter, Reading, SearchTerm, SearchWord } from '../../lib/history/filter';
-import type { Db } from '../book';
-import { clause, raw, type Clause } from '../clause';
-import { MOST_LISTED } from '../migrations/006-lookups';
+import type { Db } from '#/db/book';
+import { clause, raw, type Clause } from '#/db/clause';
+import { MOST_LISTED } from '#/db/migrations/006-lookups';
+import type { HistoryFilter, Reading, SearchTerm, SearchWord } from '#/lib/history/filter';
 import { inRange, onDates } from './conditions';
 import type { Source } from './sources';
 

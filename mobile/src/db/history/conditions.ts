@@ -1,5 +1,5 @@
-import type { AmountRange, Dates, HistoryFilter, SearchTerm, SearchWord } from '../../lib/history/filter';
-import { allOf, anyOf, clause, raw, type Clause, type Condition } from '../clause';
+import { allOf, anyOf, clause, raw, type Clause, type Condition } from '#/db/clause';
+import type { AmountRange, Dates, HistoryFilter, SearchTerm, SearchWord } from '#/lib/history/filter';
 import type { Source } from './sources';
 
 export const inRange = ({ min, max }: AmountRange): Clause => clause`amount BETWEEN ${min} AND ${max}`;

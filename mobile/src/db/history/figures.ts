@@ -1,8 +1,8 @@
-import { breakdowns, type Breakdown } from '../../lib/history/breakdown';
-import { picksRows } from '../../lib/history/filter';
-import { periodAround, samePeriod, stepFrom } from '../../lib/history/periods';
-import { NO_TOTALS, type KeyedTotals, type Totals } from '../../lib/history/totals';
-import type { Db } from '../book';
+import type { Db } from '#/db/book';
+import { breakdowns, type Breakdown } from '#/lib/history/breakdown';
+import { picksRows } from '#/lib/history/filter';
+import { periodAround, samePeriod, stepFrom } from '#/lib/history/periods';
+import { NO_TOTALS, type KeyedTotals, type Totals } from '#/lib/history/totals';
 import { periodBalances, type Listing, type PeriodBalance } from './browse';
 import { totalsBy, totalsOf } from './totals';
 

@@ -1,16 +1,16 @@
 import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
-import { customerDraft, entryDraft, transactionDraft } from '../../../testing/drafts';
-import { startedBook } from '../../../testing/sqlite';
-import { fold } from '../../lib/fold';
-import { listCategories } from '../categories';
-import { addRecord, changeRecord, setDeleted } from '../records';
+import { listCategories } from '#/db/money/categories';
+import { addRecord, changeRecord, setDeleted } from '#/db/records';
+import { fold } from '#/lib/text/fold';
+import { customerDraft, entryDraft, transactionDraft } from '#testing/drafts';
+import { startedBook } from '#testing/sqlite';
 import { listByDay, periodBalances } from './browse';
 import { findRows } from './rows';
 import { totalsBy } from './totals';
 
 // So low that, in these small books, some filters are looked up and others read from the newest row.
-vi.mock('../migrations/006-lookups', async (original) => ({ ...(await original()), MOST_LISTED: 20 }));
+vi.mock('#/db/migrations/006-lookups', async (original) => ({ ...(await original()), MOST_LISTED: 20 }));
 
 const day = fc.constantFrom(
   '2025-03-01',

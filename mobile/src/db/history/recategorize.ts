@@ -1,10 +1,10 @@
 import { and, eq, ne } from 'drizzle-orm';
-import { now } from '../../lib/clock';
-import { Refusal } from '../../lib/refusal';
-import type { Db } from '../book';
-import { getRecord } from '../records';
-import { isAmong, isLive } from '../schema/columns';
-import { transactions } from '../schema/transactions';
+import type { Db } from '#/db/book';
+import { getRecord } from '#/db/records';
+import { isAmong, isLive } from '#/db/schema/columns';
+import { transactions } from '#/db/schema/money';
+import { Refusal } from '#/lib/refusal';
+import { now } from '#/lib/time/clock';
 
 /** Some transactions, and the category that they are to have. */
 export interface Filing {

@@ -1,8 +1,8 @@
-import type { BookName } from '../../lib/history/filter';
-import type { Db, Page } from '../book';
-import { clause, raw } from '../clause';
-import { jsonRows } from '../jsonRows';
-import { pageByDate, type DateCursor } from '../paging';
+import type { Db, Page } from '#/db/book';
+import { clause, raw } from '#/db/clause';
+import { jsonRows } from '#/db/jsonRows';
+import { pageByDate, type DateCursor } from '#/db/paging';
+import type { BookName } from '#/lib/history/filter';
 import { rowsPassing, type Narrowed } from './select';
 import { SOURCES, type RowOf } from './sources';
 

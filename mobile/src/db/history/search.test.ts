@@ -1,14 +1,14 @@
 import { expect, test } from 'vitest';
-import { customerDraft, entryDraft, transactionDraft } from '../../../testing/drafts';
-import { startedBook, TEST_SETTINGS, wrongTotals } from '../../../testing/sqlite';
-import { loadLocale } from '../../i18n';
-import { categoryName } from '../../i18n/categories';
-import { searchVocabulary } from '../../i18n/searchVocabulary';
-import { readSearch } from '../../lib/history/search';
-import { listCategories, saveCategory } from '../categories';
-import { MOST_LISTED } from '../migrations/006-lookups';
-import { addRecord, changeRecord, insertRecords, newRecord, setDeleted } from '../records';
-import { listDeletions, purgeDeletions } from '../snapshot/purge';
+import { listDeletions, purgeDeletions } from '#/db/backup/snapshot/purge';
+import { MOST_LISTED } from '#/db/migrations/006-lookups';
+import { listCategories, saveCategory } from '#/db/money/categories';
+import { addRecord, changeRecord, insertRecords, newRecord, setDeleted } from '#/db/records';
+import { loadLocale } from '#/i18n';
+import { categoryName } from '#/i18n/names/money';
+import { searchVocabulary } from '#/i18n/vocabulary/search';
+import { readSearch } from '#/lib/history/search';
+import { customerDraft, entryDraft, transactionDraft } from '#testing/drafts';
+import { startedBook, TEST_SETTINGS, wrongTotals } from '#testing/sqlite';
 import { findRows } from './rows';
 import { totalsOf } from './totals';
 

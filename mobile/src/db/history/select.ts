@@ -1,6 +1,6 @@
-import type { HistoryFilter } from '../../lib/history/filter';
-import type { Db } from '../book';
-import { allOf, among, clause, raw, type Clause, type Condition } from '../clause';
+import type { Db } from '#/db/book';
+import { allOf, among, clause, raw, type Clause, type Condition } from '#/db/clause';
+import type { HistoryFilter } from '#/lib/history/filter';
 import { candidatesOf } from './candidates';
 import { conditionsOf } from './conditions';
 import type { Source } from './sources';

@@ -1,4 +1,7 @@
 import type { LedgerEntry, Transaction } from '@ledger/shared';
+import { among, clause, raw, type Clause } from '#/db/clause';
+import { LISTED_COLUMNS } from '#/db/migrations/006-lookups';
+import type { ListedTransaction } from '#/db/money/transactions';
 import {
   OPENING,
   UNCATEGORIZED,
@@ -6,10 +9,7 @@ import {
   type HistoryFilter,
   type SearchWord,
   type Side,
-} from '../../lib/history/filter';
-import { LISTED_COLUMNS } from '../migrations/006-lookups';
-import type { ListedTransaction } from '../transactions';
-import { among, clause, raw, type Clause } from '../clause';
+} from '#/lib/history/filter';
 
 export type FoundTransaction = ListedTransaction & Pick<Transaction, 'projectId'>;
 export type FoundEntry = Omit<LedgerEntry, 'createdAt' | 'updatedAt' | 'deleted'> & {

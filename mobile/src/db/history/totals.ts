@@ -1,9 +1,9 @@
-import { ALL_TIME, monthOf, type Day } from '../../lib/days';
-import { picksRows, type BookName, type HistoryFilter } from '../../lib/history/filter';
-import { isWholeMonths } from '../../lib/history/periods';
-import type { KeyedTotals, Totals } from '../../lib/history/totals';
-import type { Db } from '../book';
-import { allOf, among, clause, raw, type Clause } from '../clause';
+import type { Db } from '#/db/book';
+import { allOf, among, clause, raw, type Clause } from '#/db/clause';
+import { picksRows, type BookName, type HistoryFilter } from '#/lib/history/filter';
+import { isWholeMonths } from '#/lib/history/periods';
+import type { KeyedTotals, Totals } from '#/lib/history/totals';
+import { ALL_TIME, monthOf, type Day } from '#/lib/time/days';
 import { onDates } from './conditions';
 import { rowsPassing, type Narrowed } from './select';
 import { SOURCES, type Source } from './sources';

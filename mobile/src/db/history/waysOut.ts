@@ -1,7 +1,7 @@
-import { ALL_TIME, daysBetween, type Day } from '../../lib/days';
-import type { BookName, HistoryFilter } from '../../lib/history/filter';
-import { activePicks, type Picks } from '../../lib/history/view';
-import type { Db } from '../book';
+import type { Db } from '#/db/book';
+import type { BookName, HistoryFilter } from '#/lib/history/filter';
+import { activePicks, type Picks } from '#/lib/history/view';
+import { ALL_TIME, daysBetween, type Day } from '#/lib/time/days';
 import type { Listing } from './browse';
 import { findRows } from './rows';
 

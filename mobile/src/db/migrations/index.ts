@@ -1,5 +1,5 @@
-import { Refusal } from '../../lib/refusal';
-import type { Connection } from '../book';
+import type { Connection } from '#/db/book';
+import { Refusal } from '#/lib/refusal';
 import * as plans from './001-plans';
 import * as transactions from './002-transactions';
 import * as ledger from './003-ledger';

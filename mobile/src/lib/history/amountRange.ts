@@ -1,6 +1,6 @@
 import { MAX_AMOUNT } from '@ledger/shared/limits';
-import { readAmount, type NumberStyle } from '../amount';
-import { Refusal } from '../refusal';
+import { readAmount, type NumberStyle } from '#/lib/money/amount';
+import { Refusal } from '#/lib/refusal';
 import type { AmountRange } from './filter';
 
 /** An end that is left empty is open; undefined when both are. */

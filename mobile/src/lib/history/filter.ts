@@ -1,4 +1,4 @@
-import type { Period } from '../days';
+import type { Period } from '#/lib/time/days';
 
 /** Transactions are the personal book, and ledger entries the business one. */
 export type BookName = 'personal' | 'business';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { afterEach, describe, expect, test, vi } from 'vitest';
-import { ALL_TIME, monthPeriod } from '../days';
+import { ALL_TIME, monthPeriod } from '#/lib/time/days';
 import { breakdowns } from './breakdown';
 import { excerpt, highlight } from './highlight';
 import { namedPeriods, stepFrom } from './periods';

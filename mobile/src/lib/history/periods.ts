@@ -11,7 +11,7 @@ import {
   yearPeriod,
   type Day,
   type Period,
-} from '../days';
+} from '#/lib/time/days';
 
 export type Unit = 'day' | 'month';
 

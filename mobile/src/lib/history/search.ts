@@ -1,5 +1,5 @@
 import { MAX_AMOUNT } from '@ledger/shared/limits';
-import { fold } from '../fold';
+import { fold } from '#/lib/text/fold';
 import type { AmountRange, Reading, SearchTerm, SearchWord } from './filter';
 import { findMonth, readDates, type DateWords } from './searchDates';
 

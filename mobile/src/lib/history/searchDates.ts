@@ -1,3 +1,4 @@
+import { fold } from '#/lib/text/fold';
 import {
   makeDay,
   makeMonth,
@@ -7,8 +8,7 @@ import {
   yearPeriod,
   type Day,
   type Period,
-} from '../days';
-import { fold } from '../fold';
+} from '#/lib/time/days';
 import type { Dates } from './filter';
 
 /** The words that name dates, as `dateKey` writes them. */

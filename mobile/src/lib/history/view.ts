@@ -1,4 +1,4 @@
-import { ALL_TIME, isWithin, type Day, type Period } from '../days';
+import { ALL_TIME, isWithin, type Day, type Period } from '#/lib/time/days';
 import type { BookName, HistoryFilter, SearchTerm } from './filter';
 import { periodAround, samePeriod, stepFrom, type Unit } from './periods';
 

@@ -1,6 +1,6 @@
-import { BudgetFormScreen } from '../../screens/budgets/BudgetFormScreen';
-import { BudgetsScreen } from '../../screens/budgets/BudgetsScreen';
-import type { Area } from '../area';
+import type { Area } from '#/navigation/area';
+import { BudgetFormScreen } from '#/screens/budgets/BudgetFormScreen';
+import { BudgetsScreen } from '#/screens/budgets/BudgetsScreen';
 
 declare global {
   namespace ReactNavigation {

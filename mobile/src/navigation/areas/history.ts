@@ -1,6 +1,6 @@
-import type { BookName } from '../../lib/history/filter';
-import { HistoryScreen } from '../../screens/history/HistoryScreen';
-import type { Area } from '../area';
+import type { BookName } from '#/lib/history/filter';
+import type { Area } from '#/navigation/area';
+import { HistoryScreen } from '#/screens/history/HistoryScreen';
 
 declare global {
   namespace ReactNavigation {

@@ -1,7 +1,7 @@
-import { ProjectDetailScreen } from '../../screens/projects/ProjectDetailScreen';
-import { ProjectFormScreen } from '../../screens/projects/ProjectFormScreen';
-import { ProjectsScreen } from '../../screens/projects/ProjectsScreen';
-import type { Area } from '../area';
+import type { Area } from '#/navigation/area';
+import { ProjectDetailScreen } from '#/screens/projects/ProjectDetailScreen';
+import { ProjectFormScreen } from '#/screens/projects/ProjectFormScreen';
+import { ProjectsScreen } from '#/screens/projects/ProjectsScreen';
 
 declare global {
   namespace ReactNavigation {

@@ -1,10 +1,10 @@
-import { CustomerMessageScreen } from '../../screens/messages/CustomerMessageScreen';
-import { ReminderRoundScreen } from '../../screens/messages/ReminderRoundScreen';
-import { ReportPreviewScreen } from '../../screens/reports/ReportPreviewScreen';
-import { ReportsScreen } from '../../screens/reports/ReportsScreen';
-import type { MessageRequest } from '../../services/messageText';
-import type { ReportRequest } from '../../services/reports/report';
-import type { Area } from '../area';
+import type { Area } from '#/navigation/area';
+import { ReportPreviewScreen } from '#/screens/reports/ReportPreviewScreen';
+import { ReportsScreen } from '#/screens/reports/ReportsScreen';
+import { CustomerMessageScreen } from '#/screens/shop/messages/CustomerMessageScreen';
+import { ReminderRoundScreen } from '#/screens/shop/messages/ReminderRoundScreen';
+import type { ReportRequest } from '#/services/reports/report';
+import type { MessageRequest } from '#/services/shop/messageText';
 
 declare global {
   namespace ReactNavigation {

@@ -1,8 +1,8 @@
-import { AdjustStockScreen } from '../../screens/stock/AdjustStockScreen';
-import { ProductDetailScreen } from '../../screens/stock/ProductDetailScreen';
-import { ProductFormScreen } from '../../screens/stock/ProductFormScreen';
-import { StockScreen } from '../../screens/stock/StockScreen';
-import type { Area } from '../area';
+import type { Area } from '#/navigation/area';
+import { AdjustStockScreen } from '#/screens/stock/AdjustStockScreen';
+import { ProductDetailScreen } from '#/screens/stock/ProductDetailScreen';
+import { ProductFormScreen } from '#/screens/stock/ProductFormScreen';
+import { StockScreen } from '#/screens/stock/StockScreen';
 
 declare global {
   namespace ReactNavigation {

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { Line } from '../../components/Layout';
-import { ProgressBar } from '../../components/Status';
-import { Text } from '../../components/Text';
-import { Touch } from '../../components/Touch';
-import type { SpentBudget } from '../../db/budgets';
-import { useLocale } from '../../i18n';
-import { budgetLevel, percentSpent } from '../../lib/budgets';
-import { space } from '../../theme';
+import type { SpentBudget } from '#/db/budgets/budgets';
+import { useLocale } from '#/i18n';
+import { Touch } from '#/kit/controls/Touch';
+import { Line } from '#/kit/layout/Layout';
+import { ProgressBar } from '#/kit/layout/Status';
+import { Text } from '#/kit/text/Text';
+import { budgetLevel, percentSpent } from '#/lib/budgets/usage';
+import { space } from '#/theme';
 
 const TONES = {
   within: { bar: 'gainFill', ink: 'ink' },

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { Card } from '../../components/Card';
-import { List } from '../../components/List';
-import { Screen } from '../../components/Screen';
-import { EmptyState } from '../../components/Status';
-import { listBudgets, type SpentBudget } from '../../db/budgets';
-import { useCategories } from '../../hooks/useCategories';
-import { useRead } from '../../hooks/useRead';
-import { useLocale } from '../../i18n';
-import { joinFacts } from '../../i18n/facts';
-import { monthOf } from '../../lib/days';
-import { useToday } from '../../stores/today';
+import { listBudgets, type SpentBudget } from '#/db/budgets/budgets';
+import { useCategories } from '#/hooks/money/useCategories';
+import { useRead } from '#/hooks/useRead';
+import { useLocale } from '#/i18n';
+import { joinFacts } from '#/i18n/facts';
+import { Card } from '#/kit/layout/Card';
+import { List } from '#/kit/layout/List';
+import { Screen } from '#/kit/layout/Screen';
+import { EmptyState } from '#/kit/layout/Status';
+import { monthOf } from '#/lib/time/days';
+import { useToday } from '#/platform/today';
 import { BudgetBar } from './BudgetBar';
 
 export function BudgetsScreen() {

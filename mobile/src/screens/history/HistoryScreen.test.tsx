@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
-import { launch, see, startApp, tap, type } from '../../../testing/app';
-import { transactionDraft } from '../../../testing/drafts';
-import { connect, startedBook } from '../../../testing/sqlite';
-import { addRecord } from '../../db/records';
-import { today } from '../../lib/clock';
+import { addRecord } from '#/db/records';
+import { today } from '#/lib/time/clock';
+import { launch, see, startApp, tap, type } from '#testing/app';
+import { transactionDraft } from '#testing/drafts';
+import { connect, startedBook } from '#testing/sqlite';
 
 const adding =
   (...rows) =>

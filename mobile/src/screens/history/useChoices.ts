@@ -1,12 +1,12 @@
-import type { Option } from '../../components/PickerSheet';
-import type { Db } from '../../db/book';
-import { listCustomers } from '../../db/customers';
-import { totalsOf } from '../../db/history/totals';
-import { listProjects } from '../../db/projects';
-import { useRead } from '../../hooks/useRead';
-import { useLocale } from '../../i18n';
-import { UNCATEGORIZED, type BookName } from '../../lib/history/filter';
-import type { Picks } from '../../lib/history/view';
+import type { Db } from '#/db/book';
+import { totalsOf } from '#/db/history/totals';
+import { listProjects } from '#/db/projects/projects';
+import { listCustomers } from '#/db/shop/customers';
+import { useRead } from '#/hooks/useRead';
+import { useLocale } from '#/i18n';
+import type { Option } from '#/kit/overlays/PickerSheet';
+import { UNCATEGORIZED, type BookName } from '#/lib/history/filter';
+import type { Picks } from '#/lib/history/view';
 import type { History } from './useHistory';
 import { amountsText, BOOK_WORDS } from './words';
 

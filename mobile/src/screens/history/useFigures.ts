@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import type { Db } from '../../db/book';
-import type { Listing } from '../../db/history/browse';
-import { useRead } from '../../hooks/useRead';
+import type { Db } from '#/db/book';
+import type { Listing } from '#/db/history/browse';
+import { useRead } from '#/hooks/useRead';
 
 const TYPING_PAUSE_MS = 250;
 

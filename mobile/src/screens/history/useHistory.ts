@@ -1,13 +1,13 @@
 import { useMemo, useState } from 'react';
-import type { HistoryItem, Listing } from '../../db/history/browse';
-import { useCategories, type Categories } from '../../hooks/useCategories';
-import type { Pages } from '../../hooks/useRead';
-import { useLocale } from '../../i18n';
-import { searchVocabulary } from '../../i18n/searchVocabulary';
-import { UNCATEGORIZED, type BookName } from '../../lib/history/filter';
-import { readSearch, type TypedTerm } from '../../lib/history/search';
-import { filterOf, firstView, type HistoryView } from '../../lib/history/view';
-import { useToday } from '../../stores/today';
+import type { HistoryItem, Listing } from '#/db/history/browse';
+import { useCategories, type Categories } from '#/hooks/money/useCategories';
+import type { Pages } from '#/hooks/useRead';
+import { useLocale } from '#/i18n';
+import { searchVocabulary } from '#/i18n/vocabulary/search';
+import { UNCATEGORIZED, type BookName } from '#/lib/history/filter';
+import { readSearch, type TypedTerm } from '#/lib/history/search';
+import { filterOf, firstView, type HistoryView } from '#/lib/history/view';
+import { useToday } from '#/platform/today';
 
 export interface History {
   view: HistoryView;

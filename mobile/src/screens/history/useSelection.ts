@@ -1,8 +1,8 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import type { RowOf } from '../../db/history/rows';
-import type { BookName } from '../../lib/history/filter';
-import { toggled } from '../../lib/toggled';
+import type { RowOf } from '#/db/history/rows';
+import type { BookName } from '#/lib/history/filter';
+import { toggled } from '#/lib/toggled';
 import type { HistoryPages } from './useHistory';
 
 export interface Selection {

@@ -1,8 +1,8 @@
 import { MAX_AMOUNT } from '@ledger/shared/limits';
-import type { Locale, MessageKey } from '../../i18n';
-import { ALL_TIME, makeDay, monthOf, yearOf, yearPeriod, type Period } from '../../lib/days';
-import type { AmountRange, BookName, Dates, Reading } from '../../lib/history/filter';
-import { periodAround, samePeriod } from '../../lib/history/periods';
+import type { Locale, MessageKey } from '#/i18n';
+import type { AmountRange, BookName, Dates, Reading } from '#/lib/history/filter';
+import { periodAround, samePeriod } from '#/lib/history/periods';
+import { ALL_TIME, makeDay, monthOf, yearOf, yearPeriod, type Period } from '#/lib/time/days';
 
 /** What each book calls the same things. */
 export const BOOK_WORDS = {

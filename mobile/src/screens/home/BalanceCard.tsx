@@ -1,12 +1,12 @@
 import { Fragment } from 'react';
-import { Amount } from '../../components/Amount';
-import { Card } from '../../components/Card';
-import { Divider, Stack } from '../../components/Layout';
-import { Text } from '../../components/Text';
-import type { Balance } from '../../db/totals';
-import { useLocale } from '../../i18n';
-import { defaultFirst } from '../../lib/byCurrency';
-import { useSettings } from '../../stores/settings';
+import type { Balance } from '#/db/money/totals';
+import { useLocale } from '#/i18n';
+import { Card } from '#/kit/layout/Card';
+import { Divider, Stack } from '#/kit/layout/Layout';
+import { Amount } from '#/kit/text/Amount';
+import { Text } from '#/kit/text/Text';
+import { defaultFirst } from '#/lib/money/byCurrency';
+import { useSettings } from '#/stores/settings';
 
 /** A balance for each currency. They are never added together. */
 export function BalanceCard({ balances }: { balances: Balance[] }) {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { Button } from '../../components/Button';
-import { Card, SectionTitle } from '../../components/Card';
-import type { SpentBudget } from '../../db/budgets';
-import { useLocale } from '../../i18n';
-import { BudgetBar } from '../budgets/BudgetBar';
+import type { SpentBudget } from '#/db/budgets/budgets';
+import { useLocale } from '#/i18n';
+import { Button } from '#/kit/controls/Button';
+import { Card, SectionTitle } from '#/kit/layout/Card';
+import { BudgetBar } from '#/screens/budgets/BudgetBar';
 
 /** The most used up of the running budgets. */
 export function BudgetsCard({ budgets }: { budgets: SpentBudget[] }) {

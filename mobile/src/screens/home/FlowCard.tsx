@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
-import { Amount } from '../../components/Amount';
-import { Card } from '../../components/Card';
-import { Divider, Line, Stack } from '../../components/Layout';
-import { Text } from '../../components/Text';
-import type { Flow } from '../../db/totals';
-import { useLocale } from '../../i18n';
-import { defaultFirst } from '../../lib/byCurrency';
-import { useSettings } from '../../stores/settings';
+import type { Flow } from '#/db/money/totals';
+import { useLocale } from '#/i18n';
+import { Card } from '#/kit/layout/Card';
+import { Divider, Line, Stack } from '#/kit/layout/Layout';
+import { Amount } from '#/kit/text/Amount';
+import { Text } from '#/kit/text/Text';
+import { defaultFirst } from '#/lib/money/byCurrency';
+import { useSettings } from '#/stores/settings';
 
 function PeriodFlows({ title, flows, testID }: { title: string; flows: Flow[]; testID: string }) {
   const { t } = useLocale();

@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { Button, IconButton } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { List } from '../../components/List';
-import { Screen } from '../../components/Screen';
-import { EmptyState, Notice } from '../../components/Status';
-import { Text } from '../../components/Text';
-import { TransactionRow } from '../../components/TransactionRow';
-import { getProject, projectTransactionsPage } from '../../db/projects';
-import { changeRecord } from '../../db/records';
-import { attemptWrite } from '../../hooks/actions';
-import type { ScreenProps } from '../../hooks/routes';
-import { useCategories } from '../../hooks/useCategories';
-import { useLeaveWhenGone } from '../../hooks/useLeaveWhenGone';
-import { usePages, useRead } from '../../hooks/useRead';
-import { useLocale } from '../../i18n';
+import { TransactionRow } from '#/components/money/TransactionRow';
+import { getProject, projectTransactionsPage } from '#/db/projects/projects';
+import { changeRecord } from '#/db/records';
+import { attemptWrite } from '#/hooks/actions';
+import { useCategories } from '#/hooks/money/useCategories';
+import type { ScreenProps } from '#/hooks/routes';
+import { useLeaveWhenGone } from '#/hooks/useLeaveWhenGone';
+import { usePages, useRead } from '#/hooks/useRead';
+import { useLocale } from '#/i18n';
+import { Button, IconButton } from '#/kit/controls/Button';
+import { Card } from '#/kit/layout/Card';
+import { List } from '#/kit/layout/List';
+import { Screen } from '#/kit/layout/Screen';
+import { EmptyState, Notice } from '#/kit/layout/Status';
+import { Text } from '#/kit/text/Text';
 import { ProjectLines } from './ProjectLines';
 
 export function ProjectDetailScreen({ route: { params } }: ScreenProps<'ProjectDetail'>) {

@@ -1,17 +1,17 @@
 import { MAX_LENGTH, type Project } from '@ledger/shared';
-import { CurrencyField } from '../../components/CurrencyField';
-import { DeleteButton } from '../../components/DeleteButton';
-import { TextField } from '../../components/Field';
-import { FormScreen } from '../../components/FormScreen';
-import { deleteProject } from '../../db/projects';
-import { saveRecord } from '../../db/records';
-import type { ScreenProps } from '../../hooks/routes';
-import { useForm } from '../../hooks/useForm';
-import { useRecord } from '../../hooks/useRecord';
-import { useLocale } from '../../i18n';
-import { accepted, readName, readText } from '../../lib/refusal';
-import { writeBook } from '../../stores/book';
-import { useSettings } from '../../stores/settings';
+import { CurrencyField } from '#/components/money/CurrencyField';
+import { deleteProject } from '#/db/projects/projects';
+import { saveRecord } from '#/db/records';
+import type { ScreenProps } from '#/hooks/routes';
+import { useForm } from '#/hooks/useForm';
+import { useRecord } from '#/hooks/useRecord';
+import { useLocale } from '#/i18n';
+import { DeleteButton } from '#/kit/forms/DeleteButton';
+import { TextField } from '#/kit/forms/Field';
+import { FormScreen } from '#/kit/forms/FormScreen';
+import { accepted, readName, readText } from '#/lib/refusal';
+import { writeBook } from '#/stores/book';
+import { useSettings } from '#/stores/settings';
 
 export function ProjectFormScreen({ route }: ScreenProps<'ProjectForm'>) {
   const stored = useRecord('projects', route.params?.id);

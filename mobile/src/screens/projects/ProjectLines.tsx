@@ -1,8 +1,8 @@
 import { Fragment } from 'react';
-import { Figure } from '../../components/Amount';
-import { Divider, Stack } from '../../components/Layout';
-import type { ProjectLine } from '../../db/projects';
-import { useLocale } from '../../i18n';
+import type { ProjectLine } from '#/db/projects/projects';
+import { useLocale } from '#/i18n';
+import { Divider, Stack } from '#/kit/layout/Layout';
+import { Figure } from '#/kit/text/Amount';
 
 /** Income, expense and profit in each of a project's currencies. */
 export function ProjectLines({ lines }: { lines: ProjectLine[] }) {

@@ -1,16 +1,16 @@
 import type { Project } from '@ledger/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Card } from '../../components/Card';
-import { Stack } from '../../components/Layout';
-import { List } from '../../components/List';
-import { Screen } from '../../components/Screen';
-import { EmptyState } from '../../components/Status';
-import { Text } from '../../components/Text';
-import { Touch } from '../../components/Touch';
-import { pageProjects, type ProjectWithLines } from '../../db/projects';
-import { usePages } from '../../hooks/useRead';
-import { useLocale } from '../../i18n';
+import { pageProjects, type ProjectWithLines } from '#/db/projects/projects';
+import { usePages } from '#/hooks/useRead';
+import { useLocale } from '#/i18n';
+import { Touch } from '#/kit/controls/Touch';
+import { Card } from '#/kit/layout/Card';
+import { Stack } from '#/kit/layout/Layout';
+import { List } from '#/kit/layout/List';
+import { Screen } from '#/kit/layout/Screen';
+import { EmptyState } from '#/kit/layout/Status';
+import { Text } from '#/kit/text/Text';
 import { ProjectLines } from './ProjectLines';
 import { StatusSegments } from './StatusSegments';
 

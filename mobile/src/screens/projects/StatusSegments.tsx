@@ -1,7 +1,7 @@
 import type { Project } from '@ledger/shared';
-import { Segments } from '../../components/Segments';
-import type { FieldProps } from '../../hooks/useForm';
-import { useLocale } from '../../i18n';
+import type { FieldProps } from '#/hooks/useForm';
+import { useLocale } from '#/i18n';
+import { Segments } from '#/kit/controls/Segments';
 
 export function StatusSegments(field: FieldProps<Project['status']>) {
   const { t } = useLocale();

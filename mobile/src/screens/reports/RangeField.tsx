@@ -1,10 +1,10 @@
-import { PeriodFields } from '../../components/PeriodFields';
-import { SelectField } from '../../components/SelectField';
-import { useLocale, type MessageKey } from '../../i18n';
-import { PERIOD_NAMES } from '../../i18n/searchVocabulary';
-import { ALL_TIME, type Period } from '../../lib/days';
-import { namedPeriods, samePeriod } from '../../lib/history/periods';
-import { useToday } from '../../stores/today';
+import { useLocale, type MessageKey } from '#/i18n';
+import { PERIOD_NAMES } from '#/i18n/vocabulary/search';
+import { PeriodFields } from '#/kit/forms/PeriodFields';
+import { SelectField } from '#/kit/forms/SelectField';
+import { namedPeriods, samePeriod } from '#/lib/history/periods';
+import { ALL_TIME, type Period } from '#/lib/time/days';
+import { useToday } from '#/platform/today';
 
 const PRESETS = ['today', 'thisWeek', 'thisMonth', 'lastMonth', 'thisYear', 'lastYear'] as const;
 

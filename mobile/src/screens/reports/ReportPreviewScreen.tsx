@@ -1,22 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { ActionBar } from '../../components/ActionBar';
-import { Button } from '../../components/Button';
-import { Line, Stack } from '../../components/Layout';
-import { Screen } from '../../components/Screen';
-import { EmptyState, ProgressBar } from '../../components/Status';
-import { Text } from '../../components/Text';
-import { showToast } from '../../components/Toast';
-import { attempt } from '../../hooks/actions';
-import type { ScreenProps } from '../../hooks/routes';
-import { useLocale } from '../../i18n';
-import { Refusal } from '../../lib/refusal';
-import { PageViewer } from '../../platform/PageViewer';
-import { PREVIEW_PAGES, type PreparedReport } from '../../services/reports';
-import { REPORT_TITLES } from '../../services/reports/contents';
-import { space } from '../../theme';
-import { paper } from '../../theme/paper';
+import { attempt } from '#/hooks/actions';
+import type { ScreenProps } from '#/hooks/routes';
+import { useLocale } from '#/i18n';
+import { Button } from '#/kit/controls/Button';
+import { ActionBar } from '#/kit/layout/ActionBar';
+import { Line, Stack } from '#/kit/layout/Layout';
+import { Screen } from '#/kit/layout/Screen';
+import { EmptyState, ProgressBar } from '#/kit/layout/Status';
+import { showToast } from '#/kit/overlays/Toast';
+import { Text } from '#/kit/text/Text';
+import { Refusal } from '#/lib/refusal';
+import { PageViewer } from '#/platform/files/PageViewer';
+import { PREVIEW_PAGES, type PreparedReport } from '#/services/reports';
+import { REPORT_TITLES } from '#/services/reports/contents';
+import { space } from '#/theme';
+import { paper } from '#/theme/paper';
 import { usePreparedReport } from './usePreparedReport';
 
 export function ReportPreviewScreen({ route: { params } }: ScreenProps<'ReportPreview'>) {

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Button } from '../../components/Button';
-import { useCurrencyOptions } from '../../components/CurrencyField';
-import { CustomerField } from '../../components/CustomerField';
-import { Screen } from '../../components/Screen';
-import { SelectField } from '../../components/SelectField';
-import { useLocale } from '../../i18n';
-import { monthOf, monthPeriod } from '../../lib/days';
-import { REPORT_TITLES } from '../../services/reports/contents';
-import { REPORT_TYPES, type ReportType } from '../../services/reports/report';
-import { useSettings } from '../../stores/settings';
-import { useToday } from '../../stores/today';
+import { useCurrencyOptions } from '#/components/money/CurrencyField';
+import { CustomerField } from '#/components/shop/CustomerField';
+import { useLocale } from '#/i18n';
+import { Button } from '#/kit/controls/Button';
+import { SelectField } from '#/kit/forms/SelectField';
+import { Screen } from '#/kit/layout/Screen';
+import { monthOf, monthPeriod } from '#/lib/time/days';
+import { useToday } from '#/platform/today';
+import { REPORT_TITLES } from '#/services/reports/contents';
+import { REPORT_TYPES, type ReportType } from '#/services/reports/report';
+import { useSettings } from '#/stores/settings';
 import { RangeField } from './RangeField';
 
 export function ReportsScreen() {

@@ -2,14 +2,14 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { see, startApp, tap } from '../../../testing/app';
-import { customerDraft, entryDraft } from '../../../testing/drafts';
-import { addRecord } from '../../db/records';
+import { addRecord } from '#/db/records';
+import { see, startApp, tap } from '#testing/app';
+import { customerDraft, entryDraft } from '#testing/drafts';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 // Jest's assets have no file behind them.
-jest.mock('../../platform/printFonts', () => ({
+jest.mock('#/platform/files/printFonts', () => ({
   fontFacesFor: async () => '',
   fontFamilyFor: () => 'serif',
 }));

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { Refusal } from '../../lib/refusal';
-import { prepareReport, type PreparedReport } from '../../services/reports';
-import type { ReportRequest } from '../../services/reports/report';
+import { Refusal } from '#/lib/refusal';
+import { prepareReport, type PreparedReport } from '#/services/reports';
+import type { ReportRequest } from '#/services/reports/report';
 
 /** The share that is done, until there is a report or a reason why not. Leaving the screen stops the work. */
 export function usePreparedReport(request: ReportRequest): number | PreparedReport | Refusal {

@@ -1,11 +1,11 @@
 import { MAX_LENGTH } from '@ledger/shared';
-import { TextField } from '../../components/Field';
-import { FormScreen } from '../../components/FormScreen';
-import { Text } from '../../components/Text';
-import { useForm } from '../../hooks/useForm';
-import { useLocale } from '../../i18n';
-import { accepted, readText } from '../../lib/refusal';
-import { changeSettings, useSettings } from '../../stores/settings';
+import { useForm } from '#/hooks/useForm';
+import { useLocale } from '#/i18n';
+import { TextField } from '#/kit/forms/Field';
+import { FormScreen } from '#/kit/forms/FormScreen';
+import { Text } from '#/kit/text/Text';
+import { accepted, readText } from '#/lib/refusal';
+import { changeSettings, useSettings } from '#/stores/settings';
 
 export function BusinessFormScreen() {
   const { t } = useLocale();

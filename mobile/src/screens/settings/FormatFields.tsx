@@ -1,13 +1,13 @@
 import { DATE_FORMATS } from '@ledger/shared';
 import { useMemo } from 'react';
-import { Field } from '../../components/Field';
-import { Segments } from '../../components/Segments';
-import { SelectField } from '../../components/SelectField';
-import { useSetting } from '../../hooks/useSetting';
-import { useLocale } from '../../i18n';
-import { COUNTRIES } from '../../lib/countries';
-import { yearOf } from '../../lib/days';
-import { useToday } from '../../stores/today';
+import { useSetting } from '#/hooks/useSetting';
+import { useLocale } from '#/i18n';
+import { Segments } from '#/kit/controls/Segments';
+import { Field } from '#/kit/forms/Field';
+import { SelectField } from '#/kit/forms/SelectField';
+import { COUNTRIES } from '#/lib/countries';
+import { yearOf } from '#/lib/time/days';
+import { useToday } from '#/platform/today';
 
 export function CountryField() {
   const { t, countryName, compare } = useLocale();

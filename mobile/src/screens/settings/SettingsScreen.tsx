@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import Constants from 'expo-constants';
-import { Card } from '../../components/Card';
-import { CurrencyField } from '../../components/CurrencyField';
-import { Field } from '../../components/Field';
-import { LanguageField } from '../../components/LanguageField';
-import { Disc, Row } from '../../components/Row';
-import { Screen } from '../../components/Screen';
-import { Segments } from '../../components/Segments';
-import { Text } from '../../components/Text';
-import { useSetting } from '../../hooks/useSetting';
-import { useLocale } from '../../i18n';
-import { useSettings } from '../../stores/settings';
-import { LockSetting } from '../lock/LockSetting';
+import { CurrencyField } from '#/components/money/CurrencyField';
+import { useSetting } from '#/hooks/useSetting';
+import { useLocale } from '#/i18n';
+import { Segments } from '#/kit/controls/Segments';
+import { Field } from '#/kit/forms/Field';
+import { LanguageField } from '#/kit/forms/LanguageField';
+import { Card } from '#/kit/layout/Card';
+import { Disc, Row } from '#/kit/layout/Row';
+import { Screen } from '#/kit/layout/Screen';
+import { Text } from '#/kit/text/Text';
+import { useSettings } from '#/stores/settings';
 import { CountryField, DateFormatField, DigitsField, WeekStartField } from './FormatFields';
+import { LockSetting } from './lock/LockSetting';
 
 export function SettingsScreen() {
   const { t, digits } = useLocale();

@@ -1,17 +1,17 @@
 import { MAX_LENGTH } from '@ledger/shared';
-import { TextField } from '../../components/Field';
-import { FormScreen } from '../../components/FormScreen';
-import { Row } from '../../components/Row';
-import { Segments } from '../../components/Segments';
-import { Text } from '../../components/Text';
-import { adjustStock, getProduct } from '../../db/products';
-import type { ScreenProps } from '../../hooks/routes';
-import { useForm } from '../../hooks/useForm';
-import { useRead } from '../../hooks/useRead';
-import { useLocale } from '../../i18n';
-import { readQuantity } from '../../lib/amount';
-import { accepted, readText } from '../../lib/refusal';
-import { writeBook } from '../../stores/book';
+import { adjustStock, getProduct } from '#/db/stock/products';
+import type { ScreenProps } from '#/hooks/routes';
+import { useForm } from '#/hooks/useForm';
+import { useRead } from '#/hooks/useRead';
+import { useLocale } from '#/i18n';
+import { Segments } from '#/kit/controls/Segments';
+import { TextField } from '#/kit/forms/Field';
+import { FormScreen } from '#/kit/forms/FormScreen';
+import { Row } from '#/kit/layout/Row';
+import { Text } from '#/kit/text/Text';
+import { readQuantity } from '#/lib/money/amount';
+import { accepted, readText } from '#/lib/refusal';
+import { writeBook } from '#/stores/book';
 import { quantityIn } from './quantityIn';
 
 export function AdjustStockScreen({ route: { params } }: ScreenProps<'AdjustStock'>) {

@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { Button, IconButton } from '../../components/Button';
-import { Card, SectionTitle } from '../../components/Card';
-import { Divider, Line, Stack } from '../../components/Layout';
-import { List } from '../../components/List';
-import { Disc, Row } from '../../components/Row';
-import { Screen } from '../../components/Screen';
-import { Badge, EmptyState } from '../../components/Status';
-import { Text } from '../../components/Text';
-import { getProduct, stockMovesPage, type StockedProduct } from '../../db/products';
-import type { ScreenProps } from '../../hooks/routes';
-import { useLeaveWhenGone } from '../../hooks/useLeaveWhenGone';
-import { usePages, useRead } from '../../hooks/useRead';
-import { useLocale } from '../../i18n';
-import { isLow } from '../../lib/stock';
+import { getProduct, stockMovesPage, type StockedProduct } from '#/db/stock/products';
+import type { ScreenProps } from '#/hooks/routes';
+import { useLeaveWhenGone } from '#/hooks/useLeaveWhenGone';
+import { usePages, useRead } from '#/hooks/useRead';
+import { useLocale } from '#/i18n';
+import { Button, IconButton } from '#/kit/controls/Button';
+import { Card, SectionTitle } from '#/kit/layout/Card';
+import { Divider, Line, Stack } from '#/kit/layout/Layout';
+import { List } from '#/kit/layout/List';
+import { Disc, Row } from '#/kit/layout/Row';
+import { Screen } from '#/kit/layout/Screen';
+import { Badge, EmptyState } from '#/kit/layout/Status';
+import { Text } from '#/kit/text/Text';
+import { isLow } from '#/lib/stock/levels';
 import { quantityIn } from './quantityIn';
 
 function ProductCard({ product }: { product: StockedProduct }) {

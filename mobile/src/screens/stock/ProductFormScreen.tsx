@@ -1,19 +1,19 @@
 import { MAX_LENGTH, type Product } from '@ledger/shared';
-import { AmountField } from '../../components/AmountField';
-import { CurrencyField } from '../../components/CurrencyField';
-import { DeleteButton } from '../../components/DeleteButton';
-import { TextField } from '../../components/Field';
-import { FormScreen } from '../../components/FormScreen';
-import { saveProduct } from '../../db/products';
-import { deleteWithUndo } from '../../hooks/actions';
-import type { ScreenProps } from '../../hooks/routes';
-import { useForm } from '../../hooks/useForm';
-import { useRecord } from '../../hooks/useRecord';
-import { useLocale } from '../../i18n';
-import { readAmount, readQuantity } from '../../lib/amount';
-import { accepted, readName, readText } from '../../lib/refusal';
-import { writeBook } from '../../stores/book';
-import { useSettings } from '../../stores/settings';
+import { CurrencyField } from '#/components/money/CurrencyField';
+import { saveProduct } from '#/db/stock/products';
+import { deleteWithUndo } from '#/hooks/actions';
+import type { ScreenProps } from '#/hooks/routes';
+import { useForm } from '#/hooks/useForm';
+import { useRecord } from '#/hooks/useRecord';
+import { useLocale } from '#/i18n';
+import { AmountField } from '#/kit/forms/AmountField';
+import { DeleteButton } from '#/kit/forms/DeleteButton';
+import { TextField } from '#/kit/forms/Field';
+import { FormScreen } from '#/kit/forms/FormScreen';
+import { readAmount, readQuantity } from '#/lib/money/amount';
+import { accepted, readName, readText } from '#/lib/refusal';
+import { writeBook } from '#/stores/book';
+import { useSettings } from '#/stores/settings';
 
 export function ProductFormScreen({ route }: ScreenProps<'ProductForm'>) {
   const stored = useRecord('products', route.params?.id);

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { SearchField } from '../../components/Field';
-import { List } from '../../components/List';
-import { Disc, Row } from '../../components/Row';
-import { Screen } from '../../components/Screen';
-import { Badge, EmptyState } from '../../components/Status';
-import { Text } from '../../components/Text';
-import { listProducts } from '../../db/products';
-import { useRead } from '../../hooks/useRead';
-import { useLocale } from '../../i18n';
-import { fold } from '../../lib/fold';
-import { isLow } from '../../lib/stock';
+import { listProducts } from '#/db/stock/products';
+import { useRead } from '#/hooks/useRead';
+import { useLocale } from '#/i18n';
+import { SearchField } from '#/kit/forms/Field';
+import { List } from '#/kit/layout/List';
+import { Disc, Row } from '#/kit/layout/Row';
+import { Screen } from '#/kit/layout/Screen';
+import { Badge, EmptyState } from '#/kit/layout/Status';
+import { Text } from '#/kit/text/Text';
+import { isLow } from '#/lib/stock/levels';
+import { fold } from '#/lib/text/fold';
 import { quantityIn } from './quantityIn';
 
 export function StockScreen() {

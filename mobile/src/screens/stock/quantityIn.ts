@@ -1,4 +1,4 @@
-import type { Locale } from '../../i18n';
+import type { Locale } from '#/i18n';
 
 /** A quantity with its unit, if the product has one. */
 export function quantityIn(

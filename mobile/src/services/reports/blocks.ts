@@ -1,5 +1,5 @@
-import { linesFor, widthFor } from '../../lib/textRoom';
-import { lineHeightOf, paper, paperType } from '../../theme/paper';
+import { linesFor, widthFor } from '#/lib/text/textRoom';
+import { lineHeightOf, paper, paperType } from '#/theme/paper';
 import { sumOf, type Cell, type Column, type Report, type Words } from './report';
 
 /** A part of a page that is never split, and the height that it takes at most. */

@@ -1,10 +1,10 @@
-import type { Db } from '../../db/book';
-import { listBudgets, type SpentBudget } from '../../db/budgets';
-import { listCategories } from '../../db/categories';
-import { totalsBy } from '../../db/history/totals';
-import { categoryName } from '../../i18n/categories';
-import { budgetLevel, percentSpent } from '../../lib/budgets';
-import { monthOf, monthPeriod, type Period } from '../../lib/days';
+import type { Db } from '#/db/book';
+import { listBudgets, type SpentBudget } from '#/db/budgets/budgets';
+import { totalsBy } from '#/db/history/totals';
+import { listCategories } from '#/db/money/categories';
+import { categoryName } from '#/i18n/names/money';
+import { budgetLevel, percentSpent } from '#/lib/budgets/usage';
+import { monthOf, monthPeriod, type Period } from '#/lib/time/days';
 import {
   caption,
   checkLength,

@@ -1,6 +1,6 @@
-import type { PeriodAccount } from '../../db/statements';
-import { balanceText } from '../../i18n/ledger';
-import { outstanding, totalDues, type Trade } from '../../lib/dues';
+import type { PeriodAccount } from '#/db/shop/statements';
+import { balanceText } from '#/i18n/names/shop';
+import { outstanding, totalDues, type Trade } from '#/lib/shop/dues';
 import { caption, headline, type Cell, type Report, type ReportScope } from './report';
 
 // What a statement and the ledger summary have in common.

@@ -1,8 +1,8 @@
-import type { Progress } from '../../lib/progress';
-import { printPdf, type Pdf } from '../../platform/print';
-import { fontFacesFor, fontFamilyFor } from '../../platform/printFonts';
-import { readBook } from '../../stores/book';
-import { currentSettings } from '../../stores/settings';
+import type { Progress } from '#/lib/progress';
+import { printPdf, type Pdf } from '#/platform/files/print';
+import { fontFacesFor, fontFamilyFor } from '#/platform/files/printFonts';
+import { readBook } from '#/stores/book';
+import { currentSettings } from '#/stores/settings';
 import { readContents } from './contents';
 import { documentOf, layOut } from './pages';
 import type { ReportRequest } from './report';

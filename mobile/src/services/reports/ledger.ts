@@ -1,5 +1,5 @@
-import { periodAccounts, type PeriodAccount } from '../../db/statements';
-import { NO_TRADE, totalDues, type Trade } from '../../lib/dues';
+import { periodAccounts, type PeriodAccount } from '#/db/shop/statements';
+import { NO_TRADE, totalDues, type Trade } from '#/lib/shop/dues';
 import { accountFigures, balanceCell, closingHeadline, totalPayments, type Account } from './dues';
 import {
   checkLength,

@@ -1,9 +1,9 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
-import type { Locale } from '../../i18n';
-import { stepOf, type Progress } from '../../lib/progress';
-import { tallestScript } from '../../lib/scripts';
-import { paper, paperStyles } from '../../theme/paper';
-import { typeMetrics } from '../../theme/type';
+import type { Locale } from '#/i18n';
+import { stepOf, type Progress } from '#/lib/progress';
+import { tallestScript } from '#/lib/text/scripts';
+import { paper, paperStyles } from '#/theme/paper';
+import { typeMetrics } from '#/theme/type';
 import {
   escapeHtml,
   headerBlock,

@@ -1,4 +1,4 @@
-import { projectsDuring, type ProjectLine } from '../../db/projects';
+import { projectsDuring, type ProjectLine } from '#/db/projects/projects';
 import {
   checkLength,
   currencySubject,

@@ -1,8 +1,8 @@
-import type { Db } from '../../db/book';
-import type { Locale } from '../../i18n';
-import type { Day, Period } from '../../lib/days';
-import { Refusal } from '../../lib/refusal';
-import type { PaperTone, PaperVariant } from '../../theme/paper';
+import type { Db } from '#/db/book';
+import type { Locale } from '#/i18n';
+import { Refusal } from '#/lib/refusal';
+import type { Day, Period } from '#/lib/time/days';
+import type { PaperTone, PaperVariant } from '#/theme/paper';
 
 export const REPORT_TYPES = ['transactions', 'statement', 'ledger', 'stock', 'projects', 'budgets'] as const;
 export type ReportType = (typeof REPORT_TYPES)[number];

@@ -1,14 +1,14 @@
 import fc from 'fast-check';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { transactionDraft } from '../../../testing/drafts';
-import { customerWith } from '../../../testing/ledger';
-import { ENTRIES, readReport } from '../../../testing/reports';
-import { startedBook } from '../../../testing/sqlite';
-import { ledgerDues } from '../../db/dues';
-import { addRecord } from '../../db/records';
-import { ALL_TIME, monthPeriod, shiftDay } from '../../lib/days';
-import { outstanding, totalDues } from '../../lib/dues';
-import { unwatched } from '../../lib/progress';
+import { addRecord } from '#/db/records';
+import { ledgerDues } from '#/db/shop/dues';
+import { unwatched } from '#/lib/progress';
+import { outstanding, totalDues } from '#/lib/shop/dues';
+import { ALL_TIME, monthPeriod, shiftDay } from '#/lib/time/days';
+import { transactionDraft } from '#testing/drafts';
+import { ENTRIES, readReport } from '#testing/reports';
+import { customerWith } from '#testing/shop';
+import { startedBook } from '#testing/sqlite';
 import { layOut } from './pages';
 import { REPORT_TYPES } from './report';
 

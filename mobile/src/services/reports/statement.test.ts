@@ -1,11 +1,11 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { customerWith, payment, sale } from '../../../testing/ledger';
-import { ENTRIES, readReport } from '../../../testing/reports';
-import { startedBook } from '../../../testing/sqlite';
-import { deleteCustomer } from '../../db/customers';
-import { changeEntry } from '../../db/ledgerEntries';
-import { getRecord } from '../../db/records';
-import { monthPeriod } from '../../lib/days';
+import { getRecord } from '#/db/records';
+import { deleteCustomer } from '#/db/shop/customers';
+import { changeEntry } from '#/db/shop/entries';
+import { monthPeriod } from '#/lib/time/days';
+import { ENTRIES, readReport } from '#testing/reports';
+import { customerWith, payment, sale } from '#testing/shop';
+import { startedBook } from '#testing/sqlite';
 
 let book;
 beforeEach(async () => {

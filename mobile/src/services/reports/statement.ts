@@ -1,10 +1,10 @@
-import { joinFacts } from '../../i18n/facts';
-import type { Db } from '../../db/book';
-import type { CustomerAccount } from '../../db/customers';
-import { listEntries, periodAccounts, type RunningEntry } from '../../db/statements';
-import { entryName } from '../../i18n/ledger';
-import { isWithin } from '../../lib/days';
-import { totalDues } from '../../lib/dues';
+import type { Db } from '#/db/book';
+import type { CustomerAccount } from '#/db/shop/customers';
+import { listEntries, periodAccounts, type RunningEntry } from '#/db/shop/statements';
+import { joinFacts } from '#/i18n/facts';
+import { entryName } from '#/i18n/names/shop';
+import { totalDues } from '#/lib/shop/dues';
+import { isWithin } from '#/lib/time/days';
 import { accountFigures, balanceCell, closingHeadline, totalPayments } from './dues';
 import { caption, checkLength, strong, typed, type Cell, type Report, type ReportScope } from './report';
 

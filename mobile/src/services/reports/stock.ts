@@ -1,5 +1,5 @@
-import { stockDuring } from '../../db/products';
-import { isLow } from '../../lib/stock';
+import { stockDuring } from '#/db/stock/products';
+import { isLow } from '#/lib/stock/levels';
 import { caption, checkLength, currencySubject, strong, typed, type ReportReader } from './report';
 
 /** Each product as it stood at the period's end, with what came and went during it. */

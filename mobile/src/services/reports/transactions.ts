@@ -1,8 +1,8 @@
-import { listCategories } from '../../db/categories';
-import { findRows, type FoundTransaction } from '../../db/history/rows';
-import { totalsOf } from '../../db/history/totals';
-import { categoryName } from '../../i18n/categories';
-import { netOf } from '../../lib/history/totals';
+import { findRows, type FoundTransaction } from '#/db/history/rows';
+import { totalsOf } from '#/db/history/totals';
+import { listCategories } from '#/db/money/categories';
+import { categoryName } from '#/i18n/names/money';
+import { netOf } from '#/lib/history/totals';
 import {
   checkLength,
   currencySubject,

@@ -1,0 +1,41 @@
+import type { MessageKey } from '#/i18n/messages';
+import type { App } from '../driver';
+import { chooseCsv } from '../files/csv';
+import type { Screen } from '.';
+
+const HEADER = 'Date,Amount,Category,Note\n';
+const CLEAR = `${HEADER}25/03/2026,-1234.50,Rent,March\n26/03/2026,5000,Tips,\n27/03/2026,0,,Nothing\n31/02/2026,5,,`;
+
+async function open(app: App, content: string, ...keys: MessageKey[]): Promise<void> {
+  await app.go('more', 'import.title');
+  await chooseCsv(app, content);
+  await app.message('import.columnsHint').waitFor();
+  for (const key of keys) await app.tap(key);
+}
+
+export const screens: Screen[] = [
+  { name: 'import', open: (app) => app.go('more', 'import.title') },
+  { name: 'import-columns', open: (app) => open(app, CLEAR) },
+  {
+    name: 'import-question',
+    async open(app) {
+      await open(app, `${HEADER}03/04/2026,-5,,`, 'import.continue');
+      await app.message('import.dayFirst').waitFor();
+    },
+  },
+  {
+    name: 'import-preview',
+    async open(app) {
+      await open(app, CLEAR, 'import.continue');
+      await app.button('import.confirm').waitFor();
+    },
+  },
+  {
+    name: 'import-done',
+    async open(app) {
+      await open(app, CLEAR, 'import.continue', 'import.confirm');
+      await app.button('import.undo').waitFor();
+    },
+  },
+  { name: 'export', open: (app) => app.go('more', 'export.title') },
+];

@@ -1,0 +1,94 @@
+import type { Transaction } from '@ledger/shared';
+import { and, between, inArray, sql } from 'drizzle-orm';
+import type { Db } from '#/db/book';
+import { categoryUse, deleteCategory } from '#/db/money/categories';
+import { deleteProject, projectTransactionsPage } from '#/db/projects/projects';
+import { getRecord, RECORD_TYPES, setDeleted } from '#/db/records';
+import { isAmong, isLive } from '#/db/schema/columns';
+import { transactions } from '#/db/schema/money';
+import { customers, ledgerEntries } from '#/db/schema/shop';
+import { readDeviceValues, writeDeviceValues } from '#/db/settings';
+import type { ImportKind } from '#/lib/files/import/fields';
+import { Refusal } from '#/lib/refusal';
+import type { Period } from '#/lib/time/days';
+
+/** What the latest import added. Its records were stored one after another, so two ids mark them all. */
+export interface LastImport {
+  kind: ImportKind;
+  fileName: string;
+  count: number;
+  finishedAt: number;
+  firstId: string;
+  lastId: string;
+  categoryIds: string[];
+  projectIds: string[];
+}
+
+/** With the `seq` of its first and last records, which a restore may have changed. */
+type StoredImport = LastImport & { from: number; to: number };
+
+export const rememberImport = (db: Db, lastImport: LastImport | null): Promise<void> =>
+  writeDeviceValues(db, { lastImport });
+
+/** Null when there is none, or when the book no longer holds the records that mark it. */
+export async function undoableImport(db: Db): Promise<StoredImport | null> {
+  const { lastImport } = await readDeviceValues<{ lastImport: LastImport | null }>(db);
+  if (!lastImport) return null;
+  const { table } = RECORD_TYPES[lastImport.kind];
+  const ends = await db
+    .select({ id: table.id, seq: table.seq })
+    .from(table)
+    .where(inArray(table.id, [lastImport.firstId, lastImport.lastId]));
+  const [from, to] = [lastImport.firstId, lastImport.lastId].map(
+    (end) => ends.find(({ id }) => id === end)?.seq,
+  );
+  return from && to ? { ...lastImport, from, to } : null;
+}
+
+const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
+
+async function removeTransactions(db: Db, { from, to }: StoredImport): Promise<void> {
+  const imported = and(between(transactions.seq, from, to), isLive(transactions));
+  const ids = idsOf(await db.select({ id: transactions.id }).from(transactions).where(imported));
+  await setDeleted(db, 'transactions', ids, true);
+}
+
+/** A customer stays, with the opening due, if any entry of theirs has been made or corrected since. */
+async function removeCustomers(db: Db, { from, to, finishedAt }: StoredImport): Promise<void> {
+  const untouched = sql`NOT EXISTS (SELECT 1 FROM ledger_entries AS entry
+    WHERE entry.customerId = customers.id AND entry.deleted = 0
+      AND (entry.mark IS NOT 'opening' OR entry.updatedAt > ${finishedAt}))`;
+  const imported = and(between(customers.seq, from, to), isLive(customers), untouched);
+  const ids = idsOf(await db.select({ id: customers.id }).from(customers).where(imported));
+  const theirs = and(isAmong(ledgerEntries.customerId, ids), isLive(ledgerEntries));
+  const openings = await db.select({ id: ledgerEntries.id }).from(ledgerEntries).where(theirs);
+  await setDeleted(db, 'ledgerEntries', idsOf(openings), true);
+  await setDeleted(db, 'customers', ids, true);
+}
+
+/** The categories and projects that it made go too, unless something else has come to use them. */
+export async function undoImport(db: Db): Promise<void> {
+  const last = await undoableImport(db);
+  if (!last) throw new Refusal('error.recordGone');
+  await (last.kind === 'customers' ? removeCustomers : removeTransactions)(db, last);
+  for (const id of last.categoryIds) {
+    const use = await categoryUse(db, id);
+    if (use.transactions + use.budgets === 0) await deleteCategory(db, id);
+  }
+  for (const id of last.projectIds) {
+    const { rows } = await projectTransactionsPage(db, id, null);
+    if (rows.length === 0 && (await getRecord(db, 'projects', id))) await deleteProject(db, id);
+  }
+  await rememberImport(db, null);
+}
+
+export type ComparedTransaction = Pick<Transaction, 'date' | 'type' | 'amount' | 'currency' | 'note'>;
+
+/** What a file's rows are compared with, to find those that the book already holds. */
+export async function transactionsDuring(db: Db, { from, to }: Period): Promise<ComparedTransaction[]> {
+  const { date, type, amount, currency, note } = transactions;
+  return db
+    .select({ date, type, amount, currency, note })
+    .from(transactions)
+    .where(and(isLive(transactions), between(date, from, to)));
+}

@@ -1,0 +1,76 @@
+import { STARTING_CATEGORIES, type Category, type TransactionType } from '@ledger/shared';
+import { and, count, desc, eq, gte } from 'drizzle-orm';
+import type { Db } from '#/db/book';
+import { insertRecords, newRecord, saveRecord } from '#/db/records';
+import { sumOf } from '#/db/schema/columns';
+import { categories, categoryTotals, transactions } from '#/db/schema/money';
+import { budgets } from '#/db/schema/plans';
+import { Refusal } from '#/lib/refusal';
+import { now } from '#/lib/time/clock';
+import { shiftMonth, type Month } from '#/lib/time/days';
+
+export async function addStartingCategories(db: Db): Promise<void> {
+  const records = (['expense', 'income'] as const).flatMap((kind) =>
+    STARTING_CATEGORIES[kind].map((preset) => newRecord('categories', { kind, name: preset, preset })),
+  );
+  await insertRecords(db, 'categories', records);
+}
+
+/** In the order that they were made. */
+export async function listCategories(db: Db): Promise<Category[]> {
+  return db.select().from(categories).orderBy(categories.seq);
+}
+
+const FAVOURITES = 6;
+
+/** For each kind, the ids of the categories most used in the half year up to `month`, then the oldest. */
+export async function favouriteCategories(db: Db, month: Month): Promise<Record<TransactionType, string[]>> {
+  const ranked = await db
+    .select({ id: categories.id, kind: categories.kind })
+    .from(categories)
+    .leftJoin(
+      categoryTotals,
+      and(eq(categoryTotals.categoryId, categories.id), gte(categoryTotals.month, shiftMonth(month, -5))),
+    )
+    .groupBy(categories.seq)
+    .orderBy(desc(sumOf(categoryTotals.count)), categories.seq);
+  const topOf = (kind: TransactionType) =>
+    ranked.flatMap((category) => (category.kind === kind ? [category.id] : [])).slice(0, FAVOURITES);
+  return { expense: topOf('expense'), income: topOf('income') };
+}
+
+/** Names that differ only in case are one category. Accents count: in Vietnamese they make another word. */
+export const categoryKey = (kind: TransactionType, name: string): string =>
+  `${kind} ${name.normalize('NFC').toLowerCase()}`;
+
+/** Adds or renames. `nameOf` gives a category's name as the user sees it. Returns the id. */
+export async function saveCategory(
+  db: Db,
+  { id, kind, name }: { id?: string; kind: TransactionType; name: string },
+  nameOf: (category: Category) => string,
+): Promise<string> {
+  const all = await listCategories(db);
+  const namesake = all.find((other) => categoryKey(other.kind, nameOf(other)) === categoryKey(kind, name));
+  if (namesake && namesake.id !== id)
+    throw new Refusal('category.duplicate', { name: nameOf(namesake) }, 'name');
+  if (namesake && nameOf(namesake) === name) return namesake.id;
+  return saveRecord(db, 'categories', id, { kind, name, preset: null });
+}
+
+export async function categoryUse(db: Db, id: string): Promise<{ transactions: number; budgets: number }> {
+  const [inTransactions] = await db
+    .select({ count: sumOf(categoryTotals.count) })
+    .from(categoryTotals)
+    .where(eq(categoryTotals.categoryId, id));
+  const [inBudgets] = await db.select({ count: count() }).from(budgets).where(eq(budgets.categoryId, id));
+  return { transactions: inTransactions?.count ?? 0, budgets: inBudgets?.count ?? 0 };
+}
+
+/** Its transactions become uncategorized, and its budgets go with it. */
+export async function deleteCategory(db: Db, id: string): Promise<void> {
+  await db
+    .update(transactions)
+    .set({ categoryId: null, updatedAt: now() })
+    .where(eq(transactions.categoryId, id));
+  await db.delete(categories).where(eq(categories.id, id));
+}

@@ -1,0 +1,50 @@
+import { between, sql } from 'drizzle-orm';
+import { union } from 'drizzle-orm/sqlite-core';
+import type { Db } from '#/db/book';
+import { sumOf } from '#/db/schema/columns';
+import { currencyTotals, dayTotals } from '#/db/schema/money';
+import { ledgerTotals } from '#/db/schema/shop';
+import type { Period } from '#/lib/time/days';
+
+export interface Balance {
+  currency: string;
+  balance: number;
+}
+
+/** Opening balances are in neither figure. */
+export interface Flow {
+  currency: string;
+  income: number;
+  expense: number;
+}
+
+/** One for each currency that has transactions. */
+export async function balances(db: Db): Promise<Balance[]> {
+  // Plain SQL: the query builder takes thirty times as long as this query does.
+  const rows = await db.values<[string, number]>(
+    sql`SELECT currency, opening + income - expense FROM currency_totals ORDER BY currency`,
+  );
+  return rows.map(([currency, balance]) => ({ currency, balance }));
+}
+
+/** One for each currency that has transactions in the period. */
+export async function flows(db: Db, { from, to }: Period): Promise<Flow[]> {
+  return db
+    .select({
+      currency: dayTotals.currency,
+      income: sumOf(dayTotals.income),
+      expense: sumOf(dayTotals.expense),
+    })
+    .from(dayTotals)
+    .where(between(dayTotals.date, from, to))
+    .groupBy(dayTotals.currency);
+}
+
+/** The currencies of the book's transactions and ledger entries. */
+export async function currenciesInUse(db: Db): Promise<string[]> {
+  const rows = await union(
+    db.select({ currency: currencyTotals.currency }).from(currencyTotals),
+    db.select({ currency: ledgerTotals.currency }).from(ledgerTotals),
+  );
+  return rows.map(({ currency }) => currency);
+}

@@ -1,0 +1,100 @@
+import type { Project } from '@ledger/shared';
+import { and, between, desc, eq, isNotNull, lte, sql } from 'drizzle-orm';
+import type { Db, Page } from '#/db/book';
+import { findRows } from '#/db/history/rows';
+import type { Flow } from '#/db/money/totals';
+import type { DateCursor } from '#/db/paging';
+import { getRecord, setDeleted } from '#/db/records';
+import { isAmong, isLive, sumOf } from '#/db/schema/columns';
+import { projectTotals, transactions } from '#/db/schema/money';
+import { projects } from '#/db/schema/plans';
+import { now } from '#/lib/time/clock';
+import type { Period } from '#/lib/time/days';
+
+export type ProjectLine = Flow & { profit: number };
+
+/** The first line is in the project's own currency, even when empty. Any other currency has its own. */
+export type ProjectWithLines = Project & { lines: ProjectLine[] };
+
+function withLines(project: Project, flows: Flow[]): ProjectWithLines {
+  const own = flows.find(({ currency }) => currency === project.currency);
+  const others = flows.filter((flow) => flow !== own);
+  const lines = [own ?? { currency: project.currency, income: 0, expense: 0 }, ...others];
+  return {
+    ...project,
+    lines: lines.map(({ currency, income, expense }) => ({
+      currency,
+      income,
+      expense,
+      profit: income - expense,
+    })),
+  };
+}
+
+function flowsDuring(db: Db, { from, to }: Period) {
+  const { projectId, currency, type, amount, date } = transactions;
+  const total = (of: string) => sumOf(sql`iif(${type} = ${of}, ${amount}, 0)`);
+  return db
+    .select({ projectId, currency, income: total('income'), expense: total('expense') })
+    .from(transactions)
+    .where(and(isLive(transactions), isNotNull(projectId), between(date, from, to)))
+    .groupBy(projectId, currency);
+}
+
+/** Newest first, closed ones too. */
+export async function listProjects(db: Db): Promise<Project[]> {
+  return db.select().from(projects).where(isLive(projects)).orderBy(desc(projects.seq));
+}
+
+function allWithLines(listed: Project[], flows: (Flow & { projectId: string | null })[]): ProjectWithLines[] {
+  const byProject = new Map<string | null, Flow[]>();
+  for (const flow of flows) byProject.set(flow.projectId, [...(byProject.get(flow.projectId) ?? []), flow]);
+  return listed.map((project) => withLines(project, byProject.get(project.id) ?? []));
+}
+
+async function withKeptLines(db: Db, listed: Project[]): Promise<ProjectWithLines[]> {
+  const ids = listed.map(({ id }) => id);
+  return allWithLines(
+    listed,
+    await db.select().from(projectTotals).where(isAmong(projectTotals.projectId, ids)),
+  );
+}
+
+/** Every project with its totals of the period. */
+export async function projectsDuring(db: Db, period: Period): Promise<ProjectWithLines[]> {
+  return allWithLines(await listProjects(db), await flowsDuring(db, period));
+}
+
+const PAGE_SIZE = 20;
+
+/** Newest first. The cursor is the `seq` of the next project. */
+export async function pageProjects(
+  db: Db,
+  status: Project['status'],
+  from: number | null,
+): Promise<Page<ProjectWithLines, number>> {
+  const found = await db
+    .select()
+    .from(projects)
+    .where(and(isLive(projects), eq(projects.status, status), from ? lte(projects.seq, from) : undefined))
+    .orderBy(desc(projects.seq))
+    .limit(PAGE_SIZE + 1);
+  return { rows: await withKeptLines(db, found.slice(0, PAGE_SIZE)), next: found[PAGE_SIZE]?.seq ?? null };
+}
+
+export async function getProject(db: Db, id: string): Promise<ProjectWithLines | null> {
+  const project = await getRecord(db, 'projects', id);
+  return project && (await withKeptLines(db, [project]))[0]!;
+}
+
+/** Its transactions stay, untagged. */
+export async function deleteProject(db: Db, id: string): Promise<void> {
+  await db
+    .update(transactions)
+    .set({ projectId: null, updatedAt: now() })
+    .where(eq(transactions.projectId, id));
+  await setDeleted(db, 'projects', [id], true);
+}
+
+export const projectTransactionsPage = (db: Db, projectId: string, after: DateCursor | null) =>
+  findRows(db, 'personal', { projectId }, { after });

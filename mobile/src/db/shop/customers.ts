@@ -1,0 +1,157 @@
+import type { Customer, LedgerEntry } from '@ledger/shared';
+import { and, eq, getTableColumns, ne, or, sql } from 'drizzle-orm';
+import type { Db } from '#/db/book';
+import { raw } from '#/db/clause';
+import { jsonRows } from '#/db/jsonRows';
+import { changeRecord, insertRecords, newRecord, setDeleted, type Draft } from '#/db/records';
+import { isLive } from '#/db/schema/columns';
+import { customers, customerTotals, ledgerEntries } from '#/db/schema/shop';
+import { Refusal } from '#/lib/refusal';
+import { isSamePhone, readPhoneSearch } from '#/lib/shop/phone';
+import { fold } from '#/lib/text/fold';
+import type { Day } from '#/lib/time/days';
+import { hasPhone, standingColumns, type ListedCustomer } from './customerList';
+
+export type CustomerAccount = Customer &
+  Pick<ListedCustomer, 'balance' | 'overdue' | 'lastPayment'> & { entryCount: number; hasOpening: boolean };
+
+/** Null when there is no such customer, or they have been deleted. */
+export async function getCustomer(db: Db, id: string, today: Day): Promise<CustomerAccount | null> {
+  const [customer] = await db
+    .select({
+      ...getTableColumns(customers),
+      ...standingColumns(today),
+      entryCount: sql<number>`coalesce(${customerTotals.count}, 0)`,
+      hasOpening: sql`coalesce(${customerTotals.openingDue} + ${customerTotals.openingAdvance}, 0)`.mapWith(
+        Boolean,
+      ),
+    })
+    .from(customers)
+    .leftJoin(customerTotals, eq(customerTotals.customerId, customers.id))
+    .where(and(eq(customers.id, id), isLive(customers)));
+  return customer ?? null;
+}
+
+type CustomerWithBalance = Pick<CustomerAccount, 'id' | 'name' | 'phone' | 'note' | 'currency' | 'balance'>;
+
+/** All of them, archived ones too, in the order of their folded names. */
+export async function listCustomers(db: Db): Promise<CustomerWithBalance[]> {
+  const rows = await jsonRows<[string, string, string | null, string | null, string, number]>(
+    db,
+    'id, name, phone, note, currency, balance',
+    raw('customers WHERE deleted = 0 ORDER BY fold, seq'),
+  );
+  return rows.map(([id, name, phone, note, currency, balance]) => ({
+    id,
+    name,
+    phone,
+    note,
+    currency,
+    balance,
+  }));
+}
+
+/** The fields of a customer that a person fills in. */
+export type CustomerDetails = Omit<Draft<'customers'>, 'archived' | 'remindedAt'>;
+/** A due (credit) or an advance (payment) carried over from a paper book, and the date that it runs from. */
+export type Opening = Pick<LedgerEntry, 'kind' | 'amount' | 'date'>;
+
+type DetailsAndOpening = CustomerDetails & { opening?: Opening | null };
+
+function openingEntries(customerId: string, opening?: Opening | null): LedgerEntry[] {
+  if (!opening) return [];
+  return [
+    newRecord('ledgerEntries', {
+      ...opening,
+      customerId,
+      mark: 'opening',
+      promisedDate: null,
+      description: '',
+    }),
+  ];
+}
+
+/** Returns their ids, in order. */
+export async function addCustomers(db: Db, added: readonly DetailsAndOpening[]): Promise<string[]> {
+  const records = added.map((details) =>
+    newRecord('customers', { ...details, archived: false, remindedAt: null }),
+  );
+  await insertRecords(db, 'customers', records);
+  await insertRecords(
+    db,
+    'ledgerEntries',
+    records.flatMap(({ id }, index) => openingEntries(id, added[index]?.opening)),
+  );
+  return records.map(({ id }) => id);
+}
+
+export async function changeCustomer(
+  db: Db,
+  id: string,
+  { opening, ...details }: DetailsAndOpening,
+): Promise<void> {
+  const [withEntries] = await db
+    .select({ currency: customers.currency })
+    .from(customers)
+    .innerJoin(customerTotals, eq(customerTotals.customerId, customers.id))
+    .where(eq(customers.id, id));
+  if (withEntries && withEntries.currency !== details.currency)
+    throw new Refusal('ledger.currencyFixed', {}, 'currency');
+  await changeRecord(db, 'customers', id, opening ? { ...details, archived: false } : details);
+  await insertRecords(db, 'ledgerEntries', openingEntries(id, opening));
+}
+
+/** The names of other customers who have this name, or this phone number. */
+export async function findLookalikes(
+  db: Db,
+  { id = '', name, phone }: { id?: string; name: string; phone: string },
+  country: string | null,
+): Promise<{ sameName: string | null; samePhone: string | null }> {
+  const folded = fold(name).trim().replace(/\s+/g, ' ');
+  const number = readPhoneSearch(phone, country);
+  const others = await db
+    .select({ name: customers.name, fold: customers.fold, phone: customers.phone })
+    .from(customers)
+    .where(
+      and(
+        isLive(customers),
+        ne(customers.id, id),
+        or(eq(customers.fold, folded), number && number.digits.length > 5 ? hasPhone(number) : undefined),
+      ),
+    );
+  return {
+    sameName: others.find((other) => other.fold === folded)?.name ?? null,
+    samePhone: others.find((other) => other.phone && isSamePhone(other.phone, phone, country))?.name ?? null,
+  };
+}
+
+export async function setArchived(db: Db, id: string, archived: boolean): Promise<void> {
+  const [customer] = await db
+    .select({ balance: customers.balance })
+    .from(customers)
+    .where(eq(customers.id, id));
+  if (archived && customer?.balance) throw new Refusal('ledger.archiveUnsettled');
+  await changeRecord(db, 'customers', id, { archived });
+}
+
+/** What went with a customer. Entries that had been deleted earlier are not among it. */
+export interface CustomerDeletion {
+  id: string;
+  entryIds: string[];
+}
+
+export async function deleteCustomer(db: Db, id: string): Promise<CustomerDeletion> {
+  const entries = await db
+    .select({ id: ledgerEntries.id })
+    .from(ledgerEntries)
+    .where(and(eq(ledgerEntries.customerId, id), isLive(ledgerEntries)));
+  const entryIds = entries.map((entry) => entry.id);
+  await setDeleted(db, 'ledgerEntries', entryIds, true);
+  await setDeleted(db, 'customers', [id], true);
+  return { id, entryIds };
+}
+
+export async function restoreCustomer(db: Db, { id, entryIds }: CustomerDeletion): Promise<void> {
+  await setDeleted(db, 'customers', [id], false);
+  await setDeleted(db, 'ledgerEntries', entryIds, false);
+}

@@ -1,0 +1,57 @@
+import { and, eq, sql, type Column, type SQL } from 'drizzle-orm';
+import type { Db } from '#/db/book';
+import { dueTotals, ledgerDayTotals, ledgerMonthTotals, ledgerTotals } from '#/db/schema/shop';
+import { NO_TRADE, type Trade } from '#/lib/shop/dues';
+import { monthOf, type Day } from '#/lib/time/days';
+
+const tradeColumns = <Totals extends Record<keyof Trade, Column>>(
+  totals: Totals,
+): Pick<Totals, keyof Trade> => {
+  const { sold, collected, reduced, openingDue, openingAdvance } = totals;
+  return { sold, collected, reduced, openingDue, openingAdvance };
+};
+
+/** One currency of the ledger. `toCollect − advances` is the outstanding amount of `allTime`. */
+export interface Dues {
+  currency: string;
+  customers: number;
+  toCollect: number;
+  advances: number;
+  allTime: Trade;
+  month: Trade;
+  day: Trade;
+}
+
+/** The currency with the most customers comes first; of equals, the default one. */
+export const mainCurrencyFirst: SQL = sql`${dueTotals.count} DESC,
+  ${dueTotals.currency} IS NOT (SELECT value ->> '$' FROM settings WHERE key = 'defaultCurrency'),
+  ${dueTotals.currency}`;
+
+/** One for each currency that has customers. */
+export async function ledgerDues(db: Db, today: Day): Promise<Dues[]> {
+  const { currency, count, toCollect, advances } = dueTotals;
+  const rows = await db
+    .select({
+      currency,
+      customers: count,
+      toCollect,
+      advances,
+      allTime: tradeColumns(ledgerTotals),
+      month: tradeColumns(ledgerMonthTotals),
+      day: tradeColumns(ledgerDayTotals),
+    })
+    .from(dueTotals)
+    .leftJoin(ledgerTotals, eq(ledgerTotals.currency, currency))
+    .leftJoin(
+      ledgerMonthTotals,
+      and(eq(ledgerMonthTotals.month, monthOf(today)), eq(ledgerMonthTotals.currency, currency)),
+    )
+    .leftJoin(ledgerDayTotals, and(eq(ledgerDayTotals.date, today), eq(ledgerDayTotals.currency, currency)))
+    .orderBy(mainCurrencyFirst);
+  return rows.map((row) => ({
+    ...row,
+    allTime: row.allTime ?? NO_TRADE,
+    month: row.month ?? NO_TRADE,
+    day: row.day ?? NO_TRADE,
+  }));
+}

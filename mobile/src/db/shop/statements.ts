@@ -1,0 +1,126 @@
+import type { LedgerEntry } from '@ledger/shared';
+import { and, between, desc, eq, gt, sql, type SQL } from 'drizzle-orm';
+import type { Db, Page } from '#/db/book';
+import { pageByDate, type DateCursor } from '#/db/paging';
+import { isLive, sumOf } from '#/db/schema/columns';
+import { customers, ledgerEntries } from '#/db/schema/shop';
+import { effectOf, outstanding, type Trade } from '#/lib/shop/dues';
+import type { Period } from '#/lib/time/days';
+
+const { seq, id, customerId, kind, mark, amount, date, promisedDate, description } = ledgerEntries;
+
+/** What a list shows of an entry, and `seq`, by which it pages. */
+export type ListedEntry = Omit<LedgerEntry, 'createdAt' | 'updatedAt' | 'deleted'> & {
+  seq: number;
+  edited: boolean;
+};
+
+const listedEntryColumns = {
+  ...{ seq, id, customerId, kind, mark, amount, date, promisedDate, description },
+  edited: sql`EXISTS (SELECT 1 FROM ledger_edits WHERE entryId = ledger_entries.id)`.mapWith(Boolean),
+};
+
+/** `balance` is the customer's balance after this entry. */
+export type RunningEntry = ListedEntry & { balance: number };
+
+const entriesOf = (customer: string | typeof customers.id) =>
+  and(eq(customerId, customer), isLive(ledgerEntries));
+
+/** A customer's balance without the later entries. It counts back from today's, so recent pages cost least. */
+const balanceWithout = (later: SQL) => sql<number>`customers.balance - (
+  SELECT ${sumOf(sql`iif(${kind} = 'credit', ${amount}, -${amount})`)} FROM ${ledgerEntries}
+  WHERE ${entriesOf(customers.id)} AND ${later})`;
+
+async function runningEntries(
+  db: Db,
+  customer: string,
+  period: Period,
+  after: DateCursor | null,
+  limit: number,
+) {
+  const later = after ? sql`(${date}, ${seq}) >= (${after.date}, ${after.seq})` : gt(date, period.to);
+  const earlier = after ? sql`(${date}, ${seq}) < (${after.date}, ${after.seq})` : undefined;
+  const [[closing] = [0]] = await db.values<[number]>(
+    sql`SELECT ${balanceWithout(later)} FROM customers WHERE id = ${customer}`,
+  );
+  const entries = await db
+    .select(listedEntryColumns)
+    .from(ledgerEntries)
+    .where(and(entriesOf(customer), between(date, period.from, after?.date ?? period.to), earlier))
+    .orderBy(desc(date), desc(seq))
+    .limit(limit);
+
+  let running = closing;
+  return entries.map((entry): RunningEntry => {
+    const balance = running;
+    running -= effectOf(entry);
+    return { ...entry, balance };
+  });
+}
+
+const PAGE_SIZE = 30;
+
+/** Newest first; within a day, the last written comes first. */
+export async function pageEntries(
+  db: Db,
+  { customerId: customer, period }: { customerId: string; period: Period },
+  cursor: DateCursor | null,
+): Promise<Page<RunningEntry, DateCursor>> {
+  return pageByDate(await runningEntries(db, customer, period, cursor, PAGE_SIZE + 1), PAGE_SIZE);
+}
+
+/** Every entry of the period, oldest first. */
+export async function listEntries(db: Db, customer: string, period: Period): Promise<RunningEntry[]> {
+  return (await runningEntries(db, customer, period, null, Number.MAX_SAFE_INTEGER)).reverse();
+}
+
+/** One customer's period: `broughtForward + outstanding(trade) = closing`. */
+export interface PeriodAccount {
+  customerId: string;
+  name: string;
+  phone: string | null;
+  currency: string;
+  broughtForward: number;
+  trade: Trade;
+  closing: number;
+  /** The number of entries in the period. */
+  count: number;
+}
+
+const sumWhere = (condition: SQL) => sumOf(sql`iif(${condition}, ${amount}, 0)`);
+
+/** Of one customer, of one currency's customers, or of all; archived ones too. Highest closing due first. */
+export async function periodAccounts(
+  db: Db,
+  { from, to }: Period,
+  of: { customerId?: string; currency?: string },
+): Promise<PeriodAccount[]> {
+  const rows = await db
+    .select({
+      customerId: customers.id,
+      name: customers.name,
+      phone: customers.phone,
+      currency: customers.currency,
+      trade: {
+        sold: sumWhere(sql`${kind} = 'credit' AND ${mark} IS NOT 'opening'`),
+        collected: sumWhere(sql`${kind} = 'payment' AND ${mark} IS NULL`),
+        reduced: sumWhere(sql`${kind} = 'payment' AND ${mark} <> 'opening'`),
+        openingDue: sumWhere(sql`${kind} = 'credit' AND ${mark} = 'opening'`),
+        openingAdvance: sumWhere(sql`${kind} = 'payment' AND ${mark} = 'opening'`),
+      },
+      closing: balanceWithout(gt(date, to)).as('closing'),
+      count: sql<number>`count(${seq})`,
+    })
+    .from(customers)
+    .leftJoin(ledgerEntries, and(entriesOf(customers.id), between(date, from, to)))
+    .where(
+      and(
+        isLive(customers),
+        of.customerId ? eq(customers.id, of.customerId) : undefined,
+        of.currency ? eq(customers.currency, of.currency) : undefined,
+      ),
+    )
+    .groupBy(customers.seq)
+    .orderBy(customers.currency, sql`closing DESC`, customers.fold);
+  return rows.map((row) => ({ ...row, broughtForward: row.closing - outstanding(row.trade) }));
+}

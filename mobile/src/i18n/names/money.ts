@@ -1,0 +1,25 @@
+import type { Category } from '@ledger/shared';
+import type { Locale } from '#/i18n/locale';
+import type { MessageKey } from '#/i18n/messages';
+
+const PRESET_NAMES: Record<NonNullable<Category['preset']>, MessageKey> = {
+  food: 'preset.food',
+  transport: 'preset.transport',
+  rent: 'preset.rent',
+  bills: 'preset.bills',
+  shopping: 'preset.shopping',
+  health: 'preset.health',
+  education: 'preset.education',
+  supplies: 'preset.supplies',
+  wages: 'preset.wages',
+  salary: 'preset.salary',
+  sales: 'preset.sales',
+  services: 'preset.services',
+  gifts: 'preset.gifts',
+};
+
+/** A category's name as the user sees it. */
+export function categoryName({ t }: Locale, category: Pick<Category, 'name' | 'preset'> | undefined): string {
+  if (!category) return t('category.none');
+  return category.preset ? t(PRESET_NAMES[category.preset]) : category.name;
+}

@@ -1,0 +1,94 @@
+import { DATE_FORMATS, MAX_AMOUNT } from '@ledger/shared';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { findRows } from '#/db/history/rows';
+import { loadLocale } from '#/i18n';
+import { LANGUAGES } from '#/i18n/languages';
+import { readSearch } from '#/lib/history/search';
+import { dayPeriod, monthOf, monthPeriod } from '#/lib/time/days';
+import { fuzzRuns } from '#testing/fuzz';
+import { localeSettings } from '#testing/locales';
+import { startedBook } from '#testing/sqlite';
+import { searchVocabulary } from './search';
+
+const RUNS = fuzzRuns({ seed: 5, numRuns: 400 });
+const TODAY = '2026-06-30';
+
+const languages = fc
+  .record({
+    language: fc.constantFrom(...LANGUAGES.map(({ code }) => code)),
+    country: fc.constantFrom(null, 'US', 'IN', 'BD', 'CH', 'CA', 'MX', 'EG', 'MA', 'PT', 'ZA'),
+    digits: fc.constantFrom(null, 'local', 'latin'),
+    dateFormat: fc.constantFrom(...DATE_FORMATS),
+  })
+  .map(({ language, ...changes }) => localeSettings(language, changes));
+
+async function searchIn(settings) {
+  const locale = await loadLocale(settings);
+  const vocabulary = searchVocabulary(locale, TODAY, []);
+  return { locale, vocabulary, read: (typed) => readSearch(typed, vocabulary) };
+}
+
+const isRealDay = (day) => new Date(day).toISOString().startsWith(day);
+
+test('a date or a month, typed as the app prints it, is read as that one', async () => {
+  const days = fc
+    .date({ min: new Date('2007-01-01'), max: new Date('2027-12-31'), noInvalidDate: true })
+    .map((date) => date.toISOString().slice(0, 10));
+  const property = fc.asyncProperty(languages, days, async (settings, day) => {
+    const { locale, read } = await searchIn(settings);
+    const datesIn = (typed) => [typed, read(typed).map(({ readings }) => readings[0]?.dates)];
+    const [, month, date] = day.split('-').map(Number);
+    for (const [typed, dates] of [
+      [locale.day(day), dayPeriod(day)],
+      [locale.month(monthOf(day)), monthPeriod(monthOf(day))],
+    ]) {
+      expect(datesIn(typed)).toEqual([typed, [dates]]);
+    }
+    // Portugal's short form is "1/02", and in figures a chosen date format decides which part leads.
+    const short = locale.dayAndMonth(day);
+    if (settings.dateFormat === 'language') expect(datesIn(short)).toEqual([short, [{ month, date }]]);
+  });
+  await fc.assert(property, RUNS);
+});
+
+test('an amount, typed as the app prints it, finds itself and nothing a whole unit away', async () => {
+  const amounts = fc.oneof(
+    fc.integer({ min: 1, max: 300_000 }),
+    fc.integer({ min: 1, max: 30_000 }).map((units) => units * 100),
+    fc.integer({ min: 1, max: MAX_AMOUNT }),
+  );
+  const property = fc.asyncProperty(languages, amounts, async (settings, amount) => {
+    const { locale, read } = await searchIn(settings);
+    for (const typed of [locale.amountText(amount), locale.quantity(amount * 10)]) {
+      const [term, ...others] = read(typed);
+      const range = term.readings.find((reading) => reading.amount)?.amount ?? term.words[0].amount;
+      const finds = range && range.min === amount && range.max - amount < 100;
+      expect([typed, others, finds]).toEqual([typed, [], true]);
+    }
+  });
+  await fc.assert(property, RUNS);
+});
+
+test('whatever is typed gives real dates and whole amounts, and a search that runs', async () => {
+  const book = await startedBook();
+  const figures = fc.oneof(fc.nat(32), fc.nat(2100), fc.maxSafeNat()).map(String);
+  const marks = fc.constantFrom(...`   -–−+/.,٫٬'<>=≤()%_*?[\\"\0`, ' of ', 'th', 'e9', '00', '১২', '٢٠٢٦');
+  const anything = fc.string({ unit: 'binary', maxLength: 2 });
+  const pieces = fc.array(fc.oneof(figures, figures, marks, marks, fc.nat(200), anything), { maxLength: 14 });
+  const property = fc.asyncProperty(languages, pieces, async (settings, parts) => {
+    const { vocabulary, read } = await searchIn(settings);
+    const known = [...vocabulary.months.keys(), ...vocabulary.periods.keys()];
+    const terms = read(
+      parts.map((part) => (typeof part === 'number' ? ` ${known[part % known.length]} ` : part)).join(''),
+    );
+    for (const { dates, amount } of terms.flatMap(({ readings, words }) => [...readings, ...words])) {
+      if (amount) expect([amount.min, amount.max].every(Number.isSafeInteger)).toBe(true);
+      if (dates?.from) expect([dates.from, dates.to].every(isRealDay) && dates.from <= dates.to).toBe(true);
+      if (dates?.month)
+        expect(new Date(2000, dates.month - 1, dates.date ?? 1).getMonth() + 1).toBe(dates.month);
+    }
+    expect((await book.read(findRows, 'personal', { terms }, {})).rows).toEqual([]);
+  });
+  await fc.assert(property, RUNS);
+});

@@ -1,0 +1,96 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Icon, type IconName } from '#/kit/text/Icon';
+import { Text } from '#/kit/text/Text';
+import { radius, size, space, useColors, type ColorName } from '#/theme';
+import { Touch } from './Touch';
+
+const LOOKS = {
+  primary: { ground: 'actionFill', ink: 'onAction' },
+  secondary: { ground: 'well', ink: 'ink' },
+  gain: { ground: 'gainInk', ink: 'onMoney' },
+  loss: { ground: 'lossInk', ink: 'onMoney' },
+  link: { ink: 'actionInk' },
+  quiet: { ink: 'inkSoft' },
+  danger: { ink: 'lossInk' },
+} satisfies Record<string, { ground?: ColorName; ink: ColorName }>;
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  look?: keyof typeof LOOKS;
+  icon?: IconName;
+  /** Shares a wrapping `Line` with its neighbours. */
+  grow?: boolean;
+  busy?: boolean;
+  disabled?: boolean;
+}
+
+export function Button({ label, onPress, look = 'primary', icon, grow, busy, disabled }: Props) {
+  const colors = useColors();
+  const { ground, ink }: { ground?: ColorName; ink: ColorName } = LOOKS[look];
+  return (
+    <Touch
+      label={label}
+      onPress={onPress}
+      disabled={disabled || busy}
+      aria-busy={busy}
+      style={[
+        styles.button,
+        ground && [styles.filled, { backgroundColor: colors[ground] }],
+        grow && styles.grow,
+      ]}
+    >
+      {busy ? <ActivityIndicator aria-hidden color={colors[ink]} /> : icon && <Icon name={icon} tone={ink} />}
+      <Text variant="button" tone={ink} align="center">
+        {label}
+      </Text>
+    </Touch>
+  );
+}
+
+interface IconButtonProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  tone?: ColorName;
+  disabled?: boolean;
+}
+
+export function IconButton({ icon, tone, ...touch }: IconButtonProps) {
+  return (
+    <Touch {...touch} style={styles.icon}>
+      <Icon name={icon} tone={tone} size={size.tabIcon} />
+    </Touch>
+  );
+}
+
+/** The "+" that floats over a screen's content. */
+export function AddButton(touch: { label: string; onPress: () => void }) {
+  return (
+    <Touch {...touch} style={[styles.add, { backgroundColor: useColors().actionFill }]}>
+      <Icon name="add" tone="onAction" size={size.addButton / 2} />
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.xs,
+    maxWidth: '100%',
+  },
+  filled: { borderRadius: radius.button, paddingHorizontal: space.lg },
+  grow: { flexGrow: 1 },
+  icon: { alignItems: 'center' },
+  add: {
+    position: 'absolute',
+    end: space.lg,
+    bottom: space.lg,
+    width: size.addButton,
+    height: size.addButton,
+    borderRadius: radius.round,
+    alignItems: 'center',
+  },
+});

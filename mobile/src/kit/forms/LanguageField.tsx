@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import type { FieldProps } from '#/hooks/useForm';
+import { useLocale } from '#/i18n';
+import { LANGUAGES } from '#/i18n/languages';
+import { Touch } from '#/kit/controls/Touch';
+import { PickerSheet } from '#/kit/overlays/PickerSheet';
+import { Icon } from '#/kit/text/Icon';
+import { Text } from '#/kit/text/Text';
+import { Field, useFieldStyles } from './Field';
+
+const OPTIONS = LANGUAGES.map(({ code, name }) => ({ value: code as string, label: name }));
+
+/** Each language under its own name, behind an icon that can be found in a language one cannot read. */
+export function LanguageField({ value, onChange }: FieldProps<string>) {
+  const { t } = useLocale();
+  const styles = useFieldStyles();
+  const [open, setOpen] = useState(false);
+  const label = t('settings.language');
+  const name = OPTIONS.find((option) => option.value === value)?.label;
+  return (
+    <Field label={label}>
+      <Touch label={`${label}, ${name}`} onPress={() => setOpen(true)} style={[styles.well, styles.face]}>
+        <Icon name="language" tone="actionInk" />
+        <Text style={styles.faceText}>{name}</Text>
+        <Icon name="expand" tone="inkSoft" />
+      </Touch>
+      {open && (
+        <PickerSheet
+          title={label}
+          options={OPTIONS}
+          selected={[value]}
+          onPick={onChange}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,47 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '#/theme';
+import { Divider, Stack } from './Layout';
+import { CLEAR_OF_ADD_BUTTON } from './Screen';
+
+interface Props<Row> extends Omit<FlashListProps<Row>, 'data' | 'renderItem'> {
+  /** Undefined while they load. */
+  rows: Row[] | undefined;
+  keyOf: (row: Row) => string;
+  renderRow: (row: Row, index: number) => ReactElement;
+  /** Scrolls away with the rows. */
+  header?: ReactNode;
+  empty?: ReactElement;
+  /** The rows are cards with a gap between them, not lines with a divider. */
+  cards?: boolean;
+  ref?: Ref<FlashListRef<Row>>;
+}
+
+const Gap = () => <View style={styles.gap} />;
+const NO_ANCHOR = { disabled: true };
+
+/** A list that mounts only the rows near the screen. For a paged one, `onEndReached` loads more. */
+export function List<Row>({ rows, keyOf, renderRow, header, empty, cards, ...props }: Props<Row>) {
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) => renderRow(item, index)}
+      ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
+      ListEmptyComponent={rows ? empty : null}
+      ItemSeparatorComponent={cards ? Gap : Divider}
+      contentContainerStyle={styles.content}
+      keyboardShouldPersistTaps="handled"
+      // Anchoring to the first visible row would hide a new row that sorts above it.
+      maintainVisibleContentPosition={NO_ANCHOR}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.lg, paddingBottom: CLEAR_OF_ADD_BUTTON },
+  header: { paddingBottom: space.md },
+  gap: { height: space.sm },
+});

@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Touch, type TouchProps } from '#/kit/controls/Touch';
+import { Icon, type IconName } from '#/kit/text/Icon';
+import { Text } from '#/kit/text/Text';
+import { textRoom } from '#/platform/host';
+import { radius, size, space, tint, useColors, type ColorName } from '#/theme';
+import { useCardStyles } from './Card';
+import { Line } from './Layout';
+
+interface Props extends Pick<TouchProps, 'role' | 'aria-checked' | 'onLongPress'> {
+  title: ReactNode;
+  caption?: ReactNode;
+  /** What a screen reader says: all that the row shows. A row with only a title and caption in text needs none. */
+  label?: string;
+  leading?: ReactNode;
+  /** An amount or a badge. It drops beneath the title when both do not fit. */
+  trailing?: ReactNode;
+  /** An icon at the very end. */
+  end?: IconName;
+  /** Stands alone as a card, as customers, products and projects do. */
+  card?: boolean;
+  onPress?: () => void;
+}
+
+export function Row({ title, caption, label, leading, trailing, end, card, onPress, ...touch }: Props) {
+  const cardStyles = useCardStyles();
+  const style = [styles.row, card && [cardStyles.card, styles.card]];
+  const content = (
+    <>
+      {leading}
+      <Line grow wrap style={styles.middle}>
+        <View style={styles.words}>
+          <Text numberOfLines={4}>{title}</Text>
+          {caption ? (
+            <Text variant="caption" tone="inkSoft">
+              {caption}
+            </Text>
+          ) : null}
+        </View>
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      </Line>
+      {end && <Icon name={end} tone={end === 'check' ? 'actionInk' : 'inkSoft'} />}
+    </>
+  );
+  if (!onPress) return <View style={style}>{content}</View>;
+  return (
+    <Touch
+      {...touch}
+      label={label ?? [title, caption].filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={style}
+    >
+      {content}
+    </Touch>
+  );
+}
+
+/** The tinted circle that leads a row. */
+export function Disc({ icon, tone = 'actionInk' }: { icon: IconName; tone?: ColorName }) {
+  return (
+    <View style={[styles.disc, { backgroundColor: tint(useColors()[tone]) }]}>
+      <Icon name={icon} tone={tone} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.row,
+    paddingVertical: space.sm,
+  },
+  card: { paddingVertical: space.md },
+  middle: { rowGap: 0, justifyContent: 'flex-end' },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(104) },
+  trailing: { alignItems: 'flex-end', maxWidth: '100%' },
+  disc: {
+    minWidth: size.disc,
+    minHeight: size.disc,
+    borderRadius: radius.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

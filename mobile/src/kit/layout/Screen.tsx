@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLocale } from '#/i18n';
+import { AddButton, IconButton } from '#/kit/controls/Button';
+import { Text } from '#/kit/text/Text';
+import { textRoom } from '#/platform/host';
+import { size, space, themedStyles } from '#/theme';
+import { Line } from './Layout';
+
+/** The room that scrolling content leaves at its end, so that the "+" covers none of it. */
+export const CLEAR_OF_ADD_BUTTON = size.addButton + space.lg + space.md;
+
+/** The ground of every screen: clear of the status bar, and no wider than a page. */
+export function Page({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.canvas, { paddingTop: useSafeAreaInsets().top }]}>
+      <View style={styles.page}>{children}</View>
+    </View>
+  );
+}
+
+interface Props {
+  title: string;
+  /** The first screen of a tab: a large title, and no way back. */
+  root?: boolean;
+  /** Buttons at the end of the title bar. */
+  actions?: ReactNode;
+  /** The floating "+". */
+  add?: { label: string; onPress: () => void };
+  /** The content scrolls by itself, as a `List` does. */
+  list?: boolean;
+  /** Stays beneath the content. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+export function Screen({ title, root, actions, add, list, footer, children }: Props) {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const styles = useStyles();
+  return (
+    <Page>
+      <Line gap="none" wrap style={[styles.bar, root && styles.rootBar]}>
+        {!root && <IconButton icon="back" label={t('common.back')} onPress={() => navigation.goBack()} />}
+        <Text
+          variant={root ? 'title' : 'heading'}
+          role="heading"
+          style={root ? styles.rootTitle : styles.title}
+        >
+          {title}
+        </Text>
+        {actions && (
+          <Line gap="none" style={styles.actions}>
+            {actions}
+          </Line>
+        )}
+      </Line>
+      <View style={styles.body}>
+        {list ? (
+          children
+        ) : (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        )}
+        {add && <AddButton {...add} />}
+      </View>
+      {footer}
+    </Page>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  canvas: { flex: 1, alignItems: 'center', backgroundColor: colors.canvas },
+  page: { flex: 1, width: '100%', maxWidth: size.page },
+  bar: { minHeight: size.row, padding: space.xs, alignContent: 'center' },
+  rootBar: { paddingHorizontal: space.lg, paddingTop: space.sm },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(104), paddingVertical: space.xs },
+  rootTitle: { flexGrow: 1, flexShrink: 1 },
+  actions: { marginStart: 'auto' },
+  body: { flex: 1 },
+  content: {
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingTop: space.xs,
+    paddingBottom: CLEAR_OF_ADD_BUTTON,
+  },
+}));

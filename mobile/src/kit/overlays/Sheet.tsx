@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLocale } from '#/i18n';
+import { IconButton } from '#/kit/controls/Button';
+import { Direction, Line } from '#/kit/layout/Layout';
+import { Text } from '#/kit/text/Text';
+import { useModalTurn } from '#/platform/modalTurn';
+import { useLockStatus } from '#/stores/appLock';
+import { radius, size, space, themedStyles } from '#/theme';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A dimmed layer over the whole app. A tap beside its content, or the back button, closes it. */
+export function Overlay({ title, onClose, children, style }: Props & { style: StyleProp<ViewStyle> }) {
+  const styles = useStyles();
+  // A modal is a window of its own, which the app lock's screen does not cover.
+  const lock = useLockStatus();
+  const mayShow = useModalTurn();
+  return (
+    <Modal
+      visible={mayShow && lock !== 'locked'}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <Direction>
+        <View onAccessibilityEscape={onClose} style={[styles.scrim, style, lock === 'away' && styles.unseen]}>
+          <Pressable
+            aria-hidden
+            accessible={false}
+            tabIndex={-1}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
+          {children}
+        </View>
+      </Direction>
+    </Modal>
+  );
+}
+
+/** Hangs from the top, clear of the keyboard. Render it only while it is open. `list` content scrolls itself. */
+export function Sheet({ title, onClose, children, list }: Props & { list?: boolean }) {
+  const { t } = useLocale();
+  const styles = useStyles();
+  return (
+    <Overlay title={title} onClose={onClose} style={{ paddingTop: useSafeAreaInsets().top + space.sm }}>
+      <View style={[styles.sheet, list && styles.listSheet]}>
+        <Line style={styles.bar}>
+          <Text variant="heading" role="heading" style={styles.title}>
+            {title}
+          </Text>
+          <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+        </Line>
+        {list ? (
+          children
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.fitted}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        )}
+      </View>
+    </Overlay>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  scrim: { flex: 1, alignItems: 'center', backgroundColor: colors.scrim },
+  unseen: { opacity: 0 },
+  sheet: {
+    width: '100%',
+    maxWidth: size.page,
+    maxHeight: '85%',
+    borderRadius: radius.chip,
+    borderBottomWidth: 1,
+    borderColor: colors.rule,
+    backgroundColor: colors.panel,
+  },
+  listSheet: { height: '65%' },
+  // On a phone, a child that may grow stretches its parent to the greatest height allowed.
+  fitted: { flexGrow: 0 },
+  bar: { paddingStart: space.lg, padding: space.xs },
+  title: { flex: 1 },
+  content: { gap: space.md, padding: space.lg, paddingTop: 0 },
+}));

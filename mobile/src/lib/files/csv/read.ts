@@ -1,0 +1,61 @@
+import Papa from 'papaparse';
+import { Refusal } from '#/lib/refusal';
+import { unguarded } from './write';
+
+export const MAX_ROWS = 250_000;
+const MAX_MEGABYTES = 50;
+/** How far down a title may push the header. */
+export const HEAD_ROWS = 50;
+export const DELIMITERS = [',', ';', '\t', '|'];
+
+export interface CsvRow {
+  /** Where it starts in the file, from 1. */
+  line: number;
+  /** Trimmed. */
+  cells: string[];
+}
+
+export const fileTooLarge = () => new Refusal('import.tooLarge', { rows: MAX_ROWS, size: MAX_MEGABYTES });
+
+export function checkFileSize(bytes: number): void {
+  if (bytes > MAX_MEGABYTES * 1024 * 1024) throw fileTooLarge();
+}
+
+/** UTF-8, or UTF-16 with its byte-order mark. Anything else is refused, never guessed at. */
+export async function decodeText(bytes: Uint8Array): Promise<string> {
+  // The phone's own decoder knows only UTF-8. This one is loaded when needed, as it sets itself up on load.
+  const { getBOMEncoding, TextDecoder } = await import('@exodus/bytes/encoding-lite.js');
+  let text;
+  try {
+    text = new TextDecoder(getBOMEncoding(bytes) ?? 'utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new Refusal('import.encoding');
+  }
+  // Unmarked UTF-16 and some binary files are valid UTF-8, but no first line of text holds a NUL.
+  if (/^\s*[^\r\n\0]*\0/.test(text.slice(0, 1000))) throw new Refusal('import.encoding');
+  return text.replace(/\r+\n?/g, (end) => (end.endsWith('\n') ? '\n' : '\n'.repeat(end.length)));
+}
+
+/**
+ * Up to `most` rows that are not empty. With no delimiter, the parser picks one. `brokenLine` is where an
+ * unclosed quotation mark would swallow the rows after it; reading stops there.
+ */
+export function parseRows(text: string, delimiter: string | undefined, most: number) {
+  const rows: CsvRow[] = [];
+  let line = 1;
+  let brokenLine: number | undefined;
+  let used = delimiter;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    step({ data, errors, meta }, parser) {
+      used = meta.delimiter;
+      if (errors.some(({ type }) => type === 'Quotes')) brokenLine = line;
+      const cells = data.map((cell) => unguarded(cell.trim()));
+      if (cells.some(Boolean)) rows.push({ line, cells });
+      if (brokenLine || rows.length >= most) parser.abort();
+      line += data.reduce((lines, cell) => lines + (cell.match(/\n/g)?.length ?? 0), 1);
+    },
+  });
+  return { rows, brokenLine, delimiter: used };
+}

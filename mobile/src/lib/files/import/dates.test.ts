@@ -1,0 +1,103 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { LANGUAGES } from '#/i18n/languages';
+import { importVocabulary } from '#/i18n/vocabulary/import';
+import { fuzzRuns } from '#testing/fuzz';
+import { localeSettings } from '#testing/locales';
+import { DATE_ORDERS, dateText, readDay } from './dates';
+import { decideColumn } from './readings';
+
+const RUNS = fuzzRuns({ seed: 8, numRuns: 400 });
+const { dates: words } = await importVocabulary(localeSettings('en'), '2026-06-30');
+const read = (text, order) => readDay(dateText(text), order, words);
+const decide = (cells) => decideColumn(cells, DATE_ORDERS, read);
+
+test.each([
+  ['2026-03-25T23:30:00-08:00', '2026-03-25'],
+  ['2026-03-25 00:10:59.123Z', '2026-03-25'],
+  ['25/03/2026, 9:05 p.m.', '2026-03-25'],
+  ['14:05 25.03.2026', '2026-03-25'],
+  ['25-Mar-26', '2026-03-25'],
+  ['25MAR2026', '2026-03-25'],
+  ["25 Mar '26", '2026-03-25'],
+  ['March 25th, 2026 at 4:05 PM', '2026-03-25'],
+  ['Wed Mar 25 10:00:00 UTC 2026', '2026-03-25'],
+  ['Wed, 25/03/2026', '2026-03-25'],
+  ['20260325', '2026-03-25'],
+  ['46106', '2026-03-25'],
+  ['২৫/০৩/২০২৬', '2026-03-25'],
+  ['٢٥\u200f/٣\u200f/٢٠٢٦', '2026-03-25'],
+  ['31/12/99', '1999-12-31'],
+  ['29/02/2026', null],
+  ['25/03', null],
+  ['March 2026', null],
+  ['25/03/202', null],
+  ['Total 25/03/2026', null],
+  ['01/03/2026 - 31/03/2026', null],
+])('%s is %s', (text, day) => expect(read(text, 'dmy')).toBe(day));
+
+test('one telling date settles the whole column, and a mixed column is asked about', () => {
+  expect(decide(['03/04/2026', '25/04/2026', 'oops'])).toBe('dmy');
+  expect(decide(['03/04/2026', '04/25/2026'])).toBe('mdy');
+  expect(decide(['04/04/2026', '2026-01-02'])).toBe('dmy');
+  expect(decide(['25/04/2026', '03/04/2026', '04/25/2026'])).toEqual({
+    ways: ['dmy', 'mdy'],
+    text: '03/04/2026',
+  });
+  expect(decide(['25-03-26'])).toEqual({ ways: ['dmy', 'ymd'], text: '25-03-26' });
+});
+
+const moments = fc.date({ min: new Date('1970-01-01'), max: new Date('2069-12-31'), noInvalidDate: true });
+const isoDay = (moment) => moment.toISOString().slice(0, 10);
+const formats = new Map();
+function printed(moment, tag, options) {
+  const key = JSON.stringify([tag, options]);
+  if (!formats.has(key)) formats.set(key, new Intl.DateTimeFormat(tag, { timeZone: 'UTC', ...options }));
+  return formats.get(key).format(moment);
+}
+
+test('a column as the system prints it, in any language, is read right, asked about or refused', () => {
+  const tags = fc.constantFrom(
+    ...LANGUAGES.map(({ code }) => code),
+    'en-GB',
+    'en-IN',
+    'en-CA',
+    'de',
+    'fr',
+    'sv',
+    'ar-EG',
+  );
+  const options = fc.record({
+    dateStyle: fc.constantFrom('short', 'medium', 'long', 'full'),
+    timeStyle: fc.constantFrom(undefined, 'short', 'medium'),
+  });
+  fc.assert(
+    fc.property(fc.array(moments, { minLength: 1, maxLength: 5 }), tags, options, (column, tag, style) => {
+      const cells = column.map((moment) => printed(moment, tag, style));
+      const decided = decide(cells);
+      const isRight = (order) =>
+        cells.every((cell, row) => [isoDay(column[row]), null].includes(read(cell, order)));
+      expect(
+        typeof decided === 'string' ? isRight(decided) : decided.ways.some(isRight),
+        cells.join(' | '),
+      ).toBe(true);
+    }),
+    RUNS,
+  );
+});
+
+test('every date in figures, or with its month named in a language of the app, is read', () => {
+  const tags = fc.constantFrom(...LANGUAGES.map(({ code }) => code), 'en-GB');
+  const times = fc.constantFrom('', ' 23:59', ' 1:02:03 AM', ', 00:00:00.000+05:30');
+  fc.assert(
+    fc.property(moments, tags, fc.constantFrom('/', '-', '.', '. '), times, (moment, tag, mark, time) => {
+      const [year, month, date] = isoDay(moment).split('-');
+      expect(read([date, Number(month), year].join(mark) + time, 'dmy')).toBe(isoDay(moment));
+      expect(read([month, Number(date), year.slice(2)].join(mark) + time, 'mdy')).toBe(isoDay(moment));
+      expect(read([year, month, date].join(mark) + time, 'mdy')).toBe(isoDay(moment));
+      const named = printed(moment, tag, { dateStyle: 'long' });
+      expect(read(named + time, 'mdy'), named).toBe(isoDay(moment));
+    }),
+    RUNS,
+  );
+});

@@ -1,0 +1,68 @@
+import { dateKey, findMonth } from '#/lib/history/searchDates';
+import { fold } from '#/lib/text/fold';
+import { makeDay, shiftDay, type Day } from '#/lib/time/days';
+import type { Vocabulary } from './words';
+
+export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
+type Words = Vocabulary['dates'];
+
+const LONGEST = 100;
+const HALF_OF_DAY = String.raw`(?: ?(?:[ap]\.? ?m\.?|ص|م|uhr))?`;
+const ZONE = String.raw`(?: ?(?:z|utc|gmt|[a-z]{1,3}t)\b)?(?: ?[+-]\d\d(?::?\d\d)?(?![\d/.-]))?`;
+const CLOCK = String.raw`\d\d?[:h]\d\d(?::\d\d(?:[.,]\d+)?)?`;
+const TIME = new RegExp(String.raw`(?:^|[ ,،]+(?:(?:at|um|a|as|-) )?|t)${CLOCK}${HALF_OF_DAY}${ZONE}`);
+/** A two-digit year below this is in our century. */
+const CENTURY_TURN = 70;
+/** A spreadsheet counts days from here, and writes that count when a date loses its format. */
+const SERIAL_START = '1899-12-30';
+
+/** A cell without its time of day. The day counts as it is written, whatever the time zone. */
+export const dateText = (cell: string): string =>
+  fold(cell.slice(0, LONGEST))
+    .replace(/\s+/g, ' ')
+    .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .replace(TIME, '')
+    .replace(/^['\s,]+|[\s,]+$| ?г\.?$/g, '');
+
+function dayFrom(year: string, month: string | number, date: string): Day | null {
+  const century = year.length === 2 ? (Number(year) < CENTURY_TURN ? 2000 : 1900) : 0;
+  return date.length > 2 ? null : makeDay(century + Number(year), Number(month), Number(date));
+}
+
+function readFigures(text: string, order: DateOrder): Day | null {
+  if (/^[2-6]\d{4}(\.\d+)?$/.test(text)) return shiftDay(SERIAL_START, Math.floor(Number(text)));
+  const [, first, second = '', third = ''] =
+    /^(\d{1,4})(?: ?[-/.] ?| )(\d\d?)(?: ?[-/.] ?| )(\d{1,4})\.?$/.exec(text) ??
+    /^((?:19|20)\d\d)([01]\d)(\d\d)$/.exec(text) ??
+    /^(\d\d)(\d\d)(\d{4})$/.exec(text) ??
+    [];
+  if (!first) return null;
+  if (first.length === 4) return dayFrom(first, second, third);
+  // Two-digit years lead only in dates written in full, and not in those written with dots.
+  if (order === 'ymd') return /^\d\d[-/]\d\d[-/]\d\d$/.test(text) ? dayFrom(first, second, third) : null;
+  return order === 'dmy' ? dayFrom(third, second, first) : dayFrom(third, first, second);
+}
+
+function readNamedMonth(text: string, words: Words): Day | null {
+  const found = findMonth(
+    text.replace(/^(\d\d?)([a-z]{3})(\d+)$/, '$1 $2 $3').replace(/ '(?=\d)/, ' '),
+    words,
+  );
+  if (found?.numbers.length !== 2) return null;
+  const [first = '', second = ''] = found.numbers.map((number) => number.replace(/\D/g, ''));
+  return first.length === 4 ? dayFrom(first, found.month, second) : dayFrom(second, found.month, first);
+}
+
+function withoutWeekday(text: string, { weekdays }: Words): string | undefined {
+  const weekday = [...weekdays].find((name) => dateKey(text).startsWith(`${name} `));
+  return weekday && text.slice(weekday.length).replace(/^[.,، ]+/, '');
+}
+
+/** The day that a `dateText` names when its column is written in this order, or null. */
+export function readDay(text: string, order: DateOrder, words: Words): Day | null {
+  if (!/\p{L}/u.test(text)) return readFigures(text, order);
+  const named = readNamedMonth(text, words);
+  const rest = named ? undefined : withoutWeekday(text, words);
+  return rest ? (readFigures(rest, order) ?? readNamedMonth(rest, words)) : named;
+}

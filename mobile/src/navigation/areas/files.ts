@@ -1,0 +1,16 @@
+import type { BookName, HistoryFilter } from '#/lib/history/filter';
+import type { Area } from '#/navigation/area';
+import { ExportScreen } from '#/screens/files/ExportScreen';
+import { ImportScreen } from '#/screens/files/ImportScreen';
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      Import: undefined;
+      /** With a book and a filter, it exports only those rows. */
+      Export: { book: BookName; filter: HistoryFilter } | undefined;
+    }
+  }
+}
+
+export const files: Area = { pages: { Import: () => ImportScreen, Export: () => ExportScreen } };

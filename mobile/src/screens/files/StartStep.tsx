@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { undoableImport, undoImport, type LastImport } from '#/db/files/imports';
+import { act, say } from '#/hooks/job';
+import { useRead } from '#/hooks/useRead';
+import { useLocale } from '#/i18n';
+import { Button } from '#/kit/controls/Button';
+import { Segments } from '#/kit/controls/Segments';
+import { Card } from '#/kit/layout/Card';
+import { Notice } from '#/kit/layout/Status';
+import { confirm } from '#/kit/overlays/Dialog';
+import { Text } from '#/kit/text/Text';
+import type { ImportKind } from '#/lib/files/import/fields';
+import { writeBook } from '#/stores/book';
+import { jobStore } from '#/stores/job';
+import { StepFrame } from './StepFrame';
+import type { ImportFlow } from './useImport';
+
+function LastImportCard({ kind, fileName, count }: LastImport) {
+  const { t } = useLocale();
+  const busy = jobStore((state) => state.busy);
+
+  async function undo() {
+    const message = t(kind === 'customers' ? 'import.undoCustomers' : 'import.undoTransactions');
+    if (!(await confirm({ title: t('import.undo'), message, yes: t('common.delete'), destructive: true })))
+      return;
+    await writeBook(undoImport);
+    say('import.undone');
+  }
+
+  return (
+    <Card>
+      <Text>{fileName}</Text>
+      <Notice kind="done" text={t('import.done', { rows: count })} />
+      <Button
+        look="secondary"
+        icon="undo"
+        label={t('import.undo')}
+        disabled={busy}
+        onPress={() => act(undo)}
+      />
+    </Card>
+  );
+}
+
+export function StartStep({ flow }: { flow: ImportFlow }) {
+  const { t } = useLocale();
+  const [kind, setKind] = useState<ImportKind>('transactions');
+  const last = useRead(undoableImport);
+  return (
+    <StepFrame
+      error={flow.error}
+      action={{ label: t('import.chooseFile'), onPress: () => flow.choose(kind) }}
+    >
+      {last && <LastImportCard {...last} />}
+      <Segments
+        label={t('import.kind')}
+        value={kind}
+        onChange={setKind}
+        options={[
+          { value: 'transactions', label: t('transfer.transactions') },
+          { value: 'customers', label: t('transfer.customers') },
+        ]}
+      />
+      <Text tone="inkSoft">
+        {t(kind === 'customers' ? 'import.customersHint' : 'import.transactionsHint')}
+      </Text>
+    </StepFrame>
+  );
+}

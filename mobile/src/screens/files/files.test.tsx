@@ -1,0 +1,49 @@
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { pickFile, shareFile } from '#/platform/files/files';
+import { choose, see, startApp, tap } from '#testing/app';
+
+jest.mock('#/platform/files/files');
+jest.mock('#/platform/nextTurn', () => ({ nextTurn: async () => undefined }));
+
+// Phones have no Buffer. Seeing Node's, the decoder would lean on Expo's TextDecoder, which knows only UTF-8.
+beforeAll(() => {
+  const nodeBuffer = Buffer;
+  jest.isolateModules(() => {
+    Object.assign(globalThis, { Buffer: undefined });
+    const decoder = require('@exodus/bytes/encoding-lite.js');
+    Object.assign(globalThis, { Buffer: nodeBuffer });
+    jest.doMock('@exodus/bytes/encoding-lite.js', () => decoder);
+  });
+});
+
+async function chooseFile(content, encoding) {
+  const bytes = new Uint8Array(Buffer.from(content, encoding));
+  pickFile.mockResolvedValue({ name: 'book.csv', size: bytes.length, bytes: async () => bytes });
+  await tap('Choose a file');
+}
+
+test('a Windows file is refused, a UTF-16 one is imported, and the export shares it intact', async () => {
+  await startApp();
+  await tap(/^More/);
+  await tap('Import');
+  await chooseFile('Date,Amount,Note\n2026-03-25,-5,Bäckerei', 'latin1');
+  await see(/encoding is not UTF-8/);
+
+  await chooseFile('\ufeffDate\tAmount\tWhat\n25/03/2026\t-4,50\tBäckerei চাল', 'utf16le');
+  await choose('Note', 'What');
+  await tap('Continue');
+  await see('$4.50');
+  await tap('Add to my book');
+  await see('Rows imported: 1');
+
+  await tap('Back');
+  await tap('Export CSV');
+  await see('1 row');
+  await act(async () =>
+    fireEvent.press(within(screen.getByLabelText('Transactions')).getByLabelText('Share file')),
+  );
+  await waitFor(() => expect(shareFile).toHaveBeenCalled());
+  const [{ name, content }] = shareFile.mock.calls[0];
+  expect(name).toMatch(/^Transactions-.*\.csv$/);
+  expect(Buffer.from(content).toString()).toContain('2026-03-25,Expense,-4.50,USD,,,Bäckerei চাল');
+});

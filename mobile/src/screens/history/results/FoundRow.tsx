@@ -1,0 +1,59 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TransactionRow } from '#/components/money/TransactionRow';
+import { EntryRow } from '#/components/shop/EntryRow';
+import type { RowOf } from '#/db/history/rows';
+import { Match } from '#/kit/text/Match';
+import type { BookName } from '#/lib/history/filter';
+import { excerpt, highlight } from '#/lib/history/highlight';
+import { space, themedStyles, tint } from '#/theme';
+
+interface Props {
+  row: RowOf[BookName];
+  categoryName: string;
+  /** The folded words of the search, with spaces between them. */
+  words?: string;
+  amountMatched: boolean;
+  /** Undefined unless rows are being selected. */
+  selected?: boolean;
+  onToggle: (id: string) => void;
+}
+
+/** A row of either book. Its props are plain values, so that a keystroke or a tick redraws only what changed. */
+export const FoundRow = memo(function FoundRow({
+  row,
+  categoryName,
+  words,
+  amountMatched,
+  selected,
+  onToggle,
+}: Props) {
+  const styles = useStyles();
+  const searched = words?.split(' ') ?? [];
+  const mark = (text: string) =>
+    highlight(text, searched).map((run, index) =>
+      run.matched ? <Match key={index} text={run.text} /> : run.text,
+    );
+  const toggle = () => onToggle(row.id);
+  const shared = {
+    amountMatched,
+    onLongPress: toggle,
+    highlight: words ? mark : undefined,
+    shorten: words ? (note: string) => excerpt(note, searched) : undefined,
+    selection: selected === undefined ? undefined : { selected, toggle },
+  };
+  return (
+    <View testID="record" style={[styles.row, selected && styles.selected]}>
+      {'type' in row ? (
+        <TransactionRow transaction={row} categoryName={categoryName} {...shared} />
+      ) : (
+        <EntryRow entry={row} currency={row.currency} customerName={row.customerName} {...shared} />
+      )}
+    </View>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  row: { paddingHorizontal: space.lg, borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.rule },
+  selected: { backgroundColor: tint(colors.actionFill) },
+}));

@@ -1,0 +1,83 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { HistoryItem } from '#/db/history/browse';
+import { List } from '#/kit/layout/List';
+import { CLEAR_OF_ADD_BUTTON } from '#/kit/layout/Screen';
+import { searchesAmount } from '#/lib/history/filter';
+import type { History, HistoryPages } from '#/screens/history/useHistory';
+import type { Selection } from '#/screens/history/useSelection';
+import { space } from '#/theme';
+import { DayHeader } from './DayHeader';
+import { FoundRow } from './FoundRow';
+import { NoRecords } from './NoRecords';
+
+interface Props {
+  history: History;
+  pages: HistoryPages;
+  header: ReactNode;
+  selection: Selection;
+}
+
+const DRAWN_AHEAD = 250;
+
+const kindOf = (item: HistoryItem) => ('totals' in item ? 'day' : 'type' in item ? 'transaction' : 'entry');
+
+/** The rows by day, each day's header staying in sight while its rows pass. */
+export function RecordList({ history, pages, header, selection }: Props) {
+  const { categories } = history;
+  const rows = categories && pages.rows;
+  const { filter } = pages.filter;
+  const words = useMemo(
+    () => filter.terms?.flatMap((term) => term.words.map(({ text }) => text)).join(' '),
+    [filter],
+  );
+  const headers = useMemo(() => rows?.flatMap((item, index) => ('totals' in item ? index : [])), [rows]);
+
+  // Another listing starts at its top. The same one, read again after an edit, keeps the place.
+  const list = useRef<FlashListRef<HistoryItem>>(null);
+  const listing = JSON.stringify(pages.filter);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [listing]);
+  // Rows beyond the screen would be drawn again for each letter typed, so they wait for a scroll.
+  const [scrolled, setScrolled] = useState<string>();
+
+  const renderRow = (item: HistoryItem) =>
+    'totals' in item ? (
+      <DayHeader heading={item} listing={pages.filter} />
+    ) : (
+      <FoundRow
+        row={item}
+        categoryName={('type' in item && categories?.nameOf(item.categoryId)) || ''}
+        words={words}
+        amountMatched={searchesAmount(filter, item.amount)}
+        selected={selection.active ? selection.rows.includes(item) : undefined}
+        onToggle={selection.toggle}
+      />
+    );
+
+  return (
+    <List
+      ref={list}
+      rows={rows}
+      keyOf={(item) => ('totals' in item ? item.date : item.id)}
+      getItemType={kindOf}
+      renderRow={renderRow}
+      stickyHeaderIndices={headers}
+      header={<View style={styles.header}>{header}</View>}
+      empty={<NoRecords history={history} />}
+      onEndReached={pages.loadMore}
+      onEndReachedThreshold={2}
+      onScroll={() => setScrolled(listing)}
+      drawDistance={scrolled === listing ? DRAWN_AHEAD : 0}
+      keyboardDismissMode="on-drag"
+      ItemSeparatorComponent={null}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+// A sticky header is drawn outside the list's padding, so each item brings its own.
+const styles = StyleSheet.create({
+  content: { paddingBottom: CLEAR_OF_ADD_BUTTON },
+  header: { paddingHorizontal: space.lg, gap: space.xs },
+});

@@ -1,0 +1,44 @@
+import { MAX_LENGTH, type Category, type TransactionType } from '@ledger/shared';
+import { saveCategory } from '#/db/money/categories';
+import { useForm } from '#/hooks/useForm';
+import { useLocale } from '#/i18n';
+import { categoryName } from '#/i18n/names/money';
+import { Button } from '#/kit/controls/Button';
+import { TextField } from '#/kit/forms/Field';
+import { Notice } from '#/kit/layout/Status';
+import { Sheet } from '#/kit/overlays/Sheet';
+import { accepted, readName } from '#/lib/refusal';
+import { writeBook } from '#/stores/book';
+
+interface Props {
+  kind: TransactionType;
+  /** The one to rename, with its name as shown. */
+  category?: Category;
+  onSaved?: (id: string) => void;
+  onClose: () => void;
+}
+
+/** Adds or renames a category. */
+export function CategorySheet({ kind, category, onSaved, onClose }: Props) {
+  const locale = useLocale();
+  const { t } = locale;
+  const form = useForm({ name: category?.name ?? '' });
+
+  const save = () =>
+    void form.run(async () => {
+      const name = accepted('name', readName(form.values.name, MAX_LENGTH.category));
+      const id = await writeBook(saveCategory, { id: category?.id, kind, name }, (other) =>
+        categoryName(locale, other),
+      );
+      onClose();
+      onSaved?.(id);
+    });
+
+  return (
+    <Sheet title={t(category ? 'category.rename' : 'category.add')} onClose={onClose}>
+      <TextField label={t('common.name')} {...form.field('name')} autoFocus onSubmitEditing={save} />
+      {form.error && <Notice kind="error" text={form.error} />}
+      <Button label={t('common.save')} onPress={save} />
+    </Sheet>
+  );
+}

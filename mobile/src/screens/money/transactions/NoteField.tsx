@@ -1,0 +1,53 @@
+import type { Transaction, TransactionType } from '@ledger/shared';
+import { useState } from 'react';
+import { suggestNotes } from '#/db/money/transactions';
+import { useCategories } from '#/hooks/money/useCategories';
+import type { FieldProps } from '#/hooks/useForm';
+import { useRead } from '#/hooks/useRead';
+import { useLocale } from '#/i18n';
+import { TextField } from '#/kit/forms/Field';
+import { Stack } from '#/kit/layout/Layout';
+import { Row } from '#/kit/layout/Row';
+import { Icon } from '#/kit/text/Icon';
+
+interface Props extends FieldProps<string> {
+  /** Whose earlier notes to suggest; null for none. */
+  type: TransactionType | null;
+  onSuggestion: (suggestion: Pick<Transaction, 'note' | 'categoryId'>) => void;
+}
+
+export function NoteField({ type, onSuggestion, value, onChange, error }: Props) {
+  const { t } = useLocale();
+  const categories = useCategories();
+  const [typing, setTyping] = useState(false);
+  const suggesting = type !== null && typing && value !== '';
+  const suggestions = useRead(suggestNotes, type ?? 'expense', suggesting ? value : '');
+
+  return (
+    <Stack gap="none">
+      <TextField
+        label={t('common.note')}
+        value={value}
+        error={error}
+        onChange={(text) => {
+          setTyping(true);
+          onChange(text);
+        }}
+      />
+      {suggesting &&
+        suggestions?.map((suggestion) => (
+          <Row
+            key={suggestion.note}
+            leading={<Icon name="history" tone="inkSoft" />}
+            title={suggestion.note}
+            caption={categories?.nameOf(suggestion.categoryId)}
+            label={t('transaction.useNote', { note: suggestion.note })}
+            onPress={() => {
+              setTyping(false);
+              onSuggestion(suggestion);
+            }}
+          />
+        ))}
+    </Stack>
+  );
+}

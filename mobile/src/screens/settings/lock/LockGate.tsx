@@ -1,0 +1,37 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { AppState, StyleSheet, View } from 'react-native';
+import { AboveEverything } from '#/platform/screenLock';
+import { followAppState, useLockStatus } from '#/stores/appLock';
+import { LockScreen } from './LockScreen';
+
+/** Keeps the app out of sight until the phone's owner has unlocked it. */
+export function LockGate({ children }: { children: ReactNode }) {
+  const status = useLockStatus();
+  const hidden = status !== 'open';
+  // Once entered, the app stays mounted behind the lock, so a half-filled form is still there.
+  const [entered, setEntered] = useState(!hidden);
+  if (!entered && !hidden) setEntered(true);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', followAppState);
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <>
+      <View aria-hidden={hidden} collapsable={false} style={[styles.app, hidden && styles.hidden]}>
+        {entered && children}
+      </View>
+      {hidden && (
+        <AboveEverything>
+          <LockScreen locked={status === 'locked'} />
+        </AboveEverything>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  app: { flex: 1 },
+  hidden: { opacity: 0, pointerEvents: 'none' },
+});

@@ -1,0 +1,106 @@
+import { useState } from 'react';
+import { CurrencyField } from '#/components/money/CurrencyField';
+import { addCustomers, changeCustomer, getCustomer, type CustomerAccount } from '#/db/shop/customers';
+import { useFrontNavigation, type Routes, type ScreenProps } from '#/hooks/routes';
+import { useForm } from '#/hooks/useForm';
+import { useRead } from '#/hooks/useRead';
+import { useLocale } from '#/i18n';
+import { LANGUAGES } from '#/i18n/languages';
+import { Button } from '#/kit/controls/Button';
+import { AmountField } from '#/kit/forms/AmountField';
+import { Field, TextField } from '#/kit/forms/Field';
+import { FormScreen } from '#/kit/forms/FormScreen';
+import { SelectField } from '#/kit/forms/SelectField';
+import { Notice } from '#/kit/layout/Status';
+import { Text } from '#/kit/text/Text';
+import { useToday } from '#/platform/today';
+import { writeBook } from '#/stores/book';
+import { useSettings } from '#/stores/settings';
+import { blankCustomer, customerValues, readCustomer } from './customerValues';
+import { DeleteCustomerButton } from './DeleteCustomerButton';
+import { IdentityFields } from './IdentityFields';
+import { OpeningFields } from './OpeningFields';
+
+export function CustomerFormScreen({ route: { params = {} } }: ScreenProps<'CustomerForm'>) {
+  const stored = useRead(getCustomer, params.id ?? '', useToday());
+  return stored === undefined ? null : <CustomerForm opened={stored} preset={params} />;
+}
+
+interface Props {
+  opened: CustomerAccount | null;
+  preset: NonNullable<Routes['CustomerForm']>;
+}
+
+function CustomerForm({ opened, preset: { name = '', phone = '' } }: Props) {
+  const locale = useLocale();
+  const { t, numberStyle } = locale;
+  const front = useFrontNavigation();
+  const { defaultCurrency } = useSettings();
+  // As it was when the form opened, so that the form keeps its shape while it closes after a save.
+  const [stored] = useState(opened);
+  const form = useForm(
+    stored ? customerValues(stored, locale) : { ...blankCustomer(defaultCurrency), name, phone },
+  );
+  const { values } = form;
+  const [added, setAdded] = useState<string>();
+
+  async function save() {
+    const details = readCustomer(values, numberStyle);
+    if (stored) return writeBook(changeCustomer, stored.id, details).then(form.close);
+    const [id = ''] = await writeBook(addCustomers, [details]);
+    form.close();
+    front.navigate('CustomerDetail', { id });
+  }
+
+  async function saveAndAddAnother() {
+    const details = readCustomer(values, numberStyle);
+    await writeBook(addCustomers, [details]);
+    form.reset(blankCustomer(values.currency));
+    setAdded(details.name);
+  }
+
+  return (
+    <FormScreen
+      title={t(stored ? 'ledger.editCustomer' : 'ledger.addCustomer')}
+      form={form}
+      onSave={save}
+      footer={
+        added && !values.name && <Notice kind="done" text={t('ledger.customerAdded', { name: added })} />
+      }
+    >
+      <IdentityFields key={added} id={stored?.id} form={form} />
+      {stored?.entryCount ? (
+        <Field label={t('common.currency')} hint={t('ledger.currencyFixed')}>
+          <Text>{locale.currencyName(values.currency)}</Text>
+        </Field>
+      ) : (
+        <CurrencyField {...form.field('currency')} />
+      )}
+      {!stored?.hasOpening && <OpeningFields form={form} />}
+      <AmountField
+        label={t('ledger.creditLimit')}
+        currency={values.currency}
+        {...form.field('creditLimit')}
+      />
+      <SelectField
+        label={t('ledger.language')}
+        options={[
+          { value: null, label: t('ledger.appLanguage') },
+          ...LANGUAGES.map((language) => ({ value: language.code as string, label: language.name })),
+        ]}
+        {...form.field('language')}
+      />
+      <TextField label={t('common.note')} multiline {...form.field('note')} />
+      {stored ? (
+        <DeleteCustomerButton customer={stored} form={form} />
+      ) : (
+        <Button
+          look="secondary"
+          icon="add"
+          label={t('transaction.saveAndAdd')}
+          onPress={() => void form.run(saveAndAddAnother)}
+        />
+      )}
+    </FormScreen>
+  );
+}

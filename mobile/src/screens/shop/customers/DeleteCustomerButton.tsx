@@ -1,0 +1,34 @@
+import { deleteCustomer, restoreCustomer, type CustomerAccount } from '#/db/shop/customers';
+import { offerUndo } from '#/hooks/actions';
+import type { Form } from '#/hooks/useForm';
+import { useLocale } from '#/i18n';
+import { balanceText } from '#/i18n/names/shop';
+import { DeleteButton } from '#/kit/forms/DeleteButton';
+import { Line } from '#/kit/layout/Layout';
+import { writeBook } from '#/stores/book';
+import type { CustomerValues } from './customerValues';
+
+export function DeleteCustomerButton({
+  customer,
+  form,
+}: {
+  customer: CustomerAccount;
+  form: Form<CustomerValues>;
+}) {
+  const locale = useLocale();
+  const { t } = locale;
+  const { id, name, balance, currency } = customer;
+  const outstanding = balance ? balanceText(locale, balance, currency) : locale.money(0, currency);
+  return (
+    <Line>
+      <DeleteButton
+        form={form}
+        question={t('common.deleteQuestion', { name })}
+        message={t('ledger.deleteOutstanding', { balance: outstanding })}
+        onDelete={async () =>
+          offerUndo(t('ledger.customerDeleted'), restoreCustomer, await writeBook(deleteCustomer, id))
+        }
+      />
+    </Line>
+  );
+}

@@ -1,0 +1,38 @@
+import { StyleSheet } from 'react-native';
+import { periodAccounts } from '#/db/shop/statements';
+import { useRead } from '#/hooks/useRead';
+import { useLocale, type MessageKey } from '#/i18n';
+import { balanceText } from '#/i18n/names/shop';
+import { Card } from '#/kit/layout/Card';
+import { Divider, Line } from '#/kit/layout/Layout';
+import { Text } from '#/kit/text/Text';
+import type { Period } from '#/lib/time/days';
+import { FigureLines } from '#/screens/shop/ledger/FigureLines';
+import { openingFigures, tradeFigures } from '#/screens/shop/ledger/figures';
+
+/** How the balance brought forward became the closing balance. */
+export function PeriodTotals({ customerId, period }: { customerId: string; period: Period }) {
+  const locale = useLocale();
+  const account = useRead(periodAccounts, period, { customerId })?.[0];
+  if (!account) return null;
+  const { currency, trade } = account;
+
+  const balanceLine = (label: MessageKey, balance: number) => (
+    <Line spread wrap accessible testID={label} style={styles.line}>
+      <Text variant="label" tone="inkSoft">
+        {locale.t(label)}
+      </Text>
+      <Text variant="button">{balanceText(locale, balance, currency)}</Text>
+    </Line>
+  );
+  return (
+    <Card>
+      {balanceLine('ledger.broughtForward', account.broughtForward)}
+      <FigureLines figures={[...openingFigures(trade), ...tradeFigures(trade)]} currency={currency} />
+      <Divider />
+      {balanceLine('ledger.closing', account.closing)}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ line: { rowGap: 0 } });

@@ -1,0 +1,145 @@
+import { MAX_AMOUNT, type LedgerEntry } from '@ledger/shared';
+import { useState } from 'react';
+import { CustomerField } from '#/components/shop/CustomerField';
+import { addCustomers, getCustomer, type CustomerAccount } from '#/db/shop/customers';
+import { addEntries, changeEntry } from '#/db/shop/entries';
+import { useFrontNavigation, type Routes, type ScreenProps } from '#/hooks/routes';
+import { useForm } from '#/hooks/useForm';
+import { useRead } from '#/hooks/useRead';
+import { useRecord } from '#/hooks/useRecord';
+import { useLocale } from '#/i18n';
+import { Button } from '#/kit/controls/Button';
+import { AmountCard } from '#/kit/forms/AmountField';
+import { FormScreen } from '#/kit/forms/FormScreen';
+import { showToast } from '#/kit/overlays/Toast';
+import { isTextLarge } from '#/kit/text/largeText';
+import { Refusal } from '#/lib/refusal';
+import { effectOf } from '#/lib/shop/dues';
+import { today } from '#/lib/time/clock';
+import { blankCustomer, readCustomer } from '#/screens/shop/customers/customerValues';
+import { writeBook } from '#/stores/book';
+import { useSettings } from '#/stores/settings';
+import { BalancePreview } from './BalancePreview';
+import { EarlierVersions } from './EarlierVersions';
+import { EntryDetails } from './EntryDetails';
+import { readEntries, typedEffect, type EntryValues } from './entryValues';
+import { KindSegments } from './KindSegments';
+import { StoredEntryActions } from './StoredEntryActions';
+
+export function EntryFormScreen({ route: { params = {} } }: ScreenProps<'EntryForm'>) {
+  const stored = useRecord('ledgerEntries', params.id);
+  return stored === undefined ? null : <EntryForm stored={stored} preset={params} />;
+}
+
+interface Props {
+  stored: LedgerEntry | null;
+  preset: NonNullable<Routes['EntryForm']>;
+}
+
+function EntryForm({ stored, preset }: Props) {
+  const { t, money, amountText, numberStyle } = useLocale();
+  const front = useFrontNavigation();
+  const { defaultCurrency } = useSettings();
+  const largeText = isTextLarge();
+  const form = useForm<EntryValues>({
+    customerId: stored?.customerId ?? preset.customerId ?? null,
+    kind: stored?.kind ?? preset.kind ?? 'credit',
+    mark: stored?.mark ?? null,
+    amount: stored ? amountText(stored.amount) : '',
+    paidNow: '',
+    date: stored?.date ?? preset.date ?? today(),
+    promisedDate: stored?.promisedDate ?? null,
+    description: stored?.description ?? '',
+  });
+  const { values } = form;
+
+  // Held from the save onwards, or the closing form would count the entry twice.
+  const [asSaved, setAsSaved] = useState<CustomerAccount>();
+  const latest = useRead(getCustomer, values.customerId ?? '', today());
+  const customer = asSaved ?? latest;
+  if (customer === undefined) return null;
+
+  const currency = customer?.currency ?? defaultCurrency;
+  const replaced = stored && stored.customerId === customer?.id ? effectOf(stored) : 0;
+  const effect = typedEffect(values, numberStyle, currency);
+  const owed = customer?.balance ?? 0;
+
+  /** Closes the form, and gives a way to open the receipt. */
+  async function store() {
+    if (customer?.id !== values.customerId) throw new Refusal('ledger.chooseCustomer', {}, 'customerId');
+    const drafts = readEntries(values, numberStyle, customer);
+    const entryIds = stored
+      ? await writeBook(changeEntry, stored.id, drafts[0]).then(() => [stored.id])
+      : await writeBook(addEntries, drafts);
+    setAsSaved(customer);
+    form.close();
+    return {
+      name: customer.name,
+      openReceipt: () => front.navigate('CustomerMessage', { customerId: customer.id, entryIds }),
+    };
+  }
+
+  async function save() {
+    const { name, openReceipt } = await store();
+    // A moved entry vanishes from the page beneath, so it too says where it went.
+    if (stored?.customerId !== values.customerId)
+      showToast(t('ledger.saved', { name }), {
+        action: { label: t('ledger.receipt'), onPress: openReceipt },
+      });
+  }
+
+  async function addCustomer(name: string) {
+    const details = readCustomer({ ...blankCustomer(defaultCurrency), name }, numberStyle);
+    const [customerId] = await writeBook(addCustomers, [details]);
+    form.set({ customerId });
+  }
+
+  const offersAll = values.kind === 'payment' && !stored && !values.amount && owed > 0 && owed <= MAX_AMOUNT;
+  const preview = customer && (
+    <BalancePreview customer={customer} change={effect === null ? null : effect - replaced}>
+      {offersAll && (
+        <Button
+          grow
+          look="secondary"
+          label={t('ledger.fullAmount', { amount: money(owed, currency) })}
+          onPress={() => form.set({ amount: amountText(owed) })}
+        />
+      )}
+    </BalancePreview>
+  );
+  return (
+    <FormScreen
+      title={stored ? t('ledger.editEntry') : (customer?.name ?? t('ledger.newEntry'))}
+      form={form}
+      onSave={save}
+      footer={!largeText && preview}
+    >
+      {stored && <EarlierVersions entry={stored} currency={currency} />}
+      {!preset.customerId && (
+        <CustomerField
+          {...form.field('customerId')}
+          currency={stored ? currency : undefined}
+          autoOpen={!stored}
+          onAdd={stored ? undefined : (name) => void form.run(() => addCustomer(name))}
+        />
+      )}
+      <KindSegments opening={values.mark === 'opening'} {...form.field('kind')} />
+      <AmountCard
+        {...form.field('amount')}
+        currency={currency}
+        autoFocus={!!preset.customerId}
+        onSubmit={() => void form.run(save)}
+      />
+      {largeText && preview}
+      <EntryDetails form={form} currency={currency} isNew={!stored} />
+      {stored && (
+        <StoredEntryActions
+          entry={stored}
+          currency={currency}
+          form={form}
+          onReceipt={async () => (await store()).openReceipt()}
+        />
+      )}
+    </FormScreen>
+  );
+}

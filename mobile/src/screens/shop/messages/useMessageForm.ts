@@ -1,0 +1,19 @@
+import { useForm, type Form } from '#/hooks/useForm';
+import { currentLocale } from '#/i18n';
+import { confirm } from '#/kit/overlays/Dialog';
+
+/** `text` is null until the user edits it. Until then the message follows the book, so its figures stay true. */
+export type MessageForm = Form<{ text: string | null }>;
+
+export const UNEDITED = { text: null };
+
+export const useMessageForm = (): MessageForm => useForm<MessageForm['values']>(UNEDITED);
+
+/** Asks before edited text is dropped, and drops it when the user agrees. */
+export async function mayDiscard(form: MessageForm): Promise<boolean> {
+  const { t } = currentLocale();
+  const question = { title: t('form.discardTitle'), yes: t('form.discard'), no: t('form.keepEditing') };
+  if (form.values.text !== null && !(await confirm({ ...question, destructive: true }))) return false;
+  form.set(UNEDITED);
+  return true;
+}

@@ -1,0 +1,111 @@
+import type { Db, Page } from '#/db/book';
+import { findRows, type RowOf } from '#/db/history/rows';
+import { totalsOf } from '#/db/history/totals';
+import { listCategories } from '#/db/money/categories';
+import type { DateCursor } from '#/db/paging';
+import { listProjects } from '#/db/projects/projects';
+import { listCustomers } from '#/db/shop/customers';
+import type { Locale } from '#/i18n';
+import { categoryName } from '#/i18n/names/money';
+import { entryName } from '#/i18n/names/shop';
+import { csvBytes, csvLines, type Cell } from '#/lib/files/csv/write';
+import { EXPORTED_FIELDS, FIELD_NAMES, TYPE_NAMES, type ImportKind } from '#/lib/files/import/fields';
+import type { BookName, HistoryFilter } from '#/lib/history/filter';
+import type { Progress } from '#/lib/progress';
+
+export type ExportKind = BookName | 'customers';
+
+interface Job {
+  locale: Locale;
+  filter: HistoryFilter;
+  progress: Progress;
+}
+
+const ROWS_PER_PAGE = 2000;
+
+const headerOf = ({ t }: Locale, kind: ImportKind) =>
+  EXPORTED_FIELDS[kind].map((field) => t(FIELD_NAMES[field]));
+
+export async function countExported(db: Db, kind: ExportKind, filter: HistoryFilter): Promise<number> {
+  if (kind === 'customers') return (await listCustomers(db)).length;
+  return (await totalsOf(db, kind, filter)).reduce((sum, { count }) => sum + count, 0);
+}
+
+async function bookLines<Name extends BookName>(
+  db: Db,
+  book: Name,
+  { locale, filter, progress }: Job,
+  header: string[],
+  cellsOf: (row: RowOf[Name]) => Cell[],
+): Promise<string[]> {
+  const { decimal } = locale.numberStyle;
+  const count = await countExported(db, book, filter);
+  const lines = [csvLines([header], decimal)];
+  let after: DateCursor | null = null;
+  do {
+    await progress(((lines.length - 1) * ROWS_PER_PAGE) / (count || 1));
+    const paging = { after, size: ROWS_PER_PAGE, oldestFirst: true };
+    const page: Page<RowOf[Name], DateCursor> = await findRows(db, book, filter, paging);
+    lines.push(csvLines(page.rows.map(cellsOf), decimal));
+    after = page.next;
+  } while (after);
+  return lines;
+}
+
+async function transactionLines(db: Db, job: Job): Promise<string[]> {
+  const { locale } = job;
+  const names = new Map<string | null, string>([
+    ...(await listCategories(db)).map((category) => [category.id, categoryName(locale, category)] as const),
+    ...(await listProjects(db)).map(({ id, name }) => [id, name] as const),
+  ]);
+  return bookLines(db, 'personal', job, headerOf(locale, 'transactions'), (row) => [
+    row.date,
+    locale.t(TYPE_NAMES[row.opening ? 'opening' : row.type]),
+    row.type === 'income' ? row.amount : -row.amount,
+    row.currency,
+    names.get(row.categoryId) ?? '',
+    names.get(row.projectId) ?? '',
+    row.note,
+  ]);
+}
+
+function entryLines(db: Db, job: Job): Promise<string[]> {
+  const { t } = job.locale;
+  const header = [
+    t('common.date'),
+    t('ledger.customer'),
+    t('common.type'),
+    t('common.amount'),
+    t('common.currency'),
+    t('export.promised'),
+    t('common.note'),
+  ];
+  return bookLines(db, 'business', job, header, (row) => [
+    row.date,
+    row.customerName,
+    entryName(job.locale, row),
+    row.kind === 'credit' ? row.amount : -row.amount,
+    row.currency,
+    row.promisedDate ?? '',
+    row.description,
+  ]);
+}
+
+async function customerLines(db: Db, { locale }: Job): Promise<string[]> {
+  const rows = (await listCustomers(db)).map(({ name, phone, balance, currency, note }) => [
+    name,
+    // A spreadsheet would take bare digits for a number, and drop the leading zero.
+    phone?.replace(/^(?=\d+$)/, "'") ?? '',
+    balance,
+    currency,
+    note ?? '',
+  ]);
+  return [csvLines([headerOf(locale, 'customers'), ...rows], locale.numberStyle.decimal)];
+}
+
+const LINES = { personal: transactionLines, business: entryLines, customers: customerLines };
+
+/** Run as one job of the book, so that a save made meanwhile is wholly in the file or not at all. */
+export async function exportCsv(db: Db, kind: ExportKind, job: Job): Promise<Uint8Array> {
+  return csvBytes(await LINES[kind](db, job));
+}

@@ -1,0 +1,64 @@
+import type { Category, Project } from '@ledger/shared';
+import type { Db } from '#/db/book';
+import { categoryKey, listCategories } from '#/db/money/categories';
+import { listProjects } from '#/db/projects/projects';
+import { newRecord } from '#/db/records';
+import type { Locale } from '#/i18n';
+import { categoryName } from '#/i18n/names/money';
+import type { ImportedTransaction } from '#/lib/files/import/transactions';
+import { Refusal } from '#/lib/refusal';
+import type { ImportFile } from './file';
+
+/** More than this means that the wrong column was chosen. */
+const MOST_NEW = 500;
+
+/** Gives the category and project names of a file their ids, and gathers the records that the book lacks. */
+export async function nameResolver(db: Db, { table, vocabulary }: ImportFile, locale: Locale) {
+  const added = { categories: [] as Category[], projects: [] as Project[] };
+  const stored = await listCategories(db);
+  const presets = new Map(
+    vocabulary.presetsFor(table.header).map((it) => [categoryKey(it.kind, it.name), it.preset]),
+  );
+  const categoryIds = new Map<string, string | null>([
+    ...(['income', 'expense'] as const).flatMap((kind) =>
+      ['', locale.t('category.none')].map((none) => [categoryKey(kind, none), null] as const),
+    ),
+    ...stored.map((it) => [categoryKey(it.kind, categoryName(locale, it)), it.id] as const),
+  ]);
+  const projectKey = (name: string) => name.normalize('NFC').toLowerCase();
+  const projectIds = new Map(
+    (await listProjects(db)).reverse().map(({ id, name }) => [projectKey(name), id]),
+  );
+
+  function add<Record extends { id: string }>(records: Record[], record: Record): string {
+    if (records.push(record) > MOST_NEW) throw new Refusal('import.tooManyNames', { most: MOST_NEW });
+    return record.id;
+  }
+
+  function categoryIdOf({ type: kind, category: name }: ImportedTransaction): string | null {
+    const key = categoryKey(kind, name);
+    if (!categoryIds.has(key)) {
+      const preset = presets.get(key) ?? null;
+      const shown = categoryKey(kind, categoryName(locale, { name, preset }));
+      const id =
+        categoryIds.get(shown) ??
+        add(added.categories, newRecord('categories', { kind, name: preset ?? name, preset }));
+      categoryIds.set(key, id).set(shown, id);
+    }
+    return categoryIds.get(key) ?? null;
+  }
+
+  function projectIdOf({ project: name, currency }: ImportedTransaction): string | null {
+    if (!name) return null;
+    const id =
+      projectIds.get(projectKey(name)) ??
+      add(added.projects, newRecord('projects', { name, currency, client: null, status: 'active' }));
+    projectIds.set(projectKey(name), id);
+    return id;
+  }
+
+  return {
+    added,
+    idsOf: (row: ImportedTransaction) => ({ categoryId: categoryIdOf(row), projectId: projectIdOf(row) }),
+  };
+}
