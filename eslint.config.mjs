@@ -3,19 +3,28 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
+import layout from './scripts/layoutRule.mjs';
 
 const TESTS = ['**/*.test.{ts,tsx}'];
 
-/** Top first. A folder imports from its own row and the rows below it. */
+/** Top first. A layer imports from the layers below it. */
 const LAYERS = [
-  ['navigation'],
-  ['screens'],
-  ['components', 'hooks'],
-  ['services', 'stores'],
-  ['theme', 'i18n'],
-  ['db', 'api', 'platform'],
-  ['lib'],
+  'navigation',
+  'screens',
+  'components',
+  'hooks',
+  'kit',
+  'services',
+  'stores',
+  'theme',
+  'i18n',
+  'api',
+  'platform',
+  'db',
+  'lib',
 ];
+/** The kit draws what it is given. */
+const DATA_LAYERS = ['services', 'stores', 'db', 'api'];
 /** Message keys and route parameters are types that every layer may name. */
 const TYPES_FOR_ALL = ['i18n', 'navigation'];
 
@@ -30,20 +39,26 @@ const REACT_AND_EXPO = {
 };
 const SQL = { regex: '^drizzle-orm', message: 'SQL belongs in db/.' };
 
-function importRules(folder, above) {
-  const upward = above.map((name) => ({
-    regex: `^(\\.\\./)+${name}(/|$)`,
+const CLIMBING = {
+  regex: '^\\.\\./(?!.*\\.(png|ttf)$)',
+  message: 'Name another folder from the top, as #/db/book.',
+};
+
+function importRules(layer, place) {
+  const closed = [...LAYERS.slice(0, place), ...(layer === 'kit' ? DATA_LAYERS : [])].map((name) => ({
+    regex: `^#/${name}(/|$)`,
     allowTypeImports: TYPES_FOR_ALL.includes(name),
-    message: `Imports run one way: ${folder}/ lies below ${name}/.`,
+    message: `Imports run one way: ${layer}/ may not use ${name}/.`,
   }));
   const patterns = [
     WHOLE_LIBRARIES,
-    ...upward,
-    ...(['db', 'lib'].includes(folder) ? [REACT_AND_EXPO] : []),
-    ...(folder === 'db' ? [] : [SQL]),
+    CLIMBING,
+    ...closed,
+    ...(['db', 'lib'].includes(layer) ? [REACT_AND_EXPO] : []),
+    ...(layer === 'db' ? [] : [SQL]),
   ];
   return {
-    files: [`mobile/src/${folder}/**`],
+    files: [`mobile/src/${layer}/**`],
     ignores: TESTS,
     rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] },
   };
@@ -119,5 +134,10 @@ export default defineConfig(
       '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|ttf|json)$'] }],
     },
   },
-  LAYERS.flatMap((folders, row) => folders.map((folder) => importRules(folder, LAYERS.slice(0, row).flat()))),
+  LAYERS.map(importRules),
+  {
+    files: ['{mobile/src,e2e,bench}/**/*.{ts,tsx}'],
+    plugins: { layout },
+    rules: { 'layout/folders': 'error' },
+  },
 );

@@ -62,7 +62,7 @@ test('columns with unknown names are chosen by hand, and a file in another encod
 
 test('customers are imported with what they owe', async ({ app }) => {
   await app.start();
-  await app.go('more', 'import.title', 'transfer.customers');
+  await app.go('more', 'import.title', 'files.customers');
   await chooseCsv(app, 'Name,Phone,Due\nরহিম,01700000000,400');
   await app.tap('import.continue');
   await app.tap('import.confirm');
@@ -77,7 +77,7 @@ test('the export is a file in which a formula is text', async ({ app }) => {
   await app.go('more', 'export.title');
   const download = app.page.waitForEvent('download');
   await app
-    .control('group', 'transfer.transactions')
+    .control('group', 'files.transactions')
     .getByRole('button', { name: app.t('backup.saveFile') })
     .click();
   expect(await readFile(await (await download).path(), 'utf8')).toContain(

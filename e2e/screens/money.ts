@@ -8,9 +8,6 @@ async function editTransaction(app: App): Promise<void> {
 }
 
 export const screens: Screen[] = [
-  { name: 'onboarding', book: 'none', open: (app) => app.button('onboarding.continue').waitFor() },
-  { name: 'home', open: (app) => app.row(SAMPLE.note).waitFor() },
-  { name: 'home-empty', book: 'empty', open: (app) => app.message('home.empty').waitFor() },
   {
     name: 'transaction-add',
     async open(app) {
@@ -42,13 +39,6 @@ export const screens: Screen[] = [
     },
   },
   {
-    name: 'more',
-    async open(app) {
-      await app.go('more');
-      await app.heading('tab.more').waitFor();
-    },
-  },
-  {
     name: 'categories',
     async open(app) {
       await app.go('more', 'category.title');
@@ -60,21 +50,6 @@ export const screens: Screen[] = [
     async open(app) {
       await app.go('more', 'category.title', 'category.add');
       await app.field('common.name').waitFor();
-    },
-  },
-  {
-    name: 'settings',
-    async open(app) {
-      await app.go('more', 'settings.title');
-      await app.heading('settings.title').waitFor();
-    },
-  },
-  {
-    name: 'settings-business',
-    async open(app) {
-      await app.go('more', 'settings.title');
-      await app.row(app.t('settings.business')).click();
-      await app.field('settings.businessName').waitFor();
     },
   },
 ];

@@ -1,7 +1,7 @@
 import { union } from 'drizzle-orm/sqlite-core';
 import type { Db } from './book';
 import { currenciesInUse } from './money/totals';
-import { budgets } from './schema/plans';
+import { budgets } from './schema/budgets';
 import { products } from './schema/stock';
 
 /** Those in use, and those that only a product or a budget names. It reads every product, so forms do without. */

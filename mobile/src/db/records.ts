@@ -19,7 +19,8 @@ import { now } from '#/lib/time/clock';
 import type { Db } from './book';
 import { isAmong } from './schema/columns';
 import { categories, transactions } from './schema/money';
-import { budgets, projects } from './schema/plans';
+import { budgets } from './schema/budgets';
+import { projects } from './schema/projects';
 import { customers, ledgerEdits, ledgerEntries } from './schema/shop';
 import { products, stockMoves } from './schema/stock';
 

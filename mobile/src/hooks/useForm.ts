@@ -1,33 +1,10 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useLocale } from '#/i18n';
+import type { Form } from '#/kit/forms/form';
 import { confirm } from '#/kit/overlays/Dialog';
 import type { Refusal } from '#/lib/refusal';
 import { explainFailure } from '#/services/failures';
-
-/** What binds a field to its value. */
-export interface FieldProps<Value> {
-  value: Value;
-  onChange: (value: Value) => void;
-  error?: string;
-}
-
-export interface Form<Values> {
-  values: Values;
-  set: (changes: Partial<Values>) => void;
-  field: <Name extends keyof Values & string>(name: Name) => FieldProps<Values[Name]>;
-  /** A failure that belongs to no field. */
-  error: string | undefined;
-  /**
-   * Runs a save or a delete. A second tap while it runs, or after `close`, does nothing. Whatever it throws
-   * is shown, beneath its field if it names one, and the typed text stays.
-   */
-  run: (action: () => Promise<unknown>) => Promise<void>;
-  /** Starts again from these values, with nothing to lose. */
-  reset: (values: Values) => void;
-  /** Leaves without asking. */
-  close: () => void;
-}
 
 /** The state of a form screen, whose values are strings, numbers, booleans or null. Leaving it changed asks. */
 export function useForm<Values extends object>(initial: Values): Form<Values> {

@@ -6,13 +6,15 @@ import { backup } from './areas/backup';
 import { budgets } from './areas/budgets';
 import { files } from './areas/files';
 import { history } from './areas/history';
+import { home } from './areas/home';
 import { money } from './areas/money';
 import { projects } from './areas/projects';
 import { reports } from './areas/reports';
+import { settings } from './areas/settings';
 import { shop } from './areas/shop';
 import { stock } from './areas/stock';
 
-const AREAS = [money, history, shop, stock, projects, budgets, reports, backup, files];
+const AREAS = [home, money, history, shop, stock, projects, budgets, reports, backup, files, settings];
 
 export const Stack = createNativeStackNavigator();
 

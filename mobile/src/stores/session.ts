@@ -1,14 +1,23 @@
 import type { Session } from '@ledger/shared';
 import { create } from 'zustand';
 import { backend } from '#/api';
-import { BackendFailure } from '#/api/backend';
+import { BackendFailure, type Backend } from '#/api/backend';
+import type { Book } from '#/db/book';
 import { noteSignIn, readBackupState } from '#/db/backup/state';
 import { clearToken, readToken, saveToken } from '#/platform/account/token';
 import { setCrashUser } from '#/platform/crashes';
-import type { Cloud, OpenBook } from '#/services/backup/backup';
 import { readBook, writeBook } from './book';
 
 export const sessionStore = create<{ session: Session | null }>(() => ({ session: null }));
+
+export type OpenBook = Pick<Book, 'read' | 'write'>;
+
+/** A book, and the signed-in account that it is backed up to. */
+export interface Cloud {
+  book: OpenBook;
+  backend: Backend;
+  token: string;
+}
 
 export const appBook: OpenBook = { read: readBook, write: writeBook };
 export const cloudOf = ({ token }: Session): Cloud => ({ book: appBook, backend, token });

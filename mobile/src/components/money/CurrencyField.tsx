@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { currenciesInUse } from '#/db/money/totals';
-import type { FieldProps } from '#/hooks/useForm';
+import type { FieldProps } from '#/kit/forms/form';
 import { useRead } from '#/hooks/useRead';
 import { useLocale, type Locale } from '#/i18n';
 import { SelectField } from '#/kit/forms/SelectField';

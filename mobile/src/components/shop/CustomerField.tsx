@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { pageCustomers } from '#/db/shop/customerList';
-import type { FieldProps } from '#/hooks/useForm';
+import type { FieldProps } from '#/kit/forms/form';
 import { usePages } from '#/hooks/useRead';
 import { useRecord } from '#/hooks/useRecord';
 import { useLocale } from '#/i18n';

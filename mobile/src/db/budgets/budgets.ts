@@ -1,7 +1,7 @@
 import type { Budget } from '@ledger/shared';
 import { eq } from 'drizzle-orm';
 import type { Db } from '#/db/book';
-import { budgets } from '#/db/schema/plans';
+import { budgets } from '#/db/schema/budgets';
 import { monthOf, monthPeriod, type Day, type Month, type Period } from '#/lib/time/days';
 
 /** A budget with the days that it covers, and the expenses of its currency and category in them. */

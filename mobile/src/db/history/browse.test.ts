@@ -16,7 +16,7 @@ const period = monthPeriod('2026-03');
 
 test('an empty month offers the nearest day with a record', async () => {
   const book = await startedBook();
-  const nearest = async (filter) => (await book.read(waysOut, { book: 'personal', filter })).nearest;
+  const nearest = async (filter) => (await book.read(waysOut, { scope: 'personal', filter })).nearest;
   expect(await nearest({ period })).toBeNull();
   await add(book, { date: '2025-12-01' });
   expect(await nearest({ period })).toBe('2025-12-01');
@@ -28,7 +28,7 @@ test('an empty month offers the nearest day with a record', async () => {
 test('an empty result names the one filter that hides the rows', async () => {
   const book = await startedBook();
   await add(book, { note: 'shop rent' });
-  const drop = async (filter) => (await book.read(waysOut, { book: 'personal', filter })).drop;
+  const drop = async (filter) => (await book.read(waysOut, { scope: 'personal', filter })).drop;
   const terms = (...words) => words.map((text) => ({ words: [{ text }] }));
   expect(await drop({ side: 'minus', currency: 'EUR', terms: terms('rent') })).toBe('currency');
   expect(await drop({ side: 'minus', terms: terms('house', 'rent') })).toBe(0);
@@ -97,7 +97,7 @@ test.each(['personal', 'business'])(
       finding({ text: '1', amount: { min: 100, max: 199 } }),
       { period, side: 'plus', currency: 'USD', ...finding({ text: 'en' }) },
     ]) {
-      const plan = await plansOf(listByDay, { book, filter }, { date: '2026-03-10', seq: 9 });
+      const plan = await plansOf(listByDay, { scope: book, filter }, { date: '2026-03-10', seq: 9 });
       expect(plan).toMatch(/SEARCH row USING (COVERING )?INDEX \w+_by_date(_folded)? \(.*date<\?/);
       expect(plan).not.toContain('TEMP B-TREE');
     }

@@ -1,6 +1,6 @@
 import type { Db, Page } from '#/db/book';
 import type { DateCursor } from '#/db/paging';
-import { picksRows, type BookName, type HistoryFilter } from '#/lib/history/filter';
+import { picksRows, type Scope, type HistoryFilter } from '#/lib/history/filter';
 import { changeOf, type Totals } from '#/lib/history/totals';
 import { ALL_TIME, monthOf, shiftDay, type Day, type Period } from '#/lib/time/days';
 import { candidatesOf } from './candidates';
@@ -14,11 +14,11 @@ export interface DayHeading {
   /** Null when the rows should not wait for them. */
   totals: Totals[] | null;
 }
-export type HistoryItem = DayHeading | RowOf[BookName];
+export type HistoryItem = DayHeading | RowOf[Scope];
 
 /** The rows of one book that pass a filter. */
 export interface Listing {
-  book: BookName;
+  scope: Scope;
   filter: HistoryFilter;
 }
 
@@ -29,9 +29,9 @@ const PAGE_SIZE = 30;
 export const BUSY_DAY = 2000;
 
 /** Of a page's days, those whose totals are quick to read. The totals kept by day say which. */
-async function quickDays(db: Db, { book, filter }: Listing, days: Day[]): Promise<Day[]> {
+async function quickDays(db: Db, { scope, filter }: Listing, days: Day[]): Promise<Day[]> {
   if (!picksRows(filter)) return days;
-  const kept = await totalsBy(db, book, { days }, 'day');
+  const kept = await totalsBy(db, scope, { days }, 'day');
   const recordsOn = (day: Day) => kept.reduce((sum, { key, count }) => sum + (key === day ? count : 0), 0);
   return days.filter((day) => recordsOn(day) <= BUSY_DAY);
 }
@@ -39,15 +39,15 @@ async function quickDays(db: Db, { book, filter }: Listing, days: Day[]): Promis
 /** A page of rows, with a heading before each day's first. */
 export async function listByDay(
   db: Db,
-  { book, filter }: Listing,
+  { scope, filter }: Listing,
   after: DateCursor | null,
 ): Promise<Page<HistoryItem, DateCursor>> {
-  const narrowed = { ...filter, candidates: await candidatesOf(db, SOURCES[book], filter) };
-  const { rows, next } = await findRows(db, book, narrowed, { after, size: PAGE_SIZE });
+  const narrowed = { ...filter, candidates: await candidatesOf(db, SOURCES[scope], filter) };
+  const { rows, next } = await findRows(db, scope, narrowed, { after, size: PAGE_SIZE });
   const headed = [...new Set(rows.map(({ date }) => date))].filter((date) => date !== after?.date);
-  const days = narrowed.candidates ? headed : await quickDays(db, { book, filter }, headed);
+  const days = narrowed.candidates ? headed : await quickDays(db, { scope, filter }, headed);
   const totals =
-    days.length > 0 ? await totalsBy(db, book, { ...narrowed, period: undefined, days }, 'day') : [];
+    days.length > 0 ? await totalsBy(db, scope, { ...narrowed, period: undefined, days }, 'day') : [];
 
   const items = rows.flatMap((row, index): HistoryItem[] => {
     const { date } = row;
@@ -64,14 +64,14 @@ export interface PeriodBalance {
 }
 
 /** The balance before and after a period, in each currency that had records by its end. */
-export async function periodBalances(db: Db, book: BookName, period: Period): Promise<PeriodBalance[]> {
+export async function periodBalances(db: Db, scope: Scope, period: Period): Promise<PeriodBalance[]> {
   // Whole months and then a few days, so that the cost does not grow with the days in the book.
   const firstOfMonth = `${monthOf(period.from)}-01`;
   const before = [
-    ...(await totalsOf(db, book, { period: { from: ALL_TIME.from, to: shiftDay(firstOfMonth, -1) } })),
-    ...(await totalsOf(db, book, { period: { from: firstOfMonth, to: shiftDay(period.from, -1) } })),
+    ...(await totalsOf(db, scope, { period: { from: ALL_TIME.from, to: shiftDay(firstOfMonth, -1) } })),
+    ...(await totalsOf(db, scope, { period: { from: firstOfMonth, to: shiftDay(period.from, -1) } })),
   ];
-  const byEnd = [...before, ...(await totalsOf(db, book, { period }))];
+  const byEnd = [...before, ...(await totalsOf(db, scope, { period }))];
   const balance = (totals: Totals[], currency: string) =>
     totals.reduce((sum, part) => sum + (part.currency === currency ? changeOf(part) : 0), 0);
 

@@ -14,12 +14,12 @@ export interface Summary {
 }
 
 /** One for each currency that has rows, or a balance carried through the period. */
-export async function summarize(db: Db, { book, filter }: Listing): Promise<Summary[]> {
-  const totals = await totalsOf(db, book, filter);
+export async function summarize(db: Db, { scope, filter }: Listing): Promise<Summary[]> {
+  const totals = await totalsOf(db, scope, filter);
   if (!filter.period || picksRows(filter))
     return totals.map((figures) => ({ currency: figures.currency, totals: figures }));
 
-  return (await periodBalances(db, book, filter.period)).flatMap((balance) => {
+  return (await periodBalances(db, scope, filter.period)).flatMap((balance) => {
     const { currency } = balance;
     const figures = totals.find((other) => other.currency === currency);
     const carried = balance.closing !== 0 && currency === (filter.currency ?? currency);
@@ -27,14 +27,14 @@ export async function summarize(db: Db, { book, filter }: Listing): Promise<Summ
   });
 }
 
-export const totalsByDay = (db: Db, { book, filter }: Listing): Promise<KeyedTotals[]> =>
-  totalsBy(db, book, filter, 'day');
+export const totalsByDay = (db: Db, { scope, filter }: Listing): Promise<KeyedTotals[]> =>
+  totalsBy(db, scope, filter, 'day');
 
-export const totalsByMonth = (db: Db, { book, filter }: Listing): Promise<KeyedTotals[]> =>
-  totalsBy(db, book, filter, 'month');
+export const totalsByMonth = (db: Db, { scope, filter }: Listing): Promise<KeyedTotals[]> =>
+  totalsBy(db, scope, filter, 'month');
 
 /** By category or customer. A month is compared with the month before. */
-export async function breakDown(db: Db, { book, filter }: Listing): Promise<Breakdown[]> {
+export async function breakDown(db: Db, { scope, filter }: Listing): Promise<Breakdown[]> {
   const { period } = filter;
   const isMonth = period && samePeriod(period, periodAround(period.from, 'month'));
   const monthBefore = isMonth && {
@@ -42,8 +42,8 @@ export async function breakDown(db: Db, { book, filter }: Listing): Promise<Brea
     period: periodAround(stepFrom(period.from, 'month', -1), 'month'),
   };
   return breakdowns(
-    await totalsBy(db, book, filter, 'group'),
-    monthBefore ? await totalsBy(db, book, monthBefore, 'group') : [],
-    book === 'personal' ? ['minus', 'plus'] : ['plus', 'minus'],
+    await totalsBy(db, scope, filter, 'group'),
+    monthBefore ? await totalsBy(db, scope, monthBefore, 'group') : [],
+    scope === 'personal' ? ['minus', 'plus'] : ['plus', 'minus'],
   );
 }

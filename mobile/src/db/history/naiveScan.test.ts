@@ -206,7 +206,7 @@ test('any filter gives the rows, order, count and totals of a naive scan, across
           const forwards = await everyPage((after) =>
             book.read(findRows, name, filter, { after, size, oldestFirst: true }),
           );
-          const listed = await everyPage((after) => book.read(listByDay, { book: name, filter }, after));
+          const listed = await everyPage((after) => book.read(listByDay, { scope: name, filter }, after));
           expect(ids(forwards)).toEqual(ids(oldest));
           expect(ids(listed)).toEqual(ids(oldest).reverse());
           expect(listed.reverse().flatMap(({ totals }) => totals ?? [])).toEqual(sums(oldest, 'day'));

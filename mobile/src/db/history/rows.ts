@@ -2,7 +2,7 @@ import type { Db, Page } from '#/db/book';
 import { clause, raw } from '#/db/clause';
 import { jsonRows } from '#/db/jsonRows';
 import { pageByDate, type DateCursor } from '#/db/paging';
-import type { BookName } from '#/lib/history/filter';
+import type { Scope } from '#/lib/history/filter';
 import { rowsPassing, type Narrowed } from './select';
 import { SOURCES, type RowOf } from './sources';
 
@@ -17,13 +17,13 @@ interface Paging {
 const PAGE_SIZE = 50;
 
 /** One page of the rows that pass the filter, newest first unless told otherwise. */
-export async function findRows<Name extends BookName>(
+export async function findRows<Name extends Scope>(
   db: Db,
-  book: Name,
+  scope: Name,
   filter: Narrowed,
   { after, size = PAGE_SIZE, oldestFirst = false }: Paging = {},
 ): Promise<Page<RowOf[Name], DateCursor>> {
-  const source = SOURCES[book];
+  const source = SOURCES[scope];
   const { period } = filter;
   // The cursor takes the place of one end of the period, so that the index is entered at the cursor.
   const from = await rowsPassing(db, source, filter, [

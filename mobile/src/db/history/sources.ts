@@ -5,7 +5,7 @@ import type { ListedTransaction } from '#/db/money/transactions';
 import {
   OPENING,
   UNCATEGORIZED,
-  type BookName,
+  type Scope,
   type HistoryFilter,
   type SearchWord,
   type Side,
@@ -121,4 +121,4 @@ const business: Source<FoundEntry> = {
   kept: { day: 'ledger_day_totals', month: 'ledger_month_totals' },
 };
 
-export const SOURCES: { [Name in BookName]: Source<RowOf[Name]> } = { personal, business };
+export const SOURCES: { [Name in Scope]: Source<RowOf[Name]> } = { personal, business };

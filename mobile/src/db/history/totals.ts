@@ -1,6 +1,6 @@
 import type { Db } from '#/db/book';
 import { allOf, among, clause, raw, type Clause } from '#/db/clause';
-import { picksRows, type BookName, type HistoryFilter } from '#/lib/history/filter';
+import { picksRows, type Scope, type HistoryFilter } from '#/lib/history/filter';
 import { isWholeMonths } from '#/lib/history/periods';
 import type { KeyedTotals, Totals } from '#/lib/history/totals';
 import { ALL_TIME, monthOf, type Day } from '#/lib/time/days';
@@ -52,11 +52,11 @@ function fromKeptTotals(source: Source<unknown>, filter: Selection, by: Grouping
 /** The totals of every row that passes the filter, in order of key and then of currency. */
 export async function totalsBy(
   db: Db,
-  book: BookName,
+  scope: Scope,
   filter: Selection,
   by: Grouping,
 ): Promise<KeyedTotals[]> {
-  const source = SOURCES[book];
+  const source = SOURCES[scope];
   const select = fromKeptTotals(source, filter, by) ?? (await fromRecords(db, source, filter, by));
   const { text, params } = clause`${select} GROUP BY 1, 2 ORDER BY 1, 2`;
   const rows = (await db.plain(text, params)) as [string, string, number, number, number, number, number][];
@@ -72,5 +72,5 @@ export async function totalsBy(
 }
 
 /** One for each currency among the rows that pass the filter. */
-export const totalsOf = (db: Db, book: BookName, filter: HistoryFilter): Promise<Totals[]> =>
-  totalsBy(db, book, filter, 'all');
+export const totalsOf = (db: Db, scope: Scope, filter: HistoryFilter): Promise<Totals[]> =>
+  totalsBy(db, scope, filter, 'all');

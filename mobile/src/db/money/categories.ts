@@ -4,7 +4,7 @@ import type { Db } from '#/db/book';
 import { insertRecords, newRecord, saveRecord } from '#/db/records';
 import { sumOf } from '#/db/schema/columns';
 import { categories, categoryTotals, transactions } from '#/db/schema/money';
-import { budgets } from '#/db/schema/plans';
+import { budgets } from '#/db/schema/budgets';
 import { Refusal } from '#/lib/refusal';
 import { now } from '#/lib/time/clock';
 import { shiftMonth, type Month } from '#/lib/time/days';

@@ -7,7 +7,7 @@ import type { DateCursor } from '#/db/paging';
 import { getRecord, setDeleted } from '#/db/records';
 import { isAmong, isLive, sumOf } from '#/db/schema/columns';
 import { projectTotals, transactions } from '#/db/schema/money';
-import { projects } from '#/db/schema/plans';
+import { projects } from '#/db/schema/projects';
 import { now } from '#/lib/time/clock';
 import type { Period } from '#/lib/time/days';
 

@@ -12,11 +12,11 @@ import { fold } from '#/lib/text/fold';
 import type { Day } from '#/lib/time/days';
 import { hasPhone, standingColumns, type ListedCustomer } from './customerList';
 
-export type CustomerAccount = Customer &
+export type CustomerStanding = Customer &
   Pick<ListedCustomer, 'balance' | 'overdue' | 'lastPayment'> & { entryCount: number; hasOpening: boolean };
 
 /** Null when there is no such customer, or they have been deleted. */
-export async function getCustomer(db: Db, id: string, today: Day): Promise<CustomerAccount | null> {
+export async function getCustomer(db: Db, id: string, today: Day): Promise<CustomerStanding | null> {
   const [customer] = await db
     .select({
       ...getTableColumns(customers),
@@ -32,7 +32,7 @@ export async function getCustomer(db: Db, id: string, today: Day): Promise<Custo
   return customer ?? null;
 }
 
-type CustomerWithBalance = Pick<CustomerAccount, 'id' | 'name' | 'phone' | 'note' | 'currency' | 'balance'>;
+type CustomerWithBalance = Pick<CustomerStanding, 'id' | 'name' | 'phone' | 'note' | 'currency' | 'balance'>;
 
 /** All of them, archived ones too, in the order of their folded names. */
 export async function listCustomers(db: Db): Promise<CustomerWithBalance[]> {

@@ -7,7 +7,7 @@ import { startedBook } from '#testing/sqlite';
 import { ageing } from './ageing';
 import { addCustomers, getCustomer } from './customers';
 import { ledgerDues } from './dues';
-import { listEntries, pageEntries, periodAccounts } from './statements';
+import { listEntries, pageEntries, periodStandings } from './statements';
 
 const TODAY = '2026-06-30';
 const SPRING = [
@@ -32,7 +32,7 @@ test.each([
   expect(balancesOf(await book.read(listEntries, id, ALL_TIME))).toEqual([500, 700, 150, 250]);
 
   const june = monthPeriod('2026-06');
-  expect(await book.read(periodAccounts, june, { customerId: id })).toMatchObject([
+  expect(await book.read(periodStandings, june, { customerId: id })).toMatchObject([
     { broughtForward: 700, closing: 250 },
   ]);
   expect(balancesOf(await book.read(listEntries, id, june))).toEqual([150, 250]);

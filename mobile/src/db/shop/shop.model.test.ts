@@ -11,7 +11,7 @@ import { pageCustomers } from './customerList';
 import { addCustomers, deleteCustomer, getCustomer, restoreCustomer } from './customers';
 import { ledgerDues } from './dues';
 import { addEntries, changeEntry, deleteEntries, restoreEntries } from './entries';
-import { listEntries, periodAccounts } from './statements';
+import { listEntries, periodStandings } from './statements';
 
 const TODAY = '2026-06-30';
 const MAY = monthPeriod('2026-05');
@@ -68,7 +68,7 @@ const naiveTrade = (entries) => ({
 });
 
 /** Spends all payments on the credits, oldest first, as one would on paper. */
-function naiveAccount(entries) {
+function naiveStanding(entries) {
   let paid = amountOf(entries, ({ kind }) => kind === 'payment');
   const unpaid = [];
   for (const credit of entries.filter(({ kind }) => kind === 'credit')) {
@@ -125,7 +125,7 @@ async function expectCustomer(book, { id, entries, balance, overdue }) {
   const inMay = running.filter(({ date }) => date.startsWith('2026-05'));
   const idAndBalance = (entry) => [entry.id, entry.balance];
   expect((await book.read(listEntries, id, MAY)).map(idAndBalance)).toEqual(inMay.map(idAndBalance));
-  expect(await book.read(periodAccounts, MAY, { customerId: id })).toMatchObject([
+  expect(await book.read(periodStandings, MAY, { customerId: id })).toMatchObject([
     {
       broughtForward: net(entries.filter(({ date }) => date < MAY.from)),
       trade: naiveTrade(inMay),
@@ -193,7 +193,7 @@ test('after any adds, edits, moves, deletes and undos, every figure equals the p
           const entries = written
             .filter((entry) => entry.person === person && !entry.deletion)
             .sort((a, b) => daysBetween(b.date, a.date));
-          return { ...person, entries, ...naiveAccount(entries) };
+          return { ...person, entries, ...naiveStanding(entries) };
         });
       for (const account of accounts) await expectCustomer(book, account);
       for (const currency of ['BDT', 'USD'])

@@ -75,7 +75,7 @@ export async function listEntries(db: Db, customer: string, period: Period): Pro
 }
 
 /** One customer's period: `broughtForward + outstanding(trade) = closing`. */
-export interface PeriodAccount {
+export interface PeriodStanding {
   customerId: string;
   name: string;
   phone: string | null;
@@ -90,11 +90,11 @@ export interface PeriodAccount {
 const sumWhere = (condition: SQL) => sumOf(sql`iif(${condition}, ${amount}, 0)`);
 
 /** Of one customer, of one currency's customers, or of all; archived ones too. Highest closing due first. */
-export async function periodAccounts(
+export async function periodStandings(
   db: Db,
   { from, to }: Period,
   of: { customerId?: string; currency?: string },
-): Promise<PeriodAccount[]> {
+): Promise<PeriodStanding[]> {
   const rows = await db
     .select({
       customerId: customers.id,

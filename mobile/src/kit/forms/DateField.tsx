@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { FieldProps } from '#/hooks/useForm';
+import type { FieldProps } from './form';
 import { useLocale } from '#/i18n';
 import { Button } from '#/kit/controls/Button';
 import { Calendar } from '#/kit/controls/Calendar';

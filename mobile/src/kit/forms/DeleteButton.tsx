@@ -1,4 +1,4 @@
-import type { Form } from '#/hooks/useForm';
+import type { Form } from './form';
 import { useLocale } from '#/i18n';
 import { Button } from '#/kit/controls/Button';
 import { confirm } from '#/kit/overlays/Dialog';

@@ -1,6 +1,6 @@
 import { createContext, useContext, useEffect, useRef, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import type { FieldProps } from '#/hooks/useForm';
+import type { FieldProps } from './form';
 import { useLocale } from '#/i18n';
 import { IconButton } from '#/kit/controls/Button';
 import { Stack } from '#/kit/layout/Layout';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Form } from '#/hooks/useForm';
+import type { Form } from './form';
 import { useLocale } from '#/i18n';
 import { Button, IconButton } from '#/kit/controls/Button';
 import { ActionBar } from '#/kit/layout/ActionBar';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { FieldProps } from '#/hooks/useForm';
+import type { FieldProps } from './form';
 import { useLocale } from '#/i18n';
 import { LANGUAGES } from '#/i18n/languages';
 import { Touch } from '#/kit/controls/Touch';

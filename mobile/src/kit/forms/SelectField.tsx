@@ -1,7 +1,7 @@
 import { Picker } from '@react-native-picker/picker';
 import { useMemo, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import type { FieldProps } from '#/hooks/useForm';
+import type { FieldProps } from './form';
 import { useLocale } from '#/i18n';
 import { Button } from '#/kit/controls/Button';
 import { Touch } from '#/kit/controls/Touch';

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocale } from '#/i18n';
@@ -6,8 +6,10 @@ import { IconButton } from '#/kit/controls/Button';
 import { Direction, Line } from '#/kit/layout/Layout';
 import { Text } from '#/kit/text/Text';
 import { useModalTurn } from '#/platform/modalTurn';
-import { useLockStatus } from '#/stores/appLock';
 import { radius, size, space, themedStyles } from '#/theme';
+
+/** A modal is a window of its own, which the app lock's screen does not cover. */
+export const LockContext = createContext<'open' | 'away' | 'locked'>('open');
 
 interface Props {
   title: string;
@@ -18,8 +20,7 @@ interface Props {
 /** A dimmed layer over the whole app. A tap beside its content, or the back button, closes it. */
 export function Overlay({ title, onClose, children, style }: Props & { style: StyleProp<ViewStyle> }) {
   const styles = useStyles();
-  // A modal is a window of its own, which the app lock's screen does not cover.
-  const lock = useLockStatus();
+  const lock = useContext(LockContext);
   const mayShow = useModalTurn();
   return (
     <Modal

@@ -1,7 +1,7 @@
 import type { Period } from '#/lib/time/days';
 
 /** Transactions are the personal book, and ledger entries the business one. */
-export type BookName = 'personal' | 'business';
+export type Scope = 'personal' | 'business';
 
 /** `plus` raises a book's balance: income, or a credit sale. `minus` is an expense, or a payment. */
 export type Side = 'plus' | 'minus';

@@ -5,7 +5,7 @@ import { breakdowns } from './breakdown';
 import { excerpt, highlight } from './highlight';
 import { namedPeriods, stepFrom } from './periods';
 import { readSearch } from './search';
-import { firstView, inBook, inMode, periodOf } from './view';
+import { firstView, inScope, inMode, periodOf } from './view';
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -68,7 +68,7 @@ test('a category chosen in one book does not empty the other', () => {
     ...firstView('personal', '2026-03-10'),
     picks: { groupIds: ['a'], projectId: 'b', currency: 'USD' },
   };
-  expect(inBook(view, 'business').picks).toEqual({ currency: 'USD' });
+  expect(inScope(view, 'business').picks).toEqual({ currency: 'USD' });
 });
 
 test.each([

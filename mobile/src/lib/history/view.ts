@@ -1,5 +1,5 @@
 import { ALL_TIME, isWithin, type Day, type Period } from '#/lib/time/days';
-import type { BookName, HistoryFilter, SearchTerm } from './filter';
+import type { Scope, HistoryFilter, SearchTerm } from './filter';
 import { periodAround, samePeriod, stepFrom, type Unit } from './periods';
 
 /** What the chips choose. */
@@ -10,7 +10,7 @@ export type Mode = 'day' | 'month' | 'calendar' | 'groups';
 
 /** All that the user has chosen on the History screen. */
 export interface HistoryView {
-  book: BookName;
+  scope: Scope;
   mode: Mode;
   /** The day that is browsed, or a day in the month that is. */
   day: Day;
@@ -20,8 +20,8 @@ export interface HistoryView {
   picks: Picks;
 }
 
-export const firstView = (book: BookName, today: Day): HistoryView => ({
-  book,
+export const firstView = (scope: Scope, today: Day): HistoryView => ({
+  scope,
   mode: 'month',
   day: today,
   range: null,
@@ -51,9 +51,9 @@ export function filterOf(view: HistoryView, terms: SearchTerm[]): HistoryFilter 
 }
 
 /** Categories, customers and projects belong to one book, and so do its two sides. */
-export function inBook(view: HistoryView, book: BookName): HistoryView {
-  if (book === view.book) return view;
-  return { ...view, book, picks: { currency: view.picks.currency, amount: view.picks.amount } };
+export function inScope(view: HistoryView, scope: Scope): HistoryView {
+  if (scope === view.scope) return view;
+  return { ...view, scope, picks: { currency: view.picks.currency, amount: view.picks.amount } };
 }
 
 /** A month opens at today when today is in it. */

@@ -1,4 +1,4 @@
-import type { BookName, HistoryFilter } from '#/lib/history/filter';
+import type { Scope, HistoryFilter } from '#/lib/history/filter';
 import type { Area } from '#/navigation/area';
 import { ExportScreen } from '#/screens/files/ExportScreen';
 import { ImportScreen } from '#/screens/files/ImportScreen';
@@ -8,7 +8,7 @@ declare global {
     interface RootParamList {
       Import: undefined;
       /** With a book and a filter, it exports only those rows. */
-      Export: { book: BookName; filter: HistoryFilter } | undefined;
+      Export: { scope: Scope; filter: HistoryFilter } | undefined;
     }
   }
 }

@@ -10,7 +10,7 @@ const require = createRequire(import.meta.url);
 const open = (file) => fontkit.create(readFileSync(require.resolve(file)));
 const family = (folder, name, styles = ['400Regular', '700Bold']) =>
   styles.map((style) => open(`@expo-google-fonts/${folder}/${style}/${name}_${style}.ttf`));
-const cut = (name) => [400, 700].map((weight) => open(`../../assets/fonts/${name}-${weight}.ttf`));
+const cut = (name) => [400, 700].map((weight) => open(`../../../assets/fonts/${name}-${weight}.ttf`));
 
 const FONTS = {
   latin: family('geist', 'Geist', ['400Regular', '500Medium', '600SemiBold', '700Bold', '800ExtraBold']),

@@ -7,7 +7,7 @@ import type { ScreenProps } from '#/hooks/routes';
 import { useForm } from '#/hooks/useForm';
 import { useRecord } from '#/hooks/useRecord';
 import { useLocale } from '#/i18n';
-import { AmountField } from '#/kit/forms/AmountField';
+import { AmountField } from '#/components/money/AmountField';
 import { CalendarField } from '#/kit/forms/DateField';
 import { DeleteButton } from '#/kit/forms/DeleteButton';
 import { TextField } from '#/kit/forms/Field';

@@ -19,8 +19,8 @@ import { readBook } from '#/stores/book';
 import { jobStore, withProgress } from '#/stores/job';
 
 const KINDS = {
-  personal: { title: 'transfer.transactions', icon: 'wallet' },
-  customers: { title: 'transfer.customers', icon: 'customer' },
+  personal: { title: 'files.transactions', icon: 'wallet' },
+  customers: { title: 'files.customers', icon: 'customer' },
   business: { title: 'export.entries', icon: 'ledger' },
 } as const;
 
@@ -49,7 +49,7 @@ function ExportCard({ kind, filter = {} }: { kind: ExportKind; filter?: HistoryF
         <Row
           leading={<Disc icon={KINDS[kind].icon} />}
           title={title}
-          caption={count !== undefined && t('transfer.rows', { count })}
+          caption={count !== undefined && t('files.rows', { count })}
         />
         <Line wrap>
           <Button {...look} icon="save" label={t('backup.saveFile')} onPress={() => act(save)} />
@@ -66,7 +66,7 @@ export function ExportScreen({ route: { params } }: ScreenProps<'Export'>) {
     <Screen title={t('export.title')} footer={<JobProgress />}>
       <Text tone="inkSoft">{t(params ? 'export.resultHint' : 'export.hint')}</Text>
       {params ? (
-        <ExportCard kind={params.book} filter={params.filter} />
+        <ExportCard kind={params.scope} filter={params.filter} />
       ) : (
         (Object.keys(KINDS) as ExportKind[]).map((kind) => <ExportCard key={kind} kind={kind} />)
       )}

@@ -57,8 +57,8 @@ export function StartStep({ flow }: { flow: ImportFlow }) {
         value={kind}
         onChange={setKind}
         options={[
-          { value: 'transactions', label: t('transfer.transactions') },
-          { value: 'customers', label: t('transfer.customers') },
+          { value: 'transactions', label: t('files.transactions') },
+          { value: 'customers', label: t('files.customers') },
         ]}
       />
       <Text tone="inkSoft">

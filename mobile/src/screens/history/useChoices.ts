@@ -5,20 +5,20 @@ import { listCustomers } from '#/db/shop/customers';
 import { useRead } from '#/hooks/useRead';
 import { useLocale } from '#/i18n';
 import type { Option } from '#/kit/overlays/PickerSheet';
-import { UNCATEGORIZED, type BookName } from '#/lib/history/filter';
+import { UNCATEGORIZED, type Scope } from '#/lib/history/filter';
 import type { Picks } from '#/lib/history/view';
 import type { History } from './useHistory';
-import { amountsText, BOOK_WORDS } from './words';
+import { amountsText, SCOPE_WORDS } from './words';
 
 type Choice = Option<string> & { caption?: string };
 
-const customersOf = async (db: Db, book: BookName) => (book === 'business' ? listCustomers(db) : []);
+const customersOf = async (db: Db, scope: Scope) => (scope === 'business' ? listCustomers(db) : []);
 
 /** The categories, or in the business book the customers. */
-export function useGroups(book: BookName, categories: History['categories']): Choice[] {
+export function useGroups(scope: Scope, categories: History['categories']): Choice[] {
   const { t } = useLocale();
-  const customers = useRead(customersOf, book);
-  if (book === 'business')
+  const customers = useRead(customersOf, scope);
+  if (scope === 'business')
     return (
       customers?.map(({ id, name, phone }) => ({ value: id, label: name, caption: phone ?? undefined })) ?? []
     );
@@ -31,17 +31,17 @@ export function useGroups(book: BookName, categories: History['categories']): Ch
 }
 
 /** What each chip offers, and what it says once something is chosen. */
-export function useChoices({ view: { book, picks }, categories }: History) {
+export function useChoices({ view: { scope, picks }, categories }: History) {
   const locale = useLocale();
   const { t } = locale;
-  const words = BOOK_WORDS[book];
+  const words = SCOPE_WORDS[scope];
   const options = {
     side: [
       { value: 'plus', label: t(words.plus) },
       { value: 'minus', label: t(words.minusRows) },
     ],
-    groupIds: useGroups(book, categories),
-    currency: (useRead(totalsOf, book, {}) ?? []).map(({ currency }) => ({
+    groupIds: useGroups(scope, categories),
+    currency: (useRead(totalsOf, scope, {}) ?? []).map(({ currency }) => ({
       value: currency,
       label: currency,
       caption: locale.currencyName(currency),

@@ -4,7 +4,7 @@ import { useCategories, type Categories } from '#/hooks/money/useCategories';
 import type { Pages } from '#/hooks/useRead';
 import { useLocale } from '#/i18n';
 import { searchVocabulary } from '#/i18n/vocabulary/search';
-import { UNCATEGORIZED, type BookName } from '#/lib/history/filter';
+import { UNCATEGORIZED, type Scope } from '#/lib/history/filter';
 import { readSearch, type TypedTerm } from '#/lib/history/search';
 import { filterOf, firstView, type HistoryView } from '#/lib/history/view';
 import { useToday } from '#/platform/today';
@@ -23,11 +23,11 @@ export interface History {
 export type HistoryPages = Pages<HistoryItem, Listing>;
 
 /** The same object until the view changes, so that the controls are not drawn again when rows arrive. */
-export function useHistory(book: BookName): History {
+export function useHistory(scope: Scope): History {
   const locale = useLocale();
   const today = useToday();
   const categories = useCategories();
-  const [view, setView] = useState(() => firstView(book, today));
+  const [view, setView] = useState(() => firstView(scope, today));
 
   const vocabulary = useMemo(() => {
     const named = [...(categories?.all ?? []), { id: UNCATEGORIZED, name: locale.t('category.none') }];
@@ -35,7 +35,7 @@ export function useHistory(book: BookName): History {
   }, [locale, today, categories]);
   return useMemo(() => {
     const terms = readSearch(view.search, vocabulary);
-    const asked = { book: view.book, filter: filterOf(view, terms) };
+    const asked = { scope: view.scope, filter: filterOf(view, terms) };
     const change = (changes: Partial<HistoryView>) => setView((current) => ({ ...current, ...changes }));
     return { view, change, terms, asked, categories };
   }, [view, vocabulary, categories]);

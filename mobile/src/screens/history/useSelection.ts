@@ -1,14 +1,14 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import type { RowOf } from '#/db/history/rows';
-import type { BookName } from '#/lib/history/filter';
+import type { Scope } from '#/lib/history/filter';
 import { toggled } from '#/lib/toggled';
 import type { HistoryPages } from './useHistory';
 
 export interface Selection {
   active: boolean;
   /** Only rows of the list: one that a filter has since hidden is never changed unseen. */
-  rows: RowOf[BookName][];
+  rows: RowOf[Scope][];
   start: () => void;
   toggle: (id: string) => void;
   end: () => void;

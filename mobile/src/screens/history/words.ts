@@ -1,11 +1,11 @@
 import { MAX_AMOUNT } from '@ledger/shared/limits';
 import type { Locale, MessageKey } from '#/i18n';
-import type { AmountRange, BookName, Dates, Reading } from '#/lib/history/filter';
+import type { AmountRange, Scope, Dates, Reading } from '#/lib/history/filter';
 import { periodAround, samePeriod } from '#/lib/history/periods';
 import { ALL_TIME, makeDay, monthOf, yearOf, yearPeriod, type Period } from '#/lib/time/days';
 
 /** What each book calls the same things. */
-export const BOOK_WORDS = {
+export const SCOPE_WORDS = {
   personal: {
     name: 'history.personal',
     plus: 'common.income',
@@ -28,7 +28,7 @@ export const BOOK_WORDS = {
     byGroup: 'history.byCustomer',
     add: 'ledger.newEntry',
   },
-} as const satisfies Record<BookName, Record<string, MessageKey>>;
+} as const satisfies Record<Scope, Record<string, MessageKey>>;
 
 export function periodText(locale: Locale, period: Period): string {
   const { from } = period;

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { TransactionRow } from '#/components/money/TransactionRow';
-import { homeSummary } from '#/db/home';
+import { homeSummary } from '#/db/home/summary';
 import { useCategories } from '#/hooks/money/useCategories';
 import { useRead } from '#/hooks/useRead';
 import { useLocale } from '#/i18n';

@@ -1,5 +1,5 @@
 import type { Project } from '@ledger/shared';
-import type { FieldProps } from '#/hooks/useForm';
+import type { FieldProps } from '#/kit/forms/form';
 import { useLocale } from '#/i18n';
 import { Segments } from '#/kit/controls/Segments';
 

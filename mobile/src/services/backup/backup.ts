@@ -1,28 +1,18 @@
 import type { BackupInfo } from '@ledger/shared';
 import { strToU8 } from 'fflate';
-import type { Backend } from '#/api/backend';
 import { listDeletions, purgeDeletions } from '#/db/backup/snapshot/purge';
 import { checkSize, withinLimit } from '#/db/backup/snapshot/size';
 import { writeSnapshot } from '#/db/backup/snapshot/write';
 import { noteInStep, readBackupState, writeBackupState } from '#/db/backup/state';
-import type { Book } from '#/db/book';
 import { readSettings } from '#/db/settings';
 import { gzip } from '#/lib/backup/gzip';
 import { stepOf, type Progress } from '#/lib/progress';
 import { now } from '#/lib/time/clock';
+import type { Cloud, OpenBook } from '#/stores/session';
 
 const DAY_MS = 24 * 60 * 60_000;
 /** One missed day is ordinary: the app may not have been opened. */
 const OVERDUE_MS = 2 * DAY_MS;
-
-export type OpenBook = Pick<Book, 'read' | 'write'>;
-
-/** A book, and the signed-in account that it is backed up to. */
-export interface Cloud {
-  book: OpenBook;
-  backend: Backend;
-  token: string;
-}
 
 export const isOverdue = (lastBackupAt: number): boolean => now() - lastBackupAt > OVERDUE_MS;
 

@@ -5,7 +5,7 @@ import { readKeptBook, scrubFile, swapBook, wipeBook } from '#/db/backup/snapsho
 import { noteInStep, readBackupState, writeBackupState } from '#/db/backup/state';
 import { stepOf, type Progress } from '#/lib/progress';
 import { Refusal } from '#/lib/refusal';
-import type { Cloud, OpenBook } from './backup';
+import type { Cloud, OpenBook } from '#/stores/session';
 
 /** A whole, checked book that is ready to take this one's place. */
 export interface Replacement {

@@ -10,10 +10,10 @@ import { categoryName } from '#/i18n/names/money';
 import { entryName } from '#/i18n/names/shop';
 import { csvBytes, csvLines, type Cell } from '#/lib/files/csv/write';
 import { EXPORTED_FIELDS, FIELD_NAMES, TYPE_NAMES, type ImportKind } from '#/lib/files/import/fields';
-import type { BookName, HistoryFilter } from '#/lib/history/filter';
+import type { Scope, HistoryFilter } from '#/lib/history/filter';
 import type { Progress } from '#/lib/progress';
 
-export type ExportKind = BookName | 'customers';
+export type ExportKind = Scope | 'customers';
 
 interface Job {
   locale: Locale;
@@ -31,21 +31,21 @@ export async function countExported(db: Db, kind: ExportKind, filter: HistoryFil
   return (await totalsOf(db, kind, filter)).reduce((sum, { count }) => sum + count, 0);
 }
 
-async function bookLines<Name extends BookName>(
+async function bookLines<Name extends Scope>(
   db: Db,
-  book: Name,
+  scope: Name,
   { locale, filter, progress }: Job,
   header: string[],
   cellsOf: (row: RowOf[Name]) => Cell[],
 ): Promise<string[]> {
   const { decimal } = locale.numberStyle;
-  const count = await countExported(db, book, filter);
+  const count = await countExported(db, scope, filter);
   const lines = [csvLines([header], decimal)];
   let after: DateCursor | null = null;
   do {
     await progress(((lines.length - 1) * ROWS_PER_PAGE) / (count || 1));
     const paging = { after, size: ROWS_PER_PAGE, oldestFirst: true };
-    const page: Page<RowOf[Name], DateCursor> = await findRows(db, book, filter, paging);
+    const page: Page<RowOf[Name], DateCursor> = await findRows(db, scope, filter, paging);
     lines.push(csvLines(page.rows.map(cellsOf), decimal));
     after = page.next;
   } while (after);

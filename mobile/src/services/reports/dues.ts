@@ -1,11 +1,11 @@
-import type { PeriodAccount } from '#/db/shop/statements';
+import type { PeriodStanding } from '#/db/shop/statements';
 import { balanceText } from '#/i18n/names/shop';
 import { outstanding, totalDues, type Trade } from '#/lib/shop/dues';
 import { caption, headline, type Cell, type Report, type ReportScope } from './report';
 
 // What a statement and the ledger summary have in common.
 
-export type Account = Pick<PeriodAccount, 'broughtForward' | 'trade' | 'closing'>;
+export type Account = Pick<PeriodStanding, 'broughtForward' | 'trade' | 'closing'>;
 
 /** All that lowered the due: money collected, discounts and the like, and an opening advance. */
 export const totalPayments = (trade: Trade): number => totalDues(trade) - outstanding(trade);

@@ -1,4 +1,4 @@
-import { periodAccounts, type PeriodAccount } from '#/db/shop/statements';
+import { periodStandings, type PeriodStanding } from '#/db/shop/statements';
 import { NO_TRADE, totalDues, type Trade } from '#/lib/shop/dues';
 import { accountFigures, balanceCell, closingHeadline, totalPayments, type Account } from './dues';
 import {
@@ -26,7 +26,7 @@ function figures(
   ];
 }
 
-function together(accounts: PeriodAccount[]): Account {
+function together(accounts: PeriodStanding[]): Account {
   const trade = { ...NO_TRADE };
   for (const part of Object.keys(trade) as (keyof Trade)[])
     trade[part] = sumOf(accounts, (one) => one.trade[part]);
@@ -41,7 +41,7 @@ function together(accounts: PeriodAccount[]): Account {
 export const ledgerReport: ReportReader = async (db, scope) => {
   const { locale, period, currency } = scope;
   const { t, money } = locale;
-  const accounts = (await periodAccounts(db, period, { currency })).filter(
+  const accounts = (await periodStandings(db, period, { currency })).filter(
     ({ count, closing }) => count || closing,
   );
   checkLength(accounts.length);

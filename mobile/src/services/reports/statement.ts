@@ -1,6 +1,6 @@
 import type { Db } from '#/db/book';
-import type { CustomerAccount } from '#/db/shop/customers';
-import { listEntries, periodAccounts, type RunningEntry } from '#/db/shop/statements';
+import type { CustomerStanding } from '#/db/shop/customers';
+import { listEntries, periodStandings, type RunningEntry } from '#/db/shop/statements';
 import { joinFacts } from '#/i18n/facts';
 import { entryName } from '#/i18n/names/shop';
 import { totalDues } from '#/lib/shop/dues';
@@ -34,11 +34,11 @@ function entryRow(scope: ReportScope, entry: RunningEntry): Cell[] {
 export async function statementReport(
   db: Db,
   scope: ReportScope,
-  customer: CustomerAccount,
+  customer: CustomerStanding,
 ): Promise<Report> {
   const { locale, period, currency, today } = scope;
   const { t, money } = locale;
-  const account = (await periodAccounts(db, period, { customerId: customer.id }))[0]!;
+  const account = (await periodStandings(db, period, { customerId: customer.id }))[0]!;
   checkLength(account.count);
   const entries = await listEntries(db, customer.id, period);
 

@@ -1,7 +1,7 @@
 import type { LedgerEntry, Settings } from '@ledger/shared';
 import type { Db } from '#/db/book';
 import { getRecord } from '#/db/records';
-import { getCustomer, type CustomerAccount } from '#/db/shop/customers';
+import { getCustomer, type CustomerStanding } from '#/db/shop/customers';
 import type { Locale } from '#/i18n';
 import { leftToRight } from '#/i18n/bidi';
 import { entryName } from '#/i18n/names/shop';
@@ -15,19 +15,19 @@ export interface MessageRequest {
 }
 
 export interface MessageDraft {
-  customer: CustomerAccount;
+  customer: CustomerStanding;
   language: Locale['language'];
   text: string;
 }
 
 type Line = string | false | null;
 
-function balanceLine({ t, money }: Locale, { balance, currency }: CustomerAccount): string {
+function balanceLine({ t, money }: Locale, { balance, currency }: CustomerStanding): string {
   if (balance === 0) return t('messages.settled');
   return t(balance > 0 ? 'messages.due' : 'messages.advance', { amount: money(Math.abs(balance), currency) });
 }
 
-function reminderLines(locale: Locale, customer: CustomerAccount): Line[] {
+function reminderLines(locale: Locale, customer: CustomerStanding): Line[] {
   const { t, money, day } = locale;
   const { balance, overdue, lastPayment, currency } = customer;
   return [
@@ -39,7 +39,7 @@ function reminderLines(locale: Locale, customer: CustomerAccount): Line[] {
   ];
 }
 
-function receiptLines(locale: Locale, customer: CustomerAccount, entries: LedgerEntry[]): Line[] {
+function receiptLines(locale: Locale, customer: CustomerStanding, entries: LedgerEntry[]): Line[] {
   const { t, money, day } = locale;
   const lines = entries.flatMap((entry) => [
     t('messages.entry', {

@@ -28,7 +28,7 @@ export const FilterChips = memo(function FilterChips({ history }: { history: His
   const pick = (picks: Picks) => change({ picks: { ...view.picks, ...picks } });
 
   const active = activePicks(view.picks);
-  const offersProjects = view.book === 'personal' && options.projectId.length > 0;
+  const offersProjects = view.scope === 'personal' && options.projectId.length > 0;
   const unused = PICKS.filter((name) => !active.includes(name) && (name !== 'projectId' || offersProjects));
   const browsing = isBrowsing(view);
   const today = useToday();
@@ -37,7 +37,7 @@ export const FilterChips = memo(function FilterChips({ history }: { history: His
 
   // Only once the sheet is open: a phone takes a while to sort thousands of names.
   const groupsInOrder = () =>
-    view.book === 'business'
+    view.scope === 'business'
       ? [...options.groupIds].sort((a, b) => locale.compare(a.label, b.label))
       : options.groupIds;
 

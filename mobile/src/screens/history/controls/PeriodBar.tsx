@@ -7,7 +7,7 @@ import { inMode, isBrowsing, stepped, type Mode } from '#/lib/history/view';
 import { monthOf } from '#/lib/time/days';
 import { useToday } from '#/platform/today';
 import type { History } from '#/screens/history/useHistory';
-import { BOOK_WORDS } from '#/screens/history/words';
+import { SCOPE_WORDS } from '#/screens/history/words';
 import { Tabs } from './Tabs';
 import { YearSheet } from './YearSheet';
 
@@ -29,7 +29,7 @@ export const PeriodBar = memo(function PeriodBar({ history }: { history: History
     <Stack gap="none">
       <Tabs<Mode>
         label={t('history.mode')}
-        options={[...lists, { value: 'groups', label: t(BOOK_WORDS[view.book].byGroup) }]}
+        options={[...lists, { value: 'groups', label: t(SCOPE_WORDS[view.scope].byGroup) }]}
         value={view.mode}
         onChange={(mode) => change(inMode(view, mode, today))}
       />

@@ -28,7 +28,7 @@ export const SearchBar = memo(function SearchBar({
   const { view, change, asked } = history;
 
   function report() {
-    const type = view.book === 'personal' ? 'transactions' : 'ledger';
+    const type = view.scope === 'personal' ? 'transactions' : 'ledger';
     navigation.navigate('ReportPreview', { type, period: periodOf(view), currency: view.picks.currency });
   }
   function select() {

@@ -25,7 +25,7 @@ export function SelectionBar({ history, pages, selection }: Props) {
   const { t } = useLocale();
   const styles = useStyles();
   const [picking, setPicking] = useState(false);
-  const personal = pages.filter.book === 'personal';
+  const personal = pages.filter.scope === 'personal';
   const ids = selection.rows.map(({ id }) => id);
   const count = ids.length;
   const types = new Set(selection.rows.flatMap((row) => ('type' in row && !row.opening ? row.type : [])));

@@ -39,7 +39,7 @@ export function YearSheet({
   const currency = currencies.includes(wanted) ? wanted : (currencies[0] ?? wanted);
   const drawn = ofYear.filter((totals) => totals.currency === currency);
   const largest = Math.max(1, ...drawn.flatMap(({ plus, minus }) => [plus, minus]));
-  const fills = view.book === 'personal' ? [styles.gain, styles.loss] : [styles.loss, styles.gain];
+  const fills = view.scope === 'personal' ? [styles.gain, styles.loss] : [styles.loss, styles.gain];
 
   function open(changes: Partial<HistoryView>) {
     onClose();

@@ -11,7 +11,7 @@ import { space } from '#/theme';
 export function ActivityCalendar({ history: { view, change, asked } }: { history: History }) {
   const { t, dayInFull } = useLocale();
   const days = useFigures(totalsByDay, asked);
-  const personal = view.book === 'personal';
+  const personal = view.scope === 'personal';
 
   function markOf(day: Day) {
     const totals = days?.filter(({ key }) => key === day) ?? [];

@@ -4,9 +4,9 @@ import { useLocale } from '#/i18n';
 import { Line } from '#/kit/layout/Layout';
 import { Amount, Figure } from '#/kit/text/Amount';
 import { Text } from '#/kit/text/Text';
-import type { BookName } from '#/lib/history/filter';
+import type { Scope } from '#/lib/history/filter';
 import { netOf } from '#/lib/history/totals';
-import { BOOK_WORDS } from '#/screens/history/words';
+import { SCOPE_WORDS } from '#/screens/history/words';
 
 /** Roughly, in dp: an amount's character, and the margins and gaps of three columns. */
 const CHARACTER_WIDTH = 8.5;
@@ -27,15 +27,15 @@ export function useFitsSideBySide(summaries: Summary[]): boolean {
 }
 
 interface Props extends Summary {
-  book: BookName;
+  scope: Scope;
   sideBySide: boolean;
 }
 
 /** In, out and net: side by side, or one beneath the other when the amounts are too long for that. */
-export function CurrencySummary({ book, currency, totals, balance, sideBySide }: Props) {
+export function CurrencySummary({ scope, currency, totals, balance, sideBySide }: Props) {
   const { t, money } = useLocale();
-  const words = BOOK_WORDS[book];
-  const personal = book === 'personal';
+  const words = SCOPE_WORDS[scope];
+  const personal = scope === 'personal';
   const figures = [
     { label: t(words.plus), value: totals.plus, tone: personal ? 'gainInk' : 'ink' },
     { label: t(words.minus), value: totals.minus, tone: personal ? 'ink' : 'gainInk' },

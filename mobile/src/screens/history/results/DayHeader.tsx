@@ -23,8 +23,8 @@ const Changes = ({ totals }: { totals: Totals[] }) =>
   ));
 
 /** For a day so busy that its rows were shown first. */
-function LateChanges({ listing: { book, filter }, day }: { listing: Listing; day: Day }) {
-  const totals = useFigures(totalsByDay, { book, filter: { ...filter, period: dayPeriod(day) } });
+function LateChanges({ listing: { scope, filter }, day }: { listing: Listing; day: Day }) {
+  const totals = useFigures(totalsByDay, { scope, filter: { ...filter, period: dayPeriod(day) } });
   return <Changes totals={totals ?? []} />;
 }
 

@@ -4,12 +4,12 @@ import { TransactionRow } from '#/components/money/TransactionRow';
 import { EntryRow } from '#/components/shop/EntryRow';
 import type { RowOf } from '#/db/history/rows';
 import { Match } from '#/kit/text/Match';
-import type { BookName } from '#/lib/history/filter';
+import type { Scope } from '#/lib/history/filter';
 import { excerpt, highlight } from '#/lib/history/highlight';
 import { space, themedStyles, tint } from '#/theme';
 
 interface Props {
-  row: RowOf[BookName];
+  row: RowOf[Scope];
   categoryName: string;
   /** The folded words of the search, with spaces between them. */
   words?: string;

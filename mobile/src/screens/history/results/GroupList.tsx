@@ -14,7 +14,7 @@ import { withFirst } from '#/lib/money/byCurrency';
 import { useGroups } from '#/screens/history/useChoices';
 import { useFigures } from '#/screens/history/useFigures';
 import type { History, HistoryPages } from '#/screens/history/useHistory';
-import { BOOK_WORDS } from '#/screens/history/words';
+import { SCOPE_WORDS } from '#/screens/history/words';
 import { useSettings } from '#/stores/settings';
 import { space } from '#/theme';
 import { NoRecords } from './NoRecords';
@@ -36,9 +36,9 @@ export function GroupList({ history, pages, header }: Props) {
   const { t, money, percent } = useLocale();
   const { view, change, categories } = history;
   const { defaultCurrency } = useSettings();
-  const { book } = pages.filter;
+  const { scope } = pages.filter;
   const found = useFigures(breakDown, pages.filter);
-  const names = new Map(useGroups(book, categories).map(({ value, label }) => [value, label]));
+  const names = new Map(useGroups(scope, categories).map(({ value, label }) => [value, label]));
   const items =
     found &&
     withFirst(defaultCurrency, found).flatMap((breakdown): Item[] => [
@@ -50,7 +50,7 @@ export function GroupList({ history, pages, header }: Props) {
     if (!share) {
       return (
         <View style={styles.title}>
-          <SectionTitle title={t(BOOK_WORDS[book][side])}>
+          <SectionTitle title={t(SCOPE_WORDS[scope][side])}>
             <Amount value={total} currency={currency} variant="heading" />
           </SectionTitle>
         </View>
@@ -77,7 +77,7 @@ export function GroupList({ history, pages, header }: Props) {
           <ProgressBar
             label={name}
             share={share.amount / total}
-            tone={(side === 'plus') === (book === 'personal') ? 'gainFill' : 'lossFill'}
+            tone={(side === 'plus') === (scope === 'personal') ? 'gainFill' : 'lossFill'}
           />
         </View>
         <Line spread wrap>

@@ -59,7 +59,7 @@ export const SummaryCard = memo(function SummaryCard({
       {shown.map((summary, index) => (
         <Stack gap="xs" key={summary.currency}>
           {index > 0 && <Divider />}
-          <CurrencySummary book={listing.book} sideBySide={sideBySide} {...summary} />
+          <CurrencySummary scope={listing.scope} sideBySide={sideBySide} {...summary} />
         </Stack>
       ))}
       {shown.length < summaries.length && (

@@ -2,7 +2,7 @@ import type { TransactionType } from '@ledger/shared';
 import { useState } from 'react';
 import { favouriteCategories } from '#/db/money/categories';
 import { useCategories } from '#/hooks/money/useCategories';
-import type { FieldProps } from '#/hooks/useForm';
+import type { FieldProps } from '#/kit/forms/form';
 import { useRead } from '#/hooks/useRead';
 import { useLocale } from '#/i18n';
 import { Chip, Chips } from '#/kit/controls/Chip';

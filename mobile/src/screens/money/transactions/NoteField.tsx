@@ -2,7 +2,7 @@ import type { Transaction, TransactionType } from '@ledger/shared';
 import { useState } from 'react';
 import { suggestNotes } from '#/db/money/transactions';
 import { useCategories } from '#/hooks/money/useCategories';
-import type { FieldProps } from '#/hooks/useForm';
+import type { FieldProps } from '#/kit/forms/form';
 import { useRead } from '#/hooks/useRead';
 import { useLocale } from '#/i18n';
 import { TextField } from '#/kit/forms/Field';

@@ -1,5 +1,5 @@
 import { listProjects } from '#/db/projects/projects';
-import type { FieldProps } from '#/hooks/useForm';
+import type { FieldProps } from '#/kit/forms/form';
 import { useRead } from '#/hooks/useRead';
 import { useLocale } from '#/i18n';
 import { SelectField } from '#/kit/forms/SelectField';

@@ -9,7 +9,7 @@ import { useForm } from '#/hooks/useForm';
 import { useRecord } from '#/hooks/useRecord';
 import { useLocale } from '#/i18n';
 import { Button } from '#/kit/controls/Button';
-import { AmountCard } from '#/kit/forms/AmountField';
+import { AmountCard } from '#/components/money/AmountField';
 import { DateField } from '#/kit/forms/DateField';
 import { DeleteButton } from '#/kit/forms/DeleteButton';
 import { FormScreen } from '#/kit/forms/FormScreen';

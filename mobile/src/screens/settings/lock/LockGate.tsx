@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
+import { LockContext } from '#/kit/overlays/Sheet';
 import { AboveEverything } from '#/platform/screenLock';
 import { followAppState, useLockStatus } from '#/stores/appLock';
 import { LockScreen } from './LockScreen';
@@ -20,7 +21,7 @@ export function LockGate({ children }: { children: ReactNode }) {
   return (
     <>
       <View aria-hidden={hidden} collapsable={false} style={[styles.app, hidden && styles.hidden]}>
-        {entered && children}
+        <LockContext value={status}>{entered && children}</LockContext>
       </View>
       {hidden && (
         <AboveEverything>

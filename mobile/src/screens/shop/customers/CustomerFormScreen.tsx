@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { CurrencyField } from '#/components/money/CurrencyField';
-import { addCustomers, changeCustomer, getCustomer, type CustomerAccount } from '#/db/shop/customers';
+import { addCustomers, changeCustomer, getCustomer, type CustomerStanding } from '#/db/shop/customers';
 import { useFrontNavigation, type Routes, type ScreenProps } from '#/hooks/routes';
 import { useForm } from '#/hooks/useForm';
 import { useRead } from '#/hooks/useRead';
 import { useLocale } from '#/i18n';
 import { LANGUAGES } from '#/i18n/languages';
 import { Button } from '#/kit/controls/Button';
-import { AmountField } from '#/kit/forms/AmountField';
+import { AmountField } from '#/components/money/AmountField';
 import { Field, TextField } from '#/kit/forms/Field';
 import { FormScreen } from '#/kit/forms/FormScreen';
 import { SelectField } from '#/kit/forms/SelectField';
@@ -27,7 +27,7 @@ export function CustomerFormScreen({ route: { params = {} } }: ScreenProps<'Cust
 }
 
 interface Props {
-  opened: CustomerAccount | null;
+  opened: CustomerStanding | null;
   preset: NonNullable<Routes['CustomerForm']>;
 }
 

@@ -1,6 +1,6 @@
-import { deleteCustomer, restoreCustomer, type CustomerAccount } from '#/db/shop/customers';
+import { deleteCustomer, restoreCustomer, type CustomerStanding } from '#/db/shop/customers';
 import { offerUndo } from '#/hooks/actions';
-import type { Form } from '#/hooks/useForm';
+import type { Form } from '#/kit/forms/form';
 import { useLocale } from '#/i18n';
 import { balanceText } from '#/i18n/names/shop';
 import { DeleteButton } from '#/kit/forms/DeleteButton';
@@ -12,7 +12,7 @@ export function DeleteCustomerButton({
   customer,
   form,
 }: {
-  customer: CustomerAccount;
+  customer: CustomerStanding;
   form: Form<CustomerValues>;
 }) {
   const locale = useLocale();

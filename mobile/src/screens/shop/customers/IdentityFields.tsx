@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { findLookalikes } from '#/db/shop/customers';
-import type { Form } from '#/hooks/useForm';
+import type { Form } from '#/kit/forms/form';
 import { useRead } from '#/hooks/useRead';
 import { useLocale } from '#/i18n';
 import { Button } from '#/kit/controls/Button';

@@ -1,6 +1,6 @@
-import type { Form } from '#/hooks/useForm';
+import type { Form } from '#/kit/forms/form';
 import { useLocale } from '#/i18n';
-import { AmountField } from '#/kit/forms/AmountField';
+import { AmountField } from '#/components/money/AmountField';
 import { EntryDateField } from '#/screens/shop/entries/EntryDateField';
 import { KindSegments } from '#/screens/shop/entries/KindSegments';
 import type { CustomerValues } from './customerValues';

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { periodAccounts } from '#/db/shop/statements';
+import { periodStandings } from '#/db/shop/statements';
 import { useRead } from '#/hooks/useRead';
 import { useLocale, type MessageKey } from '#/i18n';
 import { balanceText } from '#/i18n/names/shop';
@@ -13,7 +13,7 @@ import { openingFigures, tradeFigures } from '#/screens/shop/ledger/figures';
 /** How the balance brought forward became the closing balance. */
 export function PeriodTotals({ customerId, period }: { customerId: string; period: Period }) {
   const locale = useLocale();
-  const account = useRead(periodAccounts, period, { customerId })?.[0];
+  const account = useRead(periodStandings, period, { customerId })?.[0];
   if (!account) return null;
   const { currency, trade } = account;
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { setArchived, type CustomerAccount } from '#/db/shop/customers';
+import { setArchived, type CustomerStanding } from '#/db/shop/customers';
 import { attempt, attemptWrite, offerUndo } from '#/hooks/actions';
 import { useLocale } from '#/i18n';
 import { joinFacts } from '#/i18n/facts';
@@ -17,7 +17,7 @@ import { useToday } from '#/platform/today';
 import { callPhone } from '#/services/shop/messages';
 import { space } from '#/theme';
 
-function Actions({ customer: { id, phone, balance, archived } }: { customer: CustomerAccount }) {
+function Actions({ customer: { id, phone, balance, archived } }: { customer: CustomerStanding }) {
   const { t } = useLocale();
   const navigation = useNavigation();
   async function toggleArchived() {
@@ -62,7 +62,7 @@ function Actions({ customer: { id, phone, balance, archived } }: { customer: Cus
 }
 
 /** What the customer owes, and the ways to reach them. */
-export function StandingCard({ customer }: { customer: CustomerAccount }) {
+export function StandingCard({ customer }: { customer: CustomerStanding }) {
   const locale = useLocale();
   const { t, money } = locale;
   const today = useToday();

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { CustomerAccount } from '#/db/shop/customers';
+import type { CustomerStanding } from '#/db/shop/customers';
 import { useLocale } from '#/i18n';
 import { balanceText } from '#/i18n/names/shop';
 import { Line } from '#/kit/layout/Layout';
@@ -9,7 +9,7 @@ import { Icon } from '#/kit/text/Icon';
 import { Text } from '#/kit/text/Text';
 
 interface Props {
-  customer: CustomerAccount;
+  customer: CustomerStanding;
   /** What saving would add to the balance; null while no amount is typed. */
   change: number | null;
   /** Stands where the balance after will be. */

@@ -1,4 +1,4 @@
-import type { FieldProps } from '#/hooks/useForm';
+import type { FieldProps } from '#/kit/forms/form';
 import { useLocale } from '#/i18n';
 import { DateField } from '#/kit/forms/DateField';
 import { Notice } from '#/kit/layout/Status';

@@ -1,6 +1,6 @@
-import type { Form } from '#/hooks/useForm';
+import type { Form } from '#/kit/forms/form';
 import { useLocale } from '#/i18n';
-import { AmountField } from '#/kit/forms/AmountField';
+import { AmountField } from '#/components/money/AmountField';
 import { CalendarField } from '#/kit/forms/DateField';
 import { TextField } from '#/kit/forms/Field';
 import { EntryDateField } from './EntryDateField';

@@ -1,7 +1,7 @@
 import { MAX_AMOUNT, type LedgerEntry } from '@ledger/shared';
 import { useState } from 'react';
 import { CustomerField } from '#/components/shop/CustomerField';
-import { addCustomers, getCustomer, type CustomerAccount } from '#/db/shop/customers';
+import { addCustomers, getCustomer, type CustomerStanding } from '#/db/shop/customers';
 import { addEntries, changeEntry } from '#/db/shop/entries';
 import { useFrontNavigation, type Routes, type ScreenProps } from '#/hooks/routes';
 import { useForm } from '#/hooks/useForm';
@@ -9,7 +9,7 @@ import { useRead } from '#/hooks/useRead';
 import { useRecord } from '#/hooks/useRecord';
 import { useLocale } from '#/i18n';
 import { Button } from '#/kit/controls/Button';
-import { AmountCard } from '#/kit/forms/AmountField';
+import { AmountCard } from '#/components/money/AmountField';
 import { FormScreen } from '#/kit/forms/FormScreen';
 import { showToast } from '#/kit/overlays/Toast';
 import { isTextLarge } from '#/kit/text/largeText';
@@ -54,7 +54,7 @@ function EntryForm({ stored, preset }: Props) {
   const { values } = form;
 
   // Held from the save onwards, or the closing form would count the entry twice.
-  const [asSaved, setAsSaved] = useState<CustomerAccount>();
+  const [asSaved, setAsSaved] = useState<CustomerStanding>();
   const latest = useRead(getCustomer, values.customerId ?? '', today());
   const customer = asSaved ?? latest;
   if (customer === undefined) return null;

@@ -1,5 +1,5 @@
 import type { LedgerEntry } from '@ledger/shared';
-import type { FieldProps } from '#/hooks/useForm';
+import type { FieldProps } from '#/kit/forms/form';
 import { useLocale } from '#/i18n';
 import { entryName } from '#/i18n/names/shop';
 import { Segments } from '#/kit/controls/Segments';

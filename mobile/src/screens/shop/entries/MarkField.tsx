@@ -1,5 +1,5 @@
 import { REDUCTION_MARKS, type LedgerEntry } from '@ledger/shared';
-import type { FieldProps } from '#/hooks/useForm';
+import type { FieldProps } from '#/kit/forms/form';
 import { useLocale } from '#/i18n';
 import { MARK_NAMES } from '#/i18n/names/shop';
 import { Chip, Chips } from '#/kit/controls/Chip';

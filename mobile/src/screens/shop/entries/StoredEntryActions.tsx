@@ -1,7 +1,7 @@
 import type { LedgerEntry } from '@ledger/shared';
 import { deleteEntries, restoreEntries } from '#/db/shop/entries';
 import { offerUndo } from '#/hooks/actions';
-import type { Form } from '#/hooks/useForm';
+import type { Form } from '#/kit/forms/form';
 import { useLocale } from '#/i18n';
 import { Button } from '#/kit/controls/Button';
 import { DeleteButton } from '#/kit/forms/DeleteButton';

@@ -62,7 +62,7 @@ export function LedgerScreen() {
         <IconButton
           icon="history"
           label={t('history.title')}
-          onPress={() => navigation.navigate('History', { book: 'business' })}
+          onPress={() => navigation.navigate('History', { scope: 'business' })}
         />
       }
     >

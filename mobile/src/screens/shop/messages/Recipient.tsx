@@ -1,4 +1,4 @@
-import type { CustomerAccount } from '#/db/shop/customers';
+import type { CustomerStanding } from '#/db/shop/customers';
 import { attempt } from '#/hooks/actions';
 import { useLocale } from '#/i18n';
 import { balanceText } from '#/i18n/names/shop';
@@ -11,7 +11,7 @@ import { callPhone } from '#/services/shop/messages';
 import { useSettings } from '#/stores/settings';
 
 /** Who the message goes to, and what the sender should know before it does. */
-export function Recipient({ customer }: { customer: CustomerAccount }) {
+export function Recipient({ customer }: { customer: CustomerStanding }) {
   const locale = useLocale();
   const { t } = locale;
   const { country } = useSettings();

@@ -1,4 +1,5 @@
-import { useForm, type Form } from '#/hooks/useForm';
+import { useForm } from '#/hooks/useForm';
+import type { Form } from '#/kit/forms/form';
 import { currentLocale } from '#/i18n';
 import { confirm } from '#/kit/overlays/Dialog';
 

@@ -1,8 +1,8 @@
 import { dayPeriod, monthOf, monthPeriod, type Day } from '#/lib/time/days';
-import type { Db } from './book';
-import { runningBudgets } from './budgets/budgets';
-import { balances, flows } from './money/totals';
-import { latestTransactions } from './money/transactions';
+import type { Db } from '#/db/book';
+import { runningBudgets } from '#/db/budgets/budgets';
+import { balances, flows } from '#/db/money/totals';
+import { latestTransactions } from '#/db/money/transactions';
 
 const BUDGETS = 3;
 const LATEST = 10;

@@ -1,7 +1,7 @@
 import { useRef, type RefObject } from 'react';
 import { TextInput } from 'react-native';
-import { useCurrencyOptions } from '#/components/money/CurrencyField';
-import type { FieldProps } from '#/hooks/useForm';
+import { useCurrencyOptions } from './CurrencyField';
+import type { FieldProps } from '#/kit/forms/form';
 import { useLocale } from '#/i18n';
 import { Touch } from '#/kit/controls/Touch';
 import { Card } from '#/kit/layout/Card';
@@ -12,9 +12,9 @@ import { readAmount } from '#/lib/money/amount';
 import { Refusal } from '#/lib/refusal';
 import { radius, size, space, themedStyles, useColors } from '#/theme';
 import { MOST_SCALE } from '#/theme/type';
-import { FieldError, TextField, type TextFieldProps } from './Field';
-import { Select } from './SelectField';
-import { useInputStyle } from './useInputStyle';
+import { FieldError, TextField, type TextFieldProps } from '#/kit/forms/Field';
+import { Select } from '#/kit/forms/SelectField';
+import { useInputStyle } from '#/kit/forms/useInputStyle';
 
 /** How the typed text reads, shown before it is saved. Nothing while it is refused. */
 function useReading(text: string, currency: string): string | undefined {

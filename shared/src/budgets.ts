@@ -1,22 +1,5 @@
 import { z } from 'zod';
-import {
-  amountSchema,
-  currencySchema,
-  daySchema,
-  idSchema,
-  nameSchema,
-  recordFields,
-  softDeletedFields,
-} from './values';
-
-export const projectSchema = z.object({
-  ...softDeletedFields,
-  name: nameSchema,
-  client: nameSchema.nullable(),
-  status: z.enum(['active', 'closed']),
-  currency: currencySchema,
-});
-export type Project = z.infer<typeof projectSchema>;
+import { amountSchema, currencySchema, daySchema, idSchema, nameSchema, recordFields } from './values';
 
 export const budgetSchema = z.object({
   ...recordFields,

@@ -1,0 +1,28 @@
+import { expect, test } from '../app';
+
+test('acceptance check 5: removing 6 of 5 says "Not enough stock", and 5 stay', async ({ app, page }) => {
+  await app.onboard();
+  await app.go('stock', 'stock.add');
+  await app.type('common.name', 'Soap');
+  await app.type('stock.starting', '5');
+  await app.type('stock.lowAt', '4');
+  await app.tap('common.save');
+  await app.row('Soap').click();
+  await app.tap('stock.adjust');
+  await app.type('stock.quantity', '-6');
+  await app.tap('common.save');
+  await expect(app.text('Not enough stock')).toBeVisible();
+  await expect(app.field('stock.quantity')).toHaveValue('6');
+  await app.tap('common.cancel');
+  await app.tap('form.discard');
+  await expect(page.getByTestId('in-stock')).toHaveText('In stock5');
+
+  await app.tap('stock.adjust');
+  await app.tap('stock.removeFrom');
+  await app.type('stock.quantity', '১.২৫০');
+  await app.type('stock.reason', 'Damaged');
+  await app.tap('common.save');
+  await expect(page.getByTestId('in-stock')).toHaveText('In stock3.75');
+  await expect(app.text('Damaged')).toBeVisible();
+  await expect(app.message('stock.low')).toBeVisible();
+});
