@@ -4,6 +4,11 @@ import { unguarded } from './write';
 
 export const MAX_ROWS = 250_000;
 const MAX_MEGABYTES = 50;
+/** Empty lines, and those within a cell, count too. A spreadsheet has about as many. */
+const MAX_LINES = 1_100_000;
+const MAX_LINE_LENGTH = 50_000;
+const MAX_COLUMNS = 200;
+const MAX_CELLS = 8_000_000;
 /** How far down a title may push the header. */
 export const HEAD_ROWS = 50;
 export const DELIMITERS = [',', ';', '\t', '|'];
@@ -21,6 +26,19 @@ export function checkFileSize(bytes: number): void {
   if (bytes > MAX_MEGABYTES * 1024 * 1024) throw fileTooLarge();
 }
 
+const rowTooLong = () => new Refusal('import.tooWide', { columns: MAX_COLUMNS, most: MAX_LINE_LENGTH });
+
+/** Before any parsing, which makes a string of each line and of each cell. */
+function checkLines(text: string): void {
+  const ends = /\r\n?|\n/g;
+  for (let start = 0, lines = 0; start < text.length; lines++) {
+    const next = ends.test(text) ? ends.lastIndex : text.length;
+    if (next - start > MAX_LINE_LENGTH) throw rowTooLong();
+    if (lines > MAX_LINES) throw fileTooLarge();
+    start = next;
+  }
+}
+
 /** UTF-8, or UTF-16 with its byte-order mark. Anything else is refused, never guessed at. */
 export async function decodeText(bytes: Uint8Array): Promise<string> {
   // The phone's own decoder knows only UTF-8. This one is loaded when needed, as it sets itself up on load.
@@ -33,6 +51,7 @@ export async function decodeText(bytes: Uint8Array): Promise<string> {
   }
   // Unmarked UTF-16 and some binary files are valid UTF-8, but no first line of text holds a NUL.
   if (/^\s*[^\r\n\0]*\0/.test(text.slice(0, 1000))) throw new Refusal('import.encoding');
+  checkLines(text);
   return text.replace(/\r+\n?/g, (end) => (end.endsWith('\n') ? '\n' : '\n'.repeat(end.length)));
 }
 
@@ -43,6 +62,7 @@ export async function decodeText(bytes: Uint8Array): Promise<string> {
 export function parseRows(text: string, delimiter: string | undefined, most: number) {
   const rows: CsvRow[] = [];
   let line = 1;
+  let cellCount = 0;
   let brokenLine: number | undefined;
   let used = delimiter;
   Papa.parse<string[]>(text, {
@@ -50,6 +70,8 @@ export function parseRows(text: string, delimiter: string | undefined, most: num
     newline: '\n',
     step({ data, errors, meta }, parser) {
       used = meta.delimiter;
+      if (data.length > MAX_COLUMNS) throw rowTooLong();
+      if ((cellCount += data.length) > MAX_CELLS) throw fileTooLarge();
       if (errors.some(({ type }) => type === 'Quotes')) brokenLine = line;
       const cells = data.map((cell) => unguarded(cell.trim()));
       if (cells.some(Boolean)) rows.push({ line, cells });
