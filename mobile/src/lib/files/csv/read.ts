@@ -70,10 +70,10 @@ export function parseRows(text: string, delimiter: string | undefined, most: num
     newline: '\n',
     step({ data, errors, meta }, parser) {
       used = meta.delimiter;
-      if (data.length > MAX_COLUMNS) throw rowTooLong();
       if ((cellCount += data.length) > MAX_CELLS) throw fileTooLarge();
       if (errors.some(({ type }) => type === 'Quotes')) brokenLine = line;
       const cells = data.map((cell) => unguarded(cell.trim()));
+      if (cells.slice(MAX_COLUMNS).some(Boolean)) throw rowTooLong();
       if (cells.some(Boolean)) rows.push({ line, cells });
       if (brokenLine || rows.length >= most) parser.abort();
       line += data.reduce((lines, cell) => lines + (cell.match(/\n/g)?.length ?? 0), 1);
