@@ -87,6 +87,12 @@ const ITERATOR_HELPERS = [
   message: `${NOT_IN_HERMES} Spread the iterator into an array first.`,
 }));
 
+const OTHER_WAYS_TO_WRITE = ['insert', 'update', 'delete'].map((property) => ({
+  object: 'db',
+  property,
+  message: 'A record is written through db/records.ts, which checks it, dates it and counts the change.',
+}));
+
 const WORD = '/[A-Za-z]{2}/';
 const VISIBLE_PROP = 'JSXAttribute[name.name=/(^label|Label|^title|^placeholder|^hint|Hint|^aria-label)$/]';
 const SHOWN = `:matches(JSXElement, JSXFragment, ${VISIBLE_PROP}) > JSXExpressionContainer`;
@@ -133,6 +139,11 @@ export default defineConfig(
       '@typescript-eslint/no-restricted-imports': ['error', { patterns: [WHOLE_LIBRARIES] }],
       '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|ttf|json)$'] }],
     },
+  },
+  {
+    files: ['mobile/src/db/{home,money,shop,history,stock,projects,budgets,reports,files}/**'],
+    ignores: TESTS,
+    rules: { 'no-restricted-properties': ['error', ...MISSING_PROPERTIES, ...OTHER_WAYS_TO_WRITE] },
   },
   LAYERS.map(importRules),
   {

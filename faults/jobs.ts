@@ -1,8 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Book, Db } from '#/db/book';
-import * as plans from '#/db/migrations/001-plans';
-import * as transactions from '#/db/migrations/002-transactions';
-import { createRollup } from '#/db/migrations/rollup';
+import { FIRST_TABLES } from '#/db/migrations/005';
 import { deleteCategory } from '#/db/money/categories';
 import { addRecord, changeRecord, getRecord, setDeleted } from '#/db/records';
 import { deleteCustomer } from '#/db/shop/customers';
@@ -33,9 +31,9 @@ async function seeded(size: number, seed: number, file?: string): Promise<Book> 
 
 const createSeededBook = async (file: string, seed: number) => (await seeded(500, seed, file)).close();
 
-async function anyId(db: Db, random: Random, table: string, where = 'deleted = 0'): Promise<string> {
+async function anyId(db: Db, random: Random, table: string): Promise<string> {
   return random.pick(
-    await db.values<[string]>(sql.raw(`SELECT id FROM ${table} WHERE ${where} ORDER BY seq`)),
+    await db.values<[string]>(sql.raw(`SELECT id FROM ${table} WHERE deleted = 0 ORDER BY seq`)),
   )[0];
 }
 
@@ -58,7 +56,7 @@ const WRITES: ((db: Db, random: Random) => Promise<unknown>)[] = [
     return changeEntry(db, entry.id, entryDraft(entry.customerId, { amount: anyAmount(random) }));
   },
   async (db, random) => deleteCustomer(db, await anyId(db, random, 'customers')),
-  async (db, random) => deleteCategory(db, await anyId(db, random, 'categories', 'TRUE')),
+  async (db, random) => deleteCategory(db, await anyId(db, random, 'categories')),
 ];
 const ROUNDS = 8;
 
@@ -101,20 +99,21 @@ const restoring: Job = {
   },
 };
 
-/** Opens a book that has transactions, and has had only the first two migrations. */
+/** Opens a book of the first release. */
 const migrating: Job = {
   async createBook(file, seed) {
     const current = `${file}.current`;
     await createSeededBook(current, seed);
     const old = connect(file);
-    for (const { statements, rollups } of [plans, transactions]) {
-      await old.exec([statements, ...rollups.map(createRollup)].join('\n'));
-    }
+    await old.exec(FIRST_TABLES);
     await old.values('ATTACH ? AS current', [current]);
     for (const table of ['settings', 'categories', 'projects', 'budgets', 'transactions']) {
-      await old.exec(`INSERT INTO ${table} SELECT * FROM current.${table}`);
+      const columns = await old.values(`SELECT '"' || name || '"' FROM pragma_table_info(?, 'main')`, [
+        table,
+      ]);
+      await old.exec(`INSERT INTO ${table} SELECT ${columns.join()} FROM current.${table}`);
     }
-    await old.exec('PRAGMA user_version = 2');
+    await old.exec('PRAGMA user_version = 5');
     await old.close();
   },
   steps: async () => [],

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { createHash } from 'node:crypto';
 import { openBook } from '#/db/book';
-import { connect, wrongTotals } from '#testing/sqlite';
+import { wrongTotals } from '#/db/derived';
+import { connect } from '#testing/sqlite';
 
 const UUID = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 const TIMESTAMP = /\b\d{13}\b/g;

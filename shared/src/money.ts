@@ -6,7 +6,6 @@ import {
   idSchema,
   noteSchema,
   recordFields,
-  softDeletedFields,
   textSchema,
 } from './values';
 
@@ -14,7 +13,7 @@ export const transactionTypeSchema = z.enum(['income', 'expense']);
 export type TransactionType = z.infer<typeof transactionTypeSchema>;
 
 export const transactionSchema = z.object({
-  ...softDeletedFields,
+  ...recordFields,
   type: transactionTypeSchema,
   amount: amountSchema,
   currency: currencySchema,

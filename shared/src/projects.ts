@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { currencySchema, nameSchema, softDeletedFields } from './values';
+import { currencySchema, nameSchema, recordFields } from './values';
 
 export const projectSchema = z.object({
-  ...softDeletedFields,
+  ...recordFields,
   name: nameSchema,
   client: nameSchema.nullable(),
   status: z.enum(['active', 'closed']),

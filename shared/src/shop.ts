@@ -7,13 +7,12 @@ import {
   nameSchema,
   noteSchema,
   recordFields,
-  softDeletedFields,
   textSchema,
   timestampSchema,
 } from './values';
 
 export const customerSchema = z.object({
-  ...softDeletedFields,
+  ...recordFields,
   name: nameSchema,
   phone: textSchema('phone').nullable(),
   note: noteSchema.nullable(),
@@ -40,7 +39,7 @@ const entryFields = {
   description: noteSchema,
 };
 
-export const ledgerEntrySchema = z.object({ ...softDeletedFields, ...entryFields });
+export const ledgerEntrySchema = z.object({ ...recordFields, ...entryFields });
 export type LedgerEntry = z.infer<typeof ledgerEntrySchema>;
 
 /** What an entry said before an edit, made at `createdAt`. */

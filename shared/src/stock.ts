@@ -9,12 +9,11 @@ import {
   noteSchema,
   quantitySchema,
   recordFields,
-  softDeletedFields,
   textSchema,
 } from './values';
 
 export const productSchema = z.object({
-  ...softDeletedFields,
+  ...recordFields,
   name: nameSchema,
   sku: textSchema('code').nullable(),
   unit: textSchema('code'),

@@ -23,5 +23,10 @@ export const textSchema = (field: keyof typeof MAX_LENGTH) =>
 export const nameSchema = textSchema('name').min(1);
 export const noteSchema = textSchema('note');
 
-export const recordFields = { id: idSchema, createdAt: timestampSchema };
-export const softDeletedFields = { ...recordFields, updatedAt: timestampSchema, deleted: z.boolean() };
+/** What every record has. */
+export const recordFields = {
+  id: idSchema,
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+  deleted: z.boolean(),
+};

@@ -1,5 +1,7 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
-import { migrate } from './migrations';
+import { Refusal } from '#/lib/refusal';
+import { isDerivedCurrent } from './derived';
+import { DATABASE_VERSION, migrate } from './migrations';
 
 /** One open SQLite file. Rows are arrays, so a join with two columns of one name loses neither. */
 export interface Connection {
@@ -9,8 +11,7 @@ export interface Connection {
   close(): Promise<void>;
 }
 
-/** `plain` skips drizzle, for the few queries that take less time to run than to build. */
-export type Db = SqliteRemoteDatabase & { plain: Connection['values'] };
+export type Db = SqliteRemoteDatabase & Pick<Connection, 'exec'>;
 /** Every read and write is a function of this shape. */
 export type Query<Args extends unknown[], Result> = (db: Db, ...args: Args) => Promise<Result>;
 
@@ -41,22 +42,36 @@ async function inTransaction<Result>(connection: Connection, work: () => Promise
   }
 }
 
+function dbOn(connection: Connection): Db {
+  const orm = drizzle(async (sql, params, method) => {
+    const rows = await connection.values(sql, params);
+    return { rows: (method === 'get' ? rows[0] : rows) as unknown[] };
+  });
+  return Object.assign(orm, { exec: (script: string) => connection.exec(script) });
+}
+
+async function bringUpToDate(connection: Connection, db: Db): Promise<void> {
+  const version = Number((await connection.values('PRAGMA user_version'))[0]?.[0]);
+  if (version > DATABASE_VERSION) throw new Refusal('error.bookNewer');
+
+  // Only now: switching the journal writes to the file, and a newer book must stay untouched.
+  await connection.exec('PRAGMA journal_mode = WAL');
+  if (version === DATABASE_VERSION && (await isDerivedCurrent(db))) return;
+  await inTransaction(connection, () => migrate(db, version));
+  // Gives back the room of what was dropped, with any text left in it. Without the space for that, the book still opens.
+  if (version > 0) await connection.exec('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)').catch(() => undefined);
+}
+
 export async function openBook(connection: Connection): Promise<Book> {
+  const db = dbOn(connection);
   try {
     // FULL: "saved" must survive a dead battery.
     await connection.exec('PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON; PRAGMA cache_size = -32000');
-    await migrate(connection, (work) => inTransaction(connection, work));
+    await bringUpToDate(connection, db);
   } catch (error) {
     await connection.close().catch(() => undefined);
     throw error;
   }
-
-  const plain: Connection['values'] = (sql, params) => connection.values(sql, params);
-  const orm = drizzle(async (sql, params, method) => {
-    const rows = await plain(sql, params);
-    return { rows: (method === 'get' ? rows[0] : rows) as unknown[] };
-  });
-  const db = Object.assign(orm, { plain });
 
   let lastJob: Promise<unknown> = Promise.resolve();
   function enqueue<Result>(job: () => Promise<Result>): Promise<Result> {

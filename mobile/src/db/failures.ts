@@ -1,5 +1,5 @@
 import { Refusal } from '#/lib/refusal';
-import { EXACT_TOTAL } from './migrations/rollup';
+import { EXACT_TOTAL } from './derived/rollup';
 
 const KNOWN_CAUSES: [RegExp, Refusal][] = [
   [/disk is full|SQLITE_FULL|quota|no space/i, new Refusal('error.diskFull')],

@@ -9,7 +9,7 @@ import {
   stockMoveSchema,
   transactionSchema,
 } from '@ledger/shared';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { v7 as uuid } from 'uuid';
 import type { z } from 'zod';
@@ -17,7 +17,8 @@ import { Refusal } from '#/lib/refusal';
 import { fold } from '#/lib/text/fold';
 import { now } from '#/lib/time/clock';
 import type { Db } from './book';
-import { isAmong } from './schema/columns';
+import { countChange } from './changes';
+import { isAmong, isLive } from './schema/columns';
 import { categories, transactions } from './schema/money';
 import { budgets } from './schema/budgets';
 import { projects } from './schema/projects';
@@ -25,7 +26,7 @@ import { customers, ledgerEdits, ledgerEntries } from './schema/shop';
 import { products, stockMoves } from './schema/stock';
 
 interface RecordType {
-  table: SQLiteTable & { id: SQLiteColumn };
+  table: SQLiteTable & { id: SQLiteColumn; deleted: SQLiteColumn };
   schema: z.ZodObject;
   /** The field whose folded text is stored for search. */
   searched?: string;
@@ -51,14 +52,11 @@ export type Draft<Kind extends RecordKind> = Omit<
   RecordOf<Kind>,
   'id' | 'createdAt' | 'updatedAt' | 'deleted'
 >;
-type SoftDeletedKind = {
-  [Kind in RecordKind]: 'deleted' extends keyof RecordOf<Kind> ? Kind : never;
-}[RecordKind];
 
 const typeOf = (kind: RecordKind): RecordType => RECORD_TYPES[kind];
 
 function withFold({ searched }: RecordType, record: Record<string, unknown>): Record<string, unknown> {
-  return searched ? { ...record, fold: fold(record[searched] as string) } : record;
+  return searched && searched in record ? { ...record, fold: fold(record[searched] as string) } : record;
 }
 
 /** Gives a draft its id and times, and checks it against the shared schema. */
@@ -90,6 +88,7 @@ export async function insertRecords<Kind extends RecordKind>(
       sql`INSERT INTO ${type.table} (${columns}) SELECT ${values} FROM json_each(${JSON.stringify(rows)})`,
     );
   }
+  if (records.length > 0) await countChange(db);
 }
 
 /** Returns the new record's id. */
@@ -114,6 +113,18 @@ export async function getRecord<Kind extends RecordKind>(
   return row && !row.deleted ? (row as RecordOf<Kind>) : null;
 }
 
+/** Every change of a stored record goes through here. Returns the ids of those that it changed. */
+async function update(db: Db, kind: RecordKind, where: SQL | undefined, values: object): Promise<string[]> {
+  const { table } = typeOf(kind);
+  const changed = await db
+    .update(table)
+    .set({ ...values, updatedAt: now() })
+    .where(where)
+    .returning({ id: table.id });
+  if (changed.length > 0) await countChange(db);
+  return changed.map(({ id }) => id as string);
+}
+
 export async function changeRecord<Kind extends RecordKind>(
   db: Db,
   kind: Kind,
@@ -124,8 +135,19 @@ export async function changeRecord<Kind extends RecordKind>(
   const before = await getRecord(db, kind, id);
   if (!before) throw new Refusal('error.recordGone');
   // The id is left out of the update: setting it makes SQLite search every table that points here.
-  const { id: _id, ...after } = type.schema.parse({ ...before, ...changes, updatedAt: now() });
-  await db.update(type.table).set(withFold(type, after)).where(eq(type.table.id, id));
+  const { id: _id, ...after } = type.schema.parse({ ...before, ...changes });
+  await update(db, kind, eq(type.table.id, id), withFold(type, after));
+}
+
+/** Makes the same changes to every record that passes `where`, deleted or not. Returns their ids. */
+export function changeRecords<Kind extends RecordKind>(
+  db: Db,
+  kind: Kind,
+  where: SQL | undefined,
+  changes: Partial<Draft<Kind>>,
+): Promise<string[]> {
+  const type = typeOf(kind);
+  return update(db, kind, where, withFold(type, type.schema.partial().parse(changes)));
 }
 
 /** Changes the record with that id, or adds one when there is no id. Returns the id. */
@@ -143,15 +165,14 @@ export async function saveRecord<Kind extends RecordKind>(
 /** Deletes softly, or undoes that. Refuses when a backup has since cleared one of the records for good. */
 export async function setDeleted(
   db: Db,
-  kind: SoftDeletedKind,
+  kind: RecordKind,
   ids: readonly string[],
   deleted: boolean,
 ): Promise<void> {
-  const { table } = typeOf(kind);
-  const changed = await db
-    .update(table)
-    .set({ deleted, updatedAt: now() })
-    .where(isAmong(table.id, ids))
-    .returning({ id: table.id });
+  const changed = await update(db, kind, isAmong(typeOf(kind).table.id, ids), { deleted });
   if (changed.length < ids.length) throw new Refusal('error.recordGone');
 }
+
+/** Softly deletes the live records that pass `where`. Returns their ids. */
+export const deleteWhere = (db: Db, kind: RecordKind, where: SQL | undefined): Promise<string[]> =>
+  update(db, kind, and(isLive(typeOf(kind).table), where), { deleted: true });

@@ -1,6 +1,7 @@
 import { settingsSchema, type Settings } from '@ledger/shared';
 import { sql } from 'drizzle-orm';
 import type { Db } from './book';
+import { countChange } from './changes';
 import { addStartingCategories } from './money/categories';
 import { device, settings } from './schema/settings';
 
@@ -26,6 +27,7 @@ export async function readSettings(db: Db): Promise<Settings | null> {
 
 export async function writeSettings(db: Db, changes: Partial<Settings>): Promise<void> {
   await writeValues(db, settings, settingsSchema.partial().parse(changes));
+  await countChange(db);
 }
 
 export async function startBook(db: Db, chosen: Settings): Promise<void> {

@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useCallback, useContext, useRef, useState, useSyncExternalStore } from 'react';
+import { useCallback, useContext, useEffect, useRef, useState, useSyncExternalStore } from 'react';
 import useSWR, { unstable_serialize as serialize, type SWRConfiguration } from 'swr';
 import type { Page, Query } from '#/db/book';
 import { readBook, revisionStore } from '#/stores/book';
@@ -72,7 +72,13 @@ export interface Pages<Row, Filter> {
   loadMore: () => void;
 }
 
-/** A list read a page at a time. A write reads the loaded pages again, so the user keeps her place. */
+/** Enough rows to fill a screen, after which scrolling asks for more. */
+const SCREENFUL = 20;
+
+/**
+ * A list read a page at a time. A write reads the loaded pages again, so the user keeps her place. A search's
+ * pages may be short or empty: its matches show as they come, and it stops when the filter changes.
+ */
 export function usePages<Filter, Row, Cursor>(
   query: Query<[Filter, Cursor | null], Page<Row, Cursor>>,
   filter: Filter,
@@ -83,23 +89,40 @@ export function usePages<Filter, Row, Cursor>(
   if (wanted.list !== list) setWanted({ list, count: 1 });
   const loaded = useRef({ list, revision, pages: [] as Page<Row, Cursor>[] });
 
+  const asked = useRef(list);
+  useEffect(() => {
+    asked.current = list;
+  }, [list]);
+
   const answer = useAnswer([wanted, revision], async () => {
     const reusable = loaded.current.list === list && loaded.current.revision === revision;
     const pages = reusable ? [...loaded.current.pages] : [];
-    while (pages.length < wanted.count && pages.at(-1)?.next !== null) {
+    const lacksRows = () =>
+      pages.length < wanted.count || (pages.at(-1)?.rows.length === 0 && asked.current === list);
+    while (pages.at(-1)?.next !== null && lacksRows()) {
       pages.push(await readBook(query, filter, pages.at(-1)?.next ?? null));
     }
     loaded.current = { list, revision, pages };
     const rows = pages.flatMap((page) => page.rows);
-    return { list, filter, rows, count: pages.length, hasMore: pages.at(-1)?.next !== null };
+    const hasMore = pages.at(-1)?.next !== null;
+    return {
+      list,
+      filter,
+      rows: hasMore && rows.length === 0 ? undefined : rows,
+      count: pages.length,
+      hasMore,
+    };
   });
 
+  const next = answer?.hasMore && answer.list === list ? answer.count + 1 : null;
+  if (next && next > wanted.count && (answer?.rows?.length ?? 0) < SCREENFUL)
+    setWanted({ list, count: next });
   return {
     rows: answer?.rows,
     filter: answer?.filter ?? filter,
     hasMore: answer?.hasMore ?? false,
     loadMore: () => {
-      if (answer?.hasMore && answer.list === list) setWanted({ list, count: answer.count + 1 });
+      if (next) setWanted({ list, count: next });
     },
   };
 }

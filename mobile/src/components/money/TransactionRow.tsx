@@ -6,6 +6,7 @@ import { useLocale } from '#/i18n';
 import { joinFacts } from '#/i18n/facts';
 import { Disc, Row } from '#/kit/layout/Row';
 import { Amount } from '#/kit/text/Amount';
+import { MONEY } from '#/lib/money/figures';
 
 interface Props extends RecordRowProps {
   transaction: ListedTransaction;
@@ -25,11 +26,11 @@ export const TransactionRow = memo(function TransactionRow({
   const locale = useLocale();
   const { t, money } = locale;
   const navigation = useNavigation();
-  const { id, type, amount, currency, note, opening } = transaction;
+  const { id, type, currency, note, opening } = transaction;
 
   const kind = opening ? t('transaction.opening') : categoryName;
   const caption = joinFacts(locale, [note && kind, day]);
-  const value = type === 'income' ? amount : -amount;
+  const value = MONEY.effectOf(transaction);
   const icon = selection?.selected ? 'check' : opening ? 'wallet' : type;
   return (
     <Row

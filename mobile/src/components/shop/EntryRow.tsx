@@ -8,7 +8,7 @@ import { balanceText, entryName } from '#/i18n/names/shop';
 import { Disc, Row } from '#/kit/layout/Row';
 import { Amount } from '#/kit/text/Amount';
 import { Text } from '#/kit/text/Text';
-import { effectOf } from '#/lib/shop/dues';
+import { TRADE } from '#/lib/shop/figures';
 
 type Entry = Pick<LedgerEntry, 'id' | 'kind' | 'mark' | 'amount' | 'description' | 'promisedDate'>;
 
@@ -52,7 +52,7 @@ export const EntryRow = memo(function EntryRow({
       entry.edited && t('ledger.edited'),
     ].filter((part): part is string => !!part);
   const [title = '', ...details] = factsWith(shorten(entry.description));
-  const effect = effectOf(entry);
+  const effect = TRADE.effectOf(entry);
   const balance = entry.balance === undefined ? null : balanceText(locale, entry.balance, currency);
 
   return (

@@ -1,11 +1,13 @@
 import type { Budget } from '@ledger/shared';
-import { eq } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '#/db/book';
-import { budgets } from '#/db/schema/budgets';
+import { setDeleted } from '#/db/records';
+import { columns, select } from '#/db/select';
 import { monthOf, monthPeriod, type Day, type Month, type Period } from '#/lib/time/days';
 
 /** A budget with the days that it covers, and the expenses of its currency and category in them. */
-export type SpentBudget = Omit<Budget, 'createdAt' | 'start' | 'end'> & Period & { spent: number };
+export type SpentBudget = Omit<Budget, 'createdAt' | 'updatedAt' | 'deleted' | 'start' | 'end'> &
+  Period & { spent: number };
 
 /** The whole months that a budget touches, less the days of those months that it leaves out. */
 const spentIn = (months: string, days: string, match: string) => `
@@ -15,41 +17,34 @@ const spentIn = (months: string, days: string, match: string) => `
   - coalesce((SELECT sum(expense) FROM ${days} WHERE ${match} AND date > "to" AND date <= substr("to", 1, 8) || '31'), 0)`;
 
 // Only kept totals are read, so a budget costs the same however many records its days hold.
-const WITH_SPENDING = `
-  WITH dated AS (SELECT *, coalesce(start, ?) AS "from", coalesce("end", ?) AS "to" FROM budgets),
-    summed AS MATERIALIZED (SELECT *, iif(categoryId IS NULL,
-      ${spentIn('month_totals', 'day_totals', 'currency = dated.currency')},
-      ${spentIn('category_totals', 'category_spending', 'currency = dated.currency AND categoryId = dated.categoryId')}
-    ) AS spent FROM dated)
-  SELECT id, name, categoryId, amount, currency, period, "from", "to", spent FROM summed`;
+const SPENT = sql.raw(`iif(categoryId IS NULL,
+  ${spentIn('month_totals', 'day_totals', 'currency = dated.currency')},
+  ${spentIn('category_totals', 'category_spending', 'currency = dated.currency AND categoryId = dated.categoryId')})`);
 
-async function withSpending(
-  db: Db,
-  month: Month,
-  rest: string,
-  params: unknown[] = [],
-): Promise<SpentBudget[]> {
-  const whole = monthPeriod(month);
-  const rows = await db.plain(`${WITH_SPENDING} ${rest}`, [whole.from, whole.to, ...params]);
-  return rows.map(
-    ([id, name, categoryId, amount, currency, period, from, to, spent]) =>
-      ({ id, name, categoryId, amount, currency, period, from, to, spent }) as SpentBudget,
+function withSpending(db: Db, month: Month, rest: SQL): Promise<SpentBudget[]> {
+  const { from, to } = monthPeriod(month);
+  return select(
+    db,
+    columns('id', 'name', 'categoryId', 'amount', 'currency', 'period', 'from', 'to', 'spent'),
+    sql`(
+      WITH dated AS (
+        SELECT *, coalesce(start, ${from}) AS "from", coalesce("end", ${to}) AS "to" FROM budgets WHERE deleted = 0
+      ), summed AS MATERIALIZED (SELECT *, ${SPENT} AS spent FROM dated)
+      SELECT * FROM summed
+    ) ${rest}`,
   );
 }
 
 /** In the order made. Monthly budgets cover `month`. */
 export const listBudgets = (db: Db, month: Month): Promise<SpentBudget[]> =>
-  withSpending(db, month, 'ORDER BY seq');
+  withSpending(db, month, sql`ORDER BY seq`);
 
 /** The most used up of the budgets that cover today. */
 export const runningBudgets = (db: Db, today: Day, limit: number): Promise<SpentBudget[]> =>
   withSpending(
     db,
     monthOf(today),
-    'WHERE ? BETWEEN "from" AND "to" ORDER BY 1.0 * spent / amount DESC, seq LIMIT ?',
-    [today, limit],
+    sql`WHERE ${today} BETWEEN "from" AND "to" ORDER BY 1.0 * spent / amount DESC, seq LIMIT ${limit}`,
   );
 
-export async function deleteBudget(db: Db, id: string): Promise<void> {
-  await db.delete(budgets).where(eq(budgets.id, id));
-}
+export const deleteBudget = (db: Db, id: string): Promise<void> => setDeleted(db, 'budgets', [id], true);

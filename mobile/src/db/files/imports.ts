@@ -3,7 +3,7 @@ import { and, between, inArray, sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import { categoryUse, deleteCategory } from '#/db/money/categories';
 import { deleteProject, projectTransactionsPage } from '#/db/projects/projects';
-import { getRecord, RECORD_TYPES, setDeleted } from '#/db/records';
+import { deleteWhere, getRecord, RECORD_TYPES } from '#/db/records';
 import { isAmong, isLive } from '#/db/schema/columns';
 import { transactions } from '#/db/schema/money';
 import { customers, ledgerEntries } from '#/db/schema/shop';
@@ -45,25 +45,16 @@ export async function undoableImport(db: Db): Promise<StoredImport | null> {
   return from && to ? { ...lastImport, from, to } : null;
 }
 
-const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
-
-async function removeTransactions(db: Db, { from, to }: StoredImport): Promise<void> {
-  const imported = and(between(transactions.seq, from, to), isLive(transactions));
-  const ids = idsOf(await db.select({ id: transactions.id }).from(transactions).where(imported));
-  await setDeleted(db, 'transactions', ids, true);
-}
+const removeTransactions = (db: Db, { from, to }: StoredImport) =>
+  deleteWhere(db, 'transactions', between(transactions.seq, from, to));
 
 /** A customer stays, with the opening due, if any entry of theirs has been made or corrected since. */
 async function removeCustomers(db: Db, { from, to, finishedAt }: StoredImport): Promise<void> {
   const untouched = sql`NOT EXISTS (SELECT 1 FROM ledger_entries AS entry
     WHERE entry.customerId = customers.id AND entry.deleted = 0
       AND (entry.mark IS NOT 'opening' OR entry.updatedAt > ${finishedAt}))`;
-  const imported = and(between(customers.seq, from, to), isLive(customers), untouched);
-  const ids = idsOf(await db.select({ id: customers.id }).from(customers).where(imported));
-  const theirs = and(isAmong(ledgerEntries.customerId, ids), isLive(ledgerEntries));
-  const openings = await db.select({ id: ledgerEntries.id }).from(ledgerEntries).where(theirs);
-  await setDeleted(db, 'ledgerEntries', idsOf(openings), true);
-  await setDeleted(db, 'customers', ids, true);
+  const ids = await deleteWhere(db, 'customers', and(between(customers.seq, from, to), untouched));
+  await deleteWhere(db, 'ledgerEntries', isAmong(ledgerEntries.customerId, ids));
 }
 
 /** The categories and projects that it made go too, unless something else has come to use them. */

@@ -3,9 +3,8 @@ import type { DateCursor } from '#/db/paging';
 import { picksRows, type Scope, type HistoryFilter } from '#/lib/history/filter';
 import { changeOf, type Totals } from '#/lib/history/totals';
 import { ALL_TIME, monthOf, shiftDay, type Day, type Period } from '#/lib/time/days';
-import { candidatesOf } from './candidates';
-import { findRows, type RowOf } from './rows';
-import { SOURCES } from './sources';
+import type { RowOf } from './rows';
+import { findInStretch } from './stretch';
 import { totalsBy, totalsOf } from './totals';
 
 /** The totals are of the whole day, although its rows may run on into the next page. */
@@ -22,7 +21,7 @@ export interface Listing {
   filter: HistoryFilter;
 }
 
-/** About three screens. A search reads the book until it has this many. */
+/** About three screens. */
 const PAGE_SIZE = 30;
 
 /** Summing the matches of a day with more records than this would hold up a page. */
@@ -30,7 +29,7 @@ export const BUSY_DAY = 2000;
 
 /** Of a page's days, those whose totals are quick to read. The totals kept by day say which. */
 async function quickDays(db: Db, { scope, filter }: Listing, days: Day[]): Promise<Day[]> {
-  if (!picksRows(filter)) return days;
+  if (!picksRows(filter) || days.length === 0) return days;
   const kept = await totalsBy(db, scope, { days }, 'day');
   const recordsOn = (day: Day) => kept.reduce((sum, { key, count }) => sum + (key === day ? count : 0), 0);
   return days.filter((day) => recordsOn(day) <= BUSY_DAY);
@@ -42,12 +41,11 @@ export async function listByDay(
   { scope, filter }: Listing,
   after: DateCursor | null,
 ): Promise<Page<HistoryItem, DateCursor>> {
-  const narrowed = { ...filter, candidates: await candidatesOf(db, SOURCES[scope], filter) };
-  const { rows, next } = await findRows(db, scope, narrowed, { after, size: PAGE_SIZE });
+  const { rows, next } = await findInStretch(db, scope, filter, after, PAGE_SIZE);
   const headed = [...new Set(rows.map(({ date }) => date))].filter((date) => date !== after?.date);
-  const days = narrowed.candidates ? headed : await quickDays(db, { scope, filter }, headed);
+  const days = await quickDays(db, { scope, filter }, headed);
   const totals =
-    days.length > 0 ? await totalsBy(db, scope, { ...narrowed, period: undefined, days }, 'day') : [];
+    days.length > 0 ? await totalsBy(db, scope, { ...filter, period: undefined, days }, 'day') : [];
 
   const items = rows.flatMap((row, index): HistoryItem[] => {
     const { date } = row;

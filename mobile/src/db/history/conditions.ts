@@ -1,37 +1,39 @@
-import { allOf, anyOf, clause, raw, type Clause, type Condition } from '#/db/clause';
+import { and, or, sql, type SQL } from 'drizzle-orm';
 import type { AmountRange, Dates, HistoryFilter, SearchTerm, SearchWord } from '#/lib/history/filter';
 import type { Source } from './sources';
 
-export const inRange = ({ min, max }: AmountRange): Clause => clause`amount BETWEEN ${min} AND ${max}`;
+const inRange = ({ min, max }: AmountRange): SQL => sql`amount BETWEEN ${min} AND ${max}`;
 
-export function onDates(dates: Dates): Clause {
-  if ('from' in dates) return clause`date BETWEEN ${dates.from} AND ${dates.to}`;
+export function onDates(dates: Dates): SQL {
+  if ('from' in dates) return sql`date BETWEEN ${dates.from} AND ${dates.to}`;
   const pattern = [dates.month, dates.date ?? '??'].map((part) => String(part).padStart(2, '0')).join('-');
-  return clause`date GLOB ${`????-${pattern}`}`;
+  return sql`date GLOB ${`????-${pattern}`}`;
 }
 
-function matchesWord(source: Source<unknown>, word: SearchWord): Clause {
-  return anyOf([word.amount && inRange(word.amount), clause`instr(fold, ${word.text})`, source.named(word)]);
-}
+const matchesWord = (source: Source<unknown>, word: SearchWord) =>
+  or(word.amount && inRange(word.amount), sql`instr(fold, ${word.text})`, source.named(word));
 
-function matchesTerm(source: Source<unknown>, { words, readings = [] }: SearchTerm): Clause {
-  const asWords = allOf(words.map((word) => matchesWord(source, word)));
-  const asRead = readings.map(({ dates, amount }) =>
-    allOf([amount && inRange(amount), dates && onDates(dates)]),
-  );
-  return anyOf([...asRead, asWords]);
+function matchesTerm(source: Source<unknown>, { words, readings = [] }: SearchTerm) {
+  const asWords = and(...words.map((word) => matchesWord(source, word)));
+  const asRead = readings.map(({ dates, amount }) => and(amount && inRange(amount), dates && onDates(dates)));
+  return or(...asRead, asWords);
 }
 
 /** All that the filter asks of a row but its period, the cheapest test first. */
-export function conditionsOf(source: Source<unknown>, filter: HistoryFilter): Condition[] {
+function conditionsOf(source: Source<unknown>, filter: HistoryFilter): (SQL | undefined)[] {
   const { side, groupIds = [], currency, amount, projectId, terms = [] } = filter;
   return [
-    clause`deleted = 0`,
-    projectId && clause`projectId = ${projectId}`,
-    side && raw(source.sides[side]),
+    sql`deleted = 0`,
+    projectId ? sql`projectId = ${projectId}` : undefined,
+    side && sql.raw(source.sides[side]),
     amount && inRange(amount),
-    currency && source.inCurrency(currency),
-    groupIds.length > 0 && source.inGroups(groupIds),
+    currency ? source.inCurrency(currency) : undefined,
+    groupIds.length > 0 ? source.inGroups(groupIds) : undefined,
     ...terms.map((term) => matchesTerm(source, term)),
   ];
 }
+
+/** What follows `FROM` to select the rows that pass a filter. `when` takes the place of its period. */
+export const rowsPassing = (source: Source<unknown>, filter: HistoryFilter, when: SQL | undefined): SQL =>
+  sql`${sql.raw(`${source.table} AS row INDEXED BY ${source.index(filter)}`)}
+    WHERE ${and(when, ...conditionsOf(source, filter))}`;

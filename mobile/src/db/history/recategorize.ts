@@ -1,10 +1,9 @@
 import { and, eq, ne } from 'drizzle-orm';
 import type { Db } from '#/db/book';
-import { getRecord } from '#/db/records';
+import { changeRecords, getRecord } from '#/db/records';
 import { isAmong, isLive } from '#/db/schema/columns';
 import { transactions } from '#/db/schema/money';
 import { Refusal } from '#/lib/refusal';
-import { now } from '#/lib/time/clock';
 
 /** Some transactions, and the category that they are to have. */
 export interface Filing {
@@ -20,7 +19,7 @@ async function file(db: Db, { ids, categoryId }: Filing): Promise<void> {
     const misfits = await db.$count(transactions, and(chosen, ne(transactions.type, category.kind)));
     if (misfits > 0) throw new Refusal('history.mixedTypes');
   }
-  await db.update(transactions).set({ categoryId, updatedAt: now() }).where(chosen);
+  await changeRecords(db, 'transactions', chosen, { categoryId });
 }
 
 /** Returns the filings that take the change back. An opening balance has no category, and is left as it is. */

@@ -1,9 +1,9 @@
+import { and, sql } from 'drizzle-orm';
 import type { Db, Page } from '#/db/book';
-import { clause, raw } from '#/db/clause';
-import { jsonRows } from '#/db/jsonRows';
 import { pageByDate, type DateCursor } from '#/db/paging';
-import type { Scope } from '#/lib/history/filter';
-import { rowsPassing, type Narrowed } from './select';
+import { select } from '#/db/select';
+import type { HistoryFilter, Scope } from '#/lib/history/filter';
+import { rowsPassing } from './conditions';
 import { SOURCES, type RowOf } from './sources';
 
 export type { FoundTransaction, RowOf } from './sources';
@@ -20,25 +20,21 @@ const PAGE_SIZE = 50;
 export async function findRows<Name extends Scope>(
   db: Db,
   scope: Name,
-  filter: Narrowed,
+  filter: HistoryFilter,
   { after, size = PAGE_SIZE, oldestFirst = false }: Paging = {},
 ): Promise<Page<RowOf[Name], DateCursor>> {
   const source = SOURCES[scope];
   const { period } = filter;
   // The cursor takes the place of one end of the period, so that the index is entered at the cursor.
-  const from = await rowsPassing(db, source, filter, [
+  const when = and(
     after && oldestFirst
-      ? clause`(date, seq) > (${after.date}, ${after.seq})`
-      : period && clause`date >= ${period.from}`,
+      ? sql`(date, seq) > (${after.date}, ${after.seq})`
+      : period && sql`date >= ${period.from}`,
     after && !oldestFirst
-      ? clause`(date, seq) < (${after.date}, ${after.seq})`
-      : period && clause`date <= ${period.to}`,
-  ]);
-  const order = raw(oldestFirst ? 'date, seq' : 'date DESC, seq DESC');
-  const found = await jsonRows<never>(
-    db,
-    source.columns,
-    clause`${from} ORDER BY ${order} LIMIT ${size + 1}`,
+      ? sql`(date, seq) < (${after.date}, ${after.seq})`
+      : period && sql`date <= ${period.to}`,
   );
-  return pageByDate(found.map(source.toRow), size);
+  const order = sql.raw(oldestFirst ? 'date, seq' : 'date DESC, seq DESC');
+  const from = sql`${rowsPassing(source, filter, when)} ORDER BY ${order} LIMIT ${size + 1}`;
+  return pageByDate(await select<RowOf[Name]>(db, source.fields, from), size);
 }

@@ -1,38 +1,23 @@
-import type { Connection } from '#/db/book';
-import { Refusal } from '#/lib/refusal';
-import * as plans from './001-plans';
-import * as transactions from './002-transactions';
-import * as ledger from './003-ledger';
-import * as stock from './004-stock';
-import * as keptBook from './005-kept-book';
-import * as search from './006-lookups';
-import { createRollup, type Rollup } from './rollup';
+import type { Db } from '#/db/book';
+import { buildDerived, dropDerived } from '#/db/derived';
+import { FIRST_TABLES } from './005';
+import { TO_VERSION_7 } from './007';
 
-interface Migration {
-  statements: string;
-  rollups: Rollup[];
+/** The steps that bring the records' tables up to each `user_version`. A released one never changes. */
+const MIGRATIONS: [version: number, steps: ((db: Db) => Promise<void>)[]][] = [
+  [5, [(db) => db.exec(FIRST_TABLES)]],
+  [7, TO_VERSION_7],
+];
+
+/** Runs the migrations that a file of `version` has not had, and builds what is derived again. One transaction. */
+export async function migrate(db: Db, version: number): Promise<void> {
+  await dropDerived(db);
+  const due = MIGRATIONS.filter(([reached]) => reached > version);
+  for (const [reached, steps] of due) {
+    for (const step of steps) await step(db);
+    await db.exec(`PRAGMA user_version = ${reached}`);
+  }
+  await buildDerived(db);
 }
 
-/** A database's `user_version` counts the migrations that it has had. A released one never changes. */
-const MIGRATIONS: Migration[] = [plans, transactions, ledger, stock, keptBook, search];
-
-export const DATABASE_VERSION = MIGRATIONS.length;
-export const ROLLUPS = MIGRATIONS.flatMap((migration) => migration.rollups);
-
-export async function migrate(
-  connection: Connection,
-  inTransaction: (work: () => Promise<void>) => Promise<void>,
-): Promise<void> {
-  const version = Number((await connection.values('PRAGMA user_version'))[0]?.[0]);
-  if (version > DATABASE_VERSION) throw new Refusal('error.bookNewer');
-
-  // Only now: switching the journal writes to the file, and a newer book must stay untouched.
-  await connection.exec('PRAGMA journal_mode = WAL');
-  if (version === DATABASE_VERSION) return;
-  await inTransaction(async () => {
-    for (const { statements, rollups } of MIGRATIONS.slice(version)) {
-      await connection.exec([statements, ...rollups.map(createRollup)].join('\n'));
-    }
-    await connection.exec(`PRAGMA user_version = ${DATABASE_VERSION}`);
-  });
-}
+export const DATABASE_VERSION = MIGRATIONS.at(-1)![0];

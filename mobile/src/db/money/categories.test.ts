@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
+import { wrongTotals } from '#/db/derived';
 import { addRecord, getRecord, setDeleted } from '#/db/records';
 import { transactionDraft } from '#testing/drafts';
-import { startedBook, wrongTotals } from '#testing/sqlite';
+import { startedBook } from '#testing/sqlite';
 import { deleteCategory, favouriteCategories, listCategories, saveCategory } from './categories';
 
 const storedName = ({ name }) => name;

@@ -1,12 +1,11 @@
 import { STARTING_CATEGORIES, type Category, type TransactionType } from '@ledger/shared';
 import { and, count, desc, eq, gte } from 'drizzle-orm';
 import type { Db } from '#/db/book';
-import { insertRecords, newRecord, saveRecord } from '#/db/records';
-import { sumOf } from '#/db/schema/columns';
+import { changeRecords, deleteWhere, insertRecords, newRecord, saveRecord } from '#/db/records';
+import { isLive, sumOf } from '#/db/schema/columns';
 import { categories, categoryTotals, transactions } from '#/db/schema/money';
 import { budgets } from '#/db/schema/budgets';
 import { Refusal } from '#/lib/refusal';
-import { now } from '#/lib/time/clock';
 import { shiftMonth, type Month } from '#/lib/time/days';
 
 export async function addStartingCategories(db: Db): Promise<void> {
@@ -18,7 +17,7 @@ export async function addStartingCategories(db: Db): Promise<void> {
 
 /** In the order that they were made. */
 export async function listCategories(db: Db): Promise<Category[]> {
-  return db.select().from(categories).orderBy(categories.seq);
+  return db.select().from(categories).where(isLive(categories)).orderBy(categories.seq);
 }
 
 const FAVOURITES = 6;
@@ -32,6 +31,7 @@ export async function favouriteCategories(db: Db, month: Month): Promise<Record<
       categoryTotals,
       and(eq(categoryTotals.categoryId, categories.id), gte(categoryTotals.month, shiftMonth(month, -5))),
     )
+    .where(isLive(categories))
     .groupBy(categories.seq)
     .orderBy(desc(sumOf(categoryTotals.count)), categories.seq);
   const topOf = (kind: TransactionType) =>
@@ -62,15 +62,16 @@ export async function categoryUse(db: Db, id: string): Promise<{ transactions: n
     .select({ count: sumOf(categoryTotals.count) })
     .from(categoryTotals)
     .where(eq(categoryTotals.categoryId, id));
-  const [inBudgets] = await db.select({ count: count() }).from(budgets).where(eq(budgets.categoryId, id));
+  const [inBudgets] = await db
+    .select({ count: count() })
+    .from(budgets)
+    .where(and(eq(budgets.categoryId, id), isLive(budgets)));
   return { transactions: inTransactions?.count ?? 0, budgets: inBudgets?.count ?? 0 };
 }
 
 /** Its transactions become uncategorized, and its budgets go with it. */
 export async function deleteCategory(db: Db, id: string): Promise<void> {
-  await db
-    .update(transactions)
-    .set({ categoryId: null, updatedAt: now() })
-    .where(eq(transactions.categoryId, id));
-  await db.delete(categories).where(eq(categories.id, id));
+  await changeRecords(db, 'transactions', eq(transactions.categoryId, id), { categoryId: null });
+  await deleteWhere(db, 'budgets', eq(budgets.categoryId, id));
+  await deleteWhere(db, 'categories', eq(categories.id, id));
 }

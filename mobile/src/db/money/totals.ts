@@ -1,9 +1,12 @@
 import { between, sql } from 'drizzle-orm';
 import { union } from 'drizzle-orm/sqlite-core';
 import type { Db } from '#/db/book';
+import { keptBalanceOf } from '#/db/derived/figures';
 import { sumOf } from '#/db/schema/columns';
 import { currencyTotals, dayTotals } from '#/db/schema/money';
 import { ledgerTotals } from '#/db/schema/shop';
+import { select } from '#/db/select';
+import { MONEY } from '#/lib/money/figures';
 import type { Period } from '#/lib/time/days';
 
 export interface Balance {
@@ -19,13 +22,8 @@ export interface Flow {
 }
 
 /** One for each currency that has transactions. */
-export async function balances(db: Db): Promise<Balance[]> {
-  // Plain SQL: the query builder takes thirty times as long as this query does.
-  const rows = await db.values<[string, number]>(
-    sql`SELECT currency, opening + income - expense FROM currency_totals ORDER BY currency`,
-  );
-  return rows.map(([currency, balance]) => ({ currency, balance }));
-}
+export const balances = (db: Db): Promise<Balance[]> =>
+  select(db, { currency: 'currency', balance: keptBalanceOf(MONEY) }, sql`currency_totals ORDER BY currency`);
 
 /** One for each currency that has transactions in the period. */
 export async function flows(db: Db, { from, to }: Period): Promise<Flow[]> {

@@ -1,10 +1,11 @@
 import { MAX_AMOUNT } from '@ledger/shared';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { wrongTotals } from '#/db/derived';
 import { addRecord, changeRecord, getRecord, setDeleted } from '#/db/records';
 import { monthPeriod } from '#/lib/time/days';
 import { transactionDraft } from '#testing/drafts';
-import { startedBook, wrongTotals } from '#testing/sqlite';
+import { startedBook } from '#testing/sqlite';
 import { listCategories } from './categories';
 import { balances, flows } from './totals';
 import { latestTransactions, suggestNotes } from './transactions';

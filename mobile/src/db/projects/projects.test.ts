@@ -1,9 +1,10 @@
 import { expect, test } from 'vitest';
+import { wrongTotals } from '#/db/derived';
 import { balances } from '#/db/money/totals';
 import { addRecord } from '#/db/records';
-import { monthPeriod } from '#/lib/time/days';
+import { ALL_TIME, monthPeriod } from '#/lib/time/days';
 import { transactionDraft } from '#testing/drafts';
-import { startedBook, wrongTotals } from '#testing/sqlite';
+import { startedBook } from '#testing/sqlite';
 import { deleteProject, getProject, pageProjects, projectsDuring } from './projects';
 
 async function bookWithProject() {
@@ -59,4 +60,12 @@ test('a deleted project’s transactions stay in the balance, untagged', async (
   expect((await book.read(pageProjects, 'active', null)).rows).toEqual([]);
   expect(await book.read(balances)).toEqual(before);
   expect(await book.read(wrongTotals)).toEqual([]);
+});
+
+test('an opening balance tagged to a project is in neither its screen’s figures nor its report’s', async () => {
+  const { book, projectId } = await bookWithProject();
+  await book.write(addRecord, 'transactions', transactionDraft({ projectId, type: 'income', opening: true }));
+  const { lines } = await book.read(getProject, projectId);
+  expect(lines[0]).toMatchObject({ income: 1000_00, profit: 600_00 });
+  expect(await book.read(projectsDuring, ALL_TIME)).toMatchObject([{ lines }]);
 });

@@ -1,14 +1,16 @@
 import type { Project } from '@ledger/shared';
-import { and, between, desc, eq, isNotNull, lte, sql } from 'drizzle-orm';
+import { and, desc, eq, lte, sql } from 'drizzle-orm';
 import type { Db, Page } from '#/db/book';
+import { sumsOf } from '#/db/derived/figures';
 import { findRows } from '#/db/history/rows';
 import type { Flow } from '#/db/money/totals';
 import type { DateCursor } from '#/db/paging';
-import { getRecord, setDeleted } from '#/db/records';
-import { isAmong, isLive, sumOf } from '#/db/schema/columns';
+import { changeRecords, getRecord, setDeleted } from '#/db/records';
+import { isAmong, isLive } from '#/db/schema/columns';
 import { projectTotals, transactions } from '#/db/schema/money';
 import { projects } from '#/db/schema/projects';
-import { now } from '#/lib/time/clock';
+import { columns, select } from '#/db/select';
+import { MONEY } from '#/lib/money/figures';
 import type { Period } from '#/lib/time/days';
 
 export type ProjectLine = Flow & { profit: number };
@@ -31,14 +33,14 @@ function withLines(project: Project, flows: Flow[]): ProjectWithLines {
   };
 }
 
-function flowsDuring(db: Db, { from, to }: Period) {
-  const { projectId, currency, type, amount, date } = transactions;
-  const total = (of: string) => sumOf(sql`iif(${type} = ${of}, ${amount}, 0)`);
-  return db
-    .select({ projectId, currency, income: total('income'), expense: total('expense') })
-    .from(transactions)
-    .where(and(isLive(transactions), isNotNull(projectId), between(date, from, to)))
-    .groupBy(projectId, currency);
+function flowsDuring(db: Db, { from, to }: Period): Promise<(Flow & { projectId: string })[]> {
+  const { income, expense } = sumsOf(MONEY);
+  return select(
+    db,
+    { ...columns('projectId', 'currency'), income, expense },
+    sql`transactions AS row WHERE deleted = 0 AND projectId IS NOT NULL AND date BETWEEN ${from} AND ${to}
+      GROUP BY projectId, currency`,
+  );
 }
 
 /** Newest first, closed ones too. */
@@ -89,10 +91,7 @@ export async function getProject(db: Db, id: string): Promise<ProjectWithLines |
 
 /** Its transactions stay, untagged. */
 export async function deleteProject(db: Db, id: string): Promise<void> {
-  await db
-    .update(transactions)
-    .set({ projectId: null, updatedAt: now() })
-    .where(eq(transactions.projectId, id));
+  await changeRecords(db, 'transactions', eq(transactions.projectId, id), { projectId: null });
   await setDeleted(db, 'projects', [id], true);
 }
 

@@ -9,8 +9,16 @@ export const recordColumns = () => ({
   seq: integer().primaryKey(),
   id: text().notNull(),
   createdAt: whole(),
+  updatedAt: whole(),
+  deleted: flag(),
 });
-export const softDeletedColumns = () => ({ ...recordColumns(), updatedAt: whole(), deleted: flag() });
+
+/** The columns of a kept total: one for each figure, and the number of records. */
+export const totalColumns = <Figure extends string>({ names }: { names: Figure[] }) =>
+  Object.fromEntries([...names, 'count'].map((name) => [name, whole()])) as Record<
+    Figure | 'count',
+    ReturnType<typeof whole>
+  >;
 
 /** Written as a literal, since SQLite picks a partial index only when it can see the value. */
 export const isLive = (table: { deleted: Column }): SQL => sql`${table.deleted} = 0`;
@@ -19,5 +27,5 @@ export const isLive = (table: { deleted: Column }): SQL => sql`${table.deleted} 
 export const sumOf = (value: Column | SQL) => sql<number>`coalesce(sum(${value}), 0)`;
 
 /** Matches any of the values through one parameter, however many they are. */
-export const isAmong = (column: Column, values: readonly (string | number)[]): SQL =>
+export const isAmong = (column: Column | SQL, values: readonly (string | number)[]): SQL =>
   sql`${column} IN (SELECT value FROM json_each(${JSON.stringify(values)}))`;

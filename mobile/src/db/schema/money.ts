@@ -1,6 +1,7 @@
 import type { Category, TransactionType } from '@ledger/shared';
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { flag, recordColumns, softDeletedColumns, whole } from './columns';
+import { MONEY } from '#/lib/money/figures';
+import { flag, recordColumns, totalColumns, whole } from './columns';
 
 export const categories = sqliteTable('categories', {
   ...recordColumns(),
@@ -10,7 +11,7 @@ export const categories = sqliteTable('categories', {
 });
 
 export const transactions = sqliteTable('transactions', {
-  ...softDeletedColumns(),
+  ...recordColumns(),
   type: text().$type<TransactionType>().notNull(),
   amount: whole(),
   currency: text().notNull(),
@@ -23,14 +24,7 @@ export const transactions = sqliteTable('transactions', {
   fold: text().notNull(),
 });
 
-/** `opening` is the sum of opening balances, which `income` and `expense` leave out. */
-const totals = () => ({
-  currency: text().notNull(),
-  income: whole(),
-  expense: whole(),
-  opening: whole(),
-  count: whole(),
-});
+const totals = () => ({ currency: text().notNull(), ...totalColumns(MONEY) });
 
 export const currencyTotals = sqliteTable('currency_totals', totals());
 export const dayTotals = sqliteTable('day_totals', { date: text().notNull(), ...totals() });

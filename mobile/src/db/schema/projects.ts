@@ -1,9 +1,9 @@
 import type { Project } from '@ledger/shared';
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { softDeletedColumns } from './columns';
+import { recordColumns } from './columns';
 
 export const projects = sqliteTable('projects', {
-  ...softDeletedColumns(),
+  ...recordColumns(),
   name: text().notNull(),
   client: text(),
   status: text().$type<Project['status']>().notNull(),

@@ -1,9 +1,10 @@
 import type { LedgerEntry } from '@ledger/shared';
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { flag, recordColumns, softDeletedColumns, whole } from './columns';
+import { TRADE } from '#/lib/shop/figures';
+import { flag, recordColumns, totalColumns, whole } from './columns';
 
 export const customers = sqliteTable('customers', {
-  ...softDeletedColumns(),
+  ...recordColumns(),
   name: text().notNull(),
   phone: text(),
   note: text(),
@@ -31,7 +32,7 @@ const entryColumns = () => ({
 });
 
 export const ledgerEntries = sqliteTable('ledger_entries', {
-  ...softDeletedColumns(),
+  ...recordColumns(),
   ...entryColumns(),
   /** The description as search compares it. */
   fold: text().notNull(),
@@ -43,15 +44,7 @@ export const ledgerEdits = sqliteTable('ledger_edits', {
   ...entryColumns(),
 });
 
-/** Σ credit is `sold + openingDue`; Σ payment is `collected + reduced + openingAdvance`. */
-const totals = () => ({
-  sold: whole(),
-  collected: whole(),
-  reduced: whole(),
-  openingDue: whole(),
-  openingAdvance: whole(),
-  count: whole(),
-});
+const totals = () => totalColumns(TRADE);
 const totalsByCurrency = () => ({ currency: text().notNull(), ...totals() });
 
 export const customerTotals = sqliteTable('customer_totals', { customerId: text().notNull(), ...totals() });

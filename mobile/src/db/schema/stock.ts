@@ -1,8 +1,8 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { recordColumns, softDeletedColumns, whole } from './columns';
+import { recordColumns, whole } from './columns';
 
 export const products = sqliteTable('products', {
-  ...softDeletedColumns(),
+  ...recordColumns(),
   name: text().notNull(),
   sku: text(),
   unit: text().notNull(),

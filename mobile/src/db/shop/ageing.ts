@@ -1,6 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import { sumOf } from '#/db/schema/columns';
+import { select } from '#/db/select';
 import { BAND_ENDS, DAYS_TO_PAY } from '#/lib/shop/dues';
 import { shiftDay, type Day } from '#/lib/time/days';
 
@@ -66,17 +67,21 @@ export async function ageing(db: Db, currency: string, today: Day): Promise<Agei
 
   // The last months lie together in the index by date; visiting every customer's days would read it all.
   // Whoever has neither a recent sale nor a promise still to come is overdue in full.
-  const [[toCollect = 0, inTime = 0, ...reached] = []] = await db.values<number[]>(sql`
-    SELECT
-      (SELECT coalesce(sum(toCollect), 0) FROM due_totals WHERE currency = ${currency}),
-      (SELECT ${sumOf(sql`customers.balance - ${overdueOn(today)}`)} FROM customers WHERE ${owing} AND id IN (
+  const [found] = await select<{ toCollect: number; inTime: number; reached: number[] }>(
+    db,
+    {
+      toCollect: sql`(SELECT coalesce(sum(toCollect), 0) FROM due_totals WHERE currency = ${currency})`,
+      inTime: sql`(SELECT ${sumOf(sql`customers.balance - ${overdueOn(today)}`)} FROM customers WHERE ${owing} AND id IN (
         SELECT customerId FROM credit_days INDEXED BY credit_days_by_date WHERE date >= ${shiftDay(today, -DAYS_TO_PAY)}
-        UNION ALL SELECT customerId FROM ledger_entries WHERE promisedDate >= ${today})),
-      ${sql.join(unpaidSums, sql`, `)}
-    FROM (
+        UNION ALL SELECT customerId FROM ledger_entries WHERE promisedDate >= ${today}))`,
+      reached: sql`json_array(${sql.join(unpaidSums, sql`, `)})`,
+    },
+    sql`(
       SELECT customerId, ${sql.join(creditSince, sql`, `)} FROM credit_days INDEXED BY credit_days_by_date
       WHERE date >= ${starts.at(-1)} GROUP BY customerId
-    ) CROSS JOIN customers ON customers.id = customerId WHERE ${owing}`);
+    ) CROSS JOIN customers ON customers.id = customerId WHERE ${owing}`,
+  );
+  const { toCollect, inTime, reached } = found!;
   return {
     bands: [...reached, toCollect].map((sum, band) => sum - (reached[band - 1] ?? 0)),
     overdue: toCollect - inTime,

@@ -2,6 +2,7 @@ import { and, desc, eq, not, or, sql, type SQL } from 'drizzle-orm';
 import type { Db, Page } from '#/db/book';
 import { isAmong, isLive } from '#/db/schema/columns';
 import { customers } from '#/db/schema/shop';
+import { columns, select } from '#/db/select';
 import { PHONE_MARKS, readPhoneSearch, type PhoneSearch } from '#/lib/shop/phone';
 import { fold } from '#/lib/text/fold';
 import type { Day } from '#/lib/time/days';
@@ -142,13 +143,13 @@ const RECENT_CUSTOMERS = 8;
 const RECENT_ENTRIES = 60;
 
 /** Those who last had an entry written, whatever its date. */
-export async function recentCustomers(db: Db): Promise<Pick<ListedCustomer, 'id' | 'name'>[]> {
-  const rows = await db.values<[string, string]>(sql`
-    SELECT customers.id, customers.name
-    FROM (SELECT seq, customerId FROM ledger_entries NOT INDEXED WHERE deleted = 0
+export const recentCustomers = (db: Db): Promise<Pick<ListedCustomer, 'id' | 'name'>[]> =>
+  select(
+    db,
+    columns('id', 'name'),
+    sql`(SELECT seq, customerId FROM ledger_entries NOT INDEXED WHERE deleted = 0
       ORDER BY seq DESC LIMIT ${RECENT_ENTRIES}) AS entry
     CROSS JOIN customers ON customers.id = entry.customerId
     WHERE NOT ${isArchived}
-    GROUP BY entry.customerId ORDER BY max(entry.seq) DESC LIMIT ${RECENT_CUSTOMERS}`);
-  return rows.map(([id, name]) => ({ id, name }));
-}
+    GROUP BY entry.customerId ORDER BY max(entry.seq) DESC LIMIT ${RECENT_CUSTOMERS}`,
+  );

@@ -1,11 +1,10 @@
 import type { Customer, LedgerEntry } from '@ledger/shared';
 import { and, eq, getTableColumns, ne, or, sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
-import { raw } from '#/db/clause';
-import { jsonRows } from '#/db/jsonRows';
-import { changeRecord, insertRecords, newRecord, setDeleted, type Draft } from '#/db/records';
+import { changeRecord, deleteWhere, insertRecords, newRecord, setDeleted, type Draft } from '#/db/records';
 import { isLive } from '#/db/schema/columns';
 import { customers, customerTotals, ledgerEntries } from '#/db/schema/shop';
+import { columns, select } from '#/db/select';
 import { Refusal } from '#/lib/refusal';
 import { isSamePhone, readPhoneSearch } from '#/lib/shop/phone';
 import { fold } from '#/lib/text/fold';
@@ -35,21 +34,12 @@ export async function getCustomer(db: Db, id: string, today: Day): Promise<Custo
 type CustomerWithBalance = Pick<CustomerStanding, 'id' | 'name' | 'phone' | 'note' | 'currency' | 'balance'>;
 
 /** All of them, archived ones too, in the order of their folded names. */
-export async function listCustomers(db: Db): Promise<CustomerWithBalance[]> {
-  const rows = await jsonRows<[string, string, string | null, string | null, string, number]>(
+export const listCustomers = (db: Db): Promise<CustomerWithBalance[]> =>
+  select(
     db,
-    'id, name, phone, note, currency, balance',
-    raw('customers WHERE deleted = 0 ORDER BY fold, seq'),
+    columns('id', 'name', 'phone', 'note', 'currency', 'balance'),
+    sql`customers WHERE deleted = 0 ORDER BY fold, seq`,
   );
-  return rows.map(([id, name, phone, note, currency, balance]) => ({
-    id,
-    name,
-    phone,
-    note,
-    currency,
-    balance,
-  }));
-}
 
 /** The fields of a customer that a person fills in. */
 export type CustomerDetails = Omit<Draft<'customers'>, 'archived' | 'remindedAt'>;
@@ -141,12 +131,7 @@ export interface CustomerDeletion {
 }
 
 export async function deleteCustomer(db: Db, id: string): Promise<CustomerDeletion> {
-  const entries = await db
-    .select({ id: ledgerEntries.id })
-    .from(ledgerEntries)
-    .where(and(eq(ledgerEntries.customerId, id), isLive(ledgerEntries)));
-  const entryIds = entries.map((entry) => entry.id);
-  await setDeleted(db, 'ledgerEntries', entryIds, true);
+  const entryIds = await deleteWhere(db, 'ledgerEntries', eq(ledgerEntries.customerId, id));
   await setDeleted(db, 'customers', [id], true);
   return { id, entryIds };
 }

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { NO_TRADE, outstanding, totalDues } from '#/lib/shop/dues';
+import { TRADE, totalDues } from '#/lib/shop/figures';
 import { ALL_TIME, monthPeriod, shiftDay } from '#/lib/time/days';
 import { customerDraft } from '#testing/drafts';
 import { customerWith, payment, sale } from '#testing/shop';
@@ -43,7 +43,7 @@ test('one customer’s advance never hides another’s debt', async () => {
   await customerWith(book, {}, sale(700), payment(300));
   await customerWith(book, {}, sale(100), payment(150));
   const [{ allTime, toCollect, advances }] = await book.read(ledgerDues, TODAY);
-  expect([totalDues(allTime), allTime.collected, outstanding(allTime)]).toEqual([800, 450, 350]);
+  expect([totalDues(allTime), allTime.collected, TRADE.balanceOf(allTime)]).toEqual([800, 450, 350]);
   expect([toCollect, advances]).toEqual([400, 50]);
 });
 
@@ -70,7 +70,7 @@ test('an opening due counts in the balance and in ageing, never as trade', async
     {
       toCollect: 900,
       advances: 40,
-      allTime: { ...NO_TRADE, openingDue: 900, openingAdvance: 40 },
+      allTime: { ...TRADE.none, openingDue: 900, openingAdvance: 40 },
       day: { collected: 0 },
     },
   ]);

@@ -1,15 +1,11 @@
 import { and, eq, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import { dueTotals, ledgerDayTotals, ledgerMonthTotals, ledgerTotals } from '#/db/schema/shop';
-import { NO_TRADE, type Trade } from '#/lib/shop/dues';
+import { TRADE, type Trade, type TradeFigure } from '#/lib/shop/figures';
 import { monthOf, type Day } from '#/lib/time/days';
 
-const tradeColumns = <Totals extends Record<keyof Trade, Column>>(
-  totals: Totals,
-): Pick<Totals, keyof Trade> => {
-  const { sold, collected, reduced, openingDue, openingAdvance } = totals;
-  return { sold, collected, reduced, openingDue, openingAdvance };
-};
+const tradeColumns = <Totals extends Record<TradeFigure, Column>>(totals: Totals) =>
+  Object.fromEntries(TRADE.names.map((name) => [name, totals[name]])) as Pick<Totals, TradeFigure>;
 
 /** One currency of the ledger. `toCollect − advances` is the outstanding amount of `allTime`. */
 export interface Dues {
@@ -50,8 +46,8 @@ export async function ledgerDues(db: Db, today: Day): Promise<Dues[]> {
     .orderBy(mainCurrencyFirst);
   return rows.map((row) => ({
     ...row,
-    allTime: row.allTime ?? NO_TRADE,
-    month: row.month ?? NO_TRADE,
-    day: row.day ?? NO_TRADE,
+    allTime: row.allTime ?? TRADE.none,
+    month: row.month ?? TRADE.none,
+    day: row.day ?? TRADE.none,
   }));
 }

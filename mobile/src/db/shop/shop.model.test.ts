@@ -1,11 +1,12 @@
 import { MAX_AMOUNT } from '@ledger/shared';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { wrongTotals } from '#/db/derived';
 import { balances } from '#/db/money/totals';
 import { addRecord } from '#/db/records';
 import { daysBetween, monthPeriod, shiftDay } from '#/lib/time/days';
 import { customerDraft, transactionDraft } from '#testing/drafts';
-import { startedBook, wrongTotals } from '#testing/sqlite';
+import { startedBook } from '#testing/sqlite';
 import { ageing } from './ageing';
 import { pageCustomers } from './customerList';
 import { addCustomers, deleteCustomer, getCustomer, restoreCustomer } from './customers';

@@ -1,10 +1,12 @@
 import type { LedgerEntry } from '@ledger/shared';
 import { and, between, desc, eq, gt, sql, type SQL } from 'drizzle-orm';
 import type { Db, Page } from '#/db/book';
+import { effectOf, sumsOf } from '#/db/derived/figures';
 import { pageByDate, type DateCursor } from '#/db/paging';
 import { isLive, sumOf } from '#/db/schema/columns';
 import { customers, ledgerEntries } from '#/db/schema/shop';
-import { effectOf, outstanding, type Trade } from '#/lib/shop/dues';
+import { asObject } from '#/db/select';
+import { TRADE, type Trade } from '#/lib/shop/figures';
 import type { Period } from '#/lib/time/days';
 
 const { seq, id, customerId, kind, mark, amount, date, promisedDate, description } = ledgerEntries;
@@ -28,7 +30,7 @@ const entriesOf = (customer: string | typeof customers.id) =>
 
 /** A customer's balance without the later entries. It counts back from today's, so recent pages cost least. */
 const balanceWithout = (later: SQL) => sql<number>`customers.balance - (
-  SELECT ${sumOf(sql`iif(${kind} = 'credit', ${amount}, -${amount})`)} FROM ${ledgerEntries}
+  SELECT ${sumOf(sql.raw(effectOf(TRADE, 'ledger_entries')))} FROM ${ledgerEntries}
   WHERE ${entriesOf(customers.id)} AND ${later})`;
 
 async function runningEntries(
@@ -40,9 +42,10 @@ async function runningEntries(
 ) {
   const later = after ? sql`(${date}, ${seq}) >= (${after.date}, ${after.seq})` : gt(date, period.to);
   const earlier = after ? sql`(${date}, ${seq}) < (${after.date}, ${after.seq})` : undefined;
-  const [[closing] = [0]] = await db.values<[number]>(
-    sql`SELECT ${balanceWithout(later)} FROM customers WHERE id = ${customer}`,
-  );
+  const [closing] = await db
+    .select({ balance: balanceWithout(later) })
+    .from(customers)
+    .where(eq(customers.id, customer));
   const entries = await db
     .select(listedEntryColumns)
     .from(ledgerEntries)
@@ -50,10 +53,10 @@ async function runningEntries(
     .orderBy(desc(date), desc(seq))
     .limit(limit);
 
-  let running = closing;
+  let running = closing?.balance ?? 0;
   return entries.map((entry): RunningEntry => {
     const balance = running;
-    running -= effectOf(entry);
+    running -= TRADE.effectOf(entry);
     return { ...entry, balance };
   });
 }
@@ -74,7 +77,7 @@ export async function listEntries(db: Db, customer: string, period: Period): Pro
   return (await runningEntries(db, customer, period, null, Number.MAX_SAFE_INTEGER)).reverse();
 }
 
-/** One customer's period: `broughtForward + outstanding(trade) = closing`. */
+/** One customer's period: the balance of `trade` leads from `broughtForward` to `closing`. */
 export interface PeriodStanding {
   customerId: string;
   name: string;
@@ -86,8 +89,6 @@ export interface PeriodStanding {
   /** The number of entries in the period. */
   count: number;
 }
-
-const sumWhere = (condition: SQL) => sumOf(sql`iif(${condition}, ${amount}, 0)`);
 
 /** Of one customer, of one currency's customers, or of all; archived ones too. Highest closing due first. */
 export async function periodStandings(
@@ -101,13 +102,7 @@ export async function periodStandings(
       name: customers.name,
       phone: customers.phone,
       currency: customers.currency,
-      trade: {
-        sold: sumWhere(sql`${kind} = 'credit' AND ${mark} IS NOT 'opening'`),
-        collected: sumWhere(sql`${kind} = 'payment' AND ${mark} IS NULL`),
-        reduced: sumWhere(sql`${kind} = 'payment' AND ${mark} <> 'opening'`),
-        openingDue: sumWhere(sql`${kind} = 'credit' AND ${mark} = 'opening'`),
-        openingAdvance: sumWhere(sql`${kind} = 'payment' AND ${mark} = 'opening'`),
-      },
+      trade: asObject(sumsOf(TRADE, 'ledger_entries')).mapWith((json: string): Trade => JSON.parse(json)),
       closing: balanceWithout(gt(date, to)).as('closing'),
       count: sql<number>`count(${seq})`,
     })
@@ -122,5 +117,5 @@ export async function periodStandings(
     )
     .groupBy(customers.seq)
     .orderBy(customers.currency, sql`closing DESC`, customers.fold);
-  return rows.map((row) => ({ ...row, broughtForward: row.closing - outstanding(row.trade) }));
+  return rows.map((row) => ({ ...row, broughtForward: row.closing - TRADE.balanceOf(row.trade) }));
 }

@@ -1,12 +1,11 @@
 import { MAX_QUANTITY, type Product, type StockMove } from '@ledger/shared';
 import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Db, Page } from '#/db/book';
-import { raw } from '#/db/clause';
-import { jsonRows } from '#/db/jsonRows';
 import { pageByDate, type DateCursor } from '#/db/paging';
 import { addRecord, changeRecord, type Draft } from '#/db/records';
 import { isLive, sumOf } from '#/db/schema/columns';
 import { products, stockMoves, stockTotals } from '#/db/schema/stock';
+import { columns, select } from '#/db/select';
 import { Refusal } from '#/lib/refusal';
 import { today } from '#/lib/time/clock';
 import { dayOf, type Period } from '#/lib/time/days';
@@ -16,22 +15,15 @@ export type StockedProduct = Product & { inStock: number };
 const inStock = sql<number>`${products.quantity} + coalesce(${stockTotals.moved}, 0)`;
 const itsTotal = eq(stockTotals.productId, products.id);
 
-/** What the stock list shows of each product, in no order: SQLite does not know a language's alphabet. */
-export async function listProducts(db: Db) {
-  const rows = await jsonRows<[string, string, string | null, string, number | null, number]>(
+type ListedProduct = Pick<StockedProduct, 'id' | 'name' | 'sku' | 'unit' | 'lowStockAt' | 'inStock'>;
+
+/** In no order: SQLite does not know a language's alphabet. */
+export const listProducts = (db: Db): Promise<ListedProduct[]> =>
+  select(
     db,
-    'id, name, sku, unit, lowStockAt, quantity + coalesce(moved, 0)',
-    raw('products LEFT JOIN stock_totals ON productId = id WHERE deleted = 0'),
+    { ...columns('id', 'name', 'sku', 'unit', 'lowStockAt'), inStock },
+    sql`products LEFT JOIN stock_totals ON ${itsTotal} WHERE deleted = 0`,
   );
-  return rows.map(([id, name, sku, unit, lowStockAt, inStock]) => ({
-    id,
-    name,
-    sku,
-    unit,
-    lowStockAt,
-    inStock,
-  }));
-}
 
 export async function getProduct(db: Db, id: string): Promise<StockedProduct | null> {
   const [product] = await db
@@ -72,6 +64,7 @@ export async function stockMovesPage(
     .where(
       and(
         eq(stockMoves.productId, productId),
+        isLive(stockMoves),
         after ? sql`(${date}, ${seq}) < (${after.date}, ${after.seq})` : undefined,
       ),
     )
@@ -98,7 +91,10 @@ export async function stockDuring(db: Db, { from, to }: Period, currency: string
       inStock: sql<number>`${products.quantity} + ${sumOf(delta)}`,
     })
     .from(products)
-    .leftJoin(stockMoves, and(eq(stockMoves.productId, products.id), sql`${date} <= ${to}`))
+    .leftJoin(
+      stockMoves,
+      and(eq(stockMoves.productId, products.id), isLive(stockMoves), sql`${date} <= ${to}`),
+    )
     .where(and(isLive(products), eq(products.currency, currency)))
     .groupBy(products.seq);
   return rows.filter((row) => row.moves > 0 || dayOf(row.createdAt) <= to);

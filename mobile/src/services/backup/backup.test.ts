@@ -1,13 +1,14 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { BackendFailure } from '#/api/backend';
 import { noteSignIn, readBackupState } from '#/db/backup/state';
+import { wrongTotals } from '#/db/derived';
 import { addRecord, insertRecords, newRecord, setDeleted } from '#/db/records';
 import { startBook } from '#/db/settings';
 import { unwatched } from '#/lib/progress';
 import { customerDraft, entryDraft, transactionDraft } from '#testing/drafts';
 import { addEveryRecord, contentsOf } from '#testing/everyRecord';
 import { createMemoryBackend, credentialFor } from '#testing/memoryBackend';
-import { startedBook, TEST_SETTINGS, wrongTotals } from '#testing/sqlite';
+import { startedBook, TEST_SETTINGS } from '#testing/sqlite';
 import { backUp, backUpIfDue, inspectCloud, packBook } from './backup';
 import { fromCloud, fromFile, fromKeptBook, restore, wipe } from './restore';
 

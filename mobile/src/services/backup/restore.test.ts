@@ -8,15 +8,15 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { fieldsOf, KINDS, summarizeBook } from '#/db/backup/snapshot/kinds';
 import { readBackupState } from '#/db/backup/state';
 import { openBook } from '#/db/book';
+import { ROLLUPS, wrongTotals } from '#/db/derived';
 import { causeOf } from '#/db/failures';
-import { ROLLUPS } from '#/db/migrations';
 import { listCategories } from '#/db/money/categories';
 import { addRecord, insertRecords, newRecord, RECORD_TYPES } from '#/db/records';
 import { readDeviceValues, writeDeviceValues } from '#/db/settings';
 import { unwatched } from '#/lib/progress';
 import { transactionDraft } from '#testing/drafts';
 import { addEveryRecord, contentsOf } from '#testing/everyRecord';
-import { connect, startedBook, wrongTotals } from '#testing/sqlite';
+import { connect, startedBook } from '#testing/sqlite';
 import { packBook } from './backup';
 import { fromFile, fromKeptBook, restore, wipe } from './restore';
 
@@ -40,7 +40,7 @@ describe('what a backup holds', () => {
   it("is every table that is not derived or the device's own", async () => {
     const backedUp = ['settings', ...KINDS.map((kind) => getTableName(RECORD_TYPES[kind].table))];
     expect(await names(await startedBook(), "SELECT name FROM sqlite_schema WHERE type = 'table'")).toEqual(
-      [...backedUp, ...ROLLUPS.map(({ table }) => table), 'search_words', 'device', 'kept_book'].sort(),
+      [...backedUp, ...ROLLUPS.map(({ table }) => table), 'device', 'kept_book'].sort(),
     );
   });
 

@@ -11,7 +11,9 @@ import { entryName } from '#/i18n/names/shop';
 import { csvBytes, csvLines, type Cell } from '#/lib/files/csv/write';
 import { EXPORTED_FIELDS, FIELD_NAMES, TYPE_NAMES, type ImportKind } from '#/lib/files/import/fields';
 import type { Scope, HistoryFilter } from '#/lib/history/filter';
+import { MONEY } from '#/lib/money/figures';
 import type { Progress } from '#/lib/progress';
+import { TRADE } from '#/lib/shop/figures';
 
 export type ExportKind = Scope | 'customers';
 
@@ -60,8 +62,8 @@ async function transactionLines(db: Db, job: Job): Promise<string[]> {
   ]);
   return bookLines(db, 'personal', job, headerOf(locale, 'transactions'), (row) => [
     row.date,
-    locale.t(TYPE_NAMES[row.opening ? 'opening' : row.type]),
-    row.type === 'income' ? row.amount : -row.amount,
+    locale.t(TYPE_NAMES[MONEY.shareOf(row).figure]),
+    MONEY.effectOf(row),
     row.currency,
     names.get(row.categoryId) ?? '',
     names.get(row.projectId) ?? '',
@@ -84,7 +86,7 @@ function entryLines(db: Db, job: Job): Promise<string[]> {
     row.date,
     row.customerName,
     entryName(job.locale, row),
-    row.kind === 'credit' ? row.amount : -row.amount,
+    TRADE.effectOf(row),
     row.currency,
     row.promisedDate ?? '',
     row.description,

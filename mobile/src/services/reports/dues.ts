@@ -1,6 +1,6 @@
 import type { PeriodStanding } from '#/db/shop/statements';
 import { balanceText } from '#/i18n/names/shop';
-import { outstanding, totalDues, type Trade } from '#/lib/shop/dues';
+import { TRADE, totalDues, type Trade } from '#/lib/shop/figures';
 import { caption, headline, type Cell, type Report, type ReportScope } from './report';
 
 // What a statement and the ledger summary have in common.
@@ -8,7 +8,7 @@ import { caption, headline, type Cell, type Report, type ReportScope } from './r
 export type Account = Pick<PeriodStanding, 'broughtForward' | 'trade' | 'closing'>;
 
 /** All that lowered the due: money collected, discounts and the like, and an opening advance. */
-export const totalPayments = (trade: Trade): number => totalDues(trade) - outstanding(trade);
+export const totalPayments = (trade: Trade): number => totalDues(trade) - TRADE.balanceOf(trade);
 
 /** An advance is said in a word, since a minus sign would not tell who owes whom. */
 export const balanceCell = ({ locale, currency }: ReportScope, balance: number, variant?: 'strong'): Cell => [

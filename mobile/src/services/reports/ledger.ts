@@ -1,5 +1,5 @@
 import { periodStandings, type PeriodStanding } from '#/db/shop/statements';
-import { NO_TRADE, totalDues, type Trade } from '#/lib/shop/dues';
+import { TRADE, totalDues, type Trade } from '#/lib/shop/figures';
 import { accountFigures, balanceCell, closingHeadline, totalPayments, type Account } from './dues';
 import {
   checkLength,
@@ -27,7 +27,7 @@ function figures(
 }
 
 function together(accounts: PeriodStanding[]): Account {
-  const trade = { ...NO_TRADE };
+  const trade = { ...TRADE.none };
   for (const part of Object.keys(trade) as (keyof Trade)[])
     trade[part] = sumOf(accounts, (one) => one.trade[part]);
   return {

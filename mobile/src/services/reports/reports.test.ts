@@ -3,7 +3,7 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { addRecord } from '#/db/records';
 import { ledgerDues } from '#/db/shop/dues';
 import { unwatched } from '#/lib/progress';
-import { outstanding, totalDues } from '#/lib/shop/dues';
+import { TRADE, totalDues } from '#/lib/shop/figures';
 import { ALL_TIME, monthPeriod, shiftDay } from '#/lib/time/days';
 import { transactionDraft } from '#testing/drafts';
 import { ENTRIES, readReport } from '#testing/reports';
@@ -53,7 +53,7 @@ test('the ledger summary agrees with the Ledger tab, whatever was entered', asyn
     expect(cents(always.table.at(-1)[2])).toBe(totalDues(allTime));
     expect(cents(june.figures['Payments received']) + month.collected).toBe(0);
     expect(Object.values(june.figures).reduce((sum, text) => sum + cents(text), 0)).toBe(
-      outstanding(allTime),
+      TRADE.balanceOf(allTime),
     );
   });
   await fc.assert(agrees, { seed: 9, numRuns: 25 });

@@ -3,7 +3,7 @@ import type { CustomerStanding } from '#/db/shop/customers';
 import { listEntries, periodStandings, type RunningEntry } from '#/db/shop/statements';
 import { joinFacts } from '#/i18n/facts';
 import { entryName } from '#/i18n/names/shop';
-import { totalDues } from '#/lib/shop/dues';
+import { totalDues } from '#/lib/shop/figures';
 import { isWithin } from '#/lib/time/days';
 import { accountFigures, balanceCell, closingHeadline, totalPayments } from './dues';
 import { caption, checkLength, strong, typed, type Cell, type Report, type ReportScope } from './report';

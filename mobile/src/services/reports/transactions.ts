@@ -3,6 +3,7 @@ import { totalsOf } from '#/db/history/totals';
 import { listCategories } from '#/db/money/categories';
 import { categoryName } from '#/i18n/names/money';
 import { netOf } from '#/lib/history/totals';
+import { MONEY } from '#/lib/money/figures';
 import {
   checkLength,
   currencySubject,
@@ -27,19 +28,24 @@ export const transactionsReport: ReportReader = async (db, scope) => {
   );
   const categories = new Map((await listCategories(db)).map((category) => [category.id, category]));
 
-  function row({ date, type, amount, note, categoryId, opening }: FoundTransaction): Cell[] {
-    // An opening balance is neither income nor expense, so it stays out of both columns and their totals.
-    if (opening) {
-      const signed = money(type === 'income' ? amount : -amount, currency);
-      return [[day(date)], [t('transaction.opening')], [signed, typed(note, 'caption')]];
-    }
-    return [
+  function row(transaction: FoundTransaction): Cell[] {
+    const { date, note, categoryId } = transaction;
+    const { figure, amount } = MONEY.shareOf(transaction);
+    const text = money(amount, currency);
+    const described: Cell[] = [
       [day(date)],
       [typed(categoryName(locale, categories.get(categoryId ?? '')))],
       [typed(note)],
-      [type === 'income' && { text: money(amount, currency), tone: 'gain' }],
-      [type === 'expense' && money(amount, currency)],
     ];
+    switch (figure) {
+      case 'income':
+        return [...described, [{ text, tone: 'gain' }], []];
+      case 'expense':
+        return [...described, [], [text]];
+      // It is neither income nor expense, so it stays out of both columns and their totals.
+      case 'opening':
+        return [[day(date)], [t('transaction.opening')], [text, typed(note, 'caption')]];
+    }
   }
 
   const [income, expense] = [money(totals?.plus ?? 0, currency), money(totals?.minus ?? 0, currency)];

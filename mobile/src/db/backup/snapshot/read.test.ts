@@ -2,13 +2,14 @@ import { SCHEMA_VERSION } from '@ledger/shared';
 import fc from 'fast-check';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { beforeAll, describe, expect, it } from 'vitest';
+import { wrongTotals } from '#/db/derived';
 import { unwatched } from '#/lib/progress';
 import { Refusal } from '#/lib/refusal';
 import { packBook } from '#/services/backup/backup';
 import { fromFile, restore } from '#/services/backup/restore';
 import { addEveryRecord, contentsOf } from '#testing/everyRecord';
 import { fuzzRuns } from '#testing/fuzz';
-import { startedBook, wrongTotals } from '#testing/sqlite';
+import { startedBook } from '#testing/sqlite';
 
 const FUZZ = fuzzRuns({ seed: 7, numRuns: 200 });
 

@@ -1,6 +1,7 @@
 import { isLiveRecord, settingsSchema, type Settings, type SnapshotHeader } from '@ledger/shared';
 import { strToU8 } from 'fflate';
 import { z } from 'zod';
+import { upgraderFrom } from '#/db/backup/upgrades';
 import { RECORD_TYPES, type RecordKind } from '#/db/records';
 import { gunzip, isGzip } from '#/lib/backup/gzip';
 import { stepOf, type Progress } from '#/lib/progress';
@@ -44,6 +45,17 @@ async function checkRecords(tables: Snapshot['tables'], references: Reference[],
   }
 }
 
+function upToDate({ schemaVersion }: SnapshotHeader, tables: Record<string, unknown[]>) {
+  const upgrade = upgraderFrom(schemaVersion);
+  const upgraded = Object.entries(tables as Record<string, Row[]>).map(([name, rows]) => [
+    name,
+    rows.map((row) =>
+      name === 'settings' ? upgrade.settings(row) : upgrade.record(name as RecordKind, row),
+    ),
+  ]);
+  return { ...upgrade.addedTables, ...Object.fromEntries(upgraded) };
+}
+
 async function readSnapshot(
   feed: (take: (piece: Uint8Array) => void, progress: Progress) => Promise<void>,
   references: Reference[],
@@ -53,7 +65,7 @@ async function readSnapshot(
     const parser = documentParser();
     await feed(parser.take, stepOf(progress, 0, 0.6));
     const document = parser.finish();
-    const { settings, ...rest } = tablesSchema.parse(document.tables);
+    const { settings, ...rest } = tablesSchema.parse(upToDate(document.header, document.tables));
     const tables = rest as Snapshot['tables'];
     await checkRecords(tables, references, stepOf(progress, 0.6, 1));
     const records = COUNTED_KINDS.flatMap((kind) => tables[kind]).filter(isLiveRecord).length;

@@ -1,8 +1,7 @@
-import { getTableName, ne, sql } from 'drizzle-orm';
+import { ne, sql } from 'drizzle-orm';
 import { writeBackupState } from '#/db/backup/state';
 import type { Db } from '#/db/book';
-import { ROLLUPS } from '#/db/migrations';
-import { recount } from '#/db/migrations/rollup';
+import { buildDerived, dropDerived } from '#/db/derived';
 import { insertRecords, RECORD_TYPES, type RecordOf } from '#/db/records';
 import { keptBook } from '#/db/schema/keptBook';
 import { device, settings } from '#/db/schema/settings';
@@ -17,21 +16,10 @@ const RECORDS_PER_STEP = 2000;
 /** Empties the book and has `fill` refill it. Indexes and totals are made once at the end, not row by row. */
 async function refill(db: Db, fill: () => Promise<void>): Promise<void> {
   const tables = KINDS.map((kind) => RECORD_TYPES[kind].table);
-  // Any other trigger stays at work, since nothing here could do its job afterwards.
-  const triggers = ROLLUPS.flatMap(({ table }) =>
-    ['insert', 'update', 'delete'].map((on) => `${table}_${on}`),
-  );
-  const upkeep = await db.values<[string, string, string]>(
-    sql`SELECT type, name, sql FROM sqlite_schema WHERE name IN ${triggers} OR name GLOB '*_words_delete'
-      OR (type = 'index' AND sql IS NOT NULL AND tbl_name IN ${tables.map((table) => getTableName(table))})`,
-  );
-  for (const [type, name] of upkeep) await db.run(sql.raw(`DROP ${type} "${name}"`));
+  await dropDerived(db);
   for (const table of [settings, ...tables].reverse()) await db.delete(table);
-  for (const { table } of ROLLUPS) await db.run(sql.raw(`DELETE FROM ${table}`));
-  await db.run(sql`DELETE FROM search_words`);
   await fill();
-  for (const rollup of ROLLUPS) await db.run(sql.raw(`INSERT INTO ${rollup.table} ${recount(rollup)}`));
-  for (const [, , definition] of upkeep) await db.run(sql.raw(definition));
+  await buildDerived(db);
 }
 
 async function keepBook(db: Db): Promise<void> {

@@ -8,7 +8,7 @@ import { Divider } from '#/kit/layout/Layout';
 import { Screen } from '#/kit/layout/Screen';
 import { Figure } from '#/kit/text/Amount';
 import { Text } from '#/kit/text/Text';
-import { outstanding } from '#/lib/shop/dues';
+import { TRADE } from '#/lib/shop/figures';
 import { useToday } from '#/platform/today';
 import { AgeingCard } from './AgeingCard';
 import { FigureLines } from './FigureLines';
@@ -29,7 +29,7 @@ export function DuesScreen({ route: { params } }: ScreenProps<'Dues'>) {
             <Divider />
             <Figure
               label={t('ledger.outstanding')}
-              value={outstanding(dues.allTime)}
+              value={TRADE.balanceOf(dues.allTime)}
               currency={currency}
               variant="heading"
             />

@@ -8,7 +8,7 @@ import { Divider, Line } from '#/kit/layout/Layout';
 import { Amount } from '#/kit/text/Amount';
 import { Icon } from '#/kit/text/Icon';
 import { Text } from '#/kit/text/Text';
-import { outstanding } from '#/lib/shop/dues';
+import { TRADE } from '#/lib/shop/figures';
 import { size, space } from '#/theme';
 import { allTimeFigures, splitFigures, type NamedFigure } from './figures';
 
@@ -43,7 +43,7 @@ function TotalsCard({ dues, style }: { dues: Dues; style?: ViewStyle }) {
   const spoken = [...totals, ...split].map(([label, value]) => `${t(label)} ${money(value, currency)}`);
   return (
     <Touch
-      label={[`${title} ${money(outstanding(allTime), currency)}`, ...spoken].join(', ')}
+      label={[`${title} ${money(TRADE.balanceOf(allTime), currency)}`, ...spoken].join(', ')}
       onPress={() => navigation.navigate('Dues', { currency })}
       style={[useCardStyles().card, styles.card, style]}
     >
@@ -53,12 +53,12 @@ function TotalsCard({ dues, style }: { dues: Dues; style?: ViewStyle }) {
             <Text variant="label" tone="inkSoft">
               {title}
             </Text>
-            {!large && <Amount value={outstanding(allTime)} currency={currency} variant="heading" />}
+            {!large && <Amount value={TRADE.balanceOf(allTime)} currency={currency} variant="heading" />}
           </Line>
           {large && <Icon name="budget" tone="actionInk" />}
           <Icon name="next" tone="actionInk" />
         </Line>
-        {large && <Amount value={outstanding(allTime)} currency={currency} variant="balance" />}
+        {large && <Amount value={TRADE.balanceOf(allTime)} currency={currency} variant="balance" />}
       </View>
       <Cells figures={totals} currency={currency} />
       {split.length > 0 && (

@@ -1,6 +1,6 @@
 import type { Dues } from '#/db/shop/dues';
 import type { MessageKey } from '#/i18n';
-import { totalDues, type Trade } from '#/lib/shop/dues';
+import { totalDues, type Trade } from '#/lib/shop/figures';
 
 export type NamedFigure = [label: MessageKey, value: number];
 

@@ -6,6 +6,7 @@ import { customerReader, type ImportedCustomer } from '#/lib/files/import/custom
 import type { Direction } from '#/lib/files/import/questions';
 import { sortRows, type Layout, type LeftOut, type Sorted } from '#/lib/files/import/rows';
 import { transactionReader, type ImportedTransaction } from '#/lib/files/import/transactions';
+import { MONEY } from '#/lib/money/figures';
 import type { Progress } from '#/lib/progress';
 import { fold } from '#/lib/text/fold';
 import { ALL_TIME, type Period } from '#/lib/time/days';
@@ -120,9 +121,9 @@ export async function previewImport(
   return {
     kind,
     ...kept,
-    totals: totalsOf(kept.drafts, ({ type, amount, opening }) => {
-      if (opening) return ['opening', type === 'income' ? amount : -amount];
-      return [type === 'income' ? 'plus' : 'minus', amount];
+    totals: totalsOf(kept.drafts, (draft) => {
+      const { figure, amount } = MONEY.shareOf(draft);
+      return [({ income: 'plus', expense: 'minus', opening: 'opening' } as const)[figure], amount];
     }),
     period: kept.drafts.length > 0 ? periodOf(kept.drafts) : undefined,
     newCategories: added.categories.length,

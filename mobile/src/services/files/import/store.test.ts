@@ -1,6 +1,7 @@
 import { STARTING_CATEGORIES } from '@ledger/shared';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { listDeletions, purgeDeletions } from '#/db/backup/snapshot/purge';
+import { wrongTotals } from '#/db/derived';
 import { undoableImport, undoImport } from '#/db/files/imports';
 import { findRows } from '#/db/history/rows';
 import { listCategories } from '#/db/money/categories';
@@ -13,7 +14,7 @@ import { unwatched } from '#/lib/progress';
 import { exportedCsv, importCsv, openCsv } from '#testing/csv';
 import { entryDraft, transactionDraft } from '#testing/drafts';
 import { localeSettings } from '#testing/locales';
-import { startedBook, wrongTotals } from '#testing/sqlite';
+import { startedBook } from '#testing/sqlite';
 import { previewImport } from './preview';
 import { storeImport } from './store';
 

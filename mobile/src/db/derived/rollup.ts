@@ -50,8 +50,7 @@ export function recount({ source, where, keys, sums }: Rollup): string {
     WHERE ${where} GROUP BY ${groups.map((_group, index) => index + 1).join(', ')}`;
 }
 
-export function createRollup(rollup: Rollup): string {
-  const { table, source, keys, sums } = rollup;
+export function tableOf({ table, keys, sums }: Rollup): string {
   const columns = [
     ...Object.keys(keys).map((key) => `${key} ANY NOT NULL`),
     ...Object.keys(sums).map(
@@ -59,11 +58,15 @@ export function createRollup(rollup: Rollup): string {
         `${sum} INTEGER NOT NULL CONSTRAINT ${EXACT_TOTAL} CHECK (abs(${sum}) <= ${Number.MAX_SAFE_INTEGER})`,
     ),
   ];
-  return `
-    CREATE TABLE ${table} (${columns.join(', ')}, count INTEGER NOT NULL,
-      PRIMARY KEY (${Object.keys(keys).join(', ')})) STRICT, WITHOUT ROWID;
-    INSERT INTO ${table} ${recount(rollup)};
-    CREATE TRIGGER ${table}_insert AFTER INSERT ON ${source} BEGIN ${addNewRow(rollup)} END;
-    CREATE TRIGGER ${table}_update AFTER UPDATE ON ${source} BEGIN ${subtractOldRow(rollup)} ${addNewRow(rollup)} END;
-    CREATE TRIGGER ${table}_delete AFTER DELETE ON ${source} BEGIN ${subtractOldRow(rollup)} END;`;
+  return `CREATE TABLE ${table} (${columns.join(', ')}, count INTEGER NOT NULL,
+    PRIMARY KEY (${Object.keys(keys).join(', ')})) STRICT, WITHOUT ROWID`;
+}
+
+export function triggersOf(rollup: Rollup): Record<string, string> {
+  const { table, source } = rollup;
+  return {
+    [`${table}_insert`]: `AFTER INSERT ON ${source} BEGIN ${addNewRow(rollup)} END`,
+    [`${table}_update`]: `AFTER UPDATE ON ${source} BEGIN ${subtractOldRow(rollup)} ${addNewRow(rollup)} END`,
+    [`${table}_delete`]: `AFTER DELETE ON ${source} BEGIN ${subtractOldRow(rollup)} END`,
+  };
 }

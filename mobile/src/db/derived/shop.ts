@@ -1,0 +1,70 @@
+import { TRADE } from '#/lib/shop/figures';
+import { LIVE, MONTH, type Derived, type KeptColumns } from './declaration';
+import { effectOf, sharesOf } from './figures';
+
+/** One number that orders entries by date and then as they were made. */
+const placeOf = (row: string) => `CAST(julianday(${row}.date) AS INTEGER) * 1000000000 + ${row}.seq`;
+const WITH_NEW_ENTRY = `max(activity, ${placeOf('NEW')})`;
+const THEIR_ENTRIES = 'ledger_entries AS entry WHERE customerId = customers.id AND entry.deleted = 0';
+const LATEST_ENTRY = `coalesce((SELECT ${placeOf('entry')} FROM ${THEIR_ENTRIES}
+  ORDER BY date DESC, entry.seq DESC LIMIT 1), 0)`;
+
+// A live entry is removed for good only with its customer, so that leaves `activity` as it is.
+const changeBalance = (row: 'NEW' | 'OLD', sign: '+' | '-', activity = 'activity') => `
+  UPDATE customers SET activity = ${activity}, balance = balance ${sign} ${effectOf(TRADE, row)}
+  WHERE id = ${row}.customerId AND ${row}.deleted = 0;`;
+
+const balances: KeptColumns = {
+  table: 'customers',
+  recount: {
+    balance: `(SELECT coalesce(sum(${effectOf(TRADE, 'entry')}), 0) FROM ${THEIR_ENTRIES})`,
+    activity: LATEST_ENTRY,
+  },
+  triggers: {
+    balance_insert: `AFTER INSERT ON ledger_entries BEGIN ${changeBalance('NEW', '+', WITH_NEW_ENTRY)} END`,
+    balance_update: `AFTER UPDATE ON ledger_entries
+      BEGIN ${changeBalance('OLD', '-', LATEST_ENTRY)} ${changeBalance('NEW', '+', WITH_NEW_ENTRY)} END`,
+    balance_delete: `AFTER DELETE ON ledger_entries BEGIN ${changeBalance('OLD', '-')} END`,
+  },
+};
+
+const totals = { source: 'ledger_entries', where: LIVE, sums: sharesOf(TRADE) };
+
+// A customer's currency is fixed while it has entries, so an entry always leaves the total that it joined.
+const currency = '(SELECT currency FROM customers WHERE id = row.customerId)';
+
+export const shop: Derived = {
+  indexes: {
+    customers_by_id: 'customers (id, currency)',
+    customers_by_due: 'customers (currency, -balance, fold) WHERE deleted = 0',
+    customers_by_name: 'customers (fold) WHERE deleted = 0',
+    ledger_entries_by_customer: 'ledger_entries (customerId, deleted, date, seq, kind, mark, amount)',
+    ledger_entries_by_promise:
+      'ledger_entries (customerId, deleted, promisedDate, date, kind, amount) WHERE promisedDate IS NOT NULL',
+    ledger_entries_by_date:
+      'ledger_entries (date, seq, customerId, kind, mark, amount, fold) WHERE deleted = 0',
+    ledger_edits_by_entry: 'ledger_edits (entryId)',
+    credit_days_by_date: 'credit_days (date, customerId, credit)',
+  },
+  kept: [balances],
+  totals: [
+    { ...totals, table: 'customer_totals', keys: { customerId: 'row.customerId' } },
+    { ...totals, table: 'ledger_totals', keys: { currency } },
+    { ...totals, table: 'ledger_day_totals', keys: { date: 'row.date', currency } },
+    { ...totals, table: 'ledger_month_totals', keys: { month: MONTH, currency } },
+    {
+      table: 'credit_days',
+      source: 'ledger_entries',
+      where: `${LIVE} AND row.kind = 'credit'`,
+      keys: { customerId: 'row.customerId', date: 'row.date' },
+      sums: { credit: 'row.amount' },
+    },
+    {
+      table: 'due_totals',
+      source: 'customers',
+      where: LIVE,
+      keys: { currency: 'row.currency' },
+      sums: { toCollect: 'max(row.balance, 0)', advances: 'max(-row.balance, 0)' },
+    },
+  ],
+};

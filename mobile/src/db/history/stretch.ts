@@ -1,0 +1,48 @@
+import { sql } from 'drizzle-orm';
+import type { Db, Page } from '#/db/book';
+import type { DateCursor } from '#/db/paging';
+import { select } from '#/db/select';
+import { picksRows, type HistoryFilter, type Scope } from '#/lib/history/filter';
+import { ALL_TIME, monthOf, shiftDay, type Day } from '#/lib/time/days';
+import { findRows, type RowOf } from './rows';
+import { SOURCES } from './sources';
+
+/** About as many records as a cheap phone tests between two keystrokes. */
+export const STRETCH = 10_000;
+
+/** The first day of the whole months, up to `last`, that hold a stretch of records. Null when fewer are left. */
+async function stretchStart(db: Db, scope: Scope, last: Day): Promise<Day | null> {
+  const months = await select<{ month: string; count: number }>(
+    db,
+    { month: 'month', count: 'sum(count)' },
+    sql`${sql.raw(SOURCES[scope].kept.month)} WHERE month <= ${monthOf(last)} GROUP BY month ORDER BY month DESC`,
+  );
+  let passed = 0;
+  const reached = months.slice(0, -1).find(({ count }) => (passed += count) >= STRETCH);
+  return reached ? `${reached.month}-01` : null;
+}
+
+/**
+ * The next rows, newest first. A filter that few rows pass would read the whole book for one page, so it reads
+ * one stretch: the page may then be short or empty with more to come, and other jobs get their turn.
+ */
+export async function findInStretch(
+  db: Db,
+  scope: Scope,
+  filter: HistoryFilter,
+  after: DateCursor | null,
+  size: number,
+): Promise<Page<RowOf[Scope], DateCursor>> {
+  const { from, to } = filter.period ?? ALL_TIME;
+  const last = after ? shiftDay(after.date, after.seq === 0 ? -1 : 0) : to;
+  const start = picksRows(filter) && (await stretchStart(db, scope, last));
+  if (!start || start <= from) return findRows(db, scope, filter, { after, size });
+
+  const { rows, next } = await findRows(
+    db,
+    scope,
+    { ...filter, period: { from: start, to } },
+    { after, size },
+  );
+  return { rows, next: next ?? { date: start, seq: 0 } };
+}

@@ -1,0 +1,4 @@
+import { renewSearch } from './search';
+import { addSoftDeletes } from './softDeletes';
+
+export const TO_VERSION_7 = [addSoftDeletes, renewSearch];
