@@ -12,6 +12,7 @@ export function useForm<Values extends object>(initial: Values): Form<Values> {
   const navigation = useNavigation();
   const [{ values, clean }, setState] = useState({ values: initial, clean: initial });
   const [refusal, setRefusal] = useState<Refusal | null>(null);
+  const [saved, setSaved] = useState<string>();
   const phase = useRef<'open' | 'running' | 'closed'>('open');
 
   const changed = (Object.keys(values) as (keyof Values)[]).some((name) => values[name] !== clean[name]);
@@ -24,6 +25,7 @@ export function useForm<Values extends object>(initial: Values): Form<Values> {
 
   function set(changes: Partial<Values>) {
     setState((state) => ({ ...state, values: { ...state.values, ...changes } }));
+    setSaved(undefined);
     setRefusal((shown) => (shown?.field && !(shown.field in changes) ? shown : null));
   }
 
@@ -41,6 +43,7 @@ export function useForm<Values extends object>(initial: Values): Form<Values> {
       if (phase.current !== 'open') return;
       phase.current = 'running';
       setRefusal(null);
+      setSaved(undefined);
       try {
         await action();
       } catch (error) {
@@ -48,7 +51,11 @@ export function useForm<Values extends object>(initial: Values): Form<Values> {
       }
       if (phase.current === 'running') phase.current = 'open';
     },
-    reset: (fresh) => setState({ values: fresh, clean: fresh }),
+    reset(fresh, text) {
+      setState({ values: fresh, clean: fresh });
+      setSaved(text);
+    },
+    saved,
     close() {
       phase.current = 'closed';
       // The user may have left while the save was running; going back again would leave another screen.

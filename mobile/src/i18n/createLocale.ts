@@ -29,6 +29,7 @@ export function createLocale(
   const rightToLeft = conventions.direction === 'rtl';
   const numbers = numberWriter(system, rightToLeft);
   const { signOf, signsOf } = currencySigns(conventions, settings.defaultCurrency);
+  const currencyName = (currency: string) => conventions.currencies[currency]?.[0] ?? currency;
 
   return {
     language,
@@ -40,6 +41,7 @@ export function createLocale(
       group: systems.latin.group,
       write: numbers.quantityText,
       signsOf,
+      nameOf: currencyName,
     },
     money: moneyWriter(system, numbers, signOf, rightToLeft),
     amountText: numbers.amountText,
@@ -54,7 +56,7 @@ export function createLocale(
     ...dateWriter(dates, settings.dateFormat, numbers.digits, rightToLeft),
     weekStart: settings.weekStart ?? weekStartOf(country),
 
-    currencyName: (currency) => conventions.currencies[currency]?.[0] ?? currency,
+    currencyName,
     currencySign: signOf,
     countryName: (code) => conventions.countries[code] ?? code,
     compare: nameOrder(language),

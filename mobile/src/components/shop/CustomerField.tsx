@@ -7,6 +7,7 @@ import { useRecord } from '#/hooks/useRecord';
 import { useLocale } from '#/i18n';
 import { joinFacts } from '#/i18n/facts';
 import { balanceText } from '#/i18n/names/shop';
+import { Button } from '#/kit/controls/Button';
 import { Touch } from '#/kit/controls/Touch';
 import { Field, SearchField, useFieldStyles } from '#/kit/forms/Field';
 import { Stack } from '#/kit/layout/Layout';
@@ -16,6 +17,7 @@ import { EmptyState } from '#/kit/layout/Status';
 import { Sheet } from '#/kit/overlays/Sheet';
 import { Icon } from '#/kit/text/Icon';
 import { Text } from '#/kit/text/Text';
+import { fold } from '#/lib/text/fold';
 import { useToday } from '#/platform/today';
 import { useSettings } from '#/stores/settings';
 import { space } from '#/theme';
@@ -27,7 +29,7 @@ interface Props extends Omit<FieldProps<string>, 'value'> {
   currency?: string;
   /** Starts with the list open. */
   autoOpen?: boolean;
-  /** Given, a searched name that matches nobody can be added. */
+  /** Given, a searched name that nobody has can be added. */
   onAdd?: (name: string) => void;
 }
 
@@ -62,6 +64,11 @@ function CustomerSheet({ value, onChange, currency, onAdd, onClose }: Props & { 
         keyOf={({ id }) => id}
         onEndReached={loadMore}
         empty={<EmptyState text={t(name ? 'common.noMatch' : 'ledger.empty')} action={add} />}
+        ListFooterComponent={
+          add && rows?.length && rows.every((other) => fold(other.name) !== fold(name)) ? (
+            <Button look="link" icon="add" {...add} />
+          ) : null
+        }
         renderRow={(customer) => {
           const details = [
             customer.phone && locale.phone(customer.phone),

@@ -7,6 +7,7 @@ import { Chip, Chips } from '#/kit/controls/Chip';
 import { Stepper } from '#/kit/controls/Stepper';
 import { Touch } from '#/kit/controls/Touch';
 import { Line, Stack } from '#/kit/layout/Layout';
+import { Notice } from '#/kit/layout/Status';
 import { Sheet } from '#/kit/overlays/Sheet';
 import { Icon } from '#/kit/text/Icon';
 import { Text } from '#/kit/text/Text';
@@ -90,6 +91,8 @@ export function DateField({ label, value, onChange, error }: FieldProps<Day> & {
           onPress={() => setOpen(true)}
         />
       </Chips>
+      {/* Allowed, as for a post-dated cheque, but more often a slip of the thumb. */}
+      {value > today && <Notice kind="warning" text={t('ledger.futureDate')} />}
       {open && <DaySheet title={name} value={value} onPick={onChange} onClose={() => setOpen(false)} />}
     </Field>
   );

@@ -18,7 +18,7 @@ import { RevealContext } from './Field';
 
 interface Props {
   title: string;
-  form: Pick<Form<unknown>, 'error' | 'run'>;
+  form: Pick<Form<unknown>, 'error' | 'saved' | 'run'>;
   /** Run through `form.run`. It closes the form when it is done. */
   onSave: () => Promise<unknown>;
   /** "Save" unless given. */
@@ -74,6 +74,7 @@ export function FormScreen({ title, form, onSave, saveLabel, footer, children }:
       <ActionBar>
         <Stack gap="sm" onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height + space.lg)}>
           {form.error && <Notice kind="error" text={form.error} />}
+          {form.saved && <Notice kind="done" text={form.saved} />}
           {footer}
           <Button {...save} />
         </Stack>

@@ -16,8 +16,10 @@ export interface Form<Values> {
    * is shown, beneath its field if it names one, and the typed text stays.
    */
   run: (action: () => Promise<unknown>) => Promise<void>;
-  /** Starts again from these values, with nothing to lose. */
-  reset: (values: Values) => void;
+  /** Starts again from these values, with nothing to lose. `saved` says what became of the last ones. */
+  reset: (values: Values, saved?: string) => void;
+  /** What `reset` said, until the next change or action. */
+  saved: string | undefined;
   /** Leaves without asking. */
   close: () => void;
 }

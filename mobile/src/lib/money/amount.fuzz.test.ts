@@ -32,12 +32,15 @@ function meaningsOf(text) {
   return meanings;
 }
 
-function expectedOf(text, group, currency) {
+function expectedOf(text, { group, decimal }, currency) {
   const meanings = meaningsOf(text);
-  const isThousands = meanings.length === 2 && text.includes(group) && currency !== 'KWD';
-  const [meaning, other] = isThousands ? meanings.filter(({ places }) => places === 0) : meanings;
-  if (!meaning || other || meaning.places > 2) return null;
-  return entryOrNull(BigInt(meaning.digits) * 10n ** BigInt(2 - meaning.places));
+  const [usualMark, usualPlaces] = currency === 'KWD' ? [decimal, 3] : [group, 0];
+  const settled = meanings.length === 2 && text.includes(usualMark);
+  const [meaning, other] = settled ? meanings.filter(({ places }) => places === usualPlaces) : meanings;
+  // Dinars may end in a third decimal of zero, but not after the language's own mark for thousands alone.
+  const thirdZero = currency === 'KWD' && text.endsWith('0') && text.replace(/\d/g, '') !== group;
+  if (!meaning || other || meaning.places > (thirdZero ? 3 : 2)) return null;
+  return entryOrNull((BigInt(meaning.digits) * 100n) / 10n ** BigInt(meaning.places));
 }
 
 const digitRun = fc.string({ unit: fc.constantFrom(...'0012359'), minLength: 1, maxLength: 3, size: 'max' });
@@ -57,7 +60,7 @@ test('a number is accepted exactly when it has one meaning, in any digits', () =
       zero,
       (text, style, currency, zero) => {
         const typed = text.replace(/\d/g, (digit) => String.fromCharCode(zero + Number(digit)));
-        expect(valueOrNull(readAmount(typed, style, currency))).toBe(expectedOf(text, style.group, currency));
+        expect(valueOrNull(readAmount(typed, style, currency))).toBe(expectedOf(text, style, currency));
       },
     ),
     RUNS,

@@ -43,10 +43,12 @@ describe('a typed amount', () => {
     ['$ 19.99', 'USD', 1999],
     ['$.50', 'USD', 50],
     ['US$5', 'USD', 500],
-    ['R$ 5,50', 'USD', 550],
+    ['R$ 5,50', 'BRL', 550],
     ['12,50 €', 'EUR', 1250],
     ['usd 5', 'USD', 500],
-    ['5 EUR', 'USD', 500],
+    ['5 EUR', 'EUR', 500],
+    ['$5 CAD', 'CAD', 500],
+    ['$5', 'MXN', 500],
     ['Rs.50', 'INR', 5000],
     ['Rs. 1,200/-', 'INR', 120000],
     ['৫০০ টাকা', 'BDT', 50000],
@@ -55,6 +57,29 @@ describe('a typed amount', () => {
     ['$5 + $2.50', 'USD', 750],
   ])('may carry a currency sign: %s', async (text, currency, expected) => {
     expect(await amount('en', text, currency)).toBe(expected);
+  });
+
+  test.each([
+    ['$20', 'INR'],
+    ['5 EUR', 'USD'],
+    ['R$ 5,50', 'USD'],
+    ['US$5', 'CAD'],
+    ['Rs 50', 'BDT'],
+    ['₹5 + $2', 'INR'],
+  ])('is refused with the sign of another currency: %s in %s', async (text, currency) => {
+    expect(await amount('en', text, currency)).toBe('otherCurrency');
+  });
+
+  test.each([
+    ['en', '1.250', 125],
+    ['en', '0.750', 75],
+    ['en', '1,234.500', 123450],
+    ['de', '1,250', 125],
+    ['ar', '١٫٢٥٠', 125],
+    ['en', '1.255', 'twoDecimals'],
+    ['de', '1.250', 'twoReadings'],
+  ])('of dinars may end in a third decimal of zero: in %s, %s gives %s', async (language, text, expected) => {
+    expect(await amount(language, text, 'KWD')).toBe(expected);
   });
 
   test.each([

@@ -1,7 +1,7 @@
 import { MAX_AMOUNT, MAX_QUANTITY } from '@ledger/shared/limits';
 import { Refusal } from '#/lib/refusal';
 import { decimalsOf } from './currencies';
-import { markCurrencySigns, withoutCurrencySigns } from './currencySigns';
+import { markCurrencySigns, markOwnSigns, withoutCurrencySigns } from './currencySigns';
 import { parseNumber, plainNumberText, type Decimal, type DecimalMark } from './numberText';
 import { calculate, roundTo } from './sums';
 
@@ -14,11 +14,13 @@ export interface NumberStyle {
   write: (thousandths: number) => string;
   /** Every sign that the language prints for a currency. */
   signsOf: (currency: string) => string[];
+  nameOf: (currency: string) => string;
 }
 
 interface Rules {
   places: 2 | 3;
-  signs: string[];
+  /** Prices are written with three decimals, so a zero may follow the two that are kept. */
+  thirdZero?: boolean;
   /** What a lone mark before three digits means. Any other mark there has two readings. */
   thousandsMark?: string;
   decimalMark?: string;
@@ -45,6 +47,7 @@ function readOperand(text: string, style: NumberStyle, rules: Rules): Decimal | 
   const number = parseNumber(text, mark === ',' ? ',' : '.') ?? parseNumber(text, ',');
   if (!number) return malformed(text);
   if (number.places <= rules.places) return number;
+  if (rules.thirdZero && number.places === 3 && number.units % 10n === 0n) return number;
   return new Refusal(rules.places === 2 ? 'amount.twoDecimals' : 'amount.threeDecimals');
 }
 
@@ -52,9 +55,10 @@ function malformed(text: string): Refusal {
   return new Refusal(/^[\d.,٫٬' ]+$/.test(text) ? 'amount.misplacedMark' : 'amount.notANumber');
 }
 
-function readSum(text: string, style: NumberStyle, rules: Rules): number | Refusal {
-  if (text.length > MAX_TEXT_LENGTH) return new Refusal('amount.tooLong');
-  const sum = markCurrencySigns(text, rules.signs.map(plainNumberText)).replace(/^[¤ ]+(?=[-+])/, '');
+/** `marked` has `¤` for its currency signs. */
+function readSum(marked: string, style: NumberStyle, rules: Rules): number | Refusal {
+  if (marked.length > MAX_TEXT_LENGTH) return new Refusal('amount.tooLong');
+  const sum = marked.replace(/^[¤ ]+(?=[-+])/, '');
   const value = calculate(sum, (operand) => readOperand(withoutCurrencySigns(operand), style, rules));
   if (value instanceof Refusal) return value;
   return value.top < 0n ? new Refusal('amount.negative') : roundTo(value, rules.places);
@@ -64,22 +68,38 @@ function readSum(text: string, style: NumberStyle, rules: Rules): number | Refus
 export function readAmount(text: string, style: NumberStyle, currency: string): number | Refusal {
   const plain = plainNumberText(text);
   if (!plain) return new Refusal('amount.needed');
-  const amount = readSum(plain, style, {
-    places: 2,
-    signs: [currency, ...style.signsOf(currency)],
-    // Where prices have three decimals, 1,500 may well be one and a half.
-    thousandsMark: decimalsOf(currency) === 3 ? undefined : style.group,
-  });
-  if (amount instanceof Refusal) return amount;
+  // Where prices have three decimals, 1.500 is one and a half, and 1,500 may well be too.
+  const rules: Rules =
+    decimalsOf(currency) === 3
+      ? { places: 2, thirdZero: true, decimalMark: style.decimal }
+      : { places: 2, thousandsMark: style.group };
+  const signs = style.signsOf(currency).map(plainNumberText);
+  const amount = readSum(markOwnSigns(plain, currency, signs), style, rules);
+  if (amount instanceof Refusal) {
+    const readsInAnother = !(readSum(markCurrencySigns(plain, signs), style, rules) instanceof Refusal);
+    return readsInAnother
+      ? new Refusal('amount.otherCurrency', { currency: style.nameOf(currency) })
+      : amount;
+  }
   if (amount === 0) return new Refusal('amount.zero');
   return amount > MAX_AMOUNT ? new Refusal('amount.tooLarge', { most: MAX_AMOUNT / 100 }) : amount;
+}
+
+/** As `readAmount`, for a field that may be left empty. Zero is a way to leave it so. */
+export function readOptionalAmount(
+  text: string,
+  style: NumberStyle,
+  currency: string,
+): number | null | Refusal {
+  const amount = readAmount(text, style, currency);
+  return amount instanceof Refusal && ['amount.needed', 'amount.zero'].includes(amount.key) ? null : amount;
 }
 
 /** A typed quantity or sum, in thousandths. Zero is a quantity. */
 export function readQuantity(text: string, style: NumberStyle): number | Refusal {
   const plain = plainNumberText(text);
   if (!plain) return new Refusal('amount.quantityNeeded');
-  const rules: Rules = { places: 3, signs: [], thousandsMark: style.group, decimalMark: style.decimal };
+  const rules: Rules = { places: 3, thousandsMark: style.group, decimalMark: style.decimal };
   const quantity = readSum(plain, style, rules);
   if (quantity instanceof Refusal || quantity <= MAX_QUANTITY) return quantity;
   return new Refusal('amount.tooLarge', { most: MAX_QUANTITY / 1000 });

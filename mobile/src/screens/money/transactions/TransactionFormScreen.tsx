@@ -15,7 +15,6 @@ import { DeleteButton } from '#/kit/forms/DeleteButton';
 import { FormScreen } from '#/kit/forms/FormScreen';
 import { Line } from '#/kit/layout/Layout';
 import { Notice } from '#/kit/layout/Status';
-import { Text } from '#/kit/text/Text';
 import { readAmount } from '#/lib/money/amount';
 import { accepted, readText } from '#/lib/refusal';
 import { today } from '#/lib/time/clock';
@@ -23,6 +22,7 @@ import { readBook, writeBook } from '#/stores/book';
 import { useSettings } from '#/stores/settings';
 import { CategoryField } from './CategoryField';
 import { NoteField } from './NoteField';
+import { OpeningHint } from './OpeningHint';
 import { ProjectField } from './ProjectField';
 
 export function TransactionFormScreen({ route: { params = {} } }: ScreenProps<'TransactionForm'>) {
@@ -43,14 +43,17 @@ function TransactionForm({ stored, preset }: Props) {
     type: stored?.type ?? (opening ? 'income' : 'expense'),
     amount: stored ? amountText(stored.amount) : '',
     currency: stored?.currency ?? preset.currency ?? defaultCurrency,
-    categoryId: stored?.categoryId ?? null,
+    // Each type keeps its own, so that a look at the other loses nothing.
+    expenseCategory: stored?.type === 'expense' ? stored.categoryId : null,
+    incomeCategory: stored?.type === 'income' ? stored.categoryId : null,
     projectId: stored?.projectId ?? preset.projectId ?? null,
     date: stored?.date ?? preset.date ?? today(),
     note: stored?.note ?? '',
   });
   const { values } = form;
   const [id, setId] = useState(stored?.id);
-  const [notice, setNotice] = useState<string>();
+  const category = form.field(`${values.type}Category`);
+  const suggestedCategory = useRef<string>(null);
   // Once it has been used, "Save and add another" stays above the keyboard.
   const [repeating, setRepeating] = useState(false);
   const amountInput = useRef<TextInput>(null);
@@ -58,8 +61,9 @@ function TransactionForm({ stored, preset }: Props) {
   async function store(): Promise<number> {
     const amount = accepted('amount', readAmount(values.amount, numberStyle, values.currency));
     const note = accepted('note', readText(values.note, MAX_LENGTH.note));
-    setNotice(undefined);
-    await writeBook(saveRecord<'transactions'>, 'transactions', id, { ...values, amount, note, opening });
+    const { type, currency, projectId, date } = values;
+    const draft = { type, amount, currency, categoryId: category.value, projectId, date, note, opening };
+    await writeBook(saveRecord<'transactions'>, 'transactions', id, draft);
     return amount;
   }
 
@@ -67,8 +71,10 @@ function TransactionForm({ stored, preset }: Props) {
 
   async function saveAndAddAnother() {
     const amount = await store();
-    form.reset({ ...values, amount: '', categoryId: null, note: '' });
-    setNotice(t('transaction.saved', { amount: money(amount, values.currency) }));
+    form.reset(
+      { ...values, amount: '', expenseCategory: null, incomeCategory: null, note: '' },
+      t('transaction.saved', { amount: money(amount, values.currency) }),
+    );
     setRepeating(true);
     amountInput.current?.focus();
   }
@@ -80,7 +86,19 @@ function TransactionForm({ stored, preset }: Props) {
       : null;
     setId(undefined);
     form.set({ date: today(), projectId: project?.status === 'active' ? project.id : null });
-    setNotice(t('transaction.copying'));
+  }
+
+  function chooseCategory(categoryId: string | null) {
+    suggestedCategory.current = null;
+    category.onChange(categoryId);
+  }
+
+  /** An earlier note brings its category, but never in place of one that was chosen. */
+  function takeSuggestion({ note, categoryId }: Pick<Transaction, 'note' | 'categoryId'>) {
+    form.set({ note });
+    if (!categoryId || (category.value && category.value !== suggestedCategory.current)) return;
+    suggestedCategory.current = categoryId;
+    category.onChange(categoryId);
   }
 
   const addAnother = !id && !opening && (
@@ -98,18 +116,15 @@ function TransactionForm({ stored, preset }: Props) {
       onSave={save}
       footer={
         <>
-          {notice && <Notice kind="done" text={notice} />}
+          {stored && !id && !repeating && <Notice kind="done" text={t('transaction.copying')} />}
           {repeating && addAnother}
         </>
       }
     >
       {opening ? (
-        <Text tone="inkSoft">{t('transaction.openingHint')}</Text>
+        <OpeningHint currency={values.currency} isNew={!id} />
       ) : (
-        <TypeSegments
-          value={values.type}
-          onChange={(type) => type !== values.type && form.set({ type, categoryId: null })}
-        />
+        <TypeSegments {...form.field('type')} />
       )}
       <AmountCard
         {...form.field('amount')}
@@ -119,15 +134,9 @@ function TransactionForm({ stored, preset }: Props) {
         onSubmit={() => void form.run(save)}
         inputRef={amountInput}
       />
-      {!opening && <CategoryField kind={values.type} {...form.field('categoryId')} />}
+      {!opening && <CategoryField kind={values.type} value={category.value} onChange={chooseCategory} />}
       <DateField {...form.field('date')} />
-      <NoteField
-        {...form.field('note')}
-        type={opening ? null : values.type}
-        onSuggestion={({ note, categoryId }) =>
-          form.set({ note, categoryId: categoryId ?? values.categoryId })
-        }
-      />
+      <NoteField {...form.field('note')} type={opening ? null : values.type} onSuggestion={takeSuggestion} />
       {!opening && <ProjectField keeps={id && stored?.projectId} {...form.field('projectId')} />}
       {!repeating && addAnother}
       {id && stored && (

@@ -52,6 +52,7 @@ test('"Save and add another" keeps the date and the currency', async () => {
   await tap('Save and add another');
   await see('Saved €1.00');
   await type('Amount', '2');
+  expect(screen.queryByText('Saved €1.00')).toBeNull();
   await tap('Save');
   await balanceIs('-€3.00', 'EUR');
   expect((await stored(book)).map(({ date }) => date)).toEqual(Array(2).fill(shiftDay(today(), -1)));
@@ -65,6 +66,29 @@ test('an earlier note is suggested, and brings its category', async () => {
   await tap('Use the earlier note “Lunch”');
   await tap('Save');
   expect(await screen.findByLabelText('Lunch, Food, Today, -$3.00')).toBeOnTheScreen();
+});
+
+test('a chosen category stays through a suggested note, and a look at the other type', async () => {
+  await startApp({}, withLunch);
+  await tap('Add transaction');
+  await type('Amount', '3');
+  await tap('Health');
+  await type('Note', 'lu');
+  await tap('Use the earlier note “Lunch”');
+  await tap('Income');
+  await tap('Expense');
+  await tap('Save');
+  expect(await screen.findByLabelText('Lunch, Health, Today, -$3.00')).toBeOnTheScreen();
+});
+
+test('the form says when its date is in the future', async () => {
+  await startApp();
+  await tap('Add transaction');
+  await tap('Other day');
+  await tap('Next month');
+  expect(screen.queryByText(/in the future/)).toBeNull();
+  await tap(/ 15, /);
+  await see(/^This date is in the future/);
 });
 
 test('a duplicate is a new entry dated today, and the first stays', async () => {
@@ -121,6 +145,8 @@ test('an opening balance counts in the balance, and not as this month’s income
   await tap('Save');
   await balanceIs('$500.00');
   expect(screen.getByTestId('flow-month')).not.toHaveTextContent(/500/);
+  await tap('Add opening balance');
+  await see('You already have an opening balance of $500.00. This one is added to it.');
 });
 
 test('a category can be added from the form, but not twice', async () => {

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { CurrencyField } from '#/components/money/CurrencyField';
 import { addCustomers, changeCustomer, getCustomer, type CustomerStanding } from '#/db/shop/customers';
-import { useFrontNavigation, type Routes, type ScreenProps } from '#/hooks/routes';
+import { lastCopied } from '#/db/shop/openings';
+import { useFrontNavigation, type ScreenProps } from '#/hooks/routes';
 import { useForm } from '#/hooks/useForm';
 import { useRead } from '#/hooks/useRead';
 import { useLocale } from '#/i18n';
@@ -11,27 +12,29 @@ import { AmountField } from '#/components/money/AmountField';
 import { Field, TextField } from '#/kit/forms/Field';
 import { FormScreen } from '#/kit/forms/FormScreen';
 import { SelectField } from '#/kit/forms/SelectField';
-import { Notice } from '#/kit/layout/Status';
 import { Text } from '#/kit/text/Text';
 import { useToday } from '#/platform/today';
 import { writeBook } from '#/stores/book';
 import { useSettings } from '#/stores/settings';
-import { blankCustomer, customerValues, readCustomer } from './customerValues';
+import { blankCustomer, customerValues, readCustomer, type CustomerValues } from './customerValues';
 import { DeleteCustomerButton } from './DeleteCustomerButton';
 import { IdentityFields } from './IdentityFields';
 import { OpeningFields } from './OpeningFields';
 
 export function CustomerFormScreen({ route: { params = {} } }: ScreenProps<'CustomerForm'>) {
-  const stored = useRead(getCustomer, params.id ?? '', useToday());
-  return stored === undefined ? null : <CustomerForm opened={stored} preset={params} />;
+  const { id = '', name = '', phone = '' } = params;
+  const stored = useRead(getCustomer, id, useToday());
+  const copied = useRead(lastCopied);
+  if (stored === undefined || copied === undefined) return null;
+  return <CustomerForm opened={stored} preset={{ ...copied, name, phone }} />;
 }
 
 interface Props {
   opened: CustomerStanding | null;
-  preset: NonNullable<Routes['CustomerForm']>;
+  preset: Partial<CustomerValues>;
 }
 
-function CustomerForm({ opened, preset: { name = '', phone = '' } }: Props) {
+function CustomerForm({ opened, preset }: Props) {
   const locale = useLocale();
   const { t, numberStyle } = locale;
   const front = useFrontNavigation();
@@ -39,10 +42,10 @@ function CustomerForm({ opened, preset: { name = '', phone = '' } }: Props) {
   // As it was when the form opened, so that the form keeps its shape while it closes after a save.
   const [stored] = useState(opened);
   const form = useForm(
-    stored ? customerValues(stored, locale) : { ...blankCustomer(defaultCurrency), name, phone },
+    stored ? customerValues(stored, locale) : { ...blankCustomer(defaultCurrency), ...preset },
   );
   const { values } = form;
-  const [added, setAdded] = useState<string>();
+  const [added, setAdded] = useState(0);
 
   async function save() {
     const details = readCustomer(values, numberStyle);
@@ -55,19 +58,16 @@ function CustomerForm({ opened, preset: { name = '', phone = '' } }: Props) {
   async function saveAndAddAnother() {
     const details = readCustomer(values, numberStyle);
     await writeBook(addCustomers, [details]);
-    form.reset(blankCustomer(values.currency));
-    setAdded(details.name);
+    const { currency, openingDate, language } = values;
+    form.reset(
+      { ...blankCustomer(currency), openingDate, language },
+      t('ledger.customerAdded', { name: details.name }),
+    );
+    setAdded(added + 1);
   }
 
   return (
-    <FormScreen
-      title={t(stored ? 'ledger.editCustomer' : 'ledger.addCustomer')}
-      form={form}
-      onSave={save}
-      footer={
-        added && !values.name && <Notice kind="done" text={t('ledger.customerAdded', { name: added })} />
-      }
-    >
+    <FormScreen title={t(stored ? 'ledger.editCustomer' : 'ledger.addCustomer')} form={form} onSave={save}>
       <IdentityFields key={added} id={stored?.id} form={form} />
       {stored?.entryCount ? (
         <Field label={t('common.currency')} hint={t('ledger.currencyFixed')}>
@@ -76,7 +76,7 @@ function CustomerForm({ opened, preset: { name = '', phone = '' } }: Props) {
       ) : (
         <CurrencyField {...form.field('currency')} />
       )}
-      {!stored?.hasOpening && <OpeningFields form={form} />}
+      {!stored?.hasOpening && <OpeningFields id={stored?.id} form={form} />}
       <AmountField
         label={t('ledger.creditLimit')}
         currency={values.currency}

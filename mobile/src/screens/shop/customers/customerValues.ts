@@ -1,7 +1,7 @@
 import { MAX_LENGTH, type Customer } from '@ledger/shared';
 import type { CustomerDetails, Opening } from '#/db/shop/customers';
 import type { Locale } from '#/i18n/locale';
-import { readAmount, type NumberStyle } from '#/lib/money/amount';
+import { readAmount, readOptionalAmount, type NumberStyle } from '#/lib/money/amount';
 import { accepted, readName, readText } from '#/lib/refusal';
 import { readPhone } from '#/lib/shop/phone';
 import { today } from '#/lib/time/clock';
@@ -36,19 +36,18 @@ export function readCustomer(
   style: NumberStyle,
 ): CustomerDetails & { opening: Opening | null } {
   const { currency, language, openingKind: kind, openingDate: date } = values;
-  const optionalAmount = (field: 'openingAmount' | 'creditLimit') =>
-    values[field].trim() ? accepted(field, readAmount(values[field], style, currency)) : null;
-
   const name = accepted('name', readName(values.name, MAX_LENGTH.name));
   const phone = accepted('phone', readPhone(values.phone));
-  const amount = optionalAmount('openingAmount');
+  const amount = accepted('openingAmount', readOptionalAmount(values.openingAmount, style, currency));
+  // A limit of 0 would mean "no credit", so it must not pass for no limit.
+  const limit = values.creditLimit.trim() ? readAmount(values.creditLimit, style, currency) : null;
   return {
     name,
     phone,
     currency,
     language,
     opening: amount ? { kind, amount, date } : null,
-    creditLimit: optionalAmount('creditLimit'),
+    creditLimit: accepted('creditLimit', limit),
     note: accepted('note', readText(values.note, MAX_LENGTH.note)) || null,
   };
 }

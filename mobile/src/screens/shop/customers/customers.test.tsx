@@ -2,8 +2,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { presentContactPickerAsync, requestPermissionsAsync } from 'expo-contacts/legacy';
 import { Platform } from 'react-native';
 import { ledgerDues } from '#/db/shop/dues';
+import { shiftDay } from '#/lib/time/days';
 import { today } from '#/lib/time/clock';
-import { see, startApp, tap, type } from '#testing/app';
+import { choose, see, startApp, tap, type } from '#testing/app';
 import { addAccount, payment, sale } from '#testing/shop';
 
 jest.mock('expo-contacts/legacy', () => ({
@@ -28,6 +29,34 @@ test('a name that matches nobody is added, with an advance from the paper book',
   await tap('Save');
   await waitFor(() => expect(screen.getByTestId('customer-balance')).toHaveTextContent('$80.00advance'));
   expect(await book.read(ledgerDues, today())).toMatchObject([{ advances: 80_00, day: { collected: 0 } }]);
+});
+
+test('while a paper book is copied, Since and the language are kept, and a balance may be 0', async () => {
+  const { database } = await openLedger();
+  const copy = async (name, balance) => {
+    await type('Name', name);
+    await type('Balance from your paper book (optional)', balance);
+  };
+  await tap('Add customer');
+  await copy('Mina', '80');
+  await tap('Yesterday');
+  await choose('Language of messages and statements', 'বাংলা');
+  await tap('Save and add another');
+  await copy('Karim', '0');
+  await tap('Save');
+  await tap('Back');
+  await tap('Add customer');
+  await copy('Salma', '30');
+  await tap('Save');
+  await screen.findByTestId('customer-balance');
+  const copied = database.prepare(`SELECT name, language, date FROM customers
+    LEFT JOIN ledger_entries ON customerId = customers.id WHERE name <> 'Rahim' ORDER BY customers.seq`);
+  const date = shiftDay(today(), -1);
+  expect(copied.all()).toEqual([
+    { name: 'Mina', language: 'bn', date },
+    { name: 'Karim', language: 'bn', date: null },
+    { name: 'Salma', language: 'bn', date },
+  ]);
 });
 
 test('a contact fills in name and phone, and a number that another customer has warns', async () => {

@@ -1,30 +1,34 @@
 import type { Form } from '#/kit/forms/form';
 import { useLocale } from '#/i18n';
 import { AmountField } from '#/components/money/AmountField';
-import { CalendarField } from '#/kit/forms/DateField';
+import { OpeningOrderNotice } from '#/components/shop/OpeningOrderNotice';
+import { CalendarField, DateField } from '#/kit/forms/DateField';
 import { TextField } from '#/kit/forms/Field';
-import { EntryDateField } from './EntryDateField';
 import type { EntryValues } from './entryValues';
 import { MarkField } from './MarkField';
 
 interface Props {
   form: Form<EntryValues>;
   currency: string;
-  isNew: boolean;
+  /** Of a stored entry. */
+  id?: string;
 }
 
 /** The fields beneath the amount, all of which may be left alone. */
-export function EntryDetails({ form, currency, isNew }: Props) {
+export function EntryDetails({ form, currency, id }: Props) {
   const { t } = useLocale();
-  const { kind, mark } = form.values;
+  const { kind, mark, customerId, date } = form.values;
   return (
     <>
-      {kind === 'credit' && isNew && (
+      {kind === 'credit' && !id && (
         <AmountField label={t('ledger.paidNow')} currency={currency} {...form.field('paidNow')} />
       )}
       {kind === 'payment' && mark !== 'opening' && <MarkField {...form.field('mark')} />}
       <TextField label={t('ledger.description')} {...form.field('description')} />
-      <EntryDateField {...form.field('date')} />
+      <DateField {...form.field('date')} />
+      {customerId && (
+        <OpeningOrderNotice id={id} customerId={customerId} date={date} isOpening={mark === 'opening'} />
+      )}
       {kind === 'credit' && (
         <CalendarField
           label={t('ledger.promisedDate')}

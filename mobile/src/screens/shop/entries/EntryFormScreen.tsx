@@ -89,7 +89,10 @@ function EntryForm({ stored, preset }: Props) {
   }
 
   async function addCustomer(name: string) {
-    const details = readCustomer({ ...blankCustomer(defaultCurrency), name }, numberStyle);
+    const details = readCustomer(
+      { ...blankCustomer(stored ? currency : defaultCurrency), name },
+      numberStyle,
+    );
     const [customerId] = await writeBook(addCustomers, [details]);
     form.set({ customerId });
   }
@@ -120,7 +123,7 @@ function EntryForm({ stored, preset }: Props) {
           {...form.field('customerId')}
           currency={stored ? currency : undefined}
           autoOpen={!stored}
-          onAdd={stored ? undefined : (name) => void form.run(() => addCustomer(name))}
+          onAdd={(name) => void form.run(() => addCustomer(name))}
         />
       )}
       <KindSegments opening={values.mark === 'opening'} {...form.field('kind')} />
@@ -131,7 +134,7 @@ function EntryForm({ stored, preset }: Props) {
         onSubmit={() => void form.run(save)}
       />
       {largeText && preview}
-      <EntryDetails form={form} currency={currency} isNew={!stored} />
+      <EntryDetails form={form} currency={currency} id={stored?.id} />
       {stored && (
         <StoredEntryActions
           entry={stored}

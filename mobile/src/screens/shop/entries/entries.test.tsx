@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { listCustomers } from '#/db/shop/customers';
 import { ledgerDues } from '#/db/shop/dues';
 import { today } from '#/lib/time/clock';
 import { see, startApp, tap, type } from '#testing/app';
@@ -108,6 +109,28 @@ test('after a sale is moved, the receipt on offer is for the right customer', as
   await see('Saved for Mina');
   await tap('Send receipt');
   expect(await screen.findByLabelText('Message')).toHaveDisplayValue(/Mina[^]*balance due is \$500\.00/);
+});
+
+test('a sale can be moved to a new customer, who takes its currency', async () => {
+  const { book } = await openCustomer({ currency: 'EUR' }, { ...sale(500_00), description: 'Rice' });
+  await tap(/^Rice/);
+  await tap('Customer, Rahim');
+  await type('Name or phone', 'Rahi');
+  await tap('Add “Rahi”');
+  await screen.findByLabelText('Customer, Rahi');
+  await tap('Save');
+  await see('Saved for Rahi');
+  expect(await book.read(listCustomers)).toContainEqual(
+    expect.objectContaining({ name: 'Rahi', currency: 'EUR', balance: 500_00 }),
+  );
+});
+
+test('a payment dated before the balance from the paper book warns', async () => {
+  await openCustomer({}, { ...sale(500_00, today()), mark: 'opening' });
+  await tap('Payment received');
+  expect(screen.queryByText(/paper book/)).toBeNull();
+  await tap('Yesterday');
+  await see(/comes before the balance from your paper book/);
 });
 
 test('deleting an entry asks, then offers Undo', async () => {

@@ -1,6 +1,6 @@
 import { MAX_LENGTH, type LedgerEntry } from '@ledger/shared';
 import type { EntryDraft } from '#/db/shop/entries';
-import { readAmount, type NumberStyle } from '#/lib/money/amount';
+import { readAmount, readOptionalAmount, type NumberStyle } from '#/lib/money/amount';
 import { accepted, readText, Refusal } from '#/lib/refusal';
 import { effectOf } from '#/lib/shop/dues';
 
@@ -23,12 +23,11 @@ function readAmounts(
   currency: string,
 ): [Figures, ...Figures[]] {
   const amount = accepted('amount', readAmount(values.amount, style, currency));
-  if (kind === 'payment' || !values.paidNow.trim()) return [{ kind, amount }];
-  const paid = readAmount(values.paidNow, style, currency);
-  if (paid instanceof Refusal && paid.key === 'amount.zero') return [{ kind, amount }];
+  const paid = kind === 'credit' && accepted('paidNow', readOptionalAmount(values.paidNow, style, currency));
+  if (!paid) return [{ kind, amount }];
   return [
     { kind, amount },
-    { kind: 'payment', amount: accepted('paidNow', paid) },
+    { kind: 'payment', amount: paid },
   ];
 }
 
