@@ -47,10 +47,16 @@ export function createMemoryBackend(): MemoryBackend {
     if (self.fault) throw new BackendFailure(FAULTS[self.fault]);
   }
 
-  function sessionOf(token: string) {
+  function isOrphaned(token: string) {
     connect();
     const session = sessions.get(token);
-    if (!session || userIds.get(session.name) !== session.userId) throw new BackendFailure('signedOut');
+    return session !== undefined && userIds.get(session.name) !== session.userId;
+  }
+
+  function sessionOf(token: string) {
+    if (isOrphaned(token)) throw new BackendFailure('accountDeleted');
+    const session = sessions.get(token);
+    if (!session) throw new BackendFailure('signedOut');
     return session;
   }
 
@@ -75,7 +81,14 @@ export function createMemoryBackend(): MemoryBackend {
       sessionOf(token);
       sessions.delete(token);
     },
+    async signOutOthers(token) {
+      const { userId } = sessionOf(token);
+      for (const [other, session] of sessions) {
+        if (session.userId === userId && other !== token) sessions.delete(other);
+      }
+    },
     async deleteAccount(token) {
+      if (isOrphaned(token)) return;
       const { name, userId, startedAt } = sessionOf(token);
       if (Date.now() - startedAt > API_LIMITS.recentSignInMs) throw new BackendFailure('signInTooOld');
       userIds.delete(name);

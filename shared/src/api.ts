@@ -4,8 +4,10 @@ import { idSchema, timestampSchema } from './values';
 const MIB = 1024 * 1024;
 
 export const API_LIMITS = {
-  compressedBytes: 64 * MIB,
-  unpackedBytes: 256 * MIB,
+  /** Room for 1,000,000 records with long notes. */
+  compressedBytes: 256 * MIB,
+  unpackedBytes: 1024 * MIB,
+  rows: 2_000_000,
   /** How long after signing in a session may delete its account. */
   recentSignInMs: 5 * 60_000,
   /** How long the app waits on a call that makes no progress. */
@@ -18,6 +20,7 @@ export const API_ERRORS = {
   invalid_snapshot: 400,
   invalid_id_token: 401,
   signed_out: 401,
+  account_deleted: 401,
   sign_in_too_old: 403,
   no_backup: 404,
   not_found: 404,

@@ -4,6 +4,8 @@ export type FailureKind =
   | 'offline'
   /** The session has ended, or the ID token was turned down. */
   | 'signedOut'
+  /** The session's account was deleted, with its backup, on this phone or another. */
+  | 'accountDeleted'
   | 'signInTooOld'
   /** The stored backup is not the one that the upload meant to replace. */
   | 'conflict'
@@ -36,6 +38,9 @@ export interface Backend {
   signInProvider(platform: AppPlatform): Promise<SignInProvider>;
   signIn(credential: Credential): Promise<Session>;
   signOut(token: string): Promise<void>;
+  /** Ends every session of the account but this one. */
+  signOutOthers(token: string): Promise<void>;
+  /** Also succeeds if the account is deleted already, so it can be repeated when an answer is lost. */
   deleteAccount(token: string): Promise<void>;
   describeBackup(token: string): Promise<BackupInfo | null>;
   getBackup(token: string, onProgress?: OnProgress): Promise<{ info: BackupInfo; bytes: Uint8Array } | null>;

@@ -127,13 +127,36 @@ describe.each(Object.keys(SUBJECTS))('%s', (subject) => {
     expect(await backend.describeBackup(other.token)).toEqual(info);
   });
 
+  test("signs a lost phone out from a new one, and nobody else's", async () => {
+    const [lost, stranger] = [await withBackup(), await withBackup()];
+    const { token } = await signIn(lost.name);
+    await backend.signOutOthers(token);
+    for (const call of ['getBackup', 'deleteBackup', 'signOutOthers', 'deleteAccount']) {
+      expect(await failure(backend[call](lost.token)), call).toBe('signedOut');
+    }
+    expect(await backend.describeBackup(token)).toEqual(lost.info);
+    expect(await backend.describeBackup(stranger.token)).toEqual(stranger.info);
+  });
+
+  test('tells every phone that its account was deleted, even once it has been opened anew', async () => {
+    const { name, token } = await withBackup();
+    const other = await signIn(name);
+    await backend.deleteAccount(token);
+    const anew = await signIn(name);
+    for (const old of [token, other.token]) {
+      expect(await failure(backend.describeBackup(old))).toBe('accountDeleted');
+      expect(await failure(backend.deleteAccount(old))).toBe('none');
+    }
+    expect(await backend.describeBackup(anew.token)).toBeNull();
+  });
+
   test('deletes an account only after a recent sign-in, with its backup and every session', async () => {
     const { name, token, info } = await withBackup();
     vi.setSystemTime(Date.now() + API_LIMITS.recentSignInMs + 1000);
     expect(await failure(backend.deleteAccount(token))).toBe('signInTooOld');
     expect(await backend.describeBackup(token)).toEqual(info);
     await backend.deleteAccount((await signIn(name)).token);
-    expect(await failure(backend.getBackup(token))).toBe('signedOut');
+    expect(await failure(backend.getBackup(token))).toBe('accountDeleted');
     expect(await backend.getBackup((await signIn(name)).token)).toBeNull();
   });
 

@@ -49,6 +49,7 @@ test.each([200, 404])(
     for (const call of [
       'signIn',
       'signOut',
+      'signOutOthers',
       'deleteAccount',
       'describeBackup',
       'getBackup',

@@ -54,6 +54,7 @@ export function createHttpBackend(address: string, isOnline: () => Promise<boole
     });
     if (answer.status === success || says(answer, 'no_backup')) return answer;
     if (says(answer, 'sign_in_too_old')) throw new BackendFailure('signInTooOld');
+    if (says(answer, 'account_deleted')) throw new BackendFailure('accountDeleted');
     throw new BackendFailure(FAILURE_BY_STATUS[answer.status] ?? 'unavailable');
   }
 
@@ -70,8 +71,13 @@ export function createHttpBackend(address: string, isOnline: () => Promise<boole
     async signOut(token) {
       await call('/auth/signout', 204, { method: 'POST', headers: bearer(token) });
     },
+    async signOutOthers(token) {
+      await call('/auth/signout-others', 204, { method: 'POST', headers: bearer(token) });
+    },
     async deleteAccount(token) {
-      await call('/account', 204, { method: 'DELETE', headers: bearer(token) });
+      await call('/account', 204, { method: 'DELETE', headers: bearer(token) }).catch((failure) => {
+        if (failure.kind !== 'accountDeleted') throw failure;
+      });
     },
     async describeBackup(token) {
       const answer = await call('/backup', 200, { method: 'HEAD', headers: bearer(token) });

@@ -9,6 +9,7 @@ import { attempt } from './actions';
 const EXPLANATIONS: Record<FailureKind, MessageKey> = {
   offline: 'account.offline',
   signedOut: 'account.signInAgain',
+  accountDeleted: 'account.deleted',
   signInTooOld: 'account.signInAgain',
   conflict: 'backup.changedMeanwhile',
   tooLarge: 'backup.tooLarge',

@@ -50,6 +50,7 @@ export async function beginSession(session: Session): Promise<void> {
 
 /** Rethrows, after signing out if the server no longer knows the session. */
 export async function endIfExpired(error: unknown): Promise<never> {
-  if (error instanceof BackendFailure && error.kind === 'signedOut') await endSession();
+  if (error instanceof BackendFailure && ['signedOut', 'accountDeleted'].includes(error.kind))
+    await endSession();
   throw error;
 }

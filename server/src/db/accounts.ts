@@ -1,10 +1,12 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { and, eq, gt, lt } from 'drizzle-orm';
+import { and, eq, gt, lt, ne } from 'drizzle-orm';
 import type { Database } from './database';
-import { sessions, usedIdTokens, users } from './schema';
+import { orphanedSessions, sessions, usedIdTokens, users } from './schema';
 
 /** Counted from the last use, so that a phone which keeps backing up stays signed in. */
 const SESSION_IDLE_MS = 90 * 24 * 3_600_000;
+/** How long a phone that was switched off can still learn that its account was deleted. */
+const ORPHAN_MS = 365 * 24 * 3_600_000;
 
 export type StoredSession = typeof sessions.$inferSelect;
 
@@ -26,13 +28,21 @@ export async function findOrAddUser(db: Database, subject: string): Promise<stri
   return user!.id;
 }
 
-export async function userExists(db: Database, userId: string): Promise<boolean> {
-  return (await db.$count(users, eq(users.id, userId))) > 0;
-}
-
 /** Everything else that the user owns goes by cascade. */
 export async function deleteUser(db: Database, userId: string): Promise<void> {
-  await db.delete(users).where(eq(users.id, userId));
+  await db.transaction(async (tx) => {
+    // Locks the user, so that no session starts between the next two statements.
+    await tx.select().from(users).where(eq(users.id, userId)).for('update');
+    const ended = await tx.select().from(sessions).where(eq(sessions.userId, userId));
+    await tx.delete(users).where(eq(users.id, userId));
+    const expiresAt = new Date(Date.now() + ORPHAN_MS);
+    const orphans = ended.map(({ tokenHash }) => ({ tokenHash, expiresAt }));
+    if (orphans.length > 0) await tx.insert(orphanedSessions).values(orphans);
+  });
+}
+
+export async function accountWasDeleted(db: Database, token: string): Promise<boolean> {
+  return (await db.$count(orphanedSessions, eq(orphanedSessions.tokenHash, hash(token)))) > 0;
 }
 
 /** The new session's token, of which only a hash is kept. */
@@ -55,7 +65,12 @@ export async function endSession(db: Database, session: StoredSession): Promise<
   await db.delete(sessions).where(eq(sessions.tokenHash, session.tokenHash));
 }
 
+export async function endOtherSessions(db: Database, { userId, tokenHash }: StoredSession): Promise<void> {
+  await db.delete(sessions).where(and(eq(sessions.userId, userId), ne(sessions.tokenHash, tokenHash)));
+}
+
 export async function sweepSignIns(db: Database, expiredBefore: Date): Promise<void> {
   await db.delete(sessions).where(lt(sessions.expiresAt, expiredBefore));
+  await db.delete(orphanedSessions).where(lt(orphanedSessions.expiresAt, expiredBefore));
   await db.delete(usedIdTokens).where(lt(usedIdTokens.expiresAt, expiredBefore));
 }

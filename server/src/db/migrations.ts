@@ -41,6 +41,7 @@ const MIGRATIONS = [
       device_id text NOT NULL,
       records integer NOT NULL)`,
   ],
+  [`CREATE TABLE orphaned_sessions (token_hash text PRIMARY KEY, expires_at timestamptz NOT NULL)`],
 ];
 
 const applied = pgTable('migrations', { version: integer('version').notNull() });

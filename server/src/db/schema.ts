@@ -16,6 +16,12 @@ export const sessions = pgTable('sessions', {
   expiresAt: moment('expires_at'),
 });
 
+/** The sessions of deleted accounts, with nothing that says whose they were. */
+export const orphanedSessions = pgTable('orphaned_sessions', {
+  tokenHash: text('token_hash').notNull(),
+  expiresAt: moment('expires_at'),
+});
+
 export const usedIdTokens = pgTable('used_id_tokens', {
   hash: text('hash').notNull(),
   expiresAt: moment('expires_at'),

@@ -122,6 +122,7 @@ describe.each(ENGINES)('accounts on %s', (engine) => {
     'DELETE /backup',
     'DELETE /account',
     'POST /auth/signout',
+    'POST /auth/signout-others',
   ])('%s needs a session', async (route) => {
     const { call } = await api.signIn();
     for (const Authorization of ['', 'Bearer', 'Bearer guess']) {
@@ -154,6 +155,19 @@ describe.each(ENGINES)('accounts on %s', (engine) => {
     const held = await everything();
     for (const trace of ['leaver', leaver.userId, JSON.parse(etag)]) expect(held).not.toContain(trace);
     expect(await stayer.stored()).toEqual(book);
+  });
+
+  test('the phones of a deleted account are told so for a year', async () => {
+    const [phone, other] = [await api.signIn({ sub: 'gone' }), await api.signIn({ sub: 'gone' })];
+    await phone.call('DELETE /account');
+    for (const [days, expected] of [
+      [364, '401 account_deleted'],
+      [3, '401 signed_out'],
+    ]) {
+      wait(days * DAY);
+      await sweep(api.db);
+      expect(await outcome(other.call('HEAD /backup', { instance: 1 }))).toBe(expected);
+    }
   });
 
   test('one account signing in too often is told to wait', async () => {

@@ -1,7 +1,14 @@
 import { API_LIMITS, credentialSchema, platformSchema, type Session } from '@ledger/shared';
 import { Hono } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
-import { deleteUser, endSession, findOrAddUser, spendIdToken, startSession } from '../db/accounts';
+import {
+  deleteUser,
+  endOtherSessions,
+  endSession,
+  findOrAddUser,
+  spendIdToken,
+  startSession,
+} from '../db/accounts';
 import { countAction } from '../db/rates';
 import { ApiError } from '../errors';
 import { invalidIdToken, verifyIdToken } from '../identity';
@@ -41,6 +48,11 @@ export const accountRoutes = new Hono<ApiEnv>()
 
   .post('/auth/signout', signedIn, async (c) => {
     await endSession(c.var.db, c.var.session);
+    return c.body(null, 204);
+  })
+
+  .post('/auth/signout-others', signedIn, async (c) => {
+    await endOtherSessions(c.var.db, c.var.session);
     return c.body(null, 204);
   })
 

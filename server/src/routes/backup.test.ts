@@ -23,8 +23,8 @@ describe.each(ENGINES)('backups on %s', (engine) => {
     vi.restoreAllMocks();
   });
 
-  async function withBackup(book = BOOK) {
-    const user = await api.signIn();
+  async function withBackup(book = BOOK, claims = {}) {
+    const user = await api.signIn(claims);
     const etag = (await user.call('PUT /backup', { body: book })).headers.get('ETag');
     const uploadCount = () => api.db.$count(uploads, eq(uploads.userId, user.userId));
     async function expectUnchanged() {
@@ -121,8 +121,20 @@ describe.each(ENGINES)('backups on %s', (engine) => {
     slow.write(BOOK.subarray(0, 1000));
     await expect.poll(uploadCount, { timeout: 20_000 }).toBe(2);
     await call('DELETE /account');
-    expect((await once(slow.end(BOOK.subarray(1000)), 'response'))[0].statusCode).toBe(401);
+    const [{ statusCode, headers }] = await once(slow.end(BOOK.subarray(1000)), 'response');
+    expect([statusCode, headers['ledger-error']]).toEqual([401, 'account_deleted']);
     expect(await uploadCount()).toBe(0);
+  });
+
+  test('a lost phone that is signed out in mid-upload replaces nothing', async () => {
+    const [book, sub] = [packed(), 'lost a phone'];
+    const { beginUpload, uploadCount } = await withBackup(book, { sub });
+    const [slow, newPhone] = [beginUpload(BOOK.length), await api.signIn({ sub })];
+    slow.write(BOOK.subarray(0, 1000));
+    await expect.poll(uploadCount, { timeout: 20_000 }).toBe(2);
+    await newPhone.call('POST /auth/signout-others');
+    expect((await once(slow.end(BOOK.subarray(1000)), 'response'))[0].statusCode).toBe(401);
+    expect(await newPhone.stored()).toEqual(book);
   });
 
   test.each([

@@ -1,7 +1,6 @@
 import { ReadableStream as NodeStream } from 'node:stream/web';
 import { BACKUP_HEADERS, type BackupInfo } from '@ledger/shared';
 import { Hono, type HonoRequest } from 'hono';
-import { userExists } from '../db/accounts';
 import {
   addChunk,
   discardUpload,
@@ -14,7 +13,7 @@ import {
 import { countAction } from '../db/rates';
 import { ApiError, logFault } from '../errors';
 import { checkSize, receiveSnapshot } from '../upload/receiveSnapshot';
-import { type ApiEnv, signedIn } from './context';
+import { type ApiEnv, requireSession, signedIn } from './context';
 
 const etagOf = (backup: StoredBackup) => `"${backup.uploadId}"`;
 
@@ -75,12 +74,15 @@ export const backupRoutes = new Hono<ApiEnv>()
       const summary = await receiveSnapshot(body, (position, bytes) =>
         addChunk(db, { uploadId, position, bytes }),
       );
+      // An upload can take hours, in which its phone may have been signed out.
+      await requireSession(db, c.req);
       const backup = { ...summary, userId, uploadId };
       await replaceBackup(db, userId, backup, checkConditions);
       return c.body(null, 200, headersOf(backup));
     } catch (error) {
       await discardUpload(db, uploadId);
-      if (!(await userExists(db, userId))) throw new ApiError('signed_out', 'The account has been deleted.');
+      // If the account was deleted meanwhile, that is the cause to report.
+      await requireSession(db, c.req);
       throw error;
     }
   })

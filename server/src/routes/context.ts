@@ -1,6 +1,7 @@
 import type { HttpBindings } from '@hono/node-server';
+import type { HonoRequest } from 'hono';
 import { createMiddleware } from 'hono/factory';
-import { resumeSession, type StoredSession } from '../db/accounts';
+import { accountWasDeleted, resumeSession, type StoredSession } from '../db/accounts';
 import type { Database } from '../db/database';
 import { countAction } from '../db/rates';
 import { ApiError } from '../errors';
@@ -16,12 +17,20 @@ export interface ApiEnv {
   Variables: { services: Services; db: Database; session: StoredSession };
 }
 
+export async function requireSession(db: Database, request: HonoRequest): Promise<StoredSession> {
+  const token = /^Bearer (\S+)$/i.exec(request.header('Authorization') ?? '')?.[1];
+  const session = token && (await resumeSession(db, token));
+  if (session) return session;
+  const challenge = { 'WWW-Authenticate': 'Bearer' };
+  throw token && (await accountWasDeleted(db, token))
+    ? new ApiError('account_deleted', 'The account has been deleted, with its backup.', challenge)
+    : new ApiError('signed_out', 'Sign in first.', challenge);
+}
+
 /** Routes behind this take the user from the session alone, never from the request. */
 export const signedIn = createMiddleware<ApiEnv>(async (c, next) => {
-  const token = /^Bearer (\S+)$/i.exec(c.req.header('Authorization') ?? '')?.[1];
   const db = await c.var.services.database();
-  const session = token && (await resumeSession(db, token));
-  if (!session) throw new ApiError('signed_out', 'Sign in first.', { 'WWW-Authenticate': 'Bearer' });
+  const session = await requireSession(db, c.req);
   await countAction(db, session.userId, 'calls');
   c.set('db', db);
   c.set('session', session);

@@ -1,9 +1,9 @@
-import { isLiveRecord, snapshotHeadSchema, UNCOUNTED_TABLES } from '@ledger/shared';
+import { API_LIMITS, isLiveRecord, snapshotHeadSchema, UNCOUNTED_TABLES } from '@ledger/shared';
 import { z } from 'zod';
 import { ApiError } from '../errors';
 
 const MAX_PART_LENGTH = 256 * 1024;
-const MAX_ROWS = 2_000_000;
+const MAX_ROWS = API_LIMITS.rows;
 /** Inside the document, inside `tables`, inside one table's array. */
 const ROW_DEPTH = 3;
 
