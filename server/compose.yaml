@@ -6,9 +6,12 @@ services:
       context: ..
       dockerfile: server/Dockerfile
     restart: unless-stopped
+    # Time for the requests under way to finish. Compose's own 10 seconds would cut most uploads off.
+    stop_grace_period: 5m
     environment:
       DATABASE_URL: postgres://ledger@db/ledger
       PGPASSWORD: ${POSTGRES_PASSWORD:?set it in server/.env}
+      BACKUP_KEYS: ${BACKUP_KEYS:?set it in server/.env}
       GOOGLE_ANDROID_CLIENT_ID: ${GOOGLE_ANDROID_CLIENT_ID:-}
       GOOGLE_IOS_CLIENT_ID: ${GOOGLE_IOS_CLIENT_ID:-}
       GOOGLE_WEB_CLIENT_ID: ${GOOGLE_WEB_CLIENT_ID:-}

@@ -19,7 +19,7 @@ export function createApp(services: Services): Hono<ApiEnv> {
         await next();
       })
       .get('/health', async (c) => {
-        await ping(await services.database());
+        await ping((await services.store()).db);
         return c.json({ status: 'ok' });
       })
       .route('/', accountRoutes)

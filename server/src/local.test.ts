@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { demoCredential } from '../testing/demoSignIn';
+import { packed } from '../testing/snapshots';
 import { startLocal } from './local';
 
 const dir = mkdtempSync(join(tmpdir(), 'ledger-local-'));
@@ -31,15 +32,19 @@ test('the demo sign-in says that it is not Google, and hands its token to no oth
   expect((await fetch(`${authorizationEndpoint}?${query}`, form)).status).toBe(400);
 });
 
-test('a demo account is still there after a restart', async () => {
-  async function signInOnce(name) {
+test('a demo account and its backup are still there after a restart', async () => {
+  const book = packed();
+  async function signInOnce(name, upload) {
     const { url, close } = await startLocal({ port: 0, dataDir: join(dir, 'data', 'pglite') });
     const body = JSON.stringify(await demoCredential(url, name));
-    const { userId } = await (await fetch(`${url}/auth/google`, { method: 'POST', body })).json();
+    const { userId, token } = await (await fetch(`${url}/auth/google`, { method: 'POST', body })).json();
+    const headers = { Authorization: `Bearer ${token}` };
+    if (upload) await fetch(`${url}/backup`, { method: 'PUT', headers, body: upload });
+    expect(Buffer.from(await (await fetch(`${url}/backup`, { headers })).arrayBuffer())).toEqual(book);
     await close();
     return userId;
   }
-  const userId = await signInOnce('দোকান Shop');
+  const userId = await signInOnce('দোকান Shop', book);
   expect(userId).toBeTruthy();
   expect(await signInOnce(' দোকান shop ')).toBe(userId);
 });

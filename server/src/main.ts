@@ -1,6 +1,7 @@
 import type { AddressInfo } from 'node:net';
 import { createApp } from './app';
 import { openPostgres } from './db/postgres';
+import { rotateKeys } from './db/rotateKeys';
 import { sweep } from './db/sweep';
 import { logFault } from './errors';
 import { googleIssuer } from './google';
@@ -10,13 +11,19 @@ import { readSettings } from './settings';
 // The production entry point. Nothing under demo/ may be imported from here; a test holds to that.
 async function start() {
   const settings = readSettings(process.env);
-  const { db, close } = await openPostgres(settings.databaseUrl);
-  const app = createApp({ issuer: googleIssuer(settings.clientIds), database: async () => db });
+  const connection = await openPostgres(settings.databaseUrl, settings.keys);
+  await rotateKeys(connection);
+  const app = createApp({ issuer: googleIssuer(settings.clientIds), store: async () => connection });
   const server = await listen(app, settings.host, settings.port);
   console.log(`Listening on ${settings.host}:${(server.address() as AddressInfo).port}`);
 
-  setInterval(() => sweep(db).catch((fault) => logFault('sweep', fault)), 3_600_000).unref();
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => server.close(close));
+  setInterval(() => sweep(connection.db).catch((fault) => logFault('sweep', fault)), 3_600_000).unref();
+  function stop() {
+    server.close(connection.close);
+    // Or a connection whose request ends from now on would be kept alive for another minute.
+    setInterval(() => server.closeIdleConnections(), 250).unref();
+  }
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, stop);
 }
 
 start().catch(({ message, code }: NodeJS.ErrnoException) => {

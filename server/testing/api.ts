@@ -7,6 +7,7 @@ import { createApp } from '../src/app';
 import type { Connection } from '../src/db/database';
 import { openPostgres } from '../src/db/postgres';
 import { openPglite } from '../src/demo/pglite';
+import { newKey } from '../src/encryption/cipher';
 import { googleIssuer } from '../src/google';
 import { listen } from '../src/listen';
 import { POSTGRES, scratchDatabase } from './postgres';
@@ -22,12 +23,13 @@ export async function startApi(engine: string) {
   const issuer = { ...googleIssuer({ android: 'android-client', web: 'web-client' }), keys };
 
   const scratch = engine === 'PostgreSQL' ? await scratchDatabase() : null;
+  const keyring = [newKey()] as const;
   const connections: Connection[] = await Promise.all(
-    scratch ? [openPostgres(scratch.url), openPostgres(scratch.url)] : [openPglite()],
+    scratch ? [openPostgres(scratch.url, keyring), openPostgres(scratch.url, keyring)] : [openPglite()],
   );
   const servers = await Promise.all(
-    [connections[0]!, connections.at(-1)!].map(({ db }) =>
-      listen(createApp({ issuer, database: async () => db }), '127.0.0.1', 0),
+    [connections[0]!, connections.at(-1)!].map((connection) =>
+      listen(createApp({ issuer, store: async () => connection }), '127.0.0.1', 0),
     ),
   );
   const urls = servers.map((server) => `http://127.0.0.1:${(server.address() as AddressInfo).port}`);
@@ -63,7 +65,9 @@ export async function startApi(engine: string) {
     await scratch?.drop();
   }
 
-  return { url: urls[0]!, db: connections[0]!.db, issuer, idToken, present, signIn, close };
+  // Calls go to the first instance unless they name the other.
+  const store = connections[0]!;
+  return { url: urls[0]!, store, db: store.db, issuer, idToken, present, signIn, close };
 }
 
 /** An answer as "412 conflict", or as its bare status when it is no error. */

@@ -1,8 +1,11 @@
 import { and, eq, lt, notExists, type SQL } from 'drizzle-orm';
-import type { Database } from './database';
+import { type Binding, decrypt, encrypt, newKey } from '../encryption/cipher';
+import { unwrapKey } from '../encryption/keyring';
+import type { Database, Store } from './database';
 import { backups, chunks, uploads, users } from './schema';
 
-// An upload is stored chunk by chunk as it arrives. It becomes the backup when the user's row points at it.
+// An upload is encrypted and stored chunk by chunk as it arrives.
+// It becomes the backup when the user's row points at it.
 
 export type StoredBackup = typeof backups.$inferSelect;
 
@@ -10,30 +13,41 @@ export async function findBackup(db: Database, userId: string): Promise<StoredBa
   return (await db.select().from(backups).where(eq(backups.userId, userId)))[0];
 }
 
-export async function startUpload(db: Database, userId: string): Promise<string> {
+/** An upload's own key is stored only with the finished backup, so an abandoned upload can never be read. */
+interface Upload {
+  userId: string;
+  uploadId: string;
+  key: Buffer;
+}
+
+const bindingOf = ({ userId, uploadId }: Upload, position: number): Binding => [userId, uploadId, position];
+
+export async function startUpload(db: Database, userId: string): Promise<Upload> {
   const [upload] = await db.insert(uploads).values({ userId, startedAt: new Date() }).returning();
-  return upload!.id;
+  return { userId, uploadId: upload!.id, key: newKey() };
 }
 
-export async function addChunk(db: Database, chunk: typeof chunks.$inferInsert): Promise<void> {
-  await db.insert(chunks).values(chunk);
+export async function addChunk(db: Database, upload: Upload, position: number, plain: Buffer): Promise<void> {
+  const bytes = encrypt(upload.key, plain, bindingOf(upload, position));
+  await db.insert(chunks).values({ uploadId: upload.uploadId, position, bytes });
 }
 
-/** Fails if the backup is replaced in mid-read, so that two snapshots are never joined. */
-export async function* readChunks(
-  db: Database,
-  { uploadId, size }: StoredBackup,
-): AsyncGenerator<Uint8Array> {
+async function* decryptedChunks(db: Database, upload: Upload, size: number): AsyncGenerator<Uint8Array> {
   for (let position = 0; position < size;) {
     const [chunk] = await db
       .select()
       .from(chunks)
-      .where(and(eq(chunks.uploadId, uploadId), eq(chunks.position, position)));
+      .where(and(eq(chunks.uploadId, upload.uploadId), eq(chunks.position, position)));
     if (!chunk) throw new Error('The backup was replaced during its download');
-    yield chunk.bytes;
-    position += chunk.bytes.length;
+    const plain = decrypt(upload.key, chunk.bytes, bindingOf(upload, position));
+    yield plain;
+    position += plain.length;
   }
 }
+
+/** Throws at once if the key does not fit, and later if the backup is replaced: two are never joined. */
+export const readChunks = ({ db, keys }: Store, backup: StoredBackup) =>
+  decryptedChunks(db, { ...backup, key: unwrapKey(keys, backup) }, backup.size);
 
 /** Swaps the backup for `next`, or for none, in one transaction, unless `approve` throws at the current one. */
 export async function replaceBackup(

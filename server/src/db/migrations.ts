@@ -1,9 +1,12 @@
 import { sql } from 'drizzle-orm';
 import { integer, pgTable } from 'drizzle-orm/pg-core';
-import type { Database } from './database';
+import type { Store } from './database';
+import { encryptPlainChunks } from './encryptPlainChunks';
 
-/** One list of statements per version. Append a list; never edit a released one. */
-const MIGRATIONS = [
+type Step = string | ((store: Store) => Promise<void>);
+
+/** One list of steps per version. Append a list; never edit a released one. */
+const MIGRATIONS: Step[][] = [
   [
     `CREATE TABLE users (id uuid PRIMARY KEY DEFAULT gen_random_uuid(), subject text NOT NULL UNIQUE)`,
     `CREATE TABLE sessions (
@@ -41,18 +44,33 @@ const MIGRATIONS = [
       device_id text NOT NULL,
       records integer NOT NULL)`,
   ],
-  [`CREATE TABLE orphaned_sessions (token_hash text PRIMARY KEY, expires_at timestamptz NOT NULL)`],
+  [
+    `CREATE TABLE orphaned_sessions (token_hash text PRIMARY KEY, expires_at timestamptz NOT NULL)`,
+    // A new table, since updated rows stay readable in the old one's files, which dropping it removes.
+    `CREATE TABLE encrypted_chunks (
+      upload_id uuid NOT NULL REFERENCES uploads ON DELETE CASCADE,
+      position integer NOT NULL,
+      bytes bytea NOT NULL,
+      PRIMARY KEY (upload_id, position))`,
+    `ALTER TABLE encrypted_chunks ALTER bytes SET STORAGE EXTERNAL`,
+    `ALTER TABLE backups ADD key_id text, ADD wrapped_key bytea`,
+    encryptPlainChunks,
+    `ALTER TABLE backups ALTER key_id SET NOT NULL, ALTER wrapped_key SET NOT NULL`,
+    `DROP TABLE chunks`,
+  ],
 ];
 
 const applied = pgTable('migrations', { version: integer('version').notNull() });
 
 /** Instances that start together take turns, and all but the first find nothing to do. */
-export async function migrate(db: Database): Promise<void> {
+export async function migrate({ db, keys }: Store): Promise<void> {
   await db.transaction(async (tx) => {
     await tx.execute(sql`SELECT pg_advisory_xact_lock(hashtext('ledger migrations'))`);
     await tx.execute(sql`CREATE TABLE IF NOT EXISTS migrations (version integer PRIMARY KEY)`);
     for (let done = await tx.$count(applied); done < MIGRATIONS.length; done++) {
-      for (const statement of MIGRATIONS[done]!) await tx.execute(sql.raw(statement));
+      for (const step of MIGRATIONS[done]!) {
+        await (typeof step === 'string' ? tx.execute(sql.raw(step)) : step({ db: tx, keys }));
+      }
       await tx.insert(applied).values({ version: done + 1 });
     }
   });

@@ -1,7 +1,7 @@
-import { bigint, customType, integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { bigint, integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { bytes } from './database';
 
 // Column types for queries. Keys, cascades and indexes are declared in migrations.ts.
-const bytes = customType<{ data: Uint8Array }>({ dataType: () => 'bytea' });
 const moment = (name: string) => timestamp(name, { withTimezone: true }).notNull();
 
 export const users = pgTable('users', {
@@ -40,7 +40,7 @@ export const uploads = pgTable('uploads', {
   startedAt: moment('started_at'),
 });
 
-export const chunks = pgTable('chunks', {
+export const chunks = pgTable('encrypted_chunks', {
   uploadId: uuid('upload_id').notNull(),
   position: integer('position').notNull(),
   bytes: bytes('bytes').notNull(),
@@ -54,4 +54,6 @@ export const backups = pgTable('backups', {
   createdAt: bigint('created_at', { mode: 'number' }).notNull(),
   deviceId: text('device_id').notNull(),
   records: integer('records').notNull(),
+  keyId: text('key_id').notNull(),
+  wrappedKey: bytes('wrapped_key').notNull(),
 });

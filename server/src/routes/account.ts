@@ -36,7 +36,7 @@ export const accountRoutes = new Hono<ApiEnv>()
     const { data: credential } = credentialSchema.safeParse(await c.req.json().catch(() => null));
     if (!credential) throw new ApiError('invalid_request', 'The body must be JSON with idToken and nonce.');
     const person = await verifyIdToken(c.var.services.issuer, credential);
-    const db = await c.var.services.database();
+    const { db } = await c.var.services.store();
     if (!(await spendIdToken(db, person.signedPart, person.expiresAt))) {
       throw invalidIdToken('it has been used before');
     }

@@ -160,7 +160,7 @@ describe.each(ENGINES)('backups on %s', (engine) => {
 
   test('a download overtaken by a new backup fails rather than joining the two', async () => {
     const { call, userId } = await withBackup();
-    const download = readChunks(api.db, await findBackup(api.db, userId));
+    const download = readChunks(api.store, await findBackup(api.db, userId));
     await download.next();
     await call('PUT /backup', { body: OTHER_BOOK });
     await expect(download.next()).rejects.toThrow('replaced');
@@ -169,7 +169,9 @@ describe.each(ENGINES)('backups on %s', (engine) => {
   test('a download that cannot be finished breaks its connection', async () => {
     vi.spyOn(console, 'error').mockImplementation(() => {});
     const { etag, stored } = await withBackup();
-    await api.db.execute(sql`DELETE FROM chunks WHERE upload_id = ${JSON.parse(etag)} AND position > 0`);
+    await api.db.execute(
+      sql`DELETE FROM encrypted_chunks WHERE upload_id = ${JSON.parse(etag)} AND position > 0`,
+    );
     await expect(stored()).rejects.toThrow();
   });
 

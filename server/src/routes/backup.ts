@@ -11,6 +11,7 @@ import {
   type StoredBackup,
 } from '../db/backups';
 import { countAction } from '../db/rates';
+import { wrapKey } from '../encryption/keyring';
 import { ApiError, logFault } from '../errors';
 import { checkSize, receiveSnapshot } from '../upload/receiveSnapshot';
 import { type ApiEnv, requireSession, signedIn } from './context';
@@ -46,20 +47,21 @@ export const backupRoutes = new Hono<ApiEnv>()
     };
     if (c.req.method === 'HEAD') return c.body(null, 200, headers);
     await countAction(db, session.userId, 'downloads');
-    async function* download(stored: StoredBackup) {
+    const chunks = readChunks(c.var, backup);
+    async function* download() {
       try {
-        yield* readChunks(db, stored);
+        yield* chunks;
       } catch (fault) {
         // The status has gone out, so only a broken connection can tell the caller.
         logFault('GET /backup', fault);
         c.env.outgoing.destroy();
       }
     }
-    return c.body(NodeStream.from(download(backup)) as ReadableStream, 200, headers);
+    return c.body(NodeStream.from(download()) as ReadableStream, 200, headers);
   })
 
   .put('/backup', signedIn, async (c) => {
-    const { db } = c.var;
+    const { db, keys } = c.var;
     const { userId } = c.var.session;
     const checkConditions = conditionsOf(c.req);
     checkSize(Number(c.req.header('Content-Length') ?? 0), 'compressed');
@@ -67,16 +69,16 @@ export const backupRoutes = new Hono<ApiEnv>()
     checkConditions(await findBackup(db, userId));
     await countAction(db, userId, 'uploads');
 
-    const uploadId = await startUpload(db, userId);
+    const upload = await startUpload(db, userId);
+    const { uploadId, key } = upload;
     try {
       // The connection has to outlive a refusal, to carry it.
       const body = c.env.incoming.iterator({ destroyOnReturn: false });
-      const summary = await receiveSnapshot(body, (position, bytes) =>
-        addChunk(db, { uploadId, position, bytes }),
-      );
+      const summary = await receiveSnapshot(body, (position, bytes) => addChunk(db, upload, position, bytes));
       // An upload can take hours, in which its phone may have been signed out.
       await requireSession(db, c.req);
-      const backup = { ...summary, userId, uploadId };
+      const received = { ...summary, userId, uploadId };
+      const backup = { ...received, ...wrapKey(keys, key, received) };
       await replaceBackup(db, userId, backup, checkConditions);
       return c.body(null, 200, headersOf(backup));
     } catch (error) {

@@ -2,19 +2,19 @@ import type { HttpBindings } from '@hono/node-server';
 import type { HonoRequest } from 'hono';
 import { createMiddleware } from 'hono/factory';
 import { accountWasDeleted, resumeSession, type StoredSession } from '../db/accounts';
-import type { Database } from '../db/database';
+import type { Database, Store } from '../db/database';
 import { countAction } from '../db/rates';
 import { ApiError } from '../errors';
 import type { Issuer } from '../identity';
 
 export interface Services {
   issuer: Issuer;
-  database(): Promise<Database>;
+  store(): Promise<Store>;
 }
 
 export interface ApiEnv {
   Bindings: HttpBindings;
-  Variables: { services: Services; db: Database; session: StoredSession };
+  Variables: Store & { services: Services; session: StoredSession };
 }
 
 export async function requireSession(db: Database, request: HonoRequest): Promise<StoredSession> {
@@ -29,10 +29,11 @@ export async function requireSession(db: Database, request: HonoRequest): Promis
 
 /** Routes behind this take the user from the session alone, never from the request. */
 export const signedIn = createMiddleware<ApiEnv>(async (c, next) => {
-  const db = await c.var.services.database();
+  const { db, keys } = await c.var.services.store();
   const session = await requireSession(db, c.req);
   await countAction(db, session.userId, 'calls');
   c.set('db', db);
+  c.set('keys', keys);
   c.set('session', session);
   await next();
 });
