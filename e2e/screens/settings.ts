@@ -1,7 +1,25 @@
+import { addRecord } from '#/db/records';
+import { customerDraft, entryDraft } from '#testing/drafts';
 import type { Screen } from '.';
 
 export const screens: Screen[] = [
   { name: 'onboarding', book: 'none', open: (app) => app.button('onboarding.continue').waitFor() },
+  {
+    name: 'country-question',
+    book: 'empty',
+    async open(app) {
+      const { country } = app.settings;
+      await app.start({ country: 'AE' }, async (db) => {
+        const id = await addRecord(db, 'customers', customerDraft({ name: 'Debtor', phone: '050 000 0000' }));
+        await addRecord(db, 'ledgerEntries', entryDraft(id));
+      });
+      await app.go('ledger');
+      await app.row('Debtor').last().click();
+      await app.tap('ledger.remind');
+      await app.heading('messages.countryQuestion').waitFor();
+      app.expectSettings({ country });
+    },
+  },
   {
     name: 'more',
     async open(app) {

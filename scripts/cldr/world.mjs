@@ -21,6 +21,11 @@ export const COUNTRIES = Object.keys(region)
   .sort();
 export const CURRENCIES = [...new Set(COUNTRIES.flatMap(tenderOf))].sort();
 
+const officialLanguagesOf = (country) =>
+  Object.entries(supplemental('territoryInfo').territoryInfo[country]?.languagePopulation ?? {})
+    .filter(([, use]) => use._officialStatus)
+    .map(([tag]) => tag.replace(/_.*/, ''));
+
 /** The facts that hold in every language. */
 export function world() {
   const { firstDay } = supplemental('weekData').weekData;
@@ -36,6 +41,7 @@ export function world() {
     weekStart: tableOf(COUNTRIES, (code) =>
       (firstDay[code] ?? 'mon') === 'mon' ? undefined : WEEKDAYS.indexOf(firstDay[code]),
     ),
+    officialLanguages: tableOf(COUNTRIES, (code) => [...new Set(officialLanguagesOf(code))].join(' ')),
     likelyCountry: tableOf(languages, (code) => COUNTRIES.find((c) => c === likelySubtagsOf(code).country)),
   };
 }

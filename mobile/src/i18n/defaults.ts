@@ -1,4 +1,11 @@
-import { COUNTRIES, currencyOfCountry, likelyCountryOf } from '#/lib/countries';
+import type { Settings } from '@ledger/shared';
+import {
+  COUNTRIES,
+  countryOfCurrency,
+  currencyOfCountry,
+  isOfficialIn,
+  likelyCountryOf,
+} from '#/lib/countries';
 import { CURRENCIES } from '#/lib/money/currencies';
 import { LANGUAGES, type Language } from './languages';
 
@@ -8,6 +15,8 @@ interface DeviceLocale {
   regionCode?: string | null;
   currencyCode?: string | null;
 }
+
+export type Place = Pick<Settings, 'language' | 'country' | 'defaultCurrency'>;
 
 // Older Android versions still call Indonesian "in".
 const languageOf = ({ languageTag }: DeviceLocale) =>
@@ -38,4 +47,27 @@ export function deviceDefaults(locales: readonly DeviceLocale[]): {
     defaultCurrency:
       firstAmong(CURRENCIES, [first?.currencyCode, country && currencyOfCountry(country)]) ?? 'USD',
   };
+}
+
+/** Many phones are left on English (US) or (UK) wherever they are, so a picked language says more than their region. */
+function countryOfLanguage(language: string, device: Place): string | null {
+  const fitsDevice =
+    language === device.language ||
+    language === 'en' ||
+    (device.country !== null && isOfficialIn(device.country, language));
+  return fitsDevice ? device.country : (likelyCountryOf(language) ?? device.country);
+}
+
+/** At onboarding, what the user has not picked follows what she has. */
+export function placeFrom(picked: Partial<Place>, device: Place): Place {
+  const language = picked.language ?? device.language;
+  const likely = countryOfLanguage(language, device);
+  const currency = picked.defaultCurrency;
+  const ofCurrency =
+    currency &&
+    ([likely, device.country].find((code) => code && currencyOfCountry(code) === currency) ??
+      countryOfCurrency(currency));
+  const country = picked.country ?? ofCurrency ?? likely;
+  const ofCountry = country && country !== device.country ? currencyOfCountry(country) : undefined;
+  return { language, country, defaultCurrency: currency ?? ofCountry ?? device.defaultCurrency };
 }

@@ -1,9 +1,11 @@
 import type { Settings } from '@ledger/shared';
 import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
-import { readSettings, startBook, writeSettings } from '#/db/settings';
+import type { Db } from '#/db/book';
+import { readDeviceValues, readSettings, startBook, writeDeviceValues, writeSettings } from '#/db/settings';
 import { applyLocale } from '#/i18n';
-import { deviceDefaults } from '#/i18n/defaults';
+import { deviceDefaults, placeFrom } from '#/i18n/defaults';
+import { currencyOfCountry } from '#/lib/countries';
 import { readBook, writeBook } from './book';
 
 const firstSettings = (): Settings => ({
@@ -17,37 +19,75 @@ const firstSettings = (): Settings => ({
   businessAddress: '',
 });
 
-/** Until onboarding has `started` the book, its settings live here alone. */
-export const settingsStore = create(() => ({ settings: firstSettings(), started: false }));
+interface SettingsState {
+  settings: Settings;
+  /** Until onboarding has started the book, its settings live here alone. */
+  started: boolean;
+  /** What the user has chosen herself at onboarding. The rest follows it. */
+  picked: Partial<Settings>;
+  /** The country that she last chose herself. It is kept on the device, so a restored book may ask again. */
+  confirmedCountry?: string | null;
+}
+
+export const settingsStore = create<SettingsState>(() => ({
+  settings: firstSettings(),
+  started: false,
+  picked: {},
+}));
 
 export const useSettings = (): Settings => settingsStore((state) => state.settings);
 export const currentSettings = (): Settings => settingsStore.getState().settings;
 
-async function adopt(stored: Settings | null, unsaved: Settings): Promise<void> {
-  const settings = { ...unsaved, ...stored };
+const trustedCountry = ({ settings: { country, defaultCurrency }, confirmedCountry }: SettingsState) =>
+  country && (country === confirmedCountry || currencyOfCountry(country) === defaultCurrency)
+    ? country
+    : null;
+
+/** The country that may complete a phone number: one that she chose, or whose currency the book is kept in. */
+export const usePhoneCountry = (): string | null => settingsStore(trustedCountry);
+export const currentPhoneCountry = (): string | null => trustedCountry(settingsStore.getState());
+
+async function adopt(stored: Settings | null, confirmedCountry?: string | null): Promise<void> {
+  const settings = { ...firstSettings(), ...stored };
   await applyLocale(settings);
-  settingsStore.setState({ settings, started: stored !== null });
+  settingsStore.setState({ settings, started: stored !== null, picked: {}, confirmedCountry });
 }
 
 /** The device's own language, for what must be said when the book cannot be read. */
-export const fallBackToDeviceSettings = (): Promise<void> => adopt(null, firstSettings());
+export const fallBackToDeviceSettings = (): Promise<void> => adopt(null);
 
 /** At start, and after anything that replaces the book. */
 export async function reloadSettings(): Promise<void> {
-  await adopt(await readBook(readSettings), firstSettings());
+  const [stored, { confirmedCountry }] = await Promise.all([
+    readBook(readSettings),
+    readBook(readDeviceValues<Pick<SettingsState, 'confirmedCountry'>>),
+  ]);
+  await adopt(stored, confirmedCountry);
+}
+
+async function confirmCountry(db: Db, { country }: Partial<Settings>): Promise<void> {
+  if (country) await writeDeviceValues(db, { confirmedCountry: country });
 }
 
 export async function changeSettings(changes: Partial<Settings>): Promise<void> {
-  const { settings, started } = settingsStore.getState();
-  if (!started) {
-    settingsStore.setState({ settings: { ...settings, ...changes } });
+  const state = settingsStore.getState();
+  if (!state.started) {
+    const [device, picked] = [firstSettings(), { ...state.picked, ...changes }];
+    settingsStore.setState({ picked, settings: { ...device, ...picked, ...placeFrom(picked, device) } });
     return applyLocale(currentSettings());
   }
-  await writeBook(writeSettings, changes);
+  await writeBook(async (db) => {
+    await writeSettings(db, changes);
+    await confirmCountry(db, changes);
+  });
   await reloadSettings();
 }
 
 export async function finishOnboarding(): Promise<void> {
-  await writeBook(startBook, currentSettings());
+  const { settings, picked } = settingsStore.getState();
+  await writeBook(async (db) => {
+    await startBook(db, settings);
+    await confirmCountry(db, picked);
+  });
   await reloadSettings();
 }

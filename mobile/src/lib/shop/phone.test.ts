@@ -24,6 +24,12 @@ test.each([
   ['+880 1700-000000', 'US', '+8801700000000'],
   ['01700-000000', null, null],
   ['017', 'BD', null],
+  ['00880 1700 000000', 'US', '+8801700000000'],
+  ['9876543210', 'IN', '+919876543210'],
+  ['01812345678', 'GB', null],
+  ['01812345678', 'US', null],
+  ['9876543210', 'US', null],
+  ['9876543210', 'BD', null],
 ])('%s in %s is dialled from abroad as %s', (phone, country, international) => {
   expect(internationalPhone(phone, country)).toBe(international);
 });

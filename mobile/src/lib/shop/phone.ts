@@ -1,10 +1,11 @@
 import { MAX_LENGTH } from '@ledger/shared/limits';
+// The smaller metadata checks little but length, and takes an Indian number for a Bangladeshi one.
 import {
   AsYouType,
   getCountryCallingCode,
   isSupportedCountry,
   parsePhoneNumberFromString,
-} from 'libphonenumber-js/min';
+} from 'libphonenumber-js/max';
 import { readText, Refusal } from '#/lib/refusal';
 import { fold } from '#/lib/text/fold';
 
@@ -34,13 +35,24 @@ export function readPhone(text: string): string | null | Refusal {
     : new Refusal('ledger.phoneInvalid');
 }
 
-/** "+8801700000000". The country completes a local number; null when it cannot be completed. */
-export function internationalPhone(phone: string, country: string | null): string | null {
-  const text = tidy(phone);
-  const number =
-    parsePhoneNumberFromString(text, known(country)) ?? parsePhoneNumberFromString(withPlus(text));
-  return number?.isPossible() ? number.number : null;
-}
+const readingsOf = (phone: string, country: string | null) => [
+  parsePhoneNumberFromString(tidy(phone), known(country)),
+  parsePhoneNumberFromString(withPlus(tidy(phone))),
+];
+
+// A number typed with its plus needs no guess, and may be of a range that is newer than the metadata.
+const completed = (phone: string, country: string | null) =>
+  readingsOf(phone, country).find((number) =>
+    phone.includes('+') ? number?.isPossible() : number?.isValid(),
+  );
+
+/** "+8801700000000". The country completes a local number only if it is valid there; otherwise null. */
+export const internationalPhone = (phone: string, country: string | null): string | null =>
+  completed(phone, country)?.number ?? null;
+
+/** The same number for reading: "+880 1700 000000". */
+export const spacedInternationalPhone = (phone: string, country: string | null): string | null =>
+  completed(phone, country)?.formatInternational() ?? null;
 
 export interface PhoneSearch {
   /** The digits as typed, to be found anywhere in a number. */
@@ -65,6 +77,7 @@ export function readPhoneSearch(typed: string, country: string | null): PhoneSea
 }
 
 export function isSamePhone(a: string, b: string, country: string | null): boolean {
-  const keyOf = (phone: string) => internationalPhone(phone, country) ?? digitsOf(phone);
+  const keyOf = (phone: string) =>
+    readingsOf(phone, country).find((number) => number?.isPossible())?.number ?? digitsOf(phone);
   return keyOf(a) === keyOf(b);
 }

@@ -1,34 +1,11 @@
 import { DATE_FORMATS } from '@ledger/shared';
-import { useMemo } from 'react';
 import { useSetting } from '#/hooks/useSetting';
 import { useLocale } from '#/i18n';
 import { Segments } from '#/kit/controls/Segments';
 import { Field } from '#/kit/forms/Field';
 import { SelectField } from '#/kit/forms/SelectField';
-import { COUNTRIES } from '#/lib/countries';
 import { yearOf } from '#/lib/time/days';
 import { useToday } from '#/platform/today';
-
-export function CountryField() {
-  const { t, countryName, compare } = useLocale();
-  const field = useSetting('country');
-  const countries = useMemo(
-    () =>
-      COUNTRIES.map((code) => ({ value: code, label: countryName(code) })).sort((a, b) =>
-        compare(a.label, b.label),
-      ),
-    [countryName, compare],
-  );
-  const options = field.value ? countries : [{ value: null, label: t('settings.notSet') }, ...countries];
-  return (
-    <SelectField
-      label={t('settings.country')}
-      hint={t('settings.countryHint')}
-      options={options}
-      {...field}
-    />
-  );
-}
 
 export function DigitsField() {
   const { t, localDigits, digits } = useLocale();

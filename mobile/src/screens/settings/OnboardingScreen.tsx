@@ -6,6 +6,7 @@ import { attempt } from '#/hooks/actions';
 import { useSetting } from '#/hooks/useSetting';
 import { useLocale } from '#/i18n';
 import { Button } from '#/kit/controls/Button';
+import { CountryField } from '#/kit/forms/CountryField';
 import { LanguageField } from '#/kit/forms/LanguageField';
 import { Card } from '#/kit/layout/Card';
 import { Stack } from '#/kit/layout/Layout';
@@ -40,6 +41,7 @@ export function OnboardingScreen() {
         <Card>
           <LanguageField {...useSetting('language')} />
           <CurrencyField {...useSetting('defaultCurrency')} />
+          <CountryField {...useSetting('country')} />
         </Card>
         <Button
           label={t('onboarding.continue')}

@@ -4,6 +4,7 @@ import { CurrencyField } from '#/components/money/CurrencyField';
 import { useSetting } from '#/hooks/useSetting';
 import { useLocale } from '#/i18n';
 import { Segments } from '#/kit/controls/Segments';
+import { CountryField } from '#/kit/forms/CountryField';
 import { Field } from '#/kit/forms/Field';
 import { LanguageField } from '#/kit/forms/LanguageField';
 import { Card } from '#/kit/layout/Card';
@@ -11,7 +12,7 @@ import { Disc, Row } from '#/kit/layout/Row';
 import { Screen } from '#/kit/layout/Screen';
 import { Text } from '#/kit/text/Text';
 import { useSettings } from '#/stores/settings';
-import { CountryField, DateFormatField, DigitsField, WeekStartField } from './FormatFields';
+import { DateFormatField, DigitsField, WeekStartField } from './FormatFields';
 import { LockSetting } from './lock/LockSetting';
 
 export function SettingsScreen() {
@@ -21,7 +22,7 @@ export function SettingsScreen() {
     <Screen title={t('settings.title')}>
       <Card>
         <LanguageField {...useSetting('language')} />
-        <CountryField />
+        <CountryField {...useSetting('country')} />
         <CurrencyField label={t('settings.defaultCurrency')} {...useSetting('defaultCurrency')} />
       </Card>
       <Card>

@@ -6,7 +6,7 @@ import { now } from '#/lib/time/clock';
 import { openDialler, openWhatsApp, shareText } from '#/platform/messaging/messaging';
 import { openSms } from '#/platform/messaging/sms';
 import { writeBook } from '#/stores/book';
-import { currentSettings } from '#/stores/settings';
+import { currentPhoneCountry } from '#/stores/settings';
 
 export type Channel = 'whatsApp' | 'sms' | 'share';
 
@@ -22,7 +22,7 @@ export const callPhone = (phone: string): Promise<void> => openDialler(dialled(p
 function open(channel: Channel, phone: string | null, text: string): Promise<boolean> {
   if (channel === 'share') return shareText(text);
   if (channel === 'sms') return openSms(phone && dialled(phone), text);
-  const number = phone && internationalPhone(phone, currentSettings().country);
+  const number = phone && internationalPhone(phone, currentPhoneCountry());
   return openWhatsApp(number, text).then(
     () => true,
     () => shareText(text),

@@ -17,8 +17,9 @@ import { KeyboardAwareScrollView } from '#/platform/keyboard';
 import { useToday } from '#/platform/today';
 import { openMessage, recordReminder, type Channel } from '#/services/shop/messages';
 import { draftMessage, type MessageRequest } from '#/services/shop/messageText';
-import { useSettings } from '#/stores/settings';
+import { usePhoneCountry, useSettings } from '#/stores/settings';
 import { size, space } from '#/theme';
+import { CountryQuestion, needsCountry } from './CountryQuestion';
 import { Recipient } from './Recipient';
 import { mayDiscard, type MessageForm } from './useMessageForm';
 
@@ -38,12 +39,14 @@ export function Composer({ request, form, onOpened, children }: Props) {
   const { t } = useLocale();
   const navigation = useNavigation();
   const settings = useSettings();
+  const country = usePhoneCountry();
   const draft = useRead(draftMessage, settings, request, useToday());
   const [barHeight, setBarHeight] = useState(0);
   if (draft === undefined) return null;
   if (!draft) return <EmptyState text={t('error.recordGone')} />;
 
   const { customer } = draft;
+  if (!country && needsCountry(customer.phone)) return <CountryQuestion />;
   const text = form.values.text ?? draft.text;
 
   const send = (channel: Channel) => () =>

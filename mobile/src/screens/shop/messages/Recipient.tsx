@@ -6,19 +6,20 @@ import { IconButton } from '#/kit/controls/Button';
 import { Card } from '#/kit/layout/Card';
 import { Line, Stack } from '#/kit/layout/Layout';
 import { Text } from '#/kit/text/Text';
-import { internationalPhone } from '#/lib/shop/phone';
+import { spacedInternationalPhone } from '#/lib/shop/phone';
 import { callPhone } from '#/services/shop/messages';
-import { useSettings } from '#/stores/settings';
+import { usePhoneCountry } from '#/stores/settings';
 
 /** Who the message goes to, and what the sender should know before it does. */
 export function Recipient({ customer }: { customer: CustomerStanding }) {
   const locale = useLocale();
   const { t } = locale;
-  const { country } = useSettings();
+  const country = usePhoneCountry();
   const { name, phone, balance, currency, remindedAt } = customer;
+  const fullNumber = phone && spacedInternationalPhone(phone, country);
   const remarks = [
-    phone ? locale.phone(phone) : t('messages.noPhone'),
-    phone && !internationalPhone(phone, country) && t('messages.phoneIncomplete'),
+    !phone && t('messages.noPhone'),
+    phone && !fullNumber && t('messages.phoneIncomplete'),
     remindedAt && t('messages.remindedAt', { date: locale.moment(remindedAt) }),
   ];
   return (
@@ -26,6 +27,7 @@ export function Recipient({ customer }: { customer: CustomerStanding }) {
       <Line>
         <Stack grow gap="none">
           <Text variant="heading">{name}</Text>
+          {phone && <Text>{locale.phone(fullNumber ?? phone)}</Text>}
           <Text tone={balance > 0 ? 'lossInk' : 'gainInk'}>{balanceText(locale, balance, currency)}</Text>
           {remarks.filter(Boolean).map((remark) => (
             <Text key={String(remark)} variant="caption" tone="inkSoft">

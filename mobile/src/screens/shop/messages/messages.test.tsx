@@ -17,17 +17,20 @@ beforeEach(() => {
 
 async function openLedger(...names) {
   const ids = [];
-  const { book } = await startApp({ country: 'BD', businessName: 'Corner Grocery' }, async (db) => {
-    for (const [index, name] of names.entries()) {
-      const id = await addRecord(db, 'customers', customerDraft({ name, phone: `01700-00000${index}` }));
-      ids.push(id);
-      await addRecord(
-        db,
-        'ledgerEntries',
-        entryDraft(id, { amount: 900_00 - index * 100_00, date: '2020-01-01' }),
-      );
-    }
-  });
+  const { book } = await startApp(
+    { country: 'BD', defaultCurrency: 'BDT', businessName: 'Corner Grocery' },
+    async (db) => {
+      for (const [index, name] of names.entries()) {
+        const id = await addRecord(db, 'customers', customerDraft({ name, phone: `01700-00000${index}` }));
+        ids.push(id);
+        await addRecord(
+          db,
+          'ledgerEntries',
+          entryDraft(id, { amount: 900_00 - index * 100_00, date: '2020-01-01' }),
+        );
+      }
+    },
+  );
   await tap('Ledger');
   return async () => {
     const customers = await Promise.all(ids.map((id) => book.read(getRecord, 'customers', id)));
