@@ -8,9 +8,8 @@ const currency = 'row.currency';
 
 export const money: Derived = {
   indexes: {
-    // It holds all that a search tests and sums, so that only the matches are fetched.
-    transactions_by_date:
-      'transactions (date, seq, currency, type, opening, categoryId, amount, fold) WHERE deleted = 0',
+    // It holds what every search tests and sums. An id is as long as all of that, so it is fetched when needed.
+    transactions_by_date: 'transactions (date, seq, currency, type, opening, amount, fold) WHERE deleted = 0',
     transactions_by_project: 'transactions (projectId, date, seq) WHERE projectId IS NOT NULL',
     month_totals_by_currency: 'month_totals (currency, month)',
   },

@@ -41,8 +41,7 @@ export const shop: Derived = {
     ledger_entries_by_customer: 'ledger_entries (customerId, deleted, date, seq, kind, mark, amount)',
     ledger_entries_by_promise:
       'ledger_entries (customerId, deleted, promisedDate, date, kind, amount) WHERE promisedDate IS NOT NULL',
-    ledger_entries_by_date:
-      'ledger_entries (date, seq, customerId, kind, mark, amount, fold) WHERE deleted = 0',
+    ledger_entries_by_date: 'ledger_entries (date, seq, kind, mark, amount, fold) WHERE deleted = 0',
     ledger_edits_by_entry: 'ledger_edits (entryId)',
     credit_days_by_date: 'credit_days (date, customerId, credit)',
   },

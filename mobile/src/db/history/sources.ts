@@ -100,7 +100,11 @@ const business: Source<FoundEntry> = {
   group: 'customerId',
   inGroups: (ids) => isAmong(sql`customerId`, ids),
   sides: { plus: "kind = 'credit'", minus: "kind = 'payment'" },
-  named: ({ text }) => sql`customerId IN (SELECT id FROM customers WHERE instr(fold, ${text}))`,
+  named({ text }) {
+    const named = sql`(SELECT id FROM customers WHERE instr(fold, ${text}))`;
+    // The first test is made once, and spares fetching every entry for a word that names nobody.
+    return sql`(EXISTS ${named} AND customerId IN ${named})`;
+  },
   sums: tradeSums(sumsOf(TRADE)),
   keptSums: tradeSums(keptSumsOf(TRADE)),
   kept: { day: 'ledger_day_totals', month: 'ledger_month_totals' },
