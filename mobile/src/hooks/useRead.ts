@@ -115,8 +115,10 @@ export function usePages<Filter, Row, Cursor>(
   });
 
   const next = answer?.hasMore && answer.list === list ? answer.count + 1 : null;
-  if (next && next > wanted.count && (answer?.rows?.length ?? 0) < SCREENFUL)
-    setWanted({ list, count: next });
+  const tooFew = (answer?.rows?.length ?? 0) < SCREENFUL;
+  useEffect(() => {
+    if (next && tooFew) setWanted({ list, count: next });
+  }, [list, next, tooFew]);
   return {
     rows: answer?.rows,
     filter: answer?.filter ?? filter,
