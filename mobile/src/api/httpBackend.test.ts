@@ -102,3 +102,34 @@ test.each(['upload', 'download'])(
     await once(response, 'close');
   },
 );
+
+async function unansweredUpload(length) {
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+  const { server, backend } = await serverThat(() => {});
+  const [settled, onProgress] = [vi.fn(), vi.fn()];
+  failure(backend.putBackup('token', { ...upload, bytes: new Uint8Array(length), onProgress })).then(settled);
+  await once(server, 'request');
+  return { settled, onProgress };
+}
+
+test.each([
+  [400_000, 'no event', 65],
+  [400_000, 'its last event', 65],
+  [5_000_000, 'its last event', 146],
+])("an upload of %i bytes has time to leave the phone's buffer after %s", async (total, after, seconds) => {
+  const { settled } = await unansweredUpload(total);
+  if (after !== 'no event') {
+    await vi.advanceTimersByTimeAsync(10_000);
+    lastRequest.upload.onprogress({ loaded: total, total });
+  }
+  await vi.advanceTimersByTimeAsync((seconds - 1) * 1000);
+  expect(settled).not.toHaveBeenCalled();
+  await vi.advanceTimersByTimeAsync(2000);
+  expect(settled).toHaveBeenCalledWith('unavailable');
+});
+
+test('progress stops at 100% on Android, which counts each byte twice', async () => {
+  const { onProgress } = await unansweredUpload(1000);
+  for (const loaded of [500, 1000, 2000]) lastRequest.upload.onprogress({ loaded, total: 1000 });
+  expect(onProgress.mock.calls.flat()).toEqual([0.5, 1, 1]);
+});
