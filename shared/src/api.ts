@@ -8,11 +8,17 @@ export const API_LIMITS = {
   compressedBytes: 256 * MIB,
   unpackedBytes: 1024 * MIB,
   rows: 2_000_000,
+  /** How many times its packed size a snapshot may unpack to. Ids keep a real book far below this. */
+  unpackRatio: 200,
   /** How long after signing in a session may delete its account. */
   recentSignInMs: 5 * 60_000,
   /** How long the app waits on a call that makes no progress. */
   stallMs: 15_000,
 } as const;
+
+/** Tells a file made to swamp its reader after its first few megabytes, long before the size limit would. */
+export const unpacksTooFar = (packedSoFar: number, unpackedSoFar: number): boolean =>
+  unpackedSoFar > 4 * MIB + packedSoFar * API_LIMITS.unpackRatio;
 
 /** Every error code of the API, with its HTTP status. */
 export const API_ERRORS = {

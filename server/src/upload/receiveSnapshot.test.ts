@@ -1,18 +1,19 @@
+import { randomUUID } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
-import { API_LIMITS } from '@ledger/shared';
+import { API_LIMITS, MAX_LENGTH } from '@ledger/shared';
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { HEAD, packed } from '../../testing/snapshots';
 import { receiveSnapshot } from './receiveSnapshot';
-import { SnapshotScanner } from './SnapshotScanner';
+import { SnapshotTally } from './SnapshotTally';
 
 const OPENING = JSON.stringify({ ...HEAD, tables: { transactions: [] } }).slice(0, -3);
 const RUNS = { seed: 7, numRuns: 300 };
 
 function scan(text, step = text.length) {
-  const scanner = new SnapshotScanner();
-  for (let at = 0; at < text.length; at += step) scanner.write(text.slice(at, at + step));
-  return scanner.end();
+  const tally = new SnapshotTally();
+  for (let at = 0; at < text.length; at += step) tally.write(text.slice(at, at + step));
+  return tally.end();
 }
 
 /** A body with no end: only a limit stops it. Gzip files joined together are one gzip file. */
@@ -67,26 +68,47 @@ test.each([
   await expect(receive([packed(fields)])).rejects.toThrow(cause);
 });
 
+test('fields and tables that the server has never heard of pass', async () => {
+  const fields = { since: { phones: [[1], { a: [2] }] }, tables: { wallets: [{ lines: [{ a: [] }] }] } };
+  expect(await receive([packed(fields)])).toMatchObject({ ...HEAD, records: 1 });
+});
+
+test('a book with the same longest note on every record is not taken for a bomb', async () => {
+  const note = 'ক'.repeat(MAX_LENGTH.note);
+  const transactions = Array.from({ length: 20_000 }, () => ({ id: randomUUID(), note }));
+  expect(await receive([packed({ tables: { transactions } })])).toMatchObject({ records: 20_000 });
+});
+
+const LONG_ROW = `{"a":"${'x'.repeat(2e5)}"},`;
+
 test.each([
-  ['one endless row', `${OPENING}{"note":"`, gzipSync('x'.repeat(1e6)), 'A row'],
-  ['endless nesting', OPENING, gzipSync('['.repeat(1e6)), 'A row'],
-  ['endless space', '{', gzipSync(' '.repeat(1e6)), 'A row'],
-  ['endless tiny rows', OPENING, gzipSync('{},'.repeat(1e6)), '2000000 rows'],
-  [
-    'endless packed bytes',
-    OPENING,
-    gzipSync(`{"a":"${'x'.repeat(2e5)}"},`, { level: 0 }),
-    `${API_LIMITS.compressedBytes} bytes`,
-  ],
-  [
-    'endless unpacked bytes',
-    OPENING,
-    gzipSync(`{"a":"${'x'.repeat(2e5)}"},`),
-    `${API_LIMITS.unpackedBytes} bytes`,
-  ],
-])('a body of %s is stopped at the limit', async (_, opening, filler, limit) => {
-  await expect(receive(endless(opening, filler))).rejects.toMatchObject({
+  ['one endless string', `${OPENING}{"note":"`, 'x', 'A row'],
+  ['one endless number', `${OPENING}{"amount":`, '1', 'A row'],
+  ['one endless row', `${OPENING}{"lines":[`, '{},', 'A row'],
+  ['endless nesting', OPENING, '[', 'A row'],
+  ['endless tables', `${OPENING}]`, ',"a":[{}]', 'A row'],
+  ['endless space', '{', ' ', '200 times'],
+  ['endless short lines', OPENING, '{"id":1},\n', '200 times'],
+])('a small file of %s is refused within its first 10 MB', async (_, opening, filler, limit) => {
+  const write = vi.spyOn(SnapshotTally.prototype, 'write');
+  onTestFinished(() => write.mockRestore());
+  await expect(receive(endless(opening, gzipSync(filler.repeat(1e6))))).rejects.toMatchObject({
     code: 'too_large',
     message: expect.stringContaining(limit),
+  });
+  expect(write.mock.calls.reduce((sum, [text]) => sum + text.length, 0)).toBeLessThan(10e6);
+});
+
+test.each([
+  ['rows', 1000, '{},'.repeat(1000), '1000 rows'],
+  ['compressedBytes', 1e6, LONG_ROW, '1000000 bytes, compressed'],
+  ['unpackedBytes', 1e6, LONG_ROW, '1000000 bytes, unpacked'],
+])('an endless body is stopped at the limit on %s', async (name, limit, filler, message) => {
+  const limits = { ...API_LIMITS };
+  onTestFinished(() => void Object.assign(API_LIMITS, limits));
+  API_LIMITS[name] = limit;
+  await expect(receive(endless(OPENING, gzipSync(filler, { level: 0 })))).rejects.toMatchObject({
+    code: 'too_large',
+    message: expect.stringContaining(message),
   });
 });

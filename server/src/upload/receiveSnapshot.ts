@@ -1,7 +1,7 @@
-import { createGunzip } from 'node:zlib';
-import { API_LIMITS } from '@ledger/shared';
+import { createGunzip, type Gunzip } from 'node:zlib';
+import { API_LIMITS, unpacksTooFar } from '@ledger/shared';
 import { ApiError } from '../errors';
-import { SnapshotScanner, type SnapshotSummary } from './SnapshotScanner';
+import { type SnapshotSummary, SnapshotTally } from './SnapshotTally';
 
 const CHUNK_BYTES = 256 * 1024;
 
@@ -30,20 +30,23 @@ async function* inChunks(body: AsyncIterable<Uint8Array>): AsyncGenerator<Buffer
   if (length > 0) yield Buffer.concat(pieces);
 }
 
-async function scan(unpacked: AsyncIterable<Buffer>): Promise<SnapshotSummary> {
-  const scanner = new SnapshotScanner();
+async function scan(gunzip: Gunzip): Promise<SnapshotSummary> {
+  const tally = new SnapshotTally();
   const decoder = new TextDecoder('utf-8', { fatal: true });
   let size = 0;
   try {
-    for await (const piece of unpacked) {
+    for await (const piece of gunzip) {
       checkSize((size += piece.length), 'unpacked');
-      scanner.write(decoder.decode(piece, { stream: true }));
+      if (unpacksTooFar(gunzip.bytesWritten, size)) {
+        throw new ApiError('too_large', `A snapshot may unpack to ${API_LIMITS.unpackRatio} times its size.`);
+      }
+      tally.write(decoder.decode(piece, { stream: true }));
     }
-    scanner.write(decoder.decode());
+    tally.write(decoder.decode());
   } catch (error) {
     throw error instanceof ApiError ? error : notGzip();
   }
-  return scanner.end();
+  return tally.end();
 }
 
 /** Checks a compressed snapshot as it arrives, and hands its bytes to `store`, one chunk at a time. */
