@@ -6,6 +6,7 @@ import { listCategories } from './db/money/categories';
 import { addRecord } from './db/records';
 
 jest.mock('expo-localization', () => ({
+  ...jest.requireActual('expo-localization'),
   getLocales: () => [{ languageTag: 'bn-BD', languageCode: 'bn', regionCode: 'BD', currencyCode: 'BDT' }],
 }));
 

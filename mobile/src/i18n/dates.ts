@@ -1,5 +1,6 @@
 import type { Settings } from '@ledger/shared';
 import { dayOf, weekdayOf, type Day, type Month, type Period } from '#/lib/time/days';
+import { wallClockAt } from '#/lib/time/zone';
 import { leftToRight } from './bidi';
 import type { DateConventions } from './conventions';
 
@@ -67,7 +68,7 @@ export function dateWriter(
     moment: (timestamp: number) =>
       conventions.moment
         .replace('{1}', day(dayOf(timestamp)))
-        .replace('{0}', write(conventions.time, dayOf(timestamp), new Date(timestamp))),
+        .replace('{0}', write(conventions.time, dayOf(timestamp), wallClockAt(timestamp))),
     dateOrder: orderOf(dateFormat === 'language' ? conventions.day : dateFormat),
     monthNames: months,
     weekdayNames: weekdays,

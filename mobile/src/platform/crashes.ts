@@ -24,18 +24,21 @@ export function startCrashReports(): void {
   const apiKey = process.env.EXPO_PUBLIC_BUGSNAG_KEY;
   const endpoint = process.env.EXPO_PUBLIC_BUGSNAG_URL;
   if (!apiKey) return;
-  client ??= import('@bugsnag/expo').then(({ default: Bugsnag }) =>
-    Bugsnag.start({
-      apiKey,
-      ...(endpoint && { endpoints: { notify: endpoint, sessions: endpoint } }),
-      autoTrackSessions: false,
-      enabledBreadcrumbTypes: [],
-      // A thrown value that is not an Error is attached whole, as metadata.
-      redactedKeys: [/./],
-      logger: null,
-      onError: removePrivateParts,
-    }),
-  );
+  // Bugsnag starts NetInfo, which must have been told by then not to poll Google.
+  client ??= import('./account/network')
+    .then(() => import('@bugsnag/expo'))
+    .then(({ default: Bugsnag }) =>
+      Bugsnag.start({
+        apiKey,
+        ...(endpoint && { endpoints: { notify: endpoint, sessions: endpoint } }),
+        autoTrackSessions: false,
+        enabledBreadcrumbTypes: [],
+        // A thrown value that is not an Error is attached whole, as metadata.
+        redactedKeys: [/./],
+        logger: null,
+        onError: removePrivateParts,
+      }),
+    );
 }
 
 export function reportCrash(error: unknown): void {

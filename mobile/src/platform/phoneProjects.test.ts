@@ -65,6 +65,15 @@ test('iOS is asked only for contacts and Face ID, in our own words', () => {
   });
 });
 
+test('iOS starts the app in a scene, without which iOS 27 ends it at launch', () => {
+  expect(read('ios/Ledger/Info.plist')).toMatch(
+    /UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</,
+  );
+  const delegate = read('ios/Ledger/AppDelegate.swift');
+  expect(delegate).toContain('ExpoReactNativeFactoryProvider');
+  expect(delegate).not.toContain('startReactNative');
+});
+
 test('a right-to-left phone does not mirror the app by itself', () => {
   expect(read(`${MAIN}/res/values/strings.xml`)).toMatch(/ExpoLocalization_supportsRTL"[^>]*>false</);
   expect(read('ios/Ledger/Info.plist')).toMatch(/ExpoLocalization_supportsRTL<\/key>\s*<false\/>/);

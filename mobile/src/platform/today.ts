@@ -1,7 +1,9 @@
+import { getCalendars } from 'expo-localization';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { msUntilTomorrow, today } from '#/lib/time/clock';
 import type { Day } from '#/lib/time/days';
+import { followZone } from '#/lib/time/zone';
 
 const todayStore = create(today);
 
@@ -16,6 +18,7 @@ export function followClock(): () => void {
   // Timers sleep with the phone and miss a change of clock or zone, so look often, and on every return.
   function look() {
     clearTimeout(timer);
+    followZone(getCalendars()[0].timeZone);
     todayStore.setState(today());
     timer = setTimeout(look, Math.min(msUntilTomorrow(), LONGEST_WAIT));
   }

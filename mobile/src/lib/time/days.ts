@@ -3,6 +3,7 @@ import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { wallClockAt } from './zone';
 
 /** `YYYY-MM-DD`. Days sort and compare as text. */
 export type Day = string;
@@ -21,8 +22,10 @@ function noonOf(day: Day): Date {
   return new Date(Number(day.slice(0, 4)), Number(day.slice(5, 7)) - 1, Number(day.slice(8, 10)), 12);
 }
 
+const dayIn = (date: Date): Day => formatISO(date, { representation: 'date' });
+
 /** The day that the device's wall calendar shows at that moment. */
-export const dayOf = (moment: Date | number): Day => formatISO(moment, { representation: 'date' });
+export const dayOf = (timestamp: number): Day => dayIn(wallClockAt(timestamp));
 export const monthOf = (day: Day): Month => day.slice(0, 7);
 export const yearOf = (dayOrMonth: string): number => Number(dayOrMonth.slice(0, 4));
 /** 0 is Sunday. */
@@ -36,13 +39,13 @@ export const makeMonth = (year: number, month: number): Month => `${year}-${twoD
 /** Null when the calendar has no such day, or it lies outside `ALL_TIME`. */
 export function makeDay(year: number, month: number, date: number): Day | null {
   const day = `${makeMonth(year, month)}-${twoDigits(date)}`;
-  return day.length === 10 && isWithin(day, ALL_TIME) && dayOf(noonOf(day)) === day ? day : null;
+  return day.length === 10 && isWithin(day, ALL_TIME) && dayIn(noonOf(day)) === day ? day : null;
 }
 
 export const isWithin = (day: Day, { from, to }: Period): boolean => from <= day && day <= to;
-export const shiftDay = (day: Day, days: number): Day => dayOf(addDays(noonOf(day), days));
+export const shiftDay = (day: Day, days: number): Day => dayIn(addDays(noonOf(day), days));
 export const shiftMonth = (month: Month, months: number): Month =>
-  monthOf(dayOf(addMonths(noonOf(`${month}-01`), months)));
+  monthOf(dayIn(addMonths(noonOf(`${month}-01`), months)));
 export const daysBetween = (from: Day, to: Day): number => differenceInCalendarDays(noonOf(to), noonOf(from));
 
 const lengthOf = (month: Month) => getDaysInMonth(noonOf(`${month}-01`));

@@ -1,12 +1,14 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform, ToastAndroid } from 'react-native';
 import { clearCachedFiles, pickFile, saveFile, shareFile } from './files';
 
 // The file system is the in-memory one that expo-file-system ships for Jest.
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
+const toast = jest.spyOn(ToastAndroid, 'show').mockImplementation(() => {});
 const csv = (...bytes) => ({ name: 'রহিম.csv', mimeType: 'text/csv', content: Uint8Array.from(bytes) });
 const contentOf = async (file) => [...(await file.bytes())];
 
@@ -34,6 +36,18 @@ test('cancelling a picker is not an error, but its failure is', async () => {
   }
   pickFolder.mockRejectedValueOnce(new Error('no file manager'));
   await expect(saveFile(csv(1))).rejects.toThrow('no file manager');
+});
+
+test('Android’s folder picker opens in Documents, under a line that says what to choose', async () => {
+  toast.mockClear();
+  const pickFolder = jest.spyOn(Directory, 'pickDirectoryAsync');
+  pickFolder.mockRejectedValueOnce({ code: 'ERR_PICKER_CANCELLED' });
+  await saveFile(csv(1), 'Choose Documents');
+  expect([pickFolder.mock.lastCall[0], toast.mock.lastCall?.[0]]).toEqual(
+    Platform.OS === 'android'
+      ? [expect.stringMatching(/Documents$/), 'Choose Documents']
+      : [undefined, undefined],
+  );
 });
 
 test('saving twice in one folder keeps both files', async () => {

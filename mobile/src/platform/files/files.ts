@@ -2,6 +2,7 @@ import type { Asset } from 'expo-asset';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform, ToastAndroid } from 'react-native';
 import { freeFileName } from '#/lib/files/fileName';
 
 export interface PickedFile {
@@ -24,6 +25,7 @@ const SHARED = 'Shared';
 const CACHE_FOLDERS = [SHARED, 'Print', 'DocumentPicker'];
 // Android's code, then iOS's.
 const CANCELLED = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
+const ANDROID_DOCUMENTS = 'content://com.android.externalstorage.documents/document/primary%3ADocuments';
 
 const bytesOf = async ({ content }: OutgoingFile) =>
   typeof content === 'string' ? new File(content).bytes() : content;
@@ -44,9 +46,17 @@ export async function shareFile(outgoing: OutgoingFile): Promise<void> {
   await shareAsync(file.uri, { mimeType: outgoing.mimeType });
 }
 
-/** Asks for a folder and saves there. False when cancelled. */
-export async function saveFile(outgoing: OutgoingFile): Promise<boolean> {
-  const folder = await Directory.pickDirectoryAsync().catch((error: { code: string }) => {
+/** From version 11, Android's picker refuses Downloads and the top folder, and does not say what it would take. */
+function pickFolder(hint: string): Promise<Directory> {
+  if (Platform.OS !== 'android') return Directory.pickDirectoryAsync();
+  // The app's own toast would lie beneath the picker.
+  ToastAndroid.show(hint, ToastAndroid.LONG);
+  return Directory.pickDirectoryAsync(ANDROID_DOCUMENTS);
+}
+
+/** Asks for a folder and saves there. False when cancelled. `folderHint` is the message `files.folderHint`. */
+export async function saveFile(outgoing: OutgoingFile, folderHint: string): Promise<boolean> {
+  const folder = await pickFolder(folderHint).catch((error: { code: string }) => {
     if (!CANCELLED.includes(error.code)) throw error;
   });
   if (!folder) return false;

@@ -24,7 +24,7 @@ export const saveFile: typeof Phone.saveFile = async ({ name, mimeType, content 
 
 /** Browsers share only some kinds of file, and only some browsers, so sharing is a download. */
 export const shareFile: typeof Phone.shareFile = async (outgoing) => {
-  await saveFile(outgoing);
+  await saveFile(outgoing, '');
 };
 
 /** A browser keeps no copy. */

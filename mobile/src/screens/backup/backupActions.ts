@@ -87,7 +87,7 @@ async function backupFile(): Promise<OutgoingFile> {
 }
 
 export async function saveBackupFile(): Promise<void> {
-  if (await saveFile(await backupFile())) say('backup.fileSaved');
+  if (await saveFile(await backupFile(), currentLocale().t('files.folderHint'))) say('backup.fileSaved');
 }
 
 export const shareBackupFile = async (): Promise<void> => shareFile(await backupFile());

@@ -38,7 +38,7 @@ function ExportCard({ kind, filter = {} }: { kind: ExportKind; filter?: HistoryF
     return { name: safeFileName(`${title} ${today()}`, 'csv'), mimeType: 'text/csv', content };
   }
   async function save() {
-    if (await saveFile(await makeFile())) showToast(t('export.saved'));
+    if (await saveFile(await makeFile(), t('files.folderHint'))) showToast(t('export.saved'));
   }
   const share = async () => shareFile(await makeFile());
 

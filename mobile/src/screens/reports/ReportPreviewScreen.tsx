@@ -54,7 +54,7 @@ function Preview({ report }: { report: PreparedReport }) {
     running.current = true;
     setBusy(how);
     await attempt(async () => {
-      if (await (await report.pdf())[how]()) showToast(t('reports.saved'));
+      if (await (await report.pdf())[how](t('files.folderHint'))) showToast(t('reports.saved'));
     });
     running.current = false;
     setBusy(null);

@@ -26,6 +26,11 @@ export async function prepareReport(request: ReportRequest, progress: Progress):
   return {
     pages: pages.sheets.length,
     preview: documentOf(contents, { ...pages, sheets: pages.sheets.slice(0, PREVIEW_PAGES) }, fonts),
-    pdf: async () => (printed ??= await printPdf(contents.fileName, documentOf(contents, pages, fonts))),
+    pdf: async () =>
+      (printed ??= await printPdf(
+        contents.fileName,
+        documentOf(contents, pages, fonts),
+        pages.sheets.length,
+      )),
   };
 }

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useLocale } from '#/i18n';
@@ -12,6 +13,9 @@ interface Props {
 
 /** A sideways swipe turns the page: against the line of writing, it moves on. */
 export function Swipe({ enabled, onStep, children }: Props) {
+  const navigation = useNavigation();
+  // From iOS 26 a swipe anywhere would go back. One from the screen's edge still does.
+  useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
   const onward = useLocale().direction === 'rtl' ? 1 : -1;
   const swipe = Gesture.Pan()
     .runOnJS(true)
