@@ -22,7 +22,7 @@ const DIVIDED = {
   'mobile/src/components': [],
   'mobile/src/hooks': [],
   'mobile/src/services': [],
-  'mobile/src/db': ['schema', 'derived', 'migrations'],
+  'mobile/src/db': ['schema', 'derived', 'migrations', 'deletions'],
   'mobile/src/lib': ['text', 'time'],
   e2e: ['screens', 'languages'],
 };

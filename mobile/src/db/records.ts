@@ -118,7 +118,8 @@ async function update(db: Db, kind: RecordKind, where: SQL | undefined, values: 
   const { table } = typeOf(kind);
   const changed = await db
     .update(table)
-    .set({ ...values, updatedAt: now() })
+    // A deleted record keeps the time of its deletion, which is what ties it to those that went with it.
+    .set({ updatedAt: sql`iif(${table.deleted}, updatedAt, ${now()})`, ...values })
     .where(where)
     .returning({ id: table.id });
   if (changed.length > 0) await countChange(db);
@@ -162,17 +163,17 @@ export async function saveRecord<Kind extends RecordKind>(
   return id;
 }
 
-/** Deletes softly, or undoes that. Refuses when a backup has since cleared one of the records for good. */
+/** The flag alone: `db/deletions` also sees to what goes along. Refuses when one of the records is no longer there. */
 export async function setDeleted(
   db: Db,
   kind: RecordKind,
   ids: readonly string[],
   deleted: boolean,
 ): Promise<void> {
-  const changed = await update(db, kind, isAmong(typeOf(kind).table.id, ids), { deleted });
+  const changed = await update(db, kind, isAmong(typeOf(kind).table.id, ids), { deleted, updatedAt: now() });
   if (changed.length < ids.length) throw new Refusal('error.recordGone');
 }
 
-/** Softly deletes the live records that pass `where`. Returns their ids. */
-export const deleteWhere = (db: Db, kind: RecordKind, where: SQL | undefined): Promise<string[]> =>
-  update(db, kind, and(isLive(typeOf(kind).table), where), { deleted: true });
+/** Flags the live records that pass `where` as deleted at `stamp`. Returns their ids. */
+export const markDeleted = (db: Db, kind: RecordKind, where: SQL, stamp: number): Promise<string[]> =>
+  update(db, kind, and(isLive(typeOf(kind).table), where), { deleted: true, updatedAt: stamp });

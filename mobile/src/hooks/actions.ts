@@ -1,6 +1,11 @@
-import type { Query } from '#/db/book';
-import { setDeleted } from '#/db/records';
+import type { Db, Query } from '#/db/book';
+import { deleteRecords } from '#/db/deletions/delete';
+import type { Deletion } from '#/db/deletions/list';
+import { restoreDeletion } from '#/db/deletions/restore';
+import type { DeletableKind } from '#/db/deletions/rules';
 import { currentLocale } from '#/i18n';
+import { deletionName } from '#/i18n/names/deletions';
+import { categoryName } from '#/i18n/names/money';
 import { showToast } from '#/kit/overlays/Toast';
 import { explainFailure } from '#/services/failures';
 import { writeBook } from '#/stores/book';
@@ -31,11 +36,13 @@ export function offerUndo<Args extends unknown[]>(
   showToast(done, { action: { label: currentLocale().t('common.undo'), onPress } });
 }
 
-export async function deleteWithUndo(
-  kind: Parameters<typeof setDeleted>[1],
-  ids: string[],
-  done: string,
-): Promise<void> {
-  await writeBook(setDeleted, kind, ids, true);
-  offerUndo(done, setDeleted, kind, ids, false);
+/** The one way back, for a toast's Undo and for Recently deleted. */
+export const restore = (db: Db, { stamp }: Deletion): Promise<void> =>
+  restoreDeletion(db, stamp, (category) => categoryName(currentLocale(), category));
+
+/** `moveTo` takes over what pointed to the deleted records. */
+export async function deleteWithUndo(kind: DeletableKind, ids: string[], moveTo?: string): Promise<void> {
+  const deletion = await writeBook(deleteRecords, kind, ids, { moveTo });
+  const locale = currentLocale();
+  offerUndo(locale.t('deleted.done', { name: deletionName(locale, deletion) }), restore, deletion);
 }

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { categoryUse, deleteCategory, listCategories } from '#/db/money/categories';
+import { deleteRecords } from '#/db/deletions/delete';
+import { categoryUse, listCategories } from '#/db/money/categories';
 import { addRecord } from '#/db/records';
 import { budgetLevel, percentSpent } from '#/lib/budgets/usage';
 import { shiftDay } from '#/lib/time/days';
@@ -85,6 +86,6 @@ test('deleting a category takes its budget, and never widens it to all expenses'
   const [food] = await book.read(listCategories);
   await book.write(addRecord, 'budgets', budget({ categoryId: food.id }));
   expect(await book.read(categoryUse, food.id)).toEqual({ transactions: 0, budgets: 1 });
-  await book.write(deleteCategory, food.id);
+  await book.write(deleteRecords, 'categories', [food.id]);
   expect(await book.read(listBudgets, '2026-03')).toEqual([]);
 });

@@ -1,7 +1,6 @@
 import type { Budget } from '@ledger/shared';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '#/db/book';
-import { setDeleted } from '#/db/records';
 import { columns, select } from '#/db/select';
 import { monthOf, monthPeriod, type Day, type Month, type Period } from '#/lib/time/days';
 
@@ -46,5 +45,3 @@ export const runningBudgets = (db: Db, today: Day, limit: number): Promise<Spent
     monthOf(today),
     sql`WHERE ${today} BETWEEN "from" AND "to" ORDER BY 1.0 * spent / amount DESC, seq LIMIT ${limit}`,
   );
-
-export const deleteBudget = (db: Db, id: string): Promise<void> => setDeleted(db, 'budgets', [id], true);

@@ -1,12 +1,13 @@
 import { sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import { columns, select } from '#/db/select';
+import { deletions } from './deletions';
 import { money } from './money';
 import { recount, tableOf, triggersOf } from './rollup';
 import { shop } from './shop';
 import { stock } from './stock';
 
-const AREAS = [money, shop, stock];
+const AREAS = [money, shop, stock, deletions];
 
 export const ROLLUPS = AREAS.flatMap(({ totals = [] }) => totals);
 const KEPT = AREAS.flatMap(({ kept = [] }) => kept);

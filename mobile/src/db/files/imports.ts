@@ -1,12 +1,13 @@
 import type { Transaction } from '@ledger/shared';
 import { and, between, inArray, sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
-import { categoryUse, deleteCategory } from '#/db/money/categories';
-import { deleteProject, projectTransactionsPage } from '#/db/projects/projects';
-import { deleteWhere, getRecord, RECORD_TYPES } from '#/db/records';
-import { isAmong, isLive } from '#/db/schema/columns';
+import { deleteRecords } from '#/db/deletions/delete';
+import { idsOf } from '#/db/deletions/stamps';
+import { categoryUse } from '#/db/money/categories';
+import { projectTransactionsPage } from '#/db/projects/projects';
+import { getRecord, RECORD_TYPES } from '#/db/records';
+import { isLive } from '#/db/schema/columns';
 import { transactions } from '#/db/schema/money';
-import { customers, ledgerEntries } from '#/db/schema/shop';
 import { readDeviceValues, writeDeviceValues } from '#/db/settings';
 import type { ImportKind } from '#/lib/files/import/fields';
 import { Refusal } from '#/lib/refusal';
@@ -45,30 +46,32 @@ export async function undoableImport(db: Db): Promise<StoredImport | null> {
   return from && to ? { ...lastImport, from, to } : null;
 }
 
-const removeTransactions = (db: Db, { from, to }: StoredImport) =>
-  deleteWhere(db, 'transactions', between(transactions.seq, from, to));
-
 /** A customer stays, with the opening due, if any entry of theirs has been made or corrected since. */
-async function removeCustomers(db: Db, { from, to, finishedAt }: StoredImport): Promise<void> {
-  const untouched = sql`NOT EXISTS (SELECT 1 FROM ledger_entries AS entry
-    WHERE entry.customerId = customers.id AND entry.deleted = 0
-      AND (entry.mark IS NOT 'opening' OR entry.updatedAt > ${finishedAt}))`;
-  const ids = await deleteWhere(db, 'customers', and(between(customers.seq, from, to), untouched));
-  await deleteWhere(db, 'ledgerEntries', isAmong(ledgerEntries.customerId, ids));
+const untouchedSince = (finishedAt: number) => sql`NOT EXISTS (SELECT 1 FROM ledger_entries AS entry
+  WHERE entry.customerId = customers.id AND entry.deleted = 0
+    AND (entry.mark IS NOT 'opening' OR entry.updatedAt > ${finishedAt}))`;
+
+async function undoneIds(db: Db, { kind, from, to, finishedAt }: StoredImport): Promise<string[]> {
+  const { table } = RECORD_TYPES[kind];
+  const untouched = kind === 'customers' ? untouchedSince(finishedAt) : undefined;
+  return idsOf(db, sql`${table} WHERE ${and(isLive(table), between(table.seq, from, to), untouched)}`);
 }
 
-/** The categories and projects that it made go too, unless something else has come to use them. */
+/** One deletion. The categories and projects that it made go too, unless something else has come to use them. */
 export async function undoImport(db: Db): Promise<void> {
   const last = await undoableImport(db);
   if (!last) throw new Refusal('error.recordGone');
-  await (last.kind === 'customers' ? removeCustomers : removeTransactions)(db, last);
+  const ids = await undoneIds(db, last);
+  const partOf = ids.length > 0 ? (await deleteRecords(db, last.kind, ids)).stamp : undefined;
+  const remove = async (kind: 'categories' | 'projects', id: string) =>
+    (await getRecord(db, kind, id)) && deleteRecords(db, kind, [id], { partOf });
+
   for (const id of last.categoryIds) {
     const use = await categoryUse(db, id);
-    if (use.transactions + use.budgets === 0) await deleteCategory(db, id);
+    if (use.transactions + use.budgets === 0) await remove('categories', id);
   }
   for (const id of last.projectIds) {
-    const { rows } = await projectTransactionsPage(db, id, null);
-    if (rows.length === 0 && (await getRecord(db, 'projects', id))) await deleteProject(db, id);
+    if ((await projectTransactionsPage(db, id, null)).rows.length === 0) await remove('projects', id);
   }
   await rememberImport(db, null);
 }

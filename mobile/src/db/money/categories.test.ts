@@ -1,9 +1,10 @@
 import { expect, test } from 'vitest';
+import { deleteRecords } from '#/db/deletions/delete';
 import { wrongTotals } from '#/db/derived';
 import { addRecord, getRecord, setDeleted } from '#/db/records';
 import { transactionDraft } from '#testing/drafts';
 import { startedBook } from '#testing/sqlite';
-import { deleteCategory, favouriteCategories, listCategories, saveCategory } from './categories';
+import { favouriteCategories, listCategories, saveCategory } from './categories';
 
 const storedName = ({ name }) => name;
 
@@ -37,7 +38,7 @@ test('a transaction whose category was deleted meanwhile comes back uncategorize
   const [food] = await book.read(listCategories);
   const id = await book.write(addRecord, 'transactions', transactionDraft({ categoryId: food.id }));
   await book.write(setDeleted, 'transactions', [id], true);
-  await book.write(deleteCategory, food.id);
+  await book.write(deleteRecords, 'categories', [food.id]);
   await book.write(setDeleted, 'transactions', [id], false);
   expect((await book.read(getRecord, 'transactions', id)).categoryId).toBeNull();
   expect(await book.read(wrongTotals)).toEqual([]);

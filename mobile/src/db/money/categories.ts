@@ -1,9 +1,10 @@
 import { STARTING_CATEGORIES, type Category, type TransactionType } from '@ledger/shared';
 import { and, count, desc, eq, gte } from 'drizzle-orm';
 import type { Db } from '#/db/book';
-import { changeRecords, deleteWhere, insertRecords, newRecord, saveRecord } from '#/db/records';
+import { deleteRecords } from '#/db/deletions/delete';
+import { insertRecords, newRecord, saveRecord } from '#/db/records';
 import { isLive, sumOf } from '#/db/schema/columns';
-import { categories, categoryTotals, transactions } from '#/db/schema/money';
+import { categories, categoryTotals } from '#/db/schema/money';
 import { budgets } from '#/db/schema/budgets';
 import { Refusal } from '#/lib/refusal';
 import { shiftMonth, type Month } from '#/lib/time/days';
@@ -69,9 +70,4 @@ export async function categoryUse(db: Db, id: string): Promise<{ transactions: n
   return { transactions: inTransactions?.count ?? 0, budgets: inBudgets?.count ?? 0 };
 }
 
-/** Its transactions become uncategorized, and its budgets go with it. */
-export async function deleteCategory(db: Db, id: string): Promise<void> {
-  await changeRecords(db, 'transactions', eq(transactions.categoryId, id), { categoryId: null });
-  await deleteWhere(db, 'budgets', eq(budgets.categoryId, id));
-  await deleteWhere(db, 'categories', eq(categories.id, id));
-}
+export const deleteCategory = (db: Db, id: string) => deleteRecords(db, 'categories', [id]);

@@ -1,11 +1,12 @@
 import { expect, test } from 'vitest';
+import { deleteRecords } from '#/db/deletions/delete';
 import { wrongTotals } from '#/db/derived';
 import { balances } from '#/db/money/totals';
 import { addRecord } from '#/db/records';
 import { ALL_TIME, monthPeriod } from '#/lib/time/days';
 import { transactionDraft } from '#testing/drafts';
 import { startedBook } from '#testing/sqlite';
-import { deleteProject, getProject, pageProjects, projectsDuring } from './projects';
+import { getProject, pageProjects, projectsDuring } from './projects';
 
 async function bookWithProject() {
   const book = await startedBook();
@@ -56,7 +57,7 @@ test('a period counts only its own transactions', async () => {
 test('a deleted project’s transactions stay in the balance, untagged', async () => {
   const { book, projectId } = await bookWithProject();
   const before = await book.read(balances);
-  await book.write(deleteProject, projectId);
+  await book.write(deleteRecords, 'projects', [projectId]);
   expect((await book.read(pageProjects, 'active', null)).rows).toEqual([]);
   expect(await book.read(balances)).toEqual(before);
   expect(await book.read(wrongTotals)).toEqual([]);

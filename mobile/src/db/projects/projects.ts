@@ -5,9 +5,9 @@ import { sumsOf } from '#/db/derived/figures';
 import { findRows } from '#/db/history/rows';
 import type { Flow } from '#/db/money/totals';
 import type { DateCursor } from '#/db/paging';
-import { changeRecords, getRecord, setDeleted } from '#/db/records';
+import { getRecord } from '#/db/records';
 import { isAmong, isLive } from '#/db/schema/columns';
-import { projectTotals, transactions } from '#/db/schema/money';
+import { projectTotals } from '#/db/schema/money';
 import { projects } from '#/db/schema/projects';
 import { columns, select } from '#/db/select';
 import { MONEY } from '#/lib/money/figures';
@@ -87,12 +87,6 @@ export async function pageProjects(
 export async function getProject(db: Db, id: string): Promise<ProjectWithLines | null> {
   const project = await getRecord(db, 'projects', id);
   return project && (await withKeptLines(db, [project]))[0]!;
-}
-
-/** Its transactions stay, untagged. */
-export async function deleteProject(db: Db, id: string): Promise<void> {
-  await changeRecords(db, 'transactions', eq(transactions.projectId, id), { projectId: null });
-  await setDeleted(db, 'projects', [id], true);
 }
 
 export const projectTransactionsPage = (db: Db, projectId: string, after: DateCursor | null) =>

@@ -1,19 +1,14 @@
 import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
+import { deleteRecords } from '#/db/deletions/delete';
+import { restore } from '#testing/deletions';
 import { customerDraft, entryDraft } from '#testing/drafts';
 import { customerWith, payment, sale } from '#testing/shop';
 import { startedBook } from '#testing/sqlite';
 import { pageCustomers } from './customerList';
-import {
-  changeCustomer,
-  deleteCustomer,
-  findLookalikes,
-  getCustomer,
-  restoreCustomer,
-  setArchived,
-} from './customers';
+import { changeCustomer, findLookalikes, getCustomer, setArchived } from './customers';
 import { ledgerDues } from './dues';
-import { addEntries, changeEntry, deleteEntries, listEarlierVersions, restoreEntries } from './entries';
+import { addEntries, changeEntry, listEarlierVersions } from './entries';
 
 const TODAY = '2026-06-30';
 const account = (book, id) => book.read(getCustomer, id, TODAY);
@@ -45,28 +40,28 @@ test('the currency is fixed by an entry, and an undo never brings an amount back
   const { id, entryIds } = await customerWith(book, {}, sale(500));
   const toEuros = () => book.write(changeCustomer, id, customerDraft({ currency: 'EUR' }));
   await expect(toEuros()).rejects.toThrow('ledger.currencyFixed');
-  const deletion = await book.write(deleteEntries, entryIds);
+  const deletion = await book.write(deleteRecords, 'ledgerEntries', entryIds);
   await toEuros();
-  await expect(book.write(restoreEntries, deletion)).rejects.toThrow('ledger.undoCurrency');
+  await expect(book.write(restore, deletion)).rejects.toThrow('ledger.undoCurrency');
   expect(await book.read(ledgerDues, TODAY)).toMatchObject([{ currency: 'EUR', toCollect: 0 }]);
 });
 
 test('undoing a customer’s deletion brings back only the entries that went with it', async () => {
   const book = await startedBook();
   const { id, entryIds } = await customerWith(book, {}, sale(500), sale(200));
-  await book.write(deleteEntries, [entryIds[1]]);
-  const deletion = await book.write(deleteCustomer, id);
+  await book.write(deleteRecords, 'ledgerEntries', [entryIds[1]]);
+  const deletion = await book.write(deleteRecords, 'customers', [id]);
   expect(await book.read(ledgerDues, TODAY)).toEqual([]);
-  await book.write(restoreCustomer, deletion);
+  await book.write(restore, deletion);
   expect(await account(book, id)).toMatchObject({ balance: 500, entryCount: 1 });
 });
 
 test('a customer never comes back without entries that a backup has cleared', async () => {
   const book = await startedBook();
   const { id } = await customerWith(book, {}, sale(500));
-  const deletion = await book.write(deleteCustomer, id);
+  const deletion = await book.write(deleteRecords, 'customers', [id]);
   await book.write((db) => db.run(sql`DELETE FROM ledger_entries WHERE deleted`));
-  await expect(book.write(restoreCustomer, deletion)).rejects.toThrow('error.recordGone');
+  await expect(book.write(restore, deletion)).rejects.toThrow('error.recordGone');
   expect(await account(book, id)).toBeNull();
 });
 
@@ -80,7 +75,7 @@ test('only a settled customer is archived, keeps past totals, and returns once u
   expect(await listed()).toBe(0);
   expect(await book.read(ledgerDues, TODAY)).toMatchObject([{ allTime: { sold: 500, collected: 500 } }]);
 
-  await book.write(deleteEntries, paid);
+  await book.write(deleteRecords, 'ledgerEntries', paid);
   expect(await listed()).toBe(1);
   await book.write(addEntries, [entryDraft(id, payment(500))]);
   expect(await listed()).toBe(1);

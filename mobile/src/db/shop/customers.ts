@@ -1,9 +1,10 @@
 import type { Customer, LedgerEntry } from '@ledger/shared';
 import { and, eq, getTableColumns, ne, or, sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
-import { changeRecord, deleteWhere, insertRecords, newRecord, setDeleted, type Draft } from '#/db/records';
+import { deleteRecords } from '#/db/deletions/delete';
+import { changeRecord, insertRecords, newRecord, type Draft } from '#/db/records';
 import { isLive } from '#/db/schema/columns';
-import { customers, customerTotals, ledgerEntries } from '#/db/schema/shop';
+import { customers, customerTotals } from '#/db/schema/shop';
 import { columns, select } from '#/db/select';
 import { Refusal } from '#/lib/refusal';
 import { isSamePhone, readPhoneSearch } from '#/lib/shop/phone';
@@ -124,19 +125,4 @@ export async function setArchived(db: Db, id: string, archived: boolean): Promis
   await changeRecord(db, 'customers', id, { archived });
 }
 
-/** What went with a customer. Entries that had been deleted earlier are not among it. */
-export interface CustomerDeletion {
-  id: string;
-  entryIds: string[];
-}
-
-export async function deleteCustomer(db: Db, id: string): Promise<CustomerDeletion> {
-  const entryIds = await deleteWhere(db, 'ledgerEntries', eq(ledgerEntries.customerId, id));
-  await setDeleted(db, 'customers', [id], true);
-  return { id, entryIds };
-}
-
-export async function restoreCustomer(db: Db, { id, entryIds }: CustomerDeletion): Promise<void> {
-  await setDeleted(db, 'customers', [id], false);
-  await setDeleted(db, 'ledgerEntries', entryIds, false);
-}
+export const deleteCustomer = (db: Db, id: string) => deleteRecords(db, 'customers', [id]);

@@ -1,9 +1,8 @@
 import type { Customer, LedgerEdit } from '@ledger/shared';
-import { and, desc, eq, getTableColumns } from 'drizzle-orm';
+import { desc, eq, getTableColumns } from 'drizzle-orm';
 import type { Db } from '#/db/book';
-import { addRecord, changeRecord, getRecord, setDeleted, type Draft } from '#/db/records';
-import { isAmong, isLive } from '#/db/schema/columns';
-import { customers, ledgerEdits, ledgerEntries } from '#/db/schema/shop';
+import { addRecord, changeRecord, getRecord, type Draft } from '#/db/records';
+import { customers, ledgerEdits } from '#/db/schema/shop';
 import { Refusal } from '#/lib/refusal';
 
 export type EntryDraft = Draft<'ledgerEntries'>;
@@ -51,31 +50,4 @@ export async function listEarlierVersions(db: Db, entryId: string): Promise<Earl
     .leftJoin(customers, eq(customers.id, ledgerEdits.customerId))
     .where(eq(ledgerEdits.entryId, entryId))
     .orderBy(desc(ledgerEdits.seq));
-}
-
-/** Deleted entries, each with the currency that its amount was in. */
-export type EntryDeletion = { id: string; currency: string }[];
-
-function withCurrencies(db: Db, ids: readonly string[]): Promise<EntryDeletion> {
-  return db
-    .select({ id: ledgerEntries.id, currency: customers.currency })
-    .from(ledgerEntries)
-    .innerJoin(customers, eq(customers.id, ledgerEntries.customerId))
-    .where(and(isAmong(ledgerEntries.id, ids), isLive(customers)));
-}
-
-export async function deleteEntries(db: Db, ids: readonly string[]): Promise<EntryDeletion> {
-  await setDeleted(db, 'ledgerEntries', ids, true);
-  return withCurrencies(db, ids);
-}
-
-/** Refused when a customer has since been deleted, or given a currency in which the amount would be wrong. */
-export async function restoreEntries(db: Db, deletion: EntryDeletion): Promise<void> {
-  const ids = deletion.map(({ id }) => id);
-  const currencies = new Map((await withCurrencies(db, ids)).map(({ id, currency }) => [id, currency]));
-  for (const { id, currency } of deletion) {
-    if (!currencies.has(id)) throw new Refusal('error.recordGone');
-    if (currencies.get(id) !== currency) throw new Refusal('ledger.undoCurrency');
-  }
-  await setDeleted(db, 'ledgerEntries', ids, false);
 }

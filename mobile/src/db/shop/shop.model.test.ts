@@ -1,17 +1,19 @@
 import { MAX_AMOUNT } from '@ledger/shared';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { deleteRecords } from '#/db/deletions/delete';
 import { wrongTotals } from '#/db/derived';
 import { balances } from '#/db/money/totals';
 import { addRecord } from '#/db/records';
 import { daysBetween, monthPeriod, shiftDay } from '#/lib/time/days';
+import { restore } from '#testing/deletions';
 import { customerDraft, transactionDraft } from '#testing/drafts';
 import { startedBook } from '#testing/sqlite';
 import { ageing } from './ageing';
 import { pageCustomers } from './customerList';
-import { addCustomers, deleteCustomer, getCustomer, restoreCustomer } from './customers';
+import { addCustomers, getCustomer } from './customers';
 import { ledgerDues } from './dues';
-import { addEntries, changeEntry, deleteEntries, restoreEntries } from './entries';
+import { addEntries, changeEntry } from './entries';
 import { listEntries, periodStandings } from './statements';
 
 const TODAY = '2026-06-30';
@@ -93,8 +95,8 @@ async function play(book, people, entries, { action, who, which, fields }) {
   const isOpen = entry && !entry.deletion && !entry.person.deletion;
 
   if (action === 'toggleCustomer') {
-    if (person.deletion) person.deletion = await book.write(restoreCustomer, person.deletion);
-    else if (which % 2) person.deletion = await book.write(deleteCustomer, person.id);
+    if (person.deletion) person.deletion = await book.write(restore, person.deletion);
+    else if (which % 2) person.deletion = await book.write(deleteRecords, 'customers', [person.id]);
   } else if (action === 'add' && !person.deletion) {
     const [id] = await book.write(addEntries, [{ ...fields, customerId: person.id }]);
     entries.push({ id, person, ...fields });
@@ -105,11 +107,11 @@ async function play(book, people, entries, { action, who, which, fields }) {
     await change;
     Object.assign(entry, fields, { person: to });
   } else if (action === 'delete' && isOpen) {
-    entry.deletion = await book.write(deleteEntries, [entry.id]);
+    entry.deletion = await book.write(deleteRecords, 'ledgerEntries', [entry.id]);
   } else if (action === 'undo') {
     const deleted = entries.find(({ deletion }) => deletion);
     if (!deleted) return;
-    const undo = book.write(restoreEntries, deleted.deletion);
+    const undo = book.write(restore, deleted.deletion);
     if (deleted.person.deletion) return expect(undo).rejects.toThrow();
     deleted.deletion = await undo;
   }

@@ -1,7 +1,7 @@
 import { MAX_LENGTH, type Budget } from '@ledger/shared';
 import { CurrencyField } from '#/components/money/CurrencyField';
-import { deleteBudget } from '#/db/budgets/budgets';
 import { saveRecord } from '#/db/records';
+import { deleteWithUndo } from '#/hooks/actions';
 import { useCategories } from '#/hooks/money/useCategories';
 import type { ScreenProps } from '#/hooks/routes';
 import { useForm } from '#/hooks/useForm';
@@ -77,7 +77,7 @@ function BudgetForm({ stored }: { stored: Budget | null }) {
         <DeleteButton
           form={form}
           question={t('common.deleteQuestion', { name: stored.name })}
-          onDelete={() => writeBook(deleteBudget, stored.id)}
+          onDelete={() => deleteWithUndo('budgets', [stored.id])}
         />
       )}
     </FormScreen>

@@ -67,7 +67,7 @@ test('a selected row that a search has hidden is not deleted', async () => {
   await see('Selected: 1');
   await tap('Delete');
   await tap('Delete');
-  await see('1 record deleted');
+  await see(/^Deleted: .*Rice/);
   expect(database.prepare('SELECT note FROM transactions WHERE NOT deleted').all()).toEqual([
     { note: 'Rent' },
   ]);

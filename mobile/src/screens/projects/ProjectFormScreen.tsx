@@ -1,7 +1,7 @@
 import { MAX_LENGTH, type Project } from '@ledger/shared';
 import { CurrencyField } from '#/components/money/CurrencyField';
-import { deleteProject } from '#/db/projects/projects';
 import { saveRecord } from '#/db/records';
+import { deleteWithUndo } from '#/hooks/actions';
 import type { ScreenProps } from '#/hooks/routes';
 import { useForm } from '#/hooks/useForm';
 import { useRecord } from '#/hooks/useRecord';
@@ -48,7 +48,7 @@ function ProjectForm({ stored }: { stored: Project | null }) {
           form={form}
           question={t('common.deleteQuestion', { name: stored.name })}
           message={t('project.deleteKeeps')}
-          onDelete={() => writeBook(deleteProject, stored.id)}
+          onDelete={() => deleteWithUndo('projects', [stored.id])}
         />
       )}
     </FormScreen>

@@ -69,7 +69,7 @@ function ProductForm({ stored }: { stored: Product | null }) {
         <DeleteButton
           form={form}
           question={t('common.deleteQuestion', { name: stored.name })}
-          onDelete={() => deleteWithUndo('products', [stored.id], t('stock.deleted'))}
+          onDelete={() => deleteWithUndo('products', [stored.id])}
         />
       )}
     </FormScreen>

@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { deleteRecords } from '#/db/deletions/delete';
 import { getRecord } from '#/db/records';
-import { deleteCustomer } from '#/db/shop/customers';
 import { changeEntry } from '#/db/shop/entries';
 import { monthPeriod } from '#/lib/time/days';
 import { ENTRIES, readReport } from '#testing/reports';
@@ -97,6 +97,6 @@ test('a statement follows the customer’s language and currency, and the choice
 
 test('a deleted customer’s statement is refused', async () => {
   const { id } = await customerWith(book, {});
-  await book.write(deleteCustomer, id);
+  await book.write(deleteRecords, 'customers', [id]);
   await expect(report('statement', { customerId: id })).rejects.toThrow('ledger.customerGone');
 });

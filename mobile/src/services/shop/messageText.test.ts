@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { deleteEntries } from '#/db/shop/entries';
+import { deleteRecords } from '#/db/deletions/delete';
 import { visible } from '#testing/locales';
 import { ENTRIES } from '#testing/reports';
 import { customerWith, payment, sale } from '#testing/shop';
@@ -67,6 +67,6 @@ test('a receipt lists what was bought and paid, and the balance', async () => {
 test('there is no receipt for a deleted entry, or for another customer’s', async () => {
   const { book, draft, entryIds } = await setUp({}, [sale(5_00)]);
   const other = await customerWith(book, {}, sale(9_00));
-  await book.write(deleteEntries, entryIds);
+  await book.write(deleteRecords, 'ledgerEntries', entryIds);
   expect([await draft(entryIds), await draft(other.entryIds)]).toEqual([null, null]);
 });

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { recategorize } from '#/db/history/recategorize';
-import { deleteEntries, restoreEntries } from '#/db/shop/entries';
 import { attempt, deleteWithUndo, offerUndo } from '#/hooks/actions';
 import { useLocale } from '#/i18n';
 import { IconButton } from '#/kit/controls/Button';
@@ -41,12 +40,7 @@ export function SelectionBar({ history, pages, selection }: Props) {
       destructive: true,
     };
     if (!(await confirm(question))) return;
-    const done = t('history.deleted', { count });
-    await apply(async () =>
-      personal
-        ? deleteWithUndo('transactions', ids, done)
-        : offerUndo(done, restoreEntries, await writeBook(deleteEntries, ids)),
-    );
+    await apply(() => deleteWithUndo(personal ? 'transactions' : 'ledgerEntries', ids));
   }
 
   const file = (categoryId: string | null) =>

@@ -1,8 +1,8 @@
 import type { Category, TransactionType } from '@ledger/shared';
 import { useState } from 'react';
 import { TypeSegments } from '#/components/money/TypeSegments';
-import { categoryUse, deleteCategory } from '#/db/money/categories';
-import { attempt } from '#/hooks/actions';
+import { categoryUse } from '#/db/money/categories';
+import { attempt, deleteWithUndo } from '#/hooks/actions';
 import { useCategories } from '#/hooks/money/useCategories';
 import { useLocale } from '#/i18n';
 import { IconButton } from '#/kit/controls/Button';
@@ -12,7 +12,7 @@ import { Disc, Row } from '#/kit/layout/Row';
 import { Screen } from '#/kit/layout/Screen';
 import { EmptyState } from '#/kit/layout/Status';
 import { confirm } from '#/kit/overlays/Dialog';
-import { readBook, writeBook } from '#/stores/book';
+import { readBook } from '#/stores/book';
 import { CategorySheet } from './CategorySheet';
 
 export function CategoriesScreen() {
@@ -29,7 +29,7 @@ export function CategoriesScreen() {
     ];
     const title = t('common.deleteQuestion', { name });
     if (await confirm({ title, message, yes: t('common.delete'), destructive: true }))
-      await writeBook(deleteCategory, id);
+      await deleteWithUndo('categories', [id]);
   }
 
   return (

@@ -153,7 +153,7 @@ function TransactionForm({ stored, preset }: Props) {
           <DeleteButton
             form={form}
             question={t('transaction.deleteQuestion', { amount: money(stored.amount, stored.currency) })}
-            onDelete={() => deleteWithUndo('transactions', [id], t('transaction.deleted'))}
+            onDelete={() => deleteWithUndo('transactions', [id])}
           />
         </Line>
       )}

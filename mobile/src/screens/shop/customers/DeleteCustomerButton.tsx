@@ -1,11 +1,10 @@
-import { deleteCustomer, restoreCustomer, type CustomerStanding } from '#/db/shop/customers';
-import { offerUndo } from '#/hooks/actions';
+import type { CustomerStanding } from '#/db/shop/customers';
+import { deleteWithUndo } from '#/hooks/actions';
 import type { Form } from '#/kit/forms/form';
 import { useLocale } from '#/i18n';
 import { balanceText } from '#/i18n/names/shop';
 import { DeleteButton } from '#/kit/forms/DeleteButton';
 import { Line } from '#/kit/layout/Layout';
-import { writeBook } from '#/stores/book';
 import type { CustomerValues } from './customerValues';
 
 export function DeleteCustomerButton({
@@ -25,9 +24,7 @@ export function DeleteCustomerButton({
         form={form}
         question={t('common.deleteQuestion', { name })}
         message={t('ledger.deleteOutstanding', { balance: outstanding })}
-        onDelete={async () =>
-          offerUndo(t('ledger.customerDeleted'), restoreCustomer, await writeBook(deleteCustomer, id))
-        }
+        onDelete={() => deleteWithUndo('customers', [id])}
       />
     </Line>
   );

@@ -1,12 +1,10 @@
 import type { LedgerEntry } from '@ledger/shared';
-import { deleteEntries, restoreEntries } from '#/db/shop/entries';
-import { offerUndo } from '#/hooks/actions';
+import { deleteWithUndo } from '#/hooks/actions';
 import type { Form } from '#/kit/forms/form';
 import { useLocale } from '#/i18n';
 import { Button } from '#/kit/controls/Button';
 import { DeleteButton } from '#/kit/forms/DeleteButton';
 import { Line } from '#/kit/layout/Layout';
-import { writeBook } from '#/stores/book';
 import type { EntryValues } from './entryValues';
 
 interface Props {
@@ -32,9 +30,7 @@ export function StoredEntryActions({ entry, currency, form, onReceipt }: Props) 
       <DeleteButton
         form={form}
         question={t('ledger.deleteEntryQuestion', { amount: money(entry.amount, currency) })}
-        onDelete={async () =>
-          offerUndo(t('ledger.entryDeleted'), restoreEntries, await writeBook(deleteEntries, [entry.id]))
-        }
+        onDelete={() => deleteWithUndo('ledgerEntries', [entry.id])}
       />
     </Line>
   );

@@ -1,0 +1,67 @@
+import { sql, type SQL } from 'drizzle-orm';
+import type { Db } from '#/db/book';
+import { changeRecords, markDeleted, type RecordKind } from '#/db/records';
+import { isAmong } from '#/db/schema/columns';
+import { Refusal } from '#/lib/refusal';
+import { getDeletion, type Deletion } from './list';
+import { ruleOf, type DeletableKind } from './rules';
+import { forget, newStamp, stampedIds, tableOf, wholeDeletion } from './stamps';
+
+interface Options {
+  /** The record of the same kind that takes over what pointed to the deleted ones. */
+  moveTo?: string | null;
+  /** The stamp of a deletion, made in the same write, that this one joins. */
+  partOf?: number;
+}
+
+async function take(db: Db, stamp: number, kind: RecordKind, where: SQL, moveTo: string | null = null) {
+  const ids = await markDeleted(db, kind, where, stamp);
+  if (ids.length === 0) return 0;
+  const { takes = [], frees = [], deleting } = ruleOf(kind);
+  const facts = JSON.stringify((await deleting?.(db, ids)) ?? {});
+  await db.run(sql`UPDATE deletions SET size = size + ${ids.length}, facts = json_patch(facts, ${facts})
+    WHERE stamp = ${stamp}`);
+
+  for (const { kind: part, field, key = 'id' } of takes) {
+    const keys = sql`SELECT ${sql.identifier(key)} FROM ${tableOf(kind)} WHERE ${isAmong(sql`id`, ids)}`;
+    await take(db, stamp, part, sql`${sql.identifier(field)} IN (${keys})`);
+  }
+  for (const { kind: part, field } of frees) {
+    const pointing = isAmong(sql`${sql.identifier(field)}`, ids);
+    await db.run(sql`INSERT INTO deletion_links
+      SELECT ${stamp}, ${part}, ${field}, ${sql.identifier(field)}, id, ${moveTo} FROM ${tableOf(part)} WHERE ${pointing}`);
+    await changeRecords(db, part, pointing, { [field]: moveTo });
+  }
+  return ids.length;
+}
+
+/** Deletes softly, with all that the kind's rule takes along. */
+export async function deleteRecords(
+  db: Db,
+  kind: DeletableKind,
+  ids: readonly string[],
+  { moveTo, partOf }: Options = {},
+): Promise<Deletion> {
+  const stamp = partOf ?? (await newStamp(db, kind));
+  if ((await take(db, stamp, kind, isAmong(sql`id`, ids), moveTo)) === 0)
+    throw new Refusal('error.recordGone');
+  return (await getDeletion(db, stamp))!;
+}
+
+async function erase(db: Db, kind: RecordKind, where: SQL): Promise<void> {
+  const gone = sql`${tableOf(kind)} WHERE deleted AND ${where}`;
+  await db.run(sql`UPDATE deletions SET size = size - lost
+    FROM (SELECT updatedAt, count(*) AS lost FROM ${gone} GROUP BY updatedAt) WHERE stamp = updatedAt`);
+  for (const { kind: part, field, key } of ruleOf(kind).takes ?? []) {
+    if (!key && part !== kind)
+      await erase(db, part, sql`${sql.identifier(field)} IN (SELECT id FROM ${gone})`);
+  }
+  await db.run(sql`DELETE FROM ${gone}`);
+}
+
+/** Parts of it that were deleted earlier go too, since they have nothing left to come back to. */
+export async function deleteForGood(db: Db, stamp: number): Promise<void> {
+  for (const kind of (await wholeDeletion(db, stamp))?.kinds.reverse() ?? [])
+    await erase(db, kind, isAmong(sql`id`, await stampedIds(db, kind, stamp)));
+  await forget(db, sql`stamp = ${stamp}`);
+}

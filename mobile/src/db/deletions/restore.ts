@@ -1,0 +1,56 @@
+import { sql } from 'drizzle-orm';
+import type { Db } from '#/db/book';
+import { changeRecords, setDeleted, type RecordKind } from '#/db/records';
+import { isAmong } from '#/db/schema/columns';
+import { Refusal } from '#/lib/refusal';
+import { getDeletion } from './list';
+import type { Restoring } from './rule';
+import { DELETION_RULES, ruleOf } from './rules';
+import { forget, stampedIds, tableOf, wholeDeletion } from './stamps';
+
+/** A live record never points to a deleted one. */
+async function checkOwners(db: Db, kind: RecordKind, ids: string[], { nameOf }: Restoring): Promise<void> {
+  for (const owner of Object.keys(DELETION_RULES) as RecordKind[]) {
+    for (const { field } of ruleOf(owner).takes?.filter((link) => link.kind === kind && !link.key) ?? []) {
+      const [gone] = await db.values<[number]>(sql`SELECT updatedAt FROM ${tableOf(owner)} WHERE deleted
+        AND id IN (SELECT ${sql.identifier(field)} FROM ${tableOf(kind)} WHERE ${isAmong(sql`id`, ids)}) LIMIT 1`);
+      if (!gone) continue;
+      const first = await getDeletion(db, gone[0]);
+      if (!first) throw new Refusal('error.recordGone');
+      throw new Refusal('deleted.ownerFirst', { name: nameOf({ ...first, name: first.name ?? '' }) });
+    }
+  }
+}
+
+/** A record that has been pointed elsewhere since stays where it is. */
+async function relink(db: Db, stamp: number, owner: RecordKind): Promise<void> {
+  for (const { kind, field, fits = 'TRUE' } of ruleOf(owner).frees ?? []) {
+    const groups = await db.values<[string, string]>(sql`SELECT link.was, json_group_array(row.id)
+      FROM deletion_links AS link
+        JOIN ${tableOf(kind)} AS row ON row.id = link.id JOIN ${tableOf(owner)} AS owner ON owner.id = link.was
+      WHERE link.stamp = ${stamp} AND link.kind = ${kind} AND link.field = ${field}
+        AND row.${sql.identifier(field)} IS link.became AND (${sql.raw(fits)}) GROUP BY link.was`);
+    for (const [was, ids] of groups)
+      await changeRecords(db, kind, isAmong(sql`id`, JSON.parse(ids)), { [field]: was });
+  }
+}
+
+/** Brings back exactly what one deletion took, or refuses and says why. */
+export async function restoreDeletion(db: Db, stamp: number, nameOf: Restoring['nameOf']): Promise<void> {
+  const deletion = await wholeDeletion(db, stamp);
+  if (!deletion) throw new Refusal('error.recordGone');
+  const restoring = { facts: deletion.facts, nameOf };
+
+  const parts = new Map<RecordKind, string[]>();
+  for (const kind of deletion.kinds) {
+    const ids = await stampedIds(db, kind, stamp);
+    await setDeleted(db, kind, ids, false);
+    parts.set(kind, ids);
+  }
+  for (const [kind, ids] of parts) {
+    await checkOwners(db, kind, ids, restoring);
+    await relink(db, stamp, kind);
+    await ruleOf(kind).restored?.(db, ids, restoring);
+  }
+  await forget(db, sql`stamp = ${stamp}`);
+}

@@ -1,0 +1,44 @@
+import type { Category } from '@ledger/shared';
+import type { Db } from '#/db/book';
+import type { RecordKind } from '#/db/records';
+
+/** The records of `kind` whose `field` holds the deleted record's id. */
+export interface Link {
+  kind: RecordKind;
+  field: string;
+}
+
+/** What a person knows a record by. */
+export interface Shown {
+  name: string | null;
+  preset: Category['preset'];
+  amount: number | null;
+  currency: string | null;
+  quantity: number | null;
+  date: string | null;
+}
+
+/** What was true at a deletion and must still be at its restore, by id. Never anything that was typed. */
+export type Facts = Record<string, string>;
+
+export interface Restoring {
+  facts: Facts;
+  /** A category's name as the user sees it. */
+  nameOf: (category: Pick<Category, 'name' | 'preset'>) => string;
+}
+
+/** What deleting a kind of record means. A hook refuses by throwing, which takes back the whole write. */
+export interface DeletionRule {
+  /** SQL over the deleted `row` and its deletion's `facts`. */
+  shown: Partial<Record<keyof Shown, string>>;
+  /** What is deleted with it. With `key`, `field` holds that column of the record in place of its id. */
+  takes?: (Link & { key?: string })[];
+  /** What stays, pointing to nothing or to `moveTo`. A restore takes back each row that `fits` its `owner`. */
+  frees?: (Link & { fits?: string })[];
+  /** Runs once the records are marked, before anything is taken or freed. */
+  deleting?: (db: Db, ids: string[]) => Promise<Facts | void>;
+  /** Runs once all of the deletion is back. */
+  restored?: (db: Db, ids: string[], restoring: Restoring) => Promise<void>;
+}
+
+export type DeletionRules = Partial<Record<RecordKind, DeletionRule>>;

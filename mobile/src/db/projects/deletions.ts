@@ -1,0 +1,5 @@
+import type { DeletionRules } from '#/db/deletions/rule';
+
+export const projectDeletions = {
+  projects: { shown: { name: 'row.name' }, frees: [{ kind: 'transactions', field: 'projectId' }] },
+} satisfies DeletionRules;
