@@ -91,10 +91,18 @@ test('a month shows its balances, its categories open their rows, and its calend
   await app.tap('history.byCategory');
   await app.row('Food, $30.00, 25%, +50% from the month before').click();
   await expectRows(app, [/Rice/]);
-  await app.tap('history.clear');
+  await app.tap('common.back');
+  await expect(app.row('Bills, $90.00')).toBeVisible();
 
   await app.tap('history.calendar');
-  await app.row(`${app.locale.dayInFull(`${thisMonth}-01`)}, 1 record`).click();
+  const dayOf = (day: string) => app.row(`${app.locale.dayInFull(day)}, `);
+  const bar = (month: string) => app.page.getByTestId('month-bar').nth(Number(month.slice(5)) - 1);
+  await app.tap('common.previousMonth');
+  await expect(dayOf(`${lastMonth}-02`)).toHaveText('2+500−20');
+  await bar(`${yearOf(lastMonth)}-06`).click();
+  await expect(app.row(`June ${yearOf(lastMonth)}`)).toBeVisible();
+  if (thisMonth !== `${yearOf(lastMonth)}-06`) await app.tap('common.today');
+  await dayOf(`${thisMonth}-01`).click();
   await expectRows(app, [/Rice/]);
   await expect(app.message('history.closing', { amount: '$450.00' })).toBeVisible();
 
@@ -254,13 +262,17 @@ test('the business book shows who took credit and who paid, apart from personal 
 
   await app.type('common.search', 'corner oil');
   await expect(records(app)).toHaveCount(1);
+  await app.tap('history.actions');
+  await app.tap('history.report');
+  const pdf = app.page.frameLocator('iframe').locator('body');
+  await expect(pdf).toContainText(/Corner Stall.*Oil.*\$700/);
+  await expect(pdf).not.toContainText('$300');
+  await app.tap('common.back');
   await records(app).click();
   await expect(app.field('common.amount')).toHaveValue('700');
 });
 
-test('a project’s chip lists its rows, which can be exported; the period goes to a report in one tap', async ({
-  app,
-}) => {
+test('a project’s chip lists its rows, and the CSV and the PDF hold those alone', async ({ app }) => {
   await openWith(app, [{ note: 'Lunch' }], async (db) => {
     const projectId = await addRecord(db, 'projects', {
       name: 'Fair',
@@ -282,8 +294,11 @@ test('a project’s chip lists its rows, which can be exported; the period goes 
   expect([file.includes('Banner'), file.includes('Lunch')]).toEqual([true, false]);
 
   await app.tap('common.back');
+  await app.tap('history.actions');
   await app.tap('history.report');
-  await expect(app.page.frameLocator('iframe').getByText('Lunch')).toBeVisible();
+  const pdf = app.page.frameLocator('iframe').locator('body');
+  await expect(pdf).toContainText(/Fair.*Banner/);
+  await expect(pdf).not.toContainText('Lunch');
 });
 
 test('an amount that a search found is highlighted', async ({ app, page }) => {
@@ -291,4 +306,25 @@ test('an amount that a search found is highlighted', async ({ app, page }) => {
   await app.tap('history.title');
   await app.type('common.search', '1275.50');
   await expect(page.getByTestId('match')).toHaveText(['-$1,275.50']);
+});
+
+test('at 360×640 five records of five days show whole, and the controls fold away on a scroll', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  const days = Array.from({ length: 20 }, (_day, index) => shiftDay(`${lastMonth}-20`, -index));
+  await openWith(
+    app,
+    days.map((date, index) => ({ date, note: `item ${index}`, preset: 'food' })),
+  );
+  await app.tap('common.previousMonth');
+  await expect(app.message('history.net')).toBeVisible();
+  await expect(app.row('item 4,')).toBeInViewport({ ratio: 1 });
+
+  await app.row('item 2,').hover();
+  await page.mouse.wheel(0, 400);
+  await expect(app.field('common.search')).not.toBeInViewport();
+  await page.mouse.wheel(0, -100);
+  await expect(app.field('common.search')).toBeInViewport({ ratio: 1 });
 });

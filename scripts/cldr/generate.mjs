@@ -4,6 +4,7 @@ import { format, resolveConfig } from 'prettier';
 import { currencyConventions } from './currencies.mjs';
 import { dateConventions, numberSystems } from './formats.mjs';
 import { countryNamesOf, hasLocale, likelySubtagsOf, regionsOf, scriptMetadata, tableOf } from './source.mjs';
+import { spokenWords } from './spoken.mjs';
 import { COUNTRIES, world } from './world.mjs';
 
 const pathOf = (file) => new URL(`../../mobile/src/${file}`, import.meta.url);
@@ -50,6 +51,7 @@ const listed = [...readFileSync(pathOf('i18n/languages.ts'), 'utf8').matchAll(/c
 const languages = listed.sort();
 
 await writeJson('lib/cldr.json', world());
+await writeJson('i18n/cldr/spoken.json', tableOf(languages, spokenWords));
 for (const language of languages) await writeJson(`i18n/cldr/${language}.json`, conventionsOf(language));
 writeFileSync(
   pathOf('i18n/cldr/index.ts'),

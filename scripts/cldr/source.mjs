@@ -13,6 +13,7 @@ const main = (pack, locale, file) => require(`cldr-${pack}-full/main/${locale}/$
 export const numbersOf = (locale) => main('numbers', locale, 'numbers').numbers;
 export const currenciesOf = (locale) => main('numbers', locale, 'currencies').numbers.currencies;
 export const calendarOf = (locale) => main('dates', locale, 'ca-gregorian').dates.calendars.gregorian;
+export const dateFieldsOf = (locale) => main('dates', locale, 'dateFields').dates.fields;
 export const countryNamesOf = (locale) =>
   main('localenames', locale, 'territories').localeDisplayNames.territories;
 

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { wrongTotals } from '#/db/derived';
 import { listCategories } from '#/db/money/categories';
 import { addRecord, insertRecords, newRecord } from '#/db/records';
+import { kindsOf } from '#/lib/history/kinds';
 import { monthPeriod } from '#/lib/time/days';
 import { customerDraft, entryDraft, transactionDraft } from '#testing/drafts';
 import { connect, startedBook } from '#testing/sqlite';
@@ -23,7 +24,7 @@ test('an empty month offers the nearest day with a record', async () => {
   expect(await nearest({ period })).toBe('2025-12-01');
   await add(book, { date: '2026-04-05', type: 'income' });
   expect(await nearest({ period })).toBe('2026-04-05');
-  expect(await nearest({ period, side: 'minus' })).toBe('2025-12-01');
+  expect(await nearest({ period, kinds: ['expense'] })).toBe('2025-12-01');
 });
 
 test('an empty result names the one filter that hides the rows', async () => {
@@ -31,9 +32,9 @@ test('an empty result names the one filter that hides the rows', async () => {
   await add(book, { note: 'shop rent' });
   const drop = async (filter) => (await book.read(waysOut, { scope: 'personal', filter })).drop;
   const terms = (...words) => words.map((text) => ({ words: [{ text }] }));
-  expect(await drop({ side: 'minus', currency: 'EUR', terms: terms('rent') })).toBe('currency');
-  expect(await drop({ side: 'minus', terms: terms('house', 'rent') })).toBe(0);
-  expect(await drop({ side: 'plus', currency: 'EUR' })).toBeNull();
+  expect(await drop({ kinds: ['expense'], currency: 'EUR', terms: terms('rent') })).toBe('currency');
+  expect(await drop({ kinds: ['expense'], terms: terms('house', 'rent') })).toBe(0);
+  expect(await drop({ kinds: ['income'], currency: 'EUR' })).toBeNull();
 });
 
 test('changing the category of several rows can be undone, and never puts income among expenses', async () => {
@@ -45,7 +46,7 @@ test('changing the category of several rows can be undone, and never puts income
     await add(book),
   ];
   const filed = async () =>
-    (await book.read(findRows, 'personal', { side: 'minus' })).rows.map((row) => row.categoryId);
+    (await book.read(findRows, 'personal', { kinds: ['expense'] })).rows.map((row) => row.categoryId);
 
   const undo = await book.write(recategorize, [{ ids, categoryId: rent }]);
   expect(await filed()).toEqual([rent, rent, rent]);
@@ -87,16 +88,16 @@ async function plansOf(query, ...args) {
   return plans.join('\n');
 }
 
-const finding = (word, readings = []) => ({ terms: [{ words: [word], readings }] });
+const finding = (word) => ({ terms: [{ words: [word] }] });
 
 test.each(['personal', 'business'])(
   'what is common in the %s book is read in order from an index',
   async (book) => {
     for (const filter of [
       { period },
-      finding({ text: 'rent', categoryIds: ['a'], amount: { min: 1, max: 2 } }),
-      finding({ text: '1', amount: { min: 100, max: 199 } }),
-      { period, side: 'plus', currency: 'USD', ...finding({ text: 'en' }) },
+      finding({ text: 'rent', categoryIds: ['a'] }),
+      { terms: [{ amount: { min: 100, max: 199 } }] },
+      { period, kinds: kindsOf(book, 'plus'), currency: 'USD', ...finding({ text: 'en' }) },
     ]) {
       const plan = await plansOf(listByDay, { scope: book, filter }, { date: '2026-03-10', seq: 9 });
       expect(plan).toMatch(/SEARCH row USING (COVERING )?INDEX \w+_by_date \(.*date<\?/);

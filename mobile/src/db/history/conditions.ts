@@ -1,39 +1,63 @@
 import { and, or, sql, type SQL } from 'drizzle-orm';
-import type { AmountRange, Dates, HistoryFilter, SearchTerm, SearchWord } from '#/lib/history/filter';
+import { hasPhone } from '#/db/shop/customerList';
+import {
+  activePicks,
+  type AmountRange,
+  type Dates,
+  type HistoryFilter,
+  type Picks,
+  type Reading,
+  type SearchWord,
+} from '#/lib/history/filter';
+import { KINDS, type Kind } from '#/lib/history/kinds';
 import type { Source } from './sources';
 
 const inRange = ({ min, max }: AmountRange): SQL => sql`amount BETWEEN ${min} AND ${max}`;
 
 export function onDates(dates: Dates): SQL {
   if ('from' in dates) return sql`date BETWEEN ${dates.from} AND ${dates.to}`;
+  if ('weekday' in dates) return sql`strftime('%w', date) = ${String(dates.weekday)}`;
   const pattern = [dates.month, dates.date ?? '??'].map((part) => String(part).padStart(2, '0')).join('-');
   return sql`date GLOB ${`????-${pattern}`}`;
 }
 
+function isKind(kind: Kind): SQL | undefined {
+  const fields = Object.entries(KINDS[kind].when);
+  return and(
+    ...fields.map(
+      ([field, value]) => sql`${sql.raw(field)} IS ${typeof value === 'boolean' ? Number(value) : value}`,
+    ),
+  );
+}
+
 const matchesWord = (source: Source<unknown>, word: SearchWord) =>
-  or(word.amount && inRange(word.amount), sql`instr(fold, ${word.text})`, source.named(word));
+  or(sql`instr(fold, ${word.text})`, source.named(word), ...(word.kinds ?? []).map(isKind));
 
-function matchesTerm(source: Source<unknown>, { words, readings = [] }: SearchTerm) {
-  const asWords = and(...words.map((word) => matchesWord(source, word)));
-  const asRead = readings.map(({ dates, amount }) => and(amount && inRange(amount), dates && onDates(dates)));
-  return or(...asRead, asWords);
-}
-
-/** All that the filter asks of a row but its period, the cheapest test first. */
-function conditionsOf(source: Source<unknown>, filter: HistoryFilter): (SQL | undefined)[] {
-  const { side, groupIds = [], currency, amount, projectId, terms = [] } = filter;
-  return [
-    sql`deleted = 0`,
-    projectId ? sql`projectId = ${projectId}` : undefined,
-    side && sql.raw(source.sides[side]),
+const matches = (source: Source<unknown>, { amount, dates, phone, words = [] }: Reading) =>
+  and(
     amount && inRange(amount),
-    currency ? source.inCurrency(currency) : undefined,
-    groupIds.length > 0 ? source.inGroups(groupIds) : undefined,
-    ...terms.map((term) => matchesTerm(source, term)),
-  ];
-}
+    dates && onDates(dates),
+    phone && sql`customerId IN (SELECT id FROM customers WHERE ${hasPhone(phone)})`,
+    ...words.map((word) => matchesWord(source, word)),
+  );
+
+type Tests = {
+  [Name in keyof Picks]-?: (picks: Required<Picks>, source: Source<unknown>) => SQL | undefined;
+};
+
+/** What each chip asks of a row. */
+const PICKED: Tests = {
+  amount: ({ amount }) => inRange(amount),
+  groupIds: ({ groupIds }, source) => source.inGroups(groupIds),
+  projectId: ({ projectId }) => sql`projectId = ${projectId}`,
+  kinds: ({ kinds }) => or(...kinds.map(isKind)),
+  currency: ({ currency }, source) => source.inCurrency(currency),
+};
 
 /** What follows `FROM` to select the rows that pass a filter. `when` takes the place of its period. */
-export const rowsPassing = (source: Source<unknown>, filter: HistoryFilter, when: SQL | undefined): SQL =>
-  sql`${sql.raw(`${source.table} AS row INDEXED BY ${source.index(filter)}`)}
-    WHERE ${and(when, ...conditionsOf(source, filter))}`;
+export function rowsPassing(source: Source<unknown>, filter: HistoryFilter, when: SQL | undefined): SQL {
+  const picked = activePicks(filter).map((name) => PICKED[name](filter as Required<Picks>, source));
+  const searched = (filter.terms ?? []).map((reading) => matches(source, reading));
+  return sql`${sql.raw(`${source.table} AS row INDEXED BY ${source.index(filter)}`)}
+    WHERE ${and(when, sql`deleted = 0`, ...picked, ...searched)}`;
+}

@@ -1,29 +1,57 @@
 import type { Db } from '#/db/book';
 import { breakdowns, type Breakdown } from '#/lib/history/breakdown';
 import { picksRows } from '#/lib/history/filter';
+import { kindsOf } from '#/lib/history/kinds';
 import { periodAround, samePeriod, stepFrom } from '#/lib/history/periods';
-import { NO_TOTALS, type KeyedTotals, type Totals } from '#/lib/history/totals';
+import { NO_TOTALS, type KeyedTotals, type Reductions, type Totals } from '#/lib/history/totals';
 import { periodBalances, type Listing, type PeriodBalance } from './browse';
 import { totalsBy, totalsOf } from './totals';
 
 export interface Summary {
   currency: string;
   totals: Totals;
+  reductions: Reductions;
   /** Only beside all of a period's rows: beside a part of them it would not add up. */
   balance?: PeriodBalance;
 }
 
+/** The kept totals hold only the sum of these kinds, so the records are read, but only when it is not zero. */
+async function reductionsIn(
+  db: Db,
+  { scope, filter }: Listing,
+  { currency, reduced }: Totals,
+): Promise<Reductions> {
+  const reductions: Reductions = [];
+  let left = reduced;
+  for (const kind of kindsOf(scope, 'reduced').filter(
+    (one) => !filter.kinds?.length || filter.kinds.includes(one),
+  )) {
+    if (left === 0) break;
+    const [ofKind] = await totalsOf(db, scope, { ...filter, currency, kinds: [kind] });
+    if (ofKind) reductions.push({ kind, amount: ofKind.reduced });
+    left -= ofKind?.reduced ?? 0;
+  }
+  return reductions;
+}
+
 /** One for each currency that has rows, or a balance carried through the period. */
-export async function summarize(db: Db, { scope, filter }: Listing): Promise<Summary[]> {
-  const totals = await totalsOf(db, scope, filter);
-  if (!filter.period || picksRows(filter))
-    return totals.map((figures) => ({ currency: figures.currency, totals: figures }));
+export async function summarize(db: Db, listing: Listing): Promise<Summary[]> {
+  const { scope, filter } = listing;
+  const summaries: Summary[] = [];
+  for (const totals of await totalsOf(db, scope, filter))
+    summaries.push({
+      currency: totals.currency,
+      totals,
+      reductions: await reductionsIn(db, listing, totals),
+    });
+  if (!filter.period || picksRows(filter)) return summaries;
 
   return (await periodBalances(db, scope, filter.period)).flatMap((balance) => {
     const { currency } = balance;
-    const figures = totals.find((other) => other.currency === currency);
+    const summary = summaries.find((other) => other.currency === currency);
     const carried = balance.closing !== 0 && currency === (filter.currency ?? currency);
-    return figures || carried ? [{ currency, totals: figures ?? { ...NO_TOTALS, currency }, balance }] : [];
+    if (summary) return { ...summary, balance };
+    return carried ? { currency, totals: { ...NO_TOTALS, currency }, reductions: [], balance } : [];
   });
 }
 

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { listCategories } from '#/db/money/categories';
 import { addRecord, changeRecord, setDeleted } from '#/db/records';
+import { KINDS, kindsOf } from '#/lib/history/kinds';
 import { fold } from '#/lib/text/fold';
 import { customerDraft, entryDraft, transactionDraft } from '#testing/drafts';
 import { startedBook } from '#testing/sqlite';
@@ -25,6 +26,7 @@ const ordered = (value, low, high) =>
 const [period, range] = [ordered(day, 'from', 'to'), ordered(amount, 'min', 'max')];
 const maybe = (value) => fc.option(value, { nil: undefined, freq: 2 });
 const seldom = (value) => fc.oneof({ arbitrary: fc.constant(undefined), weight: 4 }, value);
+const kinds = fc.subarray(Object.keys(KINDS), { minLength: 1 });
 const groups = fc.subarray([0, 1, 2], { minLength: 1 });
 
 const text = fc.constantFrom('', 'Shop RENT', 'Café 50%', 'চাল', 'চুল a_b', ' "a",\\  rent\ncafe');
@@ -38,33 +40,34 @@ const records = fc.array(
     group: fc.nat(2),
     text,
     firstText: text,
-    mark: fc.constantFrom(null, null, 'opening', 'discount'),
+    mark: fc.constantFrom(null, null, 'opening', 'discount', 'writeOff'),
     inProject: fc.boolean(),
     gone: fc.constantFrom(false, false, false, true),
   }),
   { minLength: 70, maxLength: 120 },
 );
-const dates = fc.oneof(period, fc.constantFrom({ month: 3 }, { month: 3, date: 1 }));
+const dates = fc.oneof(period, fc.constantFrom({ month: 3 }, { month: 3, date: 1 }, { weekday: 0 }));
 const word = fc.record({
   text: fc.constantFrom('rent', 'cafe', '%', '_', 'চাল', 'e', 'name 1', 'p r', '",\\', 'absent'),
   groups: seldom(groups),
-  amount: seldom(range),
+  kinds: seldom(kinds),
 });
-const term = fc.record({
-  words: fc.array(word, { minLength: 1, maxLength: 2 }),
-  readings: fc.array(fc.oneof(fc.record({ dates, amount: seldom(range) }), fc.record({ amount: range })), {
-    maxLength: 2,
-  }),
-});
+const term = fc.oneof(
+  fc.record({ words: fc.array(word, { minLength: 1, maxLength: 2 }) }),
+  fc.record({ dates, amount: seldom(range) }),
+  fc.record({ amount: range }),
+);
 const filters = fc.record({
   period: maybe(period),
-  side: seldom(side),
+  kinds: seldom(kinds),
   groups: seldom(groups),
   currency: seldom(currency),
   amount: seldom(range),
   inProject: seldom(fc.constant(true)),
   terms: maybe(fc.array(term, { maxLength: 2 })),
 });
+
+const inBook = (name, kinds = []) => kindsOf(name).filter((kind) => kinds.includes(kind));
 
 /** Stores the same records in both books. A group is a category (0 is none), or one customer per currency. */
 async function store(rows) {
@@ -102,19 +105,38 @@ async function store(rows) {
       await book.write(setDeleted, 'ledgerEntries', [entryId], true);
       continue;
     }
-    live.personal.push({ ...row, id, groupId: categoryId, mark: opening ? 'opening' : null });
-    live.business.push({ ...row, id: entryId, groupId: customerId, mark, name: `name ${group}` });
+    live.personal.push({
+      ...row,
+      id,
+      groupId: categoryId,
+      mark: opening ? 'opening' : null,
+      kind: opening ? 'opening' : type,
+    });
+    const [plain, carried] = kind === 'credit' ? ['sale', 'openingDue'] : ['payment', 'openingAdvance'];
+    live.business.push({
+      ...row,
+      kind: opening ? carried : (mark ?? plain),
+      id: entryId,
+      groupId: customerId,
+      mark,
+      name: `name ${group}`,
+    });
   }
 
   const categoryIds = (chosen) => chosen?.map((group) => categories[group]);
-  const filterFor = (name, { groups, inProject, terms, ...filter }) => ({
+  const filterFor = (name, { groups, inProject, terms, kinds, ...filter }) => ({
     ...filter,
+    kinds: inBook(name, kinds),
     groupIds:
       name === 'personal' ? categoryIds(groups) : groups?.flatMap((group) => Object.values(customers[group])),
     projectId: name === 'personal' && inProject ? projectId : undefined,
-    terms: terms?.map(({ words, readings }) => ({
-      readings,
-      words: words.map((word) => ({ ...word, categoryIds: categoryIds(word.groups) })),
+    terms: terms?.map(({ words, ...reading }) => ({
+      ...reading,
+      words: words?.map((word) => ({
+        ...word,
+        categoryIds: categoryIds(word.groups),
+        kinds: inBook(name, word.kinds),
+      })),
     })),
   });
   return { book, live, filterFor };
@@ -127,23 +149,23 @@ function passes(row, filter) {
     !dates ||
     (dates.from
       ? row.date >= dates.from && row.date <= dates.to
-      : month === dates.month && date === (dates.date ?? date));
+      : dates.month
+        ? month === dates.month && date === (dates.date ?? date)
+        : new Date(row.date).getUTCDay() === dates.weekday);
   const has = (word) =>
     fold(row.text).includes(word.text) ||
-    (row.name
-      ? row.name.includes(word.text)
-      : word.groups?.includes(row.group) && (row.groupId || !row.mark)) ||
-    (word.amount && inRange(word.amount));
+    (row.name ? row.name.includes(word.text) : word.groups?.includes(row.group) && !row.mark) ||
+    word.kinds?.includes(row.kind);
+  const kinds = inBook(row.name ? 'business' : 'personal', filter.kinds);
   return (
     on(filter.period) &&
     inRange(filter.amount) &&
-    row.side === (filter.side ?? row.side) &&
+    (kinds.length === 0 || kinds.includes(row.kind)) &&
     row.currency === (filter.currency ?? row.currency) &&
     (filter.groups?.includes(row.group) ?? true) &&
     (!filter.inProject || row.name || row.inProject) &&
     (filter.terms ?? []).every(
-      ({ words, readings }) =>
-        words.every(has) || readings.some(({ dates, amount }) => on(dates) && inRange(amount)),
+      ({ words = [], dates, amount }) => words.every(has) && on(dates) && inRange(amount),
     )
   );
 }

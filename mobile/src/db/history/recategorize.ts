@@ -11,6 +11,16 @@ export interface Filing {
   categoryId: string | null;
 }
 
+/** An opening balance has no category, and is left as it is. */
+const fileable = (ids: string[]) =>
+  and(isAmong(transactions.id, ids), isLive(transactions), eq(transactions.opening, false));
+
+/** Whose categories could be given to these transactions. */
+export async function typesAmong(db: Db, ids: string[]) {
+  const rows = await db.selectDistinct({ type: transactions.type }).from(transactions).where(fileable(ids));
+  return rows.map(({ type }) => type);
+}
+
 async function file(db: Db, { ids, categoryId }: Filing): Promise<void> {
   const chosen = isAmong(transactions.id, ids);
   if (categoryId) {
@@ -22,15 +32,18 @@ async function file(db: Db, { ids, categoryId }: Filing): Promise<void> {
   await changeRecords(db, 'transactions', chosen, { categoryId });
 }
 
-/** Returns the filings that take the change back. An opening balance has no category, and is left as it is. */
+/** Returns the filings that take the change back. */
 export async function recategorize(db: Db, filings: Filing[]): Promise<Filing[]> {
   const before = new Map<string | null, string[]>();
   for (const { ids, categoryId } of filings) {
     const rows = await db
       .select({ id: transactions.id, categoryId: transactions.categoryId })
       .from(transactions)
-      .where(and(isAmong(transactions.id, ids), isLive(transactions), eq(transactions.opening, false)));
-    for (const row of rows) before.set(row.categoryId, [...(before.get(row.categoryId) ?? []), row.id]);
+      .where(fileable(ids));
+    for (const row of rows) {
+      if (!before.has(row.categoryId)) before.set(row.categoryId, []);
+      before.get(row.categoryId)?.push(row.id);
+    }
     await file(db, { ids: rows.map(({ id }) => id), categoryId });
   }
   return [...before].map(([categoryId, ids]) => ({ ids, categoryId }));

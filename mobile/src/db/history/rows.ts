@@ -3,7 +3,7 @@ import type { Db, Page } from '#/db/book';
 import { pageByDate, type DateCursor } from '#/db/paging';
 import { select } from '#/db/select';
 import type { HistoryFilter, Scope } from '#/lib/history/filter';
-import { rowsPassing } from './conditions';
+import { onDates, rowsPassing } from './conditions';
 import { SOURCES, type RowOf } from './sources';
 
 export type { FoundTransaction, RowOf } from './sources';
@@ -37,4 +37,9 @@ export async function findRows<Name extends Scope>(
   const order = sql.raw(oldestFirst ? 'date, seq' : 'date DESC, seq DESC');
   const from = sql`${rowsPassing(source, filter, when)} ORDER BY ${order} LIMIT ${size + 1}`;
   return pageByDate(await select<RowOf[Name]>(db, source.fields, from), size);
+}
+
+export async function countRows(db: Db, scope: Scope, filter: HistoryFilter): Promise<number> {
+  const from = rowsPassing(SOURCES[scope], filter, filter.period && onDates(filter.period));
+  return (await select<{ count: number }>(db, { count: 'count(*)' }, from))[0]?.count ?? 0;
 }

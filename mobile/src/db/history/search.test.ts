@@ -4,9 +4,13 @@ import { addRecord } from '#/db/records';
 import { loadLocale } from '#/i18n';
 import { categoryName } from '#/i18n/names/money';
 import { searchVocabulary } from '#/i18n/vocabulary/search';
-import { readSearch } from '#/lib/history/search';
+import { choicesBeside, readingsIn } from '#/lib/history/search/choices';
+import { readSearch } from '#/lib/history/search/terms';
+import { flowsOf, netOf } from '#/lib/history/totals';
 import { customerDraft, entryDraft, transactionDraft } from '#testing/drafts';
 import { startedBook, TEST_SETTINGS } from '#testing/sqlite';
+import { summarize } from './figures';
+import { countEach, settleSearch } from './readings';
 import { findRows } from './rows';
 
 async function bookWith(rows, settings = {}) {
@@ -15,15 +19,27 @@ async function bookWith(rows, settings = {}) {
   const add = (fields) => book.write(addRecord, 'transactions', transactionDraft(fields));
   for (const fields of rows) await add(fields);
 
-  async function search(typed, name = 'personal') {
+  async function settle(typed, scope = 'personal', chosen = {}) {
     const stored = await book.read(listCategories);
     const categories = stored.map((category) => ({ id: category.id, name: categoryName(locale, category) }));
-    const terms = readSearch(typed, searchVocabulary(locale, '2026-06-30', categories));
-    const found = await book.read(findRows, name, { terms });
-    return found.rows.map((row) => row.note ?? row.description).sort();
+    const terms = readSearch(
+      typed,
+      searchVocabulary(locale, '2026-06-30', { scope, categories, country: 'BD' }),
+    );
+    let page = { rows: [], next: null };
+    while (page.rows.length === 0)
+      page = await book.read(settleSearch, { scope, filter: {}, terms, chosen }, page.next);
+    const [choice] = page.rows;
+    const listing = { scope, filter: { terms: readingsIn(terms, choice) } };
+    const others = choicesBeside(terms, choice).map((other) => readingsIn(terms, other.choice));
+    return { listing, offered: (await book.read(countEach, { ...listing, others })).filter(Boolean) };
+  }
+  async function search(...asked) {
+    const { scope, filter } = (await settle(...asked)).listing;
+    return (await book.read(findRows, scope, filter)).rows.map((row) => row.note ?? row.description).sort();
   }
   const food = (await book.read(listCategories)).find(({ preset }) => preset === 'food');
-  return { book, add, search, food };
+  return { book, add, settle, search, food };
 }
 
 test.each([
@@ -33,6 +49,7 @@ test.each([
   ['Straße', 'strasse'],
   ['أحمد', 'احمد'],
   ['চাল', 'চাল'],
+  ['सब्ज़ी', 'सब्जी'],
   ['50% off', '50%'],
   ['a_b', '_'],
   ['Joe\'s "best"', '"best" joe\'s'],
@@ -145,19 +162,50 @@ test('words, dates and amounts combine', async () => {
   expect(await search('rent march >500')).toEqual(['shop rent']);
 });
 
-test('a word that names a date hides no note or amount', async () => {
-  const { search } = await bookWith([
-    { note: 'pay May', date: '2025-06-02' },
-    { note: 'spring', date: '2025-05-02' },
-    { note: 'deposit', date: '2024-03-02', amount: 2026_00 },
-    { note: 'lunch', date: '2024-03-02', amount: 12_00 },
-    { note: 'now', date: '2026-01-02' },
+test('"20 March" totals that day alone, and offers the amount of 20 in March with its count', async () => {
+  const on = (date, amount) => ({ date: `2026-03-${date}`, amount, note: `${date} ${amount}` });
+  const { book, settle } = await bookWith([
+    on('03', 20_00),
+    on('09', 20_00),
+    on('20', 20_00),
+    on('20', 12_00),
   ]);
-  expect(await search('may')).toEqual(['pay May', 'spring']);
-  expect(await search('2026')).toEqual(['deposit', 'now']);
-  expect(await search('march 2026')).toEqual(['deposit']);
-  expect(await search('12 march')).toEqual(['lunch']);
+  const totals = async ({ listing }) => (await book.read(summarize, listing))[0].totals;
+  const day = await settle('20 March');
+  expect([await totals(day), day.offered]).toMatchObject([{ count: 2, minus: 32_00 }, [3]]);
+  expect(await totals(await settle('20 March', 'personal', { '20 March': 1 }))).toMatchObject({
+    count: 3,
+    minus: 60_00,
+  });
 });
+
+test.each([
+  ['may', ['spring'], [1]],
+  ['jan', ['for Jan'], [2]],
+  ['mar', ['market'], [2]],
+  ['30', ['thirty'], [1]],
+  ['2026', ['Invoice 1307', 'now'], [1]],
+  ['march 2026', ['deposit'], []],
+  ['12 march', ['lunch'], []],
+  ['invoice 30', ['Invoice 1307'], []],
+  ['friday', ['Invoice 1307', 'now', 'spring'], []],
+])(
+  '"%s" is read in the likelier way that finds something, %j, and the other is counted',
+  async (typed, notes, counts) => {
+    const { search, settle } = await bookWith([
+      { note: 'pay May', date: '2025-06-02' },
+      { note: 'spring', date: '2025-05-02' },
+      { note: 'deposit', date: '2024-03-02', amount: 2026_00 },
+      { note: 'lunch', date: '2024-03-02', amount: 12_00 },
+      { note: 'now', date: '2026-01-02' },
+      { note: 'Invoice 1307', date: '2026-01-09' },
+      { note: 'for Jan', date: '2025-06-03' },
+      { note: 'market', date: '2025-06-03' },
+      { note: 'thirty', date: '2025-06-03', amount: 30_00 },
+    ]);
+    expect([await search(typed), (await settle(typed)).offered]).toEqual([notes, counts]);
+  },
+);
 
 test('a category is found by the name that it shows', async () => {
   const { book, add, search, food } = await bookWith([{ note: 'other' }], { language: 'bn' });
@@ -177,4 +225,56 @@ test('the business book is searched by description, customer and amount, apart f
   expect(await search('রহি', 'business')).toEqual(['Oil', 'Rice']);
   expect(await search('রহি 200', 'business')).toEqual(['Oil']);
   expect(await search('রহি')).toEqual([]);
+});
+
+async function shopWithEveryKind() {
+  const shop = await bookWith([]);
+  const add = (kind, draft) => shop.book.write(addRecord, kind, draft);
+  const id = await add('customers', customerDraft({ phone: '01712-345678' }));
+  await add(
+    'ledgerEntries',
+    entryDraft(await add('customers', customerDraft()), { description: 'a', amount: 900_00 }),
+  );
+  for (const [description, mark, amount] of [
+    ['b', null, 100_00],
+    ['c', 'discount', 20_00],
+    ['d', 'writeOff', 300_00],
+  ])
+    await add('ledgerEntries', entryDraft(id, { kind: 'payment', description, mark, amount }));
+  return shop;
+}
+
+test.each([
+  ['payment', 'b'],
+  ['credit sale', 'a'],
+  ['write-off', 'd'],
+  ['01712345678', 'bcd'],
+  ['+880 1712 345678', 'bcd'],
+  ['5678 discount', 'c'],
+])('in the business book, "%s" finds the entries "%s"', async (typed, found) => {
+  expect((await (await shopWithEveryKind()).search(typed, 'business')).join('')).toBe(found);
+});
+
+test('a discount and a write-off each have their own name, in an order that adds up, and their own filter', async () => {
+  const { book } = await shopWithEveryKind();
+  async function figures(filter) {
+    const [summary] = await book.read(summarize, { scope: 'business', filter });
+    return [
+      ...flowsOf('business', summary).map(({ name, amount }) => `${name} ${amount / 100}`),
+      netOf(summary.totals) / 100,
+    ];
+  }
+  expect(await figures({})).toEqual([
+    'ledger.creditGiven 900',
+    'ledger.collected 100',
+    'ledger.discount 20',
+    'ledger.writeOff 300',
+    480,
+  ]);
+  expect(await figures({ kinds: ['writeOff'] })).toEqual([
+    'ledger.creditGiven 0',
+    'ledger.collected 0',
+    'ledger.writeOff 300',
+    -300,
+  ]);
 });

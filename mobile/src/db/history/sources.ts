@@ -4,14 +4,7 @@ import { keptSumsOf, sumsOf } from '#/db/derived/figures';
 import type { ListedTransaction } from '#/db/money/transactions';
 import { isAmong } from '#/db/schema/columns';
 import { asFlag, columns, type Fields } from '#/db/select';
-import {
-  OPENING,
-  UNCATEGORIZED,
-  type HistoryFilter,
-  type Scope,
-  type SearchWord,
-  type Side,
-} from '#/lib/history/filter';
+import { UNCATEGORIZED, type HistoryFilter, type Scope, type SearchWord } from '#/lib/history/filter';
 import type { Totals } from '#/lib/history/totals';
 import { MONEY, type MoneyFigure } from '#/lib/money/figures';
 import { TRADE, type TradeFigure } from '#/lib/shop/figures';
@@ -39,7 +32,6 @@ export interface Source<Row> {
   inCurrency: (currency: string) => SQL;
   group: string;
   inGroups: (ids: string[]) => SQL;
-  sides: Record<Side, string>;
   /** Where a word is looked for beside the row's own text. */
   named: (word: SearchWord) => SQL | undefined;
   /** Over records, and over kept totals. */
@@ -49,8 +41,7 @@ export interface Source<Row> {
   kept: { day: string; month: string; group?: string };
 }
 
-const shownAs = (ids: string[]) =>
-  isAmong(sql.raw(`coalesce(categoryId, iif(opening, '${OPENING}', ''))`), ids);
+const CATEGORY = `coalesce(categoryId, '${UNCATEGORIZED}')`;
 
 const moneySums = ({ income, expense, opening }: Record<MoneyFigure, string>): Sums => ({
   plus: income,
@@ -68,10 +59,11 @@ const personal: Source<FoundTransaction> = {
   },
   currency: 'currency',
   inCurrency: (currency) => sql`currency = ${currency}`,
-  group: "coalesce(categoryId, '')",
-  inGroups: (ids) => shownAs(ids.includes(UNCATEGORIZED) ? [...ids, OPENING] : ids),
-  sides: { plus: "type = 'income'", minus: "type = 'expense'" },
-  named: ({ categoryIds }) => (categoryIds?.length ? shownAs(categoryIds) : undefined),
+  group: CATEGORY,
+  inGroups: (ids) => isAmong(sql.raw(CATEGORY), ids),
+  // An opening balance shows no category.
+  named: ({ categoryIds }) =>
+    categoryIds?.length ? sql`(NOT opening AND ${isAmong(sql.raw(CATEGORY), categoryIds)})` : undefined,
   sums: moneySums(sumsOf(MONEY)),
   keptSums: moneySums(keptSumsOf(MONEY)),
   kept: { day: 'day_totals', month: 'month_totals', group: 'category_totals' },
@@ -99,7 +91,6 @@ const business: Source<FoundEntry> = {
   inCurrency: (currency) => sql`customerId IN (SELECT id FROM customers WHERE currency = ${currency})`,
   group: 'customerId',
   inGroups: (ids) => isAmong(sql`customerId`, ids),
-  sides: { plus: "kind = 'credit'", minus: "kind = 'payment'" },
   named({ text }) {
     const named = sql`(SELECT id FROM customers WHERE instr(fold, ${text}))`;
     // The first test is made once, and spares fetching every entry for a word that names nobody.

@@ -1,6 +1,5 @@
 import type { Db } from '#/db/book';
-import type { Scope, HistoryFilter } from '#/lib/history/filter';
-import { activePicks, type Picks } from '#/lib/history/view';
+import { activePicks, type HistoryFilter, type Picks, type Scope } from '#/lib/history/filter';
 import { ALL_TIME, daysBetween, type Day } from '#/lib/time/days';
 import type { Listing } from './browse';
 import { findRows } from './rows';

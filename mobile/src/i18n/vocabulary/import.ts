@@ -11,7 +11,7 @@ import {
   type RowType,
   type Vocabulary,
 } from '#/lib/files/import/words';
-import { dateKey } from '#/lib/history/searchDates';
+import { dateKey } from '#/lib/files/import/monthNames';
 import { CURRENCIES } from '#/lib/money/currencies';
 import type { Day } from '#/lib/time/days';
 
@@ -90,7 +90,6 @@ export async function importVocabulary(settings: LocaleSettings, today: Day): Pr
       today,
       dateOrder: own.dateOrder,
       months: new Map([...OTHER_MONTHS, ...months]),
-      periods: new Map(),
       weekdays: new Set(weekdays),
     },
     currencyNames: new Map(

@@ -3,9 +3,10 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { findRows } from '#/db/history/rows';
 import { loadLocale } from '#/i18n';
+import { dateWriter } from '#/i18n/dates';
 import { LANGUAGES } from '#/i18n/languages';
-import { readSearch } from '#/lib/history/search';
-import { dayPeriod, monthOf, monthPeriod } from '#/lib/time/days';
+import { readSearch } from '#/lib/history/search/terms';
+import { dayOf, dayPeriod, monthOf, monthPeriod, shiftDay, weekdayOf } from '#/lib/time/days';
 import { fuzzRuns } from '#testing/fuzz';
 import { localeSettings } from '#testing/locales';
 import { startedBook } from '#testing/sqlite';
@@ -17,7 +18,25 @@ const TODAY = '2026-06-30';
 const languages = fc
   .record({
     language: fc.constantFrom(...LANGUAGES.map(({ code }) => code)),
-    country: fc.constantFrom(null, 'US', 'IN', 'BD', 'CH', 'CA', 'MX', 'EG', 'MA', 'PT', 'ZA'),
+    country: fc.constantFrom(
+      null,
+      'US',
+      'IN',
+      'BD',
+      'CH',
+      'CA',
+      'MX',
+      'EG',
+      'MA',
+      'PT',
+      'ZA',
+      'AR',
+      'CO',
+      'GT',
+      'SY',
+      'DZ',
+      'AT',
+    ),
     digits: fc.constantFrom(null, 'local', 'latin'),
     dateFormat: fc.constantFrom(...DATE_FORMATS),
   })
@@ -25,29 +44,36 @@ const languages = fc
 
 async function searchIn(settings) {
   const locale = await loadLocale(settings);
-  const vocabulary = searchVocabulary(locale, TODAY, []);
+  const vocabulary = searchVocabulary(locale, TODAY, { scope: 'business' });
   return { locale, vocabulary, read: (typed) => readSearch(typed, vocabulary) };
 }
 
 const isRealDay = (day) => new Date(day).toISOString().startsWith(day);
 
-test('a date or a month, typed as the app prints it, is read as that one', async () => {
-  const days = fc
-    .date({ min: new Date('2007-01-01'), max: new Date('2027-12-31'), noInvalidDate: true })
-    .map((date) => date.toISOString().slice(0, 10));
-  const property = fc.asyncProperty(languages, days, async (settings, day) => {
+test('a date, typed in any way that the app prints one, is read as that date', async () => {
+  const moments = fc.date({ min: new Date('2007-01-02'), max: new Date('2027-11-01'), noInvalidDate: true });
+  const property = fc.asyncProperty(languages, moments, fc.nat(50), async (settings, moment, length) => {
     const { locale, read } = await searchIn(settings);
-    const datesIn = (typed) => [typed, read(typed).map(({ readings }) => readings[0]?.dates)];
+    const day = dayOf(moment);
     const [, month, date] = day.split('-').map(Number);
-    for (const [typed, dates] of [
-      [locale.day(day), dayPeriod(day)],
-      [locale.month(monthOf(day)), monthPeriod(monthOf(day))],
-    ]) {
-      expect(datesIn(typed)).toEqual([typed, [dates]]);
-    }
-    // Portugal's short form is "1/02", and in figures a chosen date format decides which part leads.
-    const short = locale.dayAndMonth(day);
-    if (settings.dateFormat === 'language') expect(datesIn(short)).toEqual([short, [{ month, date }]]);
+    const period = { from: day, to: shiftDay(day, length) };
+    const printed = {
+      day: [locale.day(day), dayPeriod(day)],
+      dayAs: [locale.dayAs(day, 'yyyy-MM-dd'), dayPeriod(day)],
+      dayInFull: [locale.dayInFull(day), dayPeriod(day)],
+      // Portugal's short form is "1/02", and in figures a chosen date format decides which part leads.
+      dayAndMonth: settings.dateFormat === 'language' && [locale.dayAndMonth(day), { month, date }],
+      month: [locale.month(monthOf(day)), monthPeriod(monthOf(day))],
+      monthNames: [locale.monthNames.long[month - 1], { month }],
+      weekdayNames: [locale.weekdayNames.long[weekdayOf(day)], { weekday: weekdayOf(day) }],
+      period: [locale.period(period), period],
+      moment: [locale.moment(moment.getTime()), dayPeriod(day)],
+    };
+    expect(Object.keys(printed).concat('dateOrder').sort()).toEqual(
+      Object.keys(dateWriter({}, 'yyyy-MM-dd')).sort(),
+    );
+    for (const [typed, dates] of Object.values(printed).filter(Boolean))
+      expect([typed, read(typed).map(({ readings }) => readings[0].dates)]).toEqual([typed, [dates]]);
   });
   await fc.assert(property, RUNS);
 });
@@ -60,9 +86,13 @@ test('an amount, typed as the app prints it, finds itself and nothing a whole un
   );
   const property = fc.asyncProperty(languages, amounts, async (settings, amount) => {
     const { locale, read } = await searchIn(settings);
-    for (const typed of [locale.amountText(amount), locale.quantity(amount * 10)]) {
+    for (const typed of [
+      locale.amountText(amount),
+      locale.quantity(amount * 10),
+      locale.money(amount, 'EUR'),
+    ]) {
       const [term, ...others] = read(typed);
-      const range = term.readings.find((reading) => reading.amount)?.amount ?? term.words[0].amount;
+      const range = term.readings.find((reading) => reading.amount)?.amount;
       const finds = range && range.min === amount && range.max - amount < 100;
       expect([typed, others, finds]).toEqual([typed, [], true]);
     }
@@ -75,20 +105,21 @@ test('whatever is typed gives real dates and whole amounts, and a search that ru
   const figures = fc.oneof(fc.nat(32), fc.nat(2100), fc.maxSafeNat()).map(String);
   const marks = fc.constantFrom(...`   -–−+/.,٫٬'<>=≤()%_*?[\\"\0`, ' of ', 'th', 'e9', '00', '১২', '٢٠٢٦');
   const anything = fc.string({ unit: 'binary', maxLength: 2 });
-  const pieces = fc.array(fc.oneof(figures, figures, marks, marks, fc.nat(200), anything), { maxLength: 14 });
+  const pieces = fc.array(fc.oneof(figures, figures, marks, marks, fc.nat(400), anything), { maxLength: 14 });
   const property = fc.asyncProperty(languages, pieces, async (settings, parts) => {
     const { vocabulary, read } = await searchIn(settings);
-    const known = [...vocabulary.months.keys(), ...vocabulary.periods.keys()];
+    const known = [...vocabulary.meanings.keys(), 'to', '–'];
     const terms = read(
       parts.map((part) => (typeof part === 'number' ? ` ${known[part % known.length]} ` : part)).join(''),
     );
-    for (const { dates, amount } of terms.flatMap(({ readings, words }) => [...readings, ...words])) {
+    const readings = terms.flatMap((term) => term.readings);
+    for (const { dates, amount } of readings) {
       if (amount) expect([amount.min, amount.max].every(Number.isSafeInteger)).toBe(true);
       if (dates?.from) expect([dates.from, dates.to].every(isRealDay) && dates.from <= dates.to).toBe(true);
       if (dates?.month)
         expect(new Date(2000, dates.month - 1, dates.date ?? 1).getMonth() + 1).toBe(dates.month);
     }
-    expect((await book.read(findRows, 'personal', { terms }, {})).rows).toEqual([]);
+    expect((await book.read(findRows, 'business', { terms: readings }, {})).rows).toEqual([]);
   });
   await fc.assert(property, RUNS);
 });

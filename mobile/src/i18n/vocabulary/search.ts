@@ -1,73 +1,79 @@
 import type { Locale } from '#/i18n/locale';
-import type { MessageKey } from '#/i18n/messages';
-import { OPENING } from '#/lib/history/filter';
-import { namedPeriods, type PeriodName } from '#/lib/history/periods';
-import type { Vocabulary } from '#/lib/history/search';
-import { dateKey } from '#/lib/history/searchDates';
+import type { Scope } from '#/lib/history/filter';
+import { KINDS, kindsOf } from '#/lib/history/kinds';
+import type { AmountWords, Frame } from '#/lib/history/search/amounts';
+import type { Vocabulary } from '#/lib/history/search/terms';
 import { readSignedAmount } from '#/lib/money/amount';
 import { CURRENCIES } from '#/lib/money/currencies';
+import { readPhoneSearch } from '#/lib/shop/phone';
 import { fold } from '#/lib/text/fold';
 import type { Day } from '#/lib/time/days';
+import { dateWords } from './searchDates';
+import { listOf, spokenIn, type Spoken } from './searchWords';
 
-const ENGLISH_MONTHS =
-  'january february march april may june july august september october november december'.split(' ');
+function frameOf(pattern: string): Frame {
+  const [before = '', after = ''] = fold(pattern).replace(/\.$/, '').split('#');
+  return [before.trim(), after.trim()];
+}
 
-export const PERIOD_NAMES = {
-  today: 'common.today',
-  yesterday: 'common.yesterday',
-  thisWeek: 'history.thisWeek',
-  lastWeek: 'history.lastWeek',
-  thisMonth: 'common.thisMonth',
-  lastMonth: 'history.lastMonth',
-  thisYear: 'history.thisYear',
-  lastYear: 'history.lastYear',
-} as const satisfies Record<PeriodName, MessageKey>;
+const bare = (sign: string) =>
+  sign.replace(/[.\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, '').replace(/\s/g, ' ');
 
-/** The words that search understands: English ones, and the language's own, which win where both use a word. */
-export function searchVocabulary(
-  locale: Locale,
-  today: Day,
-  categories: { id: string; name: string }[],
-): Vocabulary {
-  const { long, short, inDates, shortInDates } = locale.monthNames;
-  const months = [
-    ENGLISH_MONTHS,
-    ENGLISH_MONTHS.map((name) => name.slice(0, 3)),
-    shortInDates,
-    short,
-    inDates,
-    long,
-  ].flatMap((names) => names.map((name, index) => [dateKey(name), index + 1] as const));
-  const periods = Object.entries(namedPeriods(today, locale.weekStart)).flatMap(([name, period]) => {
-    const english = name.replace(/[A-Z]/, ' $&');
-    return [english, locale.t(PERIOD_NAMES[name as PeriodName])].map(
-      (words) => [dateKey(words), period] as const,
-    );
-  });
+function currencyTest({ numberStyle, currencyName }: Locale, spoken: Spoken[]) {
+  // Signs and codes keep their case, since "cup" and "pen" are codes too. A lone letter is more likely a unit.
+  const signs = CURRENCIES.flatMap((code) => [code, ...numberStyle.signsOf(code)].map(bare));
+  const names = [...listOf(spoken, 'currencies'), ...CURRENCIES.map(currencyName)].map((name) =>
+    fold(bare(name)),
+  );
+  const [knownSigns, knownNames] = [new Set(signs.filter((sign) => !/^[a-z]$/i.test(sign))), new Set(names)];
+  return (words: string) => knownSigns.has(bare(words)) || knownNames.has(fold(bare(words)));
+}
 
+function amountWords(locale: Locale, spoken: Spoken[]): Omit<AmountWords, 'until'> {
   // A keypad may have only the mark that the language does not use.
   const marks = locale.numberStyle.decimal === '.' ? (['.', ','] as const) : ([',', '.'] as const);
-  function readNumber(text: string): number | null {
-    const amount = marks
-      .map((mark) => readSignedAmount(text, mark))
-      .find((reading) => typeof reading === 'number');
-    return amount !== undefined && amount >= 0 ? amount : null;
-  }
-
-  // Case is kept, since "cup" and "pen" are codes too. A lone letter is more likely a unit.
-  const bare = (sign: string) => sign.replace(/[.\u061c\u200e\u200f]/g, '');
-  const isCurrency = (word: string) =>
-    !/^[a-z]?$/i.test(bare(word)) &&
-    CURRENCIES.some((code) => [code, ...locale.numberStyle.signsOf(code)].map(bare).includes(bare(word)));
-  const opening = { id: OPENING, name: locale.t('transaction.opening') };
-
+  const small = new Set(listOf(spoken, 'small').map(fold));
   return {
-    today,
-    dateOrder: locale.dateOrder,
-    months: new Map([['sept', 9], ...months]),
-    periods: new Map(periods),
-    readNumber,
-    isCurrency,
-    categories: [...categories, opening].map(({ id, name }) => ({ id, name: fold(name) })),
+    readNumber(text) {
+      const amount = marks
+        .map((mark) => readSignedAmount(text, mark))
+        .find((read) => typeof read === 'number');
+      return amount !== undefined && amount >= 0 ? amount : null;
+    },
+    isCurrency: currencyTest(locale, spoken),
+    isSmall: (word) => small.has(word),
+    multiples: [...spoken]
+      .reverse()
+      .flatMap(({ multiples = {} }) => Object.entries(multiples))
+      .map(([pattern, times]) => [frameOf(pattern), times]),
+    bounds: {
+      atLeast: ['>=#', '≥#', locale.t('history.atLeast', { amount: '#' })].map(frameOf),
+      atMost: ['<=#', '≤#', locale.t('history.atMost', { amount: '#' })].map(frameOf),
+      above: ['>#', ...listOf(spoken, 'above')].map(frameOf),
+      below: ['<#', ...listOf(spoken, 'below')].map(frameOf),
+      exactly: [frameOf('=#')],
+    },
+  };
+}
+
+interface Book {
+  scope: Scope;
+  categories?: { id: string; name: string }[];
+  /** Whose prefix a searched phone number may carry. */
+  country?: string | null;
+}
+
+/** The words that search understands: English ones, and the language's own. */
+export function searchVocabulary(locale: Locale, today: Day, book: Book): Vocabulary {
+  const { scope, categories = [], country = null } = book;
+  const spoken = spokenIn(locale.language);
+  return {
+    ...dateWords(locale, today, spoken),
+    ...amountWords(locale, spoken),
+    categories: categories.map(({ id, name }) => ({ id, name: fold(name) })),
+    kinds: kindsOf(scope).flatMap((id) =>
+      KINDS[id].unnamed ? [] : { id, name: fold(locale.t(KINDS[id].name)) },
+    ),
+    readPhone: (text) => (scope === 'business' ? readPhoneSearch(text, country) : null),
   };
 }

@@ -4,15 +4,26 @@ import { useLocale } from '#/i18n';
 import { Text } from '#/kit/text/Text';
 import { weeksOf, type Day, type Month } from '#/lib/time/days';
 import { useToday } from '#/platform/today';
-import { radius, space, themedStyles } from '#/theme';
+import { radius, space, themedStyles, useColors, type ColorName } from '#/theme';
 import { Touch } from './Touch';
+
+export interface DayMark {
+  /** Drawn beneath the day's number. */
+  mark: ReactNode;
+  /** What a screen reader says in place of the date. */
+  label: string;
+  /** `share` runs from 0 to 1. */
+  shade?: { fill: ColorName; share: number };
+}
+
+/** Ink keeps its contrast on the deepest shade, in either theme. */
+const [PALEST, DEEPEST] = [0.08, 0.5];
 
 interface Props {
   month: Month;
   selected?: Day | null;
   onPick: (day: Day) => void;
-  /** What to draw beneath a day's number, and what a screen reader says for the day in place of its date. */
-  markOf?: (day: Day) => { mark: ReactNode; label: string } | undefined;
+  markOf?: (day: Day) => DayMark | undefined;
 }
 
 /** A month's days. It reaches over its parent's gutters, so that seven targets fit a narrow phone. */
@@ -20,11 +31,13 @@ export function Calendar({ month, selected, onPick, markOf }: Props) {
   const { weekStart, weekdayNames, digits, dayInFull } = useLocale();
   const today = useToday();
   const styles = useStyles();
+  const colors = useColors();
   const weekdays = [...weekdayNames.narrow.slice(weekStart), ...weekdayNames.narrow.slice(0, weekStart)];
 
   function cell(day: Day | null, column: number) {
     if (!day) return <View key={column} style={styles.cell} />;
     const marked = markOf?.(day);
+    const shade = marked?.shade;
     return (
       <Touch
         key={column}
@@ -33,6 +46,14 @@ export function Calendar({ month, selected, onPick, markOf }: Props) {
         testID="calendar-day"
         style={[styles.cell, day === today && styles.today, day === selected && styles.selected]}
       >
+        {shade && (
+          <View
+            style={[
+              styles.shade,
+              { backgroundColor: colors[shade.fill], opacity: PALEST + (DEEPEST - PALEST) * shade.share },
+            ]}
+          />
+        )}
         <Text
           variant={day === selected ? 'button' : 'body'}
           tone={day === selected ? 'onAction' : 'ink'}
@@ -77,5 +98,6 @@ const useStyles = themedStyles((colors) => ({
   },
   today: { borderColor: colors.actionInk },
   selected: { backgroundColor: colors.actionFill },
-  mark: { flexDirection: 'row', alignItems: 'center', height: space.md },
+  shade: { position: 'absolute', inset: 0, borderRadius: radius.field },
+  mark: { flexGrow: 1, maxWidth: '100%', minHeight: space.xxl, alignItems: 'center' },
 }));

@@ -39,7 +39,7 @@ export function DaySheet({ title, value, onPick, onClose, onClear }: SheetProps)
   return (
     <Sheet title={title} onClose={onClose}>
       <Line wrap gap="none">
-        <Stack style={stepperRoom}>
+        <Stack style={room.month}>
           <Stepper
             title={monthNames.long[Number(month.slice(5)) - 1] ?? ''}
             previousLabel={t('common.previousMonth')}
@@ -47,7 +47,7 @@ export function DaySheet({ title, value, onPick, onClose, onClear }: SheetProps)
             onStep={move}
           />
         </Stack>
-        <Stack style={stepperRoom}>
+        <Stack style={room.year}>
           <Stepper
             title={digits(yearOf(month))}
             previousLabel={t('common.previousYear')}
@@ -64,7 +64,11 @@ export function DaySheet({ title, value, onPick, onClose, onClear }: SheetProps)
   );
 }
 
-const stepperRoom = { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(176) };
+// Between its arrows each has room for its longest word, or else the year takes a line of its own.
+const room = {
+  month: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(208) },
+  year: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(144) },
+};
 
 /** The day of an entry: today and yesterday are one tap, any other day is on a calendar. */
 export function DateField({ label, value, onChange, error }: FieldProps<Day> & { label?: string }) {

@@ -1,4 +1,6 @@
+import type { PhoneSearch } from '#/lib/shop/phone';
 import type { Period } from '#/lib/time/days';
+import type { Kind } from './kinds';
 
 /** Transactions are the personal book, and ledger entries the business one. */
 export type Scope = 'personal' | 'business';
@@ -9,59 +11,67 @@ export type Side = 'plus' | 'minus';
 /** Stands for "no category" among group ids. */
 export const UNCATEGORIZED = '';
 
-/** Stands for "Opening balance" in a search, which such a row shows in place of a category. */
-export const OPENING = 'opening';
-
 /** Hundredths, both ends included. */
 export interface AmountRange {
   min: number;
   max: number;
 }
 
-/** A run of days, or a month (1 to 12) or one of its dates in every year. */
-export type Dates = Period | { month: number; date?: number };
+/** A run of days; a month (1 to 12) or one of its dates in every year; or a weekday (0 is Sunday) in every week. */
+export type Dates = Period | { month: number; date?: number } | { weekday: number };
 
-/** Matches a row whose text, customer, category or amount it matches. */
+/** Matches a row that shows it: in its text, its customer, its category or the name of its kind. */
 export interface SearchWord {
   /** Folded. */
   text: string;
-  /** The categories whose shown name holds the text. */
+  /** The categories and the kinds whose shown name holds the text. */
   categoryIds?: string[];
-  amount?: AmountRange;
+  kinds?: Kind[];
 }
 
-/** What some words mean apart from their letters. It has one part or both, and a row must match each. */
+/** One meaning of some typed words. A row must match every part that is given. */
 export interface Reading {
+  words?: SearchWord[];
   dates?: Dates;
   amount?: AmountRange;
+  /** Part of the customer's number. */
+  phone?: PhoneSearch;
 }
 
-/** Matches a row that matches each of its words, or one of its readings, so that neither hides the other. */
-export interface SearchTerm {
-  words: SearchWord[];
-  /** The likeliest first. */
-  readings?: Reading[];
-}
-
-/** A row must pass every part that is given. */
-export interface HistoryFilter {
-  period?: Period;
-  side?: Side;
+/** What the chips choose. A field added here is missed, by the compiler, wherever it needs its line. */
+export interface Picks {
+  amount?: AmountRange;
   /** Any of these categories, or in the business book any of these customers. */
   groupIds?: string[];
-  currency?: string;
-  amount?: AmountRange;
-  /** Personal book only. */
   projectId?: string;
-  terms?: SearchTerm[];
+  /** Any of these. */
+  kinds?: Kind[];
+  currency?: string;
 }
 
-/** Whether anything but the period and the currency leaves rows out. */
-export const picksRows = ({ side, groupIds, amount, projectId, terms }: HistoryFilter): boolean =>
-  Boolean(side || groupIds?.length || amount || projectId || terms?.length);
+/** Whether a pick means the same in the other book. An empty list offers to drop them in this order. */
+export const IN_BOTH_BOOKS: Record<keyof Picks, boolean> = {
+  amount: true,
+  groupIds: false,
+  projectId: false,
+  kinds: false,
+  currency: true,
+};
 
-/** Whether one of the search's words or readings asks for this amount. */
+/** A row must pass every part that is given. */
+export interface HistoryFilter extends Picks {
+  period?: Period;
+  /** One reading of each searched term. */
+  terms?: Reading[];
+}
+
+export const activePicks = (picks: Picks): (keyof Picks)[] =>
+  (Object.keys(IN_BOTH_BOOKS) as (keyof Picks)[]).filter((name) => [picks[name] ?? []].flat().length > 0);
+
+/** Whether anything but the period and the currency leaves rows out. */
+export const picksRows = (filter: HistoryFilter): boolean =>
+  Boolean(filter.terms?.length) || activePicks(filter).some((name) => name !== 'currency');
+
+/** Whether the search asks for this amount. */
 export const searchesAmount = ({ terms = [] }: HistoryFilter, amount: number): boolean =>
-  terms.some(({ words, readings = [] }) =>
-    [...words, ...readings].some(({ amount: range }) => range && range.min <= amount && amount <= range.max),
-  );
+  terms.some(({ amount: range }) => range && range.min <= amount && amount <= range.max);

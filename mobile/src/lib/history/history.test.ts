@@ -2,9 +2,9 @@ import fc from 'fast-check';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { ALL_TIME, monthPeriod } from '#/lib/time/days';
 import { breakdowns } from './breakdown';
-import { excerpt, highlight } from './highlight';
+import { excerpt, highlight } from './search/highlight';
 import { namedPeriods, stepFrom } from './periods';
-import { readSearch } from './search';
+import { readSearch } from './search/terms';
 import { firstView, inScope, inMode, periodOf } from './view';
 
 afterEach(() => vi.unstubAllEnvs());
@@ -108,8 +108,19 @@ test('whatever is typed, each word lands in one term, and highlighting leaves th
   const vocabulary = {
     today: '2026-06-30',
     dateOrder: 'dmy',
-    months: new Map([['march', 3]]),
-    periods: new Map([['last month', monthPeriod('2026-05')]]),
+    meanings: new Map([
+      ['march', { month: 3 }],
+      ['of', {}],
+      ['last month', { period: monthPeriod('2026-05') }],
+    ]),
+    endings: [],
+    until: / - /,
+    timeOfDay: / \d:\d\d$/,
+    multiples: [],
+    bounds: { atLeast: [], atMost: [], above: [['>', '']], below: [], exactly: [] },
+    kinds: [],
+    isSmall: (word) => word === 'of',
+    readPhone: () => null,
     readNumber: (text) => (/^\d{1,9}$/.test(text) ? Number(text) * 100 : null),
     isCurrency: (word) => word === '€',
     categories: [],
@@ -135,12 +146,12 @@ test('whatever is typed, each word lands in one term, and highlighting leaves th
     .map((parts) => parts.join(''));
   fc.assert(
     fc.property(typing, (typed) => {
-      const wordsOf = (text) =>
-        readSearch(text, vocabulary).flatMap(({ words }) => words.map((word) => word.text));
+      const wordsIn = ({ readings }) => readings.find(({ words }) => words).words.map(({ text }) => text);
+      const wordsOf = (text) => readSearch(text, vocabulary).flatMap(wordsIn);
       const all = wordsOf(typed);
       expect(all).not.toContain('');
-      for (const { words, without } of readSearch(typed, vocabulary))
-        expect(wordsOf(without)).toHaveLength(all.length - words.length);
+      for (const term of readSearch(typed, vocabulary))
+        expect(wordsOf(term.without)).toHaveLength(all.length - wordsIn(term).length);
       expect(
         highlight(typed, all)
           .map(({ text }) => text)

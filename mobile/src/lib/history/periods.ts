@@ -35,6 +35,7 @@ export function stepFrom(day: Day, unit: Unit, steps: number): Day {
 export const namedPeriods = (today: Day, weekStart: number) => ({
   today: dayPeriod(today),
   yesterday: dayPeriod(shiftDay(today, -1)),
+  dayBeforeYesterday: dayPeriod(shiftDay(today, -2)),
   thisWeek: weekPeriod(today, weekStart),
   lastWeek: weekPeriod(shiftDay(today, -7), weekStart),
   thisMonth: periodAround(today, 'month'),

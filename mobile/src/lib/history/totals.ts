@@ -1,3 +1,7 @@
+import type { MessageKey } from '#/i18n/messages';
+import type { Scope } from './filter';
+import { KINDS, type Kind } from './kinds';
+
 /** The figures of some rows of one book, in one currency. */
 export interface Totals {
   currency: string;
@@ -23,3 +27,21 @@ export const netOf = ({ plus, minus, reduced }: Totals): number => plus - minus 
 
 /** What the rows add to the balance. */
 export const changeOf = (totals: Totals): number => netOf(totals) + totals.opening;
+
+/** `reduced`, by the kinds that make it up. */
+export type Reductions = { kind: Kind; amount: number }[];
+
+export const SIDE_NAMES = {
+  personal: { plus: 'common.income', minus: 'common.expense' },
+  business: { plus: 'ledger.creditGiven', minus: 'ledger.collected' },
+} as const;
+
+/** The figures that give the net: the first, less all the others. */
+export const flowsOf = (
+  scope: Scope,
+  { totals, reductions }: { totals: Totals; reductions: Reductions },
+): { name: MessageKey; amount: number }[] => [
+  { name: SIDE_NAMES[scope].plus, amount: totals.plus },
+  { name: SIDE_NAMES[scope].minus, amount: totals.minus },
+  ...reductions.map(({ kind, amount }) => ({ name: KINDS[kind].name, amount })),
+];

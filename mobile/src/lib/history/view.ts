@@ -1,9 +1,6 @@
 import { ALL_TIME, isWithin, type Day, type Period } from '#/lib/time/days';
-import type { Scope, HistoryFilter, SearchTerm } from './filter';
+import { activePicks, IN_BOTH_BOOKS, type HistoryFilter, type Picks, type Scope } from './filter';
 import { periodAround, samePeriod, stepFrom, type Unit } from './periods';
-
-/** What the chips choose. */
-export type Picks = Pick<HistoryFilter, 'side' | 'groupIds' | 'currency' | 'amount' | 'projectId'>;
 
 /** A day's rows, or a month's: alone, beneath its calendar, or as bars by category or customer. */
 export type Mode = 'day' | 'month' | 'calendar' | 'groups';
@@ -17,7 +14,11 @@ export interface HistoryView {
   /** A chosen period, which takes the place of browsing. */
   range: Period | null;
   search: string;
+  /** For a typed term with several readings, the place of the one that she chose. */
+  readings: Record<string, number>;
   picks: Picks;
+  /** The picture whose bar or day was tapped, to which going back returns. */
+  origin: HistoryView | null;
 }
 
 export const firstView = (scope: Scope, today: Day): HistoryView => ({
@@ -26,7 +27,9 @@ export const firstView = (scope: Scope, today: Day): HistoryView => ({
   day: today,
   range: null,
   search: '',
+  readings: {},
   picks: {},
+  origin: null,
 });
 
 /** Whether the arrows decide the period. A search leaves them, and covers all time unless a period is chosen. */
@@ -45,27 +48,37 @@ export const stepped = (view: HistoryView, steps: number): HistoryView => ({
 export const periodOf = (view: HistoryView): Period =>
   isBrowsing(view) ? browsedPeriod(view) : (view.range ?? ALL_TIME);
 
-export function filterOf(view: HistoryView, terms: SearchTerm[]): HistoryFilter {
+/** All of the filter but the search. */
+export function filterOf(view: HistoryView): HistoryFilter {
   const period = periodOf(view);
-  return { ...view.picks, terms, period: samePeriod(period, ALL_TIME) ? undefined : period };
+  return { ...view.picks, period: samePeriod(period, ALL_TIME) ? undefined : period };
 }
 
-/** Categories, customers and projects belong to one book, and so do its two sides. */
 export function inScope(view: HistoryView, scope: Scope): HistoryView {
   if (scope === view.scope) return view;
-  return { ...view, scope, picks: { currency: view.picks.currency, amount: view.picks.amount } };
+  const kept = activePicks(view.picks).filter((name) => IN_BOTH_BOOKS[name]);
+  const picks = Object.fromEntries(kept.map((name) => [name, view.picks[name]]));
+  return { ...view, scope, picks, readings: {}, origin: null };
 }
+
+/** The records behind a part of a picture. */
+export const opened = (view: HistoryView, changes: Partial<HistoryView>): HistoryView => ({
+  ...view,
+  ...changes,
+  origin: view,
+});
 
 /** A month opens at today when today is in it. */
 export const inMode = (view: HistoryView, mode: Mode, today: Day): HistoryView => ({
   ...view,
   mode,
+  origin: null,
   day: isWithin(today, browsedPeriod(view)) ? today : view.day,
 });
 
-export const activePicks = (picks: Picks): (keyof Picks)[] =>
-  (['amount', 'groupIds', 'projectId', 'side', 'currency'] as const).filter((name) =>
-    name === 'groupIds' ? picks.groupIds?.length : picks[name],
-  );
-
-export const withoutFilters = (view: HistoryView): HistoryView => ({ ...view, picks: {}, range: null });
+export const withoutFilters = (view: HistoryView): HistoryView => ({
+  ...view,
+  picks: {},
+  range: null,
+  origin: null,
+});

@@ -5,12 +5,12 @@ import { usePages } from '#/hooks/useRead';
 import { useLocale } from '#/i18n';
 import { Screen } from '#/kit/layout/Screen';
 import { inScope, isBrowsing } from '#/lib/history/view';
-import { FilterChips } from './controls/FilterChips';
-import { SearchBar } from './controls/SearchBar';
+import { FindBar } from './controls/FindBar';
+import { Folding } from './controls/Folding';
 import { SelectionBar } from './controls/SelectionBar';
 import { Tabs } from './controls/Tabs';
 import { Results } from './results/Results';
-import { useHistory } from './useHistory';
+import { useHistory, useWayBack } from './useHistory';
 import { useSelection } from './useSelection';
 import { SCOPE_WORDS } from './words';
 
@@ -22,7 +22,8 @@ export function HistoryScreen({ route }: ScreenProps<'History'>) {
   const history = useHistory(route.params?.scope ?? 'personal');
   const { view, change, asked } = history;
   const pages = usePages(listByDay, asked);
-  const selection = useSelection(pages);
+  const selection = useSelection(view.scope);
+  useWayBack(history, selection.active && selection.end);
 
   function add() {
     const preset = { date: isBrowsing(view) && view.mode === 'day' ? view.day : undefined };
@@ -47,9 +48,12 @@ export function HistoryScreen({ route }: ScreenProps<'History'>) {
       add={selection.active ? undefined : { label: t(SCOPE_WORDS[view.scope].add), onPress: add }}
       footer={selection.active && <SelectionBar history={history} pages={pages} selection={selection} />}
     >
-      <SearchBar history={history} onSelect={selection.start} />
-      <FilterChips history={history} />
-      <Results history={history} pages={pages} selection={selection} />
+      <Folding
+        bar={<FindBar history={history} onSelect={selection.start} />}
+        listKey={String(view.mode === 'groups')}
+      >
+        {(fold) => <Results history={history} pages={pages} selection={selection} fold={fold} />}
+      </Folding>
     </Screen>
   );
 }

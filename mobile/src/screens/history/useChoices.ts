@@ -5,8 +5,8 @@ import { listCustomers } from '#/db/shop/customers';
 import { useRead } from '#/hooks/useRead';
 import { useLocale } from '#/i18n';
 import type { Option } from '#/kit/overlays/PickerSheet';
-import { UNCATEGORIZED, type Scope } from '#/lib/history/filter';
-import type { Picks } from '#/lib/history/view';
+import { UNCATEGORIZED, type Picks, type Scope } from '#/lib/history/filter';
+import { KINDS, kindsOf } from '#/lib/history/kinds';
 import type { History } from './useHistory';
 import { amountsText, SCOPE_WORDS } from './words';
 
@@ -30,38 +30,53 @@ export function useGroups(scope: Scope, categories: History['categories']): Choi
   return [...named, { value: UNCATEGORIZED, label: t('category.none') }];
 }
 
-/** What each chip offers, and what it says once something is chosen. */
-export function useChoices({ view: { scope, picks }, categories }: History) {
+interface Offer {
+  title: string;
+  /** A chip without any is not shown. */
+  options?: Choice[];
+  /** Left out, the pick is one value. Otherwise it is a list, of which the sheet ticks one or several. */
+  takes?: 'one' | 'several';
+  byName?: boolean;
+}
+
+/** `chosen` names what is picked. */
+export type Choices = Record<keyof Picks, Offer & { chosen: string[] }>;
+
+/** The chips, in their order: what each offers, and what it says once something is chosen. */
+export function useChoices({ view: { scope, picks }, categories }: History): Choices {
   const locale = useLocale();
   const { t } = locale;
-  const words = SCOPE_WORDS[scope];
-  const options = {
-    side: [
-      { value: 'plus', label: t(words.plus) },
-      { value: 'minus', label: t(words.minusRows) },
-    ],
-    groupIds: useGroups(scope, categories),
-    currency: (useRead(totalsOf, scope, {}) ?? []).map(({ currency }) => ({
-      value: currency,
-      label: currency,
-      caption: locale.currencyName(currency),
-    })),
-    projectId: (useRead(listProjects) ?? []).map(({ id, name }) => ({ value: id, label: name })),
-  } satisfies Record<string, Choice[]>;
-  const titles = {
-    side: t('common.type'),
-    groupIds: t(words.group),
-    currency: t('common.currency'),
-    amount: t('common.amount'),
-    projectId: t('project.one'),
-  };
+  const groups = useGroups(scope, categories);
+  const used = (useRead(totalsOf, scope, {}) ?? []).map(({ currency }) => currency);
+  // One that was picked in the other book may have no rows in this.
+  const currencies = [...new Set(used.concat(picks.currency ?? []))];
+  const projects = useRead(listProjects) ?? [];
 
-  function chosenText(name: keyof Picks): string | undefined {
-    if (name === 'amount') return picks.amount && amountsText(locale, picks.amount);
-    const [first, ...others] = [picks[name] ?? []].flat();
-    if (first === undefined) return undefined;
-    const label = options[name].find(({ value }) => value === first)?.label ?? titles[name];
-    return others.length > 0 ? `${label} +${locale.number(others.length)}` : label;
+  function chip(name: Exclude<keyof Picks, 'amount'>, offer: Offer) {
+    const nameOf = (picked: string) =>
+      offer.options?.find(({ value }) => value === picked)?.label ?? offer.title;
+    return { ...offer, chosen: [picks[name] ?? []].flat().map(nameOf) };
   }
-  return { options, titles, chosenText };
+  return {
+    kinds: chip('kinds', {
+      title: t('common.type'),
+      takes: 'one',
+      options: kindsOf(scope).map((kind) => ({ value: kind, label: t(KINDS[kind].name) })),
+    }),
+    groupIds: chip('groupIds', {
+      title: t(SCOPE_WORDS[scope].group),
+      takes: 'several',
+      options: groups,
+      byName: scope === 'business',
+    }),
+    currency: chip('currency', {
+      title: t('common.currency'),
+      options: currencies.map((code) => ({ value: code, label: code, caption: locale.currencyName(code) })),
+    }),
+    amount: { title: t('common.amount'), chosen: picks.amount ? [amountsText(locale, picks.amount)] : [] },
+    projectId: chip('projectId', {
+      title: t('project.one'),
+      options: scope === 'personal' ? projects.map(({ id, name }) => ({ value: id, label: name })) : [],
+    }),
+  };
 }

@@ -6,7 +6,7 @@ import { useRead } from '#/hooks/useRead';
 const TYPING_PAUSE_MS = 250;
 
 /** Reads run one at a time, so summing a search after every letter would hold up the next letter's rows. */
-function useOnceTypingPauses(listing: Listing): Listing | null {
+function useOnceTypingPauses<Asked extends Listing>(listing: Asked): Asked | null {
   const wanted = JSON.stringify(listing);
   const [settled, setSettled] = useState<string>();
   const searching = Boolean(listing.filter.terms?.length);
@@ -18,14 +18,17 @@ function useOnceTypingPauses(listing: Listing): Listing | null {
   return !searching || settled === wanted ? listing : null;
 }
 
-type Figures<Result> = (db: Db, listing: Listing) => Promise<Result>;
+type Figures<Asked, Result> = (db: Db, listing: Asked) => Promise<Result>;
 
-async function answer<Result>(db: Db, query: Figures<Result>, listing: Listing | null) {
+async function answer<Asked, Result>(db: Db, query: Figures<Asked, Result>, listing: Asked | null) {
   return listing && { question: JSON.stringify(listing), figures: await query(db, listing) };
 }
 
 /** Figures over all the rows of a listing. Undefined until they are in: those of another listing never stand in. */
-export function useFigures<Result>(query: Figures<Result>, listing: Listing): Result | undefined {
-  const found = useRead(answer<Result>, query, useOnceTypingPauses(listing));
+export function useFigures<Asked extends Listing, Result>(
+  query: Figures<Asked, Result>,
+  listing: Asked,
+): Result | undefined {
+  const found = useRead(answer<Asked, Result>, query, useOnceTypingPauses(listing));
   return found?.question === JSON.stringify(listing) ? found.figures : undefined;
 }

@@ -1,33 +1,40 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import type { RowOf } from '#/db/history/rows';
 import type { Scope } from '#/lib/history/filter';
-import { toggled } from '#/lib/toggled';
-import type { HistoryPages } from './useHistory';
 
 export interface Selection {
   active: boolean;
-  /** Only rows of the list: one that a filter has since hidden is never changed unseen. */
-  rows: RowOf[Scope][];
+  ids: ReadonlySet<string>;
   start: () => void;
   toggle: (id: string) => void;
+  add: (ids: string[]) => void;
   end: () => void;
 }
 
-export function useSelection(pages: HistoryPages): Selection {
-  const [ids, setIds] = useState<string[] | null>(null);
-  const start = useCallback(() => setIds((chosen) => chosen ?? []), []);
-  const end = () => setIds(null);
-  const toggle = useCallback((id: string) => setIds((chosen) => toggled(chosen ?? [], id)), []);
-  // Going back first leaves the selection.
-  usePreventRemove(ids !== null, end);
+const NONE: ReadonlySet<string> = new Set();
 
-  const rows = ids ? pages.rows?.filter((item) => 'id' in item).filter(({ id }) => ids.includes(id)) : [];
+/** It lasts across months, searches and filters, and ends with a change of book. */
+export function useSelection(scope: Scope): Selection {
+  const [ids, setIds] = useState<ReadonlySet<string> | null>(null);
+  const [book, setBook] = useState(scope);
+  if (book !== scope) {
+    setBook(scope);
+    setIds(null);
+  }
+  const start = useCallback(() => setIds((chosen) => chosen ?? NONE), []);
+  const toggle = useCallback(
+    (id: string) =>
+      setIds((chosen) => {
+        const next = new Set(chosen);
+        return next.delete(id) ? next : next.add(id);
+      }),
+    [],
+  );
   return {
     active: ids !== null,
-    rows: rows ?? [],
+    ids: ids ?? NONE,
     start,
     toggle,
-    end,
+    add: (more) => setIds((chosen) => chosen && new Set([...chosen, ...more])),
+    end: () => setIds(null),
   };
 }

@@ -1,16 +1,17 @@
 import { MAX_AMOUNT } from '@ledger/shared/limits';
 import type { Locale, MessageKey } from '#/i18n';
+import { joinFacts } from '#/i18n/facts';
 import type { AmountRange, Scope, Dates, Reading } from '#/lib/history/filter';
 import { periodAround, samePeriod } from '#/lib/history/periods';
+import { LEAP_YEAR } from '#/lib/history/search/dateFigures';
+import { SIDE_NAMES } from '#/lib/history/totals';
 import { ALL_TIME, makeDay, monthOf, yearOf, yearPeriod, type Period } from '#/lib/time/days';
 
 /** What each book calls the same things. */
 export const SCOPE_WORDS = {
   personal: {
     name: 'history.personal',
-    plus: 'common.income',
-    minus: 'common.expense',
-    minusRows: 'common.expense',
+    ...SIDE_NAMES.personal,
     opening: 'history.opening',
     closing: 'history.closing',
     group: 'common.category',
@@ -19,9 +20,7 @@ export const SCOPE_WORDS = {
   },
   business: {
     name: 'history.business',
-    plus: 'ledger.creditGiven',
-    minus: 'ledger.collected',
-    minusRows: 'ledger.payment',
+    ...SIDE_NAMES.business,
     opening: 'history.duesBefore',
     closing: 'history.duesAfter',
     group: 'ledger.customer',
@@ -29,6 +28,12 @@ export const SCOPE_WORDS = {
     add: 'ledger.newEntry',
   },
 } as const satisfies Record<Scope, Record<string, MessageKey>>;
+
+/** Credit given is money that has not come in. */
+export const SIDE_FILLS = {
+  personal: { plus: 'gainFill', minus: 'lossFill' },
+  business: { plus: 'lossFill', minus: 'gainFill' },
+} as const;
 
 export function periodText(locale: Locale, period: Period): string {
   const { from } = period;
@@ -39,12 +44,11 @@ export function periodText(locale: Locale, period: Period): string {
     : locale.period(period);
 }
 
-const LEAP_YEAR = 2000;
-
 function datesText(locale: Locale, dates: Dates): string {
   // A typed day is named in words, so that it shows which figure was taken for the month.
   if ('from' in dates)
     return dates.from === dates.to ? locale.dayInFull(dates.from) : periodText(locale, dates);
+  if ('weekday' in dates) return locale.weekdayNames.long[dates.weekday] ?? '';
   const day = dates.date && makeDay(LEAP_YEAR, dates.month, dates.date);
   return day ? locale.dayAndMonth(day) : (locale.monthNames.long[dates.month - 1] ?? '');
 }
@@ -56,5 +60,15 @@ export function amountsText({ t, amountText }: Locale, { min, max }: AmountRange
   return t('history.between', { min: amountText(min), max: amountText(max) });
 }
 
-export const readingText = (locale: Locale, { dates, amount }: Reading): string | undefined =>
-  dates ? datesText(locale, dates) : amount && amountsText(locale, amount);
+export function readingText(locale: Locale, { dates, amount, phone }: Reading, typed = ''): string {
+  if (dates && amount) return joinFacts(locale, [datesText(locale, dates), amountsText(locale, amount)]);
+  if (dates) return datesText(locale, dates);
+  if (amount) return amountsText(locale, amount);
+  return phone
+    ? locale.t('history.asPhone', { phone: locale.phone(typed) })
+    : locale.t('history.asText', { text: typed });
+}
+
+/** "Food +2". */
+export const chosenText = ({ number }: Locale, [first, ...others]: string[]): string | undefined =>
+  others.length > 0 ? `${first} +${number(others.length)}` : first;

@@ -1,5 +1,5 @@
 import { useLocale, type MessageKey } from '#/i18n';
-import { PERIOD_NAMES } from '#/i18n/vocabulary/search';
+import { PERIOD_NAMES } from '#/i18n/vocabulary/searchDates';
 import { PeriodFields } from '#/kit/forms/PeriodFields';
 import { SelectField } from '#/kit/forms/SelectField';
 import { namedPeriods, samePeriod } from '#/lib/history/periods';

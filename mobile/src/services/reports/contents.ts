@@ -3,29 +3,24 @@ import type { Db } from '#/db/book';
 import { everyCurrency } from '#/db/currencies';
 import { getCustomer } from '#/db/shop/customers';
 import { loadLocale, type Locale, type MessageKey } from '#/i18n';
+import { joinFacts } from '#/i18n/facts';
 import { safeFileName } from '#/lib/files/fileName';
 import { Refusal } from '#/lib/refusal';
 import { now, today } from '#/lib/time/clock';
 import { ALL_TIME, monthOf, monthPeriod, type Period } from '#/lib/time/days';
 import { customerLocale } from '#/services/shop/customerLocale';
 import { budgetsReport } from './budgets';
+import { entriesReport } from './entries';
 import { ledgerReport } from './ledger';
 import type { Contents } from './pages';
 import { projectsReport } from './projects';
-import {
-  checkLength,
-  sumOf,
-  typed,
-  type Report,
-  type ReportReader,
-  type ReportRequest,
-  type ReportType,
-} from './report';
+import { checkLength, sumOf, typed, type Report, type ReportReader, type ReportRequest } from './report';
 import { statementReport } from './statement';
 import { stockReport } from './stock';
 import { transactionsReport } from './transactions';
 
-export const REPORT_TITLES: Record<ReportType, MessageKey> = {
+export const REPORT_TITLES: Record<ReportRequest['type'], MessageKey> = {
+  entries: 'export.entries',
   transactions: 'reports.transactions',
   statement: 'reports.statement',
   ledger: 'reports.ledger',
@@ -34,7 +29,8 @@ export const REPORT_TITLES: Record<ReportType, MessageKey> = {
   budgets: 'reports.budgets',
 };
 
-const READERS: Record<Exclude<ReportType, 'statement'>, ReportReader> = {
+const READERS: Record<Exclude<ReportRequest['type'], 'statement'>, ReportReader> = {
+  entries: entriesReport,
   transactions: transactionsReport,
   ledger: ledgerReport,
   stock: stockReport,
@@ -84,7 +80,7 @@ function contentsOf(
 
 /** One read of the book, so that no write comes between a report's rows and its totals. */
 export async function readContents(db: Db, settings: Settings, request: ReportRequest): Promise<Contents> {
-  const { type, period, currency, customerId = '' } = request;
+  const { type, period, currency, customerId = '', filter, chips = [] } = request;
   if (type === 'statement') {
     const customer = await getCustomer(db, customerId, today());
     if (!customer) throw new Refusal('ledger.customerGone');
@@ -98,7 +94,8 @@ export async function readContents(db: Db, settings: Settings, request: ReportRe
   for (const code of currency
     ? [currency]
     : new Set([settings.defaultCurrency, ...(await everyCurrency(db))])) {
-    reports.push(await READERS[type](db, { locale, period, currency: code, today: today() }));
+    const report = await READERS[type](db, { locale, period, currency: code, today: today(), filter });
+    reports.push({ ...report, subject: [...report.subject, typed(joinFacts(locale, chips), 'caption')] });
     checkLength(sumOf(reports, ({ rows }) => rows.length));
   }
   const withRows = reports.filter(({ rows }) => rows.length > 0);

@@ -1,5 +1,6 @@
 import type { Db } from '#/db/book';
 import type { Locale } from '#/i18n';
+import type { HistoryFilter } from '#/lib/history/filter';
 import { Refusal } from '#/lib/refusal';
 import type { Day, Period } from '#/lib/time/days';
 import type { PaperTone, PaperVariant } from '#/theme/paper';
@@ -8,11 +9,15 @@ export const REPORT_TYPES = ['transactions', 'statement', 'ledger', 'stock', 'pr
 export type ReportType = (typeof REPORT_TYPES)[number];
 
 export interface ReportRequest {
-  type: ReportType;
+  /** `entries` is made only from History. */
+  type: ReportType | 'entries';
   period: Period;
   /** Left out, each currency that has records gets its own pages. A statement is in its customer's. */
   currency?: string;
   customerId?: string;
+  /** What History lists, and the same in the words of its chips. */
+  filter?: HistoryFilter;
+  chips?: string[];
 }
 
 /** One paragraph of plain text. It is escaped in one place, when it becomes HTML. */
@@ -54,6 +59,7 @@ export interface ReportScope {
   period: Period;
   currency: string;
   today: Day;
+  filter?: HistoryFilter;
 }
 
 export type ReportReader = (db: Db, scope: ReportScope) => Promise<Report>;

@@ -18,14 +18,10 @@ import {
 export const transactionsReport: ReportReader = async (db, scope) => {
   const { locale, period, currency } = scope;
   const { t, money, day } = locale;
-  const [totals] = await totalsOf(db, 'personal', { period, currency });
+  const filter = { ...scope.filter, period, currency };
+  const [totals] = await totalsOf(db, 'personal', filter);
   checkLength(totals?.count ?? 0);
-  const { rows } = await findRows(
-    db,
-    'personal',
-    { period, currency },
-    { size: MOST_ROWS, oldestFirst: true },
-  );
+  const { rows } = await findRows(db, 'personal', filter, { size: MOST_ROWS, oldestFirst: true });
   const categories = new Map((await listCategories(db)).map((category) => [category.id, category]));
 
   function row(transaction: FoundTransaction): Cell[] {

@@ -1,6 +1,6 @@
-import { dateKey, findMonth } from '#/lib/history/searchDates';
 import { fold } from '#/lib/text/fold';
 import { makeDay, shiftDay, type Day } from '#/lib/time/days';
+import { dateKey, findMonth } from './monthNames';
 import type { Vocabulary } from './words';
 
 export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'] as const;

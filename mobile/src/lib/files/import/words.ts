@@ -1,7 +1,8 @@
 import type { Category } from '@ledger/shared';
-import type { DateWords } from '#/lib/history/searchDates';
+import type { Calendar } from '#/lib/history/search/dateFigures';
 import { fold } from '#/lib/text/fold';
 import type { Field } from './fields';
+import type { MonthNames } from './monthNames';
 
 export type RowType = 'income' | 'expense' | 'opening' | 'transfer';
 
@@ -10,7 +11,7 @@ export interface Vocabulary {
   /** The likeliest first. */
   headers: Record<Field, string[]>;
   types: Map<string, RowType>;
-  dates: DateWords & { weekdays: Set<string> };
+  dates: Calendar & MonthNames & { weekdays: Set<string> };
   /** The names of a currency, and the signs that it is written with. */
   currencyNames: Map<string, string>;
   signsOf: (currency: string) => string[];

@@ -5,8 +5,7 @@ import { Button } from '#/kit/controls/Button';
 import { TextField } from '#/kit/forms/Field';
 import { Sheet } from '#/kit/overlays/Sheet';
 import { readAmountRange } from '#/lib/history/amountRange';
-import type { AmountRange } from '#/lib/history/filter';
-import type { Picks } from '#/lib/history/view';
+import type { AmountRange, Picks } from '#/lib/history/filter';
 import { Refusal } from '#/lib/refusal';
 import { useSettings } from '#/stores/settings';
 

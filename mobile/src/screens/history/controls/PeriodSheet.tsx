@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useLocale } from '#/i18n';
-import { PERIOD_NAMES } from '#/i18n/vocabulary/search';
+import { PERIOD_NAMES } from '#/i18n/vocabulary/searchDates';
 import { Button } from '#/kit/controls/Button';
 import { Chip, Chips } from '#/kit/controls/Chip';
 import { CalendarField } from '#/kit/forms/DateField';

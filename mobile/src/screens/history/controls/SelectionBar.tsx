@@ -1,16 +1,19 @@
+import type { Category } from '@ledger/shared';
 import { useState } from 'react';
-import { recategorize } from '#/db/history/recategorize';
+import { recategorize, typesAmong } from '#/db/history/recategorize';
+import { listedIds, stillKept } from '#/db/history/selection';
 import { attempt, deleteWithUndo, offerUndo } from '#/hooks/actions';
 import { useLocale } from '#/i18n';
 import { IconButton } from '#/kit/controls/Button';
 import { Line } from '#/kit/layout/Layout';
 import { confirm } from '#/kit/overlays/Dialog';
 import { PickerSheet } from '#/kit/overlays/PickerSheet';
-import { showToast } from '#/kit/overlays/Toast';
 import { Text } from '#/kit/text/Text';
+import { Refusal } from '#/lib/refusal';
 import type { History, HistoryPages } from '#/screens/history/useHistory';
 import type { Selection } from '#/screens/history/useSelection';
-import { writeBook } from '#/stores/book';
+import { readBook, writeBook } from '#/stores/book';
+import { textRoom } from '#/platform/host';
 import { space, themedStyles } from '#/theme';
 
 interface Props {
@@ -19,73 +22,75 @@ interface Props {
   selection: Selection;
 }
 
-/** What can be done to the selected rows. */
+/** What can be done to the selected rows, whether or not they are still in sight. */
 export function SelectionBar({ history, pages, selection }: Props) {
   const { t } = useLocale();
   const styles = useStyles();
-  const [picking, setPicking] = useState(false);
-  const personal = pages.filter.scope === 'personal';
-  const ids = selection.rows.map(({ id }) => id);
-  const count = ids.length;
-  const types = new Set(selection.rows.flatMap((row) => ('type' in row && !row.opening ? row.type : [])));
-
-  async function apply(action: () => Promise<void>) {
-    if (await attempt(action)) selection.end();
-  }
+  const [fitting, setFitting] = useState<Category['kind'] | null>(null);
+  const { scope } = history.view;
+  const { size } = selection.ids;
+  const selected = () => readBook(stillKept, scope, [...selection.ids]);
 
   async function remove() {
+    const ids = await selected();
+    const count = ids.length;
     const question = {
       title: t('history.deleteTitle', { count }),
       yes: t('common.delete'),
       destructive: true,
     };
     if (!(await confirm(question))) return;
-    await apply(() => deleteWithUndo(personal ? 'transactions' : 'ledgerEntries', ids));
+    await deleteWithUndo(scope === 'personal' ? 'transactions' : 'ledgerEntries', ids);
+    selection.end();
   }
-
-  const file = (categoryId: string | null) =>
-    apply(async () =>
-      offerUndo(
-        t('history.categoryChanged'),
-        recategorize,
-        await writeBook(recategorize, [{ ids, categoryId }]),
-      ),
-    );
-  const pick = () =>
-    types.size > 1 ? showToast(t('history.mixedTypes'), { failed: true }) : setPicking(true);
-  const fitting = history.categories?.all.filter(({ kind }) => types.has(kind)) ?? [];
+  async function offerCategories() {
+    const [type, ...others] = await readBook(typesAmong, await selected());
+    if (!type || others.length > 0) throw new Refusal('history.mixedTypes');
+    setFitting(type);
+  }
+  async function file(categoryId: string | null) {
+    const undo = await writeBook(recategorize, [{ ids: await selected(), categoryId }]);
+    offerUndo(t('history.categoryChanged'), recategorize, undo);
+    selection.end();
+  }
+  const selectAll = async () => selection.add(await readBook(listedIds, pages.filter));
+  const does = (action: () => Promise<void>) => () => void attempt(action);
+  const categories = history.categories?.all.filter(({ kind }) => kind === fitting) ?? [];
 
   return (
-    <Line gap="none" style={styles.bar}>
+    <Line gap="none" wrap style={styles.bar}>
       <IconButton icon="close" label={t('common.cancel')} onPress={selection.end} />
-      <Text variant="button" aria-live="polite" style={styles.count}>
-        {count > 0 ? t('history.selected', { number: count }) : t('history.selectHint')}
+      <Text variant={size > 0 ? 'button' : 'label'} aria-live="polite" style={styles.count}>
+        {size > 0 ? t('history.selected', { number: size }) : t('history.selectHint')}
       </Text>
-      {personal && (
+      <Line gap="none">
+        <IconButton icon="select" label={t('history.selectAll')} onPress={does(selectAll)} />
+        {scope === 'personal' && (
+          <IconButton
+            icon="category"
+            label={t('history.changeCategory')}
+            onPress={does(offerCategories)}
+            disabled={size === 0}
+          />
+        )}
         <IconButton
-          icon="category"
-          label={t('history.changeCategory')}
-          onPress={pick}
-          disabled={types.size === 0}
+          icon="delete"
+          tone="lossInk"
+          label={t('common.delete')}
+          onPress={does(remove)}
+          disabled={size === 0}
         />
-      )}
-      <IconButton
-        icon="delete"
-        tone="lossInk"
-        label={t('common.delete')}
-        onPress={() => void remove()}
-        disabled={count === 0}
-      />
-      {picking && (
+      </Line>
+      {fitting && (
         <PickerSheet<string | null>
           title={t('history.changeCategory')}
           options={[
-            ...fitting.map(({ id, name }) => ({ value: id, label: name })),
+            ...categories.map(({ id, name }) => ({ value: id, label: name })),
             { value: null, label: t('category.none') },
           ]}
           selected={[]}
-          onPick={file}
-          onClose={() => setPicking(false)}
+          onPick={(categoryId) => void attempt(() => file(categoryId))}
+          onClose={() => setFitting(null)}
         />
       )}
     </Line>
@@ -93,6 +98,12 @@ export function SelectionBar({ history, pages, selection }: Props) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  bar: { padding: space.xs, borderTopWidth: 1, borderColor: colors.rule, backgroundColor: colors.panel },
-  count: { flex: 1 },
+  bar: {
+    justifyContent: 'flex-end',
+    padding: space.xs,
+    borderTopWidth: 1,
+    borderColor: colors.rule,
+    backgroundColor: colors.panel,
+  },
+  count: { flexGrow: 1, flexBasis: textRoom(104) },
 }));

@@ -1,17 +1,26 @@
 import { Radios, type Choice } from '#/kit/controls/Radios';
+import type { Option } from '#/kit/overlays/PickerSheet';
+import { Icon, type IconName } from '#/kit/text/Icon';
 import { Text } from '#/kit/text/Text';
-import { space, themedStyles } from '#/theme';
+import { size, space, themedStyles } from '#/theme';
+
+/** An icon takes the place of the word. */
+export type Tab<Value> = Option<Value> & { icon?: IconName };
 
 /** A choice as underlined words: quieter and narrower than segments, on a screen that has two of them. */
-export function Tabs<Value>(choice: Choice<Value>) {
+export function Tabs<Value>(choice: Choice<Value, Tab<Value>>) {
   const styles = useStyles();
   return (
     <Radios {...choice} style={styles.tabs} styleOf={(selected) => [styles.tab, selected && styles.selected]}>
-      {({ label }, selected) => (
-        <Text variant="label" tone={selected ? 'ink' : 'inkSoft'} align="center">
-          {label}
-        </Text>
-      )}
+      {({ label, icon }, selected) =>
+        icon ? (
+          <Icon name={icon} tone={selected ? 'ink' : 'inkSoft'} size={size.tabIcon} />
+        ) : (
+          <Text variant="label" tone={selected ? 'ink' : 'inkSoft'} align="center">
+            {label}
+          </Text>
+        )
+      }
     </Radios>
   );
 }
@@ -21,7 +30,8 @@ const useStyles = themedStyles((colors) => ({
   tab: {
     flexGrow: 1,
     maxWidth: '100%',
-    paddingHorizontal: space.sm,
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
     borderBottomWidth: 3,
     borderColor: colors.well,
   },

@@ -12,12 +12,11 @@ import { Sheet } from '#/kit/overlays/Sheet';
 import { Text } from '#/kit/text/Text';
 import { stepFrom } from '#/lib/history/periods';
 import type { HistoryView } from '#/lib/history/view';
-import { makeMonth, monthOf, yearOf, yearPeriod } from '#/lib/time/days';
+import { monthOf, yearOf, yearPeriod } from '#/lib/time/days';
 import type { History } from '#/screens/history/useHistory';
-import { useSettings } from '#/stores/settings';
-import { radius, size, space, themedStyles } from '#/theme';
-
-const distinct = <Value,>(values: Value[]) => [...new Set(values)];
+import { useYear } from '#/screens/history/useYear';
+import { SIDE_FILLS } from '#/screens/history/words';
+import { radius, size, space, themedStyles, useColors } from '#/theme';
 
 /** A year's twelve months with their totals, and every year that has records one tap away. */
 export function YearSheet({
@@ -30,25 +29,22 @@ export function YearSheet({
   const { t, digits, money, month: monthText, monthNames } = useLocale();
   const styles = useStyles();
   const [year, setYear] = useState(yearOf(view.day));
-  const [wanted, setWanted] = useState(useSettings().defaultCurrency);
-  const months = useRead(totalsByMonth, { ...asked, filter: { ...asked.filter, period: undefined } }) ?? [];
+  const colors = useColors();
+  const found = useRead(totalsByMonth, { ...asked, filter: { ...asked.filter, period: undefined } }) ?? [];
 
-  const years = distinct(months.map(({ key }) => yearOf(key))).reverse();
-  const ofYear = months.filter(({ key }) => yearOf(key) === year);
-  const currencies = distinct(ofYear.map(({ currency }) => currency)).sort();
-  const currency = currencies.includes(wanted) ? wanted : (currencies[0] ?? wanted);
-  const drawn = ofYear.filter((totals) => totals.currency === currency);
-  const largest = Math.max(1, ...drawn.flatMap(({ plus, minus }) => [plus, minus]));
-  const fills = view.scope === 'personal' ? [styles.gain, styles.loss] : [styles.loss, styles.gain];
+  const years = [...new Set(found.map(({ key }) => yearOf(key)))].reverse();
+  const { months, largest, currency, currencyChips } = useYear(found, year);
+  const fills = [SIDE_FILLS[view.scope].plus, SIDE_FILLS[view.scope].minus].map((fill) => ({
+    backgroundColor: colors[fill],
+  }));
 
   function open(changes: Partial<HistoryView>) {
     onClose();
     change(changes);
   }
 
-  function cell(name: string, index: number) {
-    const month = makeMonth(year, index + 1);
-    const totals = drawn.find(({ key }) => key === month);
+  function cell({ month, totals }: (typeof months)[number], index: number) {
+    const name = monthNames.short[index];
     const amounts = totals ? [totals.plus, 0 - totals.minus] : [];
     const texts = amounts.map((amount) => money(amount, currency, { signed: true }));
     return (
@@ -92,16 +88,10 @@ export function YearSheet({
             ))}
           </Chips>
         )}
-        {currencies.length > 1 && (
-          <Chips scroll>
-            {currencies.map((code) => (
-              <Chip key={code} text={code} selected={code === currency} onPress={() => setWanted(code)} />
-            ))}
-          </Chips>
-        )}
+        {currencyChips}
       </View>
       <Line wrap gap="xs" style={styles.months}>
-        {monthNames.short.map(cell)}
+        {months.map(cell)}
       </Line>
       <Button
         look="secondary"
@@ -126,6 +116,4 @@ const useStyles = themedStyles((colors) => ({
   },
   current: { borderColor: colors.actionInk },
   bar: { height: size.bar / 2, borderRadius: radius.round },
-  gain: { backgroundColor: colors.gainFill },
-  loss: { backgroundColor: colors.lossFill },
 }));

@@ -1,34 +1,55 @@
 import { totalsByDay } from '#/db/history/figures';
 import { useLocale } from '#/i18n';
-import { Calendar } from '#/kit/controls/Calendar';
-import { Icon } from '#/kit/text/Icon';
+import { shortAmount } from '#/i18n/shortAmount';
+import { Calendar, type DayMark } from '#/kit/controls/Calendar';
+import { Text } from '#/kit/text/Text';
+import { heatOf, peaksOf } from '#/lib/history/heat';
+import { opened } from '#/lib/history/view';
 import { monthOf, type Day } from '#/lib/time/days';
 import { useFigures } from '#/screens/history/useFigures';
 import type { History } from '#/screens/history/useHistory';
-import { space } from '#/theme';
+import { SCOPE_WORDS, SIDE_FILLS } from '#/screens/history/words';
 
-/** The browsed month, with an arrow for each side that a day has. */
-export function ActivityCalendar({ history: { view, change, asked } }: { history: History }) {
-  const { t, dayInFull } = useLocale();
-  const days = useFigures(totalsByDay, asked);
-  const personal = view.scope === 'personal';
+const SIGNS = { plus: '+', minus: '−' } as const;
 
-  function markOf(day: Day) {
-    const totals = days?.filter(({ key }) => key === day) ?? [];
-    const count = totals.reduce((sum, figures) => sum + figures.count, 0);
+/** The browsed month, each day shaded by its amount in one currency, with the figure. */
+export function ActivityCalendar({ history, currency }: { history: History; currency: string }) {
+  const locale = useLocale();
+  const { t } = locale;
+  const { view, change, asked } = history;
+  const days = useFigures(totalsByDay, asked) ?? [];
+  const drawn = days.filter((totals) => totals.currency === currency);
+  const peaks = peaksOf(drawn);
+
+  function markOf(day: Day): DayMark | undefined {
+    const count = days.reduce((sum, totals) => sum + (totals.key === day ? totals.count : 0), 0);
     if (count === 0) return undefined;
-    const raised = totals.some(({ plus, opening }) => plus > 0 || opening > 0);
-    const lowered = totals.some(({ minus, reduced, opening }) => minus + reduced > 0 || opening < 0);
-    const mark = (
-      <>
-        {raised && <Icon name="income" tone={personal ? 'gainInk' : 'lossInk'} size={space.md} />}
-        {lowered && <Icon name="expense" tone={personal ? 'lossInk' : 'gainInk'} size={space.md} />}
-      </>
+    const label = `${locale.dayInFull(day)}, ${t('history.records', { count })}`;
+    const totals = drawn.find(({ key }) => key === day);
+    const sides = (['plus', 'minus'] as const).filter((side) => totals?.[side]);
+    // Its records are in another currency, or are neither money in nor out.
+    if (!totals || sides.length === 0) return { label, mark: <Text variant="tab">•</Text> };
+
+    const { side, share } = heatOf(totals, peaks);
+    const spoken = sides.map(
+      (one) => `${t(SCOPE_WORDS[view.scope][one])} ${locale.money(totals[one], currency)}`,
     );
-    return { mark, label: `${dayInFull(day)}, ${t('history.records', { count })}` };
+    return {
+      label: [label, ...spoken].join(', '),
+      shade: { fill: SIDE_FILLS[view.scope][side], share },
+      mark: sides.map((one) => (
+        <Text key={one} variant="tab" align="center">
+          {SIGNS[one] + shortAmount(locale, totals[one])}
+        </Text>
+      )),
+    };
   }
 
   return (
-    <Calendar month={monthOf(view.day)} markOf={markOf} onPick={(day) => change({ mode: 'day', day })} />
+    <Calendar
+      month={monthOf(view.day)}
+      markOf={markOf}
+      onPick={(day) => change(opened(view, { mode: 'day', day }))}
+    />
   );
 }

@@ -5,8 +5,9 @@ import { Line } from '#/kit/layout/Layout';
 import { Amount, Figure } from '#/kit/text/Amount';
 import { Text } from '#/kit/text/Text';
 import type { Scope } from '#/lib/history/filter';
-import { netOf } from '#/lib/history/totals';
+import { flowsOf, netOf } from '#/lib/history/totals';
 import { SCOPE_WORDS } from '#/screens/history/words';
+import { space } from '#/theme';
 
 /** Roughly, in dp: an amount's character, and the margins and gaps of three columns. */
 const CHARACTER_WIDTH = 8.5;
@@ -31,22 +32,27 @@ interface Props extends Summary {
   sideBySide: boolean;
 }
 
-/** In, out and net: side by side, or one beneath the other when the amounts are too long for that. */
-export function CurrencySummary({ scope, currency, totals, balance, sideBySide }: Props) {
-  const { t, money } = useLocale();
-  const words = SCOPE_WORDS[scope];
-  const personal = scope === 'personal';
+/** In, out and net, in the order that adds up: in three columns, or in one when the amounts are too long. */
+export function Flows({ scope, sideBySide, ...summary }: Props) {
+  const { t } = useLocale();
+  const { currency, totals } = summary;
+  const gain = scope === 'personal' ? 0 : 1;
   const figures = [
-    { label: t(words.plus), value: totals.plus, tone: personal ? 'gainInk' : 'ink' },
-    { label: t(words.minus), value: totals.minus, tone: personal ? 'ink' : 'gainInk' },
+    ...flowsOf(scope, summary).map(({ name, amount }, index) => ({
+      label: t(name),
+      value: amount,
+      tone: index === gain ? ('gainInk' as const) : undefined,
+    })),
     { label: t('history.net'), value: netOf(totals), signed: true },
-  ] as const;
-  const small = { currency, variant: 'label' } as const;
-
-  const flows = sideBySide ? (
-    <Line wrap spread style={styles.tight}>
+  ];
+  if (!sideBySide)
+    return figures.map((figure, index) => (
+      <Figure key={index} {...figure} currency={currency} variant="label" />
+    ));
+  return (
+    <Line wrap gap="none" style={styles.columns}>
       {figures.map(({ label, ...amount }, index) => (
-        <View key={index} accessible style={[styles.column, { alignItems: ALIGNED[index] }]}>
+        <View key={index} accessible style={[styles.column, { alignItems: ALIGNED[index % ALIGNED.length] }]}>
           <Text variant="caption" tone="inkSoft">
             {label}
           </Text>
@@ -54,16 +60,25 @@ export function CurrencySummary({ scope, currency, totals, balance, sideBySide }
         </View>
       ))}
     </Line>
-  ) : (
-    figures.map((figure, index) => <Figure key={index} {...figure} {...small} />)
   );
+}
 
+/** The flows, and the balances that they lead from and to. */
+export function CurrencySummary(props: Props) {
+  const { t, money } = useLocale();
+  const { scope, currency, totals, balance } = props;
+  const words = SCOPE_WORDS[scope];
   return (
     <View>
-      {totals.count > 0 && flows}
-      {totals.reduced > 0 && <Figure label={t('ledger.reduced')} value={totals.reduced} {...small} />}
+      {totals.count > 0 && <Flows {...props} />}
       {totals.opening !== 0 && (
-        <Figure label={t('history.carried')} value={totals.opening} signed {...small} />
+        <Figure
+          label={t('history.carried')}
+          value={totals.opening}
+          signed
+          currency={currency}
+          variant="label"
+        />
       )}
       {balance && (
         <Line wrap spread style={styles.tight}>
@@ -80,6 +95,7 @@ export function CurrencySummary({ scope, currency, totals, balance, sideBySide }
 
 const styles = StyleSheet.create({
   tight: { rowGap: 0 },
+  columns: { justifyContent: 'space-between', columnGap: space.xs },
   column: { minWidth: '30%', maxWidth: '100%' },
   balance: { maxWidth: '100%' },
 });

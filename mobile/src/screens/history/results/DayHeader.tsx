@@ -54,7 +54,7 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'flex-end',
     rowGap: 0,
     paddingHorizontal: space.lg,
-    paddingVertical: space.xs,
+    paddingVertical: 1,
     backgroundColor: colors.well,
   },
   day: { flexGrow: 1 },

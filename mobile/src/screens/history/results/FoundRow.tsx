@@ -5,7 +5,7 @@ import { EntryRow } from '#/components/shop/EntryRow';
 import type { RowOf } from '#/db/history/rows';
 import { Match } from '#/kit/text/Match';
 import type { Scope } from '#/lib/history/filter';
-import { excerpt, highlight } from '#/lib/history/highlight';
+import { excerpt, highlight } from '#/lib/history/search/highlight';
 import { space, themedStyles, tint } from '#/theme';
 
 interface Props {
@@ -14,6 +14,8 @@ interface Props {
   /** The folded words of the search, with spaces between them. */
   words?: string;
   amountMatched: boolean;
+  /** A line parts it from the row above. */
+  divided: boolean;
   /** Undefined unless rows are being selected. */
   selected?: boolean;
   onToggle: (id: string) => void;
@@ -25,6 +27,7 @@ export const FoundRow = memo(function FoundRow({
   categoryName,
   words,
   amountMatched,
+  divided,
   selected,
   onToggle,
 }: Props) {
@@ -43,7 +46,7 @@ export const FoundRow = memo(function FoundRow({
     selection: selected === undefined ? undefined : { selected, toggle },
   };
   return (
-    <View testID="record" style={[styles.row, selected && styles.selected]}>
+    <View testID="record" style={[styles.row, divided && styles.divided, selected && styles.selected]}>
       {'type' in row ? (
         <TransactionRow transaction={row} categoryName={categoryName} {...shared} />
       ) : (
@@ -54,6 +57,7 @@ export const FoundRow = memo(function FoundRow({
 });
 
 const useStyles = themedStyles((colors) => ({
-  row: { paddingHorizontal: space.lg, borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.rule },
+  row: { paddingHorizontal: space.lg },
+  divided: { borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.rule },
   selected: { backgroundColor: tint(colors.actionFill) },
 }));

@@ -4,17 +4,20 @@ import { breakDown } from '#/db/history/figures';
 import { useLocale } from '#/i18n';
 import { Touch } from '#/kit/controls/Touch';
 import { SectionTitle } from '#/kit/layout/Card';
-import { Line, Stack } from '#/kit/layout/Layout';
+import { Line } from '#/kit/layout/Layout';
 import { List } from '#/kit/layout/List';
 import { ProgressBar } from '#/kit/layout/Status';
 import { Amount } from '#/kit/text/Amount';
 import { Text } from '#/kit/text/Text';
 import type { Breakdown, Share } from '#/lib/history/breakdown';
+import { kindsOf } from '#/lib/history/kinds';
+import { opened } from '#/lib/history/view';
 import { withFirst } from '#/lib/money/byCurrency';
+import type { Fold } from '#/screens/history/controls/Folding';
 import { useGroups } from '#/screens/history/useChoices';
 import { useFigures } from '#/screens/history/useFigures';
 import type { History, HistoryPages } from '#/screens/history/useHistory';
-import { SCOPE_WORDS } from '#/screens/history/words';
+import { SCOPE_WORDS, SIDE_FILLS } from '#/screens/history/words';
 import { useSettings } from '#/stores/settings';
 import { space } from '#/theme';
 import { NoRecords } from './NoRecords';
@@ -23,6 +26,7 @@ interface Props {
   history: History;
   pages: HistoryPages;
   header: ReactNode;
+  onScroll: Fold['onScroll'];
 }
 
 interface Item {
@@ -32,7 +36,7 @@ interface Item {
 }
 
 /** The listing by category, or by customer. Each bar opens its rows. */
-export function GroupList({ history, pages, header }: Props) {
+export function GroupList({ history, pages, header, onScroll }: Props) {
   const { t, money, percent } = useLocale();
   const { view, change, categories } = history;
   const { defaultCurrency } = useSettings();
@@ -60,13 +64,18 @@ export function GroupList({ history, pages, header }: Props) {
     const trend =
       share.change !== null && t('history.change', { percent: percent(share.change, { signed: true }) });
     const severalCurrencies = found?.some((other) => other.currency !== currency);
-    const picks = { ...view.picks, side, groupIds: [share.groupId], ...(severalCurrencies && { currency }) };
+    const picks = {
+      ...view.picks,
+      kinds: kindsOf(scope, side),
+      groupIds: [share.groupId],
+      ...(severalCurrencies && { currency }),
+    };
     return (
       <Touch
         label={[name, money(share.amount, currency), percent(share.percent), trend]
           .filter(Boolean)
           .join(', ')}
-        onPress={() => change({ picks, mode: 'month' })}
+        onPress={() => change(opened(view, { picks, mode: 'month' }))}
         style={styles.share}
       >
         <Line spread wrap>
@@ -74,11 +83,7 @@ export function GroupList({ history, pages, header }: Props) {
           <Amount value={share.amount} currency={currency} />
         </Line>
         <View aria-hidden>
-          <ProgressBar
-            label={name}
-            share={share.amount / total}
-            tone={(side === 'plus') === (scope === 'personal') ? 'gainFill' : 'lossFill'}
-          />
+          <ProgressBar label={name} share={share.amount / total} tone={SIDE_FILLS[scope][side]} />
         </View>
         <Line spread wrap>
           <Text variant="label">{percent(share.percent)}</Text>
@@ -96,7 +101,8 @@ export function GroupList({ history, pages, header }: Props) {
       keyOf={({ breakdown, share }) => `${breakdown.currency} ${breakdown.side} ${share?.groupId}`}
       getItemType={({ share }) => (share ? 'share' : 'title')}
       renderRow={renderRow}
-      header={<Stack gap="xs">{header}</Stack>}
+      ListHeaderComponent={<View>{header}</View>}
+      onScroll={onScroll}
       empty={pages.rows?.length === 0 ? <NoRecords history={history} /> : undefined}
     />
   );

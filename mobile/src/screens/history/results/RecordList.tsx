@@ -5,6 +5,7 @@ import type { HistoryItem } from '#/db/history/browse';
 import { List } from '#/kit/layout/List';
 import { CLEAR_OF_ADD_BUTTON } from '#/kit/layout/Screen';
 import { searchesAmount } from '#/lib/history/filter';
+import type { Fold } from '#/screens/history/controls/Folding';
 import type { History, HistoryPages } from '#/screens/history/useHistory';
 import type { Selection } from '#/screens/history/useSelection';
 import { space } from '#/theme';
@@ -16,6 +17,7 @@ interface Props {
   history: History;
   pages: HistoryPages;
   header: ReactNode;
+  onScroll: Fold['onScroll'];
   selection: Selection;
 }
 
@@ -24,12 +26,12 @@ const DRAWN_AHEAD = 250;
 const kindOf = (item: HistoryItem) => ('totals' in item ? 'day' : 'type' in item ? 'transaction' : 'entry');
 
 /** The rows by day, each day's header staying in sight while its rows pass. */
-export function RecordList({ history, pages, header, selection }: Props) {
+export function RecordList({ history, pages, header, onScroll, selection }: Props) {
   const { categories } = history;
   const rows = categories && pages.rows;
   const { filter } = pages.filter;
   const words = useMemo(
-    () => filter.terms?.flatMap((term) => term.words.map(({ text }) => text)).join(' '),
+    () => filter.terms?.flatMap((term) => term.words?.map(({ text }) => text) ?? []).join(' '),
     [filter],
   );
   const headers = useMemo(() => rows?.flatMap((item, index) => ('totals' in item ? index : [])), [rows]);
@@ -41,7 +43,7 @@ export function RecordList({ history, pages, header, selection }: Props) {
   // Rows beyond the screen would be drawn again for each letter typed, so they wait for a scroll.
   const [scrolled, setScrolled] = useState<string>();
 
-  const renderRow = (item: HistoryItem) =>
+  const renderRow = (item: HistoryItem, index: number) =>
     'totals' in item ? (
       <DayHeader heading={item} listing={pages.filter} />
     ) : (
@@ -49,8 +51,9 @@ export function RecordList({ history, pages, header, selection }: Props) {
         row={item}
         categoryName={('type' in item && categories?.nameOf(item.categoryId)) || ''}
         words={words}
+        divided={!headers?.includes(index - 1)}
         amountMatched={searchesAmount(filter, item.amount)}
-        selected={selection.active ? selection.rows.includes(item) : undefined}
+        selected={selection.active ? selection.ids.has(item.id) : undefined}
         onToggle={selection.toggle}
       />
     );
@@ -63,11 +66,14 @@ export function RecordList({ history, pages, header, selection }: Props) {
       getItemType={kindOf}
       renderRow={renderRow}
       stickyHeaderIndices={headers}
-      header={<View style={styles.header}>{header}</View>}
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
       empty={<NoRecords history={history} />}
       onEndReached={pages.loadMore}
       onEndReachedThreshold={2}
-      onScroll={() => setScrolled(listing)}
+      onScroll={(event) => {
+        onScroll(event);
+        setScrolled(listing);
+      }}
       drawDistance={scrolled === listing ? DRAWN_AHEAD : 0}
       keyboardDismissMode="on-drag"
       ItemSeparatorComponent={null}
@@ -79,5 +85,5 @@ export function RecordList({ history, pages, header, selection }: Props) {
 // A sticky header is drawn outside the list's padding, so each item brings its own.
 const styles = StyleSheet.create({
   content: { paddingBottom: CLEAR_OF_ADD_BUTTON },
-  header: { paddingHorizontal: space.lg, gap: space.xs },
+  header: { paddingHorizontal: space.lg },
 });

@@ -77,7 +77,7 @@ describe('our own export', () => {
       currency: 'EUR',
     });
     await book.write(add, { type: 'income' });
-    expect(textOf(await exportedCsv(book, 'personal', undefined, { side: 'minus' }))).toBe(
+    expect(textOf(await exportedCsv(book, 'personal', undefined, { kinds: ['expense'] }))).toBe(
       "\ufeffDate,Type,Amount,Currency,Category,Project,Note\r\n2026-03-25,Expense,-1234.50,EUR,,,'=SUM(A1)\r\n",
     );
   });

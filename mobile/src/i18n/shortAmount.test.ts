@@ -1,0 +1,16 @@
+import { expect, test } from 'vitest';
+import { formatsOf } from '#testing/locales';
+import { shortAmount } from './shortAmount';
+
+test.each([
+  ['en', 45, '0.45'],
+  ['en', 4_56, '4.6'],
+  ['en', 1275_50, '1276'],
+  ['en', 12_750_00, '13K'],
+  ['en', 2_540_000_00, '2.5M'],
+  ['bn', 250_000_00, '২.৫ লা'],
+  ['de', 25_000_00, '25000'],
+  ['id', 250_000_00, '250 rb'],
+])('in a day of the calendar in %s, %i hundredths are %s', async (language, amount, text) => {
+  expect(shortAmount(await formatsOf(language), amount)).toBe(text);
+});

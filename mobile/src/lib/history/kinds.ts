@@ -1,0 +1,49 @@
+import type { LedgerEntry, Transaction } from '@ledger/shared';
+import type { MessageKey } from '#/i18n/messages';
+import type { Scope, Side } from './filter';
+
+interface Declared {
+  scope: Scope;
+  name: MessageKey;
+  /** The fields of such a record. Every record is of exactly one kind. */
+  when: Partial<Transaction> | Partial<LedgerEntry>;
+  /** The total that it counts in. Each kind that is `reduced` has a line of its own in a summary. */
+  figure: Side | 'reduced' | 'opening';
+  /** Its rows do not print the name, so a search for a part of it does not find them. */
+  unnamed?: true;
+}
+
+const entry = (name: MessageKey, figure: Declared['figure'], when: Partial<LedgerEntry>): Declared => ({
+  scope: 'business',
+  name,
+  figure,
+  when,
+});
+const transaction = (name: MessageKey, figure: Declared['figure'], when: Partial<Transaction>): Declared => ({
+  scope: 'personal',
+  name,
+  figure,
+  when,
+});
+
+/** The kinds of row. One line here puts a kind into the Type chip, the search and the summary. */
+export const KINDS = {
+  income: { ...transaction('common.income', 'plus', { type: 'income', opening: false }), unnamed: true },
+  expense: { ...transaction('common.expense', 'minus', { type: 'expense', opening: false }), unnamed: true },
+  opening: transaction('transaction.opening', 'opening', { opening: true }),
+
+  sale: entry('ledger.creditSale', 'plus', { kind: 'credit', mark: null }),
+  payment: entry('ledger.payment', 'minus', { kind: 'payment', mark: null }),
+  discount: entry('ledger.discount', 'reduced', { kind: 'payment', mark: 'discount' }),
+  return: entry('ledger.return', 'reduced', { kind: 'payment', mark: 'return' }),
+  writeOff: entry('ledger.writeOff', 'reduced', { kind: 'payment', mark: 'writeOff' }),
+  openingDue: entry('ledger.openingDue', 'opening', { kind: 'credit', mark: 'opening' }),
+  openingAdvance: entry('ledger.openingAdvance', 'opening', { kind: 'payment', mark: 'opening' }),
+} satisfies Record<string, Declared>;
+export type Kind = keyof typeof KINDS;
+
+/** A book's kinds, or those of them that count in one figure. */
+export const kindsOf = (scope: Scope, figure?: Declared['figure']): Kind[] =>
+  (Object.keys(KINDS) as Kind[]).filter(
+    (kind) => KINDS[kind].scope === scope && KINDS[kind].figure === (figure ?? KINDS[kind].figure),
+  );

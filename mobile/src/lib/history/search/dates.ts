@@ -1,0 +1,128 @@
+import type { Dates, Reading } from '#/lib/history/filter';
+import { samePeriod } from '#/lib/history/periods';
+import {
+  dayPeriod,
+  daysBetween,
+  shiftDay,
+  weekdayOf,
+  yearOf,
+  yearPeriod,
+  type Period,
+} from '#/lib/time/days';
+import { wholeUnit } from './amounts';
+import { datesOf, fullYear, isLikelyYear, readFigures } from './dateFigures';
+import { dateParts, type DateParts, type DateWords } from './dateWords';
+
+/** `doubtful` when any other reading of the same words is likelier. */
+export type DateReading = Reading & { dates: Dates; doubtful?: boolean };
+
+/** Beside a month's name, these make a number an amount: "march 12.50", "march >20", "march 10-20". */
+const AMOUNT_MARKS = /[^\p{L}\p{M}\d\s.,،'’/॰-]|\d[.,]\d{1,3}(?!\d)|\d-\d|(?:^| )-|-(?: |$)/u;
+const FIGURES = /\d+(?:[-/.]\d+)+(?:\.(?!\d))?|\d+/;
+
+function inMonth({ month = 0, numbers, period }: DateParts, leading: number, words: DateWords): Dates | null {
+  const [first, second, ...others] = numbers.map(Number);
+  if (others.length > 0 || numbers.some((number) => number.length === 3 || number.length > 4)) return null;
+  if (period) {
+    const year = yearOf(period.from);
+    return second === undefined && samePeriod(period, yearPeriod(year)) ? datesOf(year, month, first) : null;
+  }
+  if (first === undefined) return { month };
+  if (second === undefined)
+    return isLikelyYear(first, words.today) ? datesOf(first, month) : datesOf(undefined, month, first);
+  if (first > 99) return datesOf(first, month, second);
+  const shortYear = leading < 2 && isLikelyYear(fullYear(second), words.today);
+  return second > 99 || shortYear ? datesOf(fullYear(second), month, first) : null;
+}
+
+/** A date that has no year fits a weekday that it fell on this year or last. */
+function fitsWeekday(dates: Dates, weekday: number | undefined, words: DateWords): boolean {
+  if (weekday === undefined) return true;
+  if ('from' in dates) return dates.from === dates.to && weekdayOf(dates.from) === weekday;
+  return [0, 1].some((back) => {
+    const day = 'month' in dates && datesOf(yearOf(words.today) - back, dates.month, dates.date);
+    return day && fitsWeekday(day, weekday, words);
+  });
+}
+
+function withMonthName(parts: DateParts, words: DateWords): DateReading[] {
+  const { numbers, leading, weekday, short } = parts;
+  const reading = (rest: string[], amount?: number): DateReading[] => {
+    const dates = inMonth({ ...parts, numbers: rest }, leading, words);
+    if (!dates || !fitsWeekday(dates, weekday, words)) return [];
+    return [amount ? { dates, amount: wholeUnit(amount * 100) } : { dates }];
+  };
+  const [likeliest] = reading(numbers);
+  if (!likeliest) return [];
+  const last = Number(numbers.at(-1));
+  // "20 march" could also be an amount of 20, in March.
+  if (last) return [likeliest, ...reading(numbers.slice(0, -1), last)];
+  return [{ ...likeliest, doubtful: short }];
+}
+
+function withoutNumbers({ period, weekday, short }: DateParts): DateReading[] {
+  if (weekday === undefined) return period ? [{ dates: period }] : [];
+  if (!period) return [{ dates: { weekday }, doubtful: short }];
+  // "Monday last week".
+  const day = shiftDay(period.from, (weekday - weekdayOf(period.from) + 7) % 7);
+  return daysBetween(period.from, period.to) === 6 ? [{ dates: dayPeriod(day) }] : [];
+}
+
+function inFigures(text: string, words: DateWords): DateReading[] {
+  const figures = text.match(new RegExp(FIGURES, 'g'))?.sort((a, b) => b.length - a.length)[0];
+  const dates = figures && readFigures(figures, words);
+  if (!dates) return [];
+  const around = text.replace(figures, ' ');
+  const rest = AMOUNT_MARKS.test(around) ? null : dateParts(around, words);
+  if (!rest || rest.numbers.length > 0 || rest.month || rest.period) return [];
+  // 12.03 is more often an amount.
+  return fitsWeekday(dates, rest.weekday, words) ? [{ dates, doubtful: /^\d+\.\d\d$/.test(text) }] : [];
+}
+
+function readOne(text: string, words: DateWords): DateReading[] {
+  const parts = AMOUNT_MARKS.test(text) ? null : dateParts(text, words);
+  const named = parts?.month ? withMonthName(parts, words) : [];
+  if (named.length > 0) return named;
+  return parts && !parts.month && parts.numbers.length === 0 ? withoutNumbers(parts) : inFigures(text, words);
+}
+
+function inYear(dates: Dates | undefined, year: number): Period | undefined {
+  const placed = dates && 'month' in dates ? datesOf(year, dates.month, dates.date) : dates;
+  return placed && 'from' in placed ? placed : undefined;
+}
+
+/** An end that has no year takes it from the other. With none, the range is the latest that has begun. */
+function between(first: Dates | undefined, last: Dates | undefined, words: DateWords): Period | undefined {
+  const known = [last, first].find((dates) => dates && 'from' in dates) as Period | undefined;
+  const year = yearOf(known?.from ?? words.today);
+  for (const fromYear of [year, year - 1]) {
+    const from = inYear(first, fromYear)?.from;
+    if (!from || (!known && from > words.today)) continue;
+    const ends = [fromYear, fromYear + 1].map((toYear) => inYear(last, toYear)?.to);
+    const to = ends.find((end) => end && end >= from);
+    if (to) return { from, to };
+  }
+  return undefined;
+}
+
+function readRange(text: string, words: DateWords): DateReading[] {
+  const [start = '', end = '', ...others] = text.split(words.until);
+  if (!end || others.length > 0) return [];
+  const last = readOne(end, words)[0];
+  const month = dateParts(end, words)?.month;
+  // "from 5 to 10 March".
+  const bare = dateParts(start, words);
+  const date = month && !bare?.month && bare?.numbers.length === 1 && Number(bare.numbers[0]);
+  const first = (date && datesOf(undefined, month, date)) || readOne(start, words)[0]?.dates;
+  const dates = between(first, last?.dates, words);
+  return dates ? [{ dates, doubtful: last?.doubtful && !/\p{L}/u.test(end) }] : [];
+}
+
+/** What the whole of some folded text may mean as dates, the likeliest first. */
+export function readDates(text: string, words: DateWords): DateReading[] {
+  const timeless = text.replace(words.timeOfDay, '');
+  // A time belongs to a date only when it stands beside one that has its year.
+  if (timeless !== text && !/\d{4}/.test(timeless)) return [];
+  const one = readOne(timeless, words);
+  return one.length > 0 ? one : readRange(text, words);
+}
