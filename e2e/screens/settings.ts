@@ -1,6 +1,21 @@
+import { deleteRecords } from '#/db/deletions/delete';
+import { listCategories } from '#/db/money/categories';
 import { addRecord } from '#/db/records';
-import { customerDraft, entryDraft } from '#testing/drafts';
+import { customerDraft, entryDraft, transactionDraft } from '#testing/drafts';
 import type { Screen } from '.';
+import type { App } from '../driver';
+
+async function openDeleted(app: App): Promise<void> {
+  await app.start({}, async (db) => {
+    const id = await addRecord(db, 'customers', customerDraft({ name: 'Debtor' }));
+    await deleteRecords(db, 'ledgerEntries', [await addRecord(db, 'ledgerEntries', entryDraft(id))]);
+    await deleteRecords(db, 'categories', [(await listCategories(db))[0]!.id]);
+    const spent = await addRecord(db, 'transactions', transactionDraft({ note: 'Tea' }));
+    await deleteRecords(db, 'transactions', [spent]);
+  });
+  await app.go('more', 'deleted.title');
+  await app.row('Debtor').waitFor();
+}
 
 export const screens: Screen[] = [
   { name: 'onboarding', book: 'none', open: (app) => app.button('onboarding.continue').waitFor() },
@@ -25,6 +40,16 @@ export const screens: Screen[] = [
     async open(app) {
       await app.go('more');
       await app.heading('tab.more').waitFor();
+    },
+  },
+  { name: 'recently-deleted', book: 'empty', open: openDeleted },
+  {
+    name: 'recently-deleted-record',
+    book: 'empty',
+    async open(app) {
+      await openDeleted(app);
+      await app.row('Debtor').click();
+      await app.button('deleted.forGood').waitFor();
     },
   },
   {

@@ -15,6 +15,7 @@ const GROUPS = [
   [
     { route: 'Import', icon: 'import', label: 'import.title' },
     { route: 'Export', icon: 'export', label: 'export.title' },
+    { route: 'RecentlyDeleted', icon: 'delete', label: 'deleted.title' },
   ],
   [
     { route: 'Settings', icon: 'settings', label: 'settings.title' },
