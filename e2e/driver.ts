@@ -20,11 +20,31 @@ const TABS = {
 
 const TAPPED_ROLES = ['radio', 'checkbox', 'switch', 'link'] as const;
 
+/**
+ * Runs in the page. A test clicks faster than a person can, and the app would take two clicks in one place for a
+ * double tap. So each click is stamped a second after the last, and only that of a real double click sooner.
+ */
+function stampClicksAsAPerson(): void {
+  let time = 0;
+  // On the document, so that the benchmark, which listens on the window, sees the true time.
+  document.addEventListener(
+    'click',
+    (click) => {
+      if (click.detail === 0) return;
+      time += click.detail > 1 ? 200 : 1000;
+      Object.defineProperty(click, 'timeStamp', { value: time, configurable: true });
+    },
+    true,
+  );
+}
+
 /** Uses the app as a person does: it finds controls by their role and by their label in the book's language. */
 export class App {
   /** Prints as the app does. A test that changes a setting through the screen calls `expectSettings`. */
   locale: Locale = localeFor(TEST_SETTINGS);
   settings: Settings = TEST_SETTINGS;
+
+  private paced?: Promise<unknown>;
 
   constructor(readonly page: Page) {}
 
@@ -60,14 +80,19 @@ export class App {
     return this.start(settings, (db) => addSampleRecords(db, this.settings.defaultCurrency));
   }
 
-  async startFromFile(file: string): Promise<void> {
+  private async putBook(file: string | null): Promise<void> {
+    await (this.paced ??= this.page.addInitScript(stampClicksAsAPerson));
     await installBookFile(this.page, file);
+  }
+
+  async startFromFile(file: string): Promise<void> {
+    await this.putBook(file);
     await this.reload();
   }
 
   /** Opens a fresh install, at its first screen. */
   async install(): Promise<void> {
-    await installBookFile(this.page, null);
+    await this.putBook(null);
     await this.page.goto('/');
   }
 

@@ -19,7 +19,7 @@ export const screens: Screen[] = [
     name: 'transaction-refused',
     async open(app) {
       await app.go('home', 'transaction.addOpening', 'common.save');
-      await app.page.getByRole('alert').waitFor();
+      await app.message('amount.needed').waitFor();
     },
   },
   {

@@ -30,6 +30,7 @@ export function Button({ label, onPress, look = 'primary', icon, grow, busy, dis
   const { ground, ink }: { ground?: ColorName; ink: ColorName } = LOOKS[look];
   return (
     <Touch
+      once
       label={label}
       onPress={onPress}
       disabled={disabled || busy}
@@ -53,6 +54,7 @@ interface IconButtonProps {
   label: string;
   onPress: () => void;
   tone?: ColorName;
+  once?: boolean;
   disabled?: boolean;
 }
 
@@ -67,7 +69,7 @@ export function IconButton({ icon, tone, ...touch }: IconButtonProps) {
 /** The "+" that floats over a screen's content. */
 export function AddButton(touch: { label: string; onPress: () => void }) {
   return (
-    <Touch {...touch} style={[styles.add, { backgroundColor: useColors().actionFill }]}>
+    <Touch once {...touch} style={[styles.add, { backgroundColor: useColors().actionFill }]}>
       <Icon name="add" tone="onAction" size={size.addButton / 2} />
     </Touch>
   );

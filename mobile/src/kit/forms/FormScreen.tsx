@@ -56,7 +56,7 @@ export function FormScreen({ title, form, onSave, saveLabel, footer, children }:
   return (
     <Page>
       <Line spread wrap style={styles.bar}>
-        {largeText ? <IconButton icon="close" {...cancel} /> : <Button look="quiet" {...cancel} />}
+        {largeText ? <IconButton once icon="close" {...cancel} /> : <Button look="quiet" {...cancel} />}
         <Text variant="heading" role="heading" align="center" numberOfLines={3} style={styles.title}>
           {title}
         </Text>

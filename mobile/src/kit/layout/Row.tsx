@@ -46,6 +46,7 @@ export function Row({ title, caption, label, leading, trailing, end, card, onPre
   if (!onPress) return <View style={style}>{content}</View>;
   return (
     <Touch
+      once
       {...touch}
       label={label ?? [title, caption].filter(Boolean).join(', ')}
       onPress={onPress}

@@ -44,7 +44,9 @@ export function Screen({ title, root, actions, add, list, footer, children }: Pr
   return (
     <Page>
       <Line gap="none" wrap style={[styles.bar, root && styles.rootBar]}>
-        {!root && <IconButton icon="back" label={t('common.back')} onPress={() => navigation.goBack()} />}
+        {!root && (
+          <IconButton once icon="back" label={t('common.back')} onPress={() => navigation.goBack()} />
+        )}
         <Text
           variant={root ? 'title' : 'heading'}
           role="heading"

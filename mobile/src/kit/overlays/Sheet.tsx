@@ -3,6 +3,7 @@ import { Modal, Pressable, ScrollView, StyleSheet, View, type StyleProp, type Vi
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocale } from '#/i18n';
 import { IconButton } from '#/kit/controls/Button';
+import { isStrayTap } from '#/kit/controls/secondTap';
 import { Direction, Line } from '#/kit/layout/Layout';
 import { Text } from '#/kit/text/Text';
 import { useModalTurn } from '#/platform/modalTurn';
@@ -37,7 +38,7 @@ export function Overlay({ title, onClose, children, style }: Props & { style: St
             aria-hidden
             accessible={false}
             tabIndex={-1}
-            onPress={onClose}
+            onPress={(event) => isStrayTap(event, null) || onClose()}
             style={StyleSheet.absoluteFill}
           />
           {children}
