@@ -48,6 +48,7 @@ export function dateConventions(locale, script) {
     months: {
       long: Object.values(months['stand-alone'].wide),
       short: Object.values(months['stand-alone'].abbreviated),
+      narrow: Object.values(months['stand-alone'].narrow),
       inDates: Object.values(months.format.wide),
       shortInDates: Object.values(months.format.abbreviated),
     },

@@ -23,7 +23,7 @@ export interface NumberSystems {
 
 /** Names, and patterns in CLDR's date field letters. */
 export interface DateConventions {
-  months: { long: string[]; short: string[]; inDates: string[]; shortInDates: string[] };
+  months: { long: string[]; short: string[]; narrow: string[]; inDates: string[]; shortInDates: string[] };
   weekdays: { long: string[]; short: string[]; narrow: string[] };
   halvesOfDay: string[];
   day: string;

@@ -53,7 +53,13 @@ export interface Locale {
   /** The order in which the date format setting writes a date's parts. */
   dateOrder: 'dmy' | 'mdy' | 'ymd';
   /** January first. The forms `inDates` follow a day's number: Russian "марта". */
-  monthNames: { long: string[]; short: string[]; inDates: string[]; shortInDates: string[] };
+  monthNames: {
+    long: string[];
+    short: string[];
+    narrow: string[];
+    inDates: string[];
+    shortInDates: string[];
+  };
   /** Sunday first. */
   weekdayNames: { long: string[]; short: string[]; narrow: string[] };
   /** 0 is Sunday. */

@@ -31,7 +31,12 @@ function isKind(kind: Kind): SQL | undefined {
 }
 
 const matchesWord = (source: Source<unknown>, word: SearchWord) =>
-  or(sql`instr(fold, ${word.text})`, source.named(word), ...(word.kinds ?? []).map(isKind));
+  or(
+    sql`instr(fold, ${word.text})`,
+    source.named(word),
+    ...(word.kinds ?? []).map(isKind),
+    word.promised ? sql`promisedDate IS NOT NULL` : undefined,
+  );
 
 const matches = (source: Source<unknown>, { amount, dates, phone, words = [] }: Reading) =>
   and(

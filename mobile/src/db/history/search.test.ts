@@ -233,7 +233,11 @@ async function shopWithEveryKind() {
   const id = await add('customers', customerDraft({ phone: '01712-345678' }));
   await add(
     'ledgerEntries',
-    entryDraft(await add('customers', customerDraft()), { description: 'a', amount: 900_00 }),
+    entryDraft(await add('customers', customerDraft()), {
+      description: 'a',
+      promisedDate: '2030-01-01',
+      amount: 900_00,
+    }),
   );
   for (const [description, mark, amount] of [
     ['b', null, 100_00],
@@ -247,6 +251,7 @@ async function shopWithEveryKind() {
 test.each([
   ['payment', 'b'],
   ['credit sale', 'a'],
+  ['promised', 'a'],
   ['write-off', 'd'],
   ['01712345678', 'bcd'],
   ['+880 1712 345678', 'bcd'],

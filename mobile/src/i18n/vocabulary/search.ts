@@ -74,6 +74,7 @@ export function searchVocabulary(locale: Locale, today: Day, book: Book): Vocabu
     kinds: kindsOf(scope).flatMap((id) =>
       KINDS[id].unnamed ? [] : { id, name: fold(locale.t(KINDS[id].name)) },
     ),
+    promised: scope === 'business' ? fold(locale.t('ledger.promisedFor', { day: '' })) : undefined,
     readPhone: (text) => (scope === 'business' ? readPhoneSearch(text, country) : null),
   };
 }

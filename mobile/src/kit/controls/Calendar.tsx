@@ -46,6 +46,7 @@ export function Calendar({ month, selected, onPick, markOf }: Props) {
         testID="calendar-day"
         style={[styles.cell, day === today && styles.today, day === selected && styles.selected]}
       >
+        {markOf && <View style={[styles.shade, styles.blank]} />}
         {shade && (
           <View
             style={[
@@ -55,7 +56,7 @@ export function Calendar({ month, selected, onPick, markOf }: Props) {
           />
         )}
         <Text
-          variant={day === selected ? 'button' : 'body'}
+          variant={markOf ? 'caption' : day === selected ? 'button' : 'body'}
           tone={day === selected ? 'onAction' : 'ink'}
           align="center"
         >
@@ -85,7 +86,7 @@ export function Calendar({ month, selected, onPick, markOf }: Props) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  calendar: { marginHorizontal: -space.lg },
+  calendar: { marginHorizontal: -space.md },
   week: { flexDirection: 'row' },
   weekday: { flex: 1 },
   cell: {
@@ -99,5 +100,6 @@ const useStyles = themedStyles((colors) => ({
   today: { borderColor: colors.actionInk },
   selected: { backgroundColor: colors.actionFill },
   shade: { position: 'absolute', inset: 0, borderRadius: radius.field },
-  mark: { flexGrow: 1, maxWidth: '100%', minHeight: space.xxl, alignItems: 'center' },
+  blank: { backgroundColor: colors.well },
+  mark: { flexGrow: 1, maxWidth: '100%', alignItems: 'center', justifyContent: 'center' },
 }));

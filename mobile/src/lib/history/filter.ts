@@ -27,6 +27,8 @@ export interface SearchWord {
   /** The categories and the kinds whose shown name holds the text. */
   categoryIds?: string[];
   kinds?: Kind[];
+  /** It is part of "Promised for", which a sale with a promised date shows. */
+  promised?: boolean;
 }
 
 /** One meaning of some typed words. A row must match every part that is given. */

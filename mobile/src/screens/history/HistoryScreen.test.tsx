@@ -98,7 +98,7 @@ test('all that a search lists can be selected, beyond the loaded page and beside
   await tap('Delete');
   await see('Delete 71 records?');
   await tap('Delete');
-  await see('71 records deleted');
+  await see(/^Deleted: .*71/);
   expect(notes('NOT deleted')).toEqual(['Rent']);
 });
 

@@ -11,6 +11,7 @@ import type { DateWords } from './dateWords';
 export interface Vocabulary extends DateWords, AmountWords {
   categories: { id: string; name: string }[];
   kinds: { id: Kind; name: string }[];
+  promised?: string;
   readPhone: (text: string) => PhoneSearch | null;
 }
 
@@ -43,10 +44,11 @@ function readPrice(typed: string, vocabulary: Vocabulary): AmountRange | undefin
 const named = <Id>(things: { id: Id; name: string }[], text: string): Id[] =>
   things.filter(({ name }) => name.includes(text)).map(({ id }) => id);
 
-const readWord = (text: string, { categories, kinds }: Vocabulary): SearchWord => ({
+const readWord = (text: string, { categories, kinds, promised }: Vocabulary): SearchWord => ({
   text,
   categoryIds: named(categories, text),
   kinds: named(kinds, text),
+  promised: promised?.includes(text),
 });
 
 function readingsOf(typedWords: string[], words: string[], vocabulary: Vocabulary): Reading[] {

@@ -33,10 +33,11 @@ export const PeriodBar = memo(function PeriodBar({ history }: { history: History
     : [{ value: view.mode === 'groups' ? 'month' : view.mode, label: t('history.list') }, groups];
 
   return (
-    <Line gap="none" wrap style={browsing && styles.bar}>
+    <Line gap="none" wrap style={styles.bar}>
       {browsing && <Navigator history={history} />}
       <Stack style={styles.modes}>
         <Tabs
+          tight
           label={t('history.mode')}
           options={modes}
           value={view.mode}
@@ -103,7 +104,7 @@ function Navigator({ history }: { history: History }) {
 
 const styles = StyleSheet.create({
   // Seven targets fit a line of 360 only over the gutters.
-  bar: { marginHorizontal: -space.lg },
+  bar: { marginHorizontal: -space.md },
   navigator: { flexGrow: 2, minWidth: 3 * size.target, maxWidth: '100%' },
   title: { flexGrow: 1, flexShrink: 1, alignItems: 'center' },
   modes: { flexGrow: 1, maxWidth: '100%' },

@@ -8,10 +8,14 @@ import { size, space, themedStyles } from '#/theme';
 export type Tab<Value> = Option<Value> & { icon?: IconName };
 
 /** A choice as underlined words: quieter and narrower than segments, on a screen that has two of them. */
-export function Tabs<Value>(choice: Choice<Value, Tab<Value>>) {
+export function Tabs<Value>({ tight, ...choice }: Choice<Value, Tab<Value>> & { tight?: boolean }) {
   const styles = useStyles();
   return (
-    <Radios {...choice} style={styles.tabs} styleOf={(selected) => [styles.tab, selected && styles.selected]}>
+    <Radios
+      {...choice}
+      style={styles.tabs}
+      styleOf={(selected) => [styles.tab, tight && styles.tight, selected && styles.selected]}
+    >
       {({ label, icon }, selected) =>
         icon ? (
           <Icon name={icon} tone={selected ? 'ink' : 'inkSoft'} size={size.tabIcon} />
@@ -31,9 +35,10 @@ const useStyles = themedStyles((colors) => ({
     flexGrow: 1,
     maxWidth: '100%',
     alignItems: 'center',
-    paddingHorizontal: space.xs,
+    paddingHorizontal: space.sm,
     borderBottomWidth: 3,
-    borderColor: colors.well,
+    borderColor: 'transparent',
   },
+  tight: { paddingHorizontal: space.xs },
   selected: { borderColor: colors.actionFill },
 }));

@@ -10,19 +10,20 @@ import { SCOPE_WORDS } from '#/screens/history/words';
 import { space } from '#/theme';
 
 /** Roughly, in dp: an amount's character, and the margins and gaps of three columns. */
-const CHARACTER_WIDTH = 8.5;
+const CHARACTER_WIDTH = { button: 8.5, label: 7 };
+type Variant = keyof typeof CHARACTER_WIDTH;
 const MARGINS = 72;
 const ALIGNED = ['flex-start', 'center', 'flex-end'] as const;
 const DIRECTION_MARKS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 
 /** Whether the figures of every currency fit in three columns, so that a card has one layout throughout. */
-export function useFitsSideBySide(summaries: Summary[]): boolean {
+export function useFitsSideBySide(summaries: Summary[], variant: Variant): boolean {
   const { money } = useLocale();
   const { width, fontScale } = useWindowDimensions();
   return summaries.every(({ currency, totals }) =>
     [totals.plus, totals.minus, netOf(totals)].every((value) => {
       const { length } = money(value, currency).replace(DIRECTION_MARKS, '');
-      return length * ALIGNED.length * CHARACTER_WIDTH * fontScale <= width - MARGINS;
+      return length * ALIGNED.length * CHARACTER_WIDTH[variant] * fontScale <= width - MARGINS;
     }),
   );
 }
@@ -30,10 +31,11 @@ export function useFitsSideBySide(summaries: Summary[]): boolean {
 interface Props extends Summary {
   scope: Scope;
   sideBySide: boolean;
+  variant?: Variant;
 }
 
 /** In, out and net, in the order that adds up: in three columns, or in one when the amounts are too long. */
-export function Flows({ scope, sideBySide, ...summary }: Props) {
+export function Flows({ scope, sideBySide, variant, ...summary }: Props) {
   const { t } = useLocale();
   const { currency, totals } = summary;
   const gain = scope === 'personal' ? 0 : 1;
@@ -56,7 +58,7 @@ export function Flows({ scope, sideBySide, ...summary }: Props) {
           <Text variant="caption" tone="inkSoft">
             {label}
           </Text>
-          <Amount currency={currency} {...amount} />
+          <Amount currency={currency} variant={variant} {...amount} />
         </View>
       ))}
     </Line>

@@ -55,14 +55,13 @@ export function Overview({ history }: { history: History }) {
         })}
       </View>
       <Text variant="tab" align="center">
-        {locale.digits(index + 1)}
+        {locale.monthNames.narrow[index]}
       </Text>
     </Pressable>
   ));
 
   return (
     <Stack gap="sm" style={styles.overview}>
-      {currencyChips}
       <View
         accessible
         role="img"
@@ -72,12 +71,13 @@ export function Overview({ history }: { history: History }) {
         {bars}
       </View>
       <ActivityCalendar history={history} currency={currency} />
+      {currencyChips}
     </Stack>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  overview: { paddingVertical: space.sm },
+  overview: { paddingTop: space.sm },
   year: { flexDirection: 'row' },
   month: {
     flex: 1,

@@ -1,5 +1,5 @@
 import { memo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { Listing } from '#/db/history/browse';
 import { summarize } from '#/db/history/figures';
 import { useLocale } from '#/i18n';
@@ -15,7 +15,7 @@ import { ALL_TIME } from '#/lib/time/days';
 import { useFigures } from '#/screens/history/useFigures';
 import { periodText } from '#/screens/history/words';
 import { useSettings } from '#/stores/settings';
-import { size, space } from '#/theme';
+import { size, space, themedStyles } from '#/theme';
 import { CurrencySummary, Flows, useFitsSideBySide } from './CurrencySummary';
 
 /** More than these would push the rows off the screen. */
@@ -34,18 +34,20 @@ export const SummaryCard = memo(function SummaryCard({ listing, counted, brief }
   const { t, money } = locale;
   const { defaultCurrency } = useSettings();
   const { card } = useCardStyles();
+  const styles = useStyles();
   const summaries = useFigures(summarize, listing);
   const [showsAll, setShowsAll] = useState(false);
   const [height, setHeight] = useState<number>(size.target);
   const all = withFirst(defaultCurrency, summaries ?? []);
   const shown = all.slice(0, showsAll ? undefined : CURRENCIES_SHOWN);
-  const sideBySide = useFitsSideBySide(shown);
+  const sideBySide = useFitsSideBySide(shown, 'button');
+  const [first, ...others] = all.filter(({ totals }) => totals.count > 0);
+  const fitsLine = useFitsSideBySide(first ? [first] : [], 'label');
   const { scope, filter } = listing;
 
   // The card keeps its size while new figures are read, so that the rows beneath it do not jump.
   if (!summaries) return <View style={{ height }} />;
   if (all.length === 0) return null;
-  const [first, ...others] = all.filter(({ totals }) => totals.count > 0);
 
   const line = brief && !showsAll && first && (
     <Touch
@@ -57,12 +59,12 @@ export const SummaryCard = memo(function SummaryCard({ listing, counted, brief }
       style={styles.brief}
     >
       <Stack grow gap="none">
-        <Flows scope={scope} sideBySide={sideBySide} {...first} />
+        <Flows scope={scope} sideBySide={fitsLine} variant="label" {...first} />
       </Stack>
-      {others.length > 0 && (
-        <Text variant="caption" tone="inkSoft">{`+${locale.number(others.length)}`}</Text>
-      )}
-      <Icon name="expand" tone="inkSoft" />
+      <View style={styles.more}>
+        {others.length > 0 && <Text variant="tab" tone="inkSoft">{`+${locale.number(others.length)}`}</Text>}
+        <Icon name="expand" tone="inkSoft" />
+      </View>
     </Touch>
   );
   const count = all.reduce((sum, { totals }) => sum + totals.count, 0);
@@ -96,8 +98,19 @@ export const SummaryCard = memo(function SummaryCard({ listing, counted, brief }
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   card: { marginVertical: space.sm, paddingVertical: space.sm, paddingHorizontal: space.md },
-  brief: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  brief: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    marginHorizontal: -space.lg,
+    paddingStart: space.lg,
+    paddingEnd: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.rule,
+    backgroundColor: colors.panel,
+  },
+  more: { alignItems: 'center' },
   tight: { rowGap: 0 },
-});
+}));
