@@ -1,6 +1,8 @@
+import { addRecord } from '#/db/records';
 import type { MessageKey } from '#/i18n/messages';
 import { today } from '#/lib/time/clock';
 import { monthOf, shiftDay } from '#/lib/time/days';
+import { transactionDraft } from '#testing/drafts';
 import type { App } from '../driver';
 import { SAMPLE } from '../sampleBook';
 import type { Screen } from '.';
@@ -46,6 +48,18 @@ export const screens: Screen[] = [
     async open(app) {
       await search(app, 'sales >=500');
       await app.message('history.records', { count: 2 }).waitFor();
+    },
+  },
+  {
+    name: 'history-readings',
+    book: 'empty',
+    async open(app) {
+      await app.start(app.settings, async (db) => {
+        for (const fields of [{ note: 'Invoice 1307' }, { amount: 30_00 }])
+          await addRecord(db, 'transactions', transactionDraft({ date: today(), ...fields }));
+      });
+      await search(app, app.locale.digits(30));
+      await app.message('history.records', { count: 1 }).waitFor();
     },
   },
   {

@@ -44,7 +44,12 @@ export function Calendar({ month, selected, onPick, markOf }: Props) {
         label={marked?.label ?? dayInFull(day)}
         onPress={() => onPick(day)}
         testID="calendar-day"
-        style={[styles.cell, day === today && styles.today, day === selected && styles.selected]}
+        style={[
+          styles.cell,
+          markOf && styles.marked,
+          day === today && styles.today,
+          day === selected && styles.selected,
+        ]}
       >
         {markOf && <View style={[styles.shade, styles.blank]} />}
         {shade && (
@@ -100,6 +105,7 @@ const useStyles = themedStyles((colors) => ({
   today: { borderColor: colors.actionInk },
   selected: { backgroundColor: colors.actionFill },
   shade: { position: 'absolute', inset: 0, borderRadius: radius.field },
+  marked: { paddingVertical: 2 },
   blank: { backgroundColor: colors.well },
   mark: { flexGrow: 1, maxWidth: '100%', alignItems: 'center', justifyContent: 'center' },
 }));
