@@ -180,3 +180,10 @@ test('a reminder reaches the SMS app whole, and the customer shows that it was o
   expect([link.pathname, link.searchParams.get('body')]).toEqual(['2025550100', text]);
   expect(text).toContain(name);
 });
+
+test('the first statement is made with the browser offline', async ({ app, context }) => {
+  await openCustomer(app, { name: 'রহিম' }, ENTRIES);
+  await context.setOffline(true);
+  await app.tap('ledger.statement');
+  await expect(preview(app).getByText('Rice')).toBeVisible();
+});

@@ -28,7 +28,13 @@ export function readText(text: string, maxLength: number): string | Refusal {
   return trimmed.length > maxLength ? new Refusal('error.tooLong', { count: maxLength }) : trimmed;
 }
 
-/** One line of text that may not be empty. */
+/** Anything but spaces, marks with nothing to sit on, and letters that draw nothing. */
+const VISIBLE = /[^\s\p{Cc}\p{Cf}\p{Mn}\u115f\u1160\u2800\u3164\uffa0]/u;
+/** Pasted with a name, these would make it another name that looks the same. Joiners shape letters, and stay. */
+const UNSEEN_ENDS = /^[\s\u00ad\u200b\u200e\u200f\u2060]+|[\s\u00ad\u200b\u200e\u200f\u2060]+$/g;
+
+/** One line of text, in which there is something to see. */
 export function readName(text: string, maxLength: number): string | Refusal {
-  return readText(text.replace(/\s+/g, ' '), maxLength) || new Refusal('error.nameNeeded');
+  if (!VISIBLE.test(text)) return new Refusal('error.nameNeeded');
+  return readText(text.replace(/\s+/g, ' ').replace(UNSEEN_ENDS, ''), maxLength);
 }

@@ -15,6 +15,7 @@ import { MOST_SCALE } from '#/theme/type';
 import { FieldError, TextField, type TextFieldProps } from '#/kit/forms/Field';
 import { Select } from '#/kit/forms/SelectField';
 import { useInputStyle } from '#/kit/forms/useInputStyle';
+import { useSumText } from '#/kit/forms/useSumText';
 
 /** How the typed text reads, shown before it is saved. Nothing while it is refused. */
 function useReading(text: string, currency: string): string | undefined {
@@ -73,8 +74,7 @@ export function AmountCard({ label, value, onChange, error, currency, onCurrency
           <TextInput
             ref={ref}
             aria-label={name}
-            value={value}
-            onChangeText={onChange}
+            {...useSumText(value, onChange)}
             inputMode="decimal"
             maxFontSizeMultiplier={MOST_SCALE.amount}
             autoFocus={input.autoFocus}

@@ -1,4 +1,4 @@
-import type { Project } from '@ledger/shared';
+import { MAX_LENGTH, type Project } from '@ledger/shared';
 import { and, desc, eq, lte, sql } from 'drizzle-orm';
 import type { Db, Page } from '#/db/book';
 import { sumsOf } from '#/db/derived/figures';
@@ -11,6 +11,7 @@ import { projectTotals } from '#/db/schema/money';
 import { projects } from '#/db/schema/projects';
 import { columns, select } from '#/db/select';
 import { MONEY } from '#/lib/money/figures';
+import { namesApart } from '#/lib/text/namesakes';
 import type { Period } from '#/lib/time/days';
 
 export type ProjectLine = Flow & { profit: number };
@@ -43,9 +44,16 @@ function flowsDuring(db: Db, { from, to }: Period): Promise<(Flow & { projectId:
   );
 }
 
-/** Newest first, closed ones too. */
-export async function listProjects(db: Db): Promise<Project[]> {
-  return db.select().from(projects).where(isLive(projects)).orderBy(desc(projects.seq));
+/** Newest first, closed ones too. Namesakes are told apart, so that a picker, a report or a file can go by the name. */
+export async function listProjects(db: Db): Promise<(Project & { plainName: string })[]> {
+  const stored = await db.select().from(projects).where(isLive(projects)).orderBy(projects.seq);
+  const apart = namesApart(
+    stored.map(({ id, name, client }) => ({ id, name, detail: client })),
+    { most: MAX_LENGTH.name },
+  );
+  return stored
+    .map((project) => ({ ...project, plainName: project.name, name: apart.get(project.id) ?? project.name }))
+    .reverse();
 }
 
 function allWithLines(listed: Project[], flows: (Flow & { projectId: string | null })[]): ProjectWithLines[] {

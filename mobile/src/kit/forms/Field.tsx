@@ -9,6 +9,7 @@ import { Text } from '#/kit/text/Text';
 import { useVoiceOver } from '#/platform/voiceOver';
 import { radius, size, space, themedStyles, useColors } from '#/theme';
 import { useInputStyle } from './useInputStyle';
+import { useSumText } from './useSumText';
 
 /** Scrolls a view into sight. A form provides it, so that an error is never left off the screen. */
 export const RevealContext = createContext<(view: View) => void>(() => undefined);
@@ -65,12 +66,12 @@ export type TextFieldProps = FieldProps<string> &
 /** Never cuts text short: a length is checked on saving, so that pasted text is not lost in silence. */
 export function TextField({ label, hint, error, value, onChange, ...input }: TextFieldProps) {
   const styles = useFieldStyles();
+  const sum = useSumText(value, onChange);
   return (
     <Field label={label} hint={hint} error={error}>
       <TextInput
         aria-label={label}
-        value={value}
-        onChangeText={onChange}
+        {...(input.inputMode === 'decimal' ? sum : { value, onChangeText: onChange })}
         placeholderTextColor={useColors().inkSoft}
         style={[
           styles.well,

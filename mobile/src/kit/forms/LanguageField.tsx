@@ -8,7 +8,11 @@ import { Icon } from '#/kit/text/Icon';
 import { Text } from '#/kit/text/Text';
 import { Field, useFieldStyles } from './Field';
 
-const OPTIONS = LANGUAGES.map(({ code, name }) => ({ value: code as string, label: name }));
+const OPTIONS = LANGUAGES.map(({ code, name, english }) => ({
+  value: code as string,
+  label: name,
+  keywords: english,
+}));
 
 /** Each language under its own name, behind an icon that can be found in a language one cannot read. */
 export function LanguageField({ value, onChange }: FieldProps<string>) {

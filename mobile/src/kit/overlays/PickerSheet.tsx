@@ -17,7 +17,8 @@ export interface Option<Value> {
 
 interface Props<Value> {
   title: string;
-  options: (Option<Value> & { caption?: string })[];
+  /** A search also looks in the caption, and in `keywords`, which are not shown. */
+  options: (Option<Value> & { caption?: string; keywords?: string })[];
   /** The ticked values. */
   selected: Value[];
   onPick: (value: Value) => void;
@@ -41,7 +42,11 @@ export function PickerSheet<Value>({
   const { t } = useLocale();
   const [search, setSearch] = useState('');
   const wanted = fold(search.trim());
-  const shown = wanted ? options.filter(({ label }) => fold(label).includes(wanted)) : options;
+  const shown = wanted
+    ? options.filter(({ label, caption, keywords }) =>
+        fold([label, caption, keywords].join('\n')).includes(wanted),
+      )
+    : options;
   return (
     <Sheet title={title} onClose={onClose} list>
       {options.length >= SEARCH_FROM && (

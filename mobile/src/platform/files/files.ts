@@ -81,7 +81,8 @@ export async function clearCachedFiles(): Promise<void> {
   }
 }
 
-export async function assetAsBase64(asset: Asset): Promise<string> {
+/** Null only in a browser that cannot fetch it. */
+export async function assetAsBase64(asset: Asset): Promise<string | null> {
   const { localUri } = await asset.downloadAsync();
   return new File(localUri!).base64();
 }

@@ -30,8 +30,8 @@ export const shareFile: typeof Phone.shareFile = async (outgoing) => {
 /** A browser keeps no copy. */
 export const clearCachedFiles: typeof Phone.clearCachedFiles = async () => {};
 
+/** Offline, a browser has only what it has shown before, however long ago. */
 export const assetAsBase64: typeof Phone.assetAsBase64 = async ({ uri }) => {
-  const response = await fetch(uri);
-  if (!response.ok) throw new Error(`Asset not served: ${response.status}`);
-  return toBase64(new Uint8Array(await response.arrayBuffer()));
+  const response = await fetch(uri, { cache: 'force-cache' }).catch(() => null);
+  return response?.ok ? toBase64(new Uint8Array(await response.arrayBuffer())) : null;
 };

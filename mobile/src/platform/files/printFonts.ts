@@ -7,6 +7,8 @@ const WEIGHTS = [400, 700];
 
 async function fontFace(script: Script, weight: number): Promise<string> {
   const data = await assetAsBase64(Asset.fromModule(typefaces[script][weight]!));
+  // The device's own font then draws the script, which is better than no report.
+  if (data === null) return '';
   const source = `url(data:font/ttf;base64,${data})`;
   return `@font-face{font-family:${familyOf(script)};font-weight:${weight};src:${source};unicode-range:${unicodeRange(script)}}`;
 }

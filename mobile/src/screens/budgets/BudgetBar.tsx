@@ -34,7 +34,7 @@ export function BudgetBar({ budget, caption }: { budget: SpentBudget; caption?: 
     >
       <Line spread>
         <Text>{name}</Text>
-        <Text variant="button" tone={tones.ink}>
+        <Text variant="button" tone={tones.ink} style={styles.used}>
           {used}
         </Text>
       </Line>
@@ -58,5 +58,6 @@ export function BudgetBar({ budget, caption }: { budget: SpentBudget; caption?: 
 
 const styles = StyleSheet.create({
   budget: { gap: space.xs },
+  used: { flexShrink: 0 },
   figures: { rowGap: 0 },
 });

@@ -1,9 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
-import type { SpentBudget } from '#/db/budgets/budgets';
+import { runningBudgets, type SpentBudget } from '#/db/budgets/budgets';
+import { useRead } from '#/hooks/useRead';
 import { useLocale } from '#/i18n';
 import { Button } from '#/kit/controls/Button';
 import { Card, SectionTitle } from '#/kit/layout/Card';
+import { Text } from '#/kit/text/Text';
+import { budgetLevel } from '#/lib/budgets/usage';
+import { useToday } from '#/platform/today';
 import { BudgetBar } from '#/screens/budgets/BudgetBar';
+
+const isOver = (budget: SpentBudget) => budgetLevel(budget) === 'over';
+/** SQLite's word for no limit. */
+const ALL = -1;
+
+function MoreOver({ shown }: { shown: number }) {
+  const { t } = useLocale();
+  const number = useRead(runningBudgets, useToday(), ALL)?.slice(shown).filter(isOver).length;
+  if (!number) return null;
+  return (
+    <Text variant="label" tone="lossInk">
+      {t('budget.moreOver', { number })}
+    </Text>
+  );
+}
 
 /** The most used up of the running budgets. */
 export function BudgetsCard({ budgets }: { budgets: SpentBudget[] }) {
@@ -19,6 +38,7 @@ export function BudgetsCard({ budgets }: { budgets: SpentBudget[] }) {
         {budgets.map((budget) => (
           <BudgetBar key={budget.id} budget={budget} />
         ))}
+        {budgets.every(isOver) && <MoreOver shown={budgets.length} />}
       </Card>
     </>
   );

@@ -50,13 +50,13 @@ export function ProjectsScreen() {
   const navigation = useNavigation();
   const [status, setStatus] = useState<Project['status']>('active');
   const { rows, filter: shown, loadMore } = usePages(pageProjects, status);
+  function add() {
+    // A new project is active, and under Closed would seem not to have been saved.
+    setStatus('active');
+    navigation.navigate('ProjectForm');
+  }
   return (
-    <Screen
-      root
-      list
-      title={t('tab.projects')}
-      add={{ label: t('project.add'), onPress: () => navigation.navigate('ProjectForm') }}
-    >
+    <Screen root list title={t('tab.projects')} add={{ label: t('project.add'), onPress: add }}>
       <List
         cards
         header={<StatusSegments value={status} onChange={setStatus} />}

@@ -10,7 +10,8 @@ import { space, themedStyles, tint } from '#/theme';
 
 interface Props {
   row: RowOf[Scope];
-  categoryName: string;
+  /** Of its category, or in the business book of its customer. */
+  groupName: string;
   /** The folded words of the search, with spaces between them. */
   words?: string;
   amountMatched: boolean;
@@ -24,7 +25,7 @@ interface Props {
 /** A row of either book. Its props are plain values, so that a keystroke or a tick redraws only what changed. */
 export const FoundRow = memo(function FoundRow({
   row,
-  categoryName,
+  groupName,
   words,
   amountMatched,
   divided,
@@ -48,9 +49,9 @@ export const FoundRow = memo(function FoundRow({
   return (
     <View testID="record" style={[styles.row, divided && styles.divided, selected && styles.selected]}>
       {'type' in row ? (
-        <TransactionRow transaction={row} categoryName={categoryName} {...shared} />
+        <TransactionRow transaction={row} categoryName={groupName} {...shared} />
       ) : (
-        <EntryRow entry={row} currency={row.currency} customerName={row.customerName} {...shared} />
+        <EntryRow entry={row} currency={row.currency} customerName={groupName} {...shared} />
       )}
     </View>
   );

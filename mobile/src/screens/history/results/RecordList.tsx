@@ -2,6 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { HistoryItem } from '#/db/history/browse';
+import { useCustomerName } from '#/hooks/shop/useCustomerName';
 import { List } from '#/kit/layout/List';
 import { CLEAR_OF_ADD_BUTTON } from '#/kit/layout/Screen';
 import { searchesAmount } from '#/lib/history/filter';
@@ -29,6 +30,7 @@ const kindOf = (item: HistoryItem) => ('totals' in item ? 'day' : 'type' in item
 export function RecordList({ history, pages, header, onScroll, selection }: Props) {
   const { categories } = history;
   const rows = categories && pages.rows;
+  const customerName = useCustomerName(history.view.scope === 'business');
   const { filter } = pages.filter;
   const words = useMemo(
     () => filter.terms?.flatMap((term) => term.words?.map(({ text }) => text) ?? []).join(' '),
@@ -49,7 +51,11 @@ export function RecordList({ history, pages, header, onScroll, selection }: Prop
     ) : (
       <FoundRow
         row={item}
-        categoryName={('type' in item && categories?.nameOf(item.categoryId)) || ''}
+        groupName={
+          'type' in item
+            ? (categories?.nameOf(item.categoryId) ?? '')
+            : customerName(item.customerId, item.customerName)
+        }
         words={words}
         divided={!headers?.includes(index - 1)}
         amountMatched={searchesAmount(filter, item.amount)}

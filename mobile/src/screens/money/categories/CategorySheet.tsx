@@ -7,7 +7,8 @@ import { Button } from '#/kit/controls/Button';
 import { TextField } from '#/kit/forms/Field';
 import { Notice } from '#/kit/layout/Status';
 import { Sheet } from '#/kit/overlays/Sheet';
-import { accepted, readName } from '#/lib/refusal';
+import { accepted, readName, Refusal } from '#/lib/refusal';
+import { nameKey } from '#/lib/text/namesakes';
 import { writeBook } from '#/stores/book';
 
 interface Props {
@@ -27,6 +28,8 @@ export function CategorySheet({ kind, category, onSaved, onClose }: Props) {
   const save = () =>
     void form.run(async () => {
       const name = accepted('name', readName(form.values.name, MAX_LENGTH.category));
+      const none = t('category.none');
+      if (nameKey(name) === nameKey(none)) throw new Refusal('category.duplicate', { name: none }, 'name');
       const id = await writeBook(saveCategory, { id: category?.id, kind, name }, (other) =>
         categoryName(locale, other),
       );

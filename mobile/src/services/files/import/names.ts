@@ -7,6 +7,7 @@ import type { Locale } from '#/i18n';
 import { categoryName } from '#/i18n/names/money';
 import type { ImportedTransaction } from '#/lib/files/import/transactions';
 import { Refusal } from '#/lib/refusal';
+import { nameKey } from '#/lib/text/namesakes';
 import type { ImportFile } from './file';
 
 /** More than this means that the wrong column was chosen. */
@@ -25,10 +26,12 @@ export async function nameResolver(db: Db, { table, vocabulary }: ImportFile, lo
     ),
     ...stored.map((it) => [categoryKey(it.kind, categoryName(locale, it)), it.id] as const),
   ]);
-  const projectKey = (name: string) => name.normalize('NFC').toLowerCase();
-  const projectIds = new Map(
-    (await listProjects(db)).reverse().map(({ id, name }) => [projectKey(name), id]),
-  );
+  const projects = await listProjects(db);
+  // A name that several share, with nothing after it, means the newest of them.
+  const projectIds = new Map([
+    ...projects.map(({ id, plainName }) => [nameKey(plainName), id] as const).reverse(),
+    ...projects.map(({ id, name }) => [nameKey(name), id] as const),
+  ]);
 
   function add<Record extends { id: string }>(records: Record[], record: Record): string {
     if (records.push(record) > MOST_NEW) throw new Refusal('import.tooManyNames', { most: MOST_NEW });
@@ -51,9 +54,9 @@ export async function nameResolver(db: Db, { table, vocabulary }: ImportFile, lo
   function projectIdOf({ project: name, currency }: ImportedTransaction): string | null {
     if (!name) return null;
     const id =
-      projectIds.get(projectKey(name)) ??
+      projectIds.get(nameKey(name)) ??
       add(added.projects, newRecord('projects', { name, currency, client: null, status: 'active' }));
-    projectIds.set(projectKey(name), id);
+    projectIds.set(nameKey(name), id);
     return id;
   }
 

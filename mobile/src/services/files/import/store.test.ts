@@ -67,6 +67,31 @@ describe('our own export', () => {
     },
   );
 
+  test('keeps projects of one name apart, in a new book and in its own', async () => {
+    const [source, target] = [await startedBook(), await startedBook()];
+    for (const [index, client] of ['Das', null, null].entries()) {
+      const project = { name: 'Roof', client, status: 'active', currency: 'USD' };
+      await source.write(add, {
+        amount: index + 1,
+        projectId: await source.write(addRecord, 'projects', project),
+      });
+    }
+    const file = await exportedCsv(source, 'personal', localeSettings('en'));
+    await importCsv(target, file);
+    const records = await target.read(recordsOf);
+    expect(records.map(({ project }) => project)).toEqual(['Roof (3)', 'Roof (2)', 'Roof (Das)']);
+    expect(records).toEqual(await source.read(recordsOf));
+
+    await source.write(
+      setDeleted,
+      'transactions',
+      (await source.read(findRows, 'personal', {})).rows.map(({ id }) => id),
+      true,
+    );
+    await importCsv(source, file);
+    expect(await source.read(recordsOf)).toEqual(records);
+  });
+
   test('opens in a spreadsheet with formulas as text, and holds only the rows asked for', async () => {
     const book = await startedBook();
     await book.write(add, {
