@@ -26,7 +26,14 @@ function textOf(runs: Run[]): string {
   }
   const spaced = (run: Run, index: number, line: Run[]) =>
     index > 0 && run.left - line[index - 1]!.right > GAP ? ` ${run.text}` : run.text;
-  return lines.map((line) => line.sort((a, b) => a.left - b.left).map(spaced).join('')).join('\n');
+  return lines
+    .map((line) =>
+      line
+        .sort((a, b) => a.left - b.left)
+        .map(spaced)
+        .join(''),
+    )
+    .join('\n');
 }
 
 export async function readPdf(file: Buffer): Promise<Pdf> {
