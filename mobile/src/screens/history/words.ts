@@ -66,7 +66,7 @@ export function readingText(locale: Locale, { dates, amount, phone }: Reading, t
   if (amount) return amountsText(locale, amount);
   return phone
     ? locale.t('history.asPhone', { phone: locale.phone(typed) })
-    : locale.t('history.asText', { text: typed });
+    : locale.t('history.asText', { text: locale.digits(typed) });
 }
 
 /** "Food +2". */

@@ -54,6 +54,10 @@ function Navigator({ history }: { history: History }) {
   const [jumping, setJumping] = useState(false);
   const { view, change } = history;
   const daily = view.mode === 'day';
+  const title = daily
+    ? locale.dayAndMonth(view.day)
+    : locale.monthNames.short[Number(view.day.slice(5, 7)) - 1];
+  const year = locale.digits(yearOf(view.day));
   const close = () => setJumping(false);
   const arrow = (icon: 'previous' | 'next', step: number) => (
     <IconButton
@@ -74,16 +78,16 @@ function Navigator({ history }: { history: History }) {
     <Line gap="none" style={styles.navigator}>
       {arrow('previous', -1)}
       <Touch
-        label={daily ? locale.day(view.day) : locale.month(monthOf(view.day))}
+        label={`${title} ${year}, ${daily ? locale.day(view.day) : locale.month(monthOf(view.day))}`}
         onPress={() => setJumping(true)}
         style={styles.title}
       >
         <Text variant="button" align="center" aria-live="polite">
-          {daily ? locale.dayAndMonth(view.day) : locale.monthNames.short[Number(view.day.slice(5, 7)) - 1]}
+          {title}
         </Text>
         <Line gap="none">
           <Text variant="caption" tone="inkSoft">
-            {locale.digits(yearOf(view.day))}
+            {year}
           </Text>
           <Icon name="expand" tone="inkSoft" size={space.md} />
         </Line>
@@ -103,8 +107,8 @@ function Navigator({ history }: { history: History }) {
 }
 
 const styles = StyleSheet.create({
-  // Seven targets fit a line of 360 only over the gutters.
-  bar: { marginHorizontal: -space.md },
+  // Seven targets fit a line of 360 only without the gutters.
+  bar: { paddingHorizontal: space.xs },
   navigator: { flexGrow: 2, minWidth: 3 * size.target, maxWidth: '100%' },
   title: { flexGrow: 1, flexShrink: 1, alignItems: 'center' },
   modes: { flexGrow: 1, maxWidth: '100%' },

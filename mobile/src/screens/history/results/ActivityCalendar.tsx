@@ -10,7 +10,8 @@ import { useFigures } from '#/screens/history/useFigures';
 import type { History } from '#/screens/history/useHistory';
 import { SCOPE_WORDS, SIDE_FILLS } from '#/screens/history/words';
 
-const SIGNS = { plus: '+', minus: '−' } as const;
+/** With large text, a figure drops beneath its sign and stays whole. */
+const SIGNS = { plus: '+\u200b', minus: '−\u200b' } as const;
 
 /** The browsed month, each day shaded by its amount in one currency, with the figure. */
 export function ActivityCalendar({ history, currency }: { history: History; currency: string }) {
@@ -34,12 +35,15 @@ export function ActivityCalendar({ history, currency }: { history: History; curr
     const spoken = sides.map(
       (one) => `${t(SCOPE_WORDS[view.scope][one])} ${locale.money(totals[one], currency)}`,
     );
+    const figures = sides.map((one) => SIGNS[one] + shortAmount(locale, totals[one]));
+    // Someone who steers by voice says what she sees.
+    const seen = [locale.digits(Number(day.slice(8))), ...figures].join(' ');
     return {
-      label: [label, ...spoken].join(', '),
+      label: [seen, label, ...spoken].join(', '),
       shade: { fill: SIDE_FILLS[view.scope][side], share },
-      mark: sides.map((one) => (
-        <Text key={one} variant="tab" align="center">
-          {SIGNS[one] + shortAmount(locale, totals[one])}
+      mark: figures.map((figure) => (
+        <Text key={figure} variant="tab" align="center">
+          {figure}
         </Text>
       )),
     };

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { breakDown } from '#/db/history/figures';
 import { useLocale } from '#/i18n';
@@ -6,6 +6,7 @@ import { Touch } from '#/kit/controls/Touch';
 import { SectionTitle } from '#/kit/layout/Card';
 import { Line } from '#/kit/layout/Layout';
 import { List } from '#/kit/layout/List';
+import { CLEAR_OF_ADD_BUTTON } from '#/kit/layout/Screen';
 import { ProgressBar } from '#/kit/layout/Status';
 import { Amount } from '#/kit/text/Amount';
 import { Text } from '#/kit/text/Text';
@@ -25,7 +26,7 @@ import { NoRecords } from './NoRecords';
 interface Props {
   history: History;
   pages: HistoryPages;
-  header: ReactNode;
+  header: ReactElement;
   onScroll: Fold['onScroll'];
 }
 
@@ -101,7 +102,8 @@ export function GroupList({ history, pages, header, onScroll }: Props) {
       keyOf={({ breakdown, share }) => `${breakdown.currency} ${breakdown.side} ${share?.groupId}`}
       getItemType={({ share }) => (share ? 'share' : 'title')}
       renderRow={renderRow}
-      ListHeaderComponent={<View>{header}</View>}
+      ListHeaderComponent={header}
+      contentContainerStyle={styles.content}
       onScroll={onScroll}
       empty={pages.rows?.length === 0 ? <NoRecords history={history} /> : undefined}
     />
@@ -109,6 +111,7 @@ export function GroupList({ history, pages, header, onScroll }: Props) {
 }
 
 const styles = StyleSheet.create({
-  title: { paddingVertical: space.sm },
-  share: { gap: space.xs, paddingVertical: space.sm },
+  content: { paddingBottom: CLEAR_OF_ADD_BUTTON },
+  title: { paddingVertical: space.sm, paddingHorizontal: space.lg },
+  share: { gap: space.xs, paddingVertical: space.sm, paddingHorizontal: space.lg },
 });

@@ -33,6 +33,9 @@ export function Overview({ history }: { history: History }) {
     );
     return [locale.month(month), ...sides];
   });
+  // Beneath a bar there is room for one letter, or for the month's number.
+  const { narrow } = locale.monthNames;
+  const initials = narrow.every((name) => name.length === 1);
   // A bar is narrower than a thumb, so it is only a short cut: the arrows and the month's name reach the same.
   const bars = months.map(({ month, totals }, index) => (
     <Pressable
@@ -55,7 +58,7 @@ export function Overview({ history }: { history: History }) {
         })}
       </View>
       <Text variant="tab" align="center">
-        {locale.monthNames.narrow[index]}
+        {initials ? narrow[index] : locale.digits(index + 1)}
       </Text>
     </Pressable>
   ));
@@ -77,7 +80,7 @@ export function Overview({ history }: { history: History }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  overview: { paddingTop: space.sm },
+  overview: { paddingTop: space.sm, paddingHorizontal: space.lg },
   year: { flexDirection: 'row' },
   month: {
     flex: 1,

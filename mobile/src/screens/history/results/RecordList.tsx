@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { HistoryItem } from '#/db/history/browse';
 import { useCustomerName } from '#/hooks/shop/useCustomerName';
 import { List } from '#/kit/layout/List';
@@ -9,7 +9,6 @@ import { searchesAmount } from '#/lib/history/filter';
 import type { Fold } from '#/screens/history/controls/Folding';
 import type { History, HistoryPages } from '#/screens/history/useHistory';
 import type { Selection } from '#/screens/history/useSelection';
-import { space } from '#/theme';
 import { DayHeader } from './DayHeader';
 import { FoundRow } from './FoundRow';
 import { NoRecords } from './NoRecords';
@@ -17,7 +16,7 @@ import { NoRecords } from './NoRecords';
 interface Props {
   history: History;
   pages: HistoryPages;
-  header: ReactNode;
+  header: ReactElement;
   onScroll: Fold['onScroll'];
   selection: Selection;
 }
@@ -72,7 +71,7 @@ export function RecordList({ history, pages, header, onScroll, selection }: Prop
       getItemType={kindOf}
       renderRow={renderRow}
       stickyHeaderIndices={headers}
-      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListHeaderComponent={header}
       empty={<NoRecords history={history} />}
       onEndReached={pages.loadMore}
       onEndReachedThreshold={2}
@@ -91,5 +90,4 @@ export function RecordList({ history, pages, header, onScroll, selection }: Prop
 // A sticky header is drawn outside the list's padding, so each item brings its own.
 const styles = StyleSheet.create({
   content: { paddingBottom: CLEAR_OF_ADD_BUTTON },
-  header: { paddingHorizontal: space.lg },
 });

@@ -99,12 +99,16 @@ export const SummaryCard = memo(function SummaryCard({ listing, counted, brief }
 });
 
 const useStyles = themedStyles((colors) => ({
-  card: { marginVertical: space.sm, paddingVertical: space.sm, paddingHorizontal: space.md },
+  card: {
+    marginVertical: space.sm,
+    marginHorizontal: space.lg,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.md,
+  },
   brief: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    marginHorizontal: -space.lg,
     paddingStart: space.lg,
     paddingEnd: space.md,
     borderTopWidth: 1,
