@@ -29,9 +29,11 @@ export function ActionsSheet({ history: { view, change, asked, terms }, choices,
       readingText(locale, reading, terms[index]?.typed),
     );
     const picked = activePicks(filter).filter((name) => name !== 'currency');
+    // "All time" would mislabel a search for one month.
+    const typed = filter.terms?.flatMap(({ dates }) => (dates && 'from' in dates ? dates : []))[0];
     navigation.navigate('ReportPreview', {
       type: scope === 'personal' ? 'transactions' : 'entries',
-      period: filter.period ?? ALL_TIME,
+      period: filter.period ?? typed ?? ALL_TIME,
       currency: filter.currency,
       filter,
       chips: [...searched, ...picked.flatMap((name) => choices[name].chosen)],
