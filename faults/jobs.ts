@@ -4,7 +4,7 @@ import { FIRST_TABLES } from '#/db/migrations/005';
 import { deleteCategory } from '#/db/money/categories';
 import { addRecord, changeRecord, getRecord, setDeleted } from '#/db/records';
 import { deleteCustomer } from '#/db/shop/customers';
-import { addEntries, changeEntry } from '#/db/shop/entries';
+import { saveEntry } from '#/db/shop/saveEntry';
 import { unwatched } from '#/lib/progress';
 import { packBook } from '#/services/backup/backup';
 import { fromFile, fromKeptBook, restore } from '#/services/backup/restore';
@@ -49,11 +49,15 @@ const WRITES: ((db: Db, random: Random) => Promise<unknown>)[] = [
   async (db, random) => setDeleted(db, 'transactions', [await anyId(db, random, 'transactions')], true),
   async (db, random) => {
     const sale = entryDraft(await anyId(db, random, 'customers'), { amount: anyAmount(random) });
-    return addEntries(db, [sale, { ...sale, kind: 'payment', amount: anyAmount(random) }]);
+    return saveEntry(db, undefined, { ...sale, paidNow: { amount: anyAmount(random) } });
   },
   async (db, random) => {
     const entry = (await getRecord(db, 'ledgerEntries', await anyId(db, random, 'ledger_entries')))!;
-    return changeEntry(db, entry.id, entryDraft(entry.customerId, { amount: anyAmount(random) }));
+    return saveEntry(
+      db,
+      entry.saleId ?? entry.id,
+      entryDraft(entry.customerId, { amount: anyAmount(random) }),
+    );
   },
   async (db, random) => deleteCustomer(db, await anyId(db, random, 'customers')),
   async (db, random) => deleteCategory(db, await anyId(db, random, 'categories')),

@@ -18,7 +18,7 @@ async function printedHtml(app: App): Promise<string> {
 }
 
 /** Has Chromium print the report on screen, checks that no page ran over or is blank, and reads the file back. */
-export async function sharePdf(app: App, name = 'report'): Promise<Pdf> {
+export async function sharePdf(app: App, name = 'report', width = A4[0]): Promise<Pdf> {
   const html = await printedHtml(app);
   const path = test.info().outputPath(`${name}.pdf`);
   const printer = await app.page.context().newPage();
@@ -30,7 +30,7 @@ export async function sharePdf(app: App, name = 'report'): Promise<Pdf> {
   await printer.close();
 
   const pdf = await readPdf(file);
-  expect(pdf.sizes).toEqual(pdf.pages.map(() => A4));
+  expect(pdf.sizes).toEqual(pdf.pages.map(() => (width === A4[0] ? A4 : [width, expect.any(Number)])));
   expect(pdf.pages.length, 'printed pages').toBe(html.split('<section>').length - 1);
   expect(cramped).toEqual([]);
   return pdf;

@@ -26,6 +26,23 @@ const onCustomer = (name: string, open: (app: App) => Promise<unknown>): Screen 
   open: (app) => openCustomer(app).then(() => open(app)),
 });
 
+/** The sample book has no supplier, so one is made of a customer. */
+async function askToTurn(app: App) {
+  await app.tap('ledger.editCustomer');
+  await app.tap('ledger.turnRound');
+  await app.heading('ledger.turnQuestion').waitFor();
+}
+
+async function openSupplier(app: App) {
+  await askToTurn(app);
+  await app.page
+    .getByRole('dialog')
+    .getByRole('button')
+    .filter({ hasText: app.t('ledger.creditSale') })
+    .click();
+  await app.button('suppliers.bought').waitFor();
+}
+
 export const screens: Screen[] = [
   { name: 'ledger', open: openLedger },
   {
@@ -66,6 +83,25 @@ export const screens: Screen[] = [
   onCustomer('customer-edit', async (app) => {
     await app.tap('ledger.editCustomer');
     await app.button('common.delete').waitFor();
+  }),
+  onCustomer('customer-turn', askToTurn),
+  onCustomer('supplier', openSupplier),
+  onCustomer('suppliers', async (app) => {
+    await openSupplier(app);
+    await app.tap('common.back');
+    await app.tap('suppliers.title');
+    await app.row(app.t('suppliers.totalPaid')).waitFor();
+  }),
+  onCustomer('entry-return', async (app) => {
+    await app.tap('ledger.payment');
+    await app.tap('ledger.return');
+    await app.message('ledger.returnOf').waitFor();
+  }),
+  onCustomer('bill-pdf', async (app) => {
+    await app.row('Milk powder').click();
+    await app.tap('ledger.receipt');
+    await app.tap('messages.receiptPdf');
+    await app.page.frameLocator('iframe').getByText('Milk powder').waitFor();
   }),
   onCustomer('entry-sale', async (app) => {
     await app.tap('ledger.creditSale');

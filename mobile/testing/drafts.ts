@@ -13,6 +13,7 @@ export const transactionDraft = (fields: Partial<Draft<'transactions'>> = {}): D
 });
 
 export const customerDraft = (fields: Partial<Draft<'customers'>> = {}): Draft<'customers'> => ({
+  party: 'customer',
   name: 'Customer A',
   phone: null,
   note: null,
@@ -35,5 +36,7 @@ export const entryDraft = (
   date: '2026-03-10',
   promisedDate: null,
   description: '',
+  saleId: null,
+  number: null,
   ...fields,
 });

@@ -31,12 +31,13 @@ export async function addEveryRecord(db: Db, text = 'চাল · أرز · 🍚
 
   const details = { phone: '+880 1700-000000', note: text, language: 'bn', creditLimit: 1, remindedAt: 1 };
   const customerId = await addRecord(db, 'customers', customerDraft({ name: 'রহিম', currency, ...details }));
-  await addRecord(db, 'customers', customerDraft({ archived: true }));
+  await addRecord(db, 'customers', customerDraft({ archived: true, party: 'supplier' }));
   const sale = entryDraft(customerId, { amount: 70_000, description: text, promisedDate: '2026-04-01' });
-  const entryId = await addRecord(db, 'ledgerEntries', sale);
+  const entryId = await addRecord(db, 'ledgerEntries', { ...sale, number: 1 });
   await addRecord(db, 'ledgerEdits', { ...sale, entryId, amount: 7000 });
   const discount = entryDraft(customerId, { kind: 'payment', mark: 'discount', amount: 30_000 });
-  await addRecord(db, 'ledgerEntries', discount);
+  await addRecord(db, 'ledgerEntries', { ...discount, saleId: entryId });
+  await addRecord(db, 'counters', { name: 'receipt', last: 1 });
 
   const product = { name: 'Rice', unit: 'kg', currency, quantity: 5500 };
   const productId = await addRecord(db, 'products', { ...product, sku: 'R1', price: 80, lowStockAt: 1000 });

@@ -1,7 +1,13 @@
 import type { Book, Db } from '#/db/book';
 import { addCustomers, type CustomerDetails } from '#/db/shop/customers';
-import { addEntries, type EntryDraft } from '#/db/shop/entries';
+import { saveEntry, type EntryDraft } from '#/db/shop/saveEntry';
 import { customerDraft, entryDraft } from './drafts';
+
+export async function addEntries(db: Db, drafts: EntryDraft[]): Promise<string[]> {
+  const ids = [];
+  for (const draft of drafts) ids.push(await saveEntry(db, undefined, draft));
+  return ids;
+}
 
 /** Adds a customer and their entries. */
 export async function addAccount(

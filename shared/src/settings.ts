@@ -22,5 +22,7 @@ export const settingsSchema = z.object({
   businessName: textSchema('name'),
   businessPhone: textSchema('phone'),
   businessAddress: textSchema('address'),
+  /** Printed on reminders, bills and statements. */
+  howToPay: textSchema('address').optional(),
 });
 export type Settings = z.infer<typeof settingsSchema>;

@@ -11,8 +11,13 @@ import {
   timestampSchema,
 } from './values';
 
+export const PARTIES = ['customer', 'supplier'] as const;
+export type Party = (typeof PARTIES)[number];
+
+/** Anyone with a page in the credit book. A supplier's credit is what the shop bought, and so owes. */
 export const customerSchema = z.object({
   ...recordFields,
+  party: z.enum(PARTIES),
   name: nameSchema,
   phone: textSchema('phone').nullable(),
   note: noteSchema.nullable(),
@@ -39,9 +44,19 @@ const entryFields = {
   description: noteSchema,
 };
 
-export const ledgerEntrySchema = z.object({ ...recordFields, ...entryFields });
+export const ledgerEntrySchema = z.object({
+  ...recordFields,
+  ...entryFields,
+  /** The sale or purchase that this lowers: it is its "Paid now", its discount or a return. */
+  saleId: idSchema.nullable(),
+  /** Of its receipt or bill. */
+  number: z.int().positive().nullable(),
+});
 export type LedgerEntry = z.infer<typeof ledgerEntrySchema>;
 
 /** What an entry said before an edit, made at `createdAt`. */
 export const ledgerEditSchema = z.object({ ...recordFields, entryId: idSchema, ...entryFields });
 export type LedgerEdit = z.infer<typeof ledgerEditSchema>;
+
+/** The last running number that was given out. It outlives the record that got it. */
+export const counterSchema = z.object({ ...recordFields, name: z.enum(['receipt']), last: z.int().min(0) });

@@ -1,6 +1,7 @@
 import {
   budgetSchema,
   categorySchema,
+  counterSchema,
   customerSchema,
   ledgerEditSchema,
   ledgerEntrySchema,
@@ -22,7 +23,7 @@ import { isAmong, isLive } from './schema/columns';
 import { categories, transactions } from './schema/money';
 import { budgets } from './schema/budgets';
 import { projects } from './schema/projects';
-import { customers, ledgerEdits, ledgerEntries } from './schema/shop';
+import { counters, customers, ledgerEdits, ledgerEntries } from './schema/shop';
 import { products, stockMoves } from './schema/stock';
 
 interface RecordType {
@@ -41,6 +42,7 @@ export const RECORD_TYPES = {
   customers: { table: customers, schema: customerSchema, searched: 'name' },
   ledgerEntries: { table: ledgerEntries, schema: ledgerEntrySchema, searched: 'description' },
   ledgerEdits: { table: ledgerEdits, schema: ledgerEditSchema },
+  counters: { table: counters, schema: counterSchema },
   products: { table: products, schema: productSchema },
   stockMoves: { table: stockMoves, schema: stockMoveSchema },
 } satisfies Record<string, RecordType>;

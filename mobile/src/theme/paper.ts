@@ -13,6 +13,14 @@ export const paper = {
   surround: 16,
 } as const;
 
+/** A receipt is as wide as a phone, and one sheet as long as it needs to be. */
+export const slip = { width: 360, margin: 20, gap: 12 } as const;
+
+export interface SheetSize {
+  width: number;
+  height: number;
+}
+
 export const paperType = {
   balance: { size: 28, bold: true },
   title: { size: 20, bold: true },
@@ -70,3 +78,10 @@ footer{position:absolute;left:${margin}px;right:${margin}px;bottom:${gap}px}
   section{margin-bottom:${surround}px;outline:2px solid ${rule}}
 }`;
 }
+
+/** Follows `paperStyles`. */
+export const slipStyles = (size: SheetSize): string => `
+@page{size:${size.width}px ${size.height}px}
+section{width:${size.width}px;min-height:0;padding:${slip.margin}px}
+section>div+div{margin-top:${slip.gap}px;padding-top:${slip.gap - 1}px;border-top:1px dashed ${inkSoft}}
+section>div:first-child,section>div:last-child{text-align:center}`;

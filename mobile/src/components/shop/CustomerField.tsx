@@ -1,6 +1,8 @@
+import type { Party } from '@ledger/shared';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { pageCustomers } from '#/db/shop/customerList';
+import { forParty } from '#/i18n/names/suppliers';
 import type { FieldProps } from '#/kit/forms/form';
 import { usePages } from '#/hooks/useRead';
 import { useRecord } from '#/hooks/useRecord';
@@ -21,10 +23,13 @@ import { fold } from '#/lib/text/fold';
 import { useToday } from '#/platform/today';
 import { useSettings } from '#/stores/settings';
 import { space } from '#/theme';
+import { Initial } from './Initial';
 
 interface Props extends Omit<FieldProps<string>, 'value'> {
   /** The customer's id. */
   value: string | null;
+  /** Whom it offers. With `any`, it speaks of customers. */
+  party?: Party | 'any';
   /** Offers only customers with this currency. */
   currency?: string;
   /** Starts with the list open. */
@@ -33,15 +38,23 @@ interface Props extends Omit<FieldProps<string>, 'value'> {
   onAdd?: (name: string) => void;
 }
 
-function CustomerSheet({ value, onChange, currency, onAdd, onClose }: Props & { onClose: () => void }) {
+function CustomerSheet({
+  value,
+  onChange,
+  party,
+  currency,
+  onAdd,
+  onClose,
+}: Props & { onClose: () => void }) {
   const locale = useLocale();
-  const { t } = locale;
+  const { t } = forParty(locale, party);
   const { country } = useSettings();
   const [search, setSearch] = useState('');
   const { rows, loadMore } = usePages(pageCustomers, {
     today: useToday(),
     sort: 'name',
     language: locale.language,
+    party,
     search,
     currency,
     country,
@@ -72,10 +85,11 @@ function CustomerSheet({ value, onChange, currency, onAdd, onClose }: Props & { 
         renderRow={(customer) => {
           const details = [
             customer.phone && locale.phone(customer.phone),
-            balanceText(locale, customer.balance, customer.currency),
+            balanceText(forParty(locale, customer.party), customer.balance, customer.currency),
           ].filter(Boolean);
           return (
             <Row
+              leading={<Initial name={customer.name} />}
               title={customer.name}
               caption={joinFacts(locale, details)}
               label={[customer.name, ...details].join(', ')}
@@ -93,7 +107,7 @@ function CustomerSheet({ value, onChange, currency, onAdd, onClose }: Props & { 
 
 /** Picks one customer from a list that can be searched. */
 export function CustomerField(props: Props) {
-  const { t } = useLocale();
+  const { t } = forParty(useLocale(), props.party);
   const field = useFieldStyles();
   const [open, setOpen] = useState(props.autoOpen ?? false);
   const customer = useRecord('customers', props.value ?? undefined);

@@ -1,10 +1,11 @@
-import type { LedgerEntry } from '@ledger/shared';
+import type { LedgerEntry, Party } from '@ledger/shared';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import type { RecordRowProps } from '#/components/recordRow';
 import { useLocale } from '#/i18n';
 import { joinFacts } from '#/i18n/facts';
 import { balanceText, entryName } from '#/i18n/names/shop';
+import { forParty } from '#/i18n/names/suppliers';
 import { Disc, Row } from '#/kit/layout/Row';
 import { Amount } from '#/kit/text/Amount';
 import { Text } from '#/kit/text/Text';
@@ -16,6 +17,7 @@ interface Props extends RecordRowProps {
   /** With a `balance`, the running balance stands beneath the amount. */
   entry: Entry & { edited?: boolean; balance?: number };
   currency: string;
+  party?: Party;
   /** For lists of several customers' entries. */
   customerName?: string;
 }
@@ -30,6 +32,7 @@ function discOf({ kind, mark }: Entry) {
 export const EntryRow = memo(function EntryRow({
   entry,
   currency,
+  party,
   customerName,
   day,
   highlight = String,
@@ -38,7 +41,7 @@ export const EntryRow = memo(function EntryRow({
   selection,
   onLongPress,
 }: Props) {
-  const locale = useLocale();
+  const locale = forParty(useLocale(), party);
   const { t, money } = locale;
   const navigation = useNavigation();
 
@@ -70,7 +73,7 @@ export const EntryRow = memo(function EntryRow({
             value={effect}
             currency={currency}
             signed
-            tone={effect < 0 ? 'gainInk' : 'ink'}
+            tone={effect < 0 && party !== 'supplier' ? 'gainInk' : 'ink'}
           />
           {balance && (
             <Text variant="caption" tone="inkSoft" align="end">

@@ -2,15 +2,36 @@ import type { RecordKind } from '#/db/records';
 
 type Stored = Record<string, unknown>;
 
-/** What one version of the snapshot changed. Each record is brought up alone, so that a restore can stream. */
+/** What one version of the snapshot changed. A record is brought up knowing only the one `before` it, so that a restore can stream. */
 interface Upgrade {
   settings?: (old: Stored) => Stored;
-  records?: Partial<Record<RecordKind, (old: Stored) => Stored>>;
+  records?: Partial<Record<RecordKind, (old: Stored, before?: Stored) => Stored>>;
   /** The tables that it added, with the records that an older book gains. */
   tables?: Partial<Record<RecordKind, Stored[]>>;
 }
 
 const softDeletable = (old: Stored): Stored => ({ ...old, updatedAt: old.createdAt, deleted: false });
+
+const isPlain = (entry: Stored, kind: string) => entry.kind === kind && !entry.mark && !entry.deleted;
+
+/** It used to be a plain payment, written straight after its sale: sooner than anyone can enter one by hand. */
+function isPaidNow(paid: Stored, sale: Stored): boolean {
+  const wait = Number(paid.createdAt) - Number(sale.createdAt);
+  const together = paid.customerId === sale.customerId && paid.date === sale.date && wait >= 0 && wait < 1000;
+  return together && isPlain(sale, 'credit') && isPlain(paid, 'payment') && !paid.description;
+}
+
+const completeShop: Upgrade = {
+  records: {
+    customers: (old) => ({ ...old, party: 'customer' }),
+    ledgerEntries: (old, before) => ({
+      ...old,
+      saleId: before && isPaidNow(old, before) ? before.id : null,
+      number: null,
+    }),
+  },
+  tables: { counters: [] },
+};
 
 /** The steps that bring a snapshot up to each `schemaVersion`. A released one never changes. */
 const UPGRADES: [version: number, steps: Upgrade[]][] = [
@@ -25,12 +46,13 @@ const UPGRADES: [version: number, steps: Upgrade[]][] = [
           stockMoves: softDeletable,
         },
       },
+      completeShop,
     ],
   ],
 ];
 
-function upgradeBy(steps: Upgrade[], kind: RecordKind, record: Stored): Stored {
-  return steps.reduce((old, { records }) => records?.[kind]?.(old) ?? old, record);
+function upgradeBy(steps: Upgrade[], kind: RecordKind, record: Stored, before?: Stored): Stored {
+  return steps.reduce((old, { records }) => records?.[kind]?.(old, before) ?? old, record);
 }
 
 /** Brings the parts of a snapshot of `version` up to today's, one version at a time, before they are checked. */
@@ -42,9 +64,12 @@ export function upgraderFrom(version: number) {
         [kind, records.map((record) => upgradeBy(steps.slice(index + 1), kind, record))] as const,
     ),
   );
+  const latest: Partial<Record<RecordKind, Stored>> = {};
   return {
     settings: (stored: Stored) => steps.reduce((old, { settings }) => settings?.(old) ?? old, stored),
-    record: (kind: RecordKind, stored: Stored) => upgradeBy(steps, kind, stored),
+    /** Takes the records of a kind in their order. */
+    record: (kind: RecordKind, stored: Stored) =>
+      (latest[kind] = upgradeBy(steps, kind, stored, latest[kind])),
     /** The tables that it lacks. */
     addedTables: Object.fromEntries(added) as Partial<Record<RecordKind, Stored[]>>,
   };

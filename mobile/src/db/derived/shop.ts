@@ -30,39 +30,31 @@ const balances: KeptColumns = {
 
 const totals = { source: 'ledger_entries', where: LIVE, sums: sharesOf(TRADE) };
 
-// A customer's currency is fixed while it has entries, so an entry always leaves the total that it joined.
-const currency = '(SELECT currency FROM customers WHERE id = row.customerId)';
+// Neither changes while a customer has live entries, so an entry always leaves the total that it joined.
+const ofCustomer = (column: string) => `(SELECT ${column} FROM customers WHERE id = row.customerId)`;
+const account = { currency: ofCustomer('currency'), party: ofCustomer('party') };
 
 export const shop: Derived = {
   indexes: {
-    customers_by_id: 'customers (id, currency)',
-    customers_by_due: 'customers (currency, -balance, fold) WHERE deleted = 0',
+    customers_by_id: 'customers (id, currency, party)',
+    customers_by_due: 'customers (party, currency, -balance, fold) WHERE deleted = 0',
     customers_by_name: 'customers (fold) WHERE deleted = 0',
     ledger_entries_by_customer: 'ledger_entries (customerId, deleted, date, seq, kind, mark, amount)',
-    ledger_entries_by_promise:
-      'ledger_entries (customerId, deleted, promisedDate, date, kind, amount) WHERE promisedDate IS NOT NULL',
+    ledger_entries_by_sale: 'ledger_entries (saleId) WHERE saleId IS NOT NULL',
     ledger_entries_by_date: 'ledger_entries (date, seq, kind, mark, amount, fold) WHERE deleted = 0',
     ledger_edits_by_entry: 'ledger_edits (entryId)',
-    credit_days_by_date: 'credit_days (date, customerId, credit)',
   },
   kept: [balances],
   totals: [
     { ...totals, table: 'customer_totals', keys: { customerId: 'row.customerId' } },
-    { ...totals, table: 'ledger_totals', keys: { currency } },
-    { ...totals, table: 'ledger_day_totals', keys: { date: 'row.date', currency } },
-    { ...totals, table: 'ledger_month_totals', keys: { month: MONTH, currency } },
-    {
-      table: 'credit_days',
-      source: 'ledger_entries',
-      where: `${LIVE} AND row.kind = 'credit'`,
-      keys: { customerId: 'row.customerId', date: 'row.date' },
-      sums: { credit: 'row.amount' },
-    },
+    { ...totals, table: 'ledger_totals', keys: account },
+    { ...totals, table: 'ledger_day_totals', keys: { date: 'row.date', ...account } },
+    { ...totals, table: 'ledger_month_totals', keys: { month: MONTH, ...account } },
     {
       table: 'due_totals',
       source: 'customers',
       where: LIVE,
-      keys: { currency: 'row.currency' },
+      keys: { currency: 'row.currency', party: 'row.party' },
       sums: { toCollect: 'max(row.balance, 0)', advances: 'max(-row.balance, 0)' },
     },
   ],

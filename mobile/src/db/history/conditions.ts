@@ -64,5 +64,5 @@ export function rowsPassing(source: Source<unknown>, filter: HistoryFilter, when
   const picked = activePicks(filter).map((name) => PICKED[name](filter as Required<Picks>, source));
   const searched = (filter.terms ?? []).map((reading) => matches(source, reading));
   return sql`${sql.raw(`${source.table} AS row INDEXED BY ${source.index(filter)}`)}
-    WHERE ${and(when, sql`deleted = 0`, ...picked, ...searched)}`;
+    WHERE ${and(when, sql`deleted = 0`, ...picked, ...searched, source.only)}`;
 }

@@ -10,7 +10,7 @@ import { MONEY, type MoneyFigure } from '#/lib/money/figures';
 import { TRADE, type TradeFigure } from '#/lib/shop/figures';
 
 export type FoundTransaction = ListedTransaction & Pick<Transaction, 'projectId'>;
-export type FoundEntry = Omit<LedgerEntry, 'createdAt' | 'updatedAt' | 'deleted'> & {
+export type FoundEntry = Omit<LedgerEntry, 'createdAt' | 'updatedAt' | 'deleted' | 'saleId' | 'number'> & {
   seq: number;
   customerName: string;
   currency: string;
@@ -25,6 +25,8 @@ type Sums = Fields<Omit<Totals, 'currency' | 'count'>>;
 /** All that differs between the two scopes, as SQL. The searched table is always `row`. */
 export interface Source<Row> {
   table: string;
+  /** Which of the table's rows are the book's, where not all are. It is tested last. */
+  only?: SQL;
   /** Left to choose, SQLite takes an index that has to sort every match. */
   index: (filter: HistoryFilter) => string;
   fields: Fields<Row>;
@@ -72,15 +74,18 @@ const personal: Source<FoundTransaction> = {
 const tradeSums = (trade: Record<TradeFigure, string>): Sums => ({
   plus: trade.sold,
   minus: trade.collected,
-  reduced: trade.reduced,
+  reduced: `${trade.discounts} + ${trade.returns} + ${trade.writeOffs}`,
   opening: `${trade.openingDue} - ${trade.openingAdvance}`,
 });
 
 const CUSTOMER_CURRENCY =
   '(SELECT currency FROM customers INDEXED BY customers_by_id WHERE id = row.customerId)';
 
+const ofCustomers = (totals: string) => `(SELECT * FROM ${totals} WHERE party = 'customer')`;
+
 const business: Source<FoundEntry> = {
   table: 'ledger_entries',
+  only: sql`customerId NOT IN (SELECT id FROM customers WHERE party = 'supplier' AND deleted = 0)`,
   index: () => 'ledger_entries_by_date',
   fields: {
     ...columns('seq', 'id', 'date', 'amount', 'kind', 'mark', 'customerId', 'description', 'promisedDate'),
@@ -98,7 +103,7 @@ const business: Source<FoundEntry> = {
   },
   sums: tradeSums(sumsOf(TRADE)),
   keptSums: tradeSums(keptSumsOf(TRADE)),
-  kept: { day: 'ledger_day_totals', month: 'ledger_month_totals' },
+  kept: { day: ofCustomers('ledger_day_totals'), month: ofCustomers('ledger_month_totals') },
 };
 
 export const SOURCES: { [Name in Scope]: Source<RowOf[Name]> } = { personal, business };

@@ -1,10 +1,13 @@
-import type { LedgerEntry } from '@ledger/shared';
+import type { LedgerEntry, Party } from '@ledger/shared';
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { TRADE } from '#/lib/shop/figures';
 import { flag, recordColumns, totalColumns, whole } from './columns';
 
+const party = () => text().$type<Party>().notNull();
+
 export const customers = sqliteTable('customers', {
   ...recordColumns(),
+  party: party(),
   name: text().notNull(),
   phone: text(),
   note: text(),
@@ -34,6 +37,8 @@ const entryColumns = () => ({
 export const ledgerEntries = sqliteTable('ledger_entries', {
   ...recordColumns(),
   ...entryColumns(),
+  saleId: text(),
+  number: integer(),
   /** The description as search compares it. */
   fold: text().notNull(),
 });
@@ -44,8 +49,14 @@ export const ledgerEdits = sqliteTable('ledger_edits', {
   ...entryColumns(),
 });
 
+export const counters = sqliteTable('counters', {
+  ...recordColumns(),
+  name: text().notNull(),
+  last: whole(),
+});
+
 const totals = () => totalColumns(TRADE);
-const totalsByCurrency = () => ({ currency: text().notNull(), ...totals() });
+const totalsByCurrency = () => ({ currency: text().notNull(), party: party(), ...totals() });
 
 export const customerTotals = sqliteTable('customer_totals', { customerId: text().notNull(), ...totals() });
 export const ledgerTotals = sqliteTable('ledger_totals', totalsByCurrency());
@@ -60,6 +71,7 @@ export const ledgerMonthTotals = sqliteTable('ledger_month_totals', {
 /** Sums of customers' balances, with those who owe kept apart from those who paid ahead. */
 export const dueTotals = sqliteTable('due_totals', {
   currency: text().notNull(),
+  party: party(),
   toCollect: whole(),
   advances: whole(),
   count: whole(),

@@ -1,3 +1,4 @@
+import type { Party } from '@ledger/shared';
 import { and, desc, eq, not, or, sql, type SQL } from 'drizzle-orm';
 import type { Db, Page } from '#/db/book';
 import { isAmong, isLive } from '#/db/schema/columns';
@@ -6,13 +7,15 @@ import { columns, select } from '#/db/select';
 import { PHONE_MARKS, readPhoneSearch, type PhoneSearch } from '#/lib/shop/phone';
 import { fold } from '#/lib/text/fold';
 import type { Day } from '#/lib/time/days';
-import { dueInBand, oldestDue, overdueOn } from './ageing';
 import { ORDERS, type CustomerSort } from './customerOrder';
+import { unpaidOn, type Unpaid } from './dues/unpaid';
 
 export type CustomerFilter = 'all' | 'owing' | 'overdue' | 'advance' | 'settled' | 'archived';
 
 export interface CustomerQuery {
   today: Day;
+  /** Customers unless it says otherwise. */
+  party?: Party | 'any';
   sort?: CustomerSort;
   /** Whose alphabet the order by name follows. */
   language?: string;
@@ -29,10 +32,10 @@ export interface CustomerQuery {
 /** An archived customer comes back into view as soon as an edit or an import unsettles them. */
 export const isArchived = sql<boolean>`(customers.archived AND customers.balance = 0)`.mapWith(Boolean);
 
-const FILTERS: Record<CustomerFilter, (query: CustomerQuery) => SQL | undefined> = {
+const FILTERS: Record<CustomerFilter, (query: CustomerQuery, unpaid: Unpaid) => SQL | undefined> = {
   all: ({ search }) => (search?.trim() ? undefined : not(isArchived)),
   owing: () => sql`customers.balance > 0`,
-  overdue: ({ today }) => sql`${overdueOn(today)} > 0`,
+  overdue: (_query, { overdue }) => sql`${overdue} > 0`,
   advance: () => sql`customers.balance < 0`,
   settled: () => sql`customers.balance = 0 AND NOT customers.archived`,
   archived: () => isArchived,
@@ -60,27 +63,29 @@ function isFound(search: string, country: string | null): SQL | undefined {
   );
 }
 
-function matches(query: CustomerQuery): SQL | undefined {
-  const { today, filter = 'all', band, currency, search = '', country = null } = query;
+function matches(query: CustomerQuery, unpaid: Unpaid): SQL | undefined {
+  const { party = 'customer', filter = 'all', band, currency, search = '', country = null } = query;
   return and(
     isLive(customers),
+    party === 'any' ? undefined : eq(customers.party, party),
     currency ? eq(customers.currency, currency) : undefined,
     isFound(search, country),
-    FILTERS[filter](query),
-    band === undefined ? undefined : sql`customers.balance > 0 AND ${dueInBand(band, today)} > 0`,
+    FILTERS[filter](query, unpaid),
+    band === undefined ? undefined : sql`${unpaid.inBand(band)} > 0`,
   );
 }
 
 type Payment = { date: Day; amount: number };
 
 /** The figures that are worked out for a customer wherever one is shown. */
-export const standingColumns = (today: Day) => ({
+export const standingColumns = (today: Day, { overdue }: Unpaid) => ({
   archived: isArchived,
-  overdue: overdueOn(today),
-  /** The latest money received. */
+  overdue,
+  /** The latest money paid by today. */
   lastPayment:
     sql`(SELECT json_object('date', entry.date, 'amount', entry.amount) FROM ledger_entries AS entry
     WHERE entry.customerId = customers.id AND entry.deleted = 0 AND entry.kind = 'payment' AND entry.mark IS NULL
+      AND entry.date <= ${today}
     ORDER BY entry.date DESC, entry.seq DESC LIMIT 1)`.mapWith((json: string): Payment | null =>
       JSON.parse(json),
     ),
@@ -88,6 +93,7 @@ export const standingColumns = (today: Day) => ({
 
 export interface ListedCustomer {
   id: string;
+  party: Party;
   name: string;
   phone: string | null;
   currency: string;
@@ -111,16 +117,20 @@ export async function pageCustomers(
   before: number | null,
 ): Promise<Page<ListedCustomer, number>> {
   const end = (before ?? 0) + PAGE_SIZE;
+  const unpaid = await unpaidOn(db, query.today);
   // The page is chosen first, so that figures are worked out for its rows alone.
-  const listed = await ORDERS[query.sort ?? 'due'](db, matches(query), end + 1, query.language ?? 'en');
+  const listed = await ORDERS[query.sort ?? 'due'](db, matches(query, unpaid), end + 1, {
+    language: query.language ?? 'en',
+    unpaid,
+  });
   const page = listed.slice(end - PAGE_SIZE, end);
-  const { seq, id, name, phone, currency, balance, remindedAt } = customers;
+  const { seq, id, party, name, phone, currency, balance, remindedAt } = customers;
   const rows = await db
     .select({
-      ...{ seq, id, name, phone, currency, balance, remindedAt },
-      ...standingColumns(query.today),
-      oldestDue: query.sort === 'oldest' ? oldestDue : sql<null>`NULL`,
-      inBand: query.band === undefined ? sql<null>`NULL` : dueInBand(query.band, query.today),
+      ...{ seq, id, party, name, phone, currency, balance, remindedAt },
+      ...standingColumns(query.today, unpaid),
+      oldestDue: query.sort === 'oldest' ? unpaid.oldestDue : sql<null>`NULL`,
+      inBand: query.band === undefined ? sql<null>`NULL` : unpaid.inBand(query.band),
     })
     .from(customers)
     .where(isAmong(seq, page));
@@ -133,7 +143,7 @@ export async function listReminderTurns(db: Db, query: CustomerQuery): Promise<s
   const rows = await db
     .select({ id: customers.id })
     .from(customers)
-    .where(matches(query))
+    .where(matches(query, await unpaidOn(db, query.today)))
     .orderBy(customers.remindedAt, customers.currency, desc(customers.balance), customers.fold);
   return rows.map(({ id }) => id);
 }
@@ -143,13 +153,16 @@ const RECENT_CUSTOMERS = 8;
 const RECENT_ENTRIES = 60;
 
 /** Those who last had an entry written, whatever its date. */
-export const recentCustomers = (db: Db): Promise<Pick<ListedCustomer, 'id' | 'name'>[]> =>
+export const recentCustomers = (
+  db: Db,
+  party: Party = 'customer',
+): Promise<Pick<ListedCustomer, 'id' | 'name'>[]> =>
   select(
     db,
     columns('id', 'name'),
     sql`(SELECT seq, customerId FROM ledger_entries NOT INDEXED WHERE deleted = 0
       ORDER BY seq DESC LIMIT ${RECENT_ENTRIES}) AS entry
     CROSS JOIN customers ON customers.id = entry.customerId
-    WHERE NOT ${isArchived}
+    WHERE party = ${party} AND NOT ${isArchived}
     GROUP BY entry.customerId ORDER BY max(entry.seq) DESC LIMIT ${RECENT_CUSTOMERS}`,
   );

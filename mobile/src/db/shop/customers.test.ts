@@ -3,12 +3,13 @@ import { expect, test } from 'vitest';
 import { deleteRecords } from '#/db/deletions/delete';
 import { restore } from '#testing/deletions';
 import { customerDraft, entryDraft } from '#testing/drafts';
-import { customerWith, payment, sale } from '#testing/shop';
+import { addEntries, customerWith, payment, sale } from '#testing/shop';
 import { startedBook } from '#testing/sqlite';
 import { pageCustomers } from './customerList';
 import { changeCustomer, findLookalikes, getCustomer, setArchived } from './customers';
 import { ledgerDues } from './dues';
-import { addEntries, changeEntry, listEarlierVersions } from './entries';
+import { listEarlierVersions } from './edits';
+import { saveEntry } from './saveEntry';
 
 const TODAY = '2026-06-30';
 const account = (book, id) => book.read(getCustomer, id, TODAY);
@@ -17,7 +18,7 @@ test('a sale with a part payment is saved as two entries or none', async () => {
   const book = await startedBook();
   const { id } = await customerWith(book, {});
   await expect(
-    book.write(addEntries, [entryDraft(id, sale(500)), entryDraft(id, payment(0))]),
+    book.write(saveEntry, undefined, { ...entryDraft(id, sale(500)), paidNow: { amount: 0 } }),
   ).rejects.toThrow();
   expect(await account(book, id)).toMatchObject({ balance: 0, entryCount: 0 });
 });
@@ -26,9 +27,9 @@ test('an edit keeps what the entry said, and saving it unchanged is no edit', as
   const book = await startedBook();
   const { id, entryIds } = await customerWith(book, { name: 'A' }, sale(500));
   const other = await customerWith(book, { name: 'B' });
-  await book.write(changeEntry, entryIds[0], entryDraft(id, sale(500)));
-  await book.write(changeEntry, entryIds[0], entryDraft(id, sale(50)));
-  await book.write(changeEntry, entryIds[0], entryDraft(other.id, sale(50)));
+  await book.write(saveEntry, entryIds[0], entryDraft(id, sale(500)));
+  await book.write(saveEntry, entryIds[0], entryDraft(id, sale(50)));
+  await book.write(saveEntry, entryIds[0], entryDraft(other.id, sale(50)));
   expect(await book.read(listEarlierVersions, entryIds[0])).toMatchObject([
     { amount: 50, customerName: 'A' },
     { amount: 500, customerName: 'A' },

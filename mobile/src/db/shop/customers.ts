@@ -1,26 +1,36 @@
-import type { Customer, LedgerEntry } from '@ledger/shared';
+import type { Customer, LedgerEntry, Party } from '@ledger/shared';
 import { and, eq, getTableColumns, ne, or, sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import { deleteRecords } from '#/db/deletions/delete';
+import { effectOf } from '#/db/derived/figures';
 import { changeRecord, insertRecords, newRecord, type Draft } from '#/db/records';
-import { isLive } from '#/db/schema/columns';
+import { isLive, sumOf } from '#/db/schema/columns';
 import { customers, customerTotals } from '#/db/schema/shop';
 import { columns, select } from '#/db/select';
 import { Refusal } from '#/lib/refusal';
+import { TRADE } from '#/lib/shop/figures';
 import { isSamePhone, readPhoneSearch } from '#/lib/shop/phone';
 import { fold } from '#/lib/text/fold';
 import type { Day } from '#/lib/time/days';
 import { hasPhone, standingColumns, type ListedCustomer } from './customerList';
+import { unpaidOn } from './dues/unpaid';
 
 export type CustomerStanding = Customer &
-  Pick<ListedCustomer, 'balance' | 'overdue' | 'lastPayment'> & { entryCount: number; hasOpening: boolean };
+  Pick<ListedCustomer, 'balance' | 'overdue' | 'lastPayment'> & {
+    /** The part of the balance that is dated after today. */
+    ahead: number;
+    entryCount: number;
+    hasOpening: boolean;
+  };
 
 /** Null when there is no such customer, or they have been deleted. */
 export async function getCustomer(db: Db, id: string, today: Day): Promise<CustomerStanding | null> {
   const [customer] = await db
     .select({
       ...getTableColumns(customers),
-      ...standingColumns(today),
+      ...standingColumns(today, await unpaidOn(db, today, id)),
+      ahead: sql<number>`(SELECT ${sumOf(sql.raw(effectOf(TRADE, 'entry')))} FROM ledger_entries AS entry
+        WHERE entry.customerId = customers.id AND entry.deleted = 0 AND entry.date > ${today})`,
       entryCount: sql<number>`coalesce(${customerTotals.count}, 0)`,
       hasOpening: sql`coalesce(${customerTotals.openingDue} + ${customerTotals.openingAdvance}, 0)`.mapWith(
         Boolean,
@@ -35,15 +45,17 @@ export async function getCustomer(db: Db, id: string, today: Day): Promise<Custo
 type CustomerWithBalance = Pick<CustomerStanding, 'id' | 'name' | 'phone' | 'note' | 'currency' | 'balance'>;
 
 /** All of them, archived ones too, in the order of their folded names. */
-export const listCustomers = (db: Db): Promise<CustomerWithBalance[]> =>
+export const listCustomers = (db: Db, party: Party = 'customer'): Promise<CustomerWithBalance[]> =>
   select(
     db,
     columns('id', 'name', 'phone', 'note', 'currency', 'balance'),
-    sql`customers WHERE deleted = 0 ORDER BY fold, seq`,
+    sql`customers WHERE deleted = 0 AND party = ${party} ORDER BY fold, seq`,
   );
 
 /** The fields of a customer that a person fills in. */
-export type CustomerDetails = Omit<Draft<'customers'>, 'archived' | 'remindedAt'>;
+export type CustomerDetails = Omit<Draft<'customers'>, 'party' | 'archived' | 'remindedAt'> & {
+  party?: Party;
+};
 /** A due (credit) or an advance (payment) carried over from a paper book, and the date that it runs from. */
 export type Opening = Pick<LedgerEntry, 'kind' | 'amount' | 'date'>;
 
@@ -57,6 +69,8 @@ function openingEntries(customerId: string, opening?: Opening | null): LedgerEnt
       customerId,
       mark: 'opening',
       promisedDate: null,
+      saleId: null,
+      number: null,
       description: '',
     }),
   ];
@@ -65,7 +79,7 @@ function openingEntries(customerId: string, opening?: Opening | null): LedgerEnt
 /** Returns their ids, in order. */
 export async function addCustomers(db: Db, added: readonly DetailsAndOpening[]): Promise<string[]> {
   const records = added.map((details) =>
-    newRecord('customers', { ...details, archived: false, remindedAt: null }),
+    newRecord('customers', { party: 'customer', ...details, archived: false, remindedAt: null }),
   );
   await insertRecords(db, 'customers', records);
   await insertRecords(
@@ -76,10 +90,11 @@ export async function addCustomers(db: Db, added: readonly DetailsAndOpening[]):
   return records.map(({ id }) => id);
 }
 
+/** Only `turnRound` makes a customer a supplier. */
 export async function changeCustomer(
   db: Db,
   id: string,
-  { opening, ...details }: DetailsAndOpening,
+  { opening, party: _kept, ...details }: DetailsAndOpening,
 ): Promise<void> {
   const [withEntries] = await db
     .select({ currency: customers.currency })
@@ -95,7 +110,7 @@ export async function changeCustomer(
 /** The names of other customers who have this name, or this phone number. */
 export async function findLookalikes(
   db: Db,
-  { id = '', name, phone }: { id?: string; name: string; phone: string },
+  { id = '', party = 'customer', name, phone }: { id?: string; party?: Party; name: string; phone: string },
   country: string | null,
 ): Promise<{ sameName: string | null; samePhone: string | null }> {
   const folded = fold(name).trim().replace(/\s+/g, ' ');
@@ -106,6 +121,7 @@ export async function findLookalikes(
     .where(
       and(
         isLive(customers),
+        eq(customers.party, party),
         ne(customers.id, id),
         or(eq(customers.fold, folded), number && number.digits.length > 5 ? hasPhone(number) : undefined),
       ),

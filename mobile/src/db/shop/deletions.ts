@@ -1,6 +1,7 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import type { DeletionRules, Facts, Restoring } from '#/db/deletions/rule';
+import { changeRecords } from '#/db/records';
 import { isAmong } from '#/db/schema/columns';
 import { customers, ledgerEntries } from '#/db/schema/shop';
 import { Refusal } from '#/lib/refusal';
@@ -21,6 +22,20 @@ async function checkCurrencies(db: Db, entryIds: string[], { facts }: Restoring)
     if ((facts[id] ?? currency) !== currency) throw new Refusal('ledger.undoCurrency');
 }
 
+/** A payment comes back standing alone if its sale has since been moved or changed, or been given another such part. */
+const STRANDED = sql`saleId IS NOT NULL AND (
+  NOT EXISTS (SELECT 1 FROM ledger_entries AS sale
+    WHERE sale.id = ledger_entries.saleId AND sale.kind = 'credit' AND sale.mark IS NULL
+      AND sale.customerId = ledger_entries.customerId AND sale.date <= ledger_entries.date)
+  OR mark IS NOT 'return' AND EXISTS (SELECT 1 FROM ledger_entries AS part
+    WHERE part.saleId = ledger_entries.saleId AND part.deleted = 0
+      AND part.mark IS ledger_entries.mark AND part.seq <> ledger_entries.seq))`;
+
+async function entriesRestored(db: Db, ids: string[], restoring: Restoring): Promise<void> {
+  await checkCurrencies(db, ids, restoring);
+  await changeRecords(db, 'ledgerEntries', and(isAmong(ledgerEntries.id, ids), STRANDED), { saleId: null });
+}
+
 const ofCustomer = (column: string) => `(SELECT ${column} FROM customers WHERE id = row.customerId)`;
 
 export const shopDeletions = {
@@ -32,8 +47,11 @@ export const shopDeletions = {
       currency: `coalesce(facts ->> row.customerId, ${ofCustomer('currency')})`,
       date: 'row.date',
     },
-    takes: [{ kind: 'ledgerEdits', field: 'entryId' }],
+    takes: [
+      { kind: 'ledgerEdits', field: 'entryId' },
+      { kind: 'ledgerEntries', field: 'saleId' },
+    ],
     deleting: currenciesOf,
-    restored: checkCurrencies,
+    restored: entriesRestored,
   },
 } satisfies DeletionRules;

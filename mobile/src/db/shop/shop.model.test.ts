@@ -1,4 +1,4 @@
-import { MAX_AMOUNT } from '@ledger/shared';
+import { MAX_AMOUNT, PARTIES } from '@ledger/shared';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { deleteRecords } from '#/db/deletions/delete';
@@ -9,11 +9,12 @@ import { daysBetween, monthPeriod, shiftDay } from '#/lib/time/days';
 import { restore } from '#testing/deletions';
 import { customerDraft, transactionDraft } from '#testing/drafts';
 import { startedBook } from '#testing/sqlite';
-import { ageing } from './ageing';
+import { ageing } from './dues/ageing';
 import { pageCustomers } from './customerList';
 import { addCustomers, getCustomer } from './customers';
 import { ledgerDues } from './dues';
-import { addEntries, changeEntry } from './entries';
+import { saveEntry } from './saveEntry';
+import { turnRound } from './turnRound';
 import { listEntries, periodStandings } from './statements';
 
 const TODAY = '2026-06-30';
@@ -23,21 +24,24 @@ const CURRENCIES = ['BDT', 'BDT', 'BDT', 'USD'];
 const entryFields = fc
   .record({
     kind: fc.constantFrom('credit', 'credit', 'payment'),
-    mark: fc.constantFrom(null, null, null, 'opening', 'discount', 'writeOff'),
+    mark: fc.constantFrom(null, null, null, 'opening', 'discount', 'return', 'return', 'writeOff'),
     amount: fc.oneof(
       { weight: 20, arbitrary: fc.integer({ min: 1, max: 9 }) },
       { weight: 1, arbitrary: fc.constant(MAX_AMOUNT) },
     ),
     age: fc.constantFrom(-3, 0, 1, 29, 30, 31, 45, 60, 61, 90, 91, 400),
     wait: fc.constantFrom(null, null, 0, 1, 29, 30, 31, 60, 500),
+    paid: fc.constantFrom(0, 0, 1, 4, 9),
   })
-  .map(({ kind, mark, amount, age, wait }) => ({
+  .map(({ kind, mark, amount, age, wait, paid }) => ({
     kind,
     mark: kind === 'credit' && mark !== 'opening' ? null : mark,
     amount,
     date: shiftDay(TODAY, -age),
     promisedDate: kind === 'credit' && wait !== null ? shiftDay(TODAY, wait - age) : null,
     description: '',
+    saleId: null,
+    paidNow: paid ? { amount: paid } : null,
   }));
 
 const step = fc.record({
@@ -52,6 +56,7 @@ const step = fc.record({
     'delete',
     'undo',
     'toggleCustomer',
+    'turnRound',
   ),
   who: fc.nat(CURRENCIES.length - 1),
   which: fc.nat(),
@@ -65,69 +70,134 @@ const net = (entries) => sum(entries.map(({ kind, amount }) => (kind === 'credit
 const naiveTrade = (entries) => ({
   sold: amountOf(entries, ({ kind, mark }) => kind === 'credit' && !mark),
   collected: amountOf(entries, ({ kind, mark }) => kind === 'payment' && !mark),
-  reduced: amountOf(entries, ({ mark }) => mark && mark !== 'opening'),
+  discounts: amountOf(entries, ({ mark }) => mark === 'discount'),
+  returns: amountOf(entries, ({ mark }) => mark === 'return'),
+  writeOffs: amountOf(entries, ({ mark }) => mark === 'writeOff'),
   openingDue: amountOf(entries, ({ kind, mark }) => kind === 'credit' && mark === 'opening'),
   openingAdvance: amountOf(entries, ({ kind, mark }) => kind === 'payment' && mark === 'opening'),
 });
 
-/** Spends all payments on the credits, oldest first, as one would on paper. */
+const isSale = ({ kind, mark }) => kind === 'credit' && !mark;
+const byDate = (a, b) => daysBetween(b.date, a.date);
+
+/** Goes through the days as one would on paper, with a list of sales and the money in hand. */
 function naiveStanding(entries) {
-  let paid = amountOf(entries, ({ kind }) => kind === 'payment');
-  const unpaid = [];
-  for (const credit of entries.filter(({ kind }) => kind === 'credit')) {
-    const cleared = Math.min(paid, credit.amount);
-    paid -= cleared;
-    const age = daysBetween(credit.date, TODAY);
-    if (cleared < credit.amount) unpaid.push({ ...credit, age, amount: credit.amount - cleared });
+  const sales = [];
+  let inHand = 0;
+  function spend(money, on) {
+    for (const sale of on) {
+      const cleared = Math.min(money, sale.amount);
+      sale.amount -= cleared;
+      money -= cleared;
+    }
+    return money;
   }
+  for (const day of new Set(entries.map(({ date }) => date).filter((date) => date <= TODAY))) {
+    const ofDay = (wanted) => entries.filter(({ date, kind }) => date === day && kind === wanted);
+    const made = ofDay('credit').map((entry) => ({
+      ...entry,
+      entry,
+      age: daysBetween(day, TODAY),
+      due: entry.promisedDate ?? shiftDay(day, 30),
+    }));
+    sales.push(...made);
+    const loose = sum(
+      ofDay('payment').map(({ amount, sale }) =>
+        spend(
+          amount,
+          sales.filter(({ entry }) => entry === sale),
+        ),
+      ),
+    );
+    inHand = spend(
+      spend(inHand, made) + loose,
+      sales.toSorted((a, b) => daysBetween(b.due, a.due)),
+    );
+  }
+  const open = sales.filter(({ amount }) => amount > 0);
   const bandOf = (age) => [30, 60, 90, Infinity].findIndex((end) => age <= end);
   return {
     balance: net(entries),
-    overdue: amountOf(unpaid, ({ promisedDate, age }) => (promisedDate ? promisedDate < TODAY : age > 30)),
-    bands: [0, 1, 2, 3].map((band) => amountOf(unpaid, ({ age }) => bandOf(age) === band)),
-    oldestDue: unpaid[0]?.date ?? null,
+    overdue: amountOf(open, ({ due }) => due < TODAY),
+    bands: [0, 1, 2, 3].map((band) => amountOf(open, ({ age }) => bandOf(age) === band)),
+    oldestDue: open[0]?.date ?? null,
   };
+}
+
+/** What saving does to the paper book. `entry.sale` is the sale that a payment names. */
+function writeOnPaper(entries, entry, person, { paidNow, ...fields }) {
+  const live = entries.filter(({ deletion }) => !deletion);
+  const earlierSales = live.filter(
+    (other) => other !== entry && other.person === person && isSale(other) && other.date <= fields.date,
+  );
+  const latest = earlierSales.sort(byDate).at(-1);
+  Object.assign(entry, fields, { person, sale: fields.mark === 'return' ? latest : undefined });
+
+  const part = live.find(({ sale, mark }) => sale === entry && !mark);
+  const paid = isSale(entry) &&
+    paidNow && { ...paidNow, kind: 'payment', sale: entry, person, date: entry.date };
+  if (paid && part) Object.assign(part, paid);
+  else if (paid) entries.push(paid);
+  else if (part) entries.splice(entries.indexOf(part), 1);
+  for (const back of live.filter(({ sale, mark }) => sale === entry && mark))
+    Object.assign(back, { person, sale: isSale(entry) && entry.date <= back.date ? entry : undefined });
+}
+
+async function undo(book, entries) {
+  const { deletion, person } = entries.find((entry) => entry.deletion) ?? {};
+  if (!deletion) return;
+  const back = entries.filter((entry) => entry.deletion === deletion);
+  const lacksSale = back.some(({ sale }) => sale?.deletion && sale.deletion !== deletion);
+  const undoing = book.write(restore, deletion);
+  if (person.deletion || lacksSale) return expect(undoing).rejects.toThrow();
+  await undoing;
+  for (const entry of back) entry.deletion = undefined;
+  for (const entry of back) {
+    const { sale } = entry;
+    if (sale && (!isSale(sale) || sale.person !== person || sale.date > entry.date)) entry.sale = undefined;
+  }
 }
 
 async function play(book, people, entries, { action, who, which, fields }) {
   const person = people[who];
   const entry = entries[which % entries.length];
-  const isOpen = entry && !entry.deletion && !entry.person.deletion;
+  // A "Paid now" has no id here: it is reached through its sale.
+  const isOpen = entry?.id && !entry.deletion && !entry.person.deletion;
 
   if (action === 'toggleCustomer') {
     if (person.deletion) person.deletion = await book.write(restore, person.deletion);
     else if (which % 2) person.deletion = await book.write(deleteRecords, 'customers', [person.id]);
+  } else if (action === 'turnRound' && !person.deletion) {
+    await book.write(turnRound, person.id, false);
+    person.party = PARTIES.find((party) => party !== person.party);
   } else if (action === 'add' && !person.deletion) {
-    const [id] = await book.write(addEntries, [{ ...fields, customerId: person.id }]);
-    entries.push({ id, person, ...fields });
+    const added = { id: await book.write(saveEntry, undefined, { ...fields, customerId: person.id }) };
+    entries.push(added);
+    writeOnPaper(entries, added, person, fields);
   } else if ((action === 'edit' || action === 'move') && isOpen) {
     const to = action === 'move' ? person : entry.person;
-    const change = book.write(changeEntry, entry.id, { ...fields, customerId: to.id });
+    const change = book.write(saveEntry, entry.id, { ...fields, customerId: to.id });
     if (to.deletion || to.currency !== entry.person.currency) return expect(change).rejects.toThrow();
     await change;
-    Object.assign(entry, fields, { person: to });
+    writeOnPaper(entries, entry, to, fields);
   } else if (action === 'delete' && isOpen) {
-    entry.deletion = await book.write(deleteRecords, 'ledgerEntries', [entry.id]);
-  } else if (action === 'undo') {
-    const deleted = entries.find(({ deletion }) => deletion);
-    if (!deleted) return;
-    const undo = book.write(restore, deleted.deletion);
-    if (deleted.person.deletion) return expect(undo).rejects.toThrow();
-    deleted.deletion = await undo;
-  }
+    const deletion = await book.write(deleteRecords, 'ledgerEntries', [entry.id]);
+    for (const other of entries) if (other === entry || other.sale === entry) other.deletion ??= deletion;
+  } else if (action === 'undo') await undo(book, entries);
 }
 
 async function expectCustomer(book, { id, entries, balance, overdue }) {
   expect(await book.read(getCustomer, id, TODAY)).toMatchObject({
     balance,
     overdue,
+    ahead: net(entries.filter(({ date }) => date > TODAY)),
     entryCount: entries.length,
   });
 
   const running = entries.map((entry, index) => ({ ...entry, balance: net(entries.slice(0, index + 1)) }));
   const inMay = running.filter(({ date }) => date.startsWith('2026-05'));
-  const idAndBalance = (entry) => [entry.id, entry.balance];
-  expect((await book.read(listEntries, id, MAY)).map(idAndBalance)).toEqual(inMay.map(idAndBalance));
+  const figures = (entry) => [entry.kind, entry.amount, entry.balance];
+  expect((await book.read(listEntries, id, MAY)).map(figures)).toEqual(inMay.map(figures));
   expect(await book.read(periodStandings, MAY, { customerId: id })).toMatchObject([
     {
       broughtForward: net(entries.filter(({ date }) => date < MAY.from)),
@@ -138,9 +208,9 @@ async function expectCustomer(book, { id, entries, balance, overdue }) {
   ]);
 }
 
-async function expectCurrency(book, currency, accounts) {
+async function expectTotals(book, party, currency, accounts) {
   const entries = accounts.flatMap((account) => account.entries);
-  const dues = (await book.read(ledgerDues, TODAY)).find((row) => row.currency === currency);
+  const dues = (await book.read(ledgerDues, TODAY, party)).find((row) => row.currency === currency);
   if (accounts.length === 0) return expect(dues).toBeUndefined();
   expect(dues).toEqual({
     currency,
@@ -151,20 +221,20 @@ async function expectCurrency(book, currency, accounts) {
     month: naiveTrade(entries.filter(({ date }) => date.startsWith('2026-06'))),
     day: naiveTrade(entries.filter(({ date }) => date === TODAY)),
   });
-  expect(await book.read(ageing, currency, TODAY)).toEqual({
+  expect(await book.read(ageing, currency, TODAY, party)).toEqual({
     bands: [0, 1, 2, 3].map((band) => sum(accounts.map(({ bands }) => bands[band]))),
     overdue: sum(accounts.map(({ overdue }) => overdue)),
   });
 
   const listed = async (query, field) => {
-    const { rows } = await book.read(pageCustomers, { today: TODAY, currency, ...query }, null);
+    const { rows } = await book.read(pageCustomers, { today: TODAY, party, currency, ...query }, null);
     return Object.fromEntries(rows.map((row) => [row.id, row[field]]));
   };
   const nonZero = (valueOf) =>
     Object.fromEntries(accounts.filter(valueOf).map((account) => [account.id, valueOf(account)]));
   expect(await listed({ filter: 'overdue' }, 'overdue')).toEqual(nonZero(({ overdue }) => overdue));
-  expect(await listed({ filter: 'owing', sort: 'oldest' }, 'oldestDue')).toEqual(
-    nonZero(({ oldestDue }) => oldestDue),
+  expect(await listed({ sort: 'oldest' }, 'oldestDue')).toEqual(
+    Object.fromEntries(accounts.map(({ id, oldestDue }) => [id, oldestDue])),
   );
   const latestDay = (id) => accounts.find((account) => account.id === id).entries.at(-1)?.date ?? '';
   const byActivity = Object.keys(await listed({ sort: 'activity' }, 'id')).map(latestDay);
@@ -186,28 +256,61 @@ test('after any adds, edits, moves, deletes and undos, every figure equals the p
         addCustomers,
         CURRENCIES.map((currency) => customerDraft({ currency })),
       );
-      const people = ids.map((id, index) => ({ id, currency: CURRENCIES[index], deletion: undefined }));
+      const people = ids.map((id, index) => ({
+        id,
+        party: 'customer',
+        currency: CURRENCIES[index],
+        deletion: undefined,
+      }));
       const written = [];
       for (const next of steps) await play(book, people, written, next);
 
       const accounts = people
         .filter(({ deletion }) => !deletion)
         .map((person) => {
-          const entries = written
-            .filter((entry) => entry.person === person && !entry.deletion)
-            .sort((a, b) => daysBetween(b.date, a.date));
+          const entries = written.filter((entry) => entry.person === person && !entry.deletion).sort(byDate);
           return { ...person, entries, ...naiveStanding(entries) };
         });
       for (const account of accounts) await expectCustomer(book, account);
-      for (const currency of ['BDT', 'USD'])
-        await expectCurrency(
-          book,
-          currency,
-          accounts.filter((account) => account.currency === currency),
-        );
+      for (const party of PARTIES)
+        for (const currency of ['BDT', 'USD']) {
+          const theirs = accounts.filter(
+            (account) => account.party === party && account.currency === currency,
+          );
+          await expectTotals(book, party, currency, theirs);
+        }
       expect(await book.read(wrongTotals)).toEqual([]);
       expect(await book.read(balances)).toEqual([{ currency: 'BDT', balance: 77 }]);
     }),
     { seed: 4, numRuns: 40 },
+  );
+}, 60_000);
+
+test('entries made day after day leave the same sales unpaid as the paper does', async () => {
+  const days = fc.array(fc.record({ fields: entryFields, later: fc.constantFrom(0, 0, 0, 1, 5) }), {
+    maxLength: 70,
+    size: 'max',
+  });
+  await fc.assert(
+    fc.asyncProperty(days, fc.constantFrom(1, 1, 4), async (steps, saleSize) => {
+      const book = await startedBook();
+      const [id] = await book.write(addCustomers, [customerDraft()]);
+      const [person, entries] = [{ id }, []];
+      let date = shiftDay(TODAY, -sum(steps.map(({ later }) => later)));
+      for (const { fields, later } of steps) {
+        date = shiftDay(date, later);
+        const promisedDate =
+          fields.promisedDate && shiftDay(date, daysBetween(fields.date, fields.promisedDate));
+        const amount = Math.min(fields.amount, 30) * (fields.kind === 'credit' ? saleSize : 2);
+        await play(book, [person], entries, {
+          action: 'add',
+          who: 0,
+          fields: { ...fields, amount, date, promisedDate },
+        });
+      }
+      const { bands, overdue } = naiveStanding(entries);
+      expect(await book.read(ageing, 'USD', TODAY)).toEqual({ bands, overdue });
+    }),
+    { seed: 4, numRuns: 30 },
   );
 }, 60_000);

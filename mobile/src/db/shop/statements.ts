@@ -1,4 +1,4 @@
-import type { LedgerEntry } from '@ledger/shared';
+import type { LedgerEntry, Party } from '@ledger/shared';
 import { and, between, desc, eq, gt, sql, type SQL } from 'drizzle-orm';
 import type { Db, Page } from '#/db/book';
 import { effectOf, sumsOf } from '#/db/derived/figures';
@@ -9,7 +9,8 @@ import { asObject } from '#/db/select';
 import { TRADE, type Trade } from '#/lib/shop/figures';
 import type { Period } from '#/lib/time/days';
 
-const { seq, id, customerId, kind, mark, amount, date, promisedDate, description } = ledgerEntries;
+const { seq, id, customerId, kind, mark, amount, date, promisedDate, description, saleId, number } =
+  ledgerEntries;
 
 /** What a list shows of an entry, and `seq`, by which it pages. */
 export type ListedEntry = Omit<LedgerEntry, 'createdAt' | 'updatedAt' | 'deleted'> & {
@@ -18,7 +19,7 @@ export type ListedEntry = Omit<LedgerEntry, 'createdAt' | 'updatedAt' | 'deleted
 };
 
 const listedEntryColumns = {
-  ...{ seq, id, customerId, kind, mark, amount, date, promisedDate, description },
+  ...{ seq, id, customerId, kind, mark, amount, date, promisedDate, description, saleId, number },
   edited: sql`EXISTS (SELECT 1 FROM ledger_edits WHERE entryId = ledger_entries.id)`.mapWith(Boolean),
 };
 
@@ -33,6 +34,23 @@ const balanceWithout = (later: SQL) => sql<number>`customers.balance - (
   SELECT ${sumOf(sql.raw(effectOf(TRADE, 'ledger_entries')))} FROM ${ledgerEntries}
   WHERE ${entriesOf(customers.id)} AND ${later})`;
 
+/** The customer's balance just before an entry. */
+export async function balanceBefore(
+  db: Db,
+  entry: Pick<LedgerEntry, 'id' | 'customerId' | 'date'>,
+): Promise<number> {
+  const itsSeq = sql`(SELECT own.seq FROM ledger_entries AS own WHERE own.id = ${entry.id})`;
+  return balanceOf(db, entry.customerId, sql`(${date}, ${seq}) >= (${entry.date}, ${itsSeq})`);
+}
+
+async function balanceOf(db: Db, customer: string, without: SQL): Promise<number> {
+  const [found] = await db
+    .select({ balance: balanceWithout(without) })
+    .from(customers)
+    .where(eq(customers.id, customer));
+  return found?.balance ?? 0;
+}
+
 async function runningEntries(
   db: Db,
   customer: string,
@@ -42,10 +60,6 @@ async function runningEntries(
 ) {
   const later = after ? sql`(${date}, ${seq}) >= (${after.date}, ${after.seq})` : gt(date, period.to);
   const earlier = after ? sql`(${date}, ${seq}) < (${after.date}, ${after.seq})` : undefined;
-  const [closing] = await db
-    .select({ balance: balanceWithout(later) })
-    .from(customers)
-    .where(eq(customers.id, customer));
   const entries = await db
     .select(listedEntryColumns)
     .from(ledgerEntries)
@@ -53,7 +67,7 @@ async function runningEntries(
     .orderBy(desc(date), desc(seq))
     .limit(limit);
 
-  let running = closing?.balance ?? 0;
+  let running = await balanceOf(db, customer, later);
   return entries.map((entry): RunningEntry => {
     const balance = running;
     running -= TRADE.effectOf(entry);
@@ -90,11 +104,11 @@ export interface PeriodStanding {
   count: number;
 }
 
-/** Of one customer, of one currency's customers, or of all; archived ones too. Highest closing due first. */
+/** Of one party, or else of the customers or the suppliers; archived ones too. Highest closing due first. */
 export async function periodStandings(
   db: Db,
   { from, to }: Period,
-  of: { customerId?: string; currency?: string },
+  of: { customerId?: string; currency?: string; party?: Party },
 ): Promise<PeriodStanding[]> {
   const rows = await db
     .select({
@@ -111,7 +125,7 @@ export async function periodStandings(
     .where(
       and(
         isLive(customers),
-        of.customerId ? eq(customers.id, of.customerId) : undefined,
+        of.customerId ? eq(customers.id, of.customerId) : eq(customers.party, of.party ?? 'customer'),
         of.currency ? eq(customers.currency, of.currency) : undefined,
       ),
     )

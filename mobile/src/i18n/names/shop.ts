@@ -1,11 +1,25 @@
 import type { LedgerEntry } from '@ledger/shared';
 import type { Locale } from '#/i18n/locale';
+import type { MessageKey } from '#/i18n/messages';
+import type { Trade } from '#/lib/shop/figures';
 
 export const MARK_NAMES = {
   discount: 'ledger.discount',
   return: 'ledger.return',
   writeOff: 'ledger.writeOff',
 } as const;
+
+export type NamedFigure = [label: MessageKey, value: number];
+
+export const unlessZero = (...figures: NamedFigure[]) => figures.filter(([, value]) => value !== 0);
+
+/** What lowered the dues although no money was paid. */
+export const reductions = (trade: Trade): NamedFigure[] =>
+  unlessZero(
+    [MARK_NAMES.discount, trade.discounts],
+    [MARK_NAMES.return, trade.returns],
+    [MARK_NAMES.writeOff, trade.writeOffs],
+  );
 
 /** The ageing bands, youngest first. */
 export const BAND_NAMES = ['ledger.band1', 'ledger.band2', 'ledger.band3', 'ledger.band4'] as const;

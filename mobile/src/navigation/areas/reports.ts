@@ -1,5 +1,5 @@
 import type { Area } from '#/navigation/area';
-import { ReportPreviewScreen } from '#/screens/reports/ReportPreviewScreen';
+import { ReceiptPreviewScreen, ReportPreviewScreen } from '#/screens/reports/ReportPreviewScreen';
 import { ReportsScreen } from '#/screens/reports/ReportsScreen';
 import { CustomerMessageScreen } from '#/screens/shop/messages/CustomerMessageScreen';
 import { ReminderRoundScreen } from '#/screens/shop/messages/ReminderRoundScreen';
@@ -11,6 +11,7 @@ declare global {
     interface RootParamList {
       Reports: undefined;
       ReportPreview: ReportRequest;
+      ReceiptPreview: { entryId: string };
       CustomerMessage: MessageRequest;
       ReminderRound: { customerIds: string[] };
     }
@@ -21,6 +22,7 @@ export const reports: Area = {
   pages: { Reports: () => ReportsScreen },
   forms: {
     ReportPreview: () => ReportPreviewScreen,
+    ReceiptPreview: () => ReceiptPreviewScreen,
     CustomerMessage: () => CustomerMessageScreen,
     ReminderRound: () => ReminderRoundScreen,
   },

@@ -1,4 +1,4 @@
-import type { LedgerEntry } from '@ledger/shared';
+import type { LedgerEntry, Party } from '@ledger/shared';
 import type { Day } from '#/lib/time/days';
 import type { Area } from '#/navigation/area';
 import { CustomerDetailScreen } from '#/screens/shop/customers/CustomerDetailScreen';
@@ -6,20 +6,22 @@ import { CustomerFormScreen } from '#/screens/shop/customers/CustomerFormScreen'
 import { EntryFormScreen } from '#/screens/shop/entries/EntryFormScreen';
 import { DebtorsScreen } from '#/screens/shop/ledger/DebtorsScreen';
 import { DuesScreen } from '#/screens/shop/ledger/DuesScreen';
-import { LedgerScreen } from '#/screens/shop/ledger/LedgerScreen';
+import { LedgerScreen, type LedgerPart } from '#/screens/shop/ledger/LedgerScreen';
 
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
-      Ledger: undefined;
-      Dues: { currency: string };
+      Ledger: { part?: LedgerPart } | undefined;
+      Dues: { currency: string; party: Party };
       /** Those who owe in one ageing band or, with no band, the overdue. */
-      Debtors: { currency: string; band?: number };
+      Debtors: { currency: string; party: Party; band?: number };
       CustomerDetail: { id: string };
       /** With an `id` it edits; the others preset a new customer. */
-      CustomerForm: { id?: string; name?: string; phone?: string } | undefined;
+      CustomerForm: { id?: string; party?: Party; name?: string; phone?: string } | undefined;
       /** With an `id` it edits; the others preset a new entry. It asks for the customer when none is given. */
-      EntryForm: { id?: string; customerId?: string; kind?: LedgerEntry['kind']; date?: Day } | undefined;
+      EntryForm:
+        | { id?: string; party?: Party; customerId?: string; kind?: LedgerEntry['kind']; date?: Day }
+        | undefined;
     }
   }
 }

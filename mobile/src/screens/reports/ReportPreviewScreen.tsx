@@ -3,7 +3,9 @@ import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { attempt } from '#/hooks/actions';
 import type { ScreenProps } from '#/hooks/routes';
+import { useRecord } from '#/hooks/useRecord';
 import { useLocale } from '#/i18n';
+import { forParty } from '#/i18n/names/suppliers';
 import { Button } from '#/kit/controls/Button';
 import { ActionBar } from '#/kit/layout/ActionBar';
 import { Line, Stack } from '#/kit/layout/Layout';
@@ -13,18 +15,29 @@ import { showToast } from '#/kit/overlays/Toast';
 import { Text } from '#/kit/text/Text';
 import { Refusal } from '#/lib/refusal';
 import { PageViewer } from '#/platform/files/PageViewer';
-import { PREVIEW_PAGES, type PreparedReport } from '#/services/reports';
+import { prepareReceipt, prepareReport, PREVIEW_PAGES, type PreparedReport } from '#/services/reports';
 import { REPORT_TITLES } from '#/services/reports/contents';
 import { space } from '#/theme';
-import { paper } from '#/theme/paper';
 import { usePreparedReport } from './usePreparedReport';
 
 export function ReportPreviewScreen({ route: { params } }: ScreenProps<'ReportPreview'>) {
+  const { t } = forParty(useLocale(), useRecord('customers', params.customerId)?.party);
+  return (
+    <PdfScreen title={t(REPORT_TITLES[params.type])} report={usePreparedReport(prepareReport, params)} />
+  );
+}
+
+export function ReceiptPreviewScreen({ route: { params } }: ScreenProps<'ReceiptPreview'>) {
+  return (
+    <PdfScreen title={useLocale().t('messages.receipt')} report={usePreparedReport(prepareReceipt, params)} />
+  );
+}
+
+function PdfScreen({ title, report }: { title: string; report: ReturnType<typeof usePreparedReport> }) {
   const { t } = useLocale();
   const navigation = useNavigation();
-  const report = usePreparedReport(params);
   return (
-    <Screen list title={t(REPORT_TITLES[params.type])}>
+    <Screen list title={title}>
       {typeof report === 'number' ? (
         <Stack style={styles.waiting}>
           <Text tone="inkSoft" align="center">
@@ -62,11 +75,7 @@ function Preview({ report }: { report: PreparedReport }) {
 
   return (
     <>
-      <PageViewer
-        html={report.preview}
-        label={t('reports.preview')}
-        width={paper.width + 2 * paper.surround}
-      />
+      <PageViewer html={report.preview} label={t('reports.preview')} width={report.previewWidth} />
       <ActionBar>
         {report.pages > PREVIEW_PAGES && (
           <Text variant="caption" tone="inkSoft" aria-live="polite">

@@ -39,6 +39,7 @@ export function ReportsScreen() {
       />
       {type === 'statement' ? (
         <CustomerField
+          party="any"
           value={customerId}
           onChange={setCustomerId}
           error={tried && !customerId ? t('reports.customerNeeded') : undefined}

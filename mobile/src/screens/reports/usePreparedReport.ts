@@ -1,10 +1,13 @@
 import { useEffect, useState } from 'react';
+import type { Progress } from '#/lib/progress';
 import { Refusal } from '#/lib/refusal';
-import { prepareReport, type PreparedReport } from '#/services/reports';
-import type { ReportRequest } from '#/services/reports/report';
+import type { PreparedReport } from '#/services/reports';
 
 /** The share that is done, until there is a report or a reason why not. Leaving the screen stops the work. */
-export function usePreparedReport(request: ReportRequest): number | PreparedReport | Refusal {
+export function usePreparedReport<Request>(
+  prepare: (request: Request, progress: Progress) => Promise<PreparedReport>,
+  request: Request,
+): number | PreparedReport | Refusal {
   const [state, setState] = useState<number | PreparedReport | Refusal>(0);
   useEffect(() => {
     let wanted = true;
@@ -15,7 +18,7 @@ export function usePreparedReport(request: ReportRequest): number | PreparedRepo
       if (!wanted) throw new Error('The report is no longer wanted');
     }
     show(0);
-    prepareReport(request, progress).then(show, (error: unknown) =>
+    prepare(request, progress).then(show, (error: unknown) =>
       show(() => {
         // Thrown while rendering, the error reaches the screen's boundary.
         if (!(error instanceof Refusal)) throw error;
@@ -25,6 +28,6 @@ export function usePreparedReport(request: ReportRequest): number | PreparedRepo
     return () => {
       wanted = false;
     };
-  }, [request]);
+  }, [prepare, request]);
   return state;
 }

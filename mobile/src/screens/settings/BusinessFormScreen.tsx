@@ -9,8 +9,8 @@ import { changeSettings, useSettings } from '#/stores/settings';
 
 export function BusinessFormScreen() {
   const { t } = useLocale();
-  const { businessName, businessPhone, businessAddress } = useSettings();
-  const form = useForm({ businessName, businessPhone, businessAddress });
+  const { businessName, businessPhone, businessAddress, howToPay = '' } = useSettings();
+  const form = useForm({ businessName, businessPhone, businessAddress, howToPay });
 
   async function save() {
     const read = (name: keyof typeof form.values, length: number) =>
@@ -19,6 +19,7 @@ export function BusinessFormScreen() {
       businessName: read('businessName', MAX_LENGTH.name),
       businessPhone: read('businessPhone', MAX_LENGTH.phone),
       businessAddress: read('businessAddress', MAX_LENGTH.address),
+      howToPay: read('howToPay', MAX_LENGTH.address),
     });
     form.close();
   }
@@ -29,6 +30,12 @@ export function BusinessFormScreen() {
       <TextField label={t('settings.businessName')} {...form.field('businessName')} autoFocus />
       <TextField label={t('common.phone')} {...form.field('businessPhone')} inputMode="tel" />
       <TextField label={t('settings.businessAddress')} {...form.field('businessAddress')} multiline />
+      <TextField
+        label={t('messages.howToPay')}
+        hint={t('messages.howToPayHint')}
+        {...form.field('howToPay')}
+        multiline
+      />
     </FormScreen>
   );
 }

@@ -45,22 +45,28 @@ export function headerBlock(start: Cell, end: Cell, leading: number): Block {
   };
 }
 
+export const textBlock = (cell: Cell, width: number, leading: number): Block => ({
+  html: paragraphs(cell),
+  height: heightOf(cell, width, leading),
+});
+
+/** A label with its figure at the other end of the line. */
+export function pairBlock([label, value]: [string, string], width: number, leading: number): Block {
+  const figure: Words = { text: value, variant: 'strong' };
+  const room = Math.max(width - gap - widthOf(figure), 2 * gap);
+  return {
+    html: `<div class="pair">${paragraphs([label, figure])}</div>`,
+    height: heightOf([label], room, leading),
+  };
+}
+
 export function summaryBlock({ headline, figures }: NonNullable<Report['summary']>, leading: number): Block {
   const half = (WIDTH - 3 * gap) / 2;
   // An amount must not break across lines, so a very long one is set smaller.
   const fitted = wordsOf(headline).map((words): Words =>
     words.variant === 'balance' && widthOf(words) > half ? { ...words, variant: 'title' } : words,
   );
-  const pairs = joined(
-    figures.map(([label, value]) => {
-      const figure: Words = { text: value, variant: 'strong' };
-      const room = Math.max(half - gap - widthOf(figure), 2 * gap);
-      return {
-        html: `<div class="pair">${paragraphs([label, figure])}</div>`,
-        height: heightOf([label], room, leading),
-      };
-    }),
-  );
+  const pairs = joined(figures.map((figure) => pairBlock(figure, half, leading)));
   return {
     html: `<aside><div>${paragraphs(fitted)}</div><div>${pairs.html}</div></aside>`,
     height: Math.max(heightOf(fitted, half, leading), pairs.height) + 3 * gap,

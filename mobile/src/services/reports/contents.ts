@@ -4,6 +4,7 @@ import { everyCurrency } from '#/db/currencies';
 import { getCustomer } from '#/db/shop/customers';
 import { loadLocale, type Locale, type MessageKey } from '#/i18n';
 import { joinFacts } from '#/i18n/facts';
+import { forParty } from '#/i18n/names/suppliers';
 import { safeFileName } from '#/lib/files/fileName';
 import { Refusal } from '#/lib/refusal';
 import { now, today } from '#/lib/time/clock';
@@ -24,6 +25,7 @@ export const REPORT_TITLES: Record<ReportRequest['type'], MessageKey> = {
   transactions: 'reports.transactions',
   statement: 'reports.statement',
   ledger: 'reports.ledger',
+  suppliers: 'suppliers.summary',
   stock: 'reports.stock',
   projects: 'reports.projects',
   budgets: 'reports.budgets',
@@ -32,7 +34,8 @@ export const REPORT_TITLES: Record<ReportRequest['type'], MessageKey> = {
 const READERS: Record<Exclude<ReportRequest['type'], 'statement'>, ReportReader> = {
   entries: entriesReport,
   transactions: transactionsReport,
-  ledger: ledgerReport,
+  ledger: ledgerReport('customer'),
+  suppliers: ledgerReport('supplier'),
   stock: stockReport,
   projects: projectsReport,
   budgets: budgetsReport,
@@ -84,9 +87,15 @@ export async function readContents(db: Db, settings: Settings, request: ReportRe
   if (type === 'statement') {
     const customer = await getCustomer(db, customerId, today());
     if (!customer) throw new Refusal('ledger.customerGone');
-    const locale = await customerLocale(settings, customer);
+    const locale = forParty(await customerLocale(settings, customer), customer.party);
     const scope = { locale, period, currency: customer.currency, today: today() };
-    return contentsOf(settings, request, locale, [await statementReport(db, scope, customer)], customer.name);
+    return contentsOf(
+      settings,
+      request,
+      locale,
+      [await statementReport(db, scope, customer, settings)],
+      customer.name,
+    );
   }
 
   const locale = await loadLocale(settings);

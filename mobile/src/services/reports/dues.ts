@@ -1,5 +1,5 @@
 import type { PeriodStanding } from '#/db/shop/statements';
-import { balanceText } from '#/i18n/names/shop';
+import { balanceText, reductions } from '#/i18n/names/shop';
 import { TRADE, totalDues, type Trade } from '#/lib/shop/figures';
 import { caption, headline, type Cell, type Report, type ReportScope } from './report';
 
@@ -29,7 +29,7 @@ export function accountFigures({ locale, currency }: ReportScope, { broughtForwa
   if (trade.openingDue) figures.push(change(t('ledger.openingDue'), trade.openingDue));
   if (trade.openingAdvance) figures.push(change(t('ledger.openingAdvance'), -trade.openingAdvance));
   figures.push(change(t('ledger.creditGiven'), trade.sold), change(t('reports.received'), -trade.collected));
-  if (trade.reduced) figures.push(change(t('reports.reduced'), -trade.reduced));
+  for (const [label, amount] of reductions(trade)) figures.push(change(t(label), -amount));
   return figures;
 }
 

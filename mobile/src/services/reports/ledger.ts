@@ -1,4 +1,6 @@
+import type { Party } from '@ledger/shared';
 import { periodStandings, type PeriodStanding } from '#/db/shop/statements';
+import { forParty } from '#/i18n/names/suppliers';
 import { TRADE, totalDues, type Trade } from '#/lib/shop/figures';
 import { accountFigures, balanceCell, closingHeadline, totalPayments, type Account } from './dues';
 import {
@@ -37,40 +39,45 @@ function together(accounts: PeriodStanding[]): Account {
   };
 }
 
-/** Each customer who has an entry in the period or a balance at its end, highest due first. */
-export const ledgerReport: ReportReader = async (db, scope) => {
-  const { locale, period, currency } = scope;
-  const { t, money } = locale;
-  const accounts = (await periodStandings(db, period, { currency })).filter(
-    ({ count, closing }) => count || closing,
-  );
-  checkLength(accounts.length);
-  const all = together(accounts);
-  const toCollect = sumOf(accounts, ({ closing }) => Math.max(closing, 0));
-  const advances = toCollect - all.closing;
+/** Each customer, or supplier, who has an entry in the period or a balance at its end, highest due first. */
+export const ledgerReport =
+  (party: Party): ReportReader =>
+  async (db, given) => {
+    const scope = { ...given, locale: forParty(given.locale, party) };
+    const { locale, period, currency } = scope;
+    const { t, money } = locale;
+    const accounts = (await periodStandings(db, period, { currency, party })).filter(
+      ({ count, closing }) => count || closing,
+    );
+    checkLength(accounts.length);
+    const all = together(accounts);
+    const toCollect = sumOf(accounts, ({ closing }) => Math.max(closing, 0));
+    const advances = toCollect - all.closing;
 
-  return {
-    subject: currencySubject(scope),
-    summary: {
-      headline: [
-        ...closingHeadline(scope, all.closing),
-        advances > 0 && t('reports.toCollect', { amount: money(toCollect, currency) }),
-        advances > 0 && t('reports.advancesHeld', { amount: money(advances, currency) }),
+    return {
+      subject: currencySubject(scope),
+      summary: {
+        headline: [
+          ...closingHeadline(scope, all.closing),
+          advances > 0 &&
+            t('messages.figure', { name: t('ledger.toCollect'), value: money(toCollect, currency) }),
+          advances > 0 &&
+            t('messages.figure', { name: t('ledger.advancesHeld'), value: money(advances, currency) }),
+        ],
+        figures: accountFigures(scope, all),
+      },
+      columns: [
+        { title: t('ledger.customer'), kind: 'text' },
+        { title: t('ledger.broughtForward'), kind: 'figure' },
+        { title: t('reports.credit'), kind: 'figure' },
+        { title: t('reports.paid'), kind: 'figure' },
+        { title: t('ledger.closing'), kind: 'figure' },
       ],
-      figures: accountFigures(scope, all),
-    },
-    columns: [
-      { title: t('ledger.customer'), kind: 'text' },
-      { title: t('ledger.broughtForward'), kind: 'figure' },
-      { title: t('reports.credit'), kind: 'figure' },
-      { title: t('reports.paid'), kind: 'figure' },
-      { title: t('ledger.closing'), kind: 'figure' },
-    ],
-    rows: accounts.map((account) => () => [
-      [typed(account.name), account.phone && typed(locale.phone(account.phone), 'caption')],
-      ...figures(scope, account),
-    ]),
-    totals: accounts.length ? [[[strong(t('reports.total'))], ...figures(scope, all, 'strong')]] : [],
-    empty: accounts.every(({ count }) => count === 0),
+      rows: accounts.map((account) => () => [
+        [typed(account.name), account.phone && typed(locale.phone(account.phone), 'caption')],
+        ...figures(scope, account),
+      ]),
+      totals: accounts.length ? [[[strong(t('reports.total'))], ...figures(scope, all, 'strong')]] : [],
+      empty: accounts.every(({ count }) => count === 0),
+    };
   };
-};

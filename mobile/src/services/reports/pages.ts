@@ -2,7 +2,7 @@ import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import type { Locale } from '#/i18n';
 import { stepOf, type Progress } from '#/lib/progress';
 import { tallestScript } from '#/lib/text/scripts';
-import { paper, paperStyles } from '#/theme/paper';
+import { paper, paperStyles, slipStyles, type SheetSize } from '#/theme/paper';
 import { typeMetrics } from '#/theme/type';
 import {
   escapeHtml,
@@ -38,12 +38,17 @@ export interface Pages {
   /** Every character on the pages, for choosing fonts. */
   text: string;
   leading: number;
+  /** Of a receipt. Other sheets are A4. */
+  size?: SheetSize;
 }
 
 const ROWS_PER_STEP = 1000;
 const LEAST_LEADING = 1.5;
 /** Android's web view, which prints, loads nothing past 20 MiB of base64. The fonts take their share of that. */
 const MOST_BYTES = 12 * 2 ** 20;
+
+export const leadingFor = (text: string): number =>
+  Math.max(LEAST_LEADING, typeMetrics('body', tallestScript(text)).leading);
 
 async function inSteps<Item, Result>(items: Item[], make: (item: Item) => Result, progress: Progress) {
   const results: Result[] = [];
@@ -110,7 +115,7 @@ export async function layOut(contents: Contents, progress: Progress): Promise<Pa
     ...totals.flat(),
   ]);
   const text = [[[title, made], shop, ...around], ...worded.flat()].map(textOf).join();
-  const leading = Math.max(LEAST_LEADING, typeMetrics('body', tallestScript(text)).leading);
+  const leading = leadingFor(text);
 
   const bodies: string[] = [];
   for (const [index, report] of reports.entries()) {
@@ -126,16 +131,18 @@ export async function layOut(contents: Contents, progress: Progress): Promise<Pa
   return { sheets, text, leading };
 }
 
+export const previewWidth = ({ width }: SheetSize = paper): number => width + 2 * paper.surround;
+
 /** The document may run no script and fetch nothing. `fonts` is CSS that embeds and selects them. */
 export function documentOf(
-  { locale, fileName }: Contents,
-  { sheets, leading }: Pages,
+  { locale, fileName }: Pick<Contents, 'locale' | 'fileName'>,
+  { sheets, leading, size }: Pages,
   fonts: string,
 ): string {
   return `<!doctype html><html lang="${locale.language}" dir="${locale.direction}"><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; font-src data:">
-<meta name="viewport" content="width=${paper.width + 2 * paper.surround}">
+<meta name="viewport" content="width=${previewWidth(size)}">
 <meta name="format-detection" content="telephone=no">
 <title>${escapeHtml(fileName.replace(/\.pdf$/, ''))}</title>
-<style>${fonts}${paperStyles(leading)}</style></head><body>${sheets.join('\n')}</body></html>`;
+<style>${fonts}${paperStyles(leading)}${size ? slipStyles(size) : ''}</style></head><body>${sheets.join('\n')}</body></html>`;
 }

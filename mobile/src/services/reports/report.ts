@@ -10,7 +10,7 @@ export type ReportType = (typeof REPORT_TYPES)[number];
 
 export interface ReportRequest {
   /** `entries` is made only from History. */
-  type: ReportType | 'entries';
+  type: ReportType | 'entries' | 'suppliers';
   period: Period;
   /** Left out, each currency that has records gets its own pages. A statement is in its customer's. */
   currency?: string;

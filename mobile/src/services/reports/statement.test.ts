@@ -1,7 +1,7 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { deleteRecords } from '#/db/deletions/delete';
 import { getRecord } from '#/db/records';
-import { changeEntry } from '#/db/shop/entries';
+import { saveEntry } from '#/db/shop/saveEntry';
 import { monthPeriod } from '#/lib/time/days';
 import { ENTRIES, readReport } from '#testing/reports';
 import { customerWith, payment, sale } from '#testing/shop';
@@ -38,6 +38,26 @@ test.each([[ENTRIES], [[...ENTRIES].reverse()]])(
   },
 );
 
+test('a supplier’s statement and summary turn the words round, and the ledger summary leaves suppliers out', async () => {
+  const settings = { howToPay: 'Wallet' };
+  const supplier = await statement(
+    [sale(700_00), payment(300_00)],
+    { party: 'supplier', name: 'Mill' },
+    {},
+    settings,
+  );
+  expect(supplier).toMatchObject({
+    title: 'Supplier statement',
+    headline: 'Closing balance $400.00 to give',
+    figures: { 'Bought on credit': '+$700.00', Paid: '-$300.00' },
+  });
+  expect((await statement([sale(50_00)], {}, {}, settings)).headline).toBe(
+    'Closing balance $50.00 due How to pay: Wallet',
+  );
+  expect((await report('ledger')).headline).toBe('Closing balance $50.00 due');
+  expect((await report('suppliers')).headline).toBe('Closing balance $400.00 to give');
+});
+
 test('a period without entries says "No records", and still gives the balance', async () => {
   const { html, headline } = await statement(ENTRIES, {}, { period: monthPeriod('2026-04') });
   expect(html).toContain('No records');
@@ -58,7 +78,7 @@ test('an advance and an edited entry are said in words', async () => {
   const { id, entryIds } = await customerWith(book, {}, payment(10_00));
   const entry = await book.read(getRecord, 'ledgerEntries', entryIds[0]);
   const { customerId, kind, mark, date, promisedDate, description } = entry;
-  await book.write(changeEntry, entry.id, {
+  await book.write(saveEntry, entry.id, {
     customerId,
     kind,
     mark,

@@ -1,3 +1,4 @@
+import type { Settings } from '@ledger/shared';
 import type { Db } from '#/db/book';
 import type { CustomerStanding } from '#/db/shop/customers';
 import { listEntries, periodStandings, type RunningEntry } from '#/db/shop/statements';
@@ -5,6 +6,7 @@ import { joinFacts } from '#/i18n/facts';
 import { entryName } from '#/i18n/names/shop';
 import { totalDues } from '#/lib/shop/figures';
 import { isWithin } from '#/lib/time/days';
+import { howToPay } from '#/services/shop/receipt';
 import { accountFigures, balanceCell, closingHeadline, totalPayments } from './dues';
 import { caption, checkLength, strong, typed, type Cell, type Report, type ReportScope } from './report';
 
@@ -35,6 +37,7 @@ export async function statementReport(
   db: Db,
   scope: ReportScope,
   customer: CustomerStanding,
+  settings: Settings,
 ): Promise<Report> {
   const { locale, period, currency, today } = scope;
   const { t, money } = locale;
@@ -43,7 +46,8 @@ export async function statementReport(
   const entries = await listEntries(db, customer.id, period);
 
   // What is overdue is known for today's balance only.
-  const overdue = isWithin(today, period) && account.closing === customer.balance ? customer.overdue : 0;
+  const overdue =
+    isWithin(today, period) && account.closing === customer.balance - customer.ahead ? customer.overdue : 0;
   return {
     subject: [
       typed(customer.name, 'strong'),
@@ -53,6 +57,7 @@ export async function statementReport(
       headline: [
         ...closingHeadline(scope, account.closing),
         overdue > 0 && t('messages.overdue', { amount: money(overdue, currency) }),
+        customer.party === 'customer' && howToPay(locale, settings, account.closing),
       ],
       figures: accountFigures(scope, account),
     },

@@ -16,8 +16,8 @@ const SHOP = {
 async function setUp(details, entries, settings = {}) {
   const book = await startedBook();
   const { id, entryIds } = await customerWith(book, details, ...entries);
-  const draft = (ids?) =>
-    book.read(draftMessage, { ...SHOP, ...settings }, { customerId: id, entryIds: ids }, '2026-06-30');
+  const draft = (entryId?) =>
+    book.read(draftMessage, { ...SHOP, ...settings }, { customerId: id, entryId }, '2026-06-30');
   return { book, entryIds, draft, reminder: (await draft()).text };
 }
 
@@ -52,21 +52,55 @@ test('an English reminder keeps to the plain characters of a cheap SMS', async (
   expect(reminder).toMatch(/^[ -~\n]+$/);
 });
 
-test('a receipt lists what was bought and paid, and the balance', async () => {
-  const bought = { ...sale(500_00), description: 'Rice', promisedDate: '2026-07-10' };
-  const { draft, entryIds } = await setUp({}, [sale(50_00, '2026-01-01'), bought, payment(200_00)]);
-  expect((await draft(entryIds.slice(1))).text.split('\n').slice(1, -3)).toEqual([
-    'Credit sale: $500.00 on 2026-06-30',
+test('a bill has its number, what was bought and paid, the due before and after, and how to pay', async () => {
+  const bought = {
+    ...sale(500_00),
+    description: 'Rice',
+    promisedDate: '2026-07-10',
+    paidNow: { amount: 200_00 },
+  };
+  const { draft, entryIds } = await setUp({}, [sale(50_00, '2026-01-01'), bought], {
+    howToPay: 'Wallet 0170',
+  });
+  expect((await draft(entryIds[1])).text.split('\n').slice(1, -3)).toEqual([
+    'Bill no. 2',
+    '2026-06-30',
     'Rice',
-    'To be paid by 2026-07-10',
-    'Payment received: $200.00 on 2026-06-30',
+    'Balance before: $50.00 due',
+    'Credit sale: $500.00',
+    'Payment received: $200.00',
     'Your balance due is $350.00.',
+    'To be paid by 2026-07-10',
+    'How to pay: Wallet 0170',
   ]);
+});
+
+test('an old receipt gives the due of its day, and then today’s', async () => {
+  const { draft, entryIds } = await setUp({}, ENTRIES);
+  expect((await draft(entryIds[3])).text.split('\n').slice(1, -3)).toEqual([
+    'Receipt no. 4',
+    '2026-06-01',
+    'Balance before: $700.00 due',
+    'Payment received: $550.00',
+    'Balance after: $150.00 due',
+    'Your balance due is $250.00.',
+  ]);
+});
+
+test('a reminder knows nothing of a payment dated next month', async () => {
+  const { reminder } = await setUp({}, [sale(500_00, '2026-03-01'), payment(500_00, '2026-07-15')]);
+  expect(reminder).toContain('Your balance due is $500.00.\nOverdue: $500.00\nPlease pay');
+});
+
+test('how to pay is told only to someone who owes', async () => {
+  const told = async (...entries) =>
+    (await setUp({}, entries, { howToPay: 'Wallet' })).reminder.includes('How to pay: Wallet');
+  expect([await told(sale(5_00)), await told(sale(5_00), payment(5_00))]).toEqual([true, false]);
 });
 
 test('there is no receipt for a deleted entry, or for another customer’s', async () => {
   const { book, draft, entryIds } = await setUp({}, [sale(5_00)]);
   const other = await customerWith(book, {}, sale(9_00));
   await book.write(deleteRecords, 'ledgerEntries', entryIds);
-  expect([await draft(entryIds), await draft(other.entryIds)]).toEqual([null, null]);
+  expect([await draft(entryIds[0]), await draft(other.entryIds[0])]).toEqual([null, null]);
 });

@@ -1,17 +1,16 @@
-import type { LedgerEntry, Settings } from '@ledger/shared';
+import type { Settings } from '@ledger/shared';
 import type { Db } from '#/db/book';
-import { getRecord } from '#/db/records';
 import { getCustomer, type CustomerStanding } from '#/db/shop/customers';
 import type { Locale } from '#/i18n';
 import { leftToRight } from '#/i18n/bidi';
-import { entryName } from '#/i18n/names/shop';
 import type { Day } from '#/lib/time/days';
 import { customerLocale } from './customerLocale';
+import { howToPay, readReceipt, type Figure, type Receipt } from './receipt';
 
-/** A receipt for these entries, or without any a reminder. */
+/** A receipt for this entry, or without one a reminder. */
 export interface MessageRequest {
   customerId: string;
-  entryIds?: string[];
+  entryId?: string;
 }
 
 export interface MessageDraft {
@@ -22,57 +21,60 @@ export interface MessageDraft {
 
 type Line = string | false | null;
 
-function balanceLine({ t, money }: Locale, { balance, currency }: CustomerStanding): string {
-  if (balance === 0) return t('messages.settled');
-  return t(balance > 0 ? 'messages.due' : 'messages.advance', { amount: money(Math.abs(balance), currency) });
+/** A message speaks of today: what is dated ahead is no part of it. */
+const owedToday = ({ balance, ahead }: CustomerStanding): number => balance - ahead;
+
+function balanceLine({ t, money }: Locale, customer: CustomerStanding): string {
+  const owed = owedToday(customer);
+  if (owed === 0) return t('messages.settled');
+  return t(owed > 0 ? 'messages.due' : 'messages.advance', {
+    amount: money(Math.abs(owed), customer.currency),
+  });
 }
 
 function reminderLines(locale: Locale, customer: CustomerStanding): Line[] {
   const { t, money, day } = locale;
-  const { balance, overdue, lastPayment, currency } = customer;
+  const { overdue, lastPayment, currency } = customer;
   return [
     balanceLine(locale, customer),
     overdue > 0 && t('messages.overdue', { amount: money(overdue, currency) }),
     lastPayment &&
       t('messages.lastPayment', { amount: money(lastPayment.amount, currency), date: day(lastPayment.date) }),
-    balance > 0 && t('messages.pleasePay'),
+    owedToday(customer) > 0 && t('messages.pleasePay'),
   ];
 }
 
-function receiptLines(locale: Locale, customer: CustomerStanding, entries: LedgerEntry[]): Line[] {
-  const { t, money, day } = locale;
-  const lines = entries.flatMap((entry) => [
-    t('messages.entry', {
-      kind: entryName(locale, entry),
-      amount: money(entry.amount, customer.currency),
-      date: day(entry.date),
-    }),
-    entry.description,
-    entry.promisedDate && t('messages.promised', { date: day(entry.promisedDate) }),
-  ]);
-  return [...lines, balanceLine(locale, customer)];
+function receiptLines({ locale, customer, ...receipt }: Receipt): Line[] {
+  const line = ([name, value]: Figure) => locale.t('messages.figure', { name, value });
+  return [
+    receipt.title,
+    receipt.day,
+    receipt.description,
+    ...[...receipt.items, receipt.before, ...receipt.amounts].map(line),
+    // The next line says it, unless the receipt is for another day or entries have been made since.
+    receipt.balanceAfter !== owedToday(customer) && line(receipt.after),
+    balanceLine(locale, customer),
+    receipt.promise,
+  ];
 }
 
-/** In the customer's language. Null when the customer, or every entry of a receipt, is gone. */
+/** In the customer's language. Null when the customer, or the entry of a receipt, is gone. */
 export async function draftMessage(
   db: Db,
   settings: Settings,
-  { customerId, entryIds }: MessageRequest,
+  { customerId, entryId }: MessageRequest,
   today: Day,
 ): Promise<MessageDraft | null> {
-  const customer = await getCustomer(db, customerId, today);
-  const entries: LedgerEntry[] = [];
-  for (const id of entryIds ?? []) {
-    const entry = await getRecord(db, 'ledgerEntries', id);
-    if (entry?.customerId === customerId) entries.push(entry);
-  }
-  if (!customer || (entryIds && entries.length === 0)) return null;
+  const receipt = entryId ? await readReceipt(db, settings, entryId, today) : null;
+  const customer = entryId ? receipt?.customer : await getCustomer(db, customerId, today);
+  if (customer?.id !== customerId) return null;
 
-  const locale = await customerLocale(settings, customer);
+  const locale = receipt?.locale ?? (await customerLocale(settings, customer));
   const { businessName, businessPhone } = settings;
   const lines = [
     locale.t('messages.greeting', { name: customer.name }),
-    ...(entryIds ? receiptLines(locale, customer, entries) : reminderLines(locale, customer)),
+    ...(receipt ? receiptLines(receipt) : reminderLines(locale, customer)),
+    howToPay(locale, settings, owedToday(customer)),
     locale.t('messages.thanks'),
     businessName,
     // In the digits 0–9, or the customer could not tap it to call.

@@ -7,6 +7,7 @@ import type { ScreenProps } from '#/hooks/routes';
 import { useLeaveWhenGone } from '#/hooks/useLeaveWhenGone';
 import { usePages, useRead } from '#/hooks/useRead';
 import { useLocale } from '#/i18n';
+import { forParty } from '#/i18n/names/suppliers';
 import { nearDay } from '#/i18n/nearDay';
 import { Button, IconButton } from '#/kit/controls/Button';
 import { Line } from '#/kit/layout/Layout';
@@ -24,14 +25,14 @@ export function CustomerDetailScreen({ route: { params } }: ScreenProps<'Custome
 }
 
 function CustomerDetail({ customerId }: { customerId: string }) {
-  const locale = useLocale();
-  const { t } = locale;
   const navigation = useNavigation();
   const today = useToday();
   const [choice, setChoice] = useState<PeriodChoice>({ by: 'all', period: ALL_TIME });
   const { period } = choice;
   const customer = useRead(getCustomer, customerId, today);
   const { rows, loadMore } = usePages(pageEntries, { customerId, period });
+  const locale = forParty(useLocale(), customer?.party);
+  const { t } = locale;
   useLeaveWhenGone(customer);
 
   if (!customer) return null;
@@ -60,7 +61,12 @@ function CustomerDetail({ customerId }: { customerId: string }) {
         rows={rows}
         keyOf={({ id }) => id}
         renderRow={(entry) => (
-          <EntryRow entry={entry} currency={customer.currency} day={nearDay(locale, entry.date, today)} />
+          <EntryRow
+            entry={entry}
+            currency={customer.currency}
+            party={customer.party}
+            day={nearDay(locale, entry.date, today)}
+          />
         )}
         onEndReached={loadMore}
         empty={<EmptyState text={t(filtered ? 'ledger.noEntriesInPeriod' : 'ledger.noEntries')} />}
@@ -72,7 +78,7 @@ function CustomerDetail({ customerId }: { customerId: string }) {
               <Button grow look="gain" label={t('ledger.payment')} onPress={write('payment')} />
             </Line>
             {(customer.entryCount > 0 || filtered) && <PeriodFilter choice={choice} onChange={setChoice} />}
-            {filtered && <PeriodTotals customerId={customerId} period={period} />}
+            {filtered && <PeriodTotals customer={customer} period={period} />}
           </>
         }
       />

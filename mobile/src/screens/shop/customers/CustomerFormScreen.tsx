@@ -7,6 +7,7 @@ import { useForm } from '#/hooks/useForm';
 import { useRead } from '#/hooks/useRead';
 import { useLocale } from '#/i18n';
 import { LANGUAGES } from '#/i18n/languages';
+import { forParty } from '#/i18n/names/suppliers';
 import { Button } from '#/kit/controls/Button';
 import { AmountField } from '#/components/money/AmountField';
 import { Field, TextField } from '#/kit/forms/Field';
@@ -20,13 +21,14 @@ import { blankCustomer, customerValues, readCustomer, type CustomerValues } from
 import { DeleteCustomerButton } from './DeleteCustomerButton';
 import { IdentityFields } from './IdentityFields';
 import { OpeningFields } from './OpeningFields';
+import { TurnRoundButton } from './TurnRoundButton';
 
 export function CustomerFormScreen({ route: { params = {} } }: ScreenProps<'CustomerForm'>) {
-  const { id = '', name = '', phone = '' } = params;
+  const { id = '', party = 'customer', name = '', phone = '' } = params;
   const stored = useRead(getCustomer, id, useToday());
   const copied = useRead(lastCopied);
   if (stored === undefined || copied === undefined) return null;
-  return <CustomerForm opened={stored} preset={{ ...copied, name, phone }} />;
+  return <CustomerForm opened={stored} preset={{ ...copied, party, name, phone }} />;
 }
 
 interface Props {
@@ -35,7 +37,7 @@ interface Props {
 }
 
 function CustomerForm({ opened, preset }: Props) {
-  const locale = useLocale();
+  const locale = forParty(useLocale(), opened?.party ?? preset.party);
   const { t, numberStyle } = locale;
   const front = useFrontNavigation();
   const { defaultCurrency } = useSettings();
@@ -58,9 +60,9 @@ function CustomerForm({ opened, preset }: Props) {
   async function saveAndAddAnother() {
     const details = readCustomer(values, numberStyle);
     await writeBook(addCustomers, [details]);
-    const { currency, openingDate, language } = values;
+    const { party, currency, openingDate, language } = values;
     form.reset(
-      { ...blankCustomer(currency), openingDate, language },
+      { ...blankCustomer(currency, party), openingDate, language },
       t('ledger.customerAdded', { name: details.name }),
     );
     setAdded(added + 1);
@@ -92,7 +94,10 @@ function CustomerForm({ opened, preset }: Props) {
       />
       <TextField label={t('common.note')} multiline {...form.field('note')} />
       {stored ? (
-        <DeleteCustomerButton customer={stored} form={form} />
+        <>
+          <TurnRoundButton customer={stored} form={form} />
+          <DeleteCustomerButton customer={stored} form={form} />
+        </>
       ) : (
         <Button
           look="secondary"

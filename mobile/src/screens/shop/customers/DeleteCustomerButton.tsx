@@ -1,5 +1,6 @@
 import type { CustomerStanding } from '#/db/shop/customers';
 import { deleteWithUndo } from '#/hooks/actions';
+import { forParty } from '#/i18n/names/suppliers';
 import type { Form } from '#/kit/forms/form';
 import { useLocale } from '#/i18n';
 import { balanceText } from '#/i18n/names/shop';
@@ -14,7 +15,7 @@ export function DeleteCustomerButton({
   customer: CustomerStanding;
   form: Form<CustomerValues>;
 }) {
-  const locale = useLocale();
+  const locale = forParty(useLocale(), customer.party);
   const { t } = locale;
   const { id, name, balance, currency } = customer;
   const outstanding = balance ? balanceText(locale, balance, currency) : locale.money(0, currency);

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { findLookalikes } from '#/db/shop/customers';
+import { forParty } from '#/i18n/names/suppliers';
 import type { Form } from '#/kit/forms/form';
 import { useRead } from '#/hooks/useRead';
 import { useLocale } from '#/i18n';
@@ -12,9 +13,9 @@ import type { CustomerValues } from './customerValues';
 
 /** Name and phone, with a warning when another customer has either. */
 export function IdentityFields({ id, form }: { id?: string; form: Form<CustomerValues> }) {
-  const { t } = useLocale();
-  const { name, phone } = form.values;
-  const found = useRead(findLookalikes, { id, name, phone }, useSettings().country);
+  const { t } = forParty(useLocale(), form.values.party);
+  const { party, name, phone } = form.values;
+  const found = useRead(findLookalikes, { id, party, name, phone }, useSettings().country);
   // While the form closes after a save, the customer who was just added would be found.
   const lookalikes = useIsFocused() ? found : undefined;
 

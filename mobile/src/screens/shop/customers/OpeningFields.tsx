@@ -15,7 +15,7 @@ export function OpeningFields({ id, form }: { id?: string; form: Form<CustomerVa
       <AmountField label={t('ledger.openingAmount')} currency={currency} {...form.field('openingAmount')} />
       {openingAmount.trim() !== '' && (
         <>
-          <KindSegments opening {...form.field('openingKind')} />
+          <KindSegments opening party={form.values.party} {...form.field('openingKind')} />
           <DateField label={t('ledger.openingSince')} {...form.field('openingDate')} />
           {id && <OpeningOrderNotice customerId={id} date={openingDate} isOpening />}
         </>

@@ -1,8 +1,10 @@
+import type { Customer } from '@ledger/shared';
 import { StyleSheet } from 'react-native';
 import { periodStandings } from '#/db/shop/statements';
 import { useRead } from '#/hooks/useRead';
 import { useLocale, type MessageKey } from '#/i18n';
 import { balanceText } from '#/i18n/names/shop';
+import { forParty } from '#/i18n/names/suppliers';
 import { Card } from '#/kit/layout/Card';
 import { Divider, Line } from '#/kit/layout/Layout';
 import { Text } from '#/kit/text/Text';
@@ -11,8 +13,14 @@ import { FigureLines } from '#/screens/shop/ledger/FigureLines';
 import { openingFigures, tradeFigures } from '#/screens/shop/ledger/figures';
 
 /** How the balance brought forward became the closing balance. */
-export function PeriodTotals({ customerId, period }: { customerId: string; period: Period }) {
-  const locale = useLocale();
+export function PeriodTotals({
+  customer: { id: customerId, party },
+  period,
+}: {
+  customer: Customer;
+  period: Period;
+}) {
+  const locale = forParty(useLocale(), party);
   const account = useRead(periodStandings, period, { customerId })?.[0];
   if (!account) return null;
   const { currency, trade } = account;
@@ -28,7 +36,11 @@ export function PeriodTotals({ customerId, period }: { customerId: string; perio
   return (
     <Card>
       {balanceLine('ledger.broughtForward', account.broughtForward)}
-      <FigureLines figures={[...openingFigures(trade), ...tradeFigures(trade)]} currency={currency} />
+      <FigureLines
+        figures={[...openingFigures(trade), ...tradeFigures(trade)]}
+        currency={currency}
+        party={party}
+      />
       <Divider />
       {balanceLine('ledger.closing', account.closing)}
     </Card>

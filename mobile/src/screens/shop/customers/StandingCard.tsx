@@ -4,7 +4,8 @@ import { setArchived, type CustomerStanding } from '#/db/shop/customers';
 import { attempt, attemptWrite, offerUndo } from '#/hooks/actions';
 import { useLocale } from '#/i18n';
 import { joinFacts } from '#/i18n/facts';
-import { standingWord } from '#/i18n/names/shop';
+import { balanceText, standingWord } from '#/i18n/names/shop';
+import { forParty } from '#/i18n/names/suppliers';
 import { nearDay } from '#/i18n/nearDay';
 import { Button } from '#/kit/controls/Button';
 import { Card } from '#/kit/layout/Card';
@@ -17,14 +18,19 @@ import { useToday } from '#/platform/today';
 import { callPhone } from '#/services/shop/messages';
 import { space } from '#/theme';
 
-function Actions({ customer: { id, phone, balance, archived } }: { customer: CustomerStanding }) {
-  const { t } = useLocale();
+function Actions({
+  customer: { id, party, phone, balance, ahead, archived },
+}: {
+  customer: CustomerStanding;
+}) {
+  const { t } = forParty(useLocale(), party);
   const navigation = useNavigation();
   async function toggleArchived() {
     const done = await attemptWrite(setArchived, id, !archived);
     if (done && !archived) offerUndo(t('ledger.customerArchived'), setArchived, id, false);
   }
-  if (!phone && balance < 0) return null;
+  const mayRemind = party === 'customer' && balance - ahead > 0;
+  if (!phone && !mayRemind && balance !== 0) return null;
   return (
     <>
       <Divider />
@@ -38,7 +44,7 @@ function Actions({ customer: { id, phone, balance, archived } }: { customer: Cus
             onPress={() => void attempt(() => callPhone(phone))}
           />
         )}
-        {balance > 0 && (
+        {mayRemind && (
           <Button
             grow
             look="link"
@@ -63,10 +69,10 @@ function Actions({ customer: { id, phone, balance, archived } }: { customer: Cus
 
 /** What the customer owes, and the ways to reach them. */
 export function StandingCard({ customer }: { customer: CustomerStanding }) {
-  const locale = useLocale();
+  const locale = forParty(useLocale(), customer.party);
   const { t, money } = locale;
   const today = useToday();
-  const { balance, currency, overdue, phone, creditLimit, remindedAt, note } = customer;
+  const { balance, ahead, currency, overdue, phone, creditLimit, remindedAt, note } = customer;
   const tone = balance < 0 ? 'gainInk' : 'ink';
   const facts = [
     phone && locale.phone(phone),
@@ -92,6 +98,14 @@ export function StandingCard({ customer }: { customer: CustomerStanding }) {
             {standingWord(locale, balance)}
           </Text>
         </Line>
+        {ahead !== 0 && (
+          <Text variant="label">
+            {t('ledger.ahead', {
+              amount: money(Math.abs(ahead), currency),
+              balance: balanceText(locale, balance - ahead, currency),
+            })}
+          </Text>
+        )}
         {[joinFacts(locale, facts), note].filter(Boolean).map((text, index) => (
           <Text key={index} numberOfLines={4} variant="caption" tone="inkSoft">
             {text}

@@ -1,4 +1,4 @@
-import { MAX_LENGTH, type Customer } from '@ledger/shared';
+import { MAX_LENGTH, type Customer, type Party } from '@ledger/shared';
 import type { CustomerDetails, Opening } from '#/db/shop/customers';
 import type { Locale } from '#/i18n/locale';
 import { readAmount, readOptionalAmount, type NumberStyle } from '#/lib/money/amount';
@@ -6,7 +6,8 @@ import { accepted, readName, readText } from '#/lib/refusal';
 import { readPhone } from '#/lib/shop/phone';
 import { today } from '#/lib/time/clock';
 
-export const blankCustomer = (currency: string) => ({
+export const blankCustomer = (currency: string, party: Party = 'customer') => ({
+  party,
   name: '',
   phone: '',
   currency,
@@ -22,7 +23,7 @@ export const blankCustomer = (currency: string) => ({
 export type CustomerValues = ReturnType<typeof blankCustomer>;
 
 export const customerValues = (customer: Customer, { amountText }: Locale): CustomerValues => ({
-  ...blankCustomer(customer.currency),
+  ...blankCustomer(customer.currency, customer.party),
   name: customer.name,
   phone: customer.phone ?? '',
   creditLimit: customer.creditLimit ? amountText(customer.creditLimit) : '',
@@ -35,13 +36,14 @@ export function readCustomer(
   values: CustomerValues,
   style: NumberStyle,
 ): CustomerDetails & { opening: Opening | null } {
-  const { currency, language, openingKind: kind, openingDate: date } = values;
+  const { party, currency, language, openingKind: kind, openingDate: date } = values;
   const name = accepted('name', readName(values.name, MAX_LENGTH.name));
   const phone = accepted('phone', readPhone(values.phone));
   const amount = accepted('openingAmount', readOptionalAmount(values.openingAmount, style, currency));
   // A limit of 0 would mean "no credit", so it must not pass for no limit.
   const limit = values.creditLimit.trim() ? readAmount(values.creditLimit, style, currency) : null;
   return {
+    party,
     name,
     phone,
     currency,

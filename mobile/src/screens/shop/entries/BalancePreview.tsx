@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { CustomerStanding } from '#/db/shop/customers';
 import { useLocale } from '#/i18n';
 import { balanceText } from '#/i18n/names/shop';
+import { forParty } from '#/i18n/names/suppliers';
 import { Line } from '#/kit/layout/Layout';
 import { Notice } from '#/kit/layout/Status';
 import { Icon } from '#/kit/text/Icon';
@@ -17,8 +18,12 @@ interface Props {
 }
 
 /** The balance before and after saving, and what the shopkeeper should know first. It never stops a save. */
-export function BalancePreview({ customer: { balance, currency, creditLimit }, change, children }: Props) {
-  const locale = useLocale();
+export function BalancePreview({
+  customer: { party, balance, currency, creditLimit },
+  change,
+  children,
+}: Props) {
+  const locale = forParty(useLocale(), party);
   const { t, money } = locale;
   const after = balance + (change ?? 0);
   return (

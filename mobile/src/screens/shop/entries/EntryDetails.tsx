@@ -1,3 +1,4 @@
+import type { Party } from '@ledger/shared';
 import type { Form } from '#/kit/forms/form';
 import { useLocale } from '#/i18n';
 import { AmountField } from '#/components/money/AmountField';
@@ -6,24 +7,34 @@ import { CalendarField, DateField } from '#/kit/forms/DateField';
 import { TextField } from '#/kit/forms/Field';
 import type { EntryValues } from './entryValues';
 import { MarkField } from './MarkField';
+import { ReturnedSaleField } from './ReturnedSaleField';
 
 interface Props {
   form: Form<EntryValues>;
   currency: string;
+  party: Party;
   /** Of a stored entry. */
   id?: string;
 }
 
 /** The fields beneath the amount, all of which may be left alone. */
-export function EntryDetails({ form, currency, id }: Props) {
+export function EntryDetails({ form, currency, party, id }: Props) {
   const { t } = useLocale();
   const { kind, mark, customerId, date } = form.values;
   return (
     <>
-      {kind === 'credit' && !id && (
+      {kind === 'credit' && mark !== 'opening' && (
         <AmountField label={t('ledger.paidNow')} currency={currency} {...form.field('paidNow')} />
       )}
-      {kind === 'payment' && mark !== 'opening' && <MarkField {...form.field('mark')} />}
+      {kind === 'payment' && mark !== 'opening' && <MarkField party={party} {...form.field('mark')} />}
+      {kind === 'payment' && mark === 'return' && customerId && (
+        <ReturnedSaleField
+          customerId={customerId}
+          date={date}
+          currency={currency}
+          {...form.field('saleId')}
+        />
+      )}
       <TextField label={t('ledger.description')} {...form.field('description')} />
       <DateField {...form.field('date')} />
       {customerId && (

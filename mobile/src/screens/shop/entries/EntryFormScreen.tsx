@@ -1,12 +1,13 @@
-import { MAX_AMOUNT, type LedgerEntry } from '@ledger/shared';
+import { MAX_AMOUNT } from '@ledger/shared';
 import { useState } from 'react';
 import { CustomerField } from '#/components/shop/CustomerField';
 import { addCustomers, getCustomer, type CustomerStanding } from '#/db/shop/customers';
-import { addEntries, changeEntry } from '#/db/shop/entries';
+import { getWholeEntry, type WholeEntry } from '#/db/shop/sales';
+import { saveEntry } from '#/db/shop/saveEntry';
 import { useFrontNavigation, type Routes, type ScreenProps } from '#/hooks/routes';
 import { useForm } from '#/hooks/useForm';
 import { useRead } from '#/hooks/useRead';
-import { useRecord } from '#/hooks/useRecord';
+import { useStored } from '#/hooks/useRecord';
 import { useLocale } from '#/i18n';
 import { Button } from '#/kit/controls/Button';
 import { AmountCard } from '#/components/money/AmountField';
@@ -14,7 +15,6 @@ import { FormScreen } from '#/kit/forms/FormScreen';
 import { showToast } from '#/kit/overlays/Toast';
 import { isTextLarge } from '#/kit/text/largeText';
 import { Refusal } from '#/lib/refusal';
-import { effectOf } from '#/lib/shop/dues';
 import { today } from '#/lib/time/clock';
 import { blankCustomer, readCustomer } from '#/screens/shop/customers/customerValues';
 import { writeBook } from '#/stores/book';
@@ -22,17 +22,17 @@ import { useSettings } from '#/stores/settings';
 import { BalancePreview } from './BalancePreview';
 import { EarlierVersions } from './EarlierVersions';
 import { EntryDetails } from './EntryDetails';
-import { readEntries, typedEffect, type EntryValues } from './entryValues';
+import { netEffect, readEntry, typedEffect, type EntryValues } from './entryValues';
 import { KindSegments } from './KindSegments';
 import { StoredEntryActions } from './StoredEntryActions';
 
 export function EntryFormScreen({ route: { params = {} } }: ScreenProps<'EntryForm'>) {
-  const stored = useRecord('ledgerEntries', params.id);
+  const stored = useStored(getWholeEntry, params.id);
   return stored === undefined ? null : <EntryForm stored={stored} preset={params} />;
 }
 
 interface Props {
-  stored: LedgerEntry | null;
+  stored: WholeEntry | null;
   preset: NonNullable<Routes['EntryForm']>;
 }
 
@@ -46,7 +46,8 @@ function EntryForm({ stored, preset }: Props) {
     kind: stored?.kind ?? preset.kind ?? 'credit',
     mark: stored?.mark ?? null,
     amount: stored ? amountText(stored.amount) : '',
-    paidNow: '',
+    paidNow: stored?.paidNow ? amountText(stored.paidNow.amount) : '',
+    saleId: stored?.saleId ?? null,
     date: stored?.date ?? preset.date ?? today(),
     promisedDate: stored?.promisedDate ?? null,
     description: stored?.description ?? '',
@@ -60,22 +61,26 @@ function EntryForm({ stored, preset }: Props) {
   if (customer === undefined) return null;
 
   const currency = customer?.currency ?? defaultCurrency;
-  const replaced = stored && stored.customerId === customer?.id ? effectOf(stored) : 0;
+  const party = customer?.party ?? preset.party ?? 'customer';
+  const hasReceipt = party === 'customer';
+  const replaced = stored && stored.customerId === customer?.id ? netEffect(stored) : 0;
   const effect = typedEffect(values, numberStyle, currency);
   const owed = customer?.balance ?? 0;
 
   /** Closes the form, and gives a way to open the receipt. */
   async function store() {
-    if (customer?.id !== values.customerId) throw new Refusal('ledger.chooseCustomer', {}, 'customerId');
-    const drafts = readEntries(values, numberStyle, customer);
-    const entryIds = stored
-      ? await writeBook(changeEntry, stored.id, drafts[0]).then(() => [stored.id])
-      : await writeBook(addEntries, drafts);
+    if (customer?.id !== values.customerId)
+      throw new Refusal(
+        party === 'customer' ? 'ledger.chooseCustomer' : 'suppliers.choose',
+        {},
+        'customerId',
+      );
+    const entryId = await writeBook(saveEntry, stored?.id, readEntry(values, numberStyle, customer));
     setAsSaved(customer);
     form.close();
     return {
       name: customer.name,
-      openReceipt: () => front.navigate('CustomerMessage', { customerId: customer.id, entryIds }),
+      openReceipt: () => front.navigate('CustomerMessage', { customerId: customer.id, entryId }),
     };
   }
 
@@ -84,13 +89,13 @@ function EntryForm({ stored, preset }: Props) {
     // A moved entry vanishes from the page beneath, so it too says where it went.
     if (stored?.customerId !== values.customerId)
       showToast(t('ledger.saved', { name }), {
-        action: { label: t('ledger.receipt'), onPress: openReceipt },
+        action: hasReceipt ? { label: t('ledger.receipt'), onPress: openReceipt } : undefined,
       });
   }
 
   async function addCustomer(name: string) {
     const details = readCustomer(
-      { ...blankCustomer(stored ? currency : defaultCurrency), name },
+      { ...blankCustomer(stored ? currency : defaultCurrency, party), name },
       numberStyle,
     );
     const [customerId] = await writeBook(addCustomers, [details]);
@@ -117,16 +122,17 @@ function EntryForm({ stored, preset }: Props) {
       onSave={save}
       footer={!largeText && preview}
     >
-      {stored && <EarlierVersions entry={stored} currency={currency} />}
+      {stored && <EarlierVersions entry={stored} currency={currency} party={party} />}
       {!preset.customerId && (
         <CustomerField
           {...form.field('customerId')}
+          party={party}
           currency={stored ? currency : undefined}
           autoOpen={!stored}
           onAdd={(name) => void form.run(() => addCustomer(name))}
         />
       )}
-      <KindSegments opening={values.mark === 'opening'} {...form.field('kind')} />
+      <KindSegments party={party} opening={values.mark === 'opening'} {...form.field('kind')} />
       <AmountCard
         {...form.field('amount')}
         currency={currency}
@@ -134,13 +140,13 @@ function EntryForm({ stored, preset }: Props) {
         onSubmit={() => void form.run(save)}
       />
       {largeText && preview}
-      <EntryDetails form={form} currency={currency} id={stored?.id} />
+      <EntryDetails form={form} currency={currency} party={party} id={stored?.id} />
       {stored && (
         <StoredEntryActions
           entry={stored}
           currency={currency}
           form={form}
-          onReceipt={async () => (await store()).openReceipt()}
+          onReceipt={hasReceipt ? async () => (await store()).openReceipt() : undefined}
         />
       )}
     </FormScreen>

@@ -1,4 +1,4 @@
-import type { LedgerEntry } from '@ledger/shared';
+import type { WholeEntry } from '#/db/shop/sales';
 import { deleteWithUndo } from '#/hooks/actions';
 import type { Form } from '#/kit/forms/form';
 import { useLocale } from '#/i18n';
@@ -8,11 +8,11 @@ import { Line } from '#/kit/layout/Layout';
 import type { EntryValues } from './entryValues';
 
 interface Props {
-  entry: LedgerEntry;
+  entry: WholeEntry;
   currency: string;
   form: Form<EntryValues>;
-  /** Saves what has been typed, then opens the receipt. */
-  onReceipt: () => Promise<void>;
+  /** Saves what has been typed, then opens the receipt. A supplier gets none. */
+  onReceipt?: () => Promise<void>;
 }
 
 export function StoredEntryActions({ entry, currency, form, onReceipt }: Props) {
@@ -20,16 +20,21 @@ export function StoredEntryActions({ entry, currency, form, onReceipt }: Props) 
 
   return (
     <Line wrap>
-      <Button
-        grow
-        look="secondary"
-        icon="message"
-        label={t('ledger.receipt')}
-        onPress={() => void form.run(onReceipt)}
-      />
+      {onReceipt && (
+        <Button
+          grow
+          look="secondary"
+          icon="message"
+          label={t('ledger.receipt')}
+          onPress={() => void form.run(onReceipt)}
+        />
+      )}
       <DeleteButton
         form={form}
         question={t('ledger.deleteEntryQuestion', { amount: money(entry.amount, currency) })}
+        message={
+          entry.paidNow || entry.discount || entry.returns.length > 0 ? t('ledger.deleteLinked') : undefined
+        }
         onDelete={() => deleteWithUndo('ledgerEntries', [entry.id])}
       />
     </Line>

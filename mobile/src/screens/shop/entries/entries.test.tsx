@@ -3,7 +3,7 @@ import { listCustomers } from '#/db/shop/customers';
 import { ledgerDues } from '#/db/shop/dues';
 import { today } from '#/lib/time/clock';
 import { see, startApp, tap, type } from '#testing/app';
-import { addAccount, sale } from '#testing/shop';
+import { addAccount, payment, sale } from '#testing/shop';
 
 const shows = (testId, text) =>
   waitFor(() => expect(screen.getByTestId(testId)).toHaveTextContent(text, { exact: false }));
@@ -76,7 +76,7 @@ test('a discount is not collected, and its mark does not follow a switch to a sa
     await tap('Save');
   }
   await see('Credit sale');
-  expect(await trade(book)).toMatchObject({ sold: 120_00, collected: 0, reduced: 20_00 });
+  expect(await trade(book)).toMatchObject({ sold: 120_00, collected: 0, discounts: 20_00 });
   expect(screen.getAllByLabelText(/^Discount/)).toHaveLength(1);
 });
 
@@ -97,18 +97,21 @@ test('an edited entry is marked and shows what it was; it moves only within its 
   await shows('customer-balance', 'Settled');
 });
 
-test('after a sale is moved, the receipt on offer is for the right customer', async () => {
+test('a sale is moved with its “Paid now”, and the receipt on offer shows both to the right customer', async () => {
   await openCustomer({});
   await tap('Credit sale');
-  await type('Amount', '500');
+  await type('Amount', '700');
+  await type('Paid now (optional)', '300');
   await tap('Save');
-  await tap(/^Credit sale, Today/);
+  await tap(/^Payment received, Today/);
   await tap('Customer, Rahim');
   await tap('Mina, Settled');
   await tap('Save');
   await see('Saved for Mina');
   await tap('Send receipt');
-  expect(await screen.findByLabelText('Message')).toHaveDisplayValue(/Mina[^]*balance due is \$500\.00/);
+  expect(await screen.findByLabelText('Message')).toHaveDisplayValue(
+    /Mina[^]*sale: \$700\.00\sPayment received: \$300\.00[^]*balance due is \$400\.00/,
+  );
 });
 
 test('a sale can be moved to a new customer, who takes its currency', async () => {
@@ -133,13 +136,19 @@ test('a payment dated before the balance from the paper book warns', async () =>
   await see(/comes before the balance from your paper book/);
 });
 
+test('a payment dated ahead is in the balance, and today’s balance stands beside it', async () => {
+  await openCustomer({}, sale(500_00), payment(200_00, '2199-01-01'));
+  await shows('customer-balance', '$300.00due');
+  await see('Includes $200.00 dated after today. Today: $500.00 due');
+});
+
 test('deleting an entry asks, then offers Undo', async () => {
-  await openCustomer({}, { ...sale(500_00), description: 'Rice' });
+  await openCustomer({}, { ...sale(500_00), description: 'Rice', paidNow: { amount: 200_00 } });
   await tap(/^Rice/);
   await tap('Delete');
   await see('Delete this entry of $500.00?');
   await tap('Delete');
   await shows('customer-balance', 'Settled');
   await tap('Undo');
-  await shows('customer-balance', '$500.00due');
+  await shows('customer-balance', '$300.00due');
 });

@@ -1,40 +1,34 @@
 import { MAX_LENGTH, type LedgerEntry } from '@ledger/shared';
-import type { EntryDraft } from '#/db/shop/entries';
+import type { EntryDraft } from '#/db/shop/saveEntry';
 import { readAmount, readOptionalAmount, type NumberStyle } from '#/lib/money/amount';
 import { accepted, readText, Refusal } from '#/lib/refusal';
-import { effectOf } from '#/lib/shop/dues';
+import { TRADE } from '#/lib/shop/figures';
 
 /** What the entry form holds. A field that the chosen kind hides keeps its value, and is not saved. */
 export interface EntryValues extends Pick<
   LedgerEntry,
-  'kind' | 'mark' | 'date' | 'promisedDate' | 'description'
+  'kind' | 'mark' | 'date' | 'promisedDate' | 'description' | 'saleId'
 > {
   customerId: string | null;
   amount: string;
   paidNow: string;
 }
 
-type Figures = Pick<EntryDraft, 'kind' | 'amount'>;
-
-/** The entry itself and, for a sale that was partly paid on the spot, its payment. */
-function readAmounts(
-  { kind, ...values }: EntryValues,
-  style: NumberStyle,
-  currency: string,
-): [Figures, ...Figures[]] {
+function readAmounts({ kind, mark, ...values }: EntryValues, style: NumberStyle, currency: string) {
   const amount = accepted('amount', readAmount(values.amount, style, currency));
-  const paid = kind === 'credit' && accepted('paidNow', readOptionalAmount(values.paidNow, style, currency));
-  if (!paid) return [{ kind, amount }];
-  return [
-    { kind, amount },
-    { kind: 'payment', amount: paid },
-  ];
+  const mayBePaid = kind === 'credit' && mark !== 'opening';
+  const paid = mayBePaid && accepted('paidNow', readOptionalAmount(values.paidNow, style, currency));
+  return { kind, mark: mayBePaid ? null : mark, amount, paidNow: paid ? { amount: paid } : null };
 }
 
-/** What saving would add to the balance; null while an amount cannot be read. */
+/** What an entry adds to the balance, with the part of it that was paid on the spot. */
+export const netEffect = (entry: Pick<EntryDraft, 'kind' | 'mark' | 'amount' | 'paidNow'>): number =>
+  TRADE.effectOf(entry) - (entry.paidNow?.amount ?? 0);
+
+/** Null while an amount cannot be read. */
 export function typedEffect(values: EntryValues, style: NumberStyle, currency: string): number | null {
   try {
-    return readAmounts(values, style, currency).reduce((sum, figures) => sum + effectOf(figures), 0);
+    return netEffect(readAmounts(values, style, currency));
   } catch (error) {
     if (error instanceof Refusal) return null;
     throw error;
@@ -42,28 +36,17 @@ export function typedEffect(values: EntryValues, style: NumberStyle, currency: s
 }
 
 /** Throws the refusal of the first field that cannot be read. */
-export function readEntries(
+export function readEntry(
   values: EntryValues,
   style: NumberStyle,
   customer: { id: string; currency: string },
-): [EntryDraft, ...EntryDraft[]] {
-  const [figures, ...payments] = readAmounts(values, style, customer.currency);
-  const plain = {
+): EntryDraft {
+  return {
+    ...readAmounts(values, style, customer.currency),
     customerId: customer.id,
     date: values.date,
-    mark: null,
-    promisedDate: null,
-    description: '',
+    saleId: values.saleId,
+    promisedDate: values.kind === 'credit' ? values.promisedDate : null,
+    description: accepted('description', readText(values.description, MAX_LENGTH.note)),
   };
-  const isCredit = values.kind === 'credit';
-  return [
-    {
-      ...plain,
-      ...figures,
-      mark: isCredit && values.mark !== 'opening' ? null : values.mark,
-      promisedDate: isCredit ? values.promisedDate : null,
-      description: accepted('description', readText(values.description, MAX_LENGTH.note)),
-    },
-    ...payments.map((payment) => ({ ...plain, ...payment })),
-  ];
 }

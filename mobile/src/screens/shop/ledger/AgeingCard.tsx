@@ -1,6 +1,7 @@
+import type { Party } from '@ledger/shared';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import type { Ageing } from '#/db/shop/ageing';
+import type { Ageing } from '#/db/shop/dues/ageing';
 import { useLocale } from '#/i18n';
 import { BAND_NAMES } from '#/i18n/names/shop';
 import { Card, SectionTitle } from '#/kit/layout/Card';
@@ -11,7 +12,15 @@ import { Icon } from '#/kit/text/Icon';
 import { Text } from '#/kit/text/Text';
 import { radius, size, space, useColors } from '#/theme';
 
-export function AgeingCard({ aged, currency }: { aged: Ageing; currency: string }) {
+interface Props {
+  aged: Ageing;
+  /** With the entries dated ahead. */
+  owed: number;
+  currency: string;
+  party: Party;
+}
+
+export function AgeingCard({ aged, owed, currency, party }: Props) {
   const { t, money } = useLocale();
   const navigation = useNavigation();
   const colors = useColors();
@@ -28,7 +37,7 @@ export function AgeingCard({ aged, currency }: { aged: Ageing; currency: string 
     label: `${title}, ${money(amount, currency)}`,
     trailing: <Amount value={amount} currency={currency} />,
     end: 'next' as const,
-    onPress: () => navigation.navigate('Debtors', { currency, band }),
+    onPress: () => navigation.navigate('Debtors', { currency, party, band }),
   });
 
   return (
@@ -52,6 +61,11 @@ export function AgeingCard({ aged, currency }: { aged: Ageing; currency: string 
         <Text variant="caption" tone="inkSoft">
           {t('ledger.overdueRule')}
         </Text>
+        {aged.bands.reduce((sum, amount) => sum + amount) !== owed && (
+          <Text variant="caption" tone="inkSoft">
+            {t('ledger.agedToday')}
+          </Text>
+        )}
       </Stack>
     </Card>
   );

@@ -35,7 +35,7 @@ export function CustomerList({ query, header, empty }: Props) {
   async function remindAll() {
     navigation.navigate('ReminderRound', { customerIds: await readBook(listReminderTurns, shown) });
   }
-  const reminder = shown.filter === 'overdue' && !!rows?.length && (
+  const reminder = shown.filter === 'overdue' && shown.party !== 'supplier' && !!rows?.length && (
     <Button
       look="secondary"
       icon="remind"

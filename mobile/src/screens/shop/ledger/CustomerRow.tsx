@@ -1,15 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
+import { Initial } from '#/components/shop/Initial';
 import type { ListedCustomer } from '#/db/shop/customerList';
 import { useLocale, type Locale } from '#/i18n';
 import { joinFacts } from '#/i18n/facts';
 import { balanceText } from '#/i18n/names/shop';
+import { forParty } from '#/i18n/names/suppliers';
 import { nearDay } from '#/i18n/nearDay';
 import { Touch } from '#/kit/controls/Touch';
 import { useCardStyles } from '#/kit/layout/Card';
-import { Line } from '#/kit/layout/Layout';
+import { Line, Stack } from '#/kit/layout/Layout';
 import { Text } from '#/kit/text/Text';
 import { dayOf, type Day } from '#/lib/time/days';
+import { textRoom } from '#/platform/host';
 import { useToday } from '#/platform/today';
 import { space } from '#/theme';
 
@@ -30,7 +33,7 @@ interface Props {
 }
 
 export function CustomerRow({ customer, withPhone, withReminder }: Props) {
-  const locale = useLocale();
+  const locale = forParty(useLocale(), customer.party);
   const { t, money } = locale;
   const navigation = useNavigation();
   const today = useToday();
@@ -56,35 +59,38 @@ export function CustomerRow({ customer, withPhone, withReminder }: Props) {
       onPress={() => navigation.navigate('CustomerDetail', { id })}
       style={[useCardStyles().card, styles.card]}
     >
-      <Line wrap style={styles.top}>
-        <Text numberOfLines={2} style={styles.name}>
-          {name}
-        </Text>
-        <Text
-          variant="button"
-          tone={balance > 0 ? 'ink' : balance < 0 ? 'gainInk' : 'inkSoft'}
-          style={styles.standing}
-        >
-          {standing}
-        </Text>
-      </Line>
-      {overdue && (
-        <Text variant="caption" tone="lossInk">
-          {overdue}
-        </Text>
-      )}
-      {details.map((line, index) => (
-        <Text key={index} variant="caption" tone="inkSoft">
-          {line}
-        </Text>
-      ))}
+      <Initial name={name} />
+      <Stack grow gap="none">
+        <Line wrap style={styles.top}>
+          <Text numberOfLines={2} style={styles.name}>
+            {name}
+          </Text>
+          <Text
+            variant="button"
+            tone={balance > 0 ? 'ink' : balance < 0 ? 'gainInk' : 'inkSoft'}
+            style={styles.standing}
+          >
+            {standing}
+          </Text>
+        </Line>
+        {overdue && (
+          <Text variant="caption" tone="lossInk">
+            {overdue}
+          </Text>
+        )}
+        {details.map((line, index) => (
+          <Text key={index} variant="caption" tone="inkSoft">
+            {line}
+          </Text>
+        ))}
+      </Stack>
     </Touch>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: space.md },
+  card: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
   top: { rowGap: 0, alignItems: 'baseline' },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: '35%' },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(112) },
   standing: { maxWidth: '100%' },
 });

@@ -1,4 +1,4 @@
-import { ageing } from '#/db/shop/ageing';
+import { ageing } from '#/db/shop/dues/ageing';
 import { ledgerDues } from '#/db/shop/dues';
 import type { ScreenProps } from '#/hooks/routes';
 import { useRead } from '#/hooks/useRead';
@@ -7,7 +7,6 @@ import { Card, SectionTitle } from '#/kit/layout/Card';
 import { Divider } from '#/kit/layout/Layout';
 import { Screen } from '#/kit/layout/Screen';
 import { Figure } from '#/kit/text/Amount';
-import { Text } from '#/kit/text/Text';
 import { TRADE } from '#/lib/shop/figures';
 import { useToday } from '#/platform/today';
 import { AgeingCard } from './AgeingCard';
@@ -16,16 +15,16 @@ import { allTimeFigures, splitFigures, tradeFigures } from './figures';
 
 export function DuesScreen({ route: { params } }: ScreenProps<'Dues'>) {
   const { t } = useLocale();
-  const { currency } = params;
+  const { currency, party } = params;
   const today = useToday();
-  const dues = useRead(ledgerDues, today)?.find((one) => one.currency === currency);
-  const aged = useRead(ageing, currency, today);
+  const dues = useRead(ledgerDues, today, party)?.find((one) => one.currency === currency);
+  const aged = useRead(ageing, currency, today, party);
   return (
     <Screen title={t('ledger.duesIn', { currency })}>
       {dues && (
         <>
           <Card>
-            <FigureLines figures={allTimeFigures(dues.allTime)} currency={currency} />
+            <FigureLines figures={allTimeFigures(dues.allTime)} {...params} />
             <Divider />
             <Figure
               label={t('ledger.outstanding')}
@@ -33,21 +32,16 @@ export function DuesScreen({ route: { params } }: ScreenProps<'Dues'>) {
               currency={currency}
               variant="heading"
             />
-            <FigureLines figures={splitFigures(dues)} currency={currency} />
-            {dues.allTime.reduced > 0 && (
-              <Text variant="caption" tone="inkSoft">
-                {t('ledger.reducedHint')}
-              </Text>
-            )}
+            <FigureLines figures={splitFigures(dues)} {...params} />
           </Card>
           <Card>
             <SectionTitle title={t('common.today')} />
-            <FigureLines figures={tradeFigures(dues.day)} currency={currency} />
+            <FigureLines figures={tradeFigures(dues.day)} {...params} />
             <Divider />
             <SectionTitle title={t('common.thisMonth')} />
-            <FigureLines figures={tradeFigures(dues.month)} currency={currency} />
+            <FigureLines figures={tradeFigures(dues.month)} {...params} />
           </Card>
-          {aged && <AgeingCard aged={aged} currency={currency} />}
+          {aged && <AgeingCard aged={aged} owed={dues.toCollect} {...params} />}
         </>
       )}
     </Screen>

@@ -1,63 +1,56 @@
+import type { Party } from '@ledger/shared';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { ledgerDues } from '#/db/shop/dues';
-import { useRead } from '#/hooks/useRead';
-import { useLocale } from '#/i18n';
+import type { ScreenProps } from '#/hooks/routes';
+import { useLocale, type MessageKey } from '#/i18n';
+import { forParty } from '#/i18n/names/suppliers';
 import { IconButton } from '#/kit/controls/Button';
-import { SearchField } from '#/kit/forms/Field';
-import { Line, Stack } from '#/kit/layout/Layout';
+import { Segments } from '#/kit/controls/Segments';
+import { Stack } from '#/kit/layout/Layout';
 import { Screen } from '#/kit/layout/Screen';
-import { EmptyState } from '#/kit/layout/Status';
-import { readPhoneSearch } from '#/lib/shop/phone';
-import { useToday } from '#/platform/today';
-import { revisionStore } from '#/stores/book';
-import { useSettings } from '#/stores/settings';
 import { space } from '#/theme';
-import { CustomerList } from './CustomerList';
-import { ChosenView, USUAL_VIEW, ViewSheet } from './ListView';
-import { RecentCustomers } from './RecentCustomers';
-import { TotalsCards } from './TotalsCards';
+import { Parties } from './Parties';
 
-export function LedgerScreen() {
-  const { t } = useLocale();
+interface Part {
+  title: MessageKey;
+  /** It scrolls by itself. */
+  content: ReactElement;
+  /** Whom the "+" adds. */
+  party?: Party;
+}
+
+const PARTS = {
+  customers: {
+    title: 'files.customers',
+    content: <Parties key="customers" party="customer" />,
+    party: 'customer',
+  },
+  suppliers: {
+    title: 'suppliers.title',
+    content: <Parties key="suppliers" party="supplier" />,
+    party: 'supplier',
+  },
+} satisfies Record<string, Part>;
+
+export type LedgerPart = keyof typeof PARTS;
+
+export function LedgerScreen({ route: { params } }: ScreenProps<'Ledger'>) {
   const navigation = useNavigation();
-  const { country } = useSettings();
-  const today = useToday();
-  const dues = useRead(ledgerDues, today);
-  const [search, setSearch] = useState('');
-  const [view, setView] = useState(USUAL_VIEW);
-  const [choosing, setChoosing] = useState(false);
-
-  // Once something is saved, the customer who was looked up has been served and the next one is waiting.
-  useEffect(() => revisionStore.subscribe(() => setSearch('')), []);
-
-  const add = { label: t('ledger.addCustomer'), onPress: () => navigation.navigate('CustomerForm') };
-  const wanted = search.trim();
-  const addWanted = {
-    label: t('ledger.addNamed', { name: wanted }),
-    onPress: () =>
-      navigation.navigate(
-        'CustomerForm',
-        readPhoneSearch(wanted, country) ? { phone: wanted } : { name: wanted },
-      ),
-  };
-
-  function emptyList(searched: boolean) {
-    if (searched) return <EmptyState text={t('common.noMatch')} action={addWanted} />;
-    return dues?.length ? (
-      <EmptyState text={t('common.noMatch')} />
-    ) : (
-      <EmptyState text={t('ledger.empty')} action={add} />
-    );
-  }
-
+  const part = params?.part ?? 'customers';
+  const { content, party }: Part = PARTS[part];
+  const { t } = forParty(useLocale(), party);
   return (
     <Screen
       root
       list
       title={t('tab.ledger')}
-      add={add}
+      add={
+        party && {
+          label: t('ledger.addCustomer'),
+          onPress: () => navigation.navigate('CustomerForm', { party }),
+        }
+      }
       actions={
         <IconButton
           icon="history"
@@ -66,43 +59,20 @@ export function LedgerScreen() {
         />
       }
     >
-      <Line gap="xs" style={styles.search}>
-        <Stack grow>
-          <SearchField label={t('ledger.search')} value={search} onChange={setSearch} />
-        </Stack>
-        <IconButton icon="filter" label={t('ledger.filterAndSort')} onPress={() => setChoosing(true)} />
-      </Line>
-      {dues && (
-        <CustomerList
-          // A search looks past the filter: "no match" must never lead to adding someone twice.
-          query={wanted ? { today, sort: view.sort, search: wanted, country } : { today, ...view }}
-          empty={emptyList}
-          header={
-            !wanted && (
-              <Stack gap="xs" style={styles.header}>
-                <TotalsCards dues={dues} />
-                {view.filter === 'all' && <RecentCustomers />}
-                <ChosenView view={view} onChange={setView} />
-              </Stack>
-            )
-          }
+      <Stack style={styles.parts}>
+        <Segments
+          label={t('tab.ledger')}
+          options={(Object.keys(PARTS) as LedgerPart[]).map((value) => ({
+            value,
+            label: t(PARTS[value].title),
+          }))}
+          value={part}
+          onChange={(chosen) => navigation.setParams({ part: chosen })}
         />
-      )}
-      {choosing && (
-        <ViewSheet
-          view={view}
-          onChange={(chosen) => {
-            setView(chosen);
-            if (chosen.filter !== view.filter) setSearch('');
-          }}
-          onClose={() => setChoosing(false)}
-        />
-      )}
+      </Stack>
+      {content}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  search: { paddingStart: space.lg, paddingEnd: space.xs, paddingBottom: space.sm },
-  header: { marginBottom: -space.sm },
-});
+const styles = StyleSheet.create({ parts: { paddingHorizontal: space.lg, paddingBottom: space.xs } });

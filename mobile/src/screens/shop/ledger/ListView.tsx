@@ -1,6 +1,8 @@
+import type { Party } from '@ledger/shared';
 import type { CustomerFilter } from '#/db/shop/customerList';
 import type { CustomerSort } from '#/db/shop/customerOrder';
 import { useLocale, type MessageKey } from '#/i18n';
+import { forParty } from '#/i18n/names/suppliers';
 import { Chip, Chips } from '#/kit/controls/Chip';
 import { Field } from '#/kit/forms/Field';
 import { Sheet } from '#/kit/overlays/Sheet';
@@ -35,13 +37,14 @@ const PARTS = [
 ] as const;
 
 interface Props {
+  party: Party;
   view: ListView;
   onChange: (view: ListView) => void;
 }
 
 /** Which customers the list shows, and in what order. */
-export function ViewSheet({ view, onChange, onClose }: Props & { onClose: () => void }) {
-  const { t } = useLocale();
+export function ViewSheet({ party, view, onChange, onClose }: Props & { onClose: () => void }) {
+  const { t } = forParty(useLocale(), party);
   return (
     <Sheet title={t('ledger.filterAndSort')} onClose={onClose}>
       {PARTS.map(({ part, label, choices }) => (
@@ -66,8 +69,8 @@ export function ViewSheet({ view, onChange, onClose }: Props & { onClose: () => 
 }
 
 /** Shows what differs from the usual list, and takes it back in a tap. */
-export function ChosenView({ view, onChange }: Props) {
-  const { t } = useLocale();
+export function ChosenView({ party, view, onChange }: Props) {
+  const { t } = forParty(useLocale(), party);
   const changed = PARTS.filter(({ part }) => view[part] !== USUAL_VIEW[part]);
   if (changed.length === 0) return null;
   return (

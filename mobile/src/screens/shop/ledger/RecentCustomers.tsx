@@ -1,3 +1,4 @@
+import type { Party } from '@ledger/shared';
 import { useNavigation } from '@react-navigation/native';
 import { recentCustomers } from '#/db/shop/customerList';
 import { useRead } from '#/hooks/useRead';
@@ -7,10 +8,10 @@ import { Chip, Chips } from '#/kit/controls/Chip';
 /** Names often carry an address. In full, one of them would push the others out of sight. */
 const firstWords = (name: string) => name.replace(/^(\S+\s+\S+\s+\S+)\s.+/, '$1…');
 
-export function RecentCustomers() {
+export function RecentCustomers({ party }: { party: Party }) {
   const { t } = useLocale();
   const navigation = useNavigation();
-  const recent = useRead(recentCustomers);
+  const recent = useRead(recentCustomers, party);
   if (!recent?.length) return null;
   return (
     // The key slides the row back to its start when someone new leads it.
@@ -18,7 +19,7 @@ export function RecentCustomers() {
       {recent.map(({ id, name }) => (
         <Chip
           key={id}
-          icon="customer"
+          icon={party === 'supplier' ? 'shop' : 'customer'}
           text={firstWords(name)}
           label={t('ledger.recent', { name })}
           onPress={() => navigation.navigate('CustomerDetail', { id })}

@@ -1,16 +1,17 @@
 import type { Dues } from '#/db/shop/dues';
-import type { MessageKey } from '#/i18n';
+import { reductions, unlessZero, type NamedFigure } from '#/i18n/names/shop';
 import { totalDues, type Trade } from '#/lib/shop/figures';
 
-export type NamedFigure = [label: MessageKey, value: number];
-
-const unlessZero = (...figures: NamedFigure[]) => figures.filter(([, value]) => value !== 0);
+export const mainFigures = (trade: Trade): NamedFigure[] => [
+  ['ledger.totalDues', totalDues(trade)],
+  ['ledger.totalCollected', trade.collected],
+];
 
 /** The first, less all the others, is the outstanding amount. */
 export const allTimeFigures = (trade: Trade): NamedFigure[] => [
-  ['ledger.totalDues', totalDues(trade)],
-  ['ledger.totalCollected', trade.collected],
-  ...unlessZero(['ledger.reduced', trade.reduced], ['ledger.openingAdvance', trade.openingAdvance]),
+  ...mainFigures(trade),
+  ...reductions(trade),
+  ...unlessZero(['ledger.openingAdvance', trade.openingAdvance]),
 ];
 
 /** The first, less the second, is the outstanding amount. */
@@ -23,7 +24,7 @@ export const splitFigures = ({ toCollect, advances }: Dues): NamedFigure[] => [
 export const tradeFigures = (trade: Trade): NamedFigure[] => [
   ['ledger.creditGiven', trade.sold],
   ['ledger.collected', trade.collected],
-  ...unlessZero(['ledger.reduced', trade.reduced]),
+  ...reductions(trade),
 ];
 
 export const openingFigures = (trade: Trade): NamedFigure[] =>

@@ -46,13 +46,14 @@ export function Composer({ request, form, onOpened, children }: Props) {
   if (!draft) return <EmptyState text={t('error.recordGone')} />;
 
   const { customer } = draft;
+  const { entryId } = request;
   if (!country && needsCountry(customer.phone)) return <CountryQuestion />;
   const text = form.values.text ?? draft.text;
 
   const send = (channel: Channel) => () =>
     void form.run(async () => {
       if (!(await openMessage(channel, customer, text))) return;
-      if (!request.entryIds) await recordReminder(customer.id);
+      if (!entryId) await recordReminder(customer.id);
       await onOpened();
     });
 
@@ -84,6 +85,14 @@ export function Composer({ request, form, onOpened, children }: Props) {
           onChange={changeLanguage}
         />
         <Line spread wrap>
+          {entryId && (
+            <Button
+              look="link"
+              icon="report"
+              label={t('messages.receiptPdf')}
+              onPress={() => navigation.navigate('ReceiptPreview', { entryId })}
+            />
+          )}
           <Button
             look="link"
             icon="report"

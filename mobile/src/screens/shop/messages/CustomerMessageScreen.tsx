@@ -8,7 +8,7 @@ export function CustomerMessageScreen({ route: { params } }: ScreenProps<'Custom
   const { t } = useLocale();
   const form = useMessageForm();
   return (
-    <Screen list title={t(params.entryIds ? 'messages.receipt' : 'messages.reminder')}>
+    <Screen list title={t(params.entryId ? 'messages.receipt' : 'messages.reminder')}>
       <Composer key={params.customerId} request={params} form={form} onOpened={form.close} />
     </Screen>
   );

@@ -15,7 +15,8 @@ export function Recipient({ customer }: { customer: CustomerStanding }) {
   const locale = useLocale();
   const { t } = locale;
   const country = usePhoneCountry();
-  const { name, phone, balance, currency, remindedAt } = customer;
+  const { name, phone, currency, remindedAt } = customer;
+  const balance = customer.balance - customer.ahead;
   const fullNumber = phone && spacedInternationalPhone(phone, country);
   const remarks = [
     !phone && t('messages.noPhone'),

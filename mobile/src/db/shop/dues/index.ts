@@ -1,3 +1,4 @@
+import type { Party } from '@ledger/shared';
 import { and, eq, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import { dueTotals, ledgerDayTotals, ledgerMonthTotals, ledgerTotals } from '#/db/schema/shop';
@@ -23,9 +24,11 @@ export const mainCurrencyFirst: SQL = sql`${dueTotals.count} DESC,
   ${dueTotals.currency} IS NOT (SELECT value ->> '$' FROM settings WHERE key = 'defaultCurrency'),
   ${dueTotals.currency}`;
 
-/** One for each currency that has customers. */
-export async function ledgerDues(db: Db, today: Day): Promise<Dues[]> {
+/** One for each currency that has customers, or suppliers. The two are never netted. */
+export async function ledgerDues(db: Db, today: Day, party: Party = 'customer'): Promise<Dues[]> {
   const { currency, count, toCollect, advances } = dueTotals;
+  const isTheirs = (totals: { currency: Column; party: Column }) =>
+    and(eq(totals.currency, currency), eq(totals.party, party));
   const rows = await db
     .select({
       currency,
@@ -37,12 +40,13 @@ export async function ledgerDues(db: Db, today: Day): Promise<Dues[]> {
       day: tradeColumns(ledgerDayTotals),
     })
     .from(dueTotals)
-    .leftJoin(ledgerTotals, eq(ledgerTotals.currency, currency))
+    .leftJoin(ledgerTotals, isTheirs(ledgerTotals))
     .leftJoin(
       ledgerMonthTotals,
-      and(eq(ledgerMonthTotals.month, monthOf(today)), eq(ledgerMonthTotals.currency, currency)),
+      and(eq(ledgerMonthTotals.month, monthOf(today)), isTheirs(ledgerMonthTotals)),
     )
-    .leftJoin(ledgerDayTotals, and(eq(ledgerDayTotals.date, today), eq(ledgerDayTotals.currency, currency)))
+    .leftJoin(ledgerDayTotals, and(eq(ledgerDayTotals.date, today), isTheirs(ledgerDayTotals)))
+    .where(eq(dueTotals.party, party))
     .orderBy(mainCurrencyFirst);
   return rows.map((row) => ({
     ...row,

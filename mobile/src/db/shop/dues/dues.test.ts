@@ -1,13 +1,15 @@
 import { expect, test } from 'vitest';
+import { pageCustomers } from '#/db/shop/customerList';
 import { TRADE, totalDues } from '#/lib/shop/figures';
 import { ALL_TIME, monthPeriod, shiftDay } from '#/lib/time/days';
 import { customerDraft } from '#testing/drafts';
 import { customerWith, payment, sale } from '#testing/shop';
 import { startedBook } from '#testing/sqlite';
 import { ageing } from './ageing';
-import { addCustomers, getCustomer } from './customers';
-import { ledgerDues } from './dues';
-import { listEntries, pageEntries, periodStandings } from './statements';
+import { addCustomers, getCustomer } from '#/db/shop/customers';
+import { comingDues } from './coming';
+import { ledgerDues } from '.';
+import { listEntries, pageEntries, periodStandings } from '#/db/shop/statements';
 
 const TODAY = '2026-06-30';
 const SPRING = [
@@ -38,6 +40,72 @@ test.each([
   expect(balancesOf(await book.read(listEntries, id, june))).toEqual([150, 250]);
 });
 
+const promised = { ...sale(200, '2026-12-30'), promisedDate: '2027-01-02' };
+const oldDue = { ...sale(500, '2026-09-01'), mark: 'opening' };
+
+test.each([
+  ['a kept promise', 0, 1000, [sale(1000, '2026-12-25'), promised, payment(200, '2027-01-02')]],
+  [
+    'a payment before the promised sale',
+    200,
+    1000,
+    [sale(1000, '2026-12-25'), promised, payment(200, '2026-12-26')],
+  ],
+  ['a sale paid on the spot', 500, 500, [oldDue, { ...sale(500, '2027-01-06'), paidNow: { amount: 500 } }]],
+  [
+    'a sale and its return',
+    500,
+    500,
+    [oldDue, sale(500, '2027-01-06'), { ...payment(500, '2027-01-06'), mark: 'return' }],
+  ],
+  ['a payment dated ahead', 500, 500, [oldDue, payment(500, '2027-02-15')]],
+])('after %s, %i is overdue of %i', async (_what, overdue, owed, entries) => {
+  const today = '2027-01-06';
+  const book = await startedBook();
+  const { id } = await customerWith(book, {}, ...entries);
+  expect(await book.read(getCustomer, id, today)).toMatchObject({ overdue });
+  const aged = await book.read(ageing, 'USD', today);
+  expect([aged.overdue, aged.bands.reduce((sum, band) => sum + band)]).toEqual([overdue, owed]);
+  const { rows } = await book.read(pageCustomers, { today, filter: 'overdue', sort: 'oldest' }, null);
+  expect(rows).toMatchObject(overdue ? [{ overdue, oldestDue: entries[0].date }] : []);
+});
+
+test('a payment dated ahead is in the balance, and is the last payment only from its day', async () => {
+  const book = await startedBook();
+  const { id } = await customerWith(
+    book,
+    {},
+    sale(500, '2026-01-01'),
+    payment(100),
+    payment(400, '2026-07-15'),
+  );
+  expect(await book.read(getCustomer, id, TODAY)).toMatchObject({
+    balance: 0,
+    ahead: -400,
+    overdue: 400,
+    lastPayment: { amount: 100 },
+  });
+  expect(await book.read(getCustomer, id, '2026-07-15')).toMatchObject({
+    ahead: 0,
+    overdue: 0,
+    lastPayment: { amount: 400 },
+  });
+});
+
+test('the coming week lists what customers promised and what suppliers are due', async () => {
+  const book = await startedBook();
+  const dueSoon = sale(300, '2026-06-02');
+  const promise = (promisedDate) => ({ ...sale(100, '2026-06-01'), promisedDate });
+  const promises = ['2026-06-29', TODAY, '2026-07-07', '2026-07-07', '2026-07-08'].map(promise);
+  await customerWith(book, { name: 'A' }, dueSoon, ...promises, payment(140));
+  await customerWith(book, { name: 'S', party: 'supplier' }, dueSoon);
+  expect(await book.read(comingDues, TODAY)).toMatchObject([
+    { name: 'A', party: 'customer', dueDate: TODAY, amount: 60 },
+    { name: 'S', party: 'supplier', dueDate: '2026-07-02', amount: 300 },
+    { name: 'A', dueDate: '2026-07-07', amount: 200 },
+  ]);
+});
+
 test('one customer’s advance never hides another’s debt', async () => {
   const book = await startedBook();
   await customerWith(book, {}, sale(700), payment(300));
@@ -57,7 +125,7 @@ test('a discount settles a due without counting as money collected or as the las
     balance: 0,
     lastPayment: { amount: 1000 },
   });
-  expect(await book.read(ledgerDues, TODAY)).toMatchObject([{ allTime: { collected: 1000, reduced: 20 } }]);
+  expect(await book.read(ledgerDues, TODAY)).toMatchObject([{ allTime: { collected: 1000, discounts: 20 } }]);
 });
 
 test('an opening due counts in the balance and in ageing, never as trade', async () => {

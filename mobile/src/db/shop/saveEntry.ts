@@ -1,0 +1,88 @@
+import type { Customer, LedgerEntry } from '@ledger/shared';
+import type { Db } from '#/db/book';
+import { deleteRecords } from '#/db/deletions/delete';
+import { addRecord, changeRecord, getRecord, saveRecord, type Draft } from '#/db/records';
+import { Refusal } from '#/lib/refusal';
+import { takeReceiptNumber } from './numbers';
+import { getWholeEntry, isSale, PART_MARKS, returnableSales, type PartName, type WholeEntry } from './sales';
+
+type Row = Draft<'ledgerEntries'>;
+/** What a part does not take from its sale. */
+type Part = Pick<Row, 'amount'>;
+
+/** A sale's `amount` is before its discount. A part that is left out stays as it is, and null removes it. */
+export type EntryDraft = Omit<Row, 'number'> & Partial<Record<PartName, Part | null>>;
+
+/** The customer that the entry is for, once the entry has passed the rules. */
+async function check(
+  db: Db,
+  { customerId, date, promisedDate }: EntryDraft,
+  before: WholeEntry | null,
+): Promise<Customer> {
+  if (promisedDate && promisedDate < date) throw new Refusal('ledger.promiseTooEarly', {}, 'promisedDate');
+  const to = await getRecord(db, 'customers', customerId);
+  if (!to) throw new Refusal('ledger.customerGone');
+  const from = before ? await getRecord(db, 'customers', before.customerId) : to;
+  if (from?.currency !== to.currency) throw new Refusal('ledger.moveCurrency', {}, 'customerId');
+  return to;
+}
+
+/** The sale that was picked, if it is this customer's and no later than the return; or else their latest. */
+async function saleOfReturn(db: Db, draft: EntryDraft, id?: string): Promise<string | null> {
+  const sales = (await returnableSales(db, draft)).map((sale) => sale.id).filter((sale) => sale !== id);
+  return sales.find((sale) => sale === draft.saleId) ?? sales[0] ?? null;
+}
+
+/** Writes one row, and keeps what it said before if any of the `noted` fields has changed. */
+async function write(db: Db, before: LedgerEntry | null, row: Row, noted: (keyof Row)[]): Promise<string> {
+  const differs = (field: string) => row[field as keyof Row] !== before?.[field as keyof Row];
+  if (before && !Object.keys(row).some(differs)) return before.id;
+  if (before && noted.some(differs)) await addRecord(db, 'ledgerEdits', { ...before, entryId: before.id });
+  return saveRecord(db, 'ledgerEntries', before?.id, row);
+}
+
+async function saveParts(
+  db: Db,
+  saleId: string,
+  draft: EntryDraft,
+  before: WholeEntry | null,
+): Promise<void> {
+  const { customerId, date } = draft;
+  for (const name of Object.keys(PART_MARKS) as PartName[]) {
+    const stored = before?.[name] ?? null;
+    const part = draft[name] === undefined ? stored : draft[name];
+    if (part && isSale(draft)) {
+      const blank = { kind: 'payment', promisedDate: null, description: '', number: null } as const;
+      await write(db, stored, { ...blank, ...part, mark: PART_MARKS[name], saleId, customerId, date }, [
+        'amount',
+      ]);
+    } else if (stored) await deleteRecords(db, 'ledgerEntries', [stored.id]);
+  }
+}
+
+/** Returns go where their sale goes. They stand alone if it is no longer a sale, or now comes after them. */
+async function bringReturns(db: Db, draft: EntryDraft, returns: LedgerEntry[]): Promise<void> {
+  for (const back of returns) {
+    const saleId = isSale(draft) && draft.date <= back.date ? back.saleId : null;
+    await write(db, back, { ...back, saleId, customerId: draft.customerId }, ['customerId']);
+  }
+}
+
+const NOTED: (keyof Row)[] = ['customerId', 'kind', 'mark', 'amount', 'date', 'promisedDate', 'description'];
+
+/** Adds an entry or, given its id, edits it or moves it to another customer, with all its parts. Returns its id. */
+export async function saveEntry(db: Db, id: string | undefined, draft: EntryDraft): Promise<string> {
+  const before = id ? await getWholeEntry(db, id) : null;
+  if (before?.id !== id) throw new Refusal('error.recordGone');
+  const customer = await check(db, draft, before);
+  if (!before && customer.archived) await changeRecord(db, 'customers', customer.id, { archived: false });
+
+  const { discount: _discount, paidNow: _paidNow, ...fields } = draft;
+  const hasReceipt = customer.party === 'customer' && draft.mark !== 'opening';
+  const number = before?.number ?? (hasReceipt ? await takeReceiptNumber(db) : null);
+  const saleId = draft.mark === 'return' ? await saleOfReturn(db, draft, id) : null;
+  const saved = await write(db, before, { ...fields, saleId, number }, NOTED);
+  await saveParts(db, saved, draft, before);
+  await bringReturns(db, draft, before?.returns ?? []);
+  return saved;
+}
