@@ -45,9 +45,21 @@ async function addPersonal(db: Db, currency: string): Promise<void> {
 
   const monthly = { currency, period: 'monthly', start: null, end: null } as const;
   const food = category('food').id;
-  await addRecord(db, 'budgets', { ...monthly, name: SAMPLE.budget, categoryId: food, amount: 150_000 });
+  await addRecord(db, 'budgets', {
+    ...monthly,
+    name: SAMPLE.budget,
+    categoryId: food,
+    amount: 150_000,
+    since: null,
+  });
   const season = { currency, period: 'custom', start: daysAgo(40), end: daysAgo(-20) } as const;
-  await addRecord(db, 'budgets', { ...season, name: 'This season', categoryId: null, amount: 1_500_000 });
+  await addRecord(db, 'budgets', {
+    ...season,
+    name: 'This season',
+    categoryId: null,
+    amount: 1_500_000,
+    since: null,
+  });
 }
 
 async function addLedger(db: Db, currency: string): Promise<void> {
@@ -76,11 +88,16 @@ async function addLedger(db: Db, currency: string): Promise<void> {
 
 async function addStock(db: Db, currency: string): Promise<void> {
   const rice = { name: SAMPLE.product, sku: 'R-25', unit: 'kg', price: 6_500, quantity: 120_000 };
-  const productId = await addRecord(db, 'products', { ...rice, currency, lowStockAt: 25_000 });
+  const productId = await addRecord(db, 'products', {
+    ...rice,
+    currency,
+    lowStockAt: 25_000,
+    archived: false,
+  });
   await addRecord(db, 'stockMoves', { productId, delta: 50_000, reason: 'Delivery', date: daysAgo(6) });
   await addRecord(db, 'stockMoves', { productId, delta: -12_500, reason: 'Counter sales', date: daysAgo(1) });
   const oil = { name: SAMPLE.lowProduct, sku: null, unit: 'L', price: 18_000, quantity: 4_000 };
-  await addRecord(db, 'products', { ...oil, currency, lowStockAt: 5_000 });
+  await addRecord(db, 'products', { ...oil, currency, lowStockAt: 5_000, archived: false });
 }
 
 /** A small shop's book, ending today, with something on every screen. */

@@ -16,8 +16,10 @@ export async function addEveryRecord(db: Db, text = 'চাল · أرز · 🍚
   const categoryId = await addRecord(db, 'categories', { name: 'Tea', kind: 'expense', preset: null });
   const projectId = await addRecord(db, 'projects', { name: 'A', client: 'B', status: 'active', currency });
   await addRecord(db, 'projects', { name: 'C', client: null, status: 'closed', currency });
-  const budget = { name: 'Budget', amount: 10_000, currency };
-  await addRecord(db, 'budgets', { ...budget, categoryId, period: 'monthly', start: null, end: null });
+  const budget = { name: 'Budget', amount: 10_000, currency, since: null };
+  const monthly = { ...budget, categoryId, period: 'monthly', start: null, end: null } as const;
+  const budgetId = await addRecord(db, 'budgets', { ...monthly, since: '2026-03' });
+  await addRecord(db, 'budgetMonths', { ...monthly, budgetId, month: '2026-02', lastSpent: null });
   await addRecord(db, 'budgets', { ...budget, categoryId: null, period: 'custom', start: date, end: date });
 
   for (const fields of [
@@ -39,9 +41,11 @@ export async function addEveryRecord(db: Db, text = 'চাল · أرز · 🍚
   await addRecord(db, 'ledgerEntries', { ...discount, saleId: entryId });
   await addRecord(db, 'counters', { name: 'receipt', last: 1 });
 
-  const product = { name: 'Rice', unit: 'kg', currency, quantity: 5500 };
+  const product = { name: 'Rice', unit: 'kg', currency, quantity: 5500, archived: false };
   const productId = await addRecord(db, 'products', { ...product, sku: 'R1', price: 80, lowStockAt: 1000 });
-  await addRecord(db, 'products', { ...product, sku: null, price: null, lowStockAt: null });
+  await addRecord(db, 'products', { ...product, sku: null, price: null, lowStockAt: null, archived: true });
+  const earlier = { sku: null, price: 70, lowStockAt: null };
+  await addRecord(db, 'productEdits', { ...product, ...earlier, productId, changedOn: date });
   await addRecord(db, 'stockMoves', { productId, delta: -250, reason: text, date });
 }
 

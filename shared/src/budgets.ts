@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { amountSchema, currencySchema, daySchema, idSchema, nameSchema, recordFields } from './values';
 
-export const budgetSchema = z.object({
-  ...recordFields,
+const monthSchema = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/);
+
+const terms = {
   name: nameSchema,
   /** Null covers all expenses. */
   categoryId: idSchema.nullable(),
@@ -11,5 +12,22 @@ export const budgetSchema = z.object({
   period: z.enum(['monthly', 'custom']),
   start: daySchema.nullable(),
   end: daySchema.nullable(),
+};
+
+export const budgetSchema = z.object({
+  ...recordFields,
+  ...terms,
+  /** The first month that these terms judge; null when they have held from the budget's beginning. */
+  since: monthSchema.nullable(),
 });
 export type Budget = z.infer<typeof budgetSchema>;
+
+/** The terms that a budget had in a finished month. It outlives the budget. */
+export const budgetMonthSchema = z.object({
+  ...recordFields,
+  ...terms,
+  budgetId: idSchema,
+  month: monthSchema,
+  /** What had been spent when its category was deleted, after which that can no longer be counted. */
+  lastSpent: z.int().nullable(),
+});

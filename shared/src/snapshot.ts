@@ -5,7 +5,14 @@ import { snapshotHeadSchema } from './api';
 export const SCHEMA_VERSION = 2;
 
 /** Nobody thinks of a category, or of an entry's earlier wording, as one of their records. */
-export const UNCOUNTED_TABLES = ['settings', 'categories', 'ledgerEdits', 'counters'];
+export const UNCOUNTED_TABLES = [
+  'settings',
+  'categories',
+  'ledgerEdits',
+  'productEdits',
+  'budgetMonths',
+  'counters',
+];
 
 /** A backup, once gzip is taken off. The records in `tables` are checked one by one, by their own schemas. */
 export const snapshotSchema = z.strictObject({

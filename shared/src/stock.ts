@@ -12,18 +12,31 @@ import {
   textSchema,
 } from './values';
 
-export const productSchema = z.object({
-  ...recordFields,
+const productDetails = {
   name: nameSchema,
   sku: textSchema('code').nullable(),
   unit: textSchema('code'),
   price: amountSchema.nullable(),
   currency: currencySchema,
+  lowStockAt: quantitySchema.nullable(),
+  archived: z.boolean(),
+};
+
+export const productSchema = z.object({
+  ...recordFields,
+  ...productDetails,
   /** The starting quantity. What is in stock is this plus the product's moves. */
   quantity: quantitySchema,
-  lowStockAt: quantitySchema.nullable(),
 });
 export type Product = z.infer<typeof productSchema>;
+
+/** What a product's details were on the days before `changedOn`. */
+export const productEditSchema = z.object({
+  ...recordFields,
+  ...productDetails,
+  productId: idSchema,
+  changedOn: daySchema,
+});
 
 export const stockMoveSchema = z.object({
   ...recordFields,

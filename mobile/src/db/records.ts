@@ -1,10 +1,12 @@
 import {
+  budgetMonthSchema,
   budgetSchema,
   categorySchema,
   counterSchema,
   customerSchema,
   ledgerEditSchema,
   ledgerEntrySchema,
+  productEditSchema,
   productSchema,
   projectSchema,
   stockMoveSchema,
@@ -21,10 +23,10 @@ import type { Db } from './book';
 import { countChange } from './changes';
 import { isAmong, isLive } from './schema/columns';
 import { categories, transactions } from './schema/money';
-import { budgets } from './schema/budgets';
+import { budgetMonths, budgets } from './schema/budgets';
 import { projects } from './schema/projects';
 import { counters, customers, ledgerEdits, ledgerEntries } from './schema/shop';
-import { products, stockMoves } from './schema/stock';
+import { productEdits, products, stockMoves } from './schema/stock';
 
 interface RecordType {
   table: SQLiteTable & { id: SQLiteColumn; deleted: SQLiteColumn };
@@ -38,12 +40,14 @@ export const RECORD_TYPES = {
   categories: { table: categories, schema: categorySchema },
   projects: { table: projects, schema: projectSchema },
   budgets: { table: budgets, schema: budgetSchema },
+  budgetMonths: { table: budgetMonths, schema: budgetMonthSchema },
   transactions: { table: transactions, schema: transactionSchema, searched: 'note' },
   customers: { table: customers, schema: customerSchema, searched: 'name' },
   ledgerEntries: { table: ledgerEntries, schema: ledgerEntrySchema, searched: 'description' },
   ledgerEdits: { table: ledgerEdits, schema: ledgerEditSchema },
   counters: { table: counters, schema: counterSchema },
   products: { table: products, schema: productSchema },
+  productEdits: { table: productEdits, schema: productEditSchema },
   stockMoves: { table: stockMoves, schema: stockMoveSchema },
 } satisfies Record<string, RecordType>;
 

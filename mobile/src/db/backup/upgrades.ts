@@ -47,6 +47,13 @@ const UPGRADES: [version: number, steps: Upgrade[]][] = [
         },
       },
       completeShop,
+      {
+        records: {
+          products: (old) => ({ ...old, archived: false }),
+          budgets: (old) => ({ ...old, since: null }),
+        },
+        tables: { productEdits: [], budgetMonths: [] },
+      },
     ],
   ],
 ];

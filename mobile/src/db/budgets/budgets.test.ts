@@ -6,19 +6,9 @@ import { addRecord } from '#/db/records';
 import { budgetLevel, percentSpent } from '#/lib/budgets/usage';
 import { shiftDay } from '#/lib/time/days';
 import { transactionDraft } from '#testing/drafts';
+import { budgetDraft as budget } from '#testing/plans';
 import { startedBook } from '#testing/sqlite';
 import { listBudgets, runningBudgets } from './budgets';
-
-const budget = (fields) => ({
-  name: 'B',
-  categoryId: null,
-  amount: 100_00,
-  currency: 'USD',
-  period: 'monthly',
-  start: null,
-  end: null,
-  ...fields,
-});
 
 test.each([
   [79_99, 'within', 79],

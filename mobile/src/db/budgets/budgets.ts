@@ -5,7 +5,7 @@ import { columns, select } from '#/db/select';
 import { monthOf, monthPeriod, type Day, type Month, type Period } from '#/lib/time/days';
 
 /** A budget with the days that it covers, and the expenses of its currency and category in them. */
-export type SpentBudget = Omit<Budget, 'createdAt' | 'updatedAt' | 'deleted' | 'start' | 'end'> &
+export type SpentBudget = Omit<Budget, 'createdAt' | 'updatedAt' | 'deleted' | 'start' | 'end' | 'since'> &
   Period & { spent: number };
 
 /** The whole months that a budget touches, less the days of those months that it leaves out. */
@@ -19,6 +19,19 @@ const spentIn = (months: string, days: string, match: string) => `
 const SPENT = sql.raw(`iif(categoryId IS NULL,
   ${spentIn('month_totals', 'day_totals', 'currency = dated.currency')},
   ${spentIn('category_totals', 'category_spending', 'currency = dated.currency AND categoryId = dated.categoryId')})`);
+
+type Spending = Pick<Budget, 'categoryId' | 'currency'> & Period;
+
+/** What was spent in each, in order. */
+export async function spentOver(db: Db, spendings: Spending[]): Promise<number[]> {
+  const listed = spendings.map(({ categoryId, currency, from, to }) => [categoryId, currency, from, to]);
+  const rows = await db.values<[number]>(
+    sql`WITH dated (place, categoryId, currency, "from", "to") AS MATERIALIZED (
+      SELECT key, value ->> 0, value ->> 1, value ->> 2, value ->> 3 FROM json_each(${JSON.stringify(listed)})
+    ) SELECT ${SPENT} FROM dated ORDER BY place`,
+  );
+  return rows.flat();
+}
 
 function withSpending(db: Db, month: Month, rest: SQL): Promise<SpentBudget[]> {
   const { from, to } = monthPeriod(month);

@@ -1,4 +1,5 @@
 import type { Db } from '#/db/book';
+import { countSpendingAgain, keepSpending } from '#/db/budgets/past';
 import type { DeletionRules, Restoring } from '#/db/deletions/rule';
 import { Refusal } from '#/lib/refusal';
 import { categoryKey, listCategories } from './categories';
@@ -27,7 +28,14 @@ export const moneyDeletions = {
   categories: {
     shown: { name: 'row.name', preset: 'row.preset' },
     takes: [{ kind: 'budgets', field: 'categoryId' }],
-    frees: [{ kind: 'transactions', field: 'categoryId', fits: 'row.type = owner.kind AND NOT row.opening' }],
-    restored: checkNamesFree,
+    frees: [
+      { kind: 'transactions', field: 'categoryId', fits: 'row.type = owner.kind AND NOT row.opening' },
+      { kind: 'budgetMonths', field: 'categoryId' },
+    ],
+    deleting: keepSpending,
+    async restored(db, ids, restoring) {
+      await checkNamesFree(db, ids, restoring);
+      await countSpendingAgain(db, ids);
+    },
   },
 } satisfies DeletionRules;

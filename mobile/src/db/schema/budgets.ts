@@ -1,9 +1,8 @@
 import type { Budget } from '@ledger/shared';
-import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { recordColumns, whole } from './columns';
 
-export const budgets = sqliteTable('budgets', {
-  ...recordColumns(),
+const termColumns = () => ({
   name: text().notNull(),
   categoryId: text(),
   amount: whole(),
@@ -11,4 +10,14 @@ export const budgets = sqliteTable('budgets', {
   period: text().$type<Budget['period']>().notNull(),
   start: text(),
   end: text(),
+});
+
+export const budgets = sqliteTable('budgets', { ...recordColumns(), ...termColumns(), since: text() });
+
+export const budgetMonths = sqliteTable('budget_months', {
+  ...recordColumns(),
+  ...termColumns(),
+  budgetId: text().notNull(),
+  month: text().notNull(),
+  lastSpent: integer(),
 });

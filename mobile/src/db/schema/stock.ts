@@ -1,15 +1,27 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { recordColumns, whole } from './columns';
+import { flag, recordColumns, whole } from './columns';
 
-export const products = sqliteTable('products', {
-  ...recordColumns(),
+const detailColumns = () => ({
   name: text().notNull(),
   sku: text(),
   unit: text().notNull(),
   price: integer(),
   currency: text().notNull(),
-  quantity: whole(),
   lowStockAt: integer(),
+  archived: flag(),
+});
+
+export const products = sqliteTable('products', {
+  ...recordColumns(),
+  ...detailColumns(),
+  quantity: whole(),
+});
+
+export const productEdits = sqliteTable('product_edits', {
+  ...recordColumns(),
+  ...detailColumns(),
+  productId: text().notNull(),
+  changedOn: text().notNull(),
 });
 
 export const stockMoves = sqliteTable('stock_moves', {

@@ -1,18 +1,20 @@
 import { expect, test } from 'vitest';
+import { deleteRecords } from '#/db/deletions/delete';
 import { addRecord } from '#/db/records';
 import { isLow } from '#/lib/stock/levels';
+import { today } from '#/lib/time/clock';
+import { shiftDay } from '#/lib/time/days';
+import { restore } from '#testing/deletions';
+import { productDraft } from '#testing/plans';
 import { startedBook } from '#testing/sqlite';
-import { adjustStock, getProduct, saveProduct, stockDuring, stockMovesPage } from './products';
+import { saveMove, stockMovesPage } from './moves';
+import { stockDuring } from './past';
+import { getProduct, saveProduct } from './products';
 
-const RICE = {
-  name: 'Rice',
-  sku: null,
-  unit: 'kg',
-  price: null,
-  currency: 'USD',
-  quantity: 300,
-  lowStockAt: null,
-};
+const RICE = productDraft();
+
+const adjustStock = (db, productId, delta, date = today(), id = undefined) =>
+  saveMove(db, id, { productId, delta, reason: '', date });
 
 async function bookWithRice() {
   const book = await startedBook();
@@ -22,15 +24,15 @@ async function bookWithRice() {
 
 test('0.3 less 0.1 less 0.2 is exactly 0, and no less can be had', async () => {
   const { book, id, inStock } = await bookWithRice();
-  await book.write(adjustStock, id, -100, '');
-  await book.write(adjustStock, id, -200, '');
-  await expect(book.write(adjustStock, id, -1, '')).rejects.toThrow('stock.notEnough');
+  await book.write(adjustStock, id, -100);
+  await book.write(adjustStock, id, -200);
+  await expect(book.write(adjustStock, id, -1)).rejects.toThrow('stock.notEnough');
   expect(await inStock()).toBe(0);
 });
 
 test('of two removals asked for at once, the one that would pass zero is refused', async () => {
   const { book, id, inStock } = await bookWithRice();
-  const outcomes = await Promise.allSettled([1, 2].map(() => book.write(adjustStock, id, -200, '')));
+  const outcomes = await Promise.allSettled([1, 2].map(() => book.write(adjustStock, id, -200)));
   expect(outcomes.map(({ status }) => status)).toEqual(['fulfilled', 'rejected']);
   expect(await inStock()).toBe(100);
 });
@@ -48,7 +50,7 @@ test('stock is low at its threshold, and never without one', () => {
 
 test('the history pages through every move once, newest first', async () => {
   const { book, id } = await bookWithRice();
-  for (let delta = 1; delta <= 60; delta++) await book.write(adjustStock, id, delta, '');
+  for (let delta = 1; delta <= 60; delta++) await book.write(adjustStock, id, delta);
   const first = await book.read(stockMovesPage, id, null);
   const second = await book.read(stockMovesPage, id, first.next);
   expect([...first.rows, ...second.rows].map(({ delta }) => delta)).toEqual(
@@ -63,6 +65,32 @@ test('a period shows what came and went in it, and the stock at its end', async 
   for (const [date, delta] of Object.entries(moves))
     await book.write(addRecord, 'stockMoves', { productId, date, delta, reason: '' });
   expect(await book.read(stockDuring, { from: '2026-03-01', to: '2026-03-31' }, 'USD')).toMatchObject([
-    { added: 500, removed: 200, inStock: 1600 },
+    { opening: 1300, added: 500, removed: 200, inStock: 1600 },
   ]);
+});
+
+test('no adjustment can be added, changed, deleted or restored so that any day ends below zero', async () => {
+  const { book, id, inStock } = await bookWithRice();
+  const delivery = await book.write(adjustStock, id, 1000, '2026-03-02');
+  const sold = await book.write(adjustStock, id, -1200, '2026-03-05');
+  await book.write(adjustStock, id, 5000, '2026-03-09');
+  const refused = (...write) => expect(book.write(...write)).rejects.toThrow('stock.notEnoughThen');
+
+  await refused(adjustStock, id, -101, '2026-03-01');
+  await refused(adjustStock, id, 899, '2026-03-02', delivery);
+  await refused(adjustStock, id, 1000, '2026-03-06', delivery);
+  await refused(adjustStock, id, -1200, '2026-03-01', sold);
+  await refused(deleteRecords, 'stockMoves', [delivery]);
+  expect(await inStock()).toBe(5100);
+
+  await book.write(adjustStock, id, 900, '2026-03-05', delivery);
+  const deletion = await book.write(deleteRecords, 'stockMoves', [sold]);
+  await book.write(deleteRecords, 'stockMoves', [delivery]);
+  await refused(restore, deletion);
+  expect(await inStock()).toBe(5300);
+});
+
+test('an adjustment cannot be dated ahead, since what is in stock is what is there today', async () => {
+  const { book, id } = await bookWithRice();
+  await expect(book.write(adjustStock, id, 1, shiftDay(today(), 1))).rejects.toThrow('stock.futureDate');
 });

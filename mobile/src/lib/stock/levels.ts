@@ -1,2 +1,6 @@
-export const isLow = ({ inStock, lowStockAt }: { inStock: number; lowStockAt: number | null }): boolean =>
-  lowStockAt !== null && inStock <= lowStockAt;
+import type { Product } from '@ledger/shared';
+
+type Level = Pick<Product, 'lowStockAt' | 'archived'> & { inStock: number };
+
+export const isLow = ({ inStock, lowStockAt, archived }: Level): boolean =>
+  !archived && lowStockAt !== null && inStock <= lowStockAt;

@@ -10,7 +10,7 @@ declare global {
       Stock: undefined;
       ProductDetail: { id: string };
       ProductForm: { id: string } | undefined;
-      AdjustStock: { id: string };
+      AdjustStock: { id: string; moveId?: string };
     }
   }
 }

@@ -1,6 +1,6 @@
 import { MAX_LENGTH, type Budget } from '@ledger/shared';
 import { CurrencyField } from '#/components/money/CurrencyField';
-import { saveRecord } from '#/db/records';
+import { saveBudget } from '#/db/budgets/past';
 import { deleteWithUndo } from '#/hooks/actions';
 import { useCategories } from '#/hooks/money/useCategories';
 import type { ScreenProps } from '#/hooks/routes';
@@ -46,7 +46,7 @@ function BudgetForm({ stored }: { stored: Budget | null }) {
     const amount = accepted('amount', readAmount(values.amount, numberStyle, values.currency));
     if (custom && values.end < values.start) throw new Refusal('budget.endsBeforeStart', {}, 'end');
     const days = custom ? {} : { start: null, end: null };
-    await writeBook(saveRecord<'budgets'>, 'budgets', stored?.id, { ...values, name, amount, ...days });
+    await writeBook(saveBudget, stored?.id, { ...values, name, amount, ...days });
     form.close();
   }
 

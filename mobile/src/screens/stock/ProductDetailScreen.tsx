@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { getProduct, stockMovesPage, type StockedProduct } from '#/db/stock/products';
+import { stockMovesPage } from '#/db/stock/moves';
+import { getProduct, type StockedProduct } from '#/db/stock/products';
 import type { ScreenProps } from '#/hooks/routes';
 import { useLeaveWhenGone } from '#/hooks/useLeaveWhenGone';
 import { usePages, useRead } from '#/hooks/useRead';
@@ -8,11 +9,11 @@ import { Button, IconButton } from '#/kit/controls/Button';
 import { Card, SectionTitle } from '#/kit/layout/Card';
 import { Divider, Line, Stack } from '#/kit/layout/Layout';
 import { List } from '#/kit/layout/List';
-import { Disc, Row } from '#/kit/layout/Row';
 import { Screen } from '#/kit/layout/Screen';
 import { Badge, EmptyState } from '#/kit/layout/Status';
 import { Text } from '#/kit/text/Text';
 import { isLow } from '#/lib/stock/levels';
+import { MoveRow } from './MoveRow';
 import { quantityIn } from './quantityIn';
 
 function ProductCard({ product }: { product: StockedProduct }) {
@@ -35,6 +36,7 @@ function ProductCard({ product }: { product: StockedProduct }) {
           <Text variant="balance">{quantityIn(locale, inStock, unit)}</Text>
         </Stack>
         {isLow(product) && <Badge text={t('stock.low')} tone="lossInk" />}
+        {product.archived && <Badge text={t('ledger.archived')} />}
       </Line>
       <Divider />
       {details.map(
@@ -55,8 +57,7 @@ function ProductCard({ product }: { product: StockedProduct }) {
 const narrowing = { maxWidth: '100%' } as const;
 
 export function ProductDetailScreen({ route: { params } }: ScreenProps<'ProductDetail'>) {
-  const locale = useLocale();
-  const { t, day } = locale;
+  const { t } = useLocale();
   const navigation = useNavigation();
   const product = useRead(getProduct, params.id);
   const moves = usePages(stockMovesPage, params.id);
@@ -87,16 +88,7 @@ export function ProductDetailScreen({ route: { params } }: ScreenProps<'ProductD
         onEndReached={moves.loadMore}
         keyOf={({ id }) => id}
         empty={<EmptyState text={t('stock.noHistory')} />}
-        renderRow={({ delta, reason, date }) => (
-          <Row
-            leading={<Disc icon={delta > 0 ? 'add' : 'remove'} tone={delta > 0 ? 'gainInk' : 'lossInk'} />}
-            title={reason || t(delta > 0 ? 'stock.added' : 'stock.removed')}
-            caption={day(date)}
-            trailing={
-              <Text variant="button">{quantityIn(locale, delta, product.unit, { signed: true })}</Text>
-            }
-          />
-        )}
+        renderRow={(move) => <MoveRow move={move} unit={product.unit} />}
       />
     </Screen>
   );

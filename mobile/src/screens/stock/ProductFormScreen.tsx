@@ -1,19 +1,18 @@
 import { MAX_LENGTH, type Product } from '@ledger/shared';
 import { CurrencyField } from '#/components/money/CurrencyField';
 import { saveProduct } from '#/db/stock/products';
-import { deleteWithUndo } from '#/hooks/actions';
 import type { ScreenProps } from '#/hooks/routes';
 import { useForm } from '#/hooks/useForm';
 import { useRecord } from '#/hooks/useRecord';
 import { useLocale } from '#/i18n';
 import { AmountField } from '#/components/money/AmountField';
-import { DeleteButton } from '#/kit/forms/DeleteButton';
 import { TextField } from '#/kit/forms/Field';
 import { FormScreen } from '#/kit/forms/FormScreen';
 import { readAmount, readQuantity } from '#/lib/money/amount';
 import { accepted, readName, readText } from '#/lib/refusal';
 import { writeBook } from '#/stores/book';
 import { useSettings } from '#/stores/settings';
+import { StoredProductActions } from './StoredProductActions';
 
 export function ProductFormScreen({ route }: ScreenProps<'ProductForm'>) {
   const stored = useRecord('products', route.params?.id);
@@ -34,7 +33,7 @@ function ProductForm({ stored }: { stored: Product | null }) {
   });
   const { values } = form;
 
-  async function save() {
+  async function store() {
     const quantityAt = (name: 'quantity' | 'lowStockAt') =>
       values[name].trim() ? accepted(name, readQuantity(values[name], numberStyle)) : null;
     await writeBook(saveProduct, stored?.id, {
@@ -48,11 +47,14 @@ function ProductForm({ stored }: { stored: Product | null }) {
       lowStockAt: quantityAt('lowStockAt'),
       sku: accepted('sku', readText(values.sku, MAX_LENGTH.code)) || null,
     });
-    form.close();
   }
 
   return (
-    <FormScreen title={t(stored ? 'stock.edit' : 'stock.add')} form={form} onSave={save}>
+    <FormScreen
+      title={t(stored ? 'stock.edit' : 'stock.add')}
+      form={form}
+      onSave={() => store().then(form.close)}
+    >
       <TextField label={t('common.name')} {...form.field('name')} autoFocus={!stored} />
       {!stored && <TextField label={t('stock.starting')} {...form.field('quantity')} inputMode="decimal" />}
       <TextField
@@ -65,13 +67,7 @@ function ProductForm({ stored }: { stored: Product | null }) {
       <CurrencyField {...form.field('currency')} />
       <TextField label={t('stock.lowAt')} {...form.field('lowStockAt')} inputMode="decimal" />
       <TextField label={t('stock.sku')} {...form.field('sku')} autoCorrect={false} />
-      {stored && (
-        <DeleteButton
-          form={form}
-          question={t('common.deleteQuestion', { name: stored.name })}
-          onDelete={() => deleteWithUndo('products', [stored.id])}
-        />
-      )}
+      {stored && <StoredProductActions product={stored} form={form} onSave={store} />}
     </FormScreen>
   );
 }

@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { listProducts } from '#/db/stock/products';
 import { useRead } from '#/hooks/useRead';
 import { useLocale } from '#/i18n';
+import { Chip, Chips } from '#/kit/controls/Chip';
 import { SearchField } from '#/kit/forms/Field';
 import { List } from '#/kit/layout/List';
 import { Disc, Row } from '#/kit/layout/Row';
@@ -18,15 +19,18 @@ export function StockScreen() {
   const { t, compare } = locale;
   const navigation = useNavigation();
   const [search, setSearch] = useState('');
+  const [inArchive, setInArchive] = useState(false);
   const products = useRead(listProducts);
   const sorted = useMemo(
     () => products && [...products].sort((a, b) => compare(a.name, b.name)),
     [products, compare],
   );
   const wanted = fold(search.trim());
-  const shown = wanted
-    ? sorted?.filter(({ name, sku }) => fold(`${name} ${sku ?? ''}`).includes(wanted))
-    : sorted;
+  const anyArchived = products?.some(({ archived }) => archived) ?? false;
+  // A search looks in the archive too.
+  const shown = sorted?.filter(({ name, sku, archived }) =>
+    wanted ? fold(`${name} ${sku ?? ''}`).includes(wanted) : archived === (inArchive && anyArchived),
+  );
 
   return (
     <Screen
@@ -38,25 +42,38 @@ export function StockScreen() {
       <List
         cards
         header={
-          !!products?.length && <SearchField label={t('common.search')} value={search} onChange={setSearch} />
+          <>
+            {!!products?.length && (
+              <SearchField label={t('common.search')} value={search} onChange={setSearch} />
+            )}
+            {anyArchived && !wanted && (
+              <Chips>
+                <Chip
+                  text={t('ledger.archived')}
+                  selected={inArchive}
+                  onPress={() => setInArchive(!inArchive)}
+                />
+              </Chips>
+            )}
+          </>
         }
         rows={shown}
         keyOf={({ id }) => id}
         empty={<EmptyState text={t(products?.length ? 'common.noMatch' : 'stock.empty')} />}
         renderRow={(product) => {
           const quantity = quantityIn(locale, product.inStock, product.unit);
-          const low = isLow(product) && t('stock.low');
+          const badge = product.archived ? t('ledger.archived') : isLow(product) && t('stock.low');
           return (
             <Row
               card
               leading={<Disc icon="stock" />}
               title={product.name}
               caption={product.sku}
-              label={[product.name, product.sku, quantity, low].filter(Boolean).join(', ')}
+              label={[product.name, product.sku, quantity, badge].filter(Boolean).join(', ')}
               trailing={
                 <>
                   <Text variant="button">{quantity}</Text>
-                  {low && <Badge text={low} tone="lossInk" />}
+                  {badge && <Badge text={badge} tone={product.archived ? undefined : 'lossInk'} />}
                 </>
               }
               onPress={() => navigation.navigate('ProductDetail', { id: product.id })}

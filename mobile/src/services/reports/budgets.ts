@@ -1,10 +1,10 @@
 import type { Db } from '#/db/book';
-import { listBudgets, type SpentBudget } from '#/db/budgets/budgets';
+import { budgetsDuring, type JudgedBudget } from '#/db/budgets/during';
 import { totalsBy } from '#/db/history/totals';
 import { listCategories } from '#/db/money/categories';
 import { categoryName } from '#/i18n/names/money';
 import { budgetLevel, percentSpent } from '#/lib/budgets/usage';
-import { monthOf, monthPeriod, type Period } from '#/lib/time/days';
+import { monthOf, monthPeriod, type Month } from '#/lib/time/days';
 import {
   caption,
   checkLength,
@@ -16,47 +16,31 @@ import {
   type ReportScope,
 } from './report';
 
-/**
- * The budgets that the range touches, each over its own whole period, earliest first. A monthly one is listed for
- * this month and for each month that has transactions.
- */
-async function budgetsDuring(db: Db, { period, currency, today }: ReportScope): Promise<SpentBudget[]> {
+/** A monthly budget is listed up to this month, or to a later one that already has transactions. */
+async function lastMonthListed(db: Db, { period, currency, today }: ReportScope): Promise<Month> {
   const wholeMonths = {
     from: monthPeriod(monthOf(period.from)).from,
     to: monthPeriod(monthOf(period.to)).to,
   };
   const active = await totalsBy(db, 'personal', { period: wholeMonths, currency }, 'month');
-  const touched = ({ from, to }: Period) => from <= period.to && to >= period.from;
-
-  const found = new Map<string, SpentBudget>();
-  for (const month of new Set([...active.map(({ key }) => key), monthOf(today)])) {
-    for (const budget of await listBudgets(db, month)) {
-      if (budget.currency === currency && touched(budget)) found.set(budget.id + budget.from, budget);
-    }
-  }
-  return [...found.values()].sort((a, b) => Number(a.from > b.from) - Number(a.from < b.from));
+  return active.reduce((last, { key }) => (key > last ? key : last), monthOf(today));
 }
 
 /** There is no total: two budgets may count the same expense. */
 export const budgetsReport: ReportReader = async (db, scope) => {
   const { locale, currency } = scope;
   const { t, money } = locale;
-  const budgets = await budgetsDuring(db, scope);
+  const budgets = await budgetsDuring(db, scope.period, currency, await lastMonthListed(db, scope));
   checkLength(budgets.length);
   const categories = new Map((await listCategories(db)).map((category) => [category.id, category]));
 
-  function row(budget: SpentBudget): Cell[] {
-    const { name, categoryId, amount, spent } = budget;
+  function row(budget: JudgedBudget): Cell[] {
+    const { name, categoryId, categoryGone, amount, spent } = budget;
+    const category = categoryId ? categoryName(locale, categories.get(categoryId)) : t('budget.allExpenses');
     const over = budgetLevel(budget) === 'over';
     const tone = over ? 'loss' : undefined;
     return [
-      [
-        typed(name),
-        typed(
-          categoryId ? categoryName(locale, categories.get(categoryId)) : t('budget.allExpenses'),
-          'caption',
-        ),
-      ],
+      [typed(name), !categoryGone && typed(category, 'caption')],
       [budget.period === 'monthly' ? locale.month(monthOf(budget.from)) : locale.period(budget)],
       [money(amount, currency)],
       [money(spent, currency)],

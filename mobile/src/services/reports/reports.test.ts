@@ -6,6 +6,7 @@ import { unwatched } from '#/lib/progress';
 import { TRADE, totalDues } from '#/lib/shop/figures';
 import { ALL_TIME, monthPeriod, shiftDay } from '#/lib/time/days';
 import { transactionDraft } from '#testing/drafts';
+import { budgetDraft, productDraft } from '#testing/plans';
 import { ENTRIES, readReport } from '#testing/reports';
 import { customerWith } from '#testing/shop';
 import { startedBook } from '#testing/sqlite';
@@ -85,16 +86,7 @@ test('a closed project appears, and its expense in another currency has its own 
 });
 
 test('a monthly budget is listed month by month, each month whole', async () => {
-  const budget = {
-    name: 'All',
-    categoryId: null,
-    amount: 100_00,
-    currency: 'USD',
-    period: 'monthly',
-    start: null,
-    end: null,
-  };
-  await book.write(addRecord, 'budgets', budget);
+  await book.write(addRecord, 'budgets', budgetDraft({ since: '2026-04' }));
   await spend({ amount: 100_01, date: '2026-05-02' });
   await spend({ amount: 85_00 });
   const { table } = await report('budgets', { period: { from: '2026-05-20', to: '2026-12-31' } });
@@ -110,22 +102,8 @@ test.each(REPORT_TYPES)('the %s report of a range before the book began says "No
   await spend({
     projectId: await book.write(addRecord, 'projects', { ...named, client: null, status: 'active' }),
   });
-  await book.write(addRecord, 'products', {
-    ...named,
-    sku: null,
-    unit: '',
-    price: null,
-    quantity: 1000,
-    lowStockAt: null,
-  });
-  await book.write(addRecord, 'budgets', {
-    ...named,
-    categoryId: null,
-    amount: 1,
-    period: 'monthly',
-    start: null,
-    end: null,
-  });
+  await book.write(addRecord, 'products', productDraft());
+  await book.write(addRecord, 'budgets', budgetDraft());
   expect((await report(type, { customerId: id })).html).not.toContain('No records');
   expect((await report(type, { customerId: id, period: monthPeriod('2020-01') })).html).toContain(
     'No records',

@@ -1,4 +1,4 @@
-import { stockDuring } from '#/db/stock/products';
+import { stockDuring } from '#/db/stock/past';
 import { isLow } from '#/lib/stock/levels';
 import { caption, checkLength, currencySubject, strong, typed, type ReportReader } from './report';
 
@@ -14,14 +14,16 @@ export const stockReport: ReportReader = async (db, scope) => {
     columns: [
       { title: t('common.name'), kind: 'text' },
       { title: t('stock.price'), kind: 'figure' },
+      { title: t('stock.opening'), kind: 'figure' },
       { title: t('stock.added'), kind: 'figure' },
       { title: t('stock.removed'), kind: 'figure' },
-      { title: t('stock.inStock'), kind: 'figure' },
+      { title: t('stock.closing'), kind: 'figure' },
       { title: t('stock.unit'), kind: 'word' },
     ],
     rows: products.map((product) => () => [
       [typed(product.name), typed(product.sku, 'caption')],
       [product.price !== null && money(product.price, currency)],
+      [quantity(product.opening)],
       [quantity(product.added)],
       [quantity(product.removed)],
       [strong(quantity(product.inStock)), isLow(product) && caption(t('stock.low'), 'loss')],

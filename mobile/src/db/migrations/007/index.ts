@@ -1,6 +1,7 @@
 import { addDeletions } from './deletions';
+import { addPasts } from './pasts';
 import { renewSearch } from './search';
 import { completeShop } from './shop';
 import { addSoftDeletes } from './softDeletes';
 
-export const TO_VERSION_7 = [addSoftDeletes, addDeletions, renewSearch, completeShop];
+export const TO_VERSION_7 = [addSoftDeletes, addDeletions, addPasts, renewSearch, completeShop];

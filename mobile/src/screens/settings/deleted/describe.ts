@@ -13,6 +13,7 @@ const PLACES: Record<DeletableKind, { icon: IconName; label: MessageKey }> = {
   customers: { icon: 'customer', label: 'ledger.customer' },
   ledgerEntries: { icon: 'ledger', label: 'tab.ledger' },
   products: { icon: 'stock', label: 'tab.stock' },
+  stockMoves: { icon: 'stock', label: 'stock.history' },
   projects: { icon: 'projects', label: 'project.one' },
   budgets: { icon: 'budget', label: 'budget.title' },
 };
