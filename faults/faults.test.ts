@@ -1,9 +1,12 @@
 import path from 'node:path';
 import { describe, expect, test } from 'vitest';
-import { openBook } from '#/db/book';
+import { createShelf } from '#/db/backup/shelf';
 import { causeOf } from '#/db/failures';
-import { connect } from '#testing/sqlite';
+import { readSettings, startBook } from '#/db/settings';
+import { TEST_SETTINGS } from '#testing/sqlite';
+import { folderStorage } from '#testing/storage';
 import { inScratchFolder } from '../scripts/scratch';
+import { watched } from './durable';
 import { JOBS } from './jobs';
 import { killAtRandom } from './kill';
 import { assertSound, stateOf } from './state';
@@ -11,10 +14,14 @@ import { assertSound, stateOf } from './state';
 const SEED = 2026;
 
 /** SQLite never sets this limit below the file's present size, so 1 means no room to grow. */
-async function openWithRoom(file, pages) {
-  const connection = connect(file);
-  await connection.exec(`PRAGMA max_page_count = ${pages}`);
-  return openBook(connection);
+function shelfWithRoom(folder, pages) {
+  const storage = folderStorage(folder);
+  async function connect(name) {
+    const connection = await storage.connect(name);
+    await connection.exec(`PRAGMA max_page_count = ${pages}`);
+    return connection;
+  }
+  return createShelf({ ...storage, connect });
 }
 
 describe.each(Object.keys(JOBS))('%s', (name) => {
@@ -30,24 +37,34 @@ describe.each(Object.keys(JOBS))('%s', (name) => {
     inScratchFolder(async (folder) => {
       const file = path.join(folder, 'book.db');
       await JOBS[name].createBook(file, SEED);
-      const justOpen = async () => undefined;
+      const justOpen = (book) => book.read(readSettings);
       async function attempt(step, pages) {
-        const book = await openWithRoom(file, pages);
+        const book = shelfWithRoom(folder, pages);
         await step(book).finally(book.close);
       }
 
       let refusals = 0;
       for (const step of [justOpen, ...(await JOBS[name].steps(SEED))]) {
-        const before = stateOf(file);
+        const before = await stateOf(folder);
         const error = await attempt(step, 1).catch((failure) => failure);
         if (!error) continue;
         refusals++;
         expect(causeOf(error)?.key).toBe('error.diskFull');
-        expect(stateOf(file)).toBe(before);
+        expect(await stateOf(folder)).toBe(before);
         await attempt(step, 1_000_000);
-        expect(stateOf(file)).not.toBe(before);
+        expect(await stateOf(folder)).not.toBe(before);
       }
       expect(refusals).toBeGreaterThan(0);
-      await assertSound(file);
+      await assertSound(folder);
     }));
 });
+
+test('a commit that does not wait for the disk, or comes late, is caught', () =>
+  inScratchFolder(async (folder) => {
+    const { storage, assertCommitted } = watched(folderStorage(folder));
+    const book = createShelf(storage);
+    await expect(book.write(async () => assertCommitted())).rejects.toThrow('before its commit');
+    await book.read((db) => db.exec('PRAGMA synchronous = NORMAL'));
+    await expect(book.write(startBook, TEST_SETTINGS)).rejects.toThrow('does not wait for the disk');
+    await book.close();
+  }));

@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import type { Shelf } from '#/db/backup/shelf';
 import type { Book, Db } from '#/db/book';
 import { FIRST_TABLES } from '#/db/migrations/005';
 import { deleteCategory } from '#/db/money/categories';
@@ -15,7 +16,7 @@ import { seedBook } from '../bench/seededBook';
 import { seededRandom, type Random } from '../scripts/random';
 
 /** One thing that a user does, and is told is saved. */
-export type Step = (book: Book) => Promise<unknown>;
+export type Step = (book: Shelf) => Promise<unknown>;
 
 /** Opening the book comes before the first step. The same seed gives the same book and the same steps. */
 export interface Job {
@@ -90,16 +91,31 @@ const importing: Job = {
   },
 };
 
-/** Restores a larger book, then undoes that. */
+async function restoreStep(size: number, seed: number): Promise<Step> {
+  const { bytes } = await packBook(await seeded(size, seed), unwatched);
+  return async (book) => restore(book, await fromFile(book, bytes, unwatched));
+}
+
+const undoRestore: Step = async (book) => restore(book, await fromKeptBook(book));
+
+/** Restores a larger book, undoes that, and restores again, which drops the book that was kept. */
 const restoring: Job = {
   createBook: createSeededBook,
   async steps(seed) {
-    const other = await seeded(1500, seed + 1);
-    const replacement = await fromFile(other, (await packBook(other, unwatched)).bytes, unwatched);
-    return [
-      (book) => restore(book, replacement, unwatched),
-      async (book) => restore(book, await fromKeptBook(book, unwatched), unwatched),
-    ];
+    const restoreOther = await restoreStep(1500, seed + 1);
+    return [restoreOther, undoRestore, await restoreStep(100, seed + 2)];
+  },
+};
+
+/** Little but swaps, so that kills land inside them. A save after each tells every state from the others. */
+const swapping: Job = {
+  createBook: createSeededBook,
+  async steps(seed) {
+    const rounds = Array.from({ length: 2 * ROUNDS }, (_item, index): Step[] => [
+      (book) => book.write(WRITES[0]!, seededRandom(seed + index)),
+      undoRestore,
+    ]);
+    return [await restoreStep(10, seed + 1), ...rounds.flat()];
   },
 };
 
@@ -123,5 +139,5 @@ const migrating: Job = {
   steps: async () => [],
 };
 
-export const JOBS = { writing, importing, restoring, migrating };
+export const JOBS = { writing, importing, restoring, swapping, migrating };
 export type JobName = keyof typeof JOBS;

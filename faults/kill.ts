@@ -1,34 +1,49 @@
 import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { copyFileSync } from 'node:fs';
+import { copyFileSync, mkdirSync } from 'node:fs';
 import path from 'node:path';
-import { openBook } from '#/db/book';
-import { connect } from '#testing/sqlite';
+import { createShelf } from '#/db/backup/shelf';
+import { readSettings } from '#/db/settings';
+import { folderStorage } from '#testing/storage';
 import { seededRandom } from '../scripts/random';
 import { inScratchFolder } from '../scripts/scratch';
-import { JOBS, type JobName } from './jobs';
+import { watched } from './durable';
+import { JOBS, type JobName, type Step } from './jobs';
 import { assertSound, stateOf } from './state';
 
 /** The book's state at the start, once opened, and after each step, when nothing goes wrong. */
-async function statesOf(name: JobName, seed: number, file: string): Promise<string[]> {
-  const states = [stateOf(file)];
-  const book = await openBook(connect(file));
-  states.push(stateOf(file));
-  for (const step of await JOBS[name].steps(seed)) {
+async function statesOf(name: JobName, seed: number, folder: string): Promise<string[]> {
+  const states = [await stateOf(folder)];
+  const { storage, assertCommitted } = watched(folderStorage(folder));
+  const book = createShelf(storage);
+  const open: Step = () => book.read(readSettings);
+  for (const step of [open, ...(await JOBS[name].steps(seed))]) {
     await step(book);
-    states.push(stateOf(file));
+    assertCommitted();
+    await book.close();
+    states.push(await stateOf(folder));
   }
-  await book.close();
   return states;
 }
 
 /** Timers are too coarse for a migration, which is over in a few milliseconds. */
 const pause = (ms: number) => Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, ms);
 
-/** Runs the job in another process, and kills that process `killAfterMs` into its work. */
-async function runVictim(name: JobName, seed: number, file: string, killAfterMs?: number) {
-  const script = [path.join(__dirname, 'victim.ts'), name, String(seed), file];
+/** Either some way into the work, or in the instant that a step is acknowledged. */
+interface Death {
+  killAfterMs?: number;
+  afterStep?: number;
+}
+
+/** Runs the job in another process. */
+async function runVictim(
+  name: JobName,
+  seed: number,
+  folder: string,
+  { killAfterMs, afterStep }: Death = {},
+) {
+  const script = [path.join(__dirname, 'victim.ts'), name, String(seed), folder, String(afterStep)];
   const victim = spawn(process.execPath, ['--import', 'tsx', ...script], {
     stdio: ['ignore', 'pipe', 'inherit'],
   });
@@ -55,9 +70,10 @@ export function killAtRandom(name: JobName, seed: number, kills: number): Promis
     await JOBS[name].createBook(original, seed);
     let copies = 0;
     function freshCopy(): string {
-      const file = path.join(folder, `${++copies}.db`);
-      copyFileSync(original, file);
-      return file;
+      const copy = path.join(folder, String(++copies));
+      mkdirSync(copy);
+      copyFileSync(original, path.join(copy, 'book.db'));
+      return copy;
     }
 
     const states = await statesOf(name, seed, freshCopy());
@@ -65,16 +81,20 @@ export function killAtRandom(name: JobName, seed: number, kills: number): Promis
     let { ms: lengthMs } = await runVictim(name, seed, freshCopy());
     const moments: number[] = [];
     while (moments.length < kills) {
-      const file = freshCopy();
-      const { acknowledged } = await runVictim(name, seed, file, (lengthMs * random.below(1000)) / 1000);
-      const allowed = states.slice(acknowledged, acknowledged + 2);
+      const copy = freshCopy();
+      const onAcknowledging = moments.length % 3 === 2;
+      const death = onAcknowledging
+        ? { afterStep: 1 + random.below(states.length - 1) }
+        : { killAfterMs: (lengthMs * random.below(1000)) / 1000 };
+      const { acknowledged } = await runVictim(name, seed, copy, death);
+      const allowed = states.slice(acknowledged, acknowledged + (onAcknowledging ? 1 : 2));
       assert(
-        allowed.includes(stateOf(file)),
+        allowed.includes(await stateOf(copy)),
         `Lost or half done after step ${acknowledged}: ${name}, seed ${seed}.`,
       );
-      await assertSound(file);
+      await assertSound(copy);
       // A kill that came after the last step does not count, and the next comes sooner.
-      if (allowed.length === 2) moments.push(acknowledged);
+      if (onAcknowledging || allowed.length === 2) moments.push(acknowledged);
       else lengthMs *= 0.95;
     }
     return moments;

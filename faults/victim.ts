@@ -1,16 +1,22 @@
 import { writeSync } from 'node:fs';
-import { openBook } from '#/db/book';
-import { connect } from '#testing/sqlite';
+import { createShelf } from '#/db/backup/shelf';
+import { readSettings } from '#/db/settings';
+import { folderStorage } from '#testing/storage';
 import { JOBS, type JobName } from './jobs';
 
 // The process that gets killed. It prints one character when it starts work, and one for each thing saved.
-const [name, seed, file] = process.argv.slice(2);
-const acknowledge = () => writeSync(1, '.');
+const [name, seed, folder, dieAfter] = process.argv.slice(2);
+let acknowledged = -1;
+
+function acknowledge(): void {
+  writeSync(1, '.');
+  if (String(++acknowledged) === dieAfter) process.kill(process.pid, 'SIGKILL');
+}
 
 JOBS[name as JobName].steps(Number(seed)).then(async (steps) => {
-  const connection = connect(file);
+  const book = createShelf(folderStorage(folder!));
   acknowledge();
-  const book = await openBook(connection);
+  await book.read(readSettings);
   acknowledge();
   for (const step of steps) {
     await step(book);

@@ -21,3 +21,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(50),
   };
 });
+
+// testing/app.tsx fills this with real SQLite and files.
+jest.mock('#/platform/storage', () => ({ storage: {} }));

@@ -4,7 +4,7 @@ import { addRecord } from '#/db/records';
 import { transactionDraft } from '#testing/drafts';
 import { addEveryRecord } from '#testing/everyRecord';
 import { expect, test, type App } from '../app';
-import { openAccount, restoreFile, saveFile, signIn } from './account';
+import { leaveAndReturn, openAccount, restoreFile, saveFile, signIn } from './account';
 
 const documentOf = (file: Buffer) => JSON.parse(gunzipSync(file).toString());
 const tablesOf = async (app: App) => documentOf(await saveFile(app)).tables;
@@ -34,15 +34,6 @@ async function confirmRestore(app: App): Promise<void> {
     .getByRole('button', { name: app.t('restore.action') })
     .click();
   await expect(app.message('restore.done')).toBeVisible();
-}
-
-async function leaveAndReturn(app: App): Promise<void> {
-  for (const value of ['hidden', 'visible']) {
-    await app.page.evaluate((state) => {
-      Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
-      document.dispatchEvent(new Event('visibilitychange'));
-    }, value);
-  }
 }
 
 test('acceptance 10: in airplane mode, Back up now says "No internet connection" and the book is intact', async ({
@@ -99,6 +90,7 @@ test('erasing the book after deleting the account returns to onboarding', async 
   await startSignedIn(app);
   await app.tap('account.delete');
   await app.tap('common.delete');
+  await app.heading('account.wipeQuestion').waitFor();
   await app.tap('account.wipe');
   await app.tap('onboarding.continue');
   await expect(app.message('home.empty')).toBeVisible();

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { openAccount, restoreFile, saveFile, signIn } from '../backup/account';
+import { makeCopy, openAccount, restoreFile, ruinBook, saveFile, signIn } from '../backup/account';
 import type { Screen } from '.';
 
 export const screens: Screen[] = [
@@ -11,6 +11,22 @@ export const screens: Screen[] = [
       await signIn(app, randomUUID().slice(0, 8));
       await app.tap('backup.now');
       await app.message('backup.done').waitFor();
+    },
+  },
+  {
+    name: 'account-copies',
+    open: async (app) => {
+      await openAccount(app);
+      await makeCopy(app);
+    },
+  },
+  {
+    name: 'recovery',
+    open: async (app) => {
+      await openAccount(app);
+      await makeCopy(app);
+      await ruinBook(app);
+      await app.heading('restore.copies').waitFor();
     },
   },
   {

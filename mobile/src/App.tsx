@@ -15,18 +15,25 @@ import { ToastHost } from './kit/overlays/Toast';
 import { RootNavigator } from './navigation/RootNavigator';
 import { applyTheme, describePage } from './platform/host';
 import { KeyboardProvider } from './platform/keyboard';
+import { RecoveryScreen } from './screens/backup/RecoveryScreen';
 import { LockGate } from './screens/settings/lock/LockGate';
 import { OnboardingScreen } from './screens/settings/OnboardingScreen';
 import { startAutomaticBackup } from './services/backup/automatic';
+import { healthStore } from './stores/book';
 import { settingsStore, useSettings } from './stores/settings';
 import { SchemeContext } from './theme';
 
 function OpenBook() {
   const started = settingsStore((state) => state.started);
   useEffect(() => startAutomaticBackup(), []);
+  return <ErrorBoundary>{started ? <RootNavigator /> : <OnboardingScreen />}</ErrorBoundary>;
+}
+
+function Unlocked() {
+  const recovering = healthStore((health) => health.recovering);
   return (
     <SWRConfig value={READ_CONFIG}>
-      <ErrorBoundary>{started ? <RootNavigator /> : <OnboardingScreen />}</ErrorBoundary>
+      {recovering ? <RecoveryScreen /> : <OpenBook />}
       <ToastHost />
       <DialogHost />
     </SWRConfig>
@@ -61,7 +68,7 @@ export function App() {
                 <Failure failed="error.cannotOpen" error={startUp.error} onRetry={startUp.retry} />
               ) : (
                 <LockGate>
-                  <OpenBook />
+                  <Unlocked />
                 </LockGate>
               )}
             </Themed>

@@ -1,25 +1,38 @@
 import type { Settings } from '@ledger/shared';
 import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { Modal, PixelRatio, Platform } from 'react-native';
 import { App } from '#/App';
+import { SLOTS } from '#/db/backup/slots';
 import type { Db } from '#/db/book';
-import { connectToBook } from '#/platform/sqlite';
-import { closeBook } from '#/stores/book';
+import { storage } from '#/platform/storage';
+import { shelf } from '#/stores/book';
 import { connect, startedBook } from './sqlite';
+import { folderStorage } from './storage';
 
-// Screen tests run the whole app: real navigation, and real SQLite in place of the phone's.
-jest.mock('#/platform/sqlite', () => ({ connectToBook: jest.fn() }));
+// Screen tests run the whole app: real navigation, and real SQLite and files in place of the phone's.
 
-// Jest's phone has its text at twice the usual size.
-beforeEach(() => void jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(1));
-afterEach(closeBook);
+let folder: string;
 
-/** Starts the app on this database, or on none that can be opened. */
-export function launch(connection: ReturnType<typeof connect> | Error): void {
-  jest.mocked(connectToBook).mockImplementation(async () => {
-    if (connection instanceof Error) throw connection;
-    return connection;
-  });
+beforeEach(() => {
+  // Jest's phone has its text at twice the usual size.
+  jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(1);
+  folder = mkdtempSync(path.join(tmpdir(), 'ledger-'));
+  Object.assign(storage, folderStorage(folder));
+});
+
+afterEach(async () => {
+  await shelf.close();
+  rmSync(folder, { recursive: true });
+});
+
+/** Starts the app on this database, or else on whatever its `storage` holds. */
+export function launch(connection?: ReturnType<typeof connect>): void {
+  const { connect: toFile } = storage;
+  storage.connect = async (name) =>
+    name === SLOTS[0] && connection?.database.open ? connection : toFile(name);
   render(<App />);
 }
 

@@ -28,6 +28,7 @@ export function connect(file = ':memory:'): Connection & { database: Database.Da
         return [];
       }),
     exec: (text) => guarded(() => void database.exec(text)),
+    another: async () => connect(file),
     close: () => guarded(() => void database.close()),
   };
 }

@@ -1,23 +1,24 @@
 import { Component, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { causeOf } from '#/db/failures';
+import { causeOf, restoreMayHelp } from '#/db/failures';
 import { useLocale, type MessageKey } from '#/i18n';
 import { Button } from '#/kit/controls/Button';
 import { Page } from '#/kit/layout/Screen';
 import { Text } from '#/kit/text/Text';
 import { reportCrash } from '#/platform/crashes';
-import { refreshReads } from '#/stores/book';
+import { refreshReads, startRecovery } from '#/stores/book';
 import { space } from '#/theme';
 
 interface FailureProps {
   failed: MessageKey;
   error: unknown;
   onRetry: () => void;
+  onRestore?: () => void;
   onBack?: () => void;
 }
 
 /** A whole screen that says what failed and why, with a way on. */
-export function Failure({ failed, error, onRetry, onBack }: FailureProps) {
+export function Failure({ failed, error, onRetry, onRestore, onBack }: FailureProps) {
   const { t } = useLocale();
   const cause = causeOf(error);
   return (
@@ -35,6 +36,7 @@ export function Failure({ failed, error, onRetry, onBack }: FailureProps) {
           </Text>
         )}
         <Button label={t('common.tryAgain')} onPress={onRetry} />
+        {onRestore && <Button look="secondary" label={t('restore.choose')} onPress={onRestore} />}
         {onBack && <Button look="secondary" label={t('common.back')} onPress={onBack} />}
       </ScrollView>
     </Page>
@@ -71,6 +73,7 @@ export class ErrorBoundary extends Component<Props, { failure: { error: unknown 
         failed="error.screenFailed"
         error={failure.error}
         onRetry={this.retry}
+        onRestore={restoreMayHelp(failure.error) ? startRecovery : undefined}
         onBack={this.props.onBack}
       />
     );

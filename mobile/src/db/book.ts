@@ -8,6 +8,8 @@ export interface Connection {
   values(sql: string, params?: unknown[]): Promise<unknown[][]>;
   /** Runs several statements that take no parameters. */
   exec(sql: string): Promise<void>;
+  /** Another connection to the same file. */
+  another(): Promise<Connection>;
   close(): Promise<void>;
 }
 
@@ -26,7 +28,15 @@ export interface Book {
   read<Args extends unknown[], Result>(query: Query<Args, Result>, ...args: Args): Promise<Result>;
   /** One SQLite transaction: all of it is stored, or none. */
   write<Args extends unknown[], Result>(query: Query<Args, Result>, ...args: Args): Promise<Result>;
+  /** A long read of the book as it is at one instant, while saves go on. It may be started again. */
+  view<Result>(job: (db: Db) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
+}
+
+export interface Opening {
+  beforeUpgrade?: (db: Db, version: number) => Promise<void>;
+  /** Keeps the index of the log in memory, since there is no room for its file. */
+  onFullDisk?: boolean;
 }
 
 async function inTransaction<Result>(connection: Connection, work: () => Promise<Result>): Promise<Result> {
@@ -42,7 +52,7 @@ async function inTransaction<Result>(connection: Connection, work: () => Promise
   }
 }
 
-function dbOn(connection: Connection): Db {
+export function dbOn(connection: Pick<Connection, 'values' | 'exec'>): Db {
   const orm = drizzle(async (sql, params, method) => {
     const rows = await connection.values(sql, params);
     return { rows: (method === 'get' ? rows[0] : rows) as unknown[] };
@@ -50,24 +60,31 @@ function dbOn(connection: Connection): Db {
   return Object.assign(orm, { exec: (script: string) => connection.exec(script) });
 }
 
-async function bringUpToDate(connection: Connection, db: Db): Promise<void> {
+async function bringUpToDate(
+  connection: Connection,
+  db: Db,
+  { beforeUpgrade, onFullDisk }: Opening,
+): Promise<void> {
   const version = Number((await connection.values('PRAGMA user_version'))[0]?.[0]);
   if (version > DATABASE_VERSION) throw new Refusal('error.bookNewer');
 
   // Only now: switching the journal writes to the file, and a newer book must stay untouched.
-  await connection.exec('PRAGMA journal_mode = WAL');
+  if (!onFullDisk) await connection.exec('PRAGMA journal_mode = WAL');
   if (version === DATABASE_VERSION && (await isDerivedCurrent(db))) return;
+  if (version > 0 && version < DATABASE_VERSION) await beforeUpgrade?.(db, version);
   await inTransaction(connection, () => migrate(db, version));
   // Gives back the room of what was dropped, with any text left in it. Without the space for that, the book still opens.
   if (version > 0) await connection.exec('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)').catch(() => undefined);
 }
 
-export async function openBook(connection: Connection): Promise<Book> {
+export async function openBook(connection: Connection, opening: Opening = {}): Promise<Book> {
   const db = dbOn(connection);
   try {
+    if (opening.onFullDisk) await connection.exec('PRAGMA locking_mode = EXCLUSIVE');
     // FULL: "saved" must survive a dead battery.
-    await connection.exec('PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON; PRAGMA cache_size = -32000');
-    await bringUpToDate(connection, db);
+    await connection.exec(`PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;
+      PRAGMA cache_size = -32000`);
+    await bringUpToDate(connection, db, opening);
   } catch (error) {
     await connection.close().catch(() => undefined);
     throw error;
@@ -80,9 +97,39 @@ export async function openBook(connection: Connection): Promise<Book> {
     return result;
   }
 
+  let writes = 0;
+
+  /** With no log, as in a browser, a view takes turns a statement at a time, and starts again after a write. */
+  async function viewInTurns<Result>(job: (db: Db) => Promise<Result>, tries = 2): Promise<Result> {
+    if (tries === 0) return enqueue(() => job(db));
+    const seen = await enqueue(async () => writes);
+    let overtaken = false;
+    const values: Connection['values'] = (sql, params) =>
+      enqueue(async () => {
+        if ((overtaken ||= writes !== seen)) throw new Error('The book has changed');
+        return connection.values(sql, params);
+      });
+    return job(dbOn({ values, exec: db.exec })).catch((error: unknown) =>
+      overtaken ? viewInTurns(job, tries - 1) : Promise.reject(error),
+    );
+  }
+
   return {
     read: (query, ...args) => enqueue(() => query(db, ...args)),
-    write: (query, ...args) => enqueue(() => inTransaction(connection, () => query(db, ...args))),
+    write: (query, ...args) =>
+      enqueue(() => {
+        writes++;
+        return inTransaction(connection, () => query(db, ...args));
+      }),
+    async view(job) {
+      const [mode] = (await enqueue(() => connection.values('PRAGMA journal_mode'))).flat();
+      if (mode !== 'wal' || opening.onFullDisk) return viewInTurns(job);
+      const reader = await connection.another();
+      return reader
+        .exec('BEGIN')
+        .then(() => job(dbOn(reader)))
+        .finally(() => reader.close());
+    },
     close: () => enqueue(() => connection.close()),
   };
 }

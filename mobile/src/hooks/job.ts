@@ -2,6 +2,7 @@ import { BackendFailure, type FailureKind } from '#/api/backend';
 import { currentLocale, type MessageKey } from '#/i18n';
 import { hideToast, showToast } from '#/kit/overlays/Toast';
 import { Refusal } from '#/lib/refusal';
+import { noticeDamage } from '#/stores/book';
 import { runJob } from '#/stores/job';
 import { endIfExpired } from '#/stores/session';
 import { attempt } from './actions';
@@ -9,7 +10,7 @@ import { attempt } from './actions';
 const EXPLANATIONS: Record<FailureKind, MessageKey> = {
   offline: 'account.offline',
   signedOut: 'account.signInAgain',
-  accountDeleted: 'account.deleted',
+  accountDeleted: 'account.gone',
   signInTooOld: 'account.signInAgain',
   conflict: 'backup.changedMeanwhile',
   tooLarge: 'backup.tooLarge',
@@ -26,7 +27,7 @@ function inWords(error: unknown): never {
 export const act = (action: () => Promise<unknown>): Promise<void> =>
   runJob(() => {
     hideToast();
-    return attempt(() => action().catch(endIfExpired).catch(inWords));
+    return attempt(() => action().catch(endIfExpired).catch(noticeDamage).catch(inWords));
   });
 
 export const say = (key: MessageKey): void => showToast(currentLocale().t(key));

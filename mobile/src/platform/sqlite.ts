@@ -3,8 +3,8 @@ import type { Connection } from '#/db/book';
 
 const KEPT_STATEMENTS = 100;
 
-export async function connectToBook(): Promise<Connection> {
-  const database = await openDatabaseAsync('book.db');
+export async function connect(name: string): Promise<Connection> {
+  const database = await openDatabaseAsync(name, { useNewConnection: true });
   // An iPhone's ordinary sync stops at the drive's cache, which a dead battery loses. Others ignore this.
   await database.execAsync('PRAGMA fullfsync = ON');
   // Preparing and finalizing are each a trip to SQLite's thread, so recent statements are kept, oldest first.
@@ -36,6 +36,7 @@ export async function connectToBook(): Promise<Connection> {
       }
     },
     exec: (sql) => database.execAsync(sql),
+    another: () => connect(name),
     async close() {
       await Promise.all([...kept.values()].map(release));
       await database.closeAsync();

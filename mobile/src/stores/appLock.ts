@@ -1,11 +1,12 @@
 import type { AppStateStatus } from 'react-native';
 import { create } from 'zustand';
+import { readEssentials } from '#/db/backup/essentials';
 import { readDeviceValues, writeDeviceValues } from '#/db/settings';
 import { currentLocale } from '#/i18n';
 import { Refusal } from '#/lib/refusal';
 import { now } from '#/lib/time/clock';
-import { askForOwner } from '#/platform/screenLock';
-import { readBook, writeBook } from './book';
+import { askForOwner, canLock } from '#/platform/screenLock';
+import { shelf } from './book';
 
 const GRACE_MS = 60_000;
 
@@ -22,9 +23,13 @@ export const lockStore = create<AppLock>(() => ({ enabled: false, ...OPEN }));
 
 export const useLockStatus = (): AppLock['status'] => lockStore((lock) => lock.status);
 
-/** At start, before anything of the book is drawn. */
+/** At start, before anything of the book is drawn. Damage to the book never opens the lock. */
 export async function loadLock(): Promise<void> {
-  const { appLock = false } = await readBook(readDeviceValues<{ appLock: boolean }>);
+  const [stored, beside] = await Promise.all([
+    shelf.read(readDeviceValues<{ appLock: boolean }>).catch(() => null),
+    readEssentials(shelf.storage),
+  ]);
+  const appLock = stored?.appLock ?? beside.appLock ?? (canLock && stored === null);
   lockStore.setState({ enabled: appLock, status: appLock ? 'locked' : 'open', leftAt: null });
 }
 
@@ -47,6 +52,6 @@ export async function setLockEnabled(enabled: boolean): Promise<void> {
   const answer = await askForOwner(currentLocale().t('lock.title'));
   if (answer === 'refused') return;
   if (enabled && answer === 'noScreenLock') throw new Refusal('lock.needsScreenLock');
-  await writeBook(writeDeviceValues, { appLock: enabled });
+  await shelf.write(writeDeviceValues, { appLock: enabled });
   lockStore.setState({ enabled, ...OPEN });
 }

@@ -1,42 +1,37 @@
 import { create } from 'zustand';
-import { openBook, type Book, type Query } from '#/db/book';
-import { connectToBook } from '#/platform/sqlite';
-
-let book: Promise<Book> | undefined;
-
-function opened(): Promise<Book> {
-  book ??= connectToBook()
-    .then(openBook)
-    .catch((error: unknown) => {
-      book = undefined;
-      throw error;
-    });
-  return book;
-}
+import { createShelf } from '#/db/backup/shelf';
+import type { Book } from '#/db/book';
+import { isDamage } from '#/db/failures';
+import { storage } from '#/platform/storage';
 
 /** Counts writes. Whatever shows the book reads again when this changes. */
 export const revisionStore = create(() => 0);
 export const refreshReads = (): void => revisionStore.setState((revision) => revision + 1);
 
-export async function readBook<Args extends unknown[], Result>(
-  query: Query<Args, Result>,
-  ...args: Args
-): Promise<Result> {
-  return (await opened()).read(query, ...args);
-}
+/** Her own book, with its copies. Backup and restore go through this, and screens through the two below. */
+export const shelf = createShelf(storage, refreshReads);
 
+export const readBook: Book['read'] = shelf.read;
 /** Runs the write as one transaction, then refreshes what is on screen. */
-export async function writeBook<Args extends unknown[], Result>(
-  query: Query<Args, Result>,
-  ...args: Args
-): Promise<Result> {
-  const result = await (await opened()).write(query, ...args);
-  refreshReads();
-  return result;
+export const writeBook: Book['write'] = shelf.write;
+
+interface Health {
+  damaged: boolean;
+  recovering: boolean;
+  /** Set when the book would not open at all. */
+  unopened: { error: unknown; retry: () => void } | null;
 }
 
-export async function closeBook(): Promise<void> {
-  const closing = book;
-  book = undefined;
-  await (await closing)?.close();
+export const HEALTHY: Health = { damaged: false, recovering: false, unopened: null };
+
+/** Not stored: a damaged file is no place to write, and the next check finds the damage again. */
+export const healthStore = create<Health>(() => HEALTHY);
+
+/** Shows the ways to restore in place of the app. */
+export const startRecovery = (): void => healthStore.setState({ recovering: true });
+
+/** Rethrows, after remembering if the book has turned out to be damaged. */
+export function noticeDamage(error: unknown): never {
+  if (isDamage(error)) healthStore.setState({ damaged: true });
+  throw error;
 }

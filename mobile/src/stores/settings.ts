@@ -53,8 +53,11 @@ async function adopt(stored: Settings | null, confirmedCountry?: string | null):
   settingsStore.setState({ settings, started: stored !== null, picked: {}, confirmedCountry });
 }
 
-/** The device's own language, for what must be said when the book cannot be read. */
-export const fallBackToDeviceSettings = (): Promise<void> => adopt(null);
+/** For what must be said when the book cannot be read: in its language if that is known, or else the device's. */
+export async function fallBackToDeviceSettings(language?: string): Promise<void> {
+  await adopt(null);
+  if (language) await changeSettings({ language });
+}
 
 /** At start, and after anything that replaces the book. */
 export async function reloadSettings(): Promise<void> {

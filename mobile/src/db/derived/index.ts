@@ -1,13 +1,14 @@
 import { sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import { columns, select } from '#/db/select';
+import { checkSums } from './checkSums';
 import { deletions } from './deletions';
 import { money } from './money';
 import { recount, tableOf, triggersOf } from './rollup';
 import { shop } from './shop';
 import { stock } from './stock';
 
-const AREAS = [money, shop, stock, deletions];
+const AREAS = [money, shop, stock, deletions, checkSums];
 
 export const ROLLUPS = AREAS.flatMap(({ totals = [] }) => totals);
 const KEPT = AREAS.flatMap(({ kept = [] }) => kept);

@@ -7,9 +7,9 @@ import { wrongTotals } from '#/db/derived';
 import { FIRST_TABLES } from '#/db/migrations/005';
 import { unwatched } from '#/lib/progress';
 import { packBook } from '#/services/backup/backup';
-import { fromFile, restore } from '#/services/backup/restore';
 import { restore as undo } from '#testing/deletions';
 import { entryDraft } from '#testing/drafts';
+import { restoreBytes, startedPhone } from '#testing/shelves';
 import { addEntries, customerWith, payment, sale } from '#testing/shop';
 import { connect, startedBook } from '#testing/sqlite';
 import { getCustomer } from './customers';
@@ -76,7 +76,7 @@ test('a return names the latest sale unless another is picked, and never another
 });
 
 test('no receipt number comes twice: after a delete, an older backup, or on a new phone', async () => {
-  const book = await startedBook();
+  const book = await startedPhone();
   const { id } = await customerWith(book, {}, partPaid);
   async function sellAndErase(phone) {
     const entry = await phone.write(saveEntry, undefined, entryDraft(id));
@@ -88,9 +88,8 @@ test('no receipt number comes twice: after a delete, an older backup, or on a ne
   const { bytes } = await packBook(book, unwatched);
   expect(await sellAndErase(book)).toBe(4);
 
-  const newPhone = await startedBook();
-  for (const phone of [book, newPhone])
-    await restore(phone, await fromFile(phone, bytes, unwatched), unwatched);
+  const newPhone = await startedPhone();
+  for (const phone of [book, newPhone]) await restoreBytes(phone, bytes);
   expect([await sellAndErase(book), await sellAndErase(newPhone)]).toEqual([5, 4]);
 });
 

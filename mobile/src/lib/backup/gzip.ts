@@ -1,15 +1,17 @@
+import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import CRC32 from 'crc-32';
 import { Gunzip, Gzip } from 'fflate';
+import { Refusal } from '#/lib/refusal';
 import type { Progress } from '#/lib/progress';
+import { checkSize, checkUnpacked } from './size';
 
-const PACKED_PER_STEP = 16_384;
+/** Small, since it can unpack to a thousand times as much. */
+const PACKED_PER_STEP = 4096;
 const UNPACKED_PER_STEP = 65_536;
 const TRAILER_BYTES = 8;
 
-const lengthOf = (parts: Uint8Array[]): number => parts.reduce((sum, part) => sum + part.length, 0);
-
-export function joinBytes(parts: Uint8Array[]): Uint8Array<ArrayBuffer> {
-  const whole = new Uint8Array(lengthOf(parts));
+function joinBytes(parts: Uint8Array[]): Uint8Array<ArrayBuffer> {
+  const whole = new Uint8Array(parts.reduce((sum, part) => sum + part.length, 0));
   let offset = 0;
   for (const part of parts) {
     whole.set(part, offset);
@@ -18,37 +20,72 @@ export function joinBytes(parts: Uint8Array[]): Uint8Array<ArrayBuffer> {
   return whole;
 }
 
-export const isGzip = (bytes: Uint8Array): boolean => bytes[0] === 0x1f && bytes[1] === 0x8b;
+const stepsOf = (bytes: Uint8Array): Uint8Array[] =>
+  Array.from({ length: Math.ceil(bytes.length / UNPACKED_PER_STEP) }, (_step, index) =>
+    bytes.subarray(index * UNPACKED_PER_STEP, (index + 1) * UNPACKED_PER_STEP),
+  );
 
-export async function gzip(parts: Uint8Array[], progress: Progress): Promise<Uint8Array<ArrayBuffer>> {
+/** Packs what it is given in short steps, and pauses after each. */
+export function gzipper(pause: () => Promise<void>) {
   const packed: Uint8Array[] = [];
+  let [size, packedSize] = [0, 0];
   // Level 1: on a phone higher levels take nearly twice as long, to save a tenth.
-  const stream = new Gzip({ level: 1, mtime: 0 }, (chunk) => packed.push(chunk));
-  for (const [index, part] of parts.entries()) {
-    for (let start = 0; start < part.length; start += UNPACKED_PER_STEP) {
-      stream.push(part.subarray(start, start + UNPACKED_PER_STEP));
-      await progress(index / parts.length);
-    }
-  }
-  stream.push(new Uint8Array(), true);
-  return joinBytes(packed);
+  const stream = new Gzip({ level: 1, mtime: 0 }, (chunk) => {
+    packed.push(chunk.slice());
+    packedSize += chunk.length;
+  });
+  return {
+    async take(bytes: Uint8Array): Promise<void> {
+      checkUnpacked(packedSize, (size += bytes.length));
+      for (const step of stepsOf(bytes)) {
+        stream.push(step);
+        await pause();
+      }
+    },
+    finish(): Uint8Array<ArrayBuffer> {
+      stream.push(new Uint8Array(), true);
+      const whole = joinBytes(packed);
+      checkSize(whole.length, 'compressedBytes');
+      return whole;
+    },
+  };
 }
 
-/** Hands over the content piece by piece, and throws at the end if it is cut off or not what was packed. */
-export async function gunzip(
+/** A piece can end inside a character, so whatever follows its last ASCII byte waits for the next. */
+function textInPieces(): (piece: Uint8Array) => string {
+  let held = new Uint8Array();
+  return (piece) => {
+    const bytes = joinBytes([held, piece]);
+    let end = bytes.length;
+    while (end > 0 && bytes[end - 1]! > 0x7f) end--;
+    // No record has a whole piece without one.
+    end ||= bytes.length < UNPACKED_PER_STEP ? 0 : bytes.length;
+    held = bytes.subarray(end);
+    return utf8toStringLoose(bytes.subarray(0, end));
+  };
+}
+
+/** Hands over the text piece by piece, and throws at the end if it is cut off or not what was packed. */
+export async function gunzipText(
   packed: Uint8Array,
-  take: (piece: Uint8Array) => void,
+  take: (piece: string) => Promise<void>,
   progress: Progress,
 ): Promise<void> {
-  let checksum = 0;
-  const stream = new Gunzip((piece) => {
-    checksum = CRC32.buf(piece, checksum);
-    take(piece);
-  });
+  if (packed[0] !== 0x1f || packed[1] !== 0x8b) throw new Refusal('backup.notABackup');
+  checkSize(packed.length, 'compressedBytes');
+  const decode = textInPieces();
+  const unpacked: Uint8Array[] = [];
+  const stream = new Gunzip((piece) => unpacked.push(piece));
+  let [checksum, size] = [0, 0];
   for (let start = 0; start < packed.length; start += PACKED_PER_STEP) {
     const end = start + PACKED_PER_STEP;
     stream.push(packed.subarray(start, end), end >= packed.length);
-    await progress(start / packed.length);
+    for (const piece of unpacked.splice(0).flatMap(stepsOf)) {
+      checkUnpacked(end, (size += piece.length));
+      checksum = CRC32.buf(piece, checksum);
+      await take(decode(piece));
+      await progress(start / packed.length);
+    }
   }
   // fflate skips the checksum, and without it one flipped bit could change an amount unnoticed.
   const trailer = new DataView(packed.buffer, packed.byteOffset + packed.length - TRAILER_BYTES);

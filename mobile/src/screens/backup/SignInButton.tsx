@@ -2,7 +2,7 @@ import { act } from '#/hooks/job';
 import { useLocale } from '#/i18n';
 import { Button } from '#/kit/controls/Button';
 import { jobStore } from '#/stores/job';
-import { signInAndOfferRestore } from './backupActions';
+import { signInAndOfferRestore } from './actions/restore';
 
 interface Props {
   look?: 'primary' | 'secondary';

@@ -13,6 +13,7 @@ import { Divider } from '#/kit/layout/Layout';
 import { Screen } from '#/kit/layout/Screen';
 import { EmptyState } from '#/kit/layout/Status';
 import { useToday } from '#/platform/today';
+import { RiskLine } from '#/screens/backup/RiskLine';
 import { BalanceCard } from './BalanceCard';
 import { BudgetsCard } from './BudgetsCard';
 import { FlowCard } from './FlowCard';
@@ -38,6 +39,7 @@ export function HomeScreen() {
     <Screen root title={t('tab.home')} actions={history} add={add} footer={<AdBanner />}>
       {summary && categories && (
         <>
+          <RiskLine />
           <BalanceCard balances={summary.balances} />
           <FlowCard today={summary.today} month={summary.month} />
           <BudgetsCard budgets={summary.budgets} />

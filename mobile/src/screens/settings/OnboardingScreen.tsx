@@ -13,6 +13,7 @@ import { Stack } from '#/kit/layout/Layout';
 import { Page } from '#/kit/layout/Screen';
 import { Icon } from '#/kit/text/Icon';
 import { Text } from '#/kit/text/Text';
+import { RestoreLink } from '#/screens/backup/RestoreChoices';
 import { SignInButton } from '#/screens/backup/SignInButton';
 import { jobStore } from '#/stores/job';
 import { finishOnboarding } from '#/stores/settings';
@@ -50,6 +51,7 @@ export function OnboardingScreen() {
         />
         <SignInButton look="secondary" onSignedIn={finishOnboarding} />
         <JobProgress />
+        <RestoreLink />
       </ScrollView>
     </Page>
   );

@@ -1,39 +1,37 @@
+import { gunzipSync } from 'node:zlib';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { BackendFailure } from '#/api/backend';
-import { noteSignIn, readBackupState } from '#/db/backup/state';
+import { noteAccountDeleted, readBackupState } from '#/db/backup/state';
+import { eraseEverything } from '#/db/backup/swap';
+import { deleteRecords } from '#/db/deletions/delete';
 import { wrongTotals } from '#/db/derived';
-import { addRecord, insertRecords, newRecord, setDeleted } from '#/db/records';
+import { addRecord, setDeleted } from '#/db/records';
 import { startBook } from '#/db/settings';
 import { unwatched } from '#/lib/progress';
+import { addTransactions, backUpNow, restoreCloud, signedIn } from '#testing/cloud';
 import { customerDraft, entryDraft, transactionDraft } from '#testing/drafts';
 import { addEveryRecord, contentsOf } from '#testing/everyRecord';
-import { createMemoryBackend, credentialFor } from '#testing/memoryBackend';
+import { createMemoryBackend } from '#testing/memoryBackend';
+import { rawContents, restoredFrom, startedPhone } from '#testing/shelves';
 import { startedBook, TEST_SETTINGS } from '#testing/sqlite';
 import { backUp, backUpIfDue, inspectCloud, packBook } from './backup';
-import { fromCloud, fromFile, fromKeptBook, restore, wipe } from './restore';
+import { fromKeptBook, restore } from './restore';
 
 const HOUR = 60 * 60_000;
 let backend;
 
-async function signIn(book, name = 'owner') {
-  const { token, ...account } = await backend.signIn(credentialFor(name));
-  await book.write(noteSignIn, account);
-  return { book, backend, token };
-}
+const signIn = (book, name?) => signedIn(book, backend, name);
 
 async function phoneWith(records) {
-  const book = await startedBook();
-  const made = Array.from({ length: records }, () => newRecord('transactions', transactionDraft()));
-  await book.write(insertRecords, 'transactions', made);
+  const book = await startedPhone();
+  await addTransactions(book, records);
   return signIn(book);
 }
 
 const addOne = ({ book }) => book.write(addRecord, 'transactions', transactionDraft());
-const backUpNow = (phone, progress = unwatched) => backUp(phone, async () => true, progress);
 const inCloud = async ({ token }) => (await backend.describeBackup(token))?.records;
 const stateOf = ({ book }) => book.read(readBackupState);
 const rowsOf = async ({ book }, kind) => (await contentsOf(book))[kind];
-const restoreCloud = async (phone) => restore(phone.book, await fromCloud(phone, unwatched), unwatched);
 
 function goToBackground(phone, hoursLater = 25) {
   vi.advanceTimersByTime(hoursLater * HOUR);
@@ -79,21 +77,16 @@ describe('automatic backup', () => {
     const [old, next] = [await phoneWith(3), await phoneWith(7)];
     await backUpNow(old);
     await backUpNow(next);
+    await addOne(old);
     await goToBackground(old);
     expect(await inCloud(old)).toBe(7);
     expect(await stateOf(old)).toMatchObject({ backupSuspended: true });
   });
 
   it.each([
-    ['undoing a restore', async ({ book }) => restore(book, await fromKeptBook(book, unwatched), unwatched)],
-    [
-      'restoring from a file',
-      async ({ book }) => {
-        const { bytes } = await packBook(await startedBook(), unwatched);
-        await restore(book, await fromFile(book, bytes, unwatched), unwatched);
-      },
-    ],
-    ['wiping', ({ book }) => wipe(book).then(() => book.write(startBook, TEST_SETTINGS))],
+    ['undoing a restore', async ({ book }) => restore(book, await fromKeptBook(book))],
+    ['restoring from a file', async ({ book }) => restoredFrom(await startedBook(), book)],
+    ['erasing', ({ book }) => eraseEverything(book).then(() => book.write(startBook, TEST_SETTINGS))],
   ])('waits for a confirmation after %s', async (_what, act) => {
     await backUpNow(await phoneWith(5));
     const phone = await phoneWith(0);
@@ -118,9 +111,67 @@ describe('automatic backup', () => {
     expect(await inCloud(same)).toBe(2);
 
     const other = await signIn(book, 'other');
+    await inspectCloud(other);
     await goToBackground(other);
     expect(await inCloud(other)).toBeUndefined();
     expect(await stateOf(other)).toMatchObject({ lastBackupAt: null, backupSuspended: true });
+  });
+
+  it('does not upload an unchanged book, so a second phone that only looks never pauses the first', async () => {
+    const [first, second] = [await phoneWith(3), await phoneWith(0)];
+    await backUpNow(first);
+    await restoreCloud(second);
+    await addOne(first);
+    const put = vi.spyOn(backend, 'putBackup');
+    await goToBackground(second);
+    expect(await backUpNow(second)).toBe(true);
+    expect(put).not.toHaveBeenCalled();
+    await goToBackground(first);
+    expect(await inCloud(first)).toBe(4);
+  });
+
+  it('sees a change that was made while the clock stood ten years back', async () => {
+    const phone = await phoneWith(1);
+    await backUpNow(phone);
+    vi.setSystemTime(Date.now() - 3650 * 24 * HOUR);
+    await addOne(phone);
+    await goToBackground(phone, 0);
+    expect(await inCloud(phone)).toBe(2);
+  });
+
+  it.each([
+    [100, 20, false],
+    [100, 21, true],
+    [12, 9, false],
+    [12, 10, true],
+  ])('of %i records, with %i deleted, asks first: %s', async (records, deleted, asks) => {
+    const phone = await phoneWith(0);
+    const ids = await addTransactions(phone.book, records);
+    await backUpNow(phone);
+    await phone.book.write(setDeleted, 'transactions', ids.slice(0, deleted), true);
+    await goToBackground(phone);
+    expect(await inCloud(phone)).toBe(asks ? records : records - deleted);
+    const confirm = vi.fn(async () => true);
+    await backUp(phone, confirm, unwatched);
+    expect([confirm.mock.calls.length, await inCloud(phone)]).toEqual([+asks, records - deleted]);
+  });
+
+  it.each([
+    ['a restore from a file', async (phone) => signIn(await restoredFrom(phone.book))],
+    [
+      'the account was deleted',
+      async ({ book, token }) => {
+        await backUpNow({ book, backend, token });
+        await backend.deleteAccount(token);
+        await book.write(noteAccountDeleted);
+        return signIn(book);
+      },
+    ],
+  ])('is not paused in an account that has no backup, after %s', async (_what, act) => {
+    const phone = await act(await phoneWith(2));
+    expect(await inspectCloud(phone)).toMatchObject({ stored: null, suspended: false });
+    await goToBackground(phone);
+    expect(await inCloud(phone)).toBe(2);
   });
 
   it('knows its own backup when the app was closed before the answer came', async () => {
@@ -155,13 +206,46 @@ describe('backing up', () => {
 
   it('holds the book as it was at one instant, while saves go on', async () => {
     const phone = await phoneWith(1200);
-    await backUpNow(phone, async (done) => void (done < 0.6 && (await addOne(phone))));
+    await backUpNow(phone, async (done) => void (done > 0 && done < 0.6 && (await addOne(phone))));
     expect(await inCloud(phone)).toBe(1200);
     expect((await rowsOf(phone, 'transactions')).length).toBeGreaterThan(1200);
   });
 });
 
+it('with no log to read from, as in a browser, saves go on and the backup is still of one instant', async () => {
+  const book = await startedBook();
+  await addTransactions(book, 600);
+  let saves = 0;
+  const { bytes, summary } = await packBook(book, async (done) => {
+    if (done > 0.5 && saves++ === 0) await addOne({ book });
+  });
+  expect(JSON.parse(gunzipSync(bytes)).tables.transactions).toHaveLength(601);
+  expect(summary.records).toBe(601);
+});
+
 describe('deleted records', () => {
+  it('are in no backup file, and leave no trace on the phone once a backup has cleared them', async () => {
+    const phone = await phoneWith(0);
+    const doomed = [];
+    await phone.book.write(async (db) => {
+      for (let index = 0; index < 400; index++) {
+        const [mark, padding] = [index % 7 === 0 ? 'secret' : 'plain', 'x'.repeat((index * 37) % 200)];
+        const id = await addRecord(
+          db,
+          'customers',
+          customerDraft({ name: `${mark} ${index}`, note: padding }),
+        );
+        await addRecord(db, 'ledgerEntries', entryDraft(id, { description: `${padding} ${mark}` }));
+        if (mark === 'secret') doomed.push(id);
+      }
+    });
+    await phone.book.write(deleteRecords, 'customers', doomed);
+    expect(gunzipSync((await packBook(phone.book, unwatched)).bytes).includes('secret')).toBe(false);
+    expect(rawContents(phone.book)).toContain('secret');
+    await backUpNow(phone);
+    expect(rawContents(phone.book).includes('secret')).toBe(false);
+  });
+
   it('stay soft-deleted until the next backup when deleted during an upload', async () => {
     const phone = await phoneWith(0);
     const [early, late] = [await addOne(phone), await addOne(phone)];
@@ -205,6 +289,7 @@ describe('deleted records', () => {
       projects: [{ name: 'Used' }],
       transactions: [{ deleted: false }],
     });
+    expect(await contentsOf(await restoredFrom(phone.book))).toEqual(await contentsOf(phone.book));
     expect(await phone.book.read(wrongTotals)).toEqual([]);
   });
 });

@@ -1,86 +1,92 @@
 import type { BackupInfo } from '@ledger/shared';
-import { strToU8 } from 'fflate';
-import { listDeletions, purgeDeletions } from '#/db/backup/snapshot/purge';
-import { checkSize, withinLimit } from '#/db/backup/snapshot/size';
-import { writeSnapshot } from '#/db/backup/snapshot/write';
-import { noteInStep, readBackupState, writeBackupState } from '#/db/backup/state';
+import { packChecked, type Packed } from '#/db/backup/snapshot/pack';
+import { purgeDeletions } from '#/db/backup/snapshot/purge';
+import { isForeign, noteCloud, noteInStep, readBackupState, writeBackupState } from '#/db/backup/state';
+import { emptyLog } from '#/db/backup/swap';
+import type { Book, Query } from '#/db/book';
+import { changeCount } from '#/db/changes';
+import { isDiskFull } from '#/db/failures';
 import { readSettings } from '#/db/settings';
-import { gzip } from '#/lib/backup/gzip';
+import { DAY_MS, isRecent } from '#/lib/backup/age';
+import { lostMany } from '#/lib/backup/loss';
 import { stepOf, type Progress } from '#/lib/progress';
-import { now } from '#/lib/time/clock';
-import type { Cloud, OpenBook } from '#/stores/session';
+import type { Cloud } from '#/stores/session';
 
-const DAY_MS = 24 * 60 * 60_000;
-/** One missed day is ordinary: the app may not have been opened. */
-const OVERDUE_MS = 2 * DAY_MS;
+/** Checks the book and packs it, while saves go on. A damaged book is refused. */
+export const packBook = (book: Book, progress: Progress): Promise<Packed> =>
+  book.view((db) => packChecked(db, progress));
 
-export const isOverdue = (lastBackupAt: number): boolean => now() - lastBackupAt > OVERDUE_MS;
-
-/** The book as a backup file, and the deletions that this file holds. */
-export async function packBook(book: OpenBook, progress: Progress) {
-  const parts: Uint8Array[] = [];
-  const take = withinLimit((part) => parts.push(part));
-  // Packing is the slow step, so it waits until the book is free for saves again.
-  const { header, deletions } = await book.write(async (db) => ({
-    header: await writeSnapshot(db, (part) => take(strToU8(part))),
-    deletions: await listDeletions(db),
-  }));
-  const bytes = await gzip(parts, progress);
-  checkSize(bytes.length, 'compressed');
-  return { bytes, header, deletions };
+/** Bookkeeping, which a full disk must not turn into a failed backup: that is when one is most needed. */
+export async function note<Args extends unknown[]>(book: Book, write: Query<Args, void>, ...args: Args) {
+  await book.write(write, ...args).catch((error: unknown) => isDiskFull(error) || Promise.reject(error));
 }
 
 /** Finds what the cloud holds. A backup that this device neither wrote nor restored suspends automatic backup. */
 export async function inspectCloud({ book, backend, token }: Cloud) {
   const stored = await backend.describeBackup(token);
-  return book.write(async (db) => {
-    const state = await readBackupState(db);
-    const unknown = stored !== null && stored.etag !== state.backupEtag;
-    const foreign =
-      unknown && !(stored.deviceId === state.deviceId && stored.createdAt === state.unansweredBackup);
-    if (foreign) await writeBackupState(db, { backupSuspended: true });
-    else if (unknown) {
-      const answer = { backupEtag: stored.etag, lastBackupAt: stored.createdAt, backupFailed: false };
-      await writeBackupState(db, answer);
-    }
-    return { stored, foreign, suspended: foreign || state.backupSuspended };
-  });
+  await note(book, noteCloud, stored);
+  const state = await book.read(readBackupState);
+  const foreign = isForeign(stored, state);
+  const unchanged =
+    stored?.etag === state.backupEtag && state.cloudChanges === (await book.read(changeCount));
+  return { stored, foreign, unchanged, suspended: foreign || state.backupSuspended };
 }
 
 /** Replaces exactly the `stored` backup: if the cloud's has changed since, it fails with a conflict. */
-async function upload({ book, backend, token }: Cloud, stored: BackupInfo | null, progress: Progress) {
-  const { bytes, header, deletions } = await packBook(book, stepOf(progress, 0, 0.6));
-  await book.write(writeBackupState, { unansweredBackup: header.createdAt });
-  const onProgress = stepOf(progress, 0.6, 1);
-  const info = await backend.putBackup(token, { bytes, replaces: stored?.etag ?? null, onProgress });
-  await book.write(async (db) => {
-    await purgeDeletions(db, deletions);
-    await noteInStep(db, info);
-  });
+async function upload(cloud: Cloud, stored: BackupInfo | null, packed: Packed, progress: Progress) {
+  const { book, backend, token } = cloud;
+  // Until it is known to have arrived, since the app may be stopped halfway.
+  await note(book, writeBackupState, { backupFailed: true });
+  // An upload cannot wait for the screen, or give way to another job.
+  const onProgress = (done: number) => void progress(done).catch(() => undefined);
+  const replaces = stored?.etag ?? null;
+  const info = await backend.putBackup(token, { bytes: packed.bytes, replaces, onProgress });
+  await note(book, noteInStep, info, packed.changes);
+  await note(book, purgeDeletions, packed.deletions);
+  await book.read(emptyLog).catch(() => undefined);
 }
 
-/** While backup is suspended, it goes ahead only if `confirm` agrees. Returns whether it did. */
+type Confirm = (stored: BackupInfo | null) => Promise<boolean>;
+type Pack = (progress: Progress) => Promise<Packed>;
+
+async function replaceBackup(cloud: Cloud, confirm: Confirm, progress: Progress, pack: Pack) {
+  const { stored, suspended, unchanged } = await inspectCloud(cloud);
+  if (unchanged && !suspended) {
+    await note(cloud.book, writeBackupState, { backupFailed: false });
+    return true;
+  }
+  if (suspended && !(await confirm(stored))) return false;
+  const packed = await pack(stepOf(progress, 0, 0.6));
+  if (!suspended && stored && lostMany(stored.records, packed.summary.records)) {
+    await note(cloud.book, writeBackupState, { backupSuspended: true });
+    if (!(await confirm(stored))) return false;
+  }
+  await upload(cloud, stored, packed, stepOf(progress, 0.6, 1));
+  return true;
+}
+
+/**
+ * While backup is suspended, or the book has lost many records, it goes ahead only if `confirm` agrees.
+ * Returns whether the cloud now holds this book.
+ */
 export async function backUp(
   cloud: Cloud,
-  confirm: (stored: BackupInfo | null) => Promise<boolean>,
+  confirm: Confirm,
   progress: Progress,
+  pack: Pack = (step) => packBook(cloud.book, step),
 ): Promise<boolean> {
   try {
-    const { stored, suspended } = await inspectCloud(cloud);
-    if (suspended && !(await confirm(stored))) return false;
-    await upload(cloud, stored, progress);
-    return true;
+    return await replaceBackup(cloud, confirm, progress, pack);
   } catch (error) {
-    await cloud.book.write(writeBackupState, { backupFailed: true });
+    await cloud.book.write(writeBackupState, { backupFailed: true }).catch(() => undefined);
     throw error;
   }
 }
 
 /** The automatic backup: at most once a day, and never where the user would have to be asked. */
-export async function backUpIfDue(cloud: Cloud, progress: Progress): Promise<void> {
-  const { lastBackupAt, backupSuspended } = await cloud.book.read(readBackupState);
-  // Either way round, so that a clock which once ran ahead cannot put backups off.
-  const recent = lastBackupAt !== null && Math.abs(now() - lastBackupAt) < DAY_MS;
-  if (recent || backupSuspended || !(await cloud.book.read(readSettings))) return;
-  await backUp(cloud, async () => false, progress);
+export async function backUpIfDue(cloud: Cloud, progress: Progress, pack?: Pack): Promise<void> {
+  const { book } = cloud;
+  const { lastBackupAt, backupSuspended, cloudChanges } = await book.read(readBackupState);
+  if (isRecent(lastBackupAt, DAY_MS) || backupSuspended || !(await book.read(readSettings))) return;
+  if (cloudChanges !== (await book.read(changeCount))) await backUp(cloud, async () => false, progress, pack);
 }

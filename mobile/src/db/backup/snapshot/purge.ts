@@ -1,40 +1,87 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '#/db/book';
+import { forget, ofEveryKind, tableOf } from '#/db/deletions/stamps';
 import { undoableImport } from '#/db/files/imports';
-import { RECORD_TYPES, type RecordKind } from '#/db/records';
-import { isSoftDeleted, KINDS, listReferences } from './kinds';
+import type { RecordKind } from '#/db/records';
+import { KINDS, listReferences } from './kinds';
 
-/** For each kind, its soft-deleted records as a JSON array of `[id, updatedAt]`. */
-export type Deletions = [RecordKind, string][];
+/** For each kind, its soft-deleted records as a JSON array of `[seq, updatedAt]`. */
+export type Deletions = Record<RecordKind, string>;
+type Seqs = Record<RecordKind, number[]>;
 
-export async function listDeletions(db: Db): Promise<Deletions> {
-  const deletions: Deletions = [];
-  // An import is known by its first and last records, which must stay for as long as it can be undone.
-  const { firstId = '', lastId = '' } = (await undoableImport(db)) ?? {};
-  for (const kind of KINDS.filter(isSoftDeleted)) {
-    const [rows] = await db.get<[string]>(
-      sql`SELECT json_group_array(json_array(id, updatedAt)) FROM ${RECORD_TYPES[kind].table}
-        WHERE deleted AND id NOT IN (${firstId}, ${lastId})`,
-    );
-    deletions.push([kind, rows]);
-  }
-  return deletions;
+const listed = (seqs: number[]) => sql`(SELECT value FROM json_each(${JSON.stringify(seqs)}))`;
+
+async function byKind<Value>(find: (kind: RecordKind) => Promise<Value>) {
+  const found = {} as Record<RecordKind, Value>;
+  for (const kind of KINDS) found[kind] = await find(kind);
+  return found;
 }
 
-/** Clears for good those of the listed records that are still as they were, and that nothing points to. */
-export async function purgeDeletions(db: Db, deletions: Deletions): Promise<void> {
+async function seqsWhere(db: Db, kind: RecordKind, where: SQL): Promise<number[]> {
+  const [seqs] = await db.get<[string]>(
+    sql`SELECT json_group_array(seq) FROM ${tableOf(kind)} WHERE ${where}`,
+  );
+  return JSON.parse(seqs);
+}
+
+/**
+ * The records that can go, in order: the deleted ones that pass `where`, and what belongs to those. One that a
+ * remaining record points to stays, so that no reference is ever left dangling, whichever way kinds point.
+ */
+export async function findUnneeded(db: Db, where = (_kind: RecordKind) => sql`TRUE`): Promise<Seqs> {
   const references = await listReferences(db);
-  // Entries go before their customer, who is then free to go too.
-  for (const [kind, rows] of [...deletions].reverse()) {
-    const unneeded = references
-      .filter(({ target, cascades }) => target === kind && !cascades)
-      .map(
-        (link) =>
-          sql` AND NOT EXISTS (SELECT 1 FROM ${RECORD_TYPES[link.kind].table} WHERE ${sql.identifier(link.field)} = gone.id)`,
-      );
-    await db.run(
-      sql`DELETE FROM ${RECORD_TYPES[kind].table} AS gone WHERE deleted
-        AND (id, updatedAt) IN (SELECT value ->> 0, value ->> 1 FROM json_each(${rows}))${sql.join(unneeded)}`,
-    );
+  const deleted = await byKind((kind) => seqsWhere(db, kind, sql`deleted AND ${where(kind)}`));
+  const needed = await byKind(async () => new Set<number>());
+  const without = (kind: RecordKind, seqs: number[]) => seqs.filter((seq) => !needed[kind].has(seq));
+
+  for (;;) {
+    const going = await byKind(async (kind) => without(kind, deleted[kind]));
+    const links = () => references.filter(({ target }) => going[target].length > 0);
+
+    for (let grown = true; grown;) {
+      grown = false;
+      for (const { kind, field, target } of links().filter(({ cascades }) => cascades)) {
+        const belongs = sql`seq NOT IN ${listed(going[kind])} AND ${sql.identifier(field)} IN (
+          SELECT id FROM ${tableOf(target)} WHERE seq IN ${listed(going[target])})`;
+        const more = without(kind, await seqsWhere(db, kind, belongs));
+        going[kind] = going[kind].concat(more);
+        grown ||= more.length > 0;
+      }
+    }
+
+    let settled = true;
+    for (const { kind, field, target } of links()) {
+      const isUsed = sql`seq IN ${listed(going[target])} AND id IN (
+        SELECT ${sql.identifier(field)} FROM ${tableOf(kind)} WHERE seq NOT IN ${listed(going[kind])})`;
+      const used = await seqsWhere(db, target, isUsed);
+      for (const seq of used) needed[target].add(seq);
+      settled &&= used.length === 0;
+    }
+    if (settled) return byKind(async (kind) => going[kind].sort((a, b) => a - b));
   }
+}
+
+export async function listDeletions(db: Db): Promise<Deletions> {
+  // An import is known by its first and last records, which must stay for as long as it can be undone.
+  const { firstId = '', lastId = '' } = (await undoableImport(db)) ?? {};
+  return byKind(async (kind) => {
+    const [rows] = await db.get<[string]>(
+      sql`SELECT json_group_array(json_array(seq, updatedAt)) FROM ${tableOf(kind)}
+        WHERE deleted AND id NOT IN (${firstId}, ${lastId})`,
+    );
+    return rows;
+  });
+}
+
+/** Clears for good those of the listed records that are still as they were, and that nothing needs. */
+export async function purgeDeletions(db: Db, deletions: Deletions): Promise<void> {
+  const unneeded = await findUnneeded(
+    db,
+    (kind) => sql`(seq, updatedAt) IN (SELECT value ->> 0, value ->> 1 FROM json_each(${deletions[kind]}))`,
+  );
+  await db.exec('PRAGMA defer_foreign_keys = ON');
+  for (const kind of [...KINDS].reverse()) {
+    await db.run(sql`DELETE FROM ${tableOf(kind)} WHERE seq IN ${listed(unneeded[kind])}`);
+  }
+  await forget(db, sql`stamp NOT IN (${ofEveryKind((deleted) => sql`SELECT updatedAt FROM ${deleted}`)})`);
 }

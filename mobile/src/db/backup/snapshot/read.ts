@@ -1,95 +1,85 @@
-import { isLiveRecord, settingsSchema, type Settings, type SnapshotHeader } from '@ledger/shared';
-import { strToU8 } from 'fflate';
-import { z } from 'zod';
+import {
+  isLiveRecord,
+  SCHEMA_VERSION,
+  settingsSchema,
+  snapshotSchema,
+  type Settings,
+  type SnapshotHeader,
+} from '@ledger/shared';
 import { upgraderFrom } from '#/db/backup/upgrades';
-import { RECORD_TYPES, type RecordKind } from '#/db/records';
-import { gunzip, isGzip } from '#/lib/backup/gzip';
-import { stepOf, type Progress } from '#/lib/progress';
+import { RECORD_TYPES, type RecordKind, type RecordOf } from '#/db/records';
+import { checkSize } from '#/lib/backup/size';
 import { Refusal } from '#/lib/refusal';
-import { documentParser } from './document';
-import { COUNTED_KINDS, KINDS, type BookSummary, type Reference } from './kinds';
-import { checkSize, withinLimit } from './size';
+import { documentCutter } from './document';
+import { COUNTED_KINDS, KINDS } from './kinds';
 
-type Row = { id: string } & Record<string, unknown>;
+const VERSION = /"schemaVersion"\s*:\s*(\d+)/;
 
-/** A snapshot that has been checked from end to end. */
-export interface Snapshot {
+/** Gives a snapshot's text to `take`, from its start, a piece at a time. */
+export type Feed = (take: (piece: string) => Promise<void>) => Promise<unknown>;
+export type Keep = (kind: RecordKind, records: RecordOf<RecordKind>[]) => Promise<void>;
+type Stored = Record<string, unknown>;
+
+export interface Contents {
   header: SnapshotHeader;
-  summary: BookSummary;
   settings: Settings;
-  tables: Record<RecordKind, Row[]>;
+  /** Those that a person counts as hers. */
+  records: number;
 }
 
-const RECORDS_PER_STEP = 500;
-// Strict throughout: a table or a field that this version would drop must not pass for a whole restore.
-const tablesSchema = z.strictObject({
-  settings: z.tuple([settingsSchema.strict()]),
-  ...Object.fromEntries(KINDS.map((kind) => [kind, z.custom(Array.isArray)])),
-});
+function refuseNewer(version: unknown): void {
+  if (Number(version) > SCHEMA_VERSION) throw new Refusal('backup.newer');
+}
 
-async function checkRecords(tables: Snapshot['tables'], references: Reference[], progress: Progress) {
-  const total = KINDS.reduce((sum, kind) => sum + tables[kind].length, 0);
-  const idsOf = new Map(KINDS.map((kind) => [kind, new Set<unknown>()]));
-  let checked = 0;
-  for (const kind of KINDS) {
-    const schema = RECORD_TYPES[kind].schema.strict();
-    const links = references.filter((reference) => reference.kind === kind);
-    const ids = idsOf.get(kind)!;
-    for (const row of tables[kind]) {
-      schema.parse(row);
-      const dangles = links.some(({ field, target }) => row[field] && !idsOf.get(target)!.has(row[field]));
-      if (dangles || ids.has(row.id)) throw new Refusal('backup.damaged');
-      ids.add(row.id);
-      if (++checked % RECORDS_PER_STEP === 0) await progress(checked / total);
+/**
+ * Brings each record up to date, checks it, and hands it to `keep`. Throws at the first fault. Repeated ids and
+ * references to nothing are left for SQLite to find, so that nothing here grows with the book.
+ */
+export async function readSnapshot(feed: Feed, keep: Keep, knownVersion?: number): Promise<Contents> {
+  // Strict throughout: a table or a field that this version would drop must not pass for a whole restore.
+  const schemas = new Map(KINDS.map((kind) => [kind, RECORD_TYPES[kind].schema.strict()]));
+  const cutter = documentCutter();
+  const settings: Settings[] = [];
+  let upgrade = knownVersion ? upgraderFrom(knownVersion) : undefined;
+  let [rowCount, records, begun] = [0, 0, false];
+
+  async function takeRecords(kind: RecordKind, rows: Stored[]): Promise<void> {
+    const schema = schemas.get(kind)!;
+    const checked = rows.map((row) => schema.parse(row));
+    if (COUNTED_KINDS.includes(kind)) records += checked.filter(isLiveRecord).length;
+    await keep(kind, checked);
+  }
+
+  await feed(async (piece) => {
+    // A later version may lay out the rest in a way that would look like damage here.
+    if (!begun) refuseNewer(VERSION.exec(piece)?.[1]);
+    begun = true;
+    for (const { outline, table, rows } of cutter.take(piece)) {
+      checkSize((rowCount += rows.length), 'rows');
+      if (outline.schemaVersion !== undefined) upgrade ??= upgraderFrom(Number(outline.schemaVersion));
+      if (!upgrade) continue;
+      const [kind, stored, { record }] = [table as RecordKind, rows as Stored[], upgrade];
+      if (table !== 'settings')
+        await takeRecords(
+          kind,
+          stored.map((row) => record(kind, row)),
+        );
+      else for (const row of stored) settings.push(settingsSchema.strict().parse(upgrade.settings(row)));
+      if (settings.length > 1) throw new Error('More than one set of settings');
     }
+  });
+
+  const outline = cutter.finish();
+  refuseNewer((outline as Stored).schemaVersion);
+  const { tables, ...header } = snapshotSchema.parse(outline);
+  // A tool has put the version after the tables, which could not be read without it.
+  if (!upgrade) return readSnapshot(feed, keep, header.schemaVersion);
+
+  const added = Object.entries(upgrade.addedTables) as [RecordKind, Stored[]][];
+  for (const [kind, rows] of added) await takeRecords(kind, rows);
+  const names = [...Object.keys(tables), ...added.map(([kind]) => kind)];
+  if (String(names.sort()) !== String(['settings', ...KINDS].sort()) || !settings[0]) {
+    throw new Error('A table is missing or unknown');
   }
-}
-
-function upToDate({ schemaVersion }: SnapshotHeader, tables: Record<string, unknown[]>) {
-  const upgrade = upgraderFrom(schemaVersion);
-  const upgraded = Object.entries(tables as Record<string, Row[]>).map(([name, rows]) => [
-    name,
-    rows.map((row) =>
-      name === 'settings' ? upgrade.settings(row) : upgrade.record(name as RecordKind, row),
-    ),
-  ]);
-  return { ...upgrade.addedTables, ...Object.fromEntries(upgraded) };
-}
-
-async function readSnapshot(
-  feed: (take: (piece: Uint8Array) => void, progress: Progress) => Promise<void>,
-  references: Reference[],
-  progress: Progress,
-): Promise<Snapshot> {
-  try {
-    const parser = documentParser();
-    await feed(parser.take, stepOf(progress, 0, 0.6));
-    const document = parser.finish();
-    const { settings, ...rest } = tablesSchema.parse(upToDate(document.header, document.tables));
-    const tables = rest as Snapshot['tables'];
-    await checkRecords(tables, references, stepOf(progress, 0.6, 1));
-    const records = COUNTED_KINDS.flatMap((kind) => tables[kind]).filter(isLiveRecord).length;
-    const { header } = document;
-    return { header, summary: { at: header.createdAt, records }, settings: settings[0], tables };
-  } catch (error) {
-    throw error instanceof Refusal ? error : new Refusal('backup.damaged');
-  }
-}
-
-/** Reads a backup from the cloud or a file, or refuses it whole. */
-export async function unpackSnapshot(bytes: Uint8Array, references: Reference[], progress: Progress) {
-  if (!isGzip(bytes)) throw new Refusal('backup.notABackup');
-  checkSize(bytes.length, 'compressed');
-  return readSnapshot((take, step) => gunzip(bytes, withinLimit(take), step), references, progress);
-}
-
-/** Reads a snapshot that was kept without compression. No size limit applies: an undo must always work. */
-export function snapshotOfParts(parts: string[], references: Reference[], progress: Progress) {
-  async function feed(take: (piece: Uint8Array) => void, step: Progress) {
-    for (const [index, part] of parts.entries()) {
-      take(strToU8(part));
-      await step(index / parts.length);
-    }
-  }
-  return readSnapshot(feed, references, progress);
+  return { header, settings: settings[0], records };
 }

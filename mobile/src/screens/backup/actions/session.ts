@@ -1,18 +1,16 @@
 import type { Session, SignInProvider } from '@ledger/shared';
 import { backend } from '#/api';
 import { BackendFailure } from '#/api/backend';
-import { noteSignOut, writeBackupState } from '#/db/backup/state';
+import { noteSignOut } from '#/db/backup/state';
 import { say } from '#/hooks/job';
 import { currentLocale } from '#/i18n';
 import { confirm } from '#/kit/overlays/Dialog';
 import { Refusal } from '#/lib/refusal';
 import { appPlatform, askForCredential } from '#/platform/account/signIn';
-import { clearCachedFiles } from '#/platform/files/files';
-import { wipe } from '#/services/backup/restore';
-import { writeBook } from '#/stores/book';
+import { shelf } from '#/stores/book';
 import { withProgress } from '#/stores/job';
-import { appBook, beginSession, endSession } from '#/stores/session';
-import { reloadSettings } from '#/stores/settings';
+import { beginSession, endSession, forgetDeletedAccount, sessionStore } from '#/stores/session';
+import { offerErase } from './erase';
 
 // A browser blocks a window that opens long after the tap, so a second try does not wait for the server.
 let providerToRetry: SignInProvider | undefined;
@@ -38,17 +36,34 @@ export async function signIn(): Promise<Session | null> {
   return session;
 }
 
+export const currentSession = async () => sessionStore.getState().session ?? signIn();
+
 export async function signOut(session: Session): Promise<void> {
   closeSession(session);
   await endSession();
-  await writeBook(noteSignOut);
+  await shelf.write(noteSignOut);
+}
+
+export async function signOutOthers({ token }: Session): Promise<void> {
+  await withProgress('account.connecting', () => backend.signOutOthers(token));
+  say('account.othersSignedOut');
+}
+
+const isUnanswered = (error: unknown) => error instanceof BackendFailure && error.kind === 'unavailable';
+
+/** Only the answer may have been lost, so it asks once more, and never claims that nothing was done. */
+function remove({ token }: Session): Promise<void> {
+  return withProgress('account.connecting', () =>
+    backend.deleteAccount(token).catch(async (error: unknown) => {
+      if (!isUnanswered(error)) throw error;
+      await backend.deleteAccount(token).catch(() => Promise.reject(new Refusal('account.deleteUnknown')));
+    }),
+  );
 }
 
 /** Returns false when the server wants a recent sign-in and the user backs out of it. */
 async function deleteOnServer(session: Session): Promise<boolean> {
   const { t } = currentLocale();
-  const remove = ({ token }: Session) =>
-    withProgress('account.connecting', () => backend.deleteAccount(token));
   try {
     await remove(session);
     return true;
@@ -66,24 +81,6 @@ async function deleteOnServer(session: Session): Promise<boolean> {
   return true;
 }
 
-async function offerWipe(): Promise<void> {
-  const { t } = currentLocale();
-  const agreed = await confirm({
-    title: t('account.wipeQuestion'),
-    message: t('account.wipeWarning'),
-    yes: t('account.wipe'),
-    no: t('account.keepRecords'),
-    destructive: true,
-  });
-  if (!agreed) return;
-  try {
-    await withProgress('account.wiping', () => wipe(appBook));
-  } finally {
-    // Also when the wipe's last step, rewriting the file, has failed for want of space.
-    await Promise.all([clearCachedFiles(), reloadSettings()]);
-  }
-}
-
 export async function deleteAccount(session: Session): Promise<void> {
   const { t } = currentLocale();
   const agreed = await confirm({
@@ -93,9 +90,7 @@ export async function deleteAccount(session: Session): Promise<void> {
     destructive: true,
   });
   if (!agreed || !(await deleteOnServer(session))) return;
-  await endSession();
-  await writeBook(noteSignOut);
-  await writeBook(writeBackupState, { lastBackupAt: null });
+  await forgetDeletedAccount();
   say('account.deleted');
-  await offerWipe();
+  await offerErase('account.wipeQuestion');
 }
