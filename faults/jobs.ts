@@ -1,10 +1,9 @@
 import { sql } from 'drizzle-orm';
 import type { Shelf } from '#/db/backup/shelf';
 import type { Book, Db } from '#/db/book';
+import { deleteRecords } from '#/db/deletions/delete';
 import { FIRST_TABLES } from '#/db/migrations/005';
-import { deleteCategory } from '#/db/money/categories';
 import { addRecord, changeRecord, getRecord, setDeleted } from '#/db/records';
-import { deleteCustomer } from '#/db/shop/customers';
 import { saveEntry } from '#/db/shop/saveEntry';
 import { unwatched } from '#/lib/progress';
 import { packBook } from '#/services/backup/backup';
@@ -60,8 +59,8 @@ const WRITES: ((db: Db, random: Random) => Promise<unknown>)[] = [
       entryDraft(entry.customerId, { amount: anyAmount(random) }),
     );
   },
-  async (db, random) => deleteCustomer(db, await anyId(db, random, 'customers')),
-  async (db, random) => deleteCategory(db, await anyId(db, random, 'categories')),
+  async (db, random) => deleteRecords(db, 'customers', [await anyId(db, random, 'customers')]),
+  async (db, random) => deleteRecords(db, 'categories', [await anyId(db, random, 'categories')]),
 ];
 const ROUNDS = 8;
 

@@ -36,7 +36,7 @@ const PRINTED = {
     'Total $0.00 $5,420.00 $2,050.00 $3,370.00',
     'To collect: $3,570.00',
   ],
-  stock: ['Stock list', 'Rice $65.00 50 12.5 157.5 kg', 'Mustard oil $180.00 0 0 4 L\nLow stock'],
+  stock: ['Stock list', 'Rice $65.00 120 50 12.5 157.5 kg', 'Mustard oil $180.00 4 0 0 4 L\nLow stock'],
   projects: [
     'Project summary',
     'Wedding catering Active $6,000.00 $2,150.50 $3,849.50',

@@ -1,12 +1,14 @@
 import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { afterEach, expect, test, vi } from 'vitest';
+import { emptyLog } from '#/db/backup/swap';
 import { wrongTotals } from '#/db/derived';
 import { rememberImport, undoImport } from '#/db/files/imports';
 import { addRecord, changeRecord, getRecord, RECORD_TYPES, setDeleted } from '#/db/records';
 import { restore } from '#testing/deletions';
 import { customerDraft, entryDraft, transactionDraft } from '#testing/drafts';
 import { addEveryRecord, contentsOf } from '#testing/everyRecord';
+import { rawContents, restoredFrom, startedPhone } from '#testing/shelves';
 import { startedBook } from '#testing/sqlite';
 import { deleteForGood, deleteRecords } from './delete';
 import { pageDeletions } from './list';
@@ -169,4 +171,15 @@ test('the list is paged, holds what an earlier release deleted, and loses what i
   await book.write((db) => db.run(sql`DELETE FROM transactions WHERE deleted`));
   expect(await listed(book)).toEqual([]);
   expect((await contentsOf(book)).transactions).toMatchObject([{ amount: 5 }]);
+});
+
+test('a restored book has nothing to bring back, and what is deleted for good is not left in the file', async () => {
+  const phone = await startedPhone();
+  const id = await phone.write(addRecord, 'customers', customerDraft({ name: 'Secretive' }));
+  const { stamp } = await phone.write(deleteRecords, 'customers', [id]);
+  expect(await listed(await restoredFrom(phone))).toEqual([]);
+  expect(rawContents(phone)).toContain('Secretive');
+  await phone.write(deleteForGood, stamp);
+  await phone.read(emptyLog);
+  expect(rawContents(phone)).not.toMatch(/secretive/i);
 });

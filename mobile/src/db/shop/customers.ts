@@ -1,7 +1,6 @@
 import type { Customer, LedgerEntry, Party } from '@ledger/shared';
 import { and, eq, getTableColumns, ne, or, sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
-import { deleteRecords } from '#/db/deletions/delete';
 import { effectOf } from '#/db/derived/figures';
 import { changeRecord, insertRecords, newRecord, type Draft } from '#/db/records';
 import { isLive, sumOf } from '#/db/schema/columns';
@@ -140,5 +139,3 @@ export async function setArchived(db: Db, id: string, archived: boolean): Promis
   if (archived && customer?.balance) throw new Refusal('ledger.archiveUnsettled');
   await changeRecord(db, 'customers', id, { archived });
 }
-
-export const deleteCustomer = (db: Db, id: string) => deleteRecords(db, 'customers', [id]);

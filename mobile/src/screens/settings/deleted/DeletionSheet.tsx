@@ -1,12 +1,14 @@
+import { emptyLog } from '#/db/backup/swap';
 import { deleteForGood } from '#/db/deletions/delete';
 import type { Deletion } from '#/db/deletions/list';
-import { attemptWrite, restore } from '#/hooks/actions';
+import { attempt, attemptWrite, restore } from '#/hooks/actions';
 import { useLocale } from '#/i18n';
 import { Button } from '#/kit/controls/Button';
 import { confirm } from '#/kit/overlays/Dialog';
 import { Sheet } from '#/kit/overlays/Sheet';
 import { showToast } from '#/kit/overlays/Toast';
 import { Text } from '#/kit/text/Text';
+import { readBook, writeBook } from '#/stores/book';
 import { describe } from './describe';
 
 export function DeletionSheet({ deletion, onClose }: { deletion: Deletion; onClose: () => void }) {
@@ -22,8 +24,9 @@ export function DeletionSheet({ deletion, onClose }: { deletion: Deletion; onClo
   async function clear() {
     onClose();
     const question = { title: t('common.deleteQuestion', { name }), message: t('deleted.forGoodWarning') };
-    if (await confirm({ ...question, yes: t('deleted.forGood'), destructive: true }))
-      await attemptWrite(deleteForGood, deletion.stamp);
+    if (!(await confirm({ ...question, yes: t('deleted.forGood'), destructive: true }))) return;
+    // Until it is emptied, the database's log still holds the text.
+    await attempt(() => writeBook(deleteForGood, deletion.stamp).then(() => readBook(emptyLog)));
   }
 
   return (
