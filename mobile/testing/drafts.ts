@@ -1,3 +1,5 @@
+import { FIRST_WALLET_ID } from '@ledger/shared';
+import type { Transfer } from '#/db/money/transfers';
 import type { Draft } from '#/db/records';
 
 export const transactionDraft = (fields: Partial<Draft<'transactions'>> = {}): Draft<'transactions'> => ({
@@ -9,6 +11,34 @@ export const transactionDraft = (fields: Partial<Draft<'transactions'>> = {}): D
   date: '2026-03-10',
   note: '',
   opening: false,
+  walletId: FIRST_WALLET_ID,
+  scope: 'personal',
+  mark: null,
+  linkId: null,
+  ...fields,
+});
+
+export const walletDraft = (fields: Partial<Draft<'wallets'>> = {}): Draft<'wallets'> => ({
+  name: null,
+  kind: 'bank',
+  scope: 'personal',
+  position: 1,
+  archived: false,
+  ...fields,
+});
+
+/** Between two wallets, in one currency and with no fee unless `fields` say otherwise. */
+export const transferDraft = (
+  from: string,
+  to: string,
+  amount: number,
+  fields: Partial<Transfer> = {},
+): Transfer => ({
+  from: { walletId: from, amount, currency: 'USD' },
+  to: { walletId: to, amount, currency: 'USD' },
+  fee: null,
+  date: '2026-03-10',
+  note: '',
   ...fields,
 });
 

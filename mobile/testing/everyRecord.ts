@@ -1,9 +1,11 @@
 import { sql } from 'drizzle-orm';
 import { KINDS } from '#/db/backup/snapshot/kinds';
 import type { Book, Db } from '#/db/book';
+import { saveRefund } from '#/db/money/refunds';
+import { saveTransfer } from '#/db/money/transfers';
 import { addRecord, RECORD_TYPES, setDeleted } from '#/db/records';
 import { readSettings, writeSettings } from '#/db/settings';
-import { customerDraft, entryDraft, transactionDraft } from './drafts';
+import { customerDraft, entryDraft, transactionDraft, transferDraft, walletDraft } from './drafts';
 
 /**
  * Adds every kind of record, with optional fields both set and null, and `text` wherever a note goes.
@@ -30,6 +32,15 @@ export async function addEveryRecord(db: Db, text = 'চাল · أرز · 🍚
     await addRecord(db, 'transactions', transactionDraft(fields));
   }
   await setDeleted(db, 'transactions', [await addRecord(db, 'transactions', transactionDraft())], true);
+
+  const bank = await addRecord(db, 'wallets', walletDraft({ name: 'ব্যাংক', archived: true }));
+  const [box, till] = [
+    await addRecord(db, 'wallets', walletDraft({ kind: 'cash', scope: 'business' })),
+    await addRecord(db, 'wallets', walletDraft({ kind: 'mobile', scope: 'business' })),
+  ];
+  await saveTransfer(db, undefined, transferDraft(box, till, 5000, { fee: 50, note: text }));
+  const expenseId = await addRecord(db, 'transactions', transactionDraft({ walletId: bank }));
+  await saveRefund(db, undefined, { expenseId, walletId: bank, amount: 1000, date, note: '' });
 
   const details = { phone: '+880 1700-000000', note: text, language: 'bn', creditLimit: 1, remindedAt: 1 };
   const customerId = await addRecord(db, 'customers', customerDraft({ name: 'রহিম', currency, ...details }));

@@ -4,10 +4,11 @@ import { snapshotHeadSchema } from './api';
 /** Goes up whenever a table or a field changes. Every later version reads the earlier ones. */
 export const SCHEMA_VERSION = 2;
 
-/** Nobody thinks of a category, or of an entry's earlier wording, as one of their records. */
+/** Nobody thinks of a category, a wallet or an entry's earlier wording as one of their records. */
 export const UNCOUNTED_TABLES = [
   'settings',
   'categories',
+  'wallets',
   'ledgerEdits',
   'productEdits',
   'budgetMonths',

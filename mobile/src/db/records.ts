@@ -11,6 +11,7 @@ import {
   projectSchema,
   stockMoveSchema,
   transactionSchema,
+  walletSchema,
 } from '@ledger/shared';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
@@ -22,7 +23,7 @@ import { now } from '#/lib/time/clock';
 import type { Db } from './book';
 import { countChange } from './changes';
 import { isAmong, isLive } from './schema/columns';
-import { categories, transactions } from './schema/money';
+import { categories, transactions, wallets } from './schema/money';
 import { budgetMonths, budgets } from './schema/budgets';
 import { projects } from './schema/projects';
 import { counters, customers, ledgerEdits, ledgerEntries } from './schema/shop';
@@ -38,6 +39,7 @@ interface RecordType {
 /** Every kind of record in a book. A kind comes after those that it points to. */
 export const RECORD_TYPES = {
   categories: { table: categories, schema: categorySchema },
+  wallets: { table: wallets, schema: walletSchema },
   projects: { table: projects, schema: projectSchema },
   budgets: { table: budgets, schema: budgetSchema },
   budgetMonths: { table: budgetMonths, schema: budgetMonthSchema },

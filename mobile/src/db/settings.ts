@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import type { Db } from './book';
 import { countChange } from './changes';
 import { addStartingCategories } from './money/categories';
+import { addFirstWallet } from './money/wallets';
 import { device, settings } from './schema/settings';
 
 type KeyValueTable = typeof settings | typeof device;
@@ -32,6 +33,7 @@ export async function writeSettings(db: Db, changes: Partial<Settings>): Promise
 
 export async function startBook(db: Db, chosen: Settings): Promise<void> {
   if (!(await readSettings(db))) await addStartingCategories(db);
+  await addFirstWallet(db);
   await writeSettings(db, chosen);
 }
 

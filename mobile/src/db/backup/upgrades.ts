@@ -1,3 +1,4 @@
+import { FIRST_WALLET_ID } from '@ledger/shared';
 import type { RecordKind } from '#/db/records';
 
 type Stored = Record<string, unknown>;
@@ -33,6 +34,33 @@ const completeShop: Upgrade = {
   tables: { counters: [] },
 };
 
+const intoOneWallet: Upgrade = {
+  records: {
+    transactions: (old) => ({
+      ...old,
+      walletId: FIRST_WALLET_ID,
+      scope: 'personal',
+      mark: null,
+      linkId: null,
+    }),
+  },
+  tables: {
+    wallets: [
+      {
+        id: FIRST_WALLET_ID,
+        createdAt: 0,
+        updatedAt: 0,
+        deleted: false,
+        name: null,
+        kind: 'cash',
+        scope: 'personal',
+        position: 0,
+        archived: false,
+      },
+    ],
+  },
+};
+
 /** The steps that bring a snapshot up to each `schemaVersion`. A released one never changes. */
 const UPGRADES: [version: number, steps: Upgrade[]][] = [
   [
@@ -54,6 +82,7 @@ const UPGRADES: [version: number, steps: Upgrade[]][] = [
         },
         tables: { productEdits: [], budgetMonths: [] },
       },
+      intoOneWallet,
     ],
   ],
 ];

@@ -11,14 +11,14 @@ export type SpentBudget = Omit<Budget, 'createdAt' | 'updatedAt' | 'deleted' | '
 /** The whole months that a budget touches, less the days of those months that it leaves out. */
 const spentIn = (months: string, days: string, match: string) => `
   coalesce((SELECT sum(expense) FROM ${months} WHERE ${match} AND month IN (
-    SELECT month FROM month_totals WHERE currency = dated.currency AND month BETWEEN substr("from", 1, 7) AND "to")), 0)
+    SELECT month FROM month_totals WHERE scope = 'personal' AND currency = dated.currency AND month BETWEEN substr("from", 1, 7) AND "to")), 0)
   - coalesce((SELECT sum(expense) FROM ${days} WHERE ${match} AND date > substr("from", 1, 7) AND date < "from"), 0)
   - coalesce((SELECT sum(expense) FROM ${days} WHERE ${match} AND date > "to" AND date <= substr("to", 1, 8) || '31'), 0)`;
 
 // Only kept totals are read, so a budget costs the same however many records its days hold.
 const SPENT = sql.raw(`iif(categoryId IS NULL,
-  ${spentIn('month_totals', 'day_totals', 'currency = dated.currency')},
-  ${spentIn('category_totals', 'category_spending', 'currency = dated.currency AND categoryId = dated.categoryId')})`);
+  ${spentIn('month_totals', 'day_totals', "scope = 'personal' AND currency = dated.currency")},
+  ${spentIn('category_totals', 'category_spending', "scope = 'personal' AND currency = dated.currency AND categoryId = dated.categoryId")})`);
 
 type Spending = Pick<Budget, 'categoryId' | 'currency'> & Period;
 

@@ -18,12 +18,12 @@ async function take(db: Db, stamp: number, kind: RecordKind, where: SQL, moveTo:
   const ids = await markDeleted(db, kind, where, stamp);
   if (ids.length === 0) return 0;
   const { takes = [], frees = [], deleting } = ruleOf(kind);
-  const facts = JSON.stringify((await deleting?.(db, ids)) ?? {});
+  const facts = JSON.stringify((await deleting?.(db, ids, moveTo)) ?? {});
   await db.run(sql`UPDATE deletions SET size = size + ${ids.length}, facts = json_patch(facts, ${facts})
     WHERE stamp = ${stamp}`);
 
   for (const { kind: part, field, key = 'id' } of takes) {
-    const keys = sql`SELECT ${sql.identifier(key)} FROM ${tableOf(kind)} WHERE ${isAmong(sql`id`, ids)}`;
+    const keys = sql`SELECT ${sql.raw(key)} FROM ${tableOf(kind)} WHERE ${isAmong(sql`id`, ids)}`;
     await take(db, stamp, part, sql`${sql.identifier(field)} IN (${keys})`);
   }
   for (const { kind: part, field } of frees) {

@@ -31,12 +31,12 @@ export interface Restoring {
 export interface DeletionRule {
   /** SQL over the deleted `row` and its deletion's `facts`. */
   shown: Partial<Record<keyof Shown, string>>;
-  /** What is deleted with it. With `key`, `field` holds that column of the record in place of its id. */
+  /** What is deleted with it. With `key`, which is SQL over the record, `field` holds that in place of its id. */
   takes?: (Link & { key?: string })[];
   /** What stays, pointing to nothing or to `moveTo`. A restore takes back each row that `fits` its `owner`. */
   frees?: (Link & { fits?: string })[];
   /** Runs once the records are marked, before anything is taken or freed. */
-  deleting?: (db: Db, ids: string[]) => Promise<Facts | void>;
+  deleting?: (db: Db, ids: string[], moveTo: string | null) => Promise<Facts | void>;
   /** Runs once all of the deletion is back. */
   restored?: (db: Db, ids: string[], restoring: Restoring) => Promise<void>;
 }

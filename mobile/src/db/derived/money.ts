@@ -5,28 +5,33 @@ import { sharesOf } from './figures';
 const shares = sharesOf(MONEY);
 const totals = { source: 'transactions', where: LIVE, sums: shares };
 const currency = 'row.currency';
+const scope = 'row.scope';
 
 export const money: Derived = {
   indexes: {
     // It holds what every search tests and sums. An id is as long as all of that, so it is fetched when needed.
-    transactions_by_date: 'transactions (date, seq, currency, type, opening, amount, fold) WHERE deleted = 0',
+    transactions_by_date:
+      'transactions (scope, date, seq, currency, type, opening, mark, amount, fold) WHERE deleted = 0',
     transactions_by_project: 'transactions (projectId, date, seq) WHERE projectId IS NOT NULL',
-    month_totals_by_currency: 'month_totals (currency, month)',
+    transactions_by_wallet: 'transactions (walletId, date) WHERE deleted = 0',
+    transactions_by_link: 'transactions (linkId) WHERE linkId IS NOT NULL',
+    month_totals_by_currency: 'month_totals (scope, currency, month)',
   },
   totals: [
-    { ...totals, table: 'currency_totals', keys: { currency } },
-    { ...totals, table: 'day_totals', keys: { date: 'row.date', currency } },
-    { ...totals, table: 'month_totals', keys: { month: MONTH, currency } },
+    { ...totals, table: 'currency_totals', keys: { scope, currency } },
+    { ...totals, table: 'wallet_totals', keys: { walletId: 'row.walletId', currency } },
+    { ...totals, table: 'day_totals', keys: { scope, date: 'row.date', currency } },
+    { ...totals, table: 'month_totals', keys: { scope, month: MONTH, currency } },
     {
       ...totals,
       table: 'category_totals',
-      keys: { month: MONTH, currency, categoryId: "coalesce(row.categoryId, '')" },
+      keys: { scope, month: MONTH, currency, categoryId: "coalesce(row.categoryId, '')" },
     },
     {
       table: 'category_spending',
       source: 'transactions',
       where: `${LIVE} AND row.categoryId IS NOT NULL AND ${shares.expense} <> 0`,
-      keys: { categoryId: 'row.categoryId', currency, date: 'row.date' },
+      keys: { scope, categoryId: 'row.categoryId', currency, date: 'row.date' },
       sums: { expense: shares.expense },
     },
     {

@@ -1,5 +1,5 @@
 import type { Transaction } from '@ledger/shared';
-import { and, between, inArray, sql } from 'drizzle-orm';
+import { and, between, eq, inArray, sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import { deleteRecords } from '#/db/deletions/delete';
 import { idsOf } from '#/db/deletions/stamps';
@@ -84,5 +84,5 @@ export async function transactionsDuring(db: Db, { from, to }: Period): Promise<
   return db
     .select({ date, type, amount, currency, note })
     .from(transactions)
-    .where(and(isLive(transactions), between(date, from, to)));
+    .where(and(isLive(transactions), eq(transactions.scope, 'personal'), between(date, from, to)));
 }

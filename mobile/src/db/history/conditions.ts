@@ -63,6 +63,8 @@ const PICKED: Tests = {
 export function rowsPassing(source: Source<unknown>, filter: HistoryFilter, when: SQL | undefined): SQL {
   const picked = activePicks(filter).map((name) => PICKED[name](filter as Required<Picks>, source));
   const searched = (filter.terms ?? []).map((reading) => matches(source, reading));
+  // A project counts its transactions in either scope.
+  const within = filter.projectId ? undefined : sql.raw(source.within);
   return sql`${sql.raw(`${source.table} AS row INDEXED BY ${source.index(filter)}`)}
-    WHERE ${and(when, sql`deleted = 0`, ...picked, ...searched, source.only)}`;
+    WHERE ${and(when, sql`deleted = 0`, within, ...picked, ...searched, source.only)}`;
 }

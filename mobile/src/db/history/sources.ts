@@ -1,15 +1,15 @@
-import type { LedgerEntry, Transaction } from '@ledger/shared';
+import type { LedgerEntry } from '@ledger/shared';
 import { sql, type SQL } from 'drizzle-orm';
 import { keptSumsOf, sumsOf } from '#/db/derived/figures';
-import type { ListedTransaction } from '#/db/money/transactions';
+import { LISTED_FIELDS, type ListedTransaction } from '#/db/money/transactions';
 import { isAmong } from '#/db/schema/columns';
-import { asFlag, columns, type Fields } from '#/db/select';
+import { columns, type Fields } from '#/db/select';
 import { UNCATEGORIZED, type HistoryFilter, type Scope, type SearchWord } from '#/lib/history/filter';
 import type { Totals } from '#/lib/history/totals';
 import { MONEY, type MoneyFigure } from '#/lib/money/figures';
 import { TRADE, type TradeFigure } from '#/lib/shop/figures';
 
-export type FoundTransaction = ListedTransaction & Pick<Transaction, 'projectId'>;
+export type FoundTransaction = ListedTransaction;
 export type FoundEntry = Omit<LedgerEntry, 'createdAt' | 'updatedAt' | 'deleted' | 'saleId' | 'number'> & {
   seq: number;
   customerName: string;
@@ -25,6 +25,8 @@ type Sums = Fields<Omit<Totals, 'currency' | 'count'>>;
 /** All that differs between the two scopes, as SQL. The searched table is always `row`. */
 export interface Source<Row> {
   table: string;
+  /** What its index and its kept totals begin with. */
+  within: string;
   /** Which of the table's rows are the book's, where not all are. It is tested last. */
   only?: SQL;
   /** Left to choose, SQLite takes an index that has to sort every match. */
@@ -45,20 +47,18 @@ export interface Source<Row> {
 
 const CATEGORY = `coalesce(categoryId, '${UNCATEGORIZED}')`;
 
-const moneySums = ({ income, expense, opening }: Record<MoneyFigure, string>): Sums => ({
+const moneySums = ({ income, expense, opening, moved }: Record<MoneyFigure, string>): Sums => ({
   plus: income,
   minus: expense,
   reduced: '0',
-  opening,
+  opening: `${opening} + ${moved}`,
 });
 
 const personal: Source<FoundTransaction> = {
   table: 'transactions',
+  within: "scope = 'personal'",
   index: ({ projectId }) => `transactions_by_${projectId ? 'project' : 'date'}`,
-  fields: {
-    ...columns('seq', 'id', 'date', 'amount', 'currency', 'type', 'categoryId', 'projectId', 'note'),
-    opening: asFlag('opening'),
-  },
+  fields: LISTED_FIELDS,
   currency: 'currency',
   inCurrency: (currency) => sql`currency = ${currency}`,
   group: CATEGORY,
@@ -85,6 +85,7 @@ const ofCustomers = (totals: string) => `(SELECT * FROM ${totals} WHERE party = 
 
 const business: Source<FoundEntry> = {
   table: 'ledger_entries',
+  within: 'TRUE',
   only: sql`customerId NOT IN (SELECT id FROM customers WHERE party = 'supplier' AND deleted = 0)`,
   index: () => 'ledger_entries_by_date',
   fields: {

@@ -15,7 +15,7 @@ async function stretchStart(db: Db, scope: Scope, last: Day): Promise<Day | null
   const months = await select<{ month: string; count: number }>(
     db,
     { month: 'month', count: 'sum(count)' },
-    sql`${sql.raw(SOURCES[scope].kept.month)} WHERE month <= ${monthOf(last)} GROUP BY month ORDER BY month DESC`,
+    sql`${sql.raw(SOURCES[scope].kept.month)} WHERE ${sql.raw(SOURCES[scope].within)} AND month <= ${monthOf(last)} GROUP BY month ORDER BY month DESC`,
   );
   let passed = 0;
   const reached = months.slice(0, -1).find(({ count }) => (passed += count) >= STRETCH);

@@ -49,7 +49,7 @@ function fromKeptTotals(source: Source<unknown>, filter: Selection, by: Grouping
     : during({ period, days });
   return {
     fields: { key, currency: 'currency', count: 'sum(count)', ...source.keptSums },
-    from: sql`${sql.raw(table)} WHERE ${and(when, currency ? sql`currency = ${currency}` : undefined)}`,
+    from: sql`${sql.raw(table)} WHERE ${and(sql.raw(source.within), when, currency ? sql`currency = ${currency}` : undefined)}`,
   };
 }
 

@@ -1,4 +1,4 @@
-import { STARTING_CATEGORIES, type Category, type TransactionType } from '@ledger/shared';
+import { STARTING_CATEGORIES, type Category, type Scope, type TransactionType } from '@ledger/shared';
 import { and, count, desc, eq, gte } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import { deleteRecords } from '#/db/deletions/delete';
@@ -24,13 +24,21 @@ export async function listCategories(db: Db): Promise<Category[]> {
 const FAVOURITES = 6;
 
 /** For each kind, the ids of the categories most used in the half year up to `month`, then the oldest. */
-export async function favouriteCategories(db: Db, month: Month): Promise<Record<TransactionType, string[]>> {
+export async function favouriteCategories(
+  db: Db,
+  month: Month,
+  scope: Scope = 'personal',
+): Promise<Record<TransactionType, string[]>> {
   const ranked = await db
     .select({ id: categories.id, kind: categories.kind })
     .from(categories)
     .leftJoin(
       categoryTotals,
-      and(eq(categoryTotals.categoryId, categories.id), gte(categoryTotals.month, shiftMonth(month, -5))),
+      and(
+        eq(categoryTotals.scope, scope),
+        eq(categoryTotals.categoryId, categories.id),
+        gte(categoryTotals.month, shiftMonth(month, -5)),
+      ),
     )
     .where(isLive(categories))
     .groupBy(categories.seq)

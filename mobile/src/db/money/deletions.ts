@@ -1,8 +1,13 @@
+import { and, ne } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import { countSpendingAgain, keepSpending } from '#/db/budgets/past';
 import type { DeletionRules, Restoring } from '#/db/deletions/rule';
+import { isAmong } from '#/db/schema/columns';
+import { wallets } from '#/db/schema/money';
 import { Refusal } from '#/lib/refusal';
 import { categoryKey, listCategories } from './categories';
+import { settleLinks } from './links';
+import { liveWallet } from './wallets';
 
 async function checkNamesFree(db: Db, ids: string[], { nameOf }: Restoring): Promise<void> {
   const all = await listCategories(db);
@@ -11,6 +16,13 @@ async function checkNamesFree(db: Db, ids: string[], { nameOf }: Restoring): Pro
   );
   const clash = all.find((back) => ids.includes(back.id) && taken.has(categoryKey(back.kind, nameOf(back))));
   if (clash) throw new Refusal('deleted.nameTaken', { name: nameOf(clash) });
+}
+
+/** Every transaction lies in a wallet, so one in use, of the same scope, must take them over. */
+async function checkHeir(db: Db, ids: string[], moveTo: string | null): Promise<void> {
+  const heir = await liveWallet(db, moveTo ?? '');
+  const strangers = await db.$count(wallets, and(isAmong(wallets.id, ids), ne(wallets.scope, heir.scope)));
+  if (heir.archived || strangers > 0) throw new Refusal('wallet.gone');
 }
 
 const ofCategory = (column: string) => `(SELECT ${column} FROM categories WHERE id = row.categoryId)`;
@@ -24,6 +36,14 @@ export const moneyDeletions = {
       currency: 'row.currency',
       date: 'row.date',
     },
+    // A transfer goes whole from either side, and an expense takes its refunds.
+    takes: [{ kind: 'transactions', field: 'linkId', key: "iif(mark = 'transfer', linkId, id)" }],
+    restored: settleLinks,
+  },
+  wallets: {
+    shown: { name: 'row.name' },
+    frees: [{ kind: 'transactions', field: 'walletId' }],
+    deleting: checkHeir,
   },
   categories: {
     shown: { name: 'row.name', preset: 'row.preset' },

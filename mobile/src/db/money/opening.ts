@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import { currencyTotals } from '#/db/schema/money';
 
@@ -7,6 +7,6 @@ export async function openingBalance(db: Db, currency: string): Promise<number> 
   const [totals] = await db
     .select({ opening: currencyTotals.opening })
     .from(currencyTotals)
-    .where(eq(currencyTotals.currency, currency));
+    .where(and(eq(currencyTotals.scope, 'personal'), eq(currencyTotals.currency, currency)));
   return totals?.opening ?? 0;
 }

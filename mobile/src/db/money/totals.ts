@@ -1,4 +1,5 @@
-import { between, sql } from 'drizzle-orm';
+import type { Scope } from '@ledger/shared';
+import { and, between, eq, sql } from 'drizzle-orm';
 import { union } from 'drizzle-orm/sqlite-core';
 import type { Db } from '#/db/book';
 import { keptBalanceOf } from '#/db/derived/figures';
@@ -14,7 +15,7 @@ export interface Balance {
   balance: number;
 }
 
-/** Opening balances are in neither figure. */
+/** Opening balances and transfers are in neither figure. */
 export interface Flow {
   currency: string;
   income: number;
@@ -22,11 +23,15 @@ export interface Flow {
 }
 
 /** One for each currency that has transactions. */
-export const balances = (db: Db): Promise<Balance[]> =>
-  select(db, { currency: 'currency', balance: keptBalanceOf(MONEY) }, sql`currency_totals ORDER BY currency`);
+export const balances = (db: Db, scope: Scope = 'personal'): Promise<Balance[]> =>
+  select(
+    db,
+    { currency: 'currency', balance: keptBalanceOf(MONEY) },
+    sql`currency_totals WHERE scope = ${scope} ORDER BY currency`,
+  );
 
 /** One for each currency that has transactions in the period. */
-export async function flows(db: Db, { from, to }: Period): Promise<Flow[]> {
+export async function flows(db: Db, { from, to }: Period, scope: Scope = 'personal'): Promise<Flow[]> {
   return db
     .select({
       currency: dayTotals.currency,
@@ -34,7 +39,7 @@ export async function flows(db: Db, { from, to }: Period): Promise<Flow[]> {
       expense: sumOf(dayTotals.expense),
     })
     .from(dayTotals)
-    .where(between(dayTotals.date, from, to))
+    .where(and(eq(dayTotals.scope, scope), between(dayTotals.date, from, to)))
     .groupBy(dayTotals.currency);
 }
 

@@ -1,4 +1,4 @@
-import type { Category, TransactionType } from '@ledger/shared';
+import type { Category, Scope, Transaction, TransactionType, Wallet } from '@ledger/shared';
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { MONEY } from '#/lib/money/figures';
 import { flag, recordColumns, totalColumns, whole } from './columns';
@@ -8,6 +8,17 @@ export const categories = sqliteTable('categories', {
   name: text().notNull(),
   kind: text().$type<TransactionType>().notNull(),
   preset: text().$type<Category['preset']>(),
+});
+
+const scope = () => text().$type<Scope>().notNull();
+
+export const wallets = sqliteTable('wallets', {
+  ...recordColumns(),
+  name: text(),
+  kind: text().$type<Wallet['kind']>().notNull(),
+  scope: scope(),
+  position: whole(),
+  archived: flag(),
 });
 
 export const transactions = sqliteTable('transactions', {
@@ -20,16 +31,22 @@ export const transactions = sqliteTable('transactions', {
   date: text().notNull(),
   note: text().notNull(),
   opening: flag(),
+  walletId: text().notNull(),
+  scope: scope(),
+  mark: text().$type<Transaction['mark']>(),
+  linkId: text(),
   /** The note as search compares it. */
   fold: text().notNull(),
 });
 
 const totals = () => ({ currency: text().notNull(), ...totalColumns(MONEY) });
 
-export const currencyTotals = sqliteTable('currency_totals', totals());
-export const dayTotals = sqliteTable('day_totals', { date: text().notNull(), ...totals() });
+export const currencyTotals = sqliteTable('currency_totals', { scope: scope(), ...totals() });
+export const walletTotals = sqliteTable('wallet_totals', { walletId: text().notNull(), ...totals() });
+export const dayTotals = sqliteTable('day_totals', { scope: scope(), date: text().notNull(), ...totals() });
 /** `categoryId` is empty for what has no category. */
 export const categoryTotals = sqliteTable('category_totals', {
+  scope: scope(),
   month: text().notNull(),
   categoryId: text().notNull(),
   ...totals(),

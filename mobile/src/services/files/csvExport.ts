@@ -62,7 +62,7 @@ async function transactionLines(db: Db, job: Job): Promise<string[]> {
   ]);
   return bookLines(db, 'personal', job, headerOf(locale, 'transactions'), (row) => [
     row.date,
-    locale.t(TYPE_NAMES[MONEY.shareOf(row).figure]),
+    locale.t(row.mark === 'transfer' ? 'transfer.one' : TYPE_NAMES[row.opening ? 'opening' : row.type]),
     MONEY.effectOf(row),
     row.currency,
     names.get(row.categoryId) ?? '',

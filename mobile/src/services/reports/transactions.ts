@@ -1,7 +1,9 @@
 import { findRows, type FoundTransaction } from '#/db/history/rows';
 import { totalsOf } from '#/db/history/totals';
 import { listCategories } from '#/db/money/categories';
+import { listWallets } from '#/db/money/wallets';
 import { categoryName } from '#/i18n/names/money';
+import { markName, placeName, walletNames } from '#/i18n/names/wallets';
 import { netOf } from '#/lib/history/totals';
 import { MONEY } from '#/lib/money/figures';
 import {
@@ -24,24 +26,28 @@ export const transactionsReport: ReportReader = async (db, scope) => {
   const { rows } = await findRows(db, 'personal', filter, { size: MOST_ROWS, oldestFirst: true });
   const categories = new Map((await listCategories(db)).map((category) => [category.id, category]));
 
+  const wallets = await listWallets(db);
+  const names = walletNames(locale, wallets);
+
   function row(transaction: FoundTransaction): Cell[] {
-    const { date, note, categoryId } = transaction;
+    const { date, note, categoryId, other } = transaction;
     const { figure, amount } = MONEY.shareOf(transaction);
-    const text = money(amount, currency);
-    const described: Cell[] = [
-      [day(date)],
-      [typed(categoryName(locale, categories.get(categoryId ?? '')))],
-      [typed(note)],
+    const [mark, category] = [
+      markName(locale, transaction),
+      categoryName(locale, categories.get(categoryId ?? '')),
     ];
-    switch (figure) {
-      case 'income':
-        return [...described, [{ text, tone: 'gain' }], []];
-      case 'expense':
-        return [...described, [], [text]];
-      // It is neither income nor expense, so it stays out of both columns and their totals.
-      case 'opening':
-        return [[day(date)], [t('transaction.opening')], [text, typed(note, 'caption')]];
-    }
+    const place = placeName(locale, transaction, (id) => names.get(id) ?? '');
+    const what: Cell = [
+      typed(mark ?? category),
+      ...(mark && categoryId ? [typed(category, 'caption')] : []),
+      ...(wallets.length > 1 ? [typed(place, 'caption')] : []),
+    ];
+    const text = money(other?.scope === transaction.scope ? transaction.amount : amount, currency);
+    if (figure === 'income') return [[day(date)], what, [typed(note)], [{ text, tone: 'gain' }], []];
+    if (figure === 'expense') return [[day(date)], what, [typed(note)], [], [text]];
+    // It is neither income nor expense, so it stays out of both columns and their totals.
+    const exchanged = other && other.currency !== currency ? [money(other.amount, other.currency)] : [];
+    return [[day(date)], what, [text, ...exchanged, typed(note, 'caption')]];
   }
 
   const [income, expense] = [money(totals?.plus ?? 0, currency), money(totals?.minus ?? 0, currency)];

@@ -3,5 +3,6 @@ import { addPasts } from './pasts';
 import { renewSearch } from './search';
 import { completeShop } from './shop';
 import { addSoftDeletes } from './softDeletes';
+import { addWallets } from './wallets';
 
-export const TO_VERSION_7 = [addSoftDeletes, addDeletions, addPasts, renewSearch, completeShop];
+export const TO_VERSION_7 = [addSoftDeletes, addDeletions, addPasts, renewSearch, completeShop, addWallets];

@@ -1,8 +1,9 @@
-import { MAX_LENGTH, type Transaction } from '@ledger/shared';
+import { FIRST_WALLET_ID, MAX_LENGTH, type Transaction } from '@ledger/shared';
 import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { TypeSegments } from '#/components/money/TypeSegments';
-import { getRecord, saveRecord } from '#/db/records';
+import { saveTransaction } from '#/db/money/save';
+import { getRecord } from '#/db/records';
 import { deleteWithUndo } from '#/hooks/actions';
 import type { Routes, ScreenProps } from '#/hooks/routes';
 import { useForm } from '#/hooks/useForm';
@@ -63,7 +64,7 @@ function TransactionForm({ stored, preset }: Props) {
     const note = accepted('note', readText(values.note, MAX_LENGTH.note));
     const { type, currency, projectId, date } = values;
     const draft = { type, amount, currency, categoryId: category.value, projectId, date, note, opening };
-    await writeBook(saveRecord<'transactions'>, 'transactions', id, draft);
+    await writeBook(saveTransaction, id, { ...draft, walletId: stored?.walletId ?? FIRST_WALLET_ID });
     return amount;
   }
 

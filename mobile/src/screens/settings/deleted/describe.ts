@@ -10,6 +10,7 @@ import type { IconName } from '#/kit/text/Icon';
 const PLACES: Record<DeletableKind, { icon: IconName; label: MessageKey }> = {
   transactions: { icon: 'history', label: 'reports.transactions' },
   categories: { icon: 'category', label: 'common.category' },
+  wallets: { icon: 'wallet', label: 'wallet.one' },
   customers: { icon: 'customer', label: 'ledger.customer' },
   ledgerEntries: { icon: 'ledger', label: 'tab.ledger' },
   products: { icon: 'stock', label: 'tab.stock' },

@@ -122,8 +122,11 @@ export async function previewImport(
     kind,
     ...kept,
     totals: totalsOf(kept.drafts, (draft) => {
-      const { figure, amount } = MONEY.shareOf(draft);
-      return [({ income: 'plus', expense: 'minus', opening: 'opening' } as const)[figure], amount];
+      const { figure, amount } = MONEY.shareOf({ ...draft, mark: null });
+      return [
+        ({ income: 'plus', expense: 'minus', opening: 'opening', moved: 'opening' } as const)[figure],
+        amount,
+      ];
     }),
     period: kept.drafts.length > 0 ? periodOf(kept.drafts) : undefined,
     newCategories: added.categories.length,

@@ -1,5 +1,6 @@
 import type { Db } from '#/db/book';
 import { rememberImport } from '#/db/files/imports';
+import { firstWallet, placeIn } from '#/db/money/wallets';
 import { insertRecords, newRecord } from '#/db/records';
 import { addCustomers } from '#/db/shop/customers';
 import type { Locale } from '#/i18n';
@@ -58,10 +59,11 @@ export async function storeImport(
   progress: Progress,
 ): Promise<void> {
   const { added, idsOf } = await nameResolver(db, file, locale);
+  const place = { ...placeIn(await firstWallet(db)), mark: null, linkId: null };
 
   async function storeTransactions(batch: ImportedTransaction[]): Promise<string[]> {
     const [categories, projects] = [added.categories.length, added.projects.length];
-    const records = batch.map((draft) => newRecord('transactions', { ...draft, ...idsOf(draft) }));
+    const records = batch.map((draft) => newRecord('transactions', { ...draft, ...place, ...idsOf(draft) }));
     await insertRecords(db, 'categories', added.categories.slice(categories));
     await insertRecords(db, 'projects', added.projects.slice(projects));
     await insertRecords(db, 'transactions', records);

@@ -1,0 +1,84 @@
+import type { Transaction } from '@ledger/shared';
+import { sql } from 'drizzle-orm';
+import type { Db } from '#/db/book';
+import { effectOf } from '#/db/derived/figures';
+import { addRecord, changeRecord, type Draft } from '#/db/records';
+import { asChange, MONEY } from '#/lib/money/figures';
+import { settleLinks } from './links';
+import { liveWallet, placeIn, walletBalances } from './wallets';
+
+/** An income, an expense or an opening balance. */
+export type TransactionInput = Omit<Draft<'transactions'>, 'scope' | 'mark' | 'linkId'>;
+
+/** What a transaction has unless it is told otherwise. */
+export const PLAIN = {
+  categoryId: null,
+  projectId: null,
+  note: '',
+  opening: false,
+  mark: null,
+  linkId: null,
+};
+
+/** Changes the transaction with that id, or adds one when there is no id. Returns the id. */
+export async function saveTransaction(
+  db: Db,
+  id: string | undefined,
+  input: TransactionInput,
+): Promise<string> {
+  const fields = { ...input, ...placeIn(await liveWallet(db, input.walletId)) };
+  if (!id) return addRecord(db, 'transactions', { ...PLAIN, ...fields });
+  await changeRecord(db, 'transactions', id, fields);
+  await settleLinks(db, [id]);
+  return id;
+}
+
+/** What a wallet holds in one currency, of either sign. */
+export type Holding = Pick<Transaction, 'walletId' | 'currency' | 'date'> & { balance: number };
+
+async function addChange(
+  db: Db,
+  { walletId, currency, date }: Holding,
+  change: number,
+  fields: Partial<Draft<'transactions'>>,
+): Promise<string | null> {
+  const place = placeIn(await liveWallet(db, walletId));
+  if (change === 0) return null;
+  return addRecord(db, 'transactions', {
+    ...PLAIN,
+    ...place,
+    currency,
+    date,
+    ...asChange(change),
+    ...fields,
+  });
+}
+
+/** Returns the record's id, or null for a balance of zero. */
+export const addOpening = (db: Db, opening: Holding): Promise<string | null> =>
+  addChange(db, opening, opening.balance, { opening: true });
+
+/** What the wallet should hold at the end of a day: records dated later are not in it yet. */
+export async function balanceOn(
+  db: Db,
+  { walletId, currency, date }: Omit<Holding, 'balance'>,
+): Promise<number> {
+  const total = (await walletBalances(db, walletId)).find((held) => held.currency === currency);
+  const [later] = await db.get<[number]>(
+    sql`SELECT coalesce(sum(${sql.raw(effectOf(MONEY))}), 0) FROM transactions AS row INDEXED BY transactions_by_wallet
+      WHERE deleted = 0 AND walletId = ${walletId} AND date > ${date} AND currency = ${currency}`,
+  );
+  return (total?.balance ?? 0) - later;
+}
+
+/** Books the difference from what was really there as income or expense. Returns its id, or null when they agree. */
+export async function countWallet(
+  db: Db,
+  counted: Holding,
+  filing: Partial<Pick<Transaction, 'categoryId' | 'note'>> = {},
+): Promise<string | null> {
+  return addChange(db, counted, counted.balance - (await balanceOn(db, counted)), {
+    ...filing,
+    mark: 'count',
+  });
+}
