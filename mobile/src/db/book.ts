@@ -1,6 +1,6 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { Refusal } from '#/lib/refusal';
-import { isDerivedCurrent } from './derived';
+import { catchUpDerived, isDerivedCurrent } from './derived';
 import { DATABASE_VERSION, migrate } from './migrations';
 
 /** One open SQLite file. Rows are arrays, so a join with two columns of one name loses neither. */
@@ -119,7 +119,11 @@ export async function openBook(connection: Connection, opening: Opening = {}): P
     write: (query, ...args) =>
       enqueue(() => {
         writes++;
-        return inTransaction(connection, () => query(db, ...args));
+        return inTransaction(connection, async () => {
+          const result = await query(db, ...args);
+          await catchUpDerived(db);
+          return result;
+        });
       }),
     async view(job) {
       const [mode] = (await enqueue(() => connection.values('PRAGMA journal_mode'))).flat();

@@ -23,7 +23,6 @@ import { fold } from '#/lib/text/fold';
 import { useToday } from '#/platform/today';
 import { useSettings } from '#/stores/settings';
 import { space } from '#/theme';
-import { Initial } from './Initial';
 
 interface Props extends Omit<FieldProps<string>, 'value'> {
   /** The customer's id. */
@@ -89,7 +88,6 @@ function CustomerSheet({
           ].filter(Boolean);
           return (
             <Row
-              leading={<Initial name={customer.name} />}
               title={customer.name}
               caption={joinFacts(locale, details)}
               label={[customer.name, ...details].join(', ')}

@@ -1,3 +1,4 @@
+import type { Db } from '#/db/book';
 import type { Rollup } from './rollup';
 
 /** What an area derives from its records. None of it is backed up or migrated: it is built again. */
@@ -6,6 +7,20 @@ export interface Derived {
   indexes?: Record<string, string>;
   totals?: Rollup[];
   kept?: KeptColumns[];
+  replayed?: Replayed[];
+}
+
+/** A table that SQL alone cannot keep. Triggers note what has changed in `<table>_stale`, and code catches up. */
+export interface Replayed {
+  table: string;
+  /** What follows the name of the table, and of its notes. */
+  columns: string;
+  staleColumns: string;
+  /** Name → what follows it. One is `<table>_insert`. */
+  triggers: Record<string, string>;
+  fill: (db: Db) => Promise<void>;
+  catchUp: (db: Db) => Promise<void>;
+  isRight: (db: Db) => Promise<boolean>;
 }
 
 /** Columns of a record's own table that triggers keep. */

@@ -10,13 +10,25 @@ import { stock } from './stock';
 
 const AREAS = [money, shop, stock, deletions, checkSums];
 
-export const ROLLUPS = AREAS.flatMap(({ totals = [] }) => totals);
+const ROLLUPS = AREAS.flatMap(({ totals = [] }) => totals);
 const KEPT = AREAS.flatMap(({ kept = [] }) => kept);
+const REPLAYED = AREAS.flatMap(({ replayed = [] }) => replayed);
 const INDEXES = AREAS.flatMap(({ indexes = {} }) => Object.entries(indexes));
 
-const tables = ROLLUPS.map(tableOf);
+export const DERIVED_TABLES = [
+  ...ROLLUPS.map(({ table }) => table),
+  ...REPLAYED.flatMap(({ table }) => [table, `${table}_stale`]),
+];
+
+const tables = [
+  ...ROLLUPS.map(tableOf),
+  ...REPLAYED.flatMap((replayed) => [
+    `CREATE TABLE ${replayed.table} ${replayed.columns}`,
+    `CREATE TABLE ${replayed.table}_stale ${replayed.staleColumns}`,
+  ]),
+];
 const indexes = INDEXES.map(([name, on]) => `CREATE INDEX ${name} ON ${on}`);
-const triggers = [...KEPT.map((kept) => kept.triggers), ...ROLLUPS.map(triggersOf)]
+const triggers = [...[...KEPT, ...REPLAYED].map((kept) => kept.triggers), ...ROLLUPS.map(triggersOf)]
   .flatMap((named) => Object.entries(named))
   .map(([name, body]) => `CREATE TRIGGER ${name} ${body}`);
 
@@ -26,7 +38,7 @@ function storedDerived(db: Db) {
     db,
     columns('type', 'name', 'sql'),
     sql`sqlite_schema WHERE sql IS NOT NULL AND (type IN ('index', 'trigger')
-      OR name || '_insert' IN (SELECT name FROM sqlite_schema WHERE type = 'trigger')) ORDER BY type = 'table'`,
+      OR replace(name, '_stale', '') || '_insert' IN (SELECT name FROM sqlite_schema WHERE type = 'trigger')) ORDER BY type = 'table'`,
   );
 }
 
@@ -49,6 +61,12 @@ export async function buildDerived(db: Db): Promise<void> {
   });
   const recounts = ROLLUPS.map((rollup) => `INSERT INTO ${rollup.table} ${recount(rollup)}`);
   await db.exec([...tables, ...indexes, ...columnRecounts, ...recounts, ...triggers].join(';\n'));
+  for (const { fill } of REPLAYED) await fill(db);
+}
+
+/** The last step of every write. */
+export async function catchUpDerived(db: Db): Promise<void> {
+  for (const { catchUp } of REPLAYED) await catchUp(db);
 }
 
 /** For each kept total and column, by name, what follows `FROM` to find where it differs from a recount. */
@@ -74,5 +92,6 @@ export async function wrongTotals(db: Db): Promise<string[]> {
     if ((await select<{ found: 1 }>(db, { found: '1' }, sql.raw(`${from} LIMIT 1`))).length > 0)
       wrong.push(name);
   }
+  for (const { table, isRight } of REPLAYED) if (!(await isRight(db))) wrong.push(table);
   return wrong;
 }

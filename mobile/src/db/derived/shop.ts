@@ -1,6 +1,7 @@
 import { TRADE } from '#/lib/shop/figures';
 import { LIVE, MONTH, type Derived, type KeptColumns } from './declaration';
 import { effectOf, sharesOf } from './figures';
+import { unpaid } from './unpaidSales';
 
 /** One number that orders entries by date and then as they were made. */
 const placeOf = (row: string) => `CAST(julianday(${row}.date) AS INTEGER) * 1000000000 + ${row}.seq`;
@@ -38,13 +39,15 @@ export const shop: Derived = {
   indexes: {
     customers_by_id: 'customers (id, currency, party)',
     customers_by_due: 'customers (party, currency, -balance, fold) WHERE deleted = 0',
-    customers_by_name: 'customers (fold) WHERE deleted = 0',
+    customers_by_name: 'customers (fold, party) WHERE deleted = 0',
     ledger_entries_by_customer: 'ledger_entries (customerId, deleted, date, seq, kind, mark, amount)',
     ledger_entries_by_sale: 'ledger_entries (saleId) WHERE saleId IS NOT NULL',
     ledger_entries_by_date: 'ledger_entries (date, seq, kind, mark, amount, fold) WHERE deleted = 0',
     ledger_edits_by_entry: 'ledger_edits (entryId)',
+    unpaid_sales_by_due_date: 'unpaid_sales (dueDate)',
   },
   kept: [balances],
+  replayed: [unpaid],
   totals: [
     { ...totals, table: 'customer_totals', keys: { customerId: 'row.customerId' } },
     { ...totals, table: 'ledger_totals', keys: account },

@@ -9,5 +9,6 @@ export const listNamesakes = (db: Db): Promise<Pick<Customer, 'id' | 'name' | 'p
     db,
     columns('id', 'name', 'phone', 'note'),
     sql`customers WHERE deleted = 0
-      AND fold IN (SELECT fold FROM customers WHERE deleted = 0 GROUP BY fold HAVING count(*) > 1) ORDER BY seq`,
+      AND (party, fold) IN (SELECT party, fold FROM customers WHERE deleted = 0 GROUP BY fold, party HAVING count(*) > 1)
+      ORDER BY seq`,
   );

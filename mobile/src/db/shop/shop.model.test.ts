@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { deleteRecords } from '#/db/deletions/delete';
 import { wrongTotals } from '#/db/derived';
+import { unpaid } from '#/db/derived/unpaidSales';
 import { balances } from '#/db/money/totals';
 import { addRecord } from '#/db/records';
 import { daysBetween, monthPeriod, shiftDay } from '#/lib/time/days';
@@ -307,6 +308,7 @@ test('entries made day after day leave the same sales unpaid as the paper does',
           who: 0,
           fields: { ...fields, amount, date, promisedDate },
         });
+        expect(await book.read(unpaid.isRight)).toBe(true);
       }
       const { bands, overdue } = naiveStanding(entries);
       expect(await book.read(ageing, 'USD', TODAY)).toEqual({ bands, overdue });

@@ -7,7 +7,7 @@ import { fieldsOf, KINDS } from '#/db/backup/snapshot/kinds';
 import { readBackupState } from '#/db/backup/state';
 import { summarizeBook } from '#/db/backup/summary';
 import { eraseEverything, eraseKeptBook, findKeptBook } from '#/db/backup/swap';
-import { ROLLUPS, wrongTotals } from '#/db/derived';
+import { DERIVED_TABLES, wrongTotals } from '#/db/derived';
 import { causeOf } from '#/db/failures';
 import { listCategories } from '#/db/money/categories';
 import { addRecord, insertRecords, newRecord, RECORD_TYPES } from '#/db/records';
@@ -40,14 +40,7 @@ describe('what a backup holds', () => {
   it("is every table that is not derived or the device's own", async () => {
     const backedUp = ['settings', ...KINDS.map((kind) => getTableName(RECORD_TYPES[kind].table))];
     expect(await names(await startedPhone(), "SELECT name FROM sqlite_schema WHERE type = 'table'")).toEqual(
-      [
-        ...backedUp,
-        ...ROLLUPS.map(({ table }) => table),
-        'device',
-        'kept_book',
-        'deletions',
-        'deletion_links',
-      ].sort(),
+      [...backedUp, ...DERIVED_TABLES, 'device', 'kept_book', 'deletions', 'deletion_links'].sort(),
     );
   });
 

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { Initial } from '#/components/shop/Initial';
 import type { ListedCustomer } from '#/db/shop/customerList';
 import { useLocale, type Locale } from '#/i18n';
 import { joinFacts } from '#/i18n/facts';
@@ -9,12 +8,13 @@ import { forParty } from '#/i18n/names/suppliers';
 import { nearDay } from '#/i18n/nearDay';
 import { Touch } from '#/kit/controls/Touch';
 import { useCardStyles } from '#/kit/layout/Card';
-import { Line, Stack } from '#/kit/layout/Layout';
+import { Line } from '#/kit/layout/Layout';
 import { Text } from '#/kit/text/Text';
 import { dayOf, type Day } from '#/lib/time/days';
 import { textRoom } from '#/platform/host';
 import { useToday } from '#/platform/today';
 import { space } from '#/theme';
+import { INITIAL_ROOM, WithInitial } from './Initial';
 
 function lastPaid(locale: Locale, { lastPayment, currency }: ListedCustomer, today: Day): string {
   if (!lastPayment) return locale.t('ledger.noPayment');
@@ -54,13 +54,12 @@ export function CustomerRow({ customer, withPhone, withReminder }: Props) {
   const details = [facts, lastPaid(locale, customer, today)].filter(Boolean);
 
   return (
-    <Touch
-      label={[name, standing, overdue, ...details].filter(Boolean).join(', ')}
-      onPress={() => navigation.navigate('CustomerDetail', { id })}
-      style={[useCardStyles().card, styles.card]}
-    >
-      <Initial name={name} />
-      <Stack grow gap="none">
+    <WithInitial name={name}>
+      <Touch
+        label={[name, standing, overdue, ...details].filter(Boolean).join(', ')}
+        onPress={() => navigation.navigate('CustomerDetail', { id })}
+        style={[useCardStyles().card, styles.card]}
+      >
         <Line wrap style={styles.top}>
           <Text numberOfLines={2} style={styles.name}>
             {name}
@@ -83,13 +82,13 @@ export function CustomerRow({ customer, withPhone, withReminder }: Props) {
             {line}
           </Text>
         ))}
-      </Stack>
-    </Touch>
+      </Touch>
+    </WithInitial>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
+  card: { paddingVertical: space.md, paddingStart: INITIAL_ROOM },
   top: { rowGap: 0, alignItems: 'baseline' },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(112) },
   standing: { maxWidth: '100%' },
