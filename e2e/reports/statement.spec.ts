@@ -42,12 +42,12 @@ test('acceptance check 9: a statement lists the entries with a running balance',
   await app.tap('ledger.statement');
   await expect(preview(app).locator('tbody td:last-child')).toHaveText([
     '$0.00',
-    '$500.00',
-    '$700.00',
-    '$150.00',
-    '$250.00',
+    '$500.00due',
+    '$700.00due',
+    '$150.00due',
+    '$250.00due',
     '',
-    '$250.00',
+    '$250.00due',
   ]);
 
   const { pages, fonts } = await sharePdf(app);
@@ -186,4 +186,21 @@ test('the first statement is made with the browser offline', async ({ app, conte
   await context.setOffline(true);
   await app.tap('ledger.statement');
   await expect(preview(app).getByText('Rice')).toBeVisible();
+});
+
+test('in Arabic, the figures of a column end in one line, so that their decimals line up', async ({
+  app,
+}) => {
+  await openCustomer(app, {}, [sale(5_00, '2026-06-01'), sale(12_345_00, '2026-06-02')], { language: 'ar' });
+  await app.tap('ledger.statement');
+  const figures = preview(app).locator('tbody td:nth-child(3) p');
+  await expect(figures).toHaveCount(3);
+  const ends = await figures.evaluateAll((all) =>
+    all.map((figure) => {
+      const range = document.createRange();
+      range.selectNodeContents(figure);
+      return Math.round(range.getBoundingClientRect().right);
+    }),
+  );
+  expect(new Set(ends).size).toBe(1);
 });

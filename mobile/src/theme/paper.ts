@@ -69,6 +69,7 @@ th,td{padding:${cell.down}px ${cell.across}px;border-bottom:${cell.rule}px solid
 th{border-color:${ink};vertical-align:bottom}
 .fixed{--fit:var(--figures)}
 .end{text-align:end}
+th.end,td.end{text-align:right}
 .total td{background:${well}}
 .continued td{border-color:transparent}
 .none td{text-align:center}

@@ -6,6 +6,7 @@ import { forParty } from '#/i18n/names/suppliers';
 import type { FieldProps } from '#/kit/forms/form';
 import { usePages } from '#/hooks/useRead';
 import { useRecord } from '#/hooks/useRecord';
+import { useCustomerName } from '#/hooks/shop/useCustomerName';
 import { useLocale } from '#/i18n';
 import { joinFacts } from '#/i18n/facts';
 import { balanceText } from '#/i18n/names/shop';
@@ -59,6 +60,7 @@ function CustomerSheet({
     country,
   });
 
+  const nameOf = useCustomerName();
   const name = search.trim();
   const closeAnd = (action: (text: string) => void, text: string) => () => {
     onClose();
@@ -82,15 +84,17 @@ function CustomerSheet({
           ) : null
         }
         renderRow={(customer) => {
+          // A phone number stands beneath the name already.
+          const shown = customer.phone ? customer.name : nameOf(customer.id, customer.name);
           const details = [
             customer.phone && locale.phone(customer.phone),
             balanceText(forParty(locale, customer.party), customer.balance, customer.currency),
           ].filter(Boolean);
           return (
             <Row
-              title={customer.name}
+              title={shown}
               caption={joinFacts(locale, details)}
-              label={[customer.name, ...details].join(', ')}
+              label={[shown, ...details].join(', ')}
               role="radio"
               aria-checked={customer.id === value}
               end={customer.id === value ? 'check' : undefined}
@@ -110,7 +114,8 @@ export function CustomerField(props: Props) {
   const [open, setOpen] = useState(props.autoOpen ?? false);
   const customer = useRecord('customers', props.value ?? undefined);
   const label = t('ledger.customer');
-  const text = props.value ? (customer?.name ?? '') : t('ledger.chooseCustomer');
+  const nameOf = useCustomerName();
+  const text = props.value ? nameOf(props.value, customer?.name ?? '') : t('ledger.chooseCustomer');
   return (
     <Field label={label} error={props.error}>
       <Touch label={`${label}, ${text}`} onPress={() => setOpen(true)} style={[field.well, field.face]}>

@@ -1,3 +1,4 @@
+import { MAX_LENGTH } from '@ledger/shared';
 import { linesFor, widthFor } from '#/lib/text/textRoom';
 import { lineHeightOf, paper, paperType } from '#/theme/paper';
 import { sumOf, type Cell, type Column, type Report, type Words } from './report';
@@ -11,10 +12,22 @@ export interface Block {
 const ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' };
 export const escapeHtml = (text: string): string => text.replace(/[&<>"]/g, (sign) => ENTITIES[sign]!);
 
+const MOST_BREAKS = 4;
+
+/** A short text keeps its lines, as an address must. Past a few they run on, so that no block outgrows a page. */
+function byLine(words: Words): Words | Words[] {
+  if (!words.text.includes('\n') || words.text.length > MAX_LENGTH.address) return words;
+  const lines = words.text.split('\n').filter((line) => line.trim());
+  return [...lines.slice(0, MOST_BREAKS), lines.slice(MOST_BREAKS).join(' ')]
+    .filter(Boolean)
+    .map((text) => ({ ...words, text }));
+}
+
 export function wordsOf(cell: Cell): Words[] {
   return cell
     .map((words) => (typeof words === 'string' ? { text: words } : words))
-    .filter((words): words is Words => Boolean(words && words.text));
+    .filter((words): words is Words => Boolean(words && words.text))
+    .flatMap(byLine);
 }
 
 function paragraph({ text, variant = 'body', tone, typed }: Words): string {

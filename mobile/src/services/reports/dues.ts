@@ -10,9 +10,10 @@ export type Account = Pick<PeriodStanding, 'broughtForward' | 'trade' | 'closing
 /** All that lowered the due: money collected, discounts and the like, and an opening advance. */
 export const totalPayments = (trade: Trade): number => totalDues(trade) - TRADE.balanceOf(trade);
 
-/** An advance is said in a word, since a minus sign would not tell who owes whom. */
+/** Due or advance is said in a word, since a minus sign would not tell who owes whom. */
 export const balanceCell = ({ locale, currency }: ReportScope, balance: number, variant?: 'strong'): Cell => [
   { text: locale.money(Math.abs(balance), currency), variant },
+  balance > 0 && caption(locale.t('ledger.due')),
   balance < 0 && caption(locale.t('ledger.advance'), 'gain'),
 ];
 

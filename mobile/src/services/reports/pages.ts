@@ -89,7 +89,8 @@ async function pagesOf(
   const table = tableFor(report.columns, [report.lead ?? [], ...rows, ...report.totals], leading);
 
   const blocks = await inSteps(rows, (cells) => table.row(cells), progress);
-  if (report.empty) blocks.unshift(table.notice(locale.t('reports.noRecords')));
+  if (report.empty)
+    blocks.unshift(table.notice(locale.t(rows.length ? 'reports.onlyBalances' : 'reports.noRecords')));
   if (report.lead) blocks.unshift(table.row(report.lead));
   // The totals take the last row with them, so that they never stand alone on a page.
   blocks.push(joined([...blocks.splice(-1), ...report.totals.map((cells) => table.row(cells, 'total'))]));

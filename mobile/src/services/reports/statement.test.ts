@@ -27,11 +27,11 @@ test.each([[ENTRIES], [[...ENTRIES].reverse()]])(
   async (entries) => {
     const { table, headline, fileName } = await statement(entries);
     expect(table.map((cells) => cells.slice(1))).toEqual([
-      ['Brought forward', '', '', '$700.00'],
-      ['Payment received', '', '$550.00', '$150.00'],
-      ['Credit sale', '$100.00', '', '$250.00'],
+      ['Brought forward', '', '', '$700.00 due'],
+      ['Payment received', '', '$550.00', '$150.00 due'],
+      ['Credit sale', '$100.00', '', '$250.00 due'],
       ['Total', '$100.00', '$550.00'],
-      ['Closing balance', '', '', '$250.00'],
+      ['Closing balance', '', '', '$250.00 due'],
     ]);
     expect(headline).toBe('Closing balance $250.00 due Overdue: $150.00');
     expect(fileName).toBe('Customer-A-Customer-statement-2026-06.pdf');
@@ -119,4 +119,15 @@ test('a deleted customer’s statement is refused', async () => {
   const { id } = await customerWith(book, {});
   await book.write(deleteRecords, 'customers', [id]);
   await expect(report('statement', { customerId: id })).rejects.toThrow('ledger.customerGone');
+});
+
+test('an address keeps its two lines', async () => {
+  const { html } = await statement(ENTRIES, {}, {}, { businessAddress: '12 Market Road\nDhaka' });
+  expect(html).toMatch(/12 Market Road<\/bdi><\/p><p[^>]*><bdi>Dhaka/);
+});
+
+test('a ledger summary of a quiet month says why its customers are listed', async () => {
+  await customerWith(book, {}, ...ENTRIES);
+  const { html } = await report('ledger', { period: monthPeriod('2026-04') });
+  expect(html).toContain('No records in this period. These balances are from before it.');
 });

@@ -38,7 +38,7 @@ test('a customer who owes nothing is not asked to pay', async () => {
   const settled = await setUp({}, [sale(5_00), payment(5_00)]);
   const inAdvance = await setUp({}, [payment(5_00)]);
   expect(settled.reminder).toContain('Your account is settled.');
-  expect(inAdvance.reminder).toContain('You have paid $5.00 in advance.');
+  expect(inAdvance.reminder).toContain('You have $5.00 in advance with us.');
   expect(settled.reminder + inAdvance.reminder).not.toContain('Please pay');
 });
 

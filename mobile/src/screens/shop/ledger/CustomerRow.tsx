@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import type { ListedCustomer } from '#/db/shop/customerList';
+import { useCustomerName } from '#/hooks/shop/useCustomerName';
 import { useLocale, type Locale } from '#/i18n';
 import { joinFacts } from '#/i18n/facts';
 import { balanceText } from '#/i18n/names/shop';
@@ -37,7 +38,9 @@ export function CustomerRow({ customer, withPhone, withReminder }: Props) {
   const { t, money } = locale;
   const navigation = useNavigation();
   const today = useToday();
-  const { id, name, phone, currency, balance, oldestDue, inBand, remindedAt } = customer;
+  const { id, phone, currency, balance, oldestDue, inBand, remindedAt } = customer;
+  const nameOf = useCustomerName();
+  const name = withPhone && phone ? customer.name : nameOf(id, customer.name);
 
   const standing = balanceText(locale, balance, currency);
   const overdue =

@@ -2,6 +2,7 @@ import type { Party } from '@ledger/shared';
 import { useNavigation } from '@react-navigation/native';
 import { recentCustomers } from '#/db/shop/customerList';
 import { useRead } from '#/hooks/useRead';
+import { useCustomerName } from '#/hooks/shop/useCustomerName';
 import { useLocale } from '#/i18n';
 import { Chip, Chips } from '#/kit/controls/Chip';
 
@@ -12,6 +13,7 @@ export function RecentCustomers({ party }: { party: Party }) {
   const { t } = useLocale();
   const navigation = useNavigation();
   const recent = useRead(recentCustomers, party);
+  const nameOf = useCustomerName();
   if (!recent?.length) return null;
   return (
     // The key slides the row back to its start when someone new leads it.
@@ -20,8 +22,8 @@ export function RecentCustomers({ party }: { party: Party }) {
         <Chip
           key={id}
           icon={party === 'supplier' ? 'shop' : 'customer'}
-          text={firstWords(name)}
-          label={t('ledger.recent', { name })}
+          text={nameOf(id, name).replace(name, firstWords)}
+          label={t('ledger.recent', { name: nameOf(id, name) })}
           onPress={() => navigation.navigate('CustomerDetail', { id })}
         />
       ))}
