@@ -1,5 +1,6 @@
 import type { Screen } from '.';
 import type { App } from '../driver';
+import { addWallet, openWallet } from '../money/wallets';
 import { SAMPLE } from '../sampleBook';
 
 async function editTransaction(app: App): Promise<void> {
@@ -7,7 +8,69 @@ async function editTransaction(app: App): Promise<void> {
   await app.heading('transaction.edit').waitFor();
 }
 
+/** Leaves the Wallets screen in front, with a card beside the cash. */
+async function withCard(app: App): Promise<void> {
+  await app.go('more', 'wallet.title');
+  await addWallet(app, 'wallet.card', app.locale.digits(850));
+}
+
+const openCard = async (app: App) => {
+  await withCard(app);
+  await app.row(app.t('wallet.card')).click();
+  await app.button('count.title').waitFor();
+};
+
 export const screens: Screen[] = [
+  { name: 'wallets', open: withCard },
+  {
+    name: 'wallet-order',
+    async open(app) {
+      await withCard(app);
+      await app.tap('wallet.reorder');
+    },
+  },
+  {
+    name: 'wallet-add',
+    async open(app) {
+      await app.go('more', 'wallet.title', 'wallet.add', 'wallet.loan');
+    },
+  },
+  { name: 'wallet', open: (app) => openWallet(app, app.t('wallet.cash')) },
+  {
+    name: 'wallet-delete',
+    async open(app) {
+      await openCard(app);
+      await app.tap('wallet.edit');
+      await app.tap('common.delete');
+      await app.page.getByRole('dialog').waitFor();
+    },
+  },
+  {
+    name: 'wallet-count',
+    async open(app) {
+      await openCard(app);
+      await app.tap('count.title');
+      await app.type('count.real', app.locale.digits(900));
+    },
+  },
+  {
+    name: 'transfer',
+    async open(app) {
+      await withCard(app);
+      await app.tap('transfer.one');
+      await app.type('common.amount', app.locale.digits(540));
+      await app.choose('transfer.toCurrency', 'GBP');
+      await app.type('transfer.toAmount', app.locale.digits(400));
+    },
+  },
+  {
+    name: 'refund',
+    async open(app) {
+      await editTransaction(app);
+      await app.tap('refund.one');
+      await app.message('refund.hint').waitFor();
+    },
+  },
   {
     name: 'transaction-add',
     async open(app) {

@@ -1,19 +1,15 @@
 import type { TransactionType } from '@ledger/shared';
 import type { FieldProps } from '#/kit/forms/form';
-import { useLocale } from '#/i18n';
+import { useLocale, type Locale } from '#/i18n';
 import { Segments } from '#/kit/controls/Segments';
+
+export const typeOptions = ({ t }: Locale) => [
+  { value: 'expense', label: t('common.expense'), fill: 'lossInk' } as const,
+  { value: 'income', label: t('common.income'), fill: 'gainInk' } as const,
+];
 
 /** Expense or income. */
 export function TypeSegments(field: FieldProps<TransactionType>) {
-  const { t } = useLocale();
-  return (
-    <Segments
-      label={t('common.type')}
-      options={[
-        { value: 'expense', label: t('common.expense'), fill: 'lossInk' },
-        { value: 'income', label: t('common.income'), fill: 'gainInk' },
-      ]}
-      {...field}
-    />
-  );
+  const locale = useLocale();
+  return <Segments label={locale.t('common.type')} options={typeOptions(locale)} {...field} />;
 }

@@ -1,7 +1,13 @@
+import type { Scope } from '@ledger/shared';
 import type { Day } from '#/lib/time/days';
 import type { Area } from '#/navigation/area';
 import { CategoriesScreen } from '#/screens/money/categories/CategoriesScreen';
+import { RefundFormScreen } from '#/screens/money/refunds/RefundForm';
 import { TransactionFormScreen } from '#/screens/money/transactions/TransactionFormScreen';
+import { CountScreen } from '#/screens/money/wallets/CountScreen';
+import { WalletFormScreen } from '#/screens/money/wallets/WalletFormScreen';
+import { WalletScreen } from '#/screens/money/wallets/WalletScreen';
+import { WalletsScreen } from '#/screens/money/wallets/WalletsScreen';
 
 declare global {
   namespace ReactNavigation {
@@ -9,7 +15,23 @@ declare global {
       Categories: undefined;
       /** With an `id` it edits; the others preset a new transaction. */
       TransactionForm:
-        { id?: string; date?: Day; projectId?: string; currency?: string; opening?: boolean } | undefined;
+        | {
+            id?: string;
+            date?: Day;
+            projectId?: string;
+            currency?: string;
+            opening?: boolean;
+            walletId?: string;
+            transfer?: boolean;
+            toWalletId?: string;
+          }
+        | undefined;
+      RefundForm: { expenseId: string };
+      Wallets: undefined;
+      Wallet: { id: string };
+      /** With an `id` it edits; a new one is personal unless `scope` says otherwise. */
+      WalletForm: { id?: string; scope?: Scope } | undefined;
+      Count: { walletId: string };
     }
   }
 }
@@ -17,6 +39,13 @@ declare global {
 export const money: Area = {
   pages: {
     Categories: () => CategoriesScreen,
+    Wallets: () => WalletsScreen,
+    Wallet: () => WalletScreen,
   },
-  forms: { TransactionForm: () => TransactionFormScreen },
+  forms: {
+    TransactionForm: () => TransactionFormScreen,
+    RefundForm: () => RefundFormScreen,
+    WalletForm: () => WalletFormScreen,
+    Count: () => CountScreen,
+  },
 };

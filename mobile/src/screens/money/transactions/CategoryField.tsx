@@ -1,4 +1,4 @@
-import type { TransactionType } from '@ledger/shared';
+import type { Scope, TransactionType } from '@ledger/shared';
 import { useState } from 'react';
 import { favouriteCategories } from '#/db/money/categories';
 import { useCategories } from '#/hooks/money/useCategories';
@@ -17,12 +17,13 @@ const ADD = 'add';
 /** The most used categories as chips, over a picker of them all that can also add one. */
 export function CategoryField({
   kind,
+  scope,
   value,
   onChange,
-}: FieldProps<string | null> & { kind: TransactionType }) {
+}: FieldProps<string | null> & { kind: TransactionType; scope?: Scope }) {
   const { t } = useLocale();
   const categories = useCategories();
-  const favourites = useRead(favouriteCategories, monthOf(useToday()))?.[kind];
+  const favourites = useRead(favouriteCategories, monthOf(useToday()), scope)?.[kind];
   const [adding, setAdding] = useState(false);
 
   const ofKind = categories?.all.filter((category) => category.kind === kind) ?? [];

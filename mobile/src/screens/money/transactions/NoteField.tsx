@@ -1,4 +1,4 @@
-import type { Transaction, TransactionType } from '@ledger/shared';
+import type { Scope, Transaction, TransactionType } from '@ledger/shared';
 import { useState } from 'react';
 import { suggestNotes } from '#/db/money/transactions';
 import { useCategories } from '#/hooks/money/useCategories';
@@ -13,15 +13,16 @@ import { Icon } from '#/kit/text/Icon';
 interface Props extends FieldProps<string> {
   /** Whose earlier notes to suggest; null for none. */
   type: TransactionType | null;
+  scope?: Scope;
   onSuggestion: (suggestion: Pick<Transaction, 'note' | 'categoryId'>) => void;
 }
 
-export function NoteField({ type, onSuggestion, value, onChange, error }: Props) {
+export function NoteField({ type, scope, onSuggestion, value, onChange, error }: Props) {
   const { t } = useLocale();
   const categories = useCategories();
   const [typing, setTyping] = useState(false);
   const suggesting = type !== null && typing && value !== '';
-  const suggestions = useRead(suggestNotes, type ?? 'expense', suggesting ? value : '');
+  const suggestions = useRead(suggestNotes, type ?? 'expense', suggesting ? value : '', scope);
 
   return (
     <Stack gap="none">

@@ -6,9 +6,17 @@ import { Notice } from '#/kit/layout/Status';
 import { Text } from '#/kit/text/Text';
 
 /** What an opening balance is and, for a new one, what it will be added to. */
-export function OpeningHint({ currency, isNew }: { currency: string; isNew: boolean }) {
+export function OpeningHint({
+  walletId,
+  currency,
+  isNew,
+}: {
+  walletId: string;
+  currency: string;
+  isNew: boolean;
+}) {
   const { t, money } = useLocale();
-  const earlier = useRead(openingBalance, currency);
+  const earlier = useRead(openingBalance, walletId, currency);
   // While the form closes after a save, the one just saved would be found.
   const adding = useIsFocused() && isNew;
   return (
