@@ -5,6 +5,7 @@ import { isLive } from '#/db/schema/columns';
 import { transactions } from '#/db/schema/money';
 import { asFlag, columns, select, type Fields } from '#/db/select';
 import { fold } from '#/lib/text/fold';
+import { ALL_TIME, type Day } from '#/lib/time/days';
 
 /** What a list shows of a transaction, and `seq`, by which it pages. */
 export type ListedTransaction = Omit<Transaction, 'createdAt' | 'updatedAt' | 'deleted'> & {
@@ -30,12 +31,13 @@ export function latestTransactions(
   db: Db,
   limit: number,
   scope: Scope = 'personal',
+  until: Day = ALL_TIME.to,
 ): Promise<ListedTransaction[]> {
   return select(
     db,
     LISTED_FIELDS,
     sql`transactions AS row INDEXED BY transactions_by_date WHERE deleted = 0 AND scope = ${scope}
-      AND NOT (mark IS 'transfer' AND type = 'income'
+      AND date <= ${until} AND NOT (mark IS 'transfer' AND type = 'income'
         AND EXISTS (SELECT 1 FROM ${sql.raw(OTHER_SIDE)} AND other.scope = row.scope))
       ORDER BY date DESC, seq DESC LIMIT ${limit}`,
   );

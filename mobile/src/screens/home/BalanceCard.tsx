@@ -1,5 +1,5 @@
 import { Fragment } from 'react';
-import type { Balance } from '#/db/money/totals';
+import type { BalanceWithAhead } from '#/db/home/summary';
 import { useLocale } from '#/i18n';
 import { Card } from '#/kit/layout/Card';
 import { Divider, Stack } from '#/kit/layout/Layout';
@@ -9,12 +9,12 @@ import { defaultFirst } from '#/lib/money/byCurrency';
 import { useSettings } from '#/stores/settings';
 
 /** A balance for each currency. They are never added together. */
-export function BalanceCard({ balances }: { balances: Balance[] }) {
-  const { t, currencyName } = useLocale();
-  const shown = defaultFirst(balances, useSettings().defaultCurrency, { balance: 0 });
+export function BalanceCard({ balances }: { balances: BalanceWithAhead[] }) {
+  const { t, currencyName, money } = useLocale();
+  const shown = defaultFirst(balances, useSettings().defaultCurrency, { balance: 0, ahead: 0 });
   return (
     <Card>
-      {shown.map(({ currency, balance }, index) => (
+      {shown.map(({ currency, balance, ahead }, index) => (
         <Fragment key={currency}>
           {index > 0 && <Divider />}
           <Stack gap="none" accessible testID={`balance-${currency}`}>
@@ -29,6 +29,11 @@ export function BalanceCard({ balances }: { balances: Balance[] }) {
               variant={index === 0 ? 'balance' : 'heading'}
               tone={balance < 0 ? 'lossInk' : 'ink'}
             />
+            {ahead !== 0 && (
+              <Text variant="caption" tone="inkSoft">
+                {t('home.datedAhead', { amount: money(ahead, currency, { signed: true }) })}
+              </Text>
+            )}
           </Stack>
         </Fragment>
       ))}

@@ -45,7 +45,9 @@ export function HomeScreen() {
           <BudgetsCard budgets={summary.budgets} />
           <SectionTitle title={t('home.latest')} />
           <Card rows>
-            {summary.latest.length === 0 && <EmptyState text={t('home.empty')} />}
+            {summary.latest.length === 0 && (
+              <EmptyState text={t(summary.balances.length > 0 ? 'home.allAhead' : 'home.empty')} />
+            )}
             {summary.latest.map((transaction, index) => (
               <Fragment key={transaction.id}>
                 {index > 0 && <Divider />}

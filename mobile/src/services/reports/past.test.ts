@@ -132,4 +132,4 @@ test('whatever is edited later, a finished month’s stock and budget reports st
     }),
     { seed: 15, numRuns: 20, endOnFailure: true },
   );
-}, 30_000);
+});
