@@ -4,7 +4,13 @@ import { chooseCsv } from '../files/csv';
 import type { Screen } from '.';
 
 const HEADER = 'Date,Amount,Category,Note\n';
-const CLEAR = `${HEADER}25/03/2026,-1234.50,Rent,March\n26/03/2026,5000,Tips,\n27/03/2026,0,,Nothing\n31/02/2026,5,,`;
+const CLEAR = [
+  'Date,Amount,Category,Note,Balance,Status',
+  '25/03/2026,-1234.50,Rent,March,765.50,Done',
+  '26/03/2026,-40,Food,,765.50,Failed',
+  '26/03/2026,500,Tips,,1265.50,Done',
+  '31/02/2026,5,,,,',
+].join('\n');
 
 async function open(app: App, content: string, ...keys: MessageKey[]): Promise<void> {
   await app.go('more', 'import.title');
@@ -21,6 +27,13 @@ export const screens: Screen[] = [
     async open(app) {
       await open(app, `${HEADER}03/04/2026,-5,,`, 'import.continue');
       await app.message('import.dayFirst').waitFor();
+    },
+  },
+  {
+    name: 'import-direction',
+    async open(app) {
+      await open(app, `${HEADER}2026-03-25,60,,Fuel`, 'import.continue');
+      await app.message('import.directionHint').waitFor();
     },
   },
   {

@@ -1,47 +1,38 @@
 import type { Book } from '#/db/book';
 import { loadLocale, type LocaleSettings } from '#/i18n';
 import type { ImportKind } from '#/lib/files/import/fields';
-import { examine } from '#/lib/files/import/questions';
+import type { Answers } from '#/lib/files/import/questions';
 import { unwatched } from '#/lib/progress';
 import { exportCsv, type ExportKind } from '#/services/files/csvExport';
-import { openImportFile } from '#/services/files/import/file';
-import { previewImport, type Choices } from '#/services/files/import/preview';
+import { openImportFile, type Opening } from '#/services/files/import/file';
+import { previewImport } from '#/services/files/import/preview';
 import { storeImport } from '#/services/files/import/store';
 import { localeSettings } from './locales';
 
-interface Options extends Partial<Choices> {
+interface Options extends Partial<Answers>, Pick<Opening, 'sheet' | 'encoding'> {
   kind?: ImportKind;
   settings?: LocaleSettings;
 }
 
-/** Opens a file as the screen does, up to what it would ask. */
-export async function openCsv(content: string | Uint8Array, { kind, settings, ...given }: Options = {}) {
+/** Takes a CSV file or a workbook as the screen does, with these answers, up to its preview or its first question. */
+export async function previewCsv(book: Book, content: string | Uint8Array, options: Options = {}) {
+  const { kind = 'transactions', settings = localeSettings('en'), sheet, encoding, ...given } = options;
   const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
   const picked = { name: 'book.csv', size: bytes.length, bytes: async () => bytes };
-  const file = await openImportFile(picked, kind ?? 'transactions', settings ?? localeSettings('en'));
-  const findings = await examine(
-    file.table,
-    given.columns ?? file.proposal.columns,
-    file.vocabulary,
-    unwatched,
-  );
-  return { file, answers: { ...file.proposal, ...findings, keepRepeats: false, ...given } };
+  const opened = await book.read(openImportFile, { picked, kind, sheet, encoding }, settings);
+  if ('about' in opened) return { question: opened };
+  const [file, locale] = [
+    { ...opened, answers: { ...opened.answers, ...given } },
+    await loadLocale(settings),
+  ];
+  const preview = await book.read(previewImport, file, locale, unwatched);
+  return 'about' in preview ? { question: preview, file } : { preview, file, locale };
 }
 
 /** Imports a file with the columns that its header suggests. Throws if it raises a question not answered here. */
 export async function importCsv(book: Book, content: string | Uint8Array, options: Options = {}) {
-  const { file, answers } = await openCsv(content, options);
-  const { order, decimal, direction } = answers;
-  if (typeof order !== 'string' || typeof decimal !== 'string' || !direction)
-    throw new Error(`The file raises a question: ${JSON.stringify({ order, decimal, direction })}`);
-  const locale = await loadLocale(options.settings ?? localeSettings('en'));
-  const preview = await book.read(
-    previewImport,
-    file,
-    { ...answers, order, decimal, direction },
-    locale,
-    unwatched,
-  );
+  const { question, preview, file, locale } = await previewCsv(book, content, options);
+  if (!preview) throw new Error(`The file raises a question: ${JSON.stringify(question)}`);
   await book.write(storeImport, file, preview, locale, unwatched);
   return preview;
 }

@@ -7,7 +7,7 @@ import { LANGUAGES } from './languages';
 
 /** Names that every language writes in Latin letters. */
 const NAMES =
-  /\b(PDF|CSV|JSON|SMS|SKU|PIN|QR|MB|KB|UTF-(8|16)|Google|WhatsApp|Excel|Documents|Android|iPhone|Face ID|Touch ID|Wi-Fi|Bugsnag|gz|csv)\b/g;
+  /\b(PDF|CSV|JSON|SMS|SKU|PIN|QR|MB|KB|UTF-(8|16)|Google|WhatsApp|Excel|Documents|Android|iPhone|Face ID|Touch ID|Wi-Fi|Bugsnag|gz|csv|xlsx?)\b/g;
 const SCRIPTS = [
   'Latin',
   'Arabic',

@@ -1,9 +1,9 @@
-import type { Transaction } from '@ledger/shared';
 import { and, between, eq, inArray, sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import { deleteRecords } from '#/db/deletions/delete';
 import { idsOf } from '#/db/deletions/stamps';
 import { categoryUse } from '#/db/money/categories';
+import { listWallets } from '#/db/money/wallets';
 import { projectTransactionsPage } from '#/db/projects/projects';
 import { getRecord, RECORD_TYPES } from '#/db/records';
 import { isLive } from '#/db/schema/columns';
@@ -11,7 +11,7 @@ import { transactions } from '#/db/schema/money';
 import { readDeviceValues, writeDeviceValues } from '#/db/settings';
 import type { ImportKind } from '#/lib/files/import/fields';
 import { Refusal } from '#/lib/refusal';
-import type { Period } from '#/lib/time/days';
+import { forgetLayout } from './answers';
 
 /** What the latest import added. Its records were stored one after another, so two ids mark them all. */
 export interface LastImport {
@@ -23,6 +23,8 @@ export interface LastImport {
   lastId: string;
   categoryIds: string[];
   projectIds: string[];
+  walletIds?: string[];
+  layoutKey?: string;
 }
 
 /** With the `seq` of its first and last records, which a restore may have changed. */
@@ -51,13 +53,29 @@ const untouchedSince = (finishedAt: number) => sql`NOT EXISTS (SELECT 1 FROM led
   WHERE entry.customerId = customers.id AND entry.deleted = 0
     AND (entry.mark IS NOT 'opening' OR entry.updatedAt > ${finishedAt}))`;
 
+const UNMOVED = sql`NOT EXISTS (SELECT 1 FROM stock_moves WHERE productId = products.id AND stock_moves.deleted = 0)`;
+
 async function undoneIds(db: Db, { kind, from, to, finishedAt }: StoredImport): Promise<string[]> {
   const { table } = RECORD_TYPES[kind];
-  const untouched = kind === 'customers' ? untouchedSince(finishedAt) : undefined;
+  const untouched = { transactions: undefined, customers: untouchedSince(finishedAt), products: UNMOVED }[
+    kind
+  ];
   return idsOf(db, sql`${table} WHERE ${and(isLive(table), between(table.seq, from, to), untouched)}`);
 }
 
-/** One deletion. The categories and projects that it made go too, unless something else has come to use them. */
+/** An empty wallet still needs an heir, so the last one of its scope stays. */
+async function removeEmptyWallet(db: Db, id: string, partOf: number | undefined): Promise<void> {
+  const all = await listWallets(db);
+  const scope = all.find((wallet) => wallet.id === id)?.scope;
+  const heir = all.find((wallet) => wallet.id !== id && wallet.scope === scope && !wallet.archived);
+  const used = await db.$count(transactions, and(isLive(transactions), eq(transactions.walletId, id)));
+  if (heir && used === 0) await deleteRecords(db, 'wallets', [id], { partOf, moveTo: heir.id });
+}
+
+/**
+ * One deletion. The wallets, categories and projects that it made go too, unless something else has come to use
+ * them. Its answers are forgotten, since one of them may be what was wrong.
+ */
 export async function undoImport(db: Db): Promise<void> {
   const last = await undoableImport(db);
   if (!last) throw new Refusal('error.recordGone');
@@ -73,16 +91,7 @@ export async function undoImport(db: Db): Promise<void> {
   for (const id of last.projectIds) {
     if ((await projectTransactionsPage(db, id, null)).rows.length === 0) await remove('projects', id);
   }
+  for (const id of last.walletIds ?? []) await removeEmptyWallet(db, id, partOf);
+  await forgetLayout(db, last.layoutKey);
   await rememberImport(db, null);
-}
-
-export type ComparedTransaction = Pick<Transaction, 'date' | 'type' | 'amount' | 'currency' | 'note'>;
-
-/** What a file's rows are compared with, to find those that the book already holds. */
-export async function transactionsDuring(db: Db, { from, to }: Period): Promise<ComparedTransaction[]> {
-  const { date, type, amount, currency, note } = transactions;
-  return db
-    .select({ date, type, amount, currency, note })
-    .from(transactions)
-    .where(and(isLive(transactions), eq(transactions.scope, 'personal'), between(date, from, to)));
 }

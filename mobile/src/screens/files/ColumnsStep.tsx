@@ -1,31 +1,35 @@
 import { useState } from 'react';
-import { CurrencyField } from '#/components/money/CurrencyField';
 import { useLocale } from '#/i18n';
+import { Button } from '#/kit/controls/Button';
 import { SelectField } from '#/kit/forms/SelectField';
-import { SectionTitle } from '#/kit/layout/Card';
+import { Card, SectionTitle } from '#/kit/layout/Card';
 import { Text } from '#/kit/text/Text';
+import { ENCODINGS } from '#/lib/files/csv/encodings';
 import { FIELD_NAMES, FIELDS_OF, missingField, withColumn } from '#/lib/files/import/fields';
+import type { Answers } from '#/lib/files/import/questions';
 import { cellOf } from '#/lib/files/import/rows';
+import { Destination } from './Destination';
 import { StepFrame } from './StepFrame';
 import type { StepProps } from './useImport';
+import { columnName } from './wording';
 
 const SHOWN_LENGTH = 60;
 const EXAMPLE_ROWS = 50;
 
 export function ColumnsStep({ flow, step: { file } }: StepProps<'columns'>) {
-  const { t } = useLocale();
-  const { kind, table, proposal } = file;
-  const [columns, setColumns] = useState(proposal.columns);
-  const [currency, setCurrency] = useState(proposal.currency);
+  const locale = useLocale();
+  const { t } = locale;
+  const { kind, table, opening } = file;
+  const [edited, setEdited] = useState({ file, answers: file.answers });
+  const answers = edited.file === file ? edited.answers : file.answers;
+  const change = (changes: Partial<Answers>) => setEdited({ file, answers: { ...answers, ...changes } });
   const [tried, setTried] = useState(false);
+  const { columns } = answers;
   const missing = missingField(kind, columns);
 
   const options = [
     { value: undefined, label: t('import.noColumn') },
-    ...table.header.map((name, column) => ({
-      value: column,
-      label: name.slice(0, SHOWN_LENGTH) || t('import.column', { number: column + 1 }),
-    })),
+    ...table.header.map((_name, column) => ({ value: column, label: columnName(locale, file, column) })),
   ];
   function exampleOf(column: number | undefined): string | undefined {
     const cells = table.rows.slice(0, EXAMPLE_ROWS).map((row) => cellOf(row, column));
@@ -34,7 +38,7 @@ export function ColumnsStep({ flow, step: { file } }: StepProps<'columns'>) {
   }
   function proceed() {
     setTried(true);
-    if (!missing) void flow.match(file, columns, currency);
+    if (!missing) void flow.answer(file, answers);
   }
 
   return (
@@ -42,21 +46,36 @@ export function ColumnsStep({ flow, step: { file } }: StepProps<'columns'>) {
       error={tried && missing ? t('import.columnNeeded', { name: t(FIELD_NAMES[missing]) }) : flow.error}
       action={{ label: t('import.continue'), onPress: proceed }}
     >
-      <SectionTitle title={file.name} />
-      {table.rows.some((row) => !/^[A-Z]{3}$/.test(cellOf(row, columns.currency))) && (
-        <CurrencyField label={t('import.defaultCurrency')} value={currency} onChange={setCurrency} />
+      <SectionTitle title={opening.picked.name} />
+      {file.isRemembered && (
+        <Card>
+          <Text>{t('import.remembered')}</Text>
+          <Button look="secondary" label={t('import.askAgain')} onPress={() => flow.forget(file)} />
+        </Card>
       )}
+      <Destination file={file} answers={answers} onChange={change} />
       <Text tone="inkSoft">{t('import.columnsHint')}</Text>
-      {FIELDS_OF[kind].map((field) => (
+      {FIELDS_OF[kind]
+        .filter((field) => field !== 'unpaid' || file.isOwn)
+        .map((field) => (
+          <SelectField
+            key={field}
+            label={t(FIELD_NAMES[field])}
+            options={options}
+            value={columns[field]}
+            hint={exampleOf(columns[field])}
+            onChange={(column) => change({ columns: withColumn(columns, field, column) })}
+          />
+        ))}
+      {file.format === 'csv' && (
         <SelectField
-          key={field}
-          label={t(FIELD_NAMES[field])}
-          options={options}
-          value={columns[field]}
-          hint={exampleOf(columns[field])}
-          onChange={(column) => setColumns(withColumn(columns, field, column))}
+          label={t('import.encodingName')}
+          hint={t('import.encodingHint')}
+          options={ENCODINGS.map((value) => ({ value, label: value }))}
+          value={opening.encoding ?? 'UTF-8'}
+          onChange={(encoding) => flow.reopen({ ...opening, encoding })}
         />
-      ))}
+      )}
     </StepFrame>
   );
 }

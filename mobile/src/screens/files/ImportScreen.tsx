@@ -1,7 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { ColumnsStep } from './ColumnsStep';
-import { PreviewStep } from './PreviewStep';
-import { QuestionStep } from './QuestionStep';
+import { PreviewStep } from './preview/PreviewStep';
+import { OpeningStep, QuestionStep } from './QuestionStep';
 import { StartStep } from './StartStep';
 import { useImport } from './useImport';
 
@@ -14,6 +14,8 @@ export function ImportScreen() {
   switch (step.name) {
     case 'start':
       return <StartStep flow={flow} />;
+    case 'opening':
+      return <OpeningStep flow={flow} step={step} />;
     case 'columns':
       return <ColumnsStep flow={flow} step={step} />;
     case 'question':

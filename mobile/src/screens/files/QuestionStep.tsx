@@ -1,70 +1,57 @@
-import { useLocale, type Locale } from '#/i18n';
+import { useLocale } from '#/i18n';
 import { SectionTitle } from '#/kit/layout/Card';
 import { Row } from '#/kit/layout/Row';
-import { readDay } from '#/lib/files/import/dates';
-import { numberIn } from '#/lib/files/import/money';
-import { parseNumber } from '#/lib/money/numberText';
-import type { ImportFile } from '#/services/files/import/file';
+import { Text } from '#/kit/text/Text';
+import type { Opening } from '#/services/files/import/file';
 import { StepFrame } from './StepFrame';
-import type { Answers, StepProps } from './useImport';
+import type { StepProps } from './useImport';
+import { worded, type Worded } from './wording';
 
-const ORDERS = { dmy: 'import.dayFirst', mdy: 'import.monthFirst', ymd: 'import.yearFirst' } as const;
-const MARKS = { '.': 'import.decimalPoint', ',': 'import.decimalComma' } as const;
-
-interface Question {
-  title: string;
-  /** `reading` is what the example means if this is the answer. */
-  options: { way: string; reading?: string; answer: Partial<Answers> }[];
+interface Props<Answer> extends Worded<Answer> {
+  error: string | undefined;
+  onAnswer: (answer: Answer) => void;
 }
 
-function firstQuestion(locale: Locale, file: ImportFile, { order, decimal }: Answers): Question {
-  const { t } = locale;
-  if (typeof order !== 'string') {
-    const options = order.ways.map((way) => {
-      const day = readDay(order.text, way, file.vocabulary.dates);
-      return {
-        way: t(ORDERS[way]),
-        reading: day ? locale.dayInFull(day) : undefined,
-        answer: { order: way },
-      };
-    });
-    return { title: t('import.askDate', { text: order.text }), options };
-  }
-  if (typeof decimal !== 'string') {
-    const options = decimal.ways.map((way) => {
-      const number = parseNumber(numberIn(decimal.text), way);
-      const thousandths = number && Math.round(Number(number.units) * 10 ** (3 - number.places));
-      const reading = thousandths ? locale.quantityText(thousandths) : undefined;
-      return { way: t(MARKS[way]), reading, answer: { decimal: way } };
-    });
-    return { title: t('import.askDecimal', { text: decimal.text }), options };
-  }
-  return {
-    title: t('import.askDirection'),
-    options: [
-      { way: t('import.allExpenses'), answer: { direction: 'expense' } },
-      { way: t('import.allIncome'), answer: { direction: 'income' } },
-    ],
-  };
-}
-
-/** Asks what the file cannot tell. No answer is preselected, since a guess could misread every row. */
-export function QuestionStep({ flow, step: { file, answers } }: StepProps<'question'>) {
-  const { title, options } = firstQuestion(useLocale(), file, answers);
+/** No answer is preselected, since a guess could misread every row. */
+function Asked<Answer>({ title, hint, options, error, onAnswer }: Props<Answer>) {
   return (
-    <StepFrame error={flow.error}>
+    <StepFrame error={error}>
       <SectionTitle title={title} />
-      {options.map(({ way, reading, answer }) => (
-        <Row
-          card
-          key={way}
-          title={reading ?? way}
-          caption={reading && way}
-          label={reading ? `${reading}, ${way}` : way}
-          end="next"
-          onPress={() => flow.answer(file, { ...answers, ...answer })}
-        />
+      {hint && <Text tone="inkSoft">{hint}</Text>}
+      {options.map(({ answer, ...words }, index) => (
+        <Row card key={`${title} ${index}`} {...words} end="next" onPress={() => onAnswer(answer)} />
       ))}
     </StepFrame>
+  );
+}
+
+export function QuestionStep({ flow, step: { file, question } }: StepProps<'question'>) {
+  return (
+    <Asked
+      {...worded(useLocale(), file, question)}
+      error={flow.error}
+      onAnswer={(answer) => flow.answer(file, answer)}
+    />
+  );
+}
+
+export function OpeningStep({ flow, step: { opening, question } }: StepProps<'opening'>) {
+  const { t } = useLocale();
+  const words: Worded<Partial<Opening>> =
+    question.about === 'sheet'
+      ? {
+          title: t('import.askSheet'),
+          options: question.sheets.map((title, sheet) => ({ title, answer: { sheet } })),
+        }
+      : {
+          title: t('import.askEncoding'),
+          options: question.samples.map(({ text, encoding }) => ({
+            title: text,
+            caption: encoding,
+            answer: { encoding },
+          })),
+        };
+  return (
+    <Asked {...words} error={flow.error} onAnswer={(answer) => flow.reopen({ ...opening, ...answer })} />
   );
 }

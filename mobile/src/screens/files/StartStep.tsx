@@ -15,12 +15,22 @@ import { jobStore } from '#/stores/job';
 import { StepFrame } from './StepFrame';
 import type { ImportFlow } from './useImport';
 
+const WORDS = {
+  transactions: {
+    name: 'files.transactions',
+    hint: 'import.transactionsHint',
+    undo: 'import.undoTransactions',
+  },
+  customers: { name: 'files.customers', hint: 'import.customersHint', undo: 'import.undoCustomers' },
+  products: { name: 'tab.stock', hint: 'import.productsHint', undo: 'import.undoProducts' },
+} as const;
+
 function LastImportCard({ kind, fileName, count }: LastImport) {
   const { t } = useLocale();
   const busy = jobStore((state) => state.busy);
 
   async function undo() {
-    const message = t(kind === 'customers' ? 'import.undoCustomers' : 'import.undoTransactions');
+    const message = t(WORDS[kind].undo);
     if (!(await confirm({ title: t('import.undo'), message, yes: t('common.delete'), destructive: true })))
       return;
     await writeBook(undoImport);
@@ -56,14 +66,12 @@ export function StartStep({ flow }: { flow: ImportFlow }) {
         label={t('import.kind')}
         value={kind}
         onChange={setKind}
-        options={[
-          { value: 'transactions', label: t('files.transactions') },
-          { value: 'customers', label: t('files.customers') },
-        ]}
+        options={(Object.keys(WORDS) as ImportKind[]).map((value) => ({
+          value,
+          label: t(WORDS[value].name),
+        }))}
       />
-      <Text tone="inkSoft">
-        {t(kind === 'customers' ? 'import.customersHint' : 'import.transactionsHint')}
-      </Text>
+      <Text tone="inkSoft">{t(WORDS[kind].hint)}</Text>
     </StepFrame>
   );
 }

@@ -22,16 +22,19 @@ async function chooseFile(content, encoding) {
   await tap('Choose a file');
 }
 
-test('a Windows file is refused, a UTF-16 one is imported, and the export shares it intact', async () => {
+test('a Windows file is shown in its code page, a UTF-16 one is imported, and the export shares it intact', async () => {
   await startApp();
   await tap(/^More/);
   await tap('Import');
   await chooseFile('Date,Amount,Note\n2026-03-25,-5,Bäckerei', 'latin1');
-  await see(/encoding is not UTF-8/);
+  await tap('Bäckerei, Windows-1252');
+  await see('Example: Bäckerei');
+  await tap('Back');
 
   await chooseFile('\ufeffDate\tAmount\tWhat\n25/03/2026\t-4,50\tBäckerei চাল', 'utf16le');
   await choose('Note', 'What');
   await tap('Continue');
+  await tap('Money out');
   await see('$4.50');
   await tap('Add to my book');
   await see('Rows imported: 1');

@@ -1,34 +1,37 @@
 import { useState } from 'react';
 import { useLocale } from '#/i18n';
-import type { Columns, ImportKind } from '#/lib/files/import/fields';
-import { examine, type Findings } from '#/lib/files/import/questions';
-import { stepOf, type Progress } from '#/lib/progress';
+import type { ImportKind } from '#/lib/files/import/fields';
+import type { Answers, Question } from '#/lib/files/import/questions';
 import { pickFile } from '#/platform/files/files';
 import { nextTurn } from '#/platform/nextTurn';
 import { explainFailure } from '#/services/failures';
-import { openImportFile, type ImportFile } from '#/services/files/import/file';
-import { previewImport, type Choices, type Preview } from '#/services/files/import/preview';
+import {
+  openImportFile,
+  proposalFor,
+  type ImportFile,
+  type Opening,
+  type OpeningQuestion,
+} from '#/services/files/import/file';
+import { previewImport, type Preview } from '#/services/files/import/preview';
 import { storeImport } from '#/services/files/import/store';
 import { readBook, writeBook } from '#/stores/book';
 import { runJob, withProgress } from '#/stores/job';
 import { useSettings } from '#/stores/settings';
 
-export type Answers = Findings & Pick<Choices, 'columns' | 'currency' | 'keepRepeats'>;
-
 export type Step =
   | { name: 'start' }
+  | { name: 'opening'; opening: Opening; question: OpeningQuestion }
   | { name: 'columns'; file: ImportFile }
-  | { name: 'question'; file: ImportFile; answers: Answers }
-  | { name: 'preview'; file: ImportFile; choices: Choices; preview: Preview };
-
-const isSettled = (answers: Answers): answers is Choices =>
-  typeof answers.order === 'string' && typeof answers.decimal === 'string' && answers.direction !== null;
+  | { name: 'question'; file: ImportFile; question: Question }
+  | { name: 'preview'; file: ImportFile; preview: Preview };
 
 /** The way from a file to the book: its columns, any questions, the preview. Only `store` writes. */
 export function useImport() {
   const locale = useLocale();
   const settings = useSettings();
   const [step, setStep] = useState<Step>({ name: 'start' });
+  // As she left the columns. Going back there takes back the answers given since.
+  const [matched, setMatched] = useState<ImportFile>();
   const [error, setError] = useState<string>();
 
   const go = (work: () => Promise<Step>) =>
@@ -42,46 +45,52 @@ export function useImport() {
       }
     });
 
-  async function stepAfter(file: ImportFile, answers: Answers, progress: Progress): Promise<Step> {
-    if (!isSettled(answers)) return { name: 'question', file, answers };
-    const preview = await readBook(previewImport, file, answers, locale, progress);
-    return { name: 'preview', file, choices: answers, preview };
-  }
+  const open = (opening: Opening) =>
+    withProgress('import.reading', async (progress): Promise<Step> => {
+      await nextTurn();
+      const file = await readBook(openImportFile, opening, settings, progress);
+      return 'about' in file ? { name: 'opening', opening, question: file } : { name: 'columns', file };
+    });
+
+  const answer = (before: ImportFile, changes: Partial<Answers>) =>
+    go(async () => {
+      const file = { ...before, answers: { ...before.answers, ...changes } };
+      if (step.name === 'columns') setMatched(file);
+      const found = await withProgress('import.reading', (progress) =>
+        readBook(previewImport, file, locale, progress),
+      );
+      return 'about' in found
+        ? { name: 'question', file, question: found }
+        : { name: 'preview', file, preview: found };
+    });
 
   return {
     step,
     error,
+    answer,
     choose: (kind: ImportKind) =>
       go(async () => {
         const picked = await pickFile();
-        if (!picked) return { name: 'start' };
-        return withProgress('import.reading', async () => {
-          await nextTurn();
-          return { name: 'columns', file: await openImportFile(picked, kind, settings) };
-        });
+        return picked ? open({ picked, kind }) : { name: 'start' };
       }),
-    match: (opened: ImportFile, columns: Columns, currency: string) =>
-      go(() =>
-        withProgress('import.reading', async (progress) => {
-          const file = { ...opened, proposal: { columns, currency } };
-          const findings = await examine(file.table, columns, file.vocabulary, stepOf(progress, 0, 0.3));
-          const answers = { ...findings, columns, currency, keepRepeats: false };
-          return stepAfter(file, answers, stepOf(progress, 0.3, 1));
-        }),
-      ),
-    answer: (file: ImportFile, answers: Answers) =>
-      go(() => withProgress('import.reading', (progress) => stepAfter(file, answers, progress))),
+    reopen: (opening: Opening) => go(() => open(opening)),
+    forget: (file: ImportFile) =>
+      go(async () => ({
+        name: 'columns',
+        file: { ...file, isRemembered: false, answers: await readBook(proposalFor, file, settings) },
+      })),
     store: (file: ImportFile, preview: Preview) =>
       go(async () => {
         await withProgress('import.working', (progress) =>
           writeBook(storeImport, file, preview, locale, progress),
         );
+        setMatched(undefined);
         return { name: 'start' };
       }),
     back: () =>
       go(async () =>
-        step.name === 'question' || step.name === 'preview'
-          ? { name: 'columns', file: step.file }
+        matched && (step.name === 'question' || step.name === 'preview')
+          ? { name: 'columns', file: matched }
           : { name: 'start' },
       ),
   };

@@ -1,19 +1,27 @@
+import { PARTIES } from '@ledger/shared';
 import type { Db, Page } from '#/db/book';
+import { storedParties } from '#/db/files/compared';
+import { unpaidParts } from '#/db/files/unpaid';
 import { findRows, type RowOf } from '#/db/history/rows';
 import { totalsOf } from '#/db/history/totals';
 import { listCategories } from '#/db/money/categories';
+import { listWallets } from '#/db/money/wallets';
 import type { DateCursor } from '#/db/paging';
 import { listProjects } from '#/db/projects/projects';
 import { listCustomers } from '#/db/shop/customers';
 import type { Locale } from '#/i18n';
 import { categoryName } from '#/i18n/names/money';
+import { MEANING_NAMES } from '#/i18n/names/files';
 import { entryName } from '#/i18n/names/shop';
+import { walletName } from '#/i18n/names/wallets';
 import { csvBytes, csvLines, type Cell } from '#/lib/files/csv/write';
-import { EXPORTED_FIELDS, FIELD_NAMES, TYPE_NAMES, type ImportKind } from '#/lib/files/import/fields';
+import { EXPORTED_FIELDS, FIELD_NAMES, type Field } from '#/lib/files/import/fields';
+import { unpaidText } from '#/lib/files/import/lists/unpaid';
 import type { Scope, HistoryFilter } from '#/lib/history/filter';
 import { MONEY } from '#/lib/money/figures';
 import type { Progress } from '#/lib/progress';
 import { TRADE } from '#/lib/shop/figures';
+import { today } from '#/lib/time/clock';
 
 export type ExportKind = Scope | 'customers';
 
@@ -25,11 +33,12 @@ interface Job {
 
 const ROWS_PER_PAGE = 2000;
 
-const headerOf = ({ t }: Locale, kind: ImportKind) =>
-  EXPORTED_FIELDS[kind].map((field) => t(FIELD_NAMES[field]));
+const WALLET_FIELDS: Field[] = ['wallet', 'otherWallet'];
+
+const headerOf = ({ t }: Locale, fields: Field[]) => fields.map((field) => t(FIELD_NAMES[field]));
 
 export async function countExported(db: Db, kind: ExportKind, filter: HistoryFilter): Promise<number> {
-  if (kind === 'customers') return (await listCustomers(db)).length;
+  if (kind === 'customers') return (await storedParties(db)).length;
   return (await totalsOf(db, kind, filter)).reduce((sum, { count }) => sum + count, 0);
 }
 
@@ -60,14 +69,24 @@ async function transactionLines(db: Db, job: Job): Promise<string[]> {
     ...(await listCategories(db)).map((category) => [category.id, categoryName(locale, category)] as const),
     ...(await listProjects(db)).map(({ id, name }) => [id, name] as const),
   ]);
-  return bookLines(db, 'personal', job, headerOf(locale, 'transactions'), (row) => [
+  const wallets = await listWallets(db);
+  // A shop's wallet always says so, or an import would take its money for her own.
+  for (const wallet of wallets) {
+    const name = walletName(locale, wallet);
+    names.set(wallet.id, wallet.scope === 'business' ? locale.t('wallet.ofShop', { name }) : name);
+  }
+  const nameOf = (id: string | null = null) => names.get(id) ?? '';
+  const hasWallets = wallets.length > 1;
+  const header = headerOf(locale, [...EXPORTED_FIELDS.transactions, ...(hasWallets ? WALLET_FIELDS : [])]);
+  return bookLines(db, 'personal', job, header, (row) => [
     row.date,
-    locale.t(row.mark === 'transfer' ? 'transfer.one' : TYPE_NAMES[row.opening ? 'opening' : row.type]),
+    locale.t(MEANING_NAMES[row.opening ? 'opening' : (row.mark ?? row.type)]),
     MONEY.effectOf(row),
     row.currency,
-    names.get(row.categoryId) ?? '',
-    names.get(row.projectId) ?? '',
+    nameOf(row.categoryId),
+    nameOf(row.projectId),
     row.note,
+    ...(hasWallets ? [nameOf(row.walletId), nameOf(row.other?.walletId)] : []),
   ]);
 }
 
@@ -94,15 +113,21 @@ function entryLines(db: Db, job: Job): Promise<string[]> {
 }
 
 async function customerLines(db: Db, { locale }: Job): Promise<string[]> {
-  const rows = (await listCustomers(db)).map(({ name, phone, balance, currency, note }) => [
-    name,
-    // A spreadsheet would take bare digits for a number, and drop the leading zero.
-    phone?.replace(/^(?=\d+$)/, "'") ?? '',
-    balance,
-    currency,
-    note ?? '',
-  ]);
-  return [csvLines([headerOf(locale, 'customers'), ...rows], locale.numberStyle.decimal)];
+  const unpaid = await unpaidParts(db, today());
+  const rows: Cell[][] = [headerOf(locale, [...EXPORTED_FIELDS.customers, 'type', 'unpaid'])];
+  for (const party of PARTIES)
+    for (const { id, name, phone, balance, currency, note } of await listCustomers(db, party))
+      rows.push([
+        name,
+        // A spreadsheet would take bare digits for a number, and drop the leading zero.
+        phone?.replace(/^(?=\d+$)/, "'") ?? '',
+        balance,
+        currency,
+        note ?? '',
+        locale.t(MEANING_NAMES[party]),
+        unpaidText(unpaid.get(id) ?? []),
+      ]);
+  return [csvLines(rows, locale.numberStyle.decimal)];
 }
 
 const LINES = { personal: transactionLines, business: entryLines, customers: customerLines };

@@ -6,9 +6,9 @@ export const MAX_ROWS = 250_000;
 const MAX_MEGABYTES = 50;
 /** Empty lines, and those within a cell, count too. A spreadsheet has about as many. */
 const MAX_LINES = 1_100_000;
-const MAX_LINE_LENGTH = 50_000;
-const MAX_COLUMNS = 200;
-const MAX_CELLS = 8_000_000;
+export const MAX_LINE_LENGTH = 50_000;
+export const MAX_COLUMNS = 200;
+export const MAX_CELLS = 8_000_000;
 /** How far down a title may push the header. */
 export const HEAD_ROWS = 50;
 export const DELIMITERS = [',', ';', '\t', '|'];
@@ -26,7 +26,8 @@ export function checkFileSize(bytes: number): void {
   if (bytes > MAX_MEGABYTES * 1024 * 1024) throw fileTooLarge();
 }
 
-const rowTooLong = () => new Refusal('import.tooWide', { columns: MAX_COLUMNS, most: MAX_LINE_LENGTH });
+export const rowTooLong = () =>
+  new Refusal('import.tooWide', { columns: MAX_COLUMNS, most: MAX_LINE_LENGTH });
 
 /** Before any parsing, which makes a string of each line and of each cell. */
 function checkLines(text: string): void {
@@ -39,30 +40,37 @@ function checkLines(text: string): void {
   }
 }
 
-/** UTF-8, or UTF-16 with its byte-order mark. Anything else is refused, never guessed at. */
-export async function decodeText(bytes: Uint8Array): Promise<string> {
+/** A byte-order mark names the encoding, and otherwise `encoding` does. What does not fit it becomes U+FFFD. */
+export async function decodeText(bytes: Uint8Array, encoding = 'utf-8'): Promise<string> {
   // The phone's own decoder knows only UTF-8. This one is loaded when needed, as it sets itself up on load.
-  const { getBOMEncoding, TextDecoder } = await import('@exodus/bytes/encoding-lite.js');
-  let text;
-  try {
-    text = new TextDecoder(getBOMEncoding(bytes) ?? 'utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    throw new Refusal('import.encoding');
-  }
-  // Unmarked UTF-16 and some binary files are valid UTF-8, but no first line of text holds a NUL.
-  if (/^\s*[^\r\n\0]*\0/.test(text.slice(0, 1000))) throw new Refusal('import.encoding');
+  const { legacyHookDecode } = await import('@exodus/bytes/encoding-lite.js');
+  const text = legacyHookDecode(bytes, encoding);
   checkLines(text);
   return text.replace(/\r+\n?/g, (end) => (end.endsWith('\n') ? '\n' : '\n'.repeat(end.length)));
+}
+
+/** Gathers the rows of a file that are not empty, within the limits. */
+export function rowCollector() {
+  const rows: CsvRow[] = [];
+  let cellCount = 0;
+  return {
+    rows,
+    add(line: number, data: string[]): void {
+      if ((cellCount += data.length) > MAX_CELLS || rows.length > MAX_ROWS + HEAD_ROWS) throw fileTooLarge();
+      const cells = data.map((cell) => unguarded(cell.trim()));
+      if (cells.length > MAX_COLUMNS && cells.slice(MAX_COLUMNS).some(Boolean)) throw rowTooLong();
+      if (cells.some(Boolean)) rows.push({ line, cells });
+    },
+  };
 }
 
 /**
  * Up to `most` rows that are not empty. With no delimiter, the parser picks one. `brokenLine` is where an
  * unclosed quotation mark would swallow the rows after it; reading stops there.
  */
-export function parseRows(text: string, delimiter: string | undefined, most: number) {
-  const rows: CsvRow[] = [];
+export function parseRows(text: string, delimiter: string | undefined, most = Infinity) {
+  const { rows, add } = rowCollector();
   let line = 1;
-  let cellCount = 0;
   let brokenLine: number | undefined;
   let used = delimiter;
   Papa.parse<string[]>(text, {
@@ -70,13 +78,13 @@ export function parseRows(text: string, delimiter: string | undefined, most: num
     newline: '\n',
     step({ data, errors, meta }, parser) {
       used = meta.delimiter;
-      if ((cellCount += data.length) > MAX_CELLS) throw fileTooLarge();
       if (errors.some(({ type }) => type === 'Quotes')) brokenLine = line;
-      const cells = data.map((cell) => unguarded(cell.trim()));
-      if (cells.slice(MAX_COLUMNS).some(Boolean)) throw rowTooLong();
-      if (cells.some(Boolean)) rows.push({ line, cells });
+      add(line, data);
       if (brokenLine || rows.length >= most) parser.abort();
-      line += data.reduce((lines, cell) => lines + (cell.match(/\n/g)?.length ?? 0), 1);
+      line += data.reduce(
+        (lines, cell) => lines + (cell.includes('\n') ? cell.split('\n').length - 1 : 0),
+        1,
+      );
     },
   });
   return { rows, brokenLine, delimiter: used };

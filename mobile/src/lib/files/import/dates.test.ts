@@ -86,7 +86,10 @@ test('a column as the system prints it, in any language, is read right, asked ab
   );
 });
 
-test('every date in figures, or with its month named in a language of the app, is read', () => {
+test('every date in figures, or with its month named in the language in use, is read', async () => {
+  const vocabularies = new Map();
+  for (const { code } of LANGUAGES)
+    vocabularies.set(code, await importVocabulary(localeSettings(code), '2026-06-30'));
   const tags = fc.constantFrom(...LANGUAGES.map(({ code }) => code), 'en-GB');
   const times = fc.constantFrom('', ' 23:59', ' 1:02:03 AM', ', 00:00:00.000+05:30');
   fc.assert(
@@ -96,7 +99,8 @@ test('every date in figures, or with its month named in a language of the app, i
       expect(read([month, Number(date), year.slice(2)].join(mark) + time, 'mdy')).toBe(isoDay(moment));
       expect(read([year, month, date].join(mark) + time, 'mdy')).toBe(isoDay(moment));
       const named = printed(moment, tag, { dateStyle: 'long' });
-      expect(read(named + time, 'mdy'), named).toBe(isoDay(moment));
+      const { dates } = vocabularies.get(tag.slice(0, 2));
+      expect(readDay(dateText(named + time), 'mdy', dates), named).toBe(isoDay(moment));
     }),
     RUNS,
   );

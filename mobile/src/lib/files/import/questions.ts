@@ -1,47 +1,71 @@
+import type { Party } from '@ledger/shared';
 import type { DecimalMark } from '#/lib/money/numberText';
-import type { Progress } from '#/lib/progress';
-import { DATE_ORDERS, dateText, readDay, type DateOrder } from './dates';
-import type { Columns } from './fields';
-import { decideDecimal, isSigned } from './money';
-import { decideColumn, type Doubt } from './readings';
-import { cellOf, ROWS_PER_STEP } from './rows';
-import type { Table } from './table';
-import type { Vocabulary } from './words';
+import type { DateOrder } from './dates';
+import type { Columns, Field } from './fields';
+import type { Doubt } from './readings';
+import type { Meaning } from './words';
 
-/** What a lone amount column means: its sign tells, or every row is of one type. */
-export type Direction = 'signed' | 'income' | 'expense';
+/** 1 where a plus means money in, or money that she will get, and -1 where it means the opposite. */
+export type Direction = 1 | -1;
 
-/** What the file itself tells about how it is written. A doubt, or no direction, is for the user to settle. */
-export interface Findings {
-  order: DateOrder | Doubt<DateOrder>;
-  decimal: DecimalMark | Doubt<DecimalMark>;
-  direction: Direction | null;
+/** What holds for the next file with these headers too. */
+export interface LastingAnswers {
+  columns: Columns;
+  /** For rows that name none. */
+  currency: string;
+  /** For rows that name none. Null is a new wallet, called after the file. */
+  walletId: string | null;
+  party: Party;
+  order?: DateOrder;
+  decimal?: DecimalMark;
+  direction?: Direction;
+  /** How the signs fell in the file that `direction` was given for. A file in which they fall otherwise asks again. */
+  signs?: string;
+  /** Whether a row's amount already holds its fee. */
+  feeInside?: boolean;
+  /** By `meaningKey`. */
+  meanings: Record<string, Meaning>;
+  /** Columns that were asked about, and hold nothing that counts. */
+  passed: number[];
 }
 
-export const hasLoneAmount = ({ amount, type }: Columns): boolean =>
-  amount !== undefined && type === undefined;
-
-export async function examine(
-  { rows }: Table,
-  columns: Columns,
-  vocabulary: Vocabulary,
-  progress: Progress,
-): Promise<Findings> {
-  const { date, amount, debit, credit, due } = columns;
-  const [dates, amounts] = [new Set<string>(), new Set<string>()];
-  let signed = false;
-  for (const [index, row] of rows.entries()) {
-    if (index % ROWS_PER_STEP === 0) await progress(index / rows.length);
-    const day = dateText(cellOf(row, date));
-    // A row of totals has no date, and its figures say nothing about the others.
-    if (date !== undefined && due === undefined && !/\d/.test(day)) continue;
-    dates.add(day);
-    for (const column of [amount, debit, credit, due]) amounts.add(cellOf(row, column));
-    signed ||= isSigned(cellOf(row, amount));
-  }
-  return {
-    order: decideColumn(dates, DATE_ORDERS, (text, order) => readDay(text, order, vocabulary.dates)),
-    decimal: decideDecimal(amounts),
-    direction: signed || !hasLoneAmount(columns) ? 'signed' : null,
-  };
+export interface Answers extends LastingAnswers {
+  /** Of the first row, where the running balance gives that of all the others. */
+  firstDirection?: Direction;
+  /** Whether rows that the book already holds are added again. */
+  keepRepeats: boolean;
+  /** The rows that she has taken or dropped, by their id. */
+  chosen: Record<number, boolean>;
 }
+
+export interface Example {
+  text: string;
+  amount: number;
+  currency: string;
+}
+
+/** What the file cannot tell. A `direction` has the answer that makes its example money in. */
+export type Question =
+  | ({ about: 'order' } & Doubt<DateOrder>)
+  | ({ about: 'decimal' } & Doubt<DecimalMark>)
+  | {
+      about: 'direction' | 'firstDirection' | 'debt';
+      example: Example;
+      moneyIn: Direction;
+      columns: number[];
+      signs?: string;
+    }
+  | { about: 'fee'; example: Example; fee: number }
+  | { about: 'column'; column: number; fields: Field[] }
+  | { about: 'word' | 'row'; key: string; text: string; meanings: Meaning[] };
+
+/** Reading stops at the first question, and starts again with its answer. */
+export class Asking {
+  constructor(readonly question: Question) {}
+}
+
+export function ask(question: Question): never {
+  throw new Asking(question);
+}
+
+export const meaningKey = (field: Field, word: string): string => `${field} ${word}`;

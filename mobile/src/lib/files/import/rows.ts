@@ -1,23 +1,19 @@
 import type { MessageKey } from '#/i18n/messages';
 import type { CsvRow } from '#/lib/files/csv/read';
-import type { DecimalMark } from '#/lib/money/numberText';
 import type { Progress } from '#/lib/progress';
-import { readName, readText, Refusal } from '#/lib/refusal';
-import type { Day } from '#/lib/time/days';
-import { dateText, readDay, type DateOrder } from './dates';
-import type { Columns, Field } from './fields';
-import { currencyReader, isBlank, readMoney, signIn } from './money';
-import { remembered } from './readings';
-import type { Table } from './table';
+import type { Field, ImportKind } from './fields';
+import type { Answers } from './questions';
+import { isFigure, type Table } from './table';
 import type { Vocabulary } from './words';
 
-/** All that decides how a file's rows are read. */
-export interface Layout {
-  columns: Columns;
-  /** For rows that name none. */
-  currency: string;
-  order: DateOrder;
-  decimal: DecimalMark;
+/** A file, with all that decides how its rows are read. */
+export interface Source {
+  kind: ImportKind;
+  table: Table;
+  vocabulary: Vocabulary;
+  answers: Answers;
+  /** The app exported it, so nothing in it is in doubt. */
+  isOwn: boolean;
 }
 
 /** Why a row is left out. `field` fills the message's `{name}`. Not a `Refusal`, whose stack trace is slow. */
@@ -27,14 +23,23 @@ export interface Cause {
   field?: Field;
 }
 
-export interface LeftOut {
+/** A row of the preview. With a cause it is left out, and can still be taken if it has a draft. */
+export interface Item<Draft> {
+  /** Its line, or below zero for what no line holds. */
+  id: number;
   row: CsvRow;
-  cause: Cause;
+  draft?: Draft;
+  cause?: Cause;
 }
 
-export interface Sorted<Draft> {
-  taken: { row: CsvRow; draft: Draft }[];
-  leftOut: LeftOut[];
+export const isTaken = <Draft>(item: Item<Draft>): item is Item<Draft> & { draft: Draft } =>
+  !!item.draft && !item.cause;
+
+/** Her own choice of a row outranks every rule. */
+export function applyChoices(items: Item<unknown>[], { chosen }: Answers): void {
+  for (const item of items)
+    if (item.draft && item.id in chosen)
+      item.cause = chosen[item.id] ? undefined : (item.cause ?? { key: 'import.dropped' });
 }
 
 class Rejection {
@@ -47,9 +52,10 @@ export function reject(cause: Cause): never {
 }
 
 const SHOWN_LENGTH = 40;
-export const ROWS_PER_STEP = 500;
+const ROWS_PER_STEP = 500;
 
-export const cellOf = ({ cells }: CsvRow, column: number | undefined): string => cells[column ?? -1] ?? '';
+export const cellOf = ({ cells }: CsvRow, column: number | undefined): string =>
+  column === undefined ? '' : (cells[column] ?? '');
 
 export const rejectCell = (field: Field, cell: string): never =>
   reject(
@@ -58,69 +64,33 @@ export const rejectCell = (field: Field, cell: string): never =>
       : { key: 'import.missing', field },
   );
 
-/** The readers of single cells, which both kinds of import share. Each rejects the row if it cannot read. */
-export function cellReaders({ columns, currency: assumed, order, decimal }: Layout, vocabulary: Vocabulary) {
-  const cell = (row: CsvRow, field: Field) => cellOf(row, columns[field]);
-  const dayOfText = remembered((text) => readDay(text, order, vocabulary.dates));
-  const signsOf = remembered(vocabulary.signsOf);
-  const currencyOf = currencyReader(vocabulary);
+/** Rows above the header that look like records, and not like a title. */
+export const strayItems = (above: CsvRow[]): Item<never>[] =>
+  above
+    .filter(({ cells }) => cells.filter(isFigure).length > 1)
+    .map((row) => ({ id: row.line, row, cause: { key: 'import.aboveHeader' } }));
 
-  function named(text: string, otherwise: string): string | null {
-    const code = text ? currencyOf(text, otherwise) : otherwise;
-    return code instanceof Refusal ? reject({ key: code.key, values: code.values }) : code;
-  }
-
-  return {
-    cell,
-    day: (row: CsvRow): Day =>
-      dayOfText(dateText(cell(row, 'date'))) ?? rejectCell('date', cell(row, 'date')),
-
-    text(row: CsvRow, field: Field, most: number): string {
-      const text = cell(row, field);
-      const read = text && (field === 'note' ? readText(text, most) : readName(text, most));
-      return read instanceof Refusal ? reject({ key: 'import.tooLong', field, values: { most } }) : read;
-    },
-
-    /** An empty cell is zero. The currency comes from its own column, or else from the amount's sign. */
-    money(row: CsvRow, field: Field): { amount: number; currency: string } {
-      const [text, stated] = [cell(row, field), cell(row, 'currency')];
-      const ofRow = named(stated, assumed) ?? rejectCell('currency', stated);
-      const sign = signIn(text);
-      const ofSign = named(sign, ofRow);
-      const currency = ofSign ?? ofRow;
-      if (stated && currency !== ofRow)
-        reject({ key: 'import.otherCurrency', values: { sign, currency: ofRow } });
-      // Spreadsheets show zero as a dash, beside the currency's sign.
-      const isZero = isBlank(text.replace(/\p{Sc}/gu, ''));
-      const signs = sign ? [...signsOf(currency), ...(ofSign ? [sign] : [])] : [];
-      const amount = isZero ? 0 : readMoney(text, decimal, signs);
-      if (typeof amount === 'number') return { amount, currency };
-      return amount.key === 'amount.twoDecimals' || amount.key === 'amount.tooLarge'
-        ? reject({ key: amount.key, values: amount.values })
-        : rejectCell(field, text);
-    },
-  };
-}
-
-/** Every row ends up either taken or left out with its cause. */
-export async function sortRows<Draft>(
-  { rows, strays, header, mostCells }: Table,
-  read: (row: CsvRow) => Draft,
+/** Every row becomes an item, with what `read` makes of it or with its cause. */
+export async function readRows<Read extends Item<unknown>>(
+  { rows, header, mostCells }: Table,
+  read: (row: CsvRow) => Read,
   progress: Progress,
-): Promise<Sorted<Draft>> {
-  const taken: Sorted<Draft>['taken'] = [];
-  const leftOut = strays.map((row): LeftOut => ({ row, cause: { key: 'import.aboveHeader' } }));
-  for (const [index, row] of rows.entries()) {
-    if (index % ROWS_PER_STEP === 0) await progress(index / rows.length);
+): Promise<(Read | Item<never>)[]> {
+  const items: (Read | Item<never>)[] = [];
+  for (const row of rows) {
+    if (items.length % ROWS_PER_STEP === 0) await progress(items.length / rows.length);
     try {
       const { cells } = row;
-      if (cells.length > mostCells || cells.slice(header.length).some(Boolean))
+      if (
+        cells.length > header.length &&
+        (cells.length > mostCells || cells.slice(header.length).some(Boolean))
+      )
         reject({ key: 'import.extraCells' });
-      taken.push({ row, draft: read(row) });
+      items.push(read(row));
     } catch (error) {
       if (!(error instanceof Rejection)) throw error;
-      leftOut.push({ row, cause: error.cause });
+      items.push({ id: row.line, row, cause: error.cause });
     }
   }
-  return { taken, leftOut };
+  return items;
 }

@@ -9,27 +9,28 @@ export interface Table {
   /** One name for each column; all are empty in a file without a header. */
   header: string[];
   rows: CsvRow[];
-  /** Rows above the header that look like records and not like a title. */
-  strays: CsvRow[];
+  /** Rows above the header: a title, a balance or stray records. */
+  above: CsvRow[];
   /** A row with more cells than this has a stray delimiter, even if its last cells are empty. */
   mostCells: number;
 }
 
-const HEAD_LENGTH = 100_000;
-const SAMPLE_ROWS = 200;
+export const HEAD_LENGTH = 100_000;
+export const SAMPLE_ROWS = 200;
 
 /** A cell that is a date, an amount or a phone number, which no header is. */
-const isFigure = (cell: string) =>
+export const isFigure = (cell: string) =>
   /^[^\p{L}\d]*\d[^\p{L}]*$|^\d.*\d\d$/u.test(toLatinDigits(cell.slice(0, 100)));
 const filled = ({ cells }: CsvRow) => cells.filter(Boolean).length;
 /** Spreadsheets can save thousands of empty columns after the last one in use. */
-const widthOf = ({ cells }: CsvRow) => cells.map(Boolean).lastIndexOf(true) + 1;
+const widen = (widest: number, { cells }: CsvRow) =>
+  cells.length > widest ? Math.max(widest, cells.map(Boolean).lastIndexOf(true) + 1) : widest;
 
 /** "Amount (EUR)" and "Amount in EUR" name a currency. */
 export const currencyInHeader = (name = ''): string | undefined =>
   name.match(/\b[A-Z]{3}\b/g)?.find((code) => CURRENCIES.includes(code));
 
-function headerKey(name: string): string {
+export function headerKey(name: string): string {
   const currency = currencyInHeader(name);
   const bare = name
     .slice(0, 100)
@@ -38,7 +39,7 @@ function headerKey(name: string): string {
   return wordKey(bare.replace(new RegExp(`( in| en| em)? (${currency ?? 'Euro'}|\\p{Sc})`, 'u'), ''));
 }
 
-function columnsNamed(header: string[], kind: ImportKind, { headers }: Vocabulary): Columns {
+export function columnsNamed(header: string[], kind: ImportKind, { headers }: Vocabulary): Columns {
   const keys = header.map((name) => [wordKey(name), headerKey(name)]);
   const columns: Columns = {};
   for (const field of FIELDS_OF[kind]) {
@@ -51,14 +52,14 @@ function columnsNamed(header: string[], kind: ImportKind, { headers }: Vocabular
   return columns;
 }
 
-/** The delimiter and line under which the most column names are known. */
-function knownHeader(text: string, kind: ImportKind, vocabulary: Vocabulary) {
-  let best: { delimiter: string; line: number; known: number } | undefined;
-  for (const delimiter of DELIMITERS) {
-    for (const { line, cells } of parseRows(text.slice(0, HEAD_LENGTH), delimiter, HEAD_ROWS).rows) {
-      const known = cells.some(isFigure) ? 0 : Object.keys(columnsNamed(cells, kind, vocabulary)).length;
-      if (known > (best?.known ?? 1)) best = { delimiter, line, known };
-    }
+/** The row in which the most column names are known, if there are two or more. */
+function knownHeader(rows: CsvRow[], kind: ImportKind, vocabulary: Vocabulary) {
+  let best: { row?: CsvRow; known: number } = { known: 1 };
+  for (const row of rows.slice(0, HEAD_ROWS)) {
+    const known = row.cells.some(isFigure)
+      ? 0
+      : Object.keys(columnsNamed(row.cells, kind, vocabulary)).length;
+    if (known > best.known) best = { row, known };
   }
   return best;
 }
@@ -79,75 +80,42 @@ function usualLength(rows: CsvRow[]): number {
   return lengths.sort((a, b) => a - b)[Math.floor((lengths.length - 1) / 2)] ?? 0;
 }
 
-export function readTable(text: string, kind: ImportKind, vocabulary: Vocabulary): Table {
-  const known = knownHeader(text, kind, vocabulary);
-  const all = parseRows(text, known?.delimiter, MAX_ROWS + HEAD_ROWS + 1);
-  if (all.brokenLine) throw new Refusal('import.badQuote', { line: all.brokenLine });
-
-  const header = known
-    ? all.rows.find(({ line }) => line === known.line)
-    : likelyHeader(all.rows, kind, vocabulary);
-  const start = header ? all.rows.indexOf(header) + 1 : 0;
-  const rows = all.rows.slice(start);
+export function tableOf(all: CsvRow[], kind: ImportKind, vocabulary: Vocabulary): Table {
+  const header = knownHeader(all, kind, vocabulary).row ?? likelyHeader(all, kind, vocabulary);
+  const start = header ? all.indexOf(header) : 0;
+  // A long statement repeats its header on each page.
+  const rows = all
+    .slice(start)
+    .filter(({ cells }) => !header?.cells.every((name, column) => name === (cells[column] ?? '')));
   if (rows.length > MAX_ROWS) throw fileTooLarge();
   if (rows.length === 0) throw new Refusal('import.empty');
 
   const names = header?.cells ?? Array<string>(usualLength(rows)).fill('');
   return {
-    header: names.slice(
-      0,
-      all.rows.reduce((widest, row) => Math.max(widest, widthOf(row)), 0),
-    ),
+    header: names.slice(0, all.reduce(widen, 0)),
     rows,
-    strays: all.rows.slice(0, start).filter(({ cells }) => cells.filter(isFigure).length > 1),
-    // Only a comma turns up unquoted inside a number, where it would shift 1,234.50 into two cells.
-    mostCells: all.delimiter === ',' ? Math.max(names.length, usualLength(rows)) : Infinity,
+    above: all.slice(0, start),
+    mostCells: Infinity,
   };
 }
 
-/** A bank's "Type" often says how it was paid, and a column of "Income" and "Expense" may have any name. */
-function typeColumn({ header, rows }: Table, named: Columns, { types }: Vocabulary): number | undefined {
-  const typesIn = (column: number) =>
-    rows.slice(0, SAMPLE_ROWS).map(({ cells }) => types.get(wordKey(cells[column] ?? '')));
-  const saysSides = (column: number) => {
-    const said = typesIn(column);
-    if (column !== named.type)
-      return said.every(Boolean) && said.includes('income') && said.includes('expense');
-    return said.filter(Boolean).length * 2 >= said.length && said.some((type) => type && type !== 'transfer');
-  };
-  const others = named.amount === undefined ? [] : header.map((_name, column) => column);
-  return [named.type ?? [], others].flat().find(saysSides);
+/** A workbook leaves out a row's empty last cells, and a column may have no name. */
+export function sheetTable(all: CsvRow[], kind: ImportKind, vocabulary: Vocabulary): Table {
+  const table = tableOf(all, kind, vocabulary);
+  const length = table.rows.reduce(widen, table.header.length);
+  return { ...table, header: Array.from({ length }, (_name, column) => table.header[column] ?? '') };
 }
 
-/** Codes straight after the amounts are their currency, under any name. Others may be those of a price abroad. */
-function codeColumn({ rows }: Table, { amount }: Columns): number | undefined {
-  if (amount === undefined) return undefined;
-  const cells = rows.slice(0, SAMPLE_ROWS).map(({ cells }) => cells[amount + 1] ?? '');
-  return cells.filter((cell) => CURRENCIES.includes(cell)).length * 2 > cells.length ? amount + 1 : undefined;
-}
-
-/** Beside a "Description", a column of "Notes" is often empty. */
-function noteColumn({ header, rows }: Table, { note }: Columns, kind: ImportKind, vocabulary: Vocabulary) {
-  if (note === undefined) return undefined;
-  const other = columnsNamed(
-    header.map((name, column) => (column === note ? '' : name)),
-    kind,
-    vocabulary,
-  ).note;
-  const filledIn = (column: number) => rows.slice(0, SAMPLE_ROWS).filter(({ cells }) => cells[column]).length;
-  return other !== undefined && filledIn(other) > filledIn(note) * 2 ? other : note;
-}
-
-/** The columns that the header names, as a first proposal. */
-export function matchColumns(table: Table, kind: ImportKind, vocabulary: Vocabulary): Columns {
-  const named = columnsNamed(table.header, kind, vocabulary);
-  const { amount, debit, credit, ...others } = named;
-  const twoSided = amount === undefined || (debit !== undefined && credit !== undefined);
-  return {
-    ...others,
-    ...(twoSided ? { debit, credit } : { amount }),
-    type: typeColumn(table, named, vocabulary),
-    note: noteColumn(table, named, kind, vocabulary),
-    currency: named.currency ?? codeColumn(table, named),
-  };
+export function csvTable(text: string, kind: ImportKind, vocabulary: Vocabulary): Table {
+  const head = text.slice(0, HEAD_LENGTH);
+  const known = DELIMITERS.map(
+    (it) => knownHeader(parseRows(head, it, HEAD_ROWS).rows, kind, vocabulary).known,
+  );
+  const most = Math.max(...known);
+  const all = parseRows(text, most > 1 ? DELIMITERS[known.indexOf(most)] : undefined);
+  if (all.brokenLine) throw new Refusal('import.badQuote', { line: all.brokenLine });
+  const table = tableOf(all.rows, kind, vocabulary);
+  // Only a comma turns up unquoted inside a number, where it would shift 1,234.50 into two cells.
+  if (all.delimiter === ',') table.mostCells = Math.max(table.header.length, usualLength(table.rows));
+  return table;
 }

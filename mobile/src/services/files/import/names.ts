@@ -1,11 +1,12 @@
-import type { Category, Project } from '@ledger/shared';
+import type { Category, Project, TransactionType } from '@ledger/shared';
 import type { Db } from '#/db/book';
 import { categoryKey, listCategories } from '#/db/money/categories';
 import { listProjects } from '#/db/projects/projects';
 import { newRecord } from '#/db/records';
 import type { Locale } from '#/i18n';
 import { categoryName } from '#/i18n/names/money';
-import type { ImportedTransaction } from '#/lib/files/import/transactions';
+import type { ImportedTransaction } from '#/lib/files/import/statement/lines';
+import { remembered } from '#/lib/files/import/readings';
 import { Refusal } from '#/lib/refusal';
 import { nameKey } from '#/lib/text/namesakes';
 import type { ImportFile } from './file';
@@ -14,12 +15,10 @@ import type { ImportFile } from './file';
 const MOST_NEW = 500;
 
 /** Gives the category and project names of a file their ids, and gathers the records that the book lacks. */
-export async function nameResolver(db: Db, { table, vocabulary }: ImportFile, locale: Locale) {
+export async function nameResolver(db: Db, { vocabulary }: ImportFile, locale: Locale) {
   const added = { categories: [] as Category[], projects: [] as Project[] };
   const stored = await listCategories(db);
-  const presets = new Map(
-    vocabulary.presetsFor(table.header).map((it) => [categoryKey(it.kind, it.name), it.preset]),
-  );
+  const presets = new Map(vocabulary.presets.map((it) => [categoryKey(it.kind, it.name), it.preset]));
   const categoryIds = new Map<string, string | null>([
     ...(['income', 'expense'] as const).flatMap((kind) =>
       ['', locale.t('category.none')].map((none) => [categoryKey(kind, none), null] as const),
@@ -38,7 +37,7 @@ export async function nameResolver(db: Db, { table, vocabulary }: ImportFile, lo
     return record.id;
   }
 
-  function categoryIdOf({ type: kind, category: name }: ImportedTransaction): string | null {
+  function categoryIdOf(kind: TransactionType, name: string): string | null {
     const key = categoryKey(kind, name);
     if (!categoryIds.has(key)) {
       const preset = presets.get(key) ?? null;
@@ -60,8 +59,17 @@ export async function nameResolver(db: Db, { table, vocabulary }: ImportFile, lo
     return id;
   }
 
-  return {
-    added,
-    idsOf: (row: ImportedTransaction) => ({ categoryId: categoryIdOf(row), projectId: projectIdOf(row) }),
+  const byName = {
+    income: remembered((name) => categoryIdOf('income', name)),
+    expense: remembered((name) => categoryIdOf('expense', name)),
   };
+
+  /** An opening balance and a transfer are filed nowhere. */
+  function idsOf(draft: ImportedTransaction) {
+    if (draft.opening || draft.mark === 'transfer') return { categoryId: null, projectId: null };
+    const kind = draft.change > 0 && draft.mark !== 'refund' ? 'income' : 'expense';
+    return { categoryId: byName[kind](draft.category), projectId: projectIdOf(draft) };
+  }
+
+  return { added, idsOf };
 }

@@ -1,135 +1,128 @@
 import type { Db } from '#/db/book';
-import { transactionsDuring, type ComparedTransaction } from '#/db/files/imports';
-import { listCustomers } from '#/db/shop/customers';
-import type { Locale } from '#/i18n';
-import { customerReader, type ImportedCustomer } from '#/lib/files/import/customers';
-import type { Direction } from '#/lib/files/import/questions';
-import { sortRows, type Layout, type LeftOut, type Sorted } from '#/lib/files/import/rows';
-import { transactionReader, type ImportedTransaction } from '#/lib/files/import/transactions';
-import { MONEY } from '#/lib/money/figures';
+import { storedParties, storedProducts } from '#/db/files/compared';
+import type { Locale, MessageKey } from '#/i18n';
+import { walletName } from '#/i18n/names/wallets';
+import type { Cells } from '#/lib/files/import/cells';
+import { readParties, type ImportedParty } from '#/lib/files/import/lists/parties';
+import { readProducts, type ImportedProduct } from '#/lib/files/import/lists/products';
+import { Asking, type Question } from '#/lib/files/import/questions';
+import { remembered } from '#/lib/files/import/readings';
+import { applyChoices, isTaken, type Item } from '#/lib/files/import/rows';
+import type { ImportedTransaction } from '#/lib/files/import/statement/lines';
 import type { Progress } from '#/lib/progress';
 import { fold } from '#/lib/text/fold';
-import { ALL_TIME, type Period } from '#/lib/time/days';
+import type { Period } from '#/lib/time/days';
 import type { ImportFile } from './file';
 import { nameResolver } from './names';
+import { stockOf } from './repeats';
+import { previewStatement, type Check } from './statement';
+import { partyTotals, statementTotals, walletChanges, type Figures } from './totals';
+import { walletResolver } from './wallets';
 
-export interface Choices extends Layout {
-  direction: Direction;
-  /** Whether rows that the book already holds are added again. */
-  keepRepeats: boolean;
+interface Rows<Kind, Draft> {
+  kind: Kind;
+  /** Every row, in the order of the file. */
+  items: Item<Draft>[];
+  /** What would be stored. */
+  drafts: Draft[];
 }
 
-/** `plus` is income or dues, and `minus` expenses or advances. */
-export interface ImportTotal {
-  currency: string;
-  plus: number;
-  minus: number;
-  opening: number;
-}
-
-export type Drafts =
-  { kind: 'transactions'; drafts: ImportedTransaction[] } | { kind: 'customers'; drafts: ImportedCustomer[] };
-
-export type Preview = Drafts & {
-  totals: ImportTotal[];
-  /** In the order of the file. */
-  leftOut: LeftOut[];
+export type Preview = (
+  | Rows<'transactions', ImportedTransaction>
+  | Rows<'customers', ImportedParty>
+  | Rows<'products', ImportedProduct>
+) & {
+  totals: Record<string, Figures>;
   repeats: number;
+  /** Things to know, each with the `{number}` of its message. */
+  counts: Partial<Record<MessageKey, number>>;
+  checks?: Check[];
   period?: Period;
-  newCategories?: number;
-  newProjects?: number;
+  wallets?: ReturnType<typeof walletChanges>;
 };
 
-/** Each record of the book accounts for one row, so a file's own identical rows are all kept. */
-function withoutRepeats<Compared, Draft extends Compared>(
-  { taken, leftOut }: Sorted<Draft>,
-  stored: Compared[],
-  keyOf: (record: Compared) => string,
-  keepRepeats: boolean,
+function changeCounts(items: Item<unknown>[], { rounded, shortened }: Cells['changed']): Preview['counts'] {
+  const among = (lines: Set<number>) =>
+    lines.size > 0 ? items.filter((it) => !it.cause && lines.has(it.id)).length : 0;
+  return { 'import.rounded': among(rounded), 'import.shortened': among(shortened) };
+}
+
+function previewList<Stored, Draft extends Stored>(
+  { items, changed }: { items: Item<Draft>[]; changed: Cells['changed'] },
+  stored: Stored[],
+  keyOf: (record: Stored) => string,
+  { answers }: ImportFile,
 ) {
-  const unmatched = new Map<string, number>();
-  for (const key of stored.map(keyOf)) unmatched.set(key, (unmatched.get(key) ?? 0) + 1);
-  const drafts: Draft[] = [];
-  let repeats = 0;
-  for (const { row, draft } of taken) {
-    const count = unmatched.size > 0 && unmatched.get(keyOf(draft));
-    if (count) {
-      unmatched.set(keyOf(draft), count - 1);
-      repeats++;
-    }
-    if (count && !keepRepeats) leftOut.push({ row, cause: { key: 'import.repeat' } });
-    else drafts.push(draft);
-  }
-  return { drafts, repeats, leftOut: leftOut.sort((a, b) => a.row.line - b.row.line) };
+  const take = stockOf(stored.map(keyOf));
+  const repeats = items.filter((item) => isTaken(item) && take(keyOf(item.draft)));
+  if (!answers.keepRepeats) for (const item of repeats) item.cause = { key: 'import.repeat' };
+  applyChoices(items, answers);
+  const drafts = items.filter(isTaken).map(({ draft }) => draft);
+  return { items, drafts, repeats: repeats.length, counts: changeCounts(items, changed) };
 }
 
-function totalsOf<Draft extends { currency: string }>(
-  drafts: Draft[],
-  partOf: (draft: Draft) => ['plus' | 'minus' | 'opening', number],
-): ImportTotal[] {
-  const totals = new Map<string, ImportTotal>();
-  for (const draft of drafts) {
-    const { currency } = draft;
-    const total = totals.get(currency) ?? { currency, plus: 0, minus: 0, opening: 0 };
-    const [part, amount] = partOf(draft);
-    total[part] += amount;
-    totals.set(currency, total);
-  }
-  return [...totals.values()];
-}
-
-function periodOf(drafts: { date: string }[]): Period {
-  const period = { from: ALL_TIME.to, to: ALL_TIME.from };
-  for (const { date } of drafts) {
-    if (date < period.from) period.from = date;
-    if (date > period.to) period.to = date;
-  }
-  return period;
-}
-
-const transactionKey = ({ date, type, amount, currency, note }: ComparedTransaction) =>
-  `${date} ${type} ${amount} ${currency} ${note}`;
-
-const customerKey = ({ name, phone, currency }: Pick<ImportedCustomer, 'name' | 'phone' | 'currency'>) =>
-  `${currency} ${phone?.replace(/\D/g, '') ?? ''} ${fold(name)}`;
-
-/** What an import would add and leave out. It changes nothing. */
-export async function previewImport(
+async function previewTransactions(
   db: Db,
   file: ImportFile,
-  choices: Choices,
   locale: Locale,
   progress: Progress,
 ): Promise<Preview> {
-  const { kind, table, vocabulary } = file;
-  if (kind === 'customers') {
-    const sorted = await sortRows(table, customerReader(choices, vocabulary), progress);
-    const kept = withoutRepeats(sorted, await listCustomers(db), customerKey, choices.keepRepeats);
-    const totals = totalsOf(kept.drafts, ({ balance }) => [
-      balance < 0 ? 'minus' : 'plus',
-      Math.abs(balance),
-    ]);
-    return { kind, ...kept, totals };
-  }
-
-  const read = transactionReader(table.rows, choices, choices.direction, vocabulary);
-  const sorted = await sortRows(table, read, progress);
-  const stored = await transactionsDuring(db, periodOf(sorted.taken.map(({ draft }) => draft)));
-  const kept = withoutRepeats(sorted, stored, transactionKey, choices.keepRepeats);
+  const read = await previewStatement(db, file, await walletResolver(db, file, locale), progress);
+  const { items, drafts, checks, repeats } = read;
   const { added, idsOf } = await nameResolver(db, file, locale);
-  kept.drafts.forEach(idsOf);
+  drafts.forEach(idsOf);
+  // Afresh, since only the wallets of rows that are taken will be made.
+  const { walletOf, made } = await walletResolver(db, file, locale);
+  const wallets = walletChanges(
+    drafts,
+    remembered((name) => walletName(locale, walletOf(name))),
+  );
   return {
-    kind,
-    ...kept,
-    totals: totalsOf(kept.drafts, (draft) => {
-      const { figure, amount } = MONEY.shareOf({ ...draft, mark: null });
-      return [
-        ({ income: 'plus', expense: 'minus', opening: 'opening', moved: 'opening' } as const)[figure],
-        amount,
-      ];
-    }),
-    period: kept.drafts.length > 0 ? periodOf(kept.drafts) : undefined,
-    newCategories: added.categories.length,
-    newProjects: added.projects.length,
+    kind: 'transactions',
+    ...{ items, drafts, checks, repeats, wallets },
+    totals: statementTotals(drafts),
+    period: drafts[0] && { from: drafts[0].date, to: drafts.at(-1)!.date },
+    counts: {
+      ...changeCounts(items, read.changed),
+      'import.loneTransfers': read.loneTransfers,
+      'import.transfers': drafts.filter(({ other }) => other).length,
+      'import.newWallets': made.length,
+      'import.newCategories': added.categories.length,
+      'import.newProjects': added.projects.length,
+    },
   };
 }
+
+async function previewOf(db: Db, file: ImportFile, locale: Locale, progress: Progress): Promise<Preview> {
+  const { kind } = file;
+  if (kind === 'transactions') return previewTransactions(db, file, locale, progress);
+  if (kind === 'products') {
+    const keyOf = ({ name, sku }: Pick<ImportedProduct, 'name' | 'sku'>) => fold(`${sku ?? ''} ${name}`);
+    return {
+      kind,
+      ...previewList(await readProducts(file, progress), await storedProducts(db), keyOf, file),
+      totals: {},
+    };
+  }
+  const keyOf = ({
+    party,
+    name,
+    phone,
+    currency,
+  }: Pick<ImportedParty, 'party' | 'name' | 'phone' | 'currency'>) =>
+    `${party} ${currency} ${phone?.replace(/\D/g, '') ?? ''} ${fold(name)}`;
+  const list = previewList(await readParties(file, progress), await storedParties(db), keyOf, file);
+  return { kind, ...list, totals: partyTotals(list.drafts) };
+}
+
+/** What an import would add and leave out, or the first thing that it must ask. It changes nothing. */
+export const previewImport = (
+  db: Db,
+  file: ImportFile,
+  locale: Locale,
+  progress: Progress,
+): Promise<Preview | Question> =>
+  previewOf(db, file, locale, progress).catch((error) => {
+    if (error instanceof Asking) return error.question;
+    throw error;
+  });

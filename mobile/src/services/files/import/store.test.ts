@@ -8,14 +8,11 @@ import { listCategories } from '#/db/money/categories';
 import { listProjects } from '#/db/projects/projects';
 import { addRecord, setDeleted } from '#/db/records';
 import { listCustomers } from '#/db/shop/customers';
-import { loadLocale } from '#/i18n';
 import { LANGUAGES } from '#/i18n/languages';
-import { unwatched } from '#/lib/progress';
-import { exportedCsv, importCsv, openCsv } from '#testing/csv';
+import { exportedCsv, importCsv, previewCsv } from '#testing/csv';
 import { entryDraft, transactionDraft } from '#testing/drafts';
 import { localeSettings } from '#testing/locales';
 import { startedBook } from '#testing/sqlite';
-import { previewImport } from './preview';
 import { storeImport } from './store';
 
 /** The transactions, with names in place of ids. */
@@ -111,7 +108,7 @@ describe('our own export', () => {
     const [source, target] = [await startedBook(), await startedBook()];
     await importCsv(
       source,
-      `Date,Amount\n${Array.from({ length: 2500 }, (_, row) => `2026-01-01,-${row + 1}`).join('\n')}`,
+      `Date,Debit\n${Array.from({ length: 2500 }, (_, row) => `2026-01-01,${row + 1}`).join('\n')}`,
     );
     await importCsv(target, await exportedCsv(source, 'personal'));
     expect(await target.read(recordsOf)).toHaveLength(2500);
@@ -120,12 +117,15 @@ describe('our own export', () => {
 });
 
 const FILE =
-  'Date,Amount,Category,Project\n2026-01-01,-5,FOOD,\n2026-01-01,-5,Tea,Roof\n2026-01-01,-5,tea,roof\n2026-01-02,9,Tips,';
+  'Date,Amount,Category,Project\n2026-01-01,5 Dr,FOOD,\n2026-01-01,-5,Tea,Roof\n2026-01-01,-5,tea,roof\n2026-01-02,9,Tips,';
 const ownCategories = async (db) => (await listCategories(db)).filter(({ preset }) => !preset);
 
 test('importing a file again finds its rows in the book, and adds them only when told to', async () => {
   const book = await startedBook();
-  expect(await importCsv(book, FILE)).toMatchObject({ repeats: 0, newCategories: 2, newProjects: 1 });
+  expect(await importCsv(book, FILE)).toMatchObject({
+    repeats: 0,
+    counts: { 'import.newCategories': 2, 'import.newProjects': 1 },
+  });
   expect(await importCsv(book, FILE)).toMatchObject({ repeats: 4, drafts: [] });
   expect((await importCsv(book, `${FILE}\n2026-01-02,9,Tips,`)).drafts).toHaveLength(1);
   await importCsv(book, FILE, { keepRepeats: true });
@@ -149,7 +149,9 @@ test('undo removes what the import added, and keeps what was recorded before and
 
 test('an import can be undone after its first and last records were deleted and backed up', async () => {
   const book = await startedBook();
-  await importCsv(book, 'Date,Amount,Note\n2026-01-01,-1,first\n2026-01-02,-2,middle\n2026-01-03,-3,last');
+  await importCsv(book, 'Date,Amount,Note\n2026-01-01,-1,first\n2026-01-02,-2,middle\n2026-01-03,-3,last', {
+    direction: 1,
+  });
   const { firstId, lastId } = await book.read(undoableImport);
   await book.write(setDeleted, 'transactions', [firstId, lastId], true);
   await book.write(purgeDeletions, await book.read(listDeletions));
@@ -158,9 +160,11 @@ test('an import can be undone after its first and last records were deleted and 
 });
 
 test('an import that fails halfway leaves nothing behind', async () => {
-  const [book, locale] = [await startedBook(), await loadLocale(localeSettings('en'))];
-  const { file, answers } = await openCsv(`Date,Amount,Category\n${'2026-01-01,-5,Tea\n'.repeat(1500)}`);
-  const preview = await book.read(previewImport, file, answers, locale, unwatched);
+  const book = await startedBook();
+  const { file, preview, locale } = await previewCsv(
+    book,
+    `Date,Debit,Category\n${'2026-01-01,5,Tea\n'.repeat(1500)}`,
+  );
   const failHalfway = async (done) => expect(done).toBeLessThan(0.5);
   await expect(book.write(storeImport, file, preview, locale, failHalfway)).rejects.toThrow();
   expect(await book.read(recordsOf)).toEqual([]);
@@ -169,7 +173,7 @@ test('an import that fails halfway leaves nothing behind', async () => {
 
 describe('customers', () => {
   const CUSTOMERS =
-    'Customer;Mobile;Due\nরহিম;০১৭০০০০০০০০;1.500,50\nAna;+34 600 000 000;-20\nMina;;\nBad;8.8E+12;5\n;;5\nTotal;;1.490,50';
+    'Customer;Mobile;Due\nরহিম;০১৭০০০০০০০০;1.500,50\nAna;+34 600 000 000;-20\nMina;;\n;;5\nTotal;;1.480,50';
   const kind = 'customers';
   const listed = async (db) =>
     (await listCustomers(db)).map(({ name, phone, balance }) => [name, phone, balance]);
@@ -181,14 +185,10 @@ describe('customers', () => {
 
   test('come with their phone and opening due, and a line of totals is no customer', async () => {
     const book = await startedBook();
-    const { totals, leftOut } = await importCsv(book, CUSTOMERS, { kind });
+    const { totals, items } = await importCsv(book, CUSTOMERS, { kind });
     expect(await book.read(listed)).toEqual(EXPECTED);
-    expect(totals).toEqual([{ currency: 'USD', plus: 150050, minus: 2000, opening: 0 }]);
-    expect(leftOut.map(({ cause }) => cause.key)).toEqual([
-      'import.unreadable',
-      'import.missing',
-      'import.total',
-    ]);
+    expect(totals).toEqual({ USD: { 'ledger.toCollect': 150050, 'ledger.advancesHeld': 2000 } });
+    expect(items.flatMap(({ cause }) => cause?.key ?? [])).toEqual(['import.missing', 'import.total']);
     expect(await importCsv(book, CUSTOMERS, { kind })).toMatchObject({ repeats: 3, drafts: [] });
   });
 

@@ -1,88 +1,94 @@
 import type { Db } from '#/db/book';
+import { rememberLayout } from '#/db/files/answers';
+import { inBulk } from '#/db/files/bulk';
 import { rememberImport } from '#/db/files/imports';
-import { firstWallet, placeIn } from '#/db/money/wallets';
 import { insertRecords, newRecord } from '#/db/records';
 import { addCustomers } from '#/db/shop/customers';
 import type { Locale } from '#/i18n';
-import type { ImportedCustomer } from '#/lib/files/import/customers';
-import type { ImportedTransaction } from '#/lib/files/import/transactions';
+import type { ImportedParty } from '#/lib/files/import/lists/parties';
+import type { ImportedProduct } from '#/lib/files/import/lists/products';
+import { partsOf } from '#/lib/files/import/lists/unpaid';
 import type { Progress } from '#/lib/progress';
 import { now } from '#/lib/time/clock';
 import type { ImportFile } from './file';
-import { nameResolver } from './names';
-import type { Drafts } from './preview';
+import type { Preview } from './preview';
+import { transactionWriter } from './storeTransactions';
 
 const ROWS_PER_BATCH = 1000;
 
-async function inBatches<Draft>(
-  drafts: Draft[],
-  store: (batch: Draft[]) => Promise<string[]>,
-  progress: Progress,
-) {
-  const ids: string[] = [];
-  for (let start = 0; start < drafts.length; start += ROWS_PER_BATCH) {
-    await progress(start / drafts.length);
-    ids.push(...(await store(drafts.slice(start, start + ROWS_PER_BATCH))));
-  }
+/** What is owed since different days becomes an opening due for each, so that it stays as overdue as it was. */
+async function storeParties(db: Db, batch: ImportedParty[]): Promise<string[]> {
+  const ids = await addCustomers(
+    db,
+    batch.map((draft) => ({ ...draft, language: null, creditLimit: null })),
+  );
+  const opening = { mark: 'opening', saleId: null, number: null, description: '' } as const;
+  const dues = batch.flatMap(({ balance, parts, date }, index) =>
+    (balance < 0 ? [{ date, promisedDate: null, amount: -balance }] : partsOf(balance, parts, date)).map(
+      (part) =>
+        newRecord('ledgerEntries', {
+          ...opening,
+          ...part,
+          kind: balance < 0 ? 'payment' : 'credit',
+          customerId: ids[index]!,
+        }),
+    ),
+  );
+  await insertRecords(db, 'ledgerEntries', dues);
   return ids;
 }
 
-/**
- * Scattered dates touch every page of the date index in every batch. A day's rows keep the order in which they
- * happened, which is from the bottom up in a file that starts with its newest row.
- */
-function byDate(drafts: ImportedTransaction[]): ImportedTransaction[] {
-  const newestFirst = (drafts[0]?.date ?? '') > (drafts.at(-1)?.date ?? '');
-  const rows = newestFirst ? [...drafts].reverse() : [...drafts];
-  return rows.sort((a, b) => Number(a.date > b.date) - Number(a.date < b.date));
-}
-
-function storeCustomers(db: Db, batch: ImportedCustomer[]): Promise<string[]> {
-  return addCustomers(
-    db,
-    batch.map(({ balance, date, ...details }) => ({
-      ...details,
-      language: null,
-      creditLimit: null,
-      opening:
-        balance === 0 ? null : { kind: balance > 0 ? 'credit' : 'payment', amount: Math.abs(balance), date },
-    })),
-  );
+async function storeProducts(db: Db, batch: ImportedProduct[]): Promise<string[]> {
+  const records = batch.map((draft) => newRecord('products', { ...draft, archived: false }));
+  await insertRecords(db, 'products', records);
+  return records.map(({ id }) => id);
 }
 
 /** Run as one write, so that a file is imported whole or not at all. */
 export async function storeImport(
   db: Db,
   file: ImportFile,
-  taken: Drafts,
+  preview: Preview,
   locale: Locale,
   progress: Progress,
 ): Promise<void> {
-  const { added, idsOf } = await nameResolver(db, file, locale);
-  const place = { ...placeIn(await firstWallet(db)), mark: null, linkId: null };
-
-  async function storeTransactions(batch: ImportedTransaction[]): Promise<string[]> {
-    const [categories, projects] = [added.categories.length, added.projects.length];
-    const records = batch.map((draft) => newRecord('transactions', { ...draft, ...place, ...idsOf(draft) }));
-    await insertRecords(db, 'categories', added.categories.slice(categories));
-    await insertRecords(db, 'projects', added.projects.slice(projects));
-    await insertRecords(db, 'transactions', records);
-    return records.map(({ id }) => id);
+  let firstId: string | undefined;
+  let lastId: string | undefined;
+  async function inBatches<Draft>(drafts: Draft[], store: (batch: Draft[]) => Promise<string[]>) {
+    for (let start = 0; start < drafts.length; start += ROWS_PER_BATCH) {
+      await progress(start / drafts.length);
+      const ids = await store(drafts.slice(start, start + ROWS_PER_BATCH));
+      [firstId, lastId] = [firstId ?? ids[0], ids.at(-1)];
+    }
   }
 
-  const ids = await (taken.kind === 'customers'
-    ? inBatches(taken.drafts, (batch) => storeCustomers(db, batch), progress)
-    : inBatches(byDate(taken.drafts), storeTransactions, progress));
-  const [firstId, lastId] = [ids[0], ids.at(-1)];
+  const writer = await transactionWriter(
+    db,
+    file,
+    preview.kind === 'transactions' ? preview.drafts : [],
+    locale,
+  );
+  if (preview.kind === 'transactions')
+    await inBulk(db, 'transactions', () => inBatches(preview.drafts, writer.store));
+  if (preview.kind === 'customers') await inBatches(preview.drafts, (batch) => storeParties(db, batch));
+  if (preview.kind === 'products') await inBatches(preview.drafts, (batch) => storeProducts(db, batch));
   if (!firstId || !lastId) return;
+
+  const { layoutKey, opening } = file;
+  const { keepRepeats: _repeats, chosen: _chosen, firstDirection: _first, ...answers } = file.answers;
+  const idsOf = (kind: keyof typeof writer.added) => writer.added[kind].map(({ id }) => id);
+  answers.walletId ??= idsOf('wallets')[0] ?? null;
+  if (layoutKey) await rememberLayout(db, { key: layoutKey, encoding: opening.encoding, answers });
   await rememberImport(db, {
-    kind: taken.kind,
-    fileName: file.name,
-    count: ids.length,
+    kind: preview.kind,
+    fileName: opening.picked.name,
+    count: preview.drafts.length,
     finishedAt: now(),
     firstId,
     lastId,
-    categoryIds: added.categories.map(({ id }) => id),
-    projectIds: added.projects.map(({ id }) => id),
+    categoryIds: idsOf('categories'),
+    projectIds: idsOf('projects'),
+    walletIds: idsOf('wallets'),
+    layoutKey,
   });
 }

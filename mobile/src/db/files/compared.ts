@@ -1,0 +1,48 @@
+import type { Customer, Product, Transaction } from '@ledger/shared';
+import { sql } from 'drizzle-orm';
+import type { Db } from '#/db/book';
+import { asFlag, columns, select } from '#/db/select';
+import { MONEY } from '#/lib/money/figures';
+import type { Day, Period } from '#/lib/time/days';
+
+// What a file's rows are compared with, to find those that the book already holds.
+
+type Stored = Pick<
+  Transaction,
+  'walletId' | 'date' | 'type' | 'amount' | 'currency' | 'note' | 'mark' | 'opening'
+>;
+
+export const transactionsDuring = (db: Db, { from, to }: Period): Promise<Stored[]> =>
+  select(
+    db,
+    {
+      ...columns('walletId', 'date', 'type', 'amount', 'currency', 'note', 'mark'),
+      opening: asFlag('opening'),
+    },
+    sql`transactions WHERE deleted = 0 AND date BETWEEN ${from} AND ${to}`,
+  );
+
+/** What a wallet held before a day. Null when it has no record in that currency at all. */
+export async function balanceBefore(
+  db: Db,
+  walletId: string,
+  currency: string,
+  day: Day,
+): Promise<number | null> {
+  const sums = await select<Pick<Stored, 'type' | 'amount' | 'mark' | 'opening'>>(
+    db,
+    {
+      ...columns('type', 'mark'),
+      opening: asFlag('opening'),
+      amount: sql`sum(iif(date < ${day}, amount, 0))`,
+    },
+    sql`transactions WHERE deleted = 0 AND walletId = ${walletId} AND currency = ${currency} GROUP BY type, mark, opening`,
+  );
+  return sums.length > 0 ? sums.reduce((balance, sum) => balance + MONEY.effectOf(sum), 0) : null;
+}
+
+export const storedParties = (db: Db): Promise<Pick<Customer, 'party' | 'name' | 'phone' | 'currency'>[]> =>
+  select(db, columns('party', 'name', 'phone', 'currency'), sql`customers WHERE deleted = 0`);
+
+export const storedProducts = (db: Db): Promise<Pick<Product, 'name' | 'sku'>[]> =>
+  select(db, columns('name', 'sku'), sql`products WHERE deleted = 0`);

@@ -1,0 +1,52 @@
+import type { Progress } from '#/lib/progress';
+import { walk, type Walk, type Way } from './check';
+import type { Line } from './lines';
+import { accountsOf } from './order';
+import type { Evidence } from './sides';
+
+export interface Reconciled {
+  way: Way;
+  accounts: Line[][];
+  walks: Walk[];
+  misses: number;
+  /** The file has balances to compare, and the rows end at them. */
+  agrees: boolean;
+}
+
+function waysFor(lines: Line[], evidence: Evidence): Way[] {
+  const fees = lines.some(({ draft }) => draft.fee) ? [false, true] : [false];
+  const isRunning = lines.some(({ role, balance }) => role === 'record' && balance !== undefined);
+  const readings: Pick<Way, 'daily' | 'mends'>[] = [{ daily: false, mends: 'nothing' }];
+  if (isRunning)
+    readings.push(
+      { daily: true, mends: 'nothing' },
+      { daily: false, mends: evidence === 'none' ? 'signs' : 'idle' },
+    );
+  return readings.flatMap((reading) =>
+    ([1, -1] as const).flatMap((sign) => fees.map((feeInside) => ({ ...reading, sign, feeInside }))),
+  );
+}
+
+/** The way of reading under which the rows agree best with the file's own balances. The plainest wins a tie. */
+export async function reconcile(lines: Line[], evidence: Evidence, progress: Progress): Promise<Reconciled> {
+  const hasBalances = lines.some(({ balance }) => balance !== undefined);
+  const ways = waysFor(lines, evidence);
+  const orders = [accountsOf(lines, false)];
+  let best: Reconciled | undefined;
+  for (const [index, way] of ways.entries()) {
+    for (const turned of [0, 1]) {
+      await progress(index / ways.length);
+      const accounts = (orders[turned] ??= accountsOf(lines, true));
+      const walks = accounts.map((account) => (hasBalances ? walk(account, way) : walk([], way)));
+      const sumOf = (count: 'misses' | 'compared') => walks.reduce((sum, it) => sum + it[count], 0);
+      const [misses, compared] = [sumOf('misses'), sumOf('compared')];
+      const agrees = compared > 0 && walks.every(({ difference }) => !difference);
+      const tried = { way, accounts, walks, misses, agrees };
+      // Looking at fewer balances is no better fit, unless they all agree.
+      if (!best || (misses < best.misses && (!way.daily || (agrees && misses === 0)) && compared > 0))
+        best = tried;
+      if (best.misses === 0) return best;
+    }
+  }
+  return best!;
+}

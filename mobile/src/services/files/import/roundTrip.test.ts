@@ -1,0 +1,109 @@
+import { FIRST_WALLET_ID } from '@ledger/shared';
+import { expect, test } from 'vitest';
+import { wrongTotals } from '#/db/derived';
+import { saveRefund } from '#/db/money/refunds';
+import { saveTransfer } from '#/db/money/transfers';
+import { addWallet, walletsWithBalances } from '#/db/money/wallets';
+import { addRecord } from '#/db/records';
+import { transactions } from '#/db/schema/money';
+import { addCustomers, getCustomer, listCustomers } from '#/db/shop/customers';
+import { today } from '#/lib/time/clock';
+import { shiftDay } from '#/lib/time/days';
+import { exportedCsv, importCsv, previewCsv } from '#testing/csv';
+import { entryDraft, transactionDraft } from '#testing/drafts';
+import { localeSettings } from '#testing/locales';
+import { startedBook } from '#testing/sqlite';
+
+async function fillWallets(db) {
+  const cash = FIRST_WALLET_ID;
+  const bank = await addWallet(db, { name: 'Co-op', kind: 'bank', scope: 'personal' });
+  const till = await addWallet(db, { name: null, kind: 'cash', scope: 'business' });
+  const date = '2026-05-02';
+  const add = (fields) =>
+    addRecord(db, 'transactions', transactionDraft({ date, walletId: bank, ...fields }));
+  const side = (walletId, amount, currency = 'USD') => ({ walletId, amount, currency });
+  const move = (from, to, fee = null) => saveTransfer(db, undefined, { from, to, fee, date, note: '' });
+  await add({ opening: true, type: 'income', amount: 90000 });
+  await add({ opening: true, type: 'expense', amount: 700, walletId: cash });
+  const expenseId = await add({ type: 'expense', amount: 4000, note: 'Total' });
+  await saveRefund(db, undefined, { expenseId, walletId: cash, amount: 4000, date, note: '' });
+  await add({ type: 'expense', amount: 15, mark: 'count' });
+  await move(side(bank, 5000), side(cash, 5000), 120);
+  await move(side(bank, 5400), side(cash, 5000, 'EUR'));
+  await move(side(cash, 1000, 'EUR'), side(cash, 1100));
+  await move(side(till, 2500), side(cash, 2500));
+}
+
+async function moneyOf(db) {
+  const rows = await db.select().from(transactions);
+  const wallets = await walletsWithBalances(db, 'personal');
+  return {
+    records: rows
+      .map((it) => [it.scope, it.type, it.amount, it.currency, it.opening, it.mark, !!it.linkId].join())
+      .sort(),
+    wallets: wallets.map(({ name, balances }) => ({ name, balances })),
+    wrong: await wrongTotals(db),
+  };
+}
+
+test.each(['en', 'ar', 'de'])(
+  'wallets, transfers, fees, refunds and counts exported in %s come back, once',
+  async (language) => {
+    const [source, target] = [await startedBook(), await startedBook()];
+    await source.write(fillWallets);
+    const file = await exportedCsv(source, 'personal', localeSettings(language));
+    await importCsv(target, file);
+    expect(await target.read(moneyOf)).toEqual(await source.read(moneyOf));
+    expect((await previewCsv(source, file)).preview.drafts).toEqual([]);
+  },
+);
+
+async function fillLedger(db) {
+  const details = { phone: null, note: null, currency: 'USD', language: null, creditLimit: null };
+  const [ana, mill] = await addCustomers(db, [
+    { ...details, name: 'Ana' },
+    { ...details, name: 'Mill', party: 'supplier' },
+  ]);
+  const ago = (days) => shiftDay(today(), -days);
+  for (const [id, fields] of [
+    [ana, { kind: 'credit', amount: 900, date: ago(100) }],
+    [ana, { kind: 'credit', amount: 200, date: ago(9), promisedDate: ago(2) }],
+    [ana, { kind: 'credit', amount: 50, date: ago(3) }],
+    [ana, { kind: 'payment', amount: 400, date: ago(50) }],
+    [mill, { kind: 'credit', amount: 7000, date: ago(45) }],
+  ])
+    await addRecord(db, 'ledgerEntries', entryDraft(id, fields));
+}
+
+async function duesOf(db) {
+  const dues = [];
+  for (const { id } of [...(await listCustomers(db)), ...(await listCustomers(db, 'supplier'))]) {
+    const { party, name, balance, overdue, oldestDue } = await getCustomer(db, id, today());
+    dues.push({ party, name, balance, overdue, oldestDue });
+  }
+  return dues;
+}
+
+test('customers and suppliers come back as overdue as they were', async () => {
+  const [source, target] = [await startedBook(), await startedBook()];
+  await source.write(fillLedger);
+  await importCsv(target, await exportedCsv(source, 'customers', localeSettings('fr')), {
+    kind: 'customers',
+  });
+  const dues = await target.read(duesOf);
+  expect(dues).toMatchObject([{ overdue: 700 }, { party: 'supplier', overdue: 7000 }]);
+  expect(dues).toEqual(await source.read(duesOf));
+});
+
+test.each([
+  ['business', 'transactions', 'import.isEntries'],
+  ['business', 'customers', 'import.isEntries'],
+  ['customers', 'transactions', 'import.isCustomers'],
+  ['personal', 'products', 'import.isTransactions'],
+])('the export of %s is refused by name as %s', async (exported, kind, key) => {
+  const book = await startedBook();
+  await book.write(fillLedger);
+  await book.write(fillWallets);
+  const file = await exportedCsv(book, exported, localeSettings('bn'));
+  await expect(previewCsv(book, file, { kind })).rejects.toMatchObject({ key });
+});

@@ -1,0 +1,120 @@
+import type { Db } from '#/db/book';
+import { balanceBefore } from '#/db/files/compared';
+import { applyChoices, isTaken, type Item } from '#/lib/files/import/rows';
+import { walk, type Difference } from '#/lib/files/import/statement/check';
+import type { ImportedTransaction, Line } from '#/lib/files/import/statement/lines';
+import { byDate } from '#/lib/files/import/statement/order';
+import { linkRefunds } from '#/lib/files/import/statement/refunds';
+import { settleStatement, type Statement } from '#/lib/files/import/statement/settle';
+import { findTransfers, joinTransfers } from '#/lib/files/import/statement/transfers';
+import { MONEY } from '#/lib/money/figures';
+import type { Progress } from '#/lib/progress';
+import type { ImportFile } from './file';
+import { findRepeats, storedAround, type Stored } from './repeats';
+import type { Wallets } from './wallets';
+
+/** How the rows compare with the file's own balances, and its opening balance with the book. */
+export type Check =
+  | { result: 'agrees'; wallet: string; currency: string; balance: number }
+  | ({ result: 'differs' } & Difference)
+  | { result: 'wrongTotal'; line: number }
+  | { result: 'follows' | 'leavesGap'; wallet: string; currency: string; stated: number; inBook: number };
+
+/** An opening balance is a record only in an empty wallet. Any other wallet should hold that much already. */
+async function settleOpening(
+  db: Db,
+  account: Line[],
+  start: number,
+  stored: Stored,
+  repeats: Set<Line>,
+  wallets: Wallets,
+) {
+  const first = account[0]!;
+  const { wallet, currency, date } = first.draft;
+  const { id } = wallets.walletOf(wallet);
+  const before = await balanceBefore(db, id, currency, date);
+  const isStated = first.role === 'opening';
+  const draft = {
+    ...first.draft,
+    change: start,
+    fee: 0,
+    opening: true,
+    mark: null,
+    category: '',
+    note: isStated ? first.draft.note : '',
+  };
+  const item: Item<ImportedTransaction> = isStated
+    ? Object.assign(first, { draft })
+    : { id: -first.id, row: first.row, draft };
+  if (before === null)
+    return { item: start !== 0 && date ? Object.assign(item, { cause: undefined }) : undefined };
+
+  // The book's records of that same day may come before the file's, unless they are the file's own.
+  const sameDay = stored.filter((it) => it.walletId === id && it.currency === currency && it.date === date);
+  const repeated = account.filter((line) => repeats.has(line) && line.draft.date === date);
+  const later = repeated.reduce((sum, it) => sum + it.draft.change - it.draft.fee, 0);
+  const inBook = before + sameDay.reduce((sum, it) => sum + MONEY.effectOf(it), 0) - later;
+  const result = start === inBook || start === before ? 'follows' : 'leavesGap';
+  return { check: { result, wallet, currency, stated: start, inBook } satisfies Check };
+}
+
+/** A bank's column of "Mode" or "Account" may say how each row was paid, with one balance running through all. */
+async function settleBestOf(file: ImportFile, progress: Progress): Promise<Statement> {
+  const { wallet, ...columns } = file.answers.columns;
+  if (wallet === undefined || columns.balance === undefined) return settleStatement(file, progress);
+  const asOne = { ...file, answers: { ...file.answers, columns, passed: [...file.answers.passed, wallet] } };
+  const one = await settleStatement(asOne, progress).catch(() => undefined);
+  const hasSeveral = new Set(file.table.rows.map(({ cells }) => cells[wallet]).filter(Boolean)).size > 1;
+  return one?.agrees && hasSeveral ? one : settleStatement(file, progress);
+}
+
+/** The rows of a file of transactions, checked against the file and the book. Its drafts are oldest first. */
+export async function previewStatement(db: Db, file: ImportFile, wallets: Wallets, progress: Progress) {
+  const statement = await settleBestOf(file, progress);
+  const { lines, accounts, way, wrongTotal } = statement;
+  const named = new Set(lines.map(({ draft }) => draft.wallet.toLowerCase()));
+  const others = findTransfers(
+    lines,
+    file,
+    statement.cells,
+    (name) => !!name && (named.has(name.toLowerCase()) || wallets.has(name)),
+  );
+  const stored = await storedAround(db, lines);
+  const repeats = new Set(findRepeats(statement, others, stored, wallets));
+  if (!file.answers.keepRepeats) for (const line of repeats) line.cause = { key: 'import.repeat' };
+
+  const openings: Item<ImportedTransaction>[] = [];
+  const checks: Check[] = wrongTotal ? [{ result: 'wrongTotal', line: wrongTotal.row.line }] : [];
+  for (const account of accounts) {
+    const { start } = walk(account, way);
+    if (start === undefined || !(statement.fits || account[0]!.role === 'opening')) continue;
+    const { item, check } = await settleOpening(db, account, start, stored, repeats, wallets);
+    if (item) openings.push(item);
+    if (check) checks.push(check);
+  }
+  const items: Item<ImportedTransaction>[] = [...openings.filter(({ id }) => id < 0), ...statement.items];
+  applyChoices(items, file.answers);
+
+  for (const account of accounts) {
+    const { compared, difference, end } = walk(account, way);
+    const { wallet, currency } = account[0]!.draft;
+    if (difference) checks.push({ result: 'differs', ...difference });
+    else if (compared > 0) checks.push({ result: 'agrees', wallet, currency, balance: end });
+  }
+  const loneTransfers = joinTransfers(others, (name) => wallets.walletOf(name).id);
+  for (const line of lines) {
+    const { draft, role, cause } = line;
+    const isEmpty = draft.change === 0 && draft.fee === 0;
+    if (isEmpty) line.cause ??= { key: 'import.zero' };
+    const isBalance = (role === 'opening' || role === 'closing') && !draft.opening;
+    if (isEmpty || isBalance || !draft.date || cause?.key === 'import.otherSide')
+      (line as Item<unknown>).draft = undefined;
+  }
+
+  // A day's rows keep the order in which they happened, which is from the bottom up in a file that starts with its newest.
+  const records = lines.filter((line) => isTaken(line) && !openings.includes(line)).map(({ draft }) => draft);
+  if ((records[0]?.date ?? '') > (records.at(-1)?.date ?? '')) records.reverse();
+  const drafts = [...openings.filter(isTaken).map(({ draft }) => draft), ...records].sort(byDate);
+  linkRefunds(drafts);
+  return { items, drafts, checks, repeats: repeats.size, loneTransfers, changed: statement.changed };
+}
