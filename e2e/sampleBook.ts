@@ -43,7 +43,7 @@ async function addPersonal(db: Db, currency: string): Promise<void> {
   await add('sales', 392_500, 0, { note: 'Counter sales' });
   await add('food', 127_550, 0, { note: SAMPLE.note });
 
-  const monthly = { currency, period: 'monthly', start: null, end: null } as const;
+  const monthly = { currency, scope: 'personal', period: 'monthly', start: null, end: null } as const;
   const food = category('food').id;
   await addRecord(db, 'budgets', {
     ...monthly,
@@ -52,7 +52,13 @@ async function addPersonal(db: Db, currency: string): Promise<void> {
     amount: 150_000,
     since: null,
   });
-  const season = { currency, period: 'custom', start: daysAgo(40), end: daysAgo(-20) } as const;
+  const season = {
+    currency,
+    scope: 'personal',
+    period: 'custom',
+    start: daysAgo(40),
+    end: daysAgo(-20),
+  } as const;
   await addRecord(db, 'budgets', {
     ...season,
     name: 'This season',

@@ -68,5 +68,6 @@ export const entryDraft = (
   description: '',
   saleId: null,
   number: null,
+  walletId: null,
   ...fields,
 });

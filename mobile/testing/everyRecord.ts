@@ -18,11 +18,18 @@ export async function addEveryRecord(db: Db, text = 'চাল · أرز · 🍚
   const categoryId = await addRecord(db, 'categories', { name: 'Tea', kind: 'expense', preset: null });
   const projectId = await addRecord(db, 'projects', { name: 'A', client: 'B', status: 'active', currency });
   await addRecord(db, 'projects', { name: 'C', client: null, status: 'closed', currency });
-  const budget = { name: 'Budget', amount: 10_000, currency, since: null };
+  const budget = { name: 'Budget', amount: 10_000, currency, since: null, scope: 'personal' } as const;
   const monthly = { ...budget, categoryId, period: 'monthly', start: null, end: null } as const;
   const budgetId = await addRecord(db, 'budgets', { ...monthly, since: '2026-03' });
   await addRecord(db, 'budgetMonths', { ...monthly, budgetId, month: '2026-02', lastSpent: null });
-  await addRecord(db, 'budgets', { ...budget, categoryId: null, period: 'custom', start: date, end: date });
+  await addRecord(db, 'budgets', {
+    ...budget,
+    scope: 'business',
+    categoryId: null,
+    period: 'custom',
+    start: date,
+    end: date,
+  });
 
   for (const fields of [
     { type: 'income', amount: 10_000, opening: true },
@@ -48,8 +55,14 @@ export async function addEveryRecord(db: Db, text = 'চাল · أرز · 🍚
   const sale = entryDraft(customerId, { amount: 70_000, description: text, promisedDate: '2026-04-01' });
   const entryId = await addRecord(db, 'ledgerEntries', { ...sale, number: 1 });
   await addRecord(db, 'ledgerEdits', { ...sale, entryId, amount: 7000 });
-  const discount = entryDraft(customerId, { kind: 'payment', mark: 'discount', amount: 30_000 });
+  const discount = entryDraft(customerId, { kind: 'payment', mark: 'discount', amount: 20_000 });
   await addRecord(db, 'ledgerEntries', { ...discount, saleId: entryId });
+  await addRecord(
+    db,
+    'ledgerEntries',
+    entryDraft(customerId, { kind: 'payment', amount: 10_000, walletId: box }),
+  );
+  await addRecord(db, 'closings', { walletId: box, currency, date, counted: 10_000 });
   await addRecord(db, 'counters', { name: 'receipt', last: 1 });
 
   const product = { name: 'Rice', unit: 'kg', currency, quantity: 5500, archived: false };

@@ -14,6 +14,7 @@ export const productDraft = (fields: Partial<Draft<'products'>> = {}): Draft<'pr
 
 export const budgetDraft = (fields: Partial<Draft<'budgets'>> = {}): Draft<'budgets'> => ({
   name: 'B',
+  scope: 'personal',
   categoryId: null,
   amount: 100_00,
   currency: 'USD',

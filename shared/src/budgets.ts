@@ -1,10 +1,13 @@
 import { z } from 'zod';
+import { scopeSchema } from './money';
 import { amountSchema, currencySchema, daySchema, idSchema, nameSchema, recordFields } from './values';
 
 const monthSchema = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/);
 
 const terms = {
   name: nameSchema,
+  /** Whose expenses it counts. */
+  scope: scopeSchema,
   /** Null covers all expenses. */
   categoryId: idSchema.nullable(),
   amount: amountSchema,

@@ -67,7 +67,7 @@ export const categorySchema = z.object({
   ...recordFields,
   name: textSchema('category').min(1),
   kind: transactionTypeSchema,
-  /** Set on a starting category, whose shown name follows the language until it is renamed. */
+  /** Set on a starting category, whose shown name follows the language until it is renamed. The shop's two keep it even then. */
   preset: z.enum([...STARTING_CATEGORIES.expense, ...STARTING_CATEGORIES.income]).nullable(),
 });
 export type Category = z.infer<typeof categorySchema>;

@@ -51,12 +51,24 @@ export const ledgerEntrySchema = z.object({
   saleId: idSchema.nullable(),
   /** Of its receipt or bill. */
   number: z.int().positive().nullable(),
+  /** The shop wallet that a payment of money went into or came from; null when it is outside them. */
+  walletId: idSchema.nullable(),
 });
 export type LedgerEntry = z.infer<typeof ledgerEntrySchema>;
 
 /** What an entry said before an edit, made at `createdAt`. */
 export const ledgerEditSchema = z.object({ ...recordFields, entryId: idSchema, ...entryFields });
 export type LedgerEdit = z.infer<typeof ledgerEditSchema>;
+
+/** What a shop wallet really held at the end of a day. Any difference is that day's `count` transaction. */
+export const closingSchema = z.object({
+  ...recordFields,
+  walletId: idSchema,
+  currency: currencySchema,
+  date: daySchema,
+  counted: z.int().min(0),
+});
+export type Closing = z.infer<typeof closingSchema>;
 
 /** The last running number that was given out. It outlives the record that got it. */
 export const counterSchema = z.object({ ...recordFields, name: z.enum(['receipt']), last: z.int().min(0) });

@@ -2,6 +2,7 @@ import {
   budgetMonthSchema,
   budgetSchema,
   categorySchema,
+  closingSchema,
   counterSchema,
   customerSchema,
   ledgerEditSchema,
@@ -26,7 +27,7 @@ import { isAmong, isLive } from './schema/columns';
 import { categories, transactions, wallets } from './schema/money';
 import { budgetMonths, budgets } from './schema/budgets';
 import { projects } from './schema/projects';
-import { counters, customers, ledgerEdits, ledgerEntries } from './schema/shop';
+import { closings, counters, customers, ledgerEdits, ledgerEntries } from './schema/shop';
 import { productEdits, products, stockMoves } from './schema/stock';
 
 interface RecordType {
@@ -47,6 +48,7 @@ export const RECORD_TYPES = {
   customers: { table: customers, schema: customerSchema, searched: 'name' },
   ledgerEntries: { table: ledgerEntries, schema: ledgerEntrySchema, searched: 'description' },
   ledgerEdits: { table: ledgerEdits, schema: ledgerEditSchema },
+  closings: { table: closings, schema: closingSchema },
   counters: { table: counters, schema: counterSchema },
   products: { table: products, schema: productSchema },
   productEdits: { table: productEdits, schema: productEditSchema },

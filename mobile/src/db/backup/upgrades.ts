@@ -61,6 +61,14 @@ const intoOneWallet: Upgrade = {
   },
 };
 
+const addCashBox: Upgrade = {
+  records: {
+    ledgerEntries: (old) => ({ ...old, walletId: null }),
+    budgets: (old) => ({ ...old, scope: 'personal' }),
+  },
+  tables: { closings: [] },
+};
+
 /** The steps that bring a snapshot up to each `schemaVersion`. A released one never changes. */
 const UPGRADES: [version: number, steps: Upgrade[]][] = [
   [
@@ -83,6 +91,7 @@ const UPGRADES: [version: number, steps: Upgrade[]][] = [
         tables: { productEdits: [], budgetMonths: [] },
       },
       intoOneWallet,
+      addCashBox,
     ],
   ],
 ];

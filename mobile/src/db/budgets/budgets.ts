@@ -11,23 +11,29 @@ export type SpentBudget = Omit<Budget, 'createdAt' | 'updatedAt' | 'deleted' | '
 /** The whole months that a budget touches, less the days of those months that it leaves out. */
 const spentIn = (months: string, days: string, match: string) => `
   coalesce((SELECT sum(expense) FROM ${months} WHERE ${match} AND month IN (
-    SELECT month FROM month_totals WHERE scope = 'personal' AND currency = dated.currency AND month BETWEEN substr("from", 1, 7) AND "to")), 0)
+    SELECT month FROM month_totals WHERE scope = dated.scope AND currency = dated.currency AND month BETWEEN substr("from", 1, 7) AND "to")), 0)
   - coalesce((SELECT sum(expense) FROM ${days} WHERE ${match} AND date > substr("from", 1, 7) AND date < "from"), 0)
   - coalesce((SELECT sum(expense) FROM ${days} WHERE ${match} AND date > "to" AND date <= substr("to", 1, 8) || '31'), 0)`;
 
 // Only kept totals are read, so a budget costs the same however many records its days hold.
 const SPENT = sql.raw(`iif(categoryId IS NULL,
-  ${spentIn('month_totals', 'day_totals', "scope = 'personal' AND currency = dated.currency")},
-  ${spentIn('category_totals', 'category_spending', "scope = 'personal' AND currency = dated.currency AND categoryId = dated.categoryId")})`);
+  ${spentIn('month_totals', 'day_totals', 'scope = dated.scope AND currency = dated.currency')},
+  ${spentIn('category_totals', 'category_spending', 'scope = dated.scope AND currency = dated.currency AND categoryId = dated.categoryId')})`);
 
-type Spending = Pick<Budget, 'categoryId' | 'currency'> & Period;
+type Spending = Pick<Budget, 'scope' | 'categoryId' | 'currency'> & Period;
 
 /** What was spent in each, in order. */
 export async function spentOver(db: Db, spendings: Spending[]): Promise<number[]> {
-  const listed = spendings.map(({ categoryId, currency, from, to }) => [categoryId, currency, from, to]);
+  const listed = spendings.map(({ categoryId, currency, from, to, scope }) => [
+    categoryId,
+    currency,
+    from,
+    to,
+    scope,
+  ]);
   const rows = await db.values<[number]>(
-    sql`WITH dated (place, categoryId, currency, "from", "to") AS MATERIALIZED (
-      SELECT key, value ->> 0, value ->> 1, value ->> 2, value ->> 3 FROM json_each(${JSON.stringify(listed)})
+    sql`WITH dated (place, categoryId, currency, "from", "to", scope) AS MATERIALIZED (
+      SELECT key, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(${JSON.stringify(listed)})
     ) SELECT ${SPENT} FROM dated ORDER BY place`,
   );
   return rows.flat();
@@ -37,7 +43,7 @@ function withSpending(db: Db, month: Month, rest: SQL): Promise<SpentBudget[]> {
   const { from, to } = monthPeriod(month);
   return select(
     db,
-    columns('id', 'name', 'categoryId', 'amount', 'currency', 'period', 'from', 'to', 'spent'),
+    columns('id', 'name', 'scope', 'categoryId', 'amount', 'currency', 'period', 'from', 'to', 'spent'),
     sql`(
       WITH dated AS (
         SELECT *, coalesce(start, ${from}) AS "from", coalesce("end", ${to}) AS "to" FROM budgets WHERE deleted = 0

@@ -53,6 +53,7 @@ export function spentByMonthEnd(db: Db, months: MonthOfBudget[]): Promise<number
       const { from, to } = daysOf(terms, terms.month);
       const monthEnd = monthPeriod(terms.month).to;
       return {
+        scope: terms.scope,
         categoryId: terms.categoryId,
         currency: terms.currency,
         from,

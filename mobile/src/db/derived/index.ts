@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import { columns, select } from '#/db/select';
+import { cash } from './cash';
 import { checkSums } from './checkSums';
 import { deletions } from './deletions';
 import { money } from './money';
@@ -8,7 +9,7 @@ import { recount, tableOf, triggersOf } from './rollup';
 import { shop } from './shop';
 import { stock } from './stock';
 
-const AREAS = [money, shop, stock, deletions, checkSums];
+const AREAS = [money, shop, cash, stock, deletions, checkSums];
 
 const ROLLUPS = AREAS.flatMap(({ totals = [] }) => totals);
 const KEPT = AREAS.flatMap(({ kept = [] }) => kept);

@@ -10,7 +10,10 @@ import { MONEY, type MoneyFigure } from '#/lib/money/figures';
 import { TRADE, type TradeFigure } from '#/lib/shop/figures';
 
 export type FoundTransaction = ListedTransaction;
-export type FoundEntry = Omit<LedgerEntry, 'createdAt' | 'updatedAt' | 'deleted' | 'saleId' | 'number'> & {
+export type FoundEntry = Omit<
+  LedgerEntry,
+  'createdAt' | 'updatedAt' | 'deleted' | 'saleId' | 'number' | 'walletId'
+> & {
   seq: number;
   customerName: string;
   currency: string;

@@ -63,7 +63,16 @@ export async function saveCategory(
   if (namesake && namesake.id !== id)
     throw new Refusal('category.duplicate', { name: nameOf(namesake) }, 'name');
   if (namesake && nameOf(namesake) === name) return namesake.id;
-  return saveRecord(db, 'categories', id, { kind, name, preset: null });
+  const preset = all.find((stored) => stored.id === id)?.preset;
+  const isShops = preset === 'sales' || preset === 'supplies';
+  return saveRecord(db, 'categories', id, { kind, name, preset: isShops ? preset : null });
+}
+
+/** The category of the shop's cash sales, or of the goods that it buys. It is made again if she has deleted it. */
+export async function shopCategory(db: Db, preset: 'sales' | 'supplies'): Promise<string> {
+  const stored = (await listCategories(db)).find((category) => category.preset === preset);
+  const kind = preset === 'sales' ? 'income' : 'expense';
+  return stored?.id ?? saveRecord(db, 'categories', undefined, { kind, name: preset, preset });
 }
 
 export async function categoryUse(db: Db, id: string): Promise<{ transactions: number; budgets: number }> {

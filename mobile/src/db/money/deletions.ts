@@ -42,7 +42,11 @@ export const moneyDeletions = {
   },
   wallets: {
     shown: { name: 'row.name' },
-    frees: [{ kind: 'transactions', field: 'walletId' }],
+    takes: [{ kind: 'closings', field: 'walletId' }],
+    frees: [
+      { kind: 'transactions', field: 'walletId' },
+      { kind: 'ledgerEntries', field: 'walletId' },
+    ],
     deleting: checkHeir,
   },
   categories: {

@@ -68,7 +68,11 @@ export async function balanceOn(
     sql`SELECT coalesce(sum(${sql.raw(effectOf(MONEY))}), 0) FROM transactions AS row INDEXED BY transactions_by_wallet
       WHERE deleted = 0 AND walletId = ${walletId} AND date > ${date} AND currency = ${currency}`,
   );
-  return (total?.balance ?? 0) - later;
+  const [paidLater] = await db.get<[number]>(
+    sql`SELECT coalesce(sum(cameIn - wentOut), 0) FROM wallet_payment_days
+      WHERE walletId = ${walletId} AND currency = ${currency} AND date > ${date}`,
+  );
+  return (total?.balance ?? 0) - later - paidLater;
 }
 
 /** Books the difference from what was really there as income or expense. Returns its id, or null when they agree. */

@@ -32,19 +32,23 @@ export async function listWallets(db: Db, scope?: Scope): Promise<Wallet[]> {
 export const firstWallet = async (db: Db): Promise<Wallet> =>
   (await listWallets(db, 'personal')).find(({ archived }) => !archived)!;
 
+/** A wallet holds its transactions, and a shop's also the payments that name it. */
+const HELD = sql.raw(`(SELECT walletId, currency, ${keptBalanceOf(MONEY)} AS balance FROM wallet_totals
+  UNION ALL SELECT walletId, currency, balance FROM wallet_payments)`);
+
 /** One for each currency that the wallet has records in. */
 export const walletBalances = (db: Db, walletId: string): Promise<Balance[]> =>
   select(
     db,
-    { currency: 'currency', balance: keptBalanceOf(MONEY) },
-    sql`wallet_totals WHERE walletId = ${walletId} ORDER BY currency`,
+    { currency: 'currency', balance: 'sum(balance)' },
+    sql`${HELD} WHERE walletId = ${walletId} GROUP BY currency ORDER BY currency`,
   );
 
 export async function walletsWithBalances(db: Db, scope?: Scope): Promise<WalletWithBalances[]> {
   const totals = await select<Balance & { walletId: string }>(
     db,
-    { ...columns('walletId', 'currency'), balance: keptBalanceOf(MONEY) },
-    sql`wallet_totals ORDER BY walletId, currency`,
+    { ...columns('walletId', 'currency'), balance: 'sum(balance)' },
+    sql`${HELD} GROUP BY walletId, currency ORDER BY walletId, currency`,
   );
   return (await listWallets(db, scope)).map((wallet) => ({
     ...wallet,

@@ -1,9 +1,10 @@
-import type { Budget } from '@ledger/shared';
+import type { Budget, Scope } from '@ledger/shared';
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { recordColumns, whole } from './columns';
 
 const termColumns = () => ({
   name: text().notNull(),
+  scope: text().$type<Scope>().notNull(),
   categoryId: text(),
   amount: whole(),
   currency: text().notNull(),

@@ -39,6 +39,7 @@ export const ledgerEntries = sqliteTable('ledger_entries', {
   ...entryColumns(),
   saleId: text(),
   number: integer(),
+  walletId: text(),
   /** The description as search compares it. */
   fold: text().notNull(),
 });
@@ -47,6 +48,14 @@ export const ledgerEdits = sqliteTable('ledger_edits', {
   ...recordColumns(),
   entryId: text().notNull(),
   ...entryColumns(),
+});
+
+export const closings = sqliteTable('closings', {
+  ...recordColumns(),
+  walletId: text().notNull(),
+  currency: text().notNull(),
+  date: text().notNull(),
+  counted: whole(),
 });
 
 export const counters = sqliteTable('counters', {

@@ -70,6 +70,7 @@ function openingEntries(customerId: string, opening?: Opening | null): LedgerEnt
       promisedDate: null,
       saleId: null,
       number: null,
+      walletId: null,
       description: '',
     }),
   ];

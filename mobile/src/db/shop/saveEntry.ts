@@ -1,6 +1,7 @@
 import type { Customer, LedgerEntry } from '@ledger/shared';
 import type { Db } from '#/db/book';
 import { deleteRecords } from '#/db/deletions/delete';
+import { liveWallet } from '#/db/money/wallets';
 import { addRecord, changeRecord, getRecord, saveRecord, type Draft } from '#/db/records';
 import { Refusal } from '#/lib/refusal';
 import { takeReceiptNumber } from './numbers';
@@ -8,7 +9,7 @@ import { getWholeEntry, isSale, PART_MARKS, returnableSales, type PartName, type
 
 type Row = Draft<'ledgerEntries'>;
 /** What a part does not take from its sale. */
-type Part = Pick<Row, 'amount'>;
+type Part = Pick<Row, 'amount'> & Partial<Pick<Row, 'walletId'>>;
 
 /** A sale's `amount` is before its discount. A part that is left out stays as it is, and null removes it. */
 export type EntryDraft = Omit<Row, 'number'> & Partial<Record<PartName, Part | null>>;
@@ -33,8 +34,16 @@ async function saleOfReturn(db: Db, draft: EntryDraft, id?: string): Promise<str
   return sales.find((sale) => sale === draft.saleId) ?? sales[0] ?? null;
 }
 
+/** Only money moves a wallet, and never a personal one. */
+async function walletOf(db: Db, { kind, mark, walletId }: Row): Promise<string | null> {
+  if (kind !== 'payment' || mark || !walletId) return null;
+  if ((await liveWallet(db, walletId)).scope !== 'business') throw new Refusal('wallet.gone');
+  return walletId;
+}
+
 /** Writes one row, and keeps what it said before if any of the `noted` fields has changed. */
-async function write(db: Db, before: LedgerEntry | null, row: Row, noted: (keyof Row)[]): Promise<string> {
+async function write(db: Db, before: LedgerEntry | null, given: Row, noted: (keyof Row)[]): Promise<string> {
+  const row = { ...given, walletId: await walletOf(db, given) };
   const differs = (field: string) => row[field as keyof Row] !== before?.[field as keyof Row];
   if (before && !Object.keys(row).some(differs)) return before.id;
   if (before && noted.some(differs)) await addRecord(db, 'ledgerEdits', { ...before, entryId: before.id });
@@ -52,7 +61,13 @@ async function saveParts(
     const stored = before?.[name] ?? null;
     const part = draft[name] === undefined ? stored : draft[name];
     if (part && isSale(draft)) {
-      const blank = { kind: 'payment', promisedDate: null, description: '', number: null } as const;
+      const blank = {
+        kind: 'payment',
+        promisedDate: null,
+        description: '',
+        number: null,
+        walletId: null,
+      } as const;
       await write(db, stored, { ...blank, ...part, mark: PART_MARKS[name], saleId, customerId, date }, [
         'amount',
       ]);

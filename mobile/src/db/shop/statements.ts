@@ -13,7 +13,7 @@ const { seq, id, customerId, kind, mark, amount, date, promisedDate, description
   ledgerEntries;
 
 /** What a list shows of an entry, and `seq`, by which it pages. */
-export type ListedEntry = Omit<LedgerEntry, 'createdAt' | 'updatedAt' | 'deleted'> & {
+export type ListedEntry = Omit<LedgerEntry, 'createdAt' | 'updatedAt' | 'deleted' | 'walletId'> & {
   seq: number;
   edited: boolean;
 };

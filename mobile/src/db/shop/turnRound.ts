@@ -17,7 +17,12 @@ async function swapKinds(db: Db, theirs: SQL): Promise<void> {
     .from(ledgerEntries)
     .where(and(theirs, eq(kind, 'credit')));
   await changeRecords(db, 'ledgerEntries', and(theirs, ne(mark, 'opening')), { mark: null });
-  await changeRecords(db, 'ledgerEntries', theirs, { kind: 'credit', saleId: null, promisedDate: null });
+  await changeRecords(db, 'ledgerEntries', theirs, {
+    kind: 'credit',
+    saleId: null,
+    promisedDate: null,
+    walletId: null,
+  });
   await changeRecords(
     db,
     'ledgerEntries',

@@ -21,5 +21,5 @@ const PRESET_NAMES: Record<NonNullable<Category['preset']>, MessageKey> = {
 /** A category's name as the user sees it. */
 export function categoryName({ t }: Locale, category: Pick<Category, 'name' | 'preset'> | undefined): string {
   if (!category) return t('category.none');
-  return category.preset ? t(PRESET_NAMES[category.preset]) : category.name;
+  return category.name === category.preset ? t(PRESET_NAMES[category.preset]) : category.name;
 }

@@ -6,6 +6,7 @@ import { useCategories } from '#/hooks/money/useCategories';
 import type { ScreenProps } from '#/hooks/routes';
 import { useForm } from '#/hooks/useForm';
 import { useRecord } from '#/hooks/useRecord';
+import { useShopWallets } from '#/hooks/shop/useShopWallets';
 import { useLocale } from '#/i18n';
 import { AmountField } from '#/components/money/AmountField';
 import { CalendarField } from '#/kit/forms/DateField';
@@ -31,6 +32,7 @@ function BudgetForm({ stored }: { stored: Budget | null }) {
   const expenses = useCategories()?.all.filter(({ kind }) => kind === 'expense') ?? [];
   const form = useForm({
     name: stored?.name ?? '',
+    scope: stored?.scope ?? 'personal',
     categoryId: stored?.categoryId ?? null,
     amount: stored ? amountText(stored.amount) : '',
     currency: stored?.currency ?? defaultCurrency,
@@ -38,6 +40,7 @@ function BudgetForm({ stored }: { stored: Budget | null }) {
     start: stored?.start ?? today(),
     end: stored?.end ?? monthPeriod(monthOf(today())).to,
   });
+  const hasShop = !!useShopWallets()?.length;
   const { values } = form;
   const custom = values.period === 'custom';
 
@@ -53,6 +56,16 @@ function BudgetForm({ stored }: { stored: Budget | null }) {
   return (
     <FormScreen title={t(stored ? 'budget.edit' : 'budget.add')} form={form} onSave={save}>
       <TextField label={t('common.name')} {...form.field('name')} autoFocus={!stored} />
+      {hasShop && (
+        <SelectField
+          label={t('history.book')}
+          options={[
+            { value: 'personal', label: t('history.personal') },
+            { value: 'business', label: t('history.business') },
+          ]}
+          {...form.field('scope')}
+        />
+      )}
       <SelectField
         label={t('common.category')}
         options={[

@@ -1,3 +1,4 @@
+import { addCashBox } from './cashBox';
 import { addDeletions } from './deletions';
 import { addPasts } from './pasts';
 import { renewSearch } from './search';
@@ -5,4 +6,12 @@ import { completeShop } from './shop';
 import { addSoftDeletes } from './softDeletes';
 import { addWallets } from './wallets';
 
-export const TO_VERSION_7 = [addSoftDeletes, addDeletions, addPasts, renewSearch, completeShop, addWallets];
+export const TO_VERSION_7 = [
+  addSoftDeletes,
+  addDeletions,
+  addPasts,
+  renewSearch,
+  completeShop,
+  addWallets,
+  addCashBox,
+];

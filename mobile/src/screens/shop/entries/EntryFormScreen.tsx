@@ -5,6 +5,7 @@ import { addCustomers, getCustomer, type CustomerStanding } from '#/db/shop/cust
 import { getWholeEntry, type WholeEntry } from '#/db/shop/sales';
 import { saveEntry } from '#/db/shop/saveEntry';
 import { useFrontNavigation, type Routes, type ScreenProps } from '#/hooks/routes';
+import { useShopWallets } from '#/hooks/shop/useShopWallets';
 import { useForm } from '#/hooks/useForm';
 import { useRead } from '#/hooks/useRead';
 import { useStored } from '#/hooks/useRecord';
@@ -22,7 +23,7 @@ import { useSettings } from '#/stores/settings';
 import { BalancePreview } from './BalancePreview';
 import { EarlierVersions } from './EarlierVersions';
 import { EntryDetails } from './EntryDetails';
-import { netEffect, readEntry, typedEffect, type EntryValues } from './entryValues';
+import { chosenWallet, netEffect, readEntry, typedEffect, type EntryValues } from './entryValues';
 import { KindSegments } from './KindSegments';
 import { StoredEntryActions } from './StoredEntryActions';
 
@@ -48,17 +49,19 @@ function EntryForm({ stored, preset }: Props) {
     amount: stored ? amountText(stored.amount) : '',
     paidNow: stored?.paidNow ? amountText(stored.paidNow.amount) : '',
     saleId: stored?.saleId ?? null,
+    walletId: (stored?.kind === 'payment' && !stored.mark ? stored : stored?.paidNow)?.walletId,
     date: stored?.date ?? preset.date ?? today(),
     promisedDate: stored?.promisedDate ?? null,
     description: stored?.description ?? '',
   });
-  const { values } = form;
+  const wallets = useShopWallets();
+  const values = { ...form.values, walletId: chosenWallet(form.values, wallets ?? []) };
 
   // Held from the save onwards, or the closing form would count the entry twice.
   const [asSaved, setAsSaved] = useState<CustomerStanding>();
   const latest = useRead(getCustomer, values.customerId ?? '', today());
   const customer = asSaved ?? latest;
-  if (customer === undefined) return null;
+  if (customer === undefined || !wallets) return null;
 
   const currency = customer?.currency ?? defaultCurrency;
   const party = customer?.party ?? preset.party ?? 'customer';
@@ -140,7 +143,7 @@ function EntryForm({ stored, preset }: Props) {
         onSubmit={() => void form.run(save)}
       />
       {largeText && preview}
-      <EntryDetails form={form} currency={currency} party={party} id={stored?.id} />
+      <EntryDetails form={form} currency={currency} party={party} wallets={wallets} id={stored?.id} />
       {stored && (
         <StoredEntryActions
           entry={stored}

@@ -1,4 +1,5 @@
 import { MAX_LENGTH, type LedgerEntry } from '@ledger/shared';
+import { usualWallet, type ShopWallet } from '#/db/shop/cash/wallets';
 import type { EntryDraft } from '#/db/shop/saveEntry';
 import { readAmount, readOptionalAmount, type NumberStyle } from '#/lib/money/amount';
 import { accepted, readText, Refusal } from '#/lib/refusal';
@@ -12,13 +13,24 @@ export interface EntryValues extends Pick<
   customerId: string | null;
   amount: string;
   paidNow: string;
+  /** Of the payment, or of what is paid now. Undefined until she picks one, which means the usual wallet. */
+  walletId?: string | null;
 }
+
+/** The wallet that the form shows, and saves. */
+export const chosenWallet = ({ walletId, date }: EntryValues, wallets: ShopWallet[]): string | null =>
+  walletId === undefined ? usualWallet(wallets, date) : walletId;
 
 function readAmounts({ kind, mark, ...values }: EntryValues, style: NumberStyle, currency: string) {
   const amount = accepted('amount', readAmount(values.amount, style, currency));
   const mayBePaid = kind === 'credit' && mark !== 'opening';
   const paid = mayBePaid && accepted('paidNow', readOptionalAmount(values.paidNow, style, currency));
-  return { kind, mark: mayBePaid ? null : mark, amount, paidNow: paid ? { amount: paid } : null };
+  return {
+    kind,
+    mark: mayBePaid ? null : mark,
+    amount,
+    paidNow: paid ? { amount: paid, walletId: values.walletId } : null,
+  };
 }
 
 /** What an entry adds to the balance, with the part of it that was paid on the spot. */
@@ -46,6 +58,7 @@ export function readEntry(
     customerId: customer.id,
     date: values.date,
     saleId: values.saleId,
+    walletId: values.walletId ?? null,
     promisedDate: values.kind === 'credit' ? values.promisedDate : null,
     description: accepted('description', readText(values.description, MAX_LENGTH.note)),
   };
