@@ -16,7 +16,7 @@ export function useCustomerName(needed = true): (id: string, name: string) => st
     const named = (namesakes ?? []).map(({ id, name, phone, note }) => ({
       id,
       name,
-      detail: phone ? locale.phone(phone) : note && firstWords(note),
+      detail: phone ? locale.phone(phone).replaceAll(' ', '\u00a0') : note && firstWords(note),
     }));
     const apart = namesApart(named, { digits: locale.digits });
     return (id, name) => apart.get(id) ?? name;
