@@ -65,12 +65,12 @@ test('acceptance check 9: a statement lists the entries with a running balance',
   expect(pages[0]).toContain(
     [
       'Brought forward $0.00',
-      `${app.locale.day('2026-03-01')} Rice $500.00 $500.00`,
-      `${app.locale.day('2026-05-15')} Credit sale $200.00 $700.00`,
-      `${app.locale.day('2026-06-01')} Payment received $550.00 $150.00`,
-      `${app.locale.day('2026-06-20')} Oil $100.00 $250.00`,
+      `${app.locale.day('2026-03-01')} Rice $500.00 $500.00\ndue`,
+      `${app.locale.day('2026-05-15')} Credit sale $200.00 $700.00\ndue`,
+      `${app.locale.day('2026-06-01')} Payment received $550.00 $150.00\ndue`,
+      `${app.locale.day('2026-06-20')} Oil $100.00 $250.00\ndue`,
       'Total $800.00 $550.00',
-      'Closing balance $250.00',
+      'Closing balance $250.00\ndue',
     ].join('\n'),
   );
 });
