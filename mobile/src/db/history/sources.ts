@@ -1,4 +1,4 @@
-import type { LedgerEntry } from '@ledger/shared';
+import type { LedgerEntry, Party } from '@ledger/shared';
 import { sql, type SQL } from 'drizzle-orm';
 import { keptSumsOf, sumsOf } from '#/db/derived/figures';
 import { LISTED_FIELDS, type ListedTransaction } from '#/db/money/transactions';
@@ -15,17 +15,19 @@ export type FoundEntry = Omit<
   'createdAt' | 'updatedAt' | 'deleted' | 'saleId' | 'number' | 'walletId'
 > & {
   seq: number;
+  party: Party;
   customerName: string;
   currency: string;
 };
 export interface RowOf {
   personal: FoundTransaction;
   business: FoundEntry;
+  suppliers: FoundEntry;
 }
 
 type Sums = Fields<Omit<Totals, 'currency' | 'count'>>;
 
-/** All that differs between the two scopes, as SQL. The searched table is always `row`. */
+/** All that differs between the scopes, as SQL. The searched table is always `row`. */
 export interface Source<Row> {
   table: string;
   /** What its index and its kept totals begin with. */
@@ -84,16 +86,19 @@ const tradeSums = (trade: Record<TradeFigure, string>): Sums => ({
 const CUSTOMER_CURRENCY =
   '(SELECT currency FROM customers INDEXED BY customers_by_id WHERE id = row.customerId)';
 
-const ofCustomers = (totals: string) => `(SELECT * FROM ${totals} WHERE party = 'customer')`;
+const SUPPLIERS = "(SELECT id FROM customers WHERE party = 'supplier' AND deleted = 0)";
 
-const business: Source<FoundEntry> = {
+const theirs = (totals: string, party: Party) => `(SELECT * FROM ${totals} WHERE party = '${party}')`;
+
+const entriesOf = (party: Party): Source<FoundEntry> => ({
   table: 'ledger_entries',
   within: 'TRUE',
-  only: sql`customerId NOT IN (SELECT id FROM customers WHERE party = 'supplier' AND deleted = 0)`,
+  only: sql.raw(`customerId ${party === 'supplier' ? 'IN' : 'NOT IN'} ${SUPPLIERS}`),
   index: () => 'ledger_entries_by_date',
   fields: {
     ...columns('seq', 'id', 'date', 'amount', 'kind', 'mark', 'customerId', 'description', 'promisedDate'),
     currency: CUSTOMER_CURRENCY,
+    party: `'${party}'`,
     customerName: '(SELECT name FROM customers WHERE id = row.customerId)',
   },
   currency: CUSTOMER_CURRENCY,
@@ -107,7 +112,11 @@ const business: Source<FoundEntry> = {
   },
   sums: tradeSums(sumsOf(TRADE)),
   keptSums: tradeSums(keptSumsOf(TRADE)),
-  kept: { day: ofCustomers('ledger_day_totals'), month: ofCustomers('ledger_month_totals') },
-};
+  kept: { day: theirs('ledger_day_totals', party), month: theirs('ledger_month_totals', party) },
+});
 
-export const SOURCES: { [Name in Scope]: Source<RowOf[Name]> } = { personal, business };
+export const SOURCES: { [Name in Scope]: Source<RowOf[Name]> } = {
+  personal,
+  business: entriesOf('customer'),
+  suppliers: entriesOf('supplier'),
+};

@@ -1,5 +1,5 @@
 import type { Locale } from '#/i18n/locale';
-import type { Scope } from '#/lib/history/filter';
+import { PARTY_OF, type Scope } from '#/lib/history/filter';
 import { KINDS, kindsOf } from '#/lib/history/kinds';
 import type { AmountWords, Frame } from '#/lib/history/search/amounts';
 import type { Vocabulary } from '#/lib/history/search/terms';
@@ -74,7 +74,7 @@ export function searchVocabulary(locale: Locale, today: Day, book: Book): Vocabu
     kinds: kindsOf(scope).flatMap((id) =>
       KINDS[id].unnamed ? [] : { id, name: fold(locale.t(KINDS[id].name)) },
     ),
-    promised: scope === 'business' ? fold(locale.t('ledger.promisedFor', { day: '' })) : undefined,
-    readPhone: (text) => (scope === 'business' ? readPhoneSearch(text, country) : null),
+    promised: PARTY_OF[scope] ? fold(locale.t('ledger.promisedFor', { day: '' })) : undefined,
+    readPhone: (text) => (PARTY_OF[scope] ? readPhoneSearch(text, country) : null),
   };
 }

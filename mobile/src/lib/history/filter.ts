@@ -2,8 +2,11 @@ import type { PhoneSearch } from '#/lib/shop/phone';
 import type { Period } from '#/lib/time/days';
 import type { Kind } from './kinds';
 
-/** Transactions are the personal book, and ledger entries the business one. */
-export type Scope = 'personal' | 'business';
+/** Transactions are the personal book, customers' entries the business one, and suppliers have their own. */
+export type Scope = 'personal' | 'business' | 'suppliers';
+
+/** Whose entries a book holds. */
+export const PARTY_OF = { personal: undefined, business: 'customer', suppliers: 'supplier' } as const;
 
 /** `plus` raises a book's balance: income, or a credit sale. `minus` is an expense, or a payment. */
 export type Side = 'plus' | 'minus';

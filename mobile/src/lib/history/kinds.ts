@@ -3,7 +3,7 @@ import type { MessageKey } from '#/i18n/messages';
 import type { Scope, Side } from './filter';
 
 interface Declared {
-  scope: Scope;
+  scopes: Scope[];
   name: MessageKey;
   /** The fields of such a record. Every record is of exactly one kind. */
   when: Partial<Transaction> | Partial<LedgerEntry>;
@@ -13,14 +13,19 @@ interface Declared {
   unnamed?: true;
 }
 
-const entry = (name: MessageKey, figure: Declared['figure'], when: Partial<LedgerEntry>): Declared => ({
-  scope: 'business',
+const entry = (
+  name: MessageKey,
+  figure: Declared['figure'],
+  when: Partial<LedgerEntry>,
+  scopes: Scope[] = ['business', 'suppliers'],
+): Declared => ({
+  scopes,
   name,
   figure,
   when,
 });
 const transaction = (name: MessageKey, figure: Declared['figure'], when: Partial<Transaction>): Declared => ({
-  scope: 'personal',
+  scopes: ['personal'],
   name,
   figure,
   when,
@@ -32,8 +37,10 @@ export const KINDS = {
   expense: { ...transaction('common.expense', 'minus', { type: 'expense', opening: false }), unnamed: true },
   opening: transaction('transaction.opening', 'opening', { opening: true }),
 
-  sale: entry('ledger.creditSale', 'plus', { kind: 'credit', mark: null }),
-  payment: entry('ledger.payment', 'minus', { kind: 'payment', mark: null }),
+  sale: entry('ledger.creditSale', 'plus', { kind: 'credit', mark: null }, ['business']),
+  payment: entry('ledger.payment', 'minus', { kind: 'payment', mark: null }, ['business']),
+  purchase: entry('suppliers.bought', 'plus', { kind: 'credit', mark: null }, ['suppliers']),
+  paid: entry('suppliers.paid', 'minus', { kind: 'payment', mark: null }, ['suppliers']),
   discount: entry('ledger.discount', 'reduced', { kind: 'payment', mark: 'discount' }),
   return: entry('ledger.return', 'reduced', { kind: 'payment', mark: 'return' }),
   writeOff: entry('ledger.writeOff', 'reduced', { kind: 'payment', mark: 'writeOff' }),
@@ -45,5 +52,5 @@ export type Kind = keyof typeof KINDS;
 /** A book's kinds, or those of them that count in one figure. */
 export const kindsOf = (scope: Scope, figure?: Declared['figure']): Kind[] =>
   (Object.keys(KINDS) as Kind[]).filter(
-    (kind) => KINDS[kind].scope === scope && KINDS[kind].figure === (figure ?? KINDS[kind].figure),
+    (kind) => KINDS[kind].scopes.includes(scope) && KINDS[kind].figure === (figure ?? KINDS[kind].figure),
   );

@@ -22,11 +22,13 @@ const KINDS = {
   personal: { title: 'files.transactions', icon: 'wallet' },
   customers: { title: 'files.customers', icon: 'customer' },
   business: { title: 'export.entries', icon: 'ledger' },
+  suppliers: { title: 'suppliers.entries', icon: 'shop' },
 } as const;
 
-function ExportCard({ kind, filter = {} }: { kind: ExportKind; filter?: HistoryFilter }) {
+function ExportCard({ kind, filter: asked }: { kind: ExportKind; filter?: HistoryFilter }) {
   const locale = useLocale();
   const { t } = locale;
+  const filter = asked ?? {};
   const count = useRead(countExported, kind, filter);
   const disabled = jobStore((state) => state.busy) || !count;
   const title = t(KINDS[kind].title);
@@ -42,6 +44,7 @@ function ExportCard({ kind, filter = {} }: { kind: ExportKind; filter?: HistoryF
   }
   const share = async () => shareFile(await makeFile());
 
+  if (kind === 'suppliers' && !count && !asked) return null;
   const look = { grow: true, look: 'secondary', disabled } as const;
   return (
     <Card>

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { listByDay } from '#/db/history/browse';
+import { hasParties } from '#/db/shop/dues';
 import type { ScreenProps } from '#/hooks/routes';
-import { usePages } from '#/hooks/useRead';
+import { usePages, useRead } from '#/hooks/useRead';
 import { useLocale } from '#/i18n';
 import { Screen } from '#/kit/layout/Screen';
+import { PARTY_OF } from '#/lib/history/filter';
 import { inScope, isBrowsing } from '#/lib/history/view';
 import { FindBar } from './controls/FindBar';
 import { Folding } from './controls/Folding';
@@ -14,7 +16,7 @@ import { useHistory, useWayBack } from './useHistory';
 import { useSelection } from './useSelection';
 import { SCOPE_WORDS } from './words';
 
-const SCOPES = ['personal', 'business'] as const;
+const SCOPES = ['personal', 'business', 'suppliers'] as const;
 
 export function HistoryScreen({ route }: ScreenProps<'History'>) {
   const { t } = useLocale();
@@ -28,13 +30,17 @@ export function HistoryScreen({ route }: ScreenProps<'History'>) {
   function add() {
     const preset = { date: isBrowsing(view) && view.mode === 'day' ? view.day : undefined };
     if (view.scope === 'personal') navigation.navigate('TransactionForm', preset);
-    else navigation.navigate('EntryForm', preset);
+    else navigation.navigate('EntryForm', { ...preset, party: PARTY_OF[view.scope] });
   }
 
+  const hasSuppliers = useRead(hasParties, 'supplier') || route.params?.scope === 'suppliers';
   const books = (
     <Tabs
       label={t('history.book')}
-      options={SCOPES.map((scope) => ({ value: scope, label: t(SCOPE_WORDS[scope].name) }))}
+      options={SCOPES.filter((scope) => scope !== 'suppliers' || hasSuppliers).map((scope) => ({
+        value: scope,
+        label: t(SCOPE_WORDS[scope].name),
+      }))}
       value={view.scope}
       onChange={(scope) => change(inScope(view, scope))}
     />

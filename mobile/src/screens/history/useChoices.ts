@@ -5,20 +5,21 @@ import { listCustomers } from '#/db/shop/customers';
 import { useRead } from '#/hooks/useRead';
 import { useLocale } from '#/i18n';
 import type { Option } from '#/kit/overlays/PickerSheet';
-import { UNCATEGORIZED, type Picks, type Scope } from '#/lib/history/filter';
+import { PARTY_OF, UNCATEGORIZED, type Picks, type Scope } from '#/lib/history/filter';
 import { KINDS, kindsOf } from '#/lib/history/kinds';
 import type { History } from './useHistory';
 import { amountsText, SCOPE_WORDS } from './words';
 
 type Choice = Option<string> & { caption?: string };
 
-const customersOf = async (db: Db, scope: Scope) => (scope === 'business' ? listCustomers(db) : []);
+const customersOf = async (db: Db, scope: Scope) =>
+  PARTY_OF[scope] ? listCustomers(db, PARTY_OF[scope]) : [];
 
 /** The categories, or in the business book the customers. */
 export function useGroups(scope: Scope, categories: History['categories']): Choice[] {
   const { t } = useLocale();
   const customers = useRead(customersOf, scope);
-  if (scope === 'business')
+  if (PARTY_OF[scope])
     return (
       customers?.map(({ id, name, phone }) => ({ value: id, label: name, caption: phone ?? undefined })) ?? []
     );
@@ -67,7 +68,7 @@ export function useChoices({ view: { scope, picks }, categories }: History): Cho
       title: t(SCOPE_WORDS[scope].group),
       takes: 'several',
       options: groups,
-      byName: scope === 'business',
+      byName: !!PARTY_OF[scope],
     }),
     currency: chip('currency', {
       title: t('common.currency'),

@@ -27,12 +27,22 @@ export const SCOPE_WORDS = {
     byGroup: 'history.byCustomer',
     add: 'ledger.newEntry',
   },
+  suppliers: {
+    name: 'suppliers.title',
+    ...SIDE_NAMES.suppliers,
+    opening: 'history.duesBefore',
+    closing: 'history.duesAfter',
+    group: 'suppliers.supplier',
+    byGroup: 'suppliers.byName',
+    add: 'ledger.newEntry',
+  },
 } as const satisfies Record<Scope, Record<string, MessageKey>>;
 
 /** Credit given is money that has not come in. */
 export const SIDE_FILLS = {
   personal: { plus: 'gainFill', minus: 'lossFill' },
   business: { plus: 'lossFill', minus: 'gainFill' },
+  suppliers: { plus: 'lossFill', minus: 'gainFill' },
 } as const;
 
 export function periodText(locale: Locale, period: Period): string {

@@ -13,11 +13,12 @@ import type { Locale } from '#/i18n';
 import { categoryName } from '#/i18n/names/money';
 import { MEANING_NAMES } from '#/i18n/names/files';
 import { entryName } from '#/i18n/names/shop';
+import { forParty } from '#/i18n/names/suppliers';
 import { walletName } from '#/i18n/names/wallets';
 import { csvBytes, csvLines, type Cell } from '#/lib/files/csv/write';
 import { EXPORTED_FIELDS, FIELD_NAMES, type Field } from '#/lib/files/import/fields';
 import { unpaidText } from '#/lib/files/import/lists/unpaid';
-import type { Scope, HistoryFilter } from '#/lib/history/filter';
+import { PARTY_OF, type Scope, type HistoryFilter } from '#/lib/history/filter';
 import { MONEY } from '#/lib/money/figures';
 import type { Progress } from '#/lib/progress';
 import { TRADE } from '#/lib/shop/figures';
@@ -90,27 +91,30 @@ async function transactionLines(db: Db, job: Job): Promise<string[]> {
   ]);
 }
 
-function entryLines(db: Db, job: Job): Promise<string[]> {
-  const { t } = job.locale;
-  const header = [
-    t('common.date'),
-    t('ledger.customer'),
-    t('common.type'),
-    t('common.amount'),
-    t('common.currency'),
-    t('export.promised'),
-    t('common.note'),
-  ];
-  return bookLines(db, 'business', job, header, (row) => [
-    row.date,
-    row.customerName,
-    entryName(job.locale, row),
-    TRADE.effectOf(row),
-    row.currency,
-    row.promisedDate ?? '',
-    row.description,
-  ]);
-}
+const entryLines =
+  (scope: 'business' | 'suppliers') =>
+  (db: Db, job: Job): Promise<string[]> => {
+    const locale = forParty(job.locale, PARTY_OF[scope]);
+    const { t } = locale;
+    const header = [
+      t('common.date'),
+      t('ledger.customer'),
+      t('common.type'),
+      t('common.amount'),
+      t('common.currency'),
+      t('export.promised'),
+      t('common.note'),
+    ];
+    return bookLines(db, scope, job, header, (row) => [
+      row.date,
+      row.customerName,
+      entryName(locale, row),
+      TRADE.effectOf(row),
+      row.currency,
+      row.promisedDate ?? '',
+      row.description,
+    ]);
+  };
 
 async function customerLines(db: Db, { locale }: Job): Promise<string[]> {
   const unpaid = await unpaidParts(db, today());
@@ -130,7 +134,12 @@ async function customerLines(db: Db, { locale }: Job): Promise<string[]> {
   return [csvLines(rows, locale.numberStyle.decimal)];
 }
 
-const LINES = { personal: transactionLines, business: entryLines, customers: customerLines };
+const LINES = {
+  personal: transactionLines,
+  business: entryLines('business'),
+  suppliers: entryLines('suppliers'),
+  customers: customerLines,
+};
 
 /** Run as one job of the book, so that a save made meanwhile is wholly in the file or not at all. */
 export async function exportCsv(db: Db, kind: ExportKind, job: Job): Promise<Uint8Array> {

@@ -22,6 +22,7 @@ import { transactionsReport } from './transactions';
 
 export const REPORT_TITLES: Record<ReportRequest['type'], MessageKey> = {
   entries: 'export.entries',
+  supplierEntries: 'suppliers.entries',
   transactions: 'reports.transactions',
   statement: 'reports.statement',
   ledger: 'reports.ledger',
@@ -32,7 +33,8 @@ export const REPORT_TITLES: Record<ReportRequest['type'], MessageKey> = {
 };
 
 const READERS: Record<Exclude<ReportRequest['type'], 'statement'>, ReportReader> = {
-  entries: entriesReport,
+  entries: entriesReport('business'),
+  supplierEntries: entriesReport('suppliers'),
   transactions: transactionsReport,
   ledger: ledgerReport('customer'),
   suppliers: ledgerReport('supplier'),

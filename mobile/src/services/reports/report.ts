@@ -5,12 +5,20 @@ import { Refusal } from '#/lib/refusal';
 import type { Day, Period } from '#/lib/time/days';
 import type { PaperTone, PaperVariant } from '#/theme/paper';
 
-export const REPORT_TYPES = ['transactions', 'statement', 'ledger', 'stock', 'projects', 'budgets'] as const;
+export const REPORT_TYPES = [
+  'transactions',
+  'statement',
+  'ledger',
+  'suppliers',
+  'stock',
+  'projects',
+  'budgets',
+] as const;
 export type ReportType = (typeof REPORT_TYPES)[number];
 
 export interface ReportRequest {
-  /** `entries` is made only from History. */
-  type: ReportType | 'entries' | 'suppliers';
+  /** Lists of entries are made only from History. */
+  type: ReportType | 'entries' | 'supplierEntries';
   period: Period;
   /** Left out, each currency that has records gets its own pages. A statement is in its customer's. */
   currency?: string;

@@ -98,6 +98,7 @@ test('a monthly budget is listed month by month, each month whole', async () => 
 
 test.each(REPORT_TYPES)('the %s report of a range before the book began says "No records"', async (type) => {
   const { id } = await customerWith(book, {}, ...ENTRIES);
+  await customerWith(book, { party: 'supplier' }, ...ENTRIES);
   const named = { name: 'Any', currency: 'USD' };
   await spend({
     projectId: await book.write(addRecord, 'projects', { ...named, client: null, status: 'active' }),

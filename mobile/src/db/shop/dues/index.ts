@@ -55,3 +55,9 @@ export async function ledgerDues(db: Db, today: Day, party: Party = 'customer'):
     day: row.day ?? TRADE.none,
   }));
 }
+
+export async function hasParties(db: Db, party: Party): Promise<boolean> {
+  return (
+    (await db.select({ count: dueTotals.count }).from(dueTotals).where(eq(dueTotals.party, party))).length > 0
+  );
+}

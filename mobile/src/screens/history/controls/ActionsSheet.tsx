@@ -17,6 +17,8 @@ interface Props {
   onClose: () => void;
 }
 
+const REPORTS = { personal: 'transactions', business: 'entries', suppliers: 'supplierEntries' } as const;
+
 /** What can be done with the records that are listed. */
 export function ActionsSheet({ history: { view, change, asked, terms }, choices, onSelect, onClose }: Props) {
   const locale = useLocale();
@@ -32,7 +34,7 @@ export function ActionsSheet({ history: { view, change, asked, terms }, choices,
     // "All time" would mislabel a search for one month.
     const typed = filter.terms?.flatMap(({ dates }) => (dates && 'from' in dates ? dates : []))[0];
     navigation.navigate('ReportPreview', {
-      type: scope === 'personal' ? 'transactions' : 'entries',
+      type: REPORTS[scope],
       period: filter.period ?? typed ?? ALL_TIME,
       currency: filter.currency,
       filter,

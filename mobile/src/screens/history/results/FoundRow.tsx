@@ -51,7 +51,13 @@ export const FoundRow = memo(function FoundRow({
       {'type' in row ? (
         <TransactionRow transaction={row} categoryName={groupName} {...shared} />
       ) : (
-        <EntryRow entry={row} currency={row.currency} customerName={groupName} {...shared} />
+        <EntryRow
+          entry={row}
+          currency={row.currency}
+          party={row.party}
+          customerName={groupName}
+          {...shared}
+        />
       )}
     </View>
   );

@@ -29,7 +29,7 @@ const kindOf = (item: HistoryItem) => ('totals' in item ? 'day' : 'type' in item
 export function RecordList({ history, pages, header, onScroll, selection }: Props) {
   const { categories } = history;
   const rows = categories && pages.rows;
-  const customerName = useCustomerName(history.view.scope === 'business');
+  const customerName = useCustomerName(history.view.scope !== 'personal');
   const { filter } = pages.filter;
   const words = useMemo(
     () => filter.terms?.flatMap((term) => term.words?.map(({ text }) => text) ?? []).join(' '),

@@ -55,7 +55,9 @@ export function LedgerScreen({ route: { params } }: ScreenProps<'Ledger'>) {
         <IconButton
           icon="history"
           label={t('history.title')}
-          onPress={() => navigation.navigate('History', { scope: 'business' })}
+          onPress={() =>
+            navigation.navigate('History', { scope: party === 'supplier' ? 'suppliers' : 'business' })
+          }
         />
       }
     >
