@@ -6,6 +6,7 @@ import { saveTransfer } from '#/db/money/transfers';
 import { addWallet, walletsWithBalances } from '#/db/money/wallets';
 import { addRecord } from '#/db/records';
 import { transactions } from '#/db/schema/money';
+import { findRows } from '#/db/history/rows';
 import { addCustomers, getCustomer, listCustomers } from '#/db/shop/customers';
 import { today } from '#/lib/time/clock';
 import { shiftDay } from '#/lib/time/days';
@@ -106,4 +107,12 @@ test.each([
   await book.write(fillWallets);
   const file = await exportedCsv(book, exported, localeSettings('bn'));
   await expect(previewCsv(book, file, { kind })).rejects.toMatchObject({ key });
+});
+
+test('files with the column names of version 1.0 still import', async () => {
+  const book = await startedBook();
+  await importCsv(book, 'তারিখ,ধরন,পরিমাণ,মুদ্রা,নোট\n2026-03-10,খরচ,-12.50,USD,চা');
+  await importCsv(book, 'नाम,फ़ोन,अभी बाकी,मुद्रा,नोट\nरहीम,,40,USD,', { kind: 'customers' });
+  expect((await book.read(findRows, 'personal', {})).rows).toMatchObject([{ amount: 12_50, note: 'চা' }]);
+  expect(await book.read(listCustomers)).toMatchObject([{ name: 'रहीम', balance: 40_00 }]);
 });
