@@ -3,6 +3,7 @@ import { totalsOf } from '#/db/history/totals';
 import { listProjects } from '#/db/projects/projects';
 import { listCustomers } from '#/db/shop/customers';
 import { useRead } from '#/hooks/useRead';
+import { useCustomerName } from '#/hooks/shop/useCustomerName';
 import { useLocale } from '#/i18n';
 import type { Option } from '#/kit/overlays/PickerSheet';
 import { PARTY_OF, UNCATEGORIZED, type Picks, type Scope } from '#/lib/history/filter';
@@ -18,10 +19,15 @@ const customersOf = async (db: Db, scope: Scope) =>
 /** The categories, or in the business book the customers. */
 export function useGroups(scope: Scope, categories: History['categories']): Choice[] {
   const { t } = useLocale();
+  const nameOf = useCustomerName(scope !== 'personal');
   const customers = useRead(customersOf, scope);
   if (PARTY_OF[scope])
     return (
-      customers?.map(({ id, name, phone }) => ({ value: id, label: name, caption: phone ?? undefined })) ?? []
+      customers?.map(({ id, name, phone }) => ({
+        value: id,
+        label: nameOf(id, name),
+        caption: phone ?? undefined,
+      })) ?? []
     );
   const named = (categories?.all ?? []).map(({ id, name, kind }) => ({
     value: id,

@@ -105,7 +105,14 @@ export async function readContents(db: Db, settings: Settings, request: ReportRe
   for (const code of currency
     ? [currency]
     : new Set([settings.defaultCurrency, ...(await everyCurrency(db))])) {
-    const report = await READERS[type](db, { locale, period, currency: code, today: today(), filter });
+    const report = await READERS[type](db, {
+      locale,
+      period,
+      currency: code,
+      amongOthers: !currency,
+      today: today(),
+      filter,
+    });
     reports.push({ ...report, subject: [...report.subject, typed(joinFacts(locale, chips), 'caption')] });
     checkLength(sumOf(reports, ({ rows }) => rows.length));
   }

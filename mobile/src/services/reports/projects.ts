@@ -10,13 +10,13 @@ import {
   type ReportReader,
 } from './report';
 
-/** The currency's projects, closed ones too. A project's line in another currency is shown, and left out of the totals. */
+/** The currency's projects, closed ones too. A project's line in another currency with no pages of its own is shown, outside the totals. */
 export const projectsReport: ReportReader = async (db, scope) => {
   const { locale, period, currency } = scope;
   const { t, money } = locale;
   const listed = (await projectsDuring(db, period)).flatMap((project) =>
     project.lines
-      .filter((line) => [project.currency, line.currency].includes(currency))
+      .filter((line) => line.currency === currency || (project.currency === currency && !scope.amongOthers))
       .map((line) => ({ project, line })),
   );
   const empty = listed.every(({ line }) => !line.income && !line.expense);

@@ -66,6 +66,8 @@ export interface ReportScope {
   locale: Locale;
   period: Period;
   currency: string;
+  /** Each other currency has pages of its own. */
+  amongOthers?: boolean;
   today: Day;
   filter?: HistoryFilter;
 }

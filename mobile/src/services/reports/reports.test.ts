@@ -83,6 +83,8 @@ test('a closed project appears, and its expense in another currency has its own 
     ['Fair', 'Closed', 'EGP 0.00', 'EGP 500.00', '-EGP 500.00'],
     ['Total in USD', '', '$1,000.00', '$400.00', '$600.00'],
   ]);
+  const everyCurrency = (await report('projects')).html;
+  expect(everyCurrency.split('Fair')).toHaveLength(3);
 });
 
 test('a monthly budget is listed month by month, each month whole', async () => {

@@ -22,7 +22,7 @@ async function storeParties(db: Db, batch: ImportedParty[]): Promise<string[]> {
     db,
     batch.map((draft) => ({ ...draft, language: null, creditLimit: null })),
   );
-  const opening = { mark: 'opening', saleId: null, number: null, description: '' } as const;
+  const opening = { mark: 'opening', saleId: null, walletId: null, number: null, description: '' } as const;
   const dues = batch.flatMap(({ balance, parts, date }, index) =>
     (balance < 0 ? [{ date, promisedDate: null, amount: -balance }] : partsOf(balance, parts, date)).map(
       (part) =>
