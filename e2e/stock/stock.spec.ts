@@ -1,3 +1,5 @@
+import { addRecord } from '#/db/records';
+import { productDraft } from '#testing/plans';
 import { expect, test } from '../app';
 
 test('acceptance check 5: removing 6 of 5 says "Not enough stock", and 5 stay', async ({ app, page }) => {
@@ -36,4 +38,31 @@ test('acceptance check 5: removing 6 of 5 says "Not enough stock", and 5 stay', 
   await app.tap('common.delete');
   await app.tap('common.delete');
   await expect(page.getByTestId('in-stock')).toHaveText('In stock5');
+});
+
+test('deleting a product that a finished month holds empties and archives it, and Undo puts it back', async ({
+  app,
+  page,
+}) => {
+  await app.start({}, async (db) => {
+    const productId = await addRecord(db, 'products', productDraft());
+    await addRecord(db, 'stockMoves', { productId, delta: 1700, reason: '', date: '2020-01-10' });
+  });
+  await app.go('stock');
+  await app.row('Rice').click();
+  await app.tap('stock.edit');
+  await app.tap('common.delete');
+  await expect(app.text(/past months.*2 kg/)).toBeVisible();
+  await app.tap('common.delete');
+  await expect(page.getByTestId('in-stock')).toHaveText('In stock0 kg');
+  await app.tap('common.undo');
+  await expect(page.getByTestId('in-stock')).toHaveText('In stock2 kg');
+
+  await app.tap('stock.edit');
+  await app.tap('ledger.archive');
+  await app.tap('common.back');
+  await expect(app.button('ledger.archived')).toBeVisible();
+  await expect(app.row('Rice')).toHaveCount(0);
+  await app.tap('ledger.archived');
+  await expect(app.row('Rice, 2 kg, Archived')).toBeVisible();
 });

@@ -1,7 +1,6 @@
 import { STARTING_CATEGORIES, type Category, type Scope, type TransactionType } from '@ledger/shared';
 import { and, count, desc, eq, gte } from 'drizzle-orm';
 import type { Db } from '#/db/book';
-import { deleteRecords } from '#/db/deletions/delete';
 import { insertRecords, newRecord, saveRecord } from '#/db/records';
 import { isLive, sumOf } from '#/db/schema/columns';
 import { categories, categoryTotals } from '#/db/schema/money';
@@ -86,5 +85,3 @@ export async function categoryUse(db: Db, id: string): Promise<{ transactions: n
     .where(and(eq(budgets.categoryId, id), isLive(budgets)));
   return { transactions: inTransactions?.count ?? 0, budgets: inBudgets?.count ?? 0 };
 }
-
-export const deleteCategory = (db: Db, id: string) => deleteRecords(db, 'categories', [id]);
