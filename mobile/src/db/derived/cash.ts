@@ -2,7 +2,7 @@ import { MONEY } from '#/lib/money/figures';
 import { LIVE, type Derived } from './declaration';
 import { effectOf, sharesOf } from './figures';
 
-const ofCustomer = (column: string) => `(SELECT ${column} FROM customers WHERE id = row.customerId)`;
+export const ofCustomer = (column: string) => `(SELECT ${column} FROM customers WHERE id = row.customerId)`;
 
 /** What the payment `row` adds to its wallet: a customer's comes in, and one to a supplier goes out. */
 export const PAID_IN = `iif(${ofCustomer('party')} = 'customer', row.amount, -row.amount)`;
@@ -17,7 +17,7 @@ const flow = `iif(row.opening OR row.mark IS 'count', 0, ${effectOf(MONEY)})`;
 export const cash: Derived = {
   indexes: {
     ledger_entries_by_wallet: 'ledger_entries (walletId, date) WHERE walletId IS NOT NULL',
-    closings_by_day: 'closings (walletId, currency, date)',
+    closings_by_day: 'closings (walletId, date)',
   },
   totals: [
     { ...payments, table: 'wallet_payments', keys: paidInto, sums: { balance: PAID_IN } },

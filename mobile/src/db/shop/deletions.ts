@@ -36,6 +36,13 @@ async function entriesRestored(db: Db, ids: string[], restoring: Restoring): Pro
   await changeRecords(db, 'ledgerEntries', and(isAmong(ledgerEntries.id, ids), STRANDED), { saleId: null });
 }
 
+async function checkClosedOnce(db: Db, ids: string[]): Promise<void> {
+  const twice =
+    await db.values(sql`SELECT 1 FROM closings AS back JOIN closings AS other USING (walletId, date, currency)
+    WHERE ${isAmong(sql`back.id`, ids)} AND other.id <> back.id AND other.deleted = 0`);
+  if (twice.length > 0) throw new Refusal('cash.closedSince');
+}
+
 const ofCustomer = (column: string) => `(SELECT ${column} FROM customers WHERE id = row.customerId)`;
 
 export const shopDeletions = {
@@ -53,5 +60,9 @@ export const shopDeletions = {
     ],
     deleting: currenciesOf,
     restored: entriesRestored,
+  },
+  closings: {
+    shown: { amount: 'row.counted', currency: 'row.currency', date: 'row.date' },
+    restored: checkClosedOnce,
   },
 } satisfies DeletionRules;

@@ -1,6 +1,11 @@
 import type { LedgerEntry, Party } from '@ledger/shared';
+import type { CashMoveKind } from '#/lib/shop/cash';
 import type { Day } from '#/lib/time/days';
 import type { Area } from '#/navigation/area';
+import { CashMoveScreen } from '#/screens/shop/cash/CashMoveScreen';
+import { CashStartScreen } from '#/screens/shop/cash/CashStartScreen';
+import { CloseDayScreen } from '#/screens/shop/cash/CloseDayScreen';
+import { ClosingsScreen } from '#/screens/shop/cash/ClosingsScreen';
 import { CustomerDetailScreen } from '#/screens/shop/customers/CustomerDetailScreen';
 import { CustomerFormScreen } from '#/screens/shop/customers/CustomerFormScreen';
 import { EntryFormScreen } from '#/screens/shop/entries/EntryFormScreen';
@@ -16,6 +21,10 @@ declare global {
       /** Those who owe in one ageing band or, with no band, the overdue. */
       Debtors: { currency: string; party: Party; band?: number };
       CustomerDetail: { id: string };
+      CashStart: undefined;
+      CashMove: { kind: CashMoveKind; walletId: string; currency: string; date: Day };
+      CloseDay: { walletId: string; currency: string; date: Day };
+      Closings: { walletId: string };
       /** With an `id` it edits; the others preset a new customer. */
       CustomerForm: { id?: string; party?: Party; name?: string; phone?: string } | undefined;
       /** With an `id` it edits; the others preset a new entry. It asks for the customer when none is given. */
@@ -31,7 +40,14 @@ export const shop: Area = {
     Ledger: () => LedgerScreen,
     Dues: () => DuesScreen,
     Debtors: () => DebtorsScreen,
+    Closings: () => ClosingsScreen,
     CustomerDetail: () => CustomerDetailScreen,
   },
-  forms: { CustomerForm: () => CustomerFormScreen, EntryForm: () => EntryFormScreen },
+  forms: {
+    CashStart: () => CashStartScreen,
+    CashMove: () => CashMoveScreen,
+    CloseDay: () => CloseDayScreen,
+    CustomerForm: () => CustomerFormScreen,
+    EntryForm: () => EntryFormScreen,
+  },
 };

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Balances } from '#/components/money/Balances';
-import { TransactionRow } from '#/components/money/TransactionRow';
+import { WalletRecordRow } from '#/components/money/WalletRecordRow';
 import { getWallet, walletRows } from '#/db/money/walletPage';
 import { useCategories } from '#/hooks/money/useCategories';
 import type { Routes, ScreenProps } from '#/hooks/routes';
@@ -86,11 +86,10 @@ export function WalletScreen({ route: { params } }: ScreenProps<'Wallet'>) {
         keyOf={({ id }) => id}
         empty={<EmptyState text={t('home.empty')} />}
         renderRow={(row) => (
-          <TransactionRow
-            inWallet
-            transaction={row}
+          <WalletRecordRow
+            record={row}
             balance={row.balance}
-            categoryName={categories.nameOf(row.categoryId)}
+            categories={categories}
             day={nearDay(locale, row.date, today)}
           />
         )}

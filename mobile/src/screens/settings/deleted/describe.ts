@@ -13,6 +13,7 @@ const PLACES: Record<DeletableKind, { icon: IconName; label: MessageKey }> = {
   wallets: { icon: 'wallet', label: 'wallet.one' },
   customers: { icon: 'customer', label: 'ledger.customer' },
   ledgerEntries: { icon: 'ledger', label: 'tab.ledger' },
+  closings: { icon: 'lock', label: 'cash.closed' },
   products: { icon: 'stock', label: 'tab.stock' },
   stockMoves: { icon: 'stock', label: 'stock.history' },
   projects: { icon: 'projects', label: 'project.one' },

@@ -9,6 +9,7 @@ import { IconButton } from '#/kit/controls/Button';
 import { Segments } from '#/kit/controls/Segments';
 import { Stack } from '#/kit/layout/Layout';
 import { Screen } from '#/kit/layout/Screen';
+import { CashBox } from '#/screens/shop/cash/CashBox';
 import { space } from '#/theme';
 import { Parties } from './Parties';
 
@@ -31,6 +32,7 @@ const PARTS = {
     content: <Parties key="suppliers" party="supplier" />,
     party: 'supplier',
   },
+  cash: { title: 'wallet.cashBox', content: <CashBox /> },
 } satisfies Record<string, Part>;
 
 export type LedgerPart = keyof typeof PARTS;

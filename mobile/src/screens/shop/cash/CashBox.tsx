@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { ScrollView } from 'react-native';
+import { WalletRecordRow } from '#/components/money/WalletRecordRow';
+import { walletRecords } from '#/db/money/walletPage';
+import { cashDays } from '#/db/shop/cash/day';
+import type { ShopWallet } from '#/db/shop/cash/wallets';
+import { useCategories } from '#/hooks/money/useCategories';
+import { useShopWallets } from '#/hooks/shop/useShopWallets';
+import { usePages, useRead } from '#/hooks/useRead';
+import { useLocale } from '#/i18n';
+import { List } from '#/kit/layout/List';
+import { EmptyState } from '#/kit/layout/Status';
+import type { Day } from '#/lib/time/days';
+import { useToday } from '#/platform/today';
+import { useSettings } from '#/stores/settings';
+import { CashActions } from './CashActions';
+import { DayCard } from './DayCard';
+import { WalletChips } from './WalletChips';
+
+/** The shop's money: one wallet's day, and the ways to add to it. */
+export function CashBox() {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const wallets = useShopWallets()?.filter(({ archived }) => !archived);
+  if (!wallets) return null;
+  if (wallets.length > 0) return <WalletDay wallets={wallets} />;
+  const start = { label: t('cash.start'), onPress: () => navigation.navigate('CashStart') };
+  return (
+    <ScrollView>
+      <EmptyState text={t('cash.intro')} action={start} />
+    </ScrollView>
+  );
+}
+
+function WalletDay({ wallets }: { wallets: ShopWallet[] }) {
+  const { t } = useLocale();
+  const today = useToday();
+  const [chosenId, setChosenId] = useState<string>();
+  // Null follows today, so that a phone left open overnight books on the right day.
+  const [pastDay, setPastDay] = useState<Day | null>(null);
+  const day = {
+    walletId: (wallets.find(({ id }) => id === chosenId) ?? wallets[0]!).id,
+    date: pastDay ?? today,
+  };
+  const days = useRead(cashDays, day, useSettings().defaultCurrency);
+  const { rows, loadMore } = usePages(walletRecords, day);
+  const categories = useCategories();
+  if (!days || !categories) return null;
+
+  return (
+    <List
+      header={
+        <>
+          <WalletChips wallets={wallets} value={day.walletId} onChange={setChosenId} />
+          <DayCard {...day} days={days} onDate={(date) => setPastDay(date < today ? date : null)} />
+          <CashActions {...day} currency={days[0]!.currency} canTransfer={wallets.length > 1} />
+        </>
+      }
+      rows={rows}
+      onEndReached={loadMore}
+      keyOf={({ id }) => id}
+      empty={<EmptyState text={t('cash.quietDay')} />}
+      renderRow={(record) => <WalletRecordRow record={record} categories={categories} />}
+    />
+  );
+}
