@@ -46,6 +46,8 @@ interface Props extends FieldProps<string> {
   /** Given, the currency can be changed beside the amount. */
   onCurrencyChange?: (currency: string) => void;
   autoFocus?: boolean;
+  /** The first key replaces a proposed amount. */
+  selectOnFocus?: boolean;
   onSubmit?: () => void;
   inputRef?: RefObject<TextInput | null>;
 }
@@ -78,6 +80,7 @@ export function AmountCard({ label, value, onChange, error, currency, onCurrency
             inputMode="decimal"
             maxFontSizeMultiplier={MOST_SCALE.amount}
             autoFocus={input.autoFocus}
+            selectTextOnFocus={input.selectOnFocus}
             onSubmitEditing={input.onSubmit}
             placeholder={digits(0)}
             placeholderTextColor={useColors().inkSoft}

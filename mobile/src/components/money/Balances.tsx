@@ -8,10 +8,10 @@ import { defaultFirst } from '#/lib/money/byCurrency';
 import { useSettings } from '#/stores/settings';
 
 /** A balance for each currency. They are never added together. */
-export function Balances({ balances, testID }: { balances: Balance[]; testID: string }) {
-  const { t, currencyName } = useLocale();
+export function Balances({ balances, testID }: { balances: (Balance & { ahead?: number })[]; testID: string }) {
+  const { t, currencyName, money } = useLocale();
   const shown = defaultFirst(balances, useSettings().defaultCurrency, { balance: 0 });
-  return shown.map(({ currency, balance }, index) => (
+  return shown.map(({ currency, balance, ahead }, index) => (
     <Fragment key={currency}>
       {index > 0 && <Divider />}
       <Stack gap="none" accessible testID={`${testID}-${currency}`}>
@@ -24,6 +24,11 @@ export function Balances({ balances, testID }: { balances: Balance[]; testID: st
           variant={index === 0 ? 'balance' : 'heading'}
           tone={balance < 0 ? 'lossInk' : 'ink'}
         />
+        {!!ahead && (
+          <Text variant="caption" tone="inkSoft">
+            {t('home.datedAhead', { amount: money(ahead, currency, { signed: true }) })}
+          </Text>
+        )}
       </Stack>
     </Fragment>
   ));

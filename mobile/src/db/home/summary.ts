@@ -3,6 +3,7 @@ import { runningBudgets } from '#/db/budgets/budgets';
 import { totalsOf } from '#/db/history/totals';
 import { balances, flows, type Balance } from '#/db/money/totals';
 import { latestTransactions } from '#/db/money/transactions';
+import { walletsWithBalances } from '#/db/money/wallets';
 import { changeOf } from '#/lib/history/totals';
 import { ALL_TIME, dayPeriod, monthOf, monthPeriod, shiftDay, type Day } from '#/lib/time/days';
 
@@ -22,6 +23,7 @@ async function balancesWithAhead(db: Db, today: Day): Promise<BalanceWithAhead[]
 export async function homeSummary(db: Db, today: Day) {
   return {
     balances: await balancesWithAhead(db, today),
+    wallets: await walletsWithBalances(db, 'personal'),
     today: await flows(db, dayPeriod(today)),
     month: await flows(db, monthPeriod(monthOf(today))),
     budgets: await runningBudgets(db, today, BUDGETS),

@@ -1,42 +1,47 @@
-import { Fragment } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { Balances } from '#/components/money/Balances';
+import { WalletRow } from '#/components/money/WalletRow';
 import type { BalanceWithAhead } from '#/db/home/summary';
+import type { WalletWithBalances } from '#/db/money/wallets';
 import { useLocale } from '#/i18n';
+import { Button } from '#/kit/controls/Button';
+import { Touch } from '#/kit/controls/Touch';
 import { Card } from '#/kit/layout/Card';
-import { Divider, Stack } from '#/kit/layout/Layout';
-import { Amount } from '#/kit/text/Amount';
-import { Text } from '#/kit/text/Text';
-import { defaultFirst } from '#/lib/money/byCurrency';
-import { useSettings } from '#/stores/settings';
+import { Divider, Line, Stack } from '#/kit/layout/Layout';
+import { Icon } from '#/kit/text/Icon';
 
-/** A balance for each currency. They are never added together. */
-export function BalanceCard({ balances }: { balances: BalanceWithAhead[] }) {
-  const { t, currencyName, money } = useLocale();
-  const shown = defaultFirst(balances, useSettings().defaultCurrency, { balance: 0, ahead: 0 });
+const MOST_WALLETS = 5;
+
+/** The balance, which leads to the wallets, and beneath it the first few once there are two. */
+export function BalanceCard({ balances, wallets }: { balances: BalanceWithAhead[]; wallets: WalletWithBalances[] }) {
+  const { t, money } = useLocale();
+  const navigation = useNavigation();
+  const open = () => navigation.navigate('Wallets');
+  // An archived wallet that still holds money is part of the balance, so it stays in sight.
+  const listed = wallets.filter((wallet) => !wallet.archived || wallet.balances.some(({ balance }) => balance !== 0));
+  const spoken = balances.flatMap(({ balance, currency, ahead }) => [
+    money(balance, currency),
+    ...(ahead ? [t('home.datedAhead', { amount: money(ahead, currency, { signed: true }) })] : []),
+  ]);
   return (
     <Card>
-      {shown.map(({ currency, balance, ahead }, index) => (
-        <Fragment key={currency}>
-          {index > 0 && <Divider />}
-          <Stack gap="none" accessible testID={`balance-${currency}`}>
-            <Text variant="label" tone="inkSoft">
-              {shown.length > 1
-                ? t('home.balanceIn', { currency: currencyName(currency) })
-                : t('common.balance')}
-            </Text>
-            <Amount
-              value={balance}
-              currency={currency}
-              variant={index === 0 ? 'balance' : 'heading'}
-              tone={balance < 0 ? 'lossInk' : 'ink'}
-            />
-            {ahead !== 0 && (
-              <Text variant="caption" tone="inkSoft">
-                {t('home.datedAhead', { amount: money(ahead, currency, { signed: true }) })}
-              </Text>
-            )}
+      <Touch label={[t('common.balance'), ...spoken, t('wallet.title')].join(', ')} onPress={open}>
+        <Line>
+          <Stack grow>
+            <Balances balances={balances} testID="balance" />
           </Stack>
-        </Fragment>
-      ))}
+          <Icon name="next" tone="inkSoft" />
+        </Line>
+      </Touch>
+      {listed.length > 1 && (
+        <Stack gap="none">
+          <Divider />
+          {listed.slice(0, MOST_WALLETS).map((wallet) => (
+            <WalletRow key={wallet.id} wallet={wallet} />
+          ))}
+          {listed.length > MOST_WALLETS && <Button look="link" label={t('wallet.all')} onPress={open} />}
+        </Stack>
+      )}
     </Card>
   );
 }

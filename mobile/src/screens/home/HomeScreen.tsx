@@ -40,7 +40,7 @@ export function HomeScreen() {
       {summary && categories && (
         <>
           <RiskLine />
-          <BalanceCard balances={summary.balances} />
+          <BalanceCard balances={summary.balances} wallets={summary.wallets} />
           <FlowCard today={summary.today} month={summary.month} />
           <BudgetsCard budgets={summary.budgets} />
           <SectionTitle title={t('home.latest')} />

@@ -60,7 +60,7 @@ export function RefundForm({ refunded: { expense, left }, wallets, stored }: Pro
       <AmountCard
         {...form.field('amount')}
         currency={currency}
-        autoFocus
+        autoFocus selectOnFocus={form.values.amount === amountText(left)}
         onSubmit={() => void form.run(save)}
       />
       <WalletField offered={offered} {...form.field('walletId')} />
