@@ -8,7 +8,13 @@ import { defaultFirst } from '#/lib/money/byCurrency';
 import { useSettings } from '#/stores/settings';
 
 /** A balance for each currency. They are never added together. */
-export function Balances({ balances, testID }: { balances: (Balance & { ahead?: number })[]; testID: string }) {
+export function Balances({
+  balances,
+  testID,
+}: {
+  balances: (Balance & { ahead?: number })[];
+  testID: string;
+}) {
   const { t, currencyName, money } = useLocale();
   const shown = defaultFirst(balances, useSettings().defaultCurrency, { balance: 0 });
   return shown.map(({ currency, balance, ahead }, index) => (

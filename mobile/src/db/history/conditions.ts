@@ -21,13 +21,16 @@ export function onDates(dates: Dates): SQL {
   return sql`date GLOB ${`????-${pattern}`}`;
 }
 
-function isKind(kind: Kind): SQL | undefined {
-  const fields = Object.entries(KINDS[kind].when);
-  return and(
-    ...fields.map(
+const has = (fields: object) =>
+  and(
+    ...Object.entries(fields).map(
       ([field, value]) => sql`${sql.raw(field)} IS ${typeof value === 'boolean' ? Number(value) : value}`,
     ),
   );
+
+function isKind(kind: Kind): SQL | undefined {
+  const { when, unless } = KINDS[kind];
+  return and(has(when), unless && sql`NOT (${has(unless)})`);
 }
 
 const matchesWord = (source: Source<unknown>, word: SearchWord) =>
@@ -55,16 +58,31 @@ const PICKED: Tests = {
   amount: ({ amount }) => inRange(amount),
   groupIds: ({ groupIds }, source) => source.inGroups(groupIds),
   projectId: ({ projectId }) => sql`projectId = ${projectId}`,
+  walletId: ({ walletId }) => sql`walletId = ${walletId}`,
   kinds: ({ kinds }) => or(...kinds.map(isKind)),
   currency: ({ currency }, source) => source.inCurrency(currency),
 };
 
-/** What follows `FROM` to select the rows that pass a filter. `when` takes the place of its period. */
-export function rowsPassing(source: Source<unknown>, filter: HistoryFilter, when: SQL | undefined): SQL {
+function passes(source: Source<unknown>, filter: HistoryFilter): SQL | undefined {
   const picked = activePicks(filter).map((name) => PICKED[name](filter as Required<Picks>, source));
   const searched = (filter.terms ?? []).map((reading) => matches(source, reading));
   // A project counts its transactions in either scope.
   const within = filter.projectId ? undefined : sql.raw(source.within);
-  return sql`${sql.raw(`${source.table} AS row INDEXED BY ${source.index(filter)}`)}
-    WHERE ${and(when, sql`deleted = 0`, within, ...picked, ...searched, source.only)}`;
+  return and(sql`deleted = 0`, within, ...picked, ...searched, source.only);
 }
+
+/** What follows `FROM` to select the rows that pass a filter. `when` takes the place of its period. */
+export const rowsPassing = (source: Source<unknown>, filter: HistoryFilter, when: SQL | undefined): SQL =>
+  sql`${sql.raw(`${source.table} AS row INDEXED BY ${source.index(filter)}`)}
+    WHERE ${and(when, passes(source, filter))}`;
+
+/** Whether the row is a transfer's arriving side, and its outgoing side passes the filter too. */
+export const isSecondSide = (source: Source<unknown>, filter: HistoryFilter): SQL =>
+  source.hasTransfers
+    ? sql`(mark IS 'transfer' AND type = 'income'
+        AND EXISTS (SELECT 1 FROM transactions WHERE id = row.linkId AND ${passes(source, filter)}))`
+    : sql`FALSE`;
+
+/** As `rowsPassing`, with each transfer once. */
+export const rowsListed = (source: Source<unknown>, filter: HistoryFilter, when: SQL | undefined): SQL =>
+  sql`${rowsPassing(source, filter, when)} AND NOT ${isSecondSide(source, filter)}`;

@@ -1,10 +1,14 @@
+import { sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
+import { select } from '#/db/select';
 import { breakdowns, type Breakdown } from '#/lib/history/breakdown';
 import { picksRows } from '#/lib/history/filter';
 import { kindsOf } from '#/lib/history/kinds';
 import { periodAround, samePeriod, stepFrom } from '#/lib/history/periods';
 import { NO_TOTALS, type KeyedTotals, type Reductions, type Totals } from '#/lib/history/totals';
 import { periodBalances, type Listing, type PeriodBalance } from './browse';
+import { isSecondSide, onDates, rowsPassing } from './conditions';
+import { SOURCES } from './sources';
 import { totalsBy, totalsOf } from './totals';
 
 export interface Summary {
@@ -34,11 +38,28 @@ async function reductionsIn(
   return reductions;
 }
 
+/** The totals, with a transfer counted as the one record that the list shows. */
+async function listedTotals(db: Db, { scope, filter }: Listing): Promise<Totals[]> {
+  const source = SOURCES[scope];
+  const all = await totalsOf(db, scope, filter);
+  if (!source.hasTransfers) return all;
+  const unlisted = await select<{ currency: string; count: number }>(
+    db,
+    { currency: 'currency', count: 'count(*)' },
+    sql`${rowsPassing(source, filter, filter.period && onDates(filter.period))}
+      AND EXISTS (SELECT 1 FROM transactions WHERE linkId IS NOT NULL) AND ${isSecondSide(source, filter)} GROUP BY currency`,
+  );
+  return all.map((totals) => ({
+    ...totals,
+    count: totals.count - (unlisted.find(({ currency }) => currency === totals.currency)?.count ?? 0),
+  }));
+}
+
 /** One for each currency that has rows, or a balance carried through the period. */
 export async function summarize(db: Db, listing: Listing): Promise<Summary[]> {
   const { scope, filter } = listing;
   const summaries: Summary[] = [];
-  for (const totals of await totalsOf(db, scope, filter))
+  for (const totals of await listedTotals(db, listing))
     summaries.push({
       currency: totals.currency,
       totals,

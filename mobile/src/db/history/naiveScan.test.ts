@@ -190,6 +190,7 @@ function sums(rows, by) {
       minus: 0,
       reduced: 0,
       opening: 0,
+      moved: 0,
     };
     sum.count += 1;
     if (row.mark === 'opening') sum.opening += signed(row);

@@ -1,5 +1,6 @@
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
+import { settleLinks } from '#/db/money/links';
 import { changeRecords, getRecord } from '#/db/records';
 import { isAmong, isLive } from '#/db/schema/columns';
 import { transactions } from '#/db/schema/money';
@@ -11,9 +12,14 @@ export interface Filing {
   categoryId: string | null;
 }
 
-/** An opening balance has no category, and is left as it is. */
+/** An opening balance and a transfer have no category, and a refund has its expense's: they are left as they are. */
 const fileable = (ids: string[]) =>
-  and(isAmong(transactions.id, ids), isLive(transactions), eq(transactions.opening, false));
+  and(
+    isAmong(transactions.id, ids),
+    isLive(transactions),
+    eq(transactions.opening, false),
+    sql`coalesce(mark, '') NOT IN ('transfer', 'refund')`,
+  );
 
 /** Whose categories could be given to these transactions. */
 export async function typesAmong(db: Db, ids: string[]) {
@@ -30,6 +36,7 @@ async function file(db: Db, { ids, categoryId }: Filing): Promise<void> {
     if (misfits > 0) throw new Refusal('history.mixedTypes');
   }
   await changeRecords(db, 'transactions', chosen, { categoryId });
+  await settleLinks(db, ids);
 }
 
 /** Returns the filings that take the change back. */

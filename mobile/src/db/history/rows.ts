@@ -3,7 +3,7 @@ import type { Db, Page } from '#/db/book';
 import { pageByDate, type DateCursor } from '#/db/paging';
 import { select } from '#/db/select';
 import type { HistoryFilter, Scope } from '#/lib/history/filter';
-import { onDates, rowsPassing } from './conditions';
+import { onDates, rowsListed, rowsPassing } from './conditions';
 import { SOURCES, type RowOf } from './sources';
 
 export type { FoundTransaction, RowOf } from './sources';
@@ -12,6 +12,8 @@ interface Paging {
   after?: DateCursor | null;
   size?: number;
   oldestFirst?: boolean;
+  /** A row for each side of a transfer, as a file has. */
+  bothSides?: boolean;
 }
 
 const PAGE_SIZE = 50;
@@ -21,7 +23,7 @@ export async function findRows<Name extends Scope>(
   db: Db,
   scope: Name,
   filter: HistoryFilter,
-  { after, size = PAGE_SIZE, oldestFirst = false }: Paging = {},
+  { after, size = PAGE_SIZE, oldestFirst = false, bothSides }: Paging = {},
 ): Promise<Page<RowOf[Name], DateCursor>> {
   const source = SOURCES[scope];
   const { period } = filter;
@@ -35,11 +37,11 @@ export async function findRows<Name extends Scope>(
       : period && sql`date <= ${period.to}`,
   );
   const order = sql.raw(oldestFirst ? 'date, seq' : 'date DESC, seq DESC');
-  const from = sql`${rowsPassing(source, filter, when)} ORDER BY ${order} LIMIT ${size + 1}`;
+  const from = sql`${(bothSides ? rowsPassing : rowsListed)(source, filter, when)} ORDER BY ${order} LIMIT ${size + 1}`;
   return pageByDate(await select<RowOf[Name]>(db, source.fields, from), size);
 }
 
 export async function countRows(db: Db, scope: Scope, filter: HistoryFilter): Promise<number> {
-  const from = rowsPassing(SOURCES[scope], filter, filter.period && onDates(filter.period));
+  const from = rowsListed(SOURCES[scope], filter, filter.period && onDates(filter.period));
   return (await select<{ count: number }>(db, { count: 'count(*)' }, from))[0]?.count ?? 0;
 }

@@ -4,7 +4,7 @@ import { isAmong } from '#/db/schema/columns';
 import { select } from '#/db/select';
 import type { Scope } from '#/lib/history/filter';
 import type { Listing } from './browse';
-import { onDates, rowsPassing } from './conditions';
+import { onDates, rowsListed } from './conditions';
 import { SOURCES } from './sources';
 
 async function idsFrom(db: Db, from: Parameters<typeof select>[2]): Promise<string[]> {
@@ -13,7 +13,7 @@ async function idsFrom(db: Db, from: Parameters<typeof select>[2]): Promise<stri
 
 /** Of every row that passes the filter, whether or not it has been scrolled to. */
 export const listedIds = (db: Db, { scope, filter }: Listing): Promise<string[]> =>
-  idsFrom(db, rowsPassing(SOURCES[scope], filter, filter.period && onDates(filter.period)));
+  idsFrom(db, rowsListed(SOURCES[scope], filter, filter.period && onDates(filter.period)));
 
 /** A selection outlasts its rows: one may since have been deleted on another screen, and Undo must not restore it. */
 export const stillKept = (db: Db, scope: Scope, ids: string[]): Promise<string[]> =>

@@ -1,5 +1,5 @@
 import type { LedgerEntry, Party } from '@ledger/shared';
-import { sql, type SQL } from 'drizzle-orm';
+import { or, sql, type SQL } from 'drizzle-orm';
 import { keptSumsOf, sumsOf } from '#/db/derived/figures';
 import { LISTED_FIELDS, type ListedTransaction } from '#/db/money/transactions';
 import { isAmong } from '#/db/schema/columns';
@@ -36,6 +36,7 @@ export interface Source<Row> {
   only?: SQL;
   /** Left to choose, SQLite takes an index that has to sort every match. */
   index: (filter: HistoryFilter) => string;
+  hasTransfers?: true;
   fields: Fields<Row>;
   currency: string;
   inCurrency: (currency: string) => SQL;
@@ -51,26 +52,33 @@ export interface Source<Row> {
 }
 
 const CATEGORY = `coalesce(categoryId, '${UNCATEGORIZED}')`;
+/** Only a plain income or expense is ever called "Uncategorized". */
+const SHOWN_CATEGORY = `iif(opening, NULL, iif(mark IS NULL, ${CATEGORY}, categoryId))`;
 
 const moneySums = ({ income, expense, opening, moved }: Record<MoneyFigure, string>): Sums => ({
   plus: income,
   minus: expense,
   reduced: '0',
-  opening: `${opening} + ${moved}`,
+  opening,
+  moved,
 });
 
 const personal: Source<FoundTransaction> = {
   table: 'transactions',
   within: "scope = 'personal'",
-  index: ({ projectId }) => `transactions_by_${projectId ? 'project' : 'date'}`,
+  index: ({ projectId, walletId }) =>
+    `transactions_by_${projectId ? 'project' : walletId ? 'wallet' : 'date'}`,
+  hasTransfers: true,
   fields: LISTED_FIELDS,
   currency: 'currency',
   inCurrency: (currency) => sql`currency = ${currency}`,
   group: CATEGORY,
-  inGroups: (ids) => isAmong(sql.raw(CATEGORY), ids),
-  // An opening balance shows no category.
-  named: ({ categoryIds }) =>
-    categoryIds?.length ? sql`(NOT opening AND ${isAmong(sql.raw(CATEGORY), categoryIds)})` : undefined,
+  inGroups: (ids) => sql`(mark IS NOT 'transfer' AND ${isAmong(sql.raw(CATEGORY), ids)})`,
+  named: ({ categoryIds = [], walletIds = [] }) =>
+    or(
+      categoryIds.length > 0 ? isAmong(sql.raw(SHOWN_CATEGORY), categoryIds) : undefined,
+      walletIds.length > 0 ? isAmong(sql`walletId`, walletIds) : undefined,
+    ),
   sums: moneySums(sumsOf(MONEY)),
   keptSums: moneySums(keptSumsOf(MONEY)),
   kept: { day: 'day_totals', month: 'month_totals', group: 'category_totals' },
@@ -81,6 +89,7 @@ const tradeSums = (trade: Record<TradeFigure, string>): Sums => ({
   minus: trade.collected,
   reduced: `${trade.discounts} + ${trade.returns} + ${trade.writeOffs}`,
   opening: `${trade.openingDue} - ${trade.openingAdvance}`,
+  moved: '0',
 });
 
 const CUSTOMER_CURRENCY =

@@ -27,9 +27,16 @@ test('a refund lowers the budget and project of its expense in its own month, an
   const projectId = await add('projects', { name: 'A', client: null, status: 'active', currency: 'USD' });
   await add('budgets', budgetDraft({ categoryId }));
   const expenseId = await spend(book, { amount: 12_000, categoryId, projectId });
-  await book.write(saveRefund, undefined, { expenseId, walletId: CASH, amount: 4500, date: '2026-04-02', note: '' });
+  await book.write(saveRefund, undefined, {
+    expenseId,
+    walletId: CASH,
+    amount: 4500,
+    date: '2026-04-02',
+    note: '',
+  });
 
-  const spent = () => Promise.all(['2026-03', '2026-04'].map(async (month) => (await book.read(listBudgets, month))[0].spent));
+  const spent = () =>
+    Promise.all(['2026-03', '2026-04'].map(async (month) => (await book.read(listBudgets, month))[0].spent));
   expect(await spent()).toEqual([12_000, -4500]);
   expect((await book.read(getProject, projectId)).lines).toMatchObject([{ income: 0, expense: 7500 }]);
   await book.write(saveTransaction, expenseId, transactionDraft({ amount: 12_000 }));
@@ -48,28 +55,47 @@ test("the shop's wallets count in no personal figure, but for what the owner tak
   expect(await book.read(flows, ALL_TIME)).toEqual([{ currency: 'USD', income: 0, expense: 0 }]);
   expect(await book.read(listBudgets, '2026-03')).toMatchObject([{ spent: 0 }]);
   expect(await book.read(suggestNotes, 'expense', 'elec')).toEqual([]);
-  expect(await book.read(latestTransactions, 10)).toMatchObject([{ type: 'income', other: { walletId: box } }]);
+  expect(await book.read(latestTransactions, 10)).toMatchObject([
+    { type: 'income', other: { walletId: box } },
+  ]);
 });
 
 test("a wallet's running balance carries on from page to page, in each currency", async () => {
   const book = await startedBook();
-  const drafts = Array.from({ length: 70 }, (_item, index) => transactionDraft({ amount: 1, currency: index % 2 ? 'EUR' : 'USD' }));
-  await book.write(insertRecords, 'transactions', drafts.map((draft) => newRecord('transactions', draft)));
+  const drafts = Array.from({ length: 70 }, (_item, index) =>
+    transactionDraft({ amount: 1, currency: index % 2 ? 'EUR' : 'USD' }),
+  );
+  await book.write(
+    insertRecords,
+    'transactions',
+    drafts.map((draft) => newRecord('transactions', draft)),
+  );
   const rows = [];
-  for (let page; page?.next !== null; rows.push(...page.rows)) page = await book.read(walletRows, CASH, page?.next ?? null);
-  expect(rows.map(({ balance }) => balance).reverse()).toEqual(drafts.map((_draft, index) => -1 - Math.floor(index / 2)));
+  for (let page; page?.next !== null; rows.push(...page.rows))
+    page = await book.read(walletRows, CASH, page?.next ?? null);
+  expect(rows.map(({ balance }) => balance).reverse()).toEqual(
+    drafts.map((_draft, index) => -1 - Math.floor(index / 2)),
+  );
 });
 
 test('a name is used once, the order is kept, and one wallet always stays in use', async () => {
   const book = await startedBook();
-  const save = (name) => book.write(saveWallet, undefined, { name, kind: 'bank', scope: 'personal' }, (wallet) => wallet.name ?? wallet.kind);
+  const save = (name) =>
+    book.write(
+      saveWallet,
+      undefined,
+      { name, kind: 'bank', scope: 'personal' },
+      (wallet) => wallet.name ?? wallet.kind,
+    );
   await expect(save('CASH')).rejects.toMatchObject({ key: 'wallet.duplicate', field: 'name' });
   const bank = await save(null);
   await book.write(reorderWallets, [bank, CASH]);
   expect(await book.read(listWallets)).toMatchObject([{ id: bank }, { id: CASH }]);
   await book.write(archiveWallet, CASH, true);
   await expect(book.write(archiveWallet, bank, true)).rejects.toMatchObject({ key: 'wallet.lastOne' });
-  await expect(book.write(deleteRecords, 'wallets', [bank], { moveTo: CASH })).rejects.toMatchObject({ key: 'wallet.gone' });
+  await expect(book.write(deleteRecords, 'wallets', [bank], { moveTo: CASH })).rejects.toMatchObject({
+    key: 'wallet.gone',
+  });
 });
 
 test('a transaction deleted before its wallet comes back in the wallet that took over', async () => {

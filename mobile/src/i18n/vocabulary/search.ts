@@ -59,18 +59,20 @@ function amountWords(locale: Locale, spoken: Spoken[]): Omit<AmountWords, 'until
 interface Book {
   scope: Scope;
   categories?: { id: string; name: string }[];
+  wallets?: { id: string; name: string }[];
   /** Whose prefix a searched phone number may carry. */
   country?: string | null;
 }
 
 /** The words that search understands: English ones, and the language's own. */
 export function searchVocabulary(locale: Locale, today: Day, book: Book): Vocabulary {
-  const { scope, categories = [], country = null } = book;
+  const { scope, categories = [], wallets = [], country = null } = book;
   const spoken = spokenIn(locale.language);
   return {
     ...dateWords(locale, today, spoken),
     ...amountWords(locale, spoken),
     categories: categories.map(({ id, name }) => ({ id, name: fold(name) })),
+    wallets: wallets.map(({ id, name }) => ({ id, name: fold(name) })),
     kinds: kindsOf(scope).flatMap((id) =>
       KINDS[id].unnamed ? [] : { id, name: fold(locale.t(KINDS[id].name)) },
     ),

@@ -24,17 +24,19 @@ export function breakdowns(totals: KeyedTotals[], before: KeyedTotals[], sides: 
   const currencies = [...new Set(totals.map(({ currency }) => currency))].sort();
 
   function breakdown(currency: string, side: Side): Breakdown {
-    const groups = totals.filter((group) => group.currency === currency && group[side] > 0);
+    const groups = totals.filter((group) => group.currency === currency && group[side] !== 0);
     const total = groups.reduce((sum, group) => sum + group[side], 0);
+    // Refunds can take a category below zero, and it then has no share.
+    const shared = groups.reduce((sum, group) => sum + Math.max(group[side], 0), 0);
     const shares = groups.map(({ key, [side]: amount }) => {
       const was = earlier.get(currency + key)?.[side];
-      const change = was ? Math.round(((amount - was) / was) * 100) : null;
-      return { groupId: key, amount, percent: Math.round((amount / total) * 100), change };
+      const change = was && was > 0 ? Math.round(((amount - was) / was) * 100) : null;
+      return { groupId: key, amount, percent: amount > 0 ? Math.round((amount / shared) * 100) : 0, change };
     });
     return { currency, side, total, shares: shares.sort((a, b) => b.amount - a.amount) };
   }
 
   return currencies
     .flatMap((currency) => sides.map((side) => breakdown(currency, side)))
-    .filter(({ total }) => total > 0);
+    .filter(({ shares }) => shares.length > 0);
 }

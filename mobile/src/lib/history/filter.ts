@@ -23,12 +23,13 @@ export interface AmountRange {
 /** A run of days; a month (1 to 12) or one of its dates in every year; or a weekday (0 is Sunday) in every week. */
 export type Dates = Period | { month: number; date?: number } | { weekday: number };
 
-/** Matches a row that shows it: in its text, its customer, its category or the name of its kind. */
+/** Matches a row that shows it: in its text, its customer, category or wallet, or the name of its kind. */
 export interface SearchWord {
   /** Folded. */
   text: string;
-  /** The categories and the kinds whose shown name holds the text. */
+  /** The categories, wallets and kinds whose shown name holds the text. */
   categoryIds?: string[];
+  walletIds?: string[];
   kinds?: Kind[];
   /** It is part of "Promised for", which a sale with a promised date shows. */
   promised?: boolean;
@@ -49,6 +50,7 @@ export interface Picks {
   /** Any of these categories, or in the business book any of these customers. */
   groupIds?: string[];
   projectId?: string;
+  walletId?: string;
   /** Any of these. */
   kinds?: Kind[];
   currency?: string;
@@ -59,6 +61,7 @@ export const IN_BOTH_BOOKS: Record<keyof Picks, boolean> = {
   amount: true,
   groupIds: false,
   projectId: false,
+  walletId: false,
   kinds: false,
   currency: true,
 };

@@ -123,6 +123,7 @@ test('whatever is typed, each word lands in one term, and highlighting leaves th
     readPhone: () => null,
     readNumber: (text) => (/^\d{1,9}$/.test(text) ? Number(text) * 100 : null),
     isCurrency: (word) => word === '€',
+    wallets: [],
     categories: [],
   };
   const piece = fc.constantFrom(

@@ -5,10 +5,12 @@ import type { Scope, Side } from './filter';
 interface Declared {
   scopes: Scope[];
   name: MessageKey;
-  /** The fields of such a record. Every record is of exactly one kind. */
+  /** The fields of such a record. */
   when: Partial<Transaction> | Partial<LedgerEntry>;
-  /** The total that it counts in. Each kind that is `reduced` has a line of its own in a summary. */
-  figure: Side | 'reduced' | 'opening';
+  /** A record with these fields is not one, after all. */
+  unless?: Partial<Transaction>;
+  /** The total that it counts in; a `part` is also an income or expense. Each `reduced` kind has a line in a summary. */
+  figure: Side | 'reduced' | 'opening' | 'moved' | 'part';
   /** Its rows do not print the name, so a search for a part of it does not find them. */
   unnamed?: true;
 }
@@ -31,11 +33,25 @@ const transaction = (name: MessageKey, figure: Declared['figure'], when: Partial
   when,
 });
 
+const TRANSFER = { mark: 'transfer' } as const;
+
 /** The kinds of row. One line here puts a kind into the Type chip, the search and the summary. */
 export const KINDS = {
-  income: { ...transaction('common.income', 'plus', { type: 'income', opening: false }), unnamed: true },
-  expense: { ...transaction('common.expense', 'minus', { type: 'expense', opening: false }), unnamed: true },
+  income: {
+    ...transaction('common.income', 'plus', { type: 'income', opening: false }),
+    unless: TRANSFER,
+    unnamed: true,
+  },
+  expense: {
+    ...transaction('common.expense', 'minus', { type: 'expense', opening: false }),
+    unless: TRANSFER,
+    unnamed: true,
+  },
   opening: transaction('transaction.opening', 'opening', { opening: true }),
+  transfer: transaction('transfer.one', 'moved', TRANSFER),
+  fee: transaction('transfer.feeRow', 'part', { mark: 'fee' }),
+  refund: transaction('refund.one', 'part', { mark: 'refund' }),
+  count: transaction('count.row', 'part', { mark: 'count' }),
 
   sale: entry('ledger.creditSale', 'plus', { kind: 'credit', mark: null }, ['business']),
   payment: entry('ledger.payment', 'minus', { kind: 'payment', mark: null }, ['business']),

@@ -14,6 +14,8 @@ export interface Totals {
   reduced: number;
   /** Opening balances, signed. They are in none of the figures above. */
   opening: number;
+  /** What transfers brought in, less what they took out. */
+  moved: number;
 }
 
 /** Totals of one day, month, category or customer, which `key` names. */
@@ -21,12 +23,12 @@ export interface KeyedTotals extends Totals {
   key: string;
 }
 
-export const NO_TOTALS = { count: 0, plus: 0, minus: 0, reduced: 0, opening: 0 };
+export const NO_TOTALS = { count: 0, plus: 0, minus: 0, reduced: 0, opening: 0, moved: 0 };
 
 export const netOf = ({ plus, minus, reduced }: Totals): number => plus - minus - reduced;
 
 /** What the rows add to the balance. */
-export const changeOf = (totals: Totals): number => netOf(totals) + totals.opening;
+export const changeOf = (totals: Totals): number => netOf(totals) + totals.opening + totals.moved;
 
 /** `reduced`, by the kinds that make it up. */
 export type Reductions = { kind: Kind; amount: number }[];

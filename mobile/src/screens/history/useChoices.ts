@@ -2,6 +2,7 @@ import type { Db } from '#/db/book';
 import { totalsOf } from '#/db/history/totals';
 import { listProjects } from '#/db/projects/projects';
 import { listCustomers } from '#/db/shop/customers';
+import { useWallets } from '#/hooks/money/useWallets';
 import { useRead } from '#/hooks/useRead';
 import { useCustomerName } from '#/hooks/shop/useCustomerName';
 import { useLocale } from '#/i18n';
@@ -58,6 +59,8 @@ export function useChoices({ view: { scope, picks }, categories }: History): Cho
   // One that was picked in the other book may have no rows in this.
   const currencies = [...new Set(used.concat(picks.currency ?? []))];
   const projects = useRead(listProjects) ?? [];
+  const wallets =
+    useWallets()?.all.filter((wallet) => wallet.scope === 'personal' && scope === 'personal') ?? [];
 
   function chip(name: Exclude<keyof Picks, 'amount'>, offer: Offer) {
     const nameOf = (picked: string) =>
@@ -75,6 +78,10 @@ export function useChoices({ view: { scope, picks }, categories }: History): Cho
       takes: 'several',
       options: groups,
       byName: !!PARTY_OF[scope],
+    }),
+    walletId: chip('walletId', {
+      title: t('wallet.one'),
+      options: wallets.length > 1 ? wallets.map(({ id, name }) => ({ value: id, label: name })) : [],
     }),
     currency: chip('currency', {
       title: t('common.currency'),

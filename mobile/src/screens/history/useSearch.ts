@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import type { Listing } from '#/db/history/browse';
 import { settleSearch, type Search } from '#/db/history/readings';
 import type { Categories } from '#/hooks/money/useCategories';
+import { useWallets } from '#/hooks/money/useWallets';
 import { usePages } from '#/hooks/useRead';
 import { useLocale } from '#/i18n';
 import { searchVocabulary } from '#/i18n/vocabulary/search';
@@ -24,11 +25,13 @@ function useTerms({ scope, search }: HistoryView, categories: Categories | undef
   const locale = useLocale();
   const today = useToday();
   const { country } = useSettings();
+  const known = useWallets();
   const searching = search.trim() !== '';
   const vocabulary = useMemo(() => {
     const named = [...(categories?.all ?? []), { id: UNCATEGORIZED, name: locale.t('category.none') }];
-    return searching && searchVocabulary(locale, today, { scope, categories: named, country });
-  }, [searching, locale, today, scope, categories, country]);
+    const wallets = known?.all.filter(({ id }) => known.isOneOfSeveral(id));
+    return searching && searchVocabulary(locale, today, { scope, categories: named, wallets, country });
+  }, [searching, locale, today, scope, categories, known, country]);
   return useMemo(() => (vocabulary ? readSearch(search, vocabulary) : []), [search, vocabulary]);
 }
 

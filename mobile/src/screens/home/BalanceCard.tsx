@@ -13,12 +13,20 @@ import { Icon } from '#/kit/text/Icon';
 const MOST_WALLETS = 5;
 
 /** The balance, which leads to the wallets, and beneath it the first few once there are two. */
-export function BalanceCard({ balances, wallets }: { balances: BalanceWithAhead[]; wallets: WalletWithBalances[] }) {
+export function BalanceCard({
+  balances,
+  wallets,
+}: {
+  balances: BalanceWithAhead[];
+  wallets: WalletWithBalances[];
+}) {
   const { t, money } = useLocale();
   const navigation = useNavigation();
   const open = () => navigation.navigate('Wallets');
   // An archived wallet that still holds money is part of the balance, so it stays in sight.
-  const listed = wallets.filter((wallet) => !wallet.archived || wallet.balances.some(({ balance }) => balance !== 0));
+  const listed = wallets.filter(
+    (wallet) => !wallet.archived || wallet.balances.some(({ balance }) => balance !== 0),
+  );
   const spoken = balances.flatMap(({ balance, currency, ahead }) => [
     money(balance, currency),
     ...(ahead ? [t('home.datedAhead', { amount: money(ahead, currency, { signed: true }) })] : []),

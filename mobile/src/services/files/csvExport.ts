@@ -56,7 +56,7 @@ async function bookLines<Name extends Scope>(
   let after: DateCursor | null = null;
   do {
     await progress(((lines.length - 1) * ROWS_PER_PAGE) / (count || 1));
-    const paging = { after, size: ROWS_PER_PAGE, oldestFirst: true };
+    const paging = { after, size: ROWS_PER_PAGE, oldestFirst: true, bothSides: true };
     const page: Page<RowOf[Name], DateCursor> = await findRows(db, scope, filter, paging);
     lines.push(csvLines(page.rows.map(cellsOf), decimal));
     after = page.next;

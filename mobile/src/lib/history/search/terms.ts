@@ -10,6 +10,7 @@ import type { DateWords } from './dateWords';
 /** What the search needs to know of the language and the book. Names are folded. */
 export interface Vocabulary extends DateWords, AmountWords {
   categories: { id: string; name: string }[];
+  wallets: { id: string; name: string }[];
   kinds: { id: Kind; name: string }[];
   promised?: string;
   readPhone: (text: string) => PhoneSearch | null;
@@ -44,9 +45,10 @@ function readPrice(typed: string, vocabulary: Vocabulary): AmountRange | undefin
 const named = <Id>(things: { id: Id; name: string }[], text: string): Id[] =>
   things.filter(({ name }) => name.includes(text)).map(({ id }) => id);
 
-const readWord = (text: string, { categories, kinds, promised }: Vocabulary): SearchWord => ({
+const readWord = (text: string, { categories, wallets, kinds, promised }: Vocabulary): SearchWord => ({
   text,
   categoryIds: named(categories, text),
+  walletIds: named(wallets, text),
   kinds: named(kinds, text),
   promised: promised?.includes(text),
 });

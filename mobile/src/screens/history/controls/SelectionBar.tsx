@@ -15,6 +15,7 @@ import type { Selection } from '#/screens/history/useSelection';
 import { readBook, writeBook } from '#/stores/book';
 import { textRoom } from '#/platform/host';
 import { space, themedStyles } from '#/theme';
+import { MoveToWallet } from './MoveToWallet';
 
 interface Props {
   history: History;
@@ -73,6 +74,7 @@ export function SelectionBar({ history, pages, selection }: Props) {
             disabled={size === 0}
           />
         )}
+        {scope === 'personal' && <MoveToWallet selection={selection} />}
         <IconButton
           icon="delete"
           tone="lossInk"

@@ -82,6 +82,9 @@ export function CurrencySummary(props: Props) {
           variant="label"
         />
       )}
+      {totals.moved !== 0 && (
+        <Figure label={t('transfer.all')} value={totals.moved} signed currency={currency} variant="label" />
+      )}
       {balance && (
         <Line wrap spread style={styles.tight}>
           {(['opening', 'closing'] as const).map((end) => (

@@ -15,6 +15,7 @@ interface Props {
   /** The folded words of the search, with spaces between them. */
   words?: string;
   amountMatched: boolean;
+  inWallet: boolean;
   /** A line parts it from the row above. */
   divided: boolean;
   /** Undefined unless rows are being selected. */
@@ -28,6 +29,7 @@ export const FoundRow = memo(function FoundRow({
   groupName,
   words,
   amountMatched,
+  inWallet,
   divided,
   selected,
   onToggle,
@@ -49,7 +51,7 @@ export const FoundRow = memo(function FoundRow({
   return (
     <View testID="record" style={[styles.row, divided && styles.divided, selected && styles.selected]}>
       {'type' in row ? (
-        <TransactionRow transaction={row} categoryName={groupName} {...shared} />
+        <TransactionRow transaction={row} categoryName={groupName} inWallet={inWallet} {...shared} />
       ) : (
         <EntryRow
           entry={row}

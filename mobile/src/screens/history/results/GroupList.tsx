@@ -84,7 +84,7 @@ export function GroupList({ history, pages, header, onScroll }: Props) {
           <Amount value={share.amount} currency={currency} />
         </Line>
         <View aria-hidden>
-          <ProgressBar label={name} share={share.amount / total} tone={SIDE_FILLS[scope][side]} />
+          <ProgressBar label={name} share={share.percent / 100} tone={SIDE_FILLS[scope][side]} />
         </View>
         <Line spread wrap>
           <Text variant="label">{percent(share.percent)}</Text>

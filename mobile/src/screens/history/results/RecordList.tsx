@@ -56,6 +56,7 @@ export function RecordList({ history, pages, header, onScroll, selection }: Prop
             : customerName(item.customerId, item.customerName)
         }
         words={words}
+        inWallet={Boolean(filter.walletId)}
         divided={!headers?.includes(index - 1)}
         amountMatched={searchesAmount(filter, item.amount)}
         selected={selection.active ? selection.ids.has(item.id) : undefined}

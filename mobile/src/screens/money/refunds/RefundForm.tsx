@@ -60,7 +60,8 @@ export function RefundForm({ refunded: { expense, left }, wallets, stored }: Pro
       <AmountCard
         {...form.field('amount')}
         currency={currency}
-        autoFocus selectOnFocus={form.values.amount === amountText(left)}
+        autoFocus
+        selectOnFocus={form.values.amount === amountText(left)}
         onSubmit={() => void form.run(save)}
       />
       <WalletField offered={offered} {...form.field('walletId')} />

@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { moveTransactions } from '#/db/money/move';
+import { attempt, offerUndo } from '#/hooks/actions';
+import { useWallets } from '#/hooks/money/useWallets';
+import { useLocale } from '#/i18n';
+import { IconButton } from '#/kit/controls/Button';
+import { PickerSheet } from '#/kit/overlays/PickerSheet';
+import type { Selection } from '#/screens/history/useSelection';
+import { writeBook } from '#/stores/book';
+
+/** Moves the selected transactions to a personal wallet. Absent while there is only one. */
+export function MoveToWallet({ selection }: { selection: Selection }) {
+  const { t } = useLocale();
+  const wallets = useWallets();
+  const [asking, setAsking] = useState(false);
+  const personal = wallets?.all.filter(({ scope }) => scope === 'personal') ?? [];
+  if (!wallets || personal.length < 2) return null;
+
+  const move = async (walletId: string) => {
+    const undo = await writeBook(moveTransactions, [{ ids: [...selection.ids], walletId }]);
+    offerUndo(t('wallet.recordsMoved', { name: wallets.nameOf(walletId) }), moveTransactions, undo);
+    selection.end();
+  };
+  return (
+    <>
+      <IconButton
+        icon="wallet"
+        label={t('wallet.moveRecords')}
+        onPress={() => setAsking(true)}
+        disabled={selection.ids.size === 0}
+      />
+      {asking && (
+        <PickerSheet
+          title={t('wallet.moveRecords')}
+          options={personal.flatMap(({ id, name, archived }) => (archived ? [] : { value: id, label: name }))}
+          selected={[]}
+          onPick={(walletId) => void attempt(() => move(walletId))}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
