@@ -1,8 +1,10 @@
+import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 import { describe, expect, test } from 'vitest';
 import { createShelf } from '#/db/backup/shelf';
 import { causeOf } from '#/db/failures';
 import { readSettings, startBook } from '#/db/settings';
+import { addTransactions } from '#testing/cloud';
 import { TEST_SETTINGS } from '#testing/sqlite';
 import { folderStorage } from '#testing/storage';
 import { inScratchFolder } from '../scripts/scratch';
@@ -68,3 +70,18 @@ test('a commit that does not wait for the disk, or comes late, is caught', () =>
     await expect(book.write(startBook, TEST_SETTINGS)).rejects.toThrow('does not wait for the disk');
     await book.close();
   }));
+
+test.skipIf(process.platform === 'win32')(
+  'with no room for a single byte the book opens, a save names the cause, and a cloud backup works',
+  () =>
+    inScratchFolder(async (folder) => {
+      const book = createShelf(folderStorage(folder));
+      await book.write(startBook, TEST_SETTINGS);
+      await addTransactions(book, 5);
+      await book.close();
+      const script = [process.execPath, '--import', 'tsx', path.join(__dirname, 'fullDisk.ts'), folder];
+      const env = { ...process.env, TSX_DISABLE_CACHE: '1' };
+      const printed = execFileSync('sh', ['-c', 'ulimit -f 0; exec "$@"', 'sh', ...script], { env });
+      expect(JSON.parse(String(printed))).toEqual({ save: 'error.diskFull', inCloud: 5 });
+    }),
+);
