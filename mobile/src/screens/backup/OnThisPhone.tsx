@@ -50,7 +50,6 @@ export function OnThisPhone() {
   const { copies = [], kept } = useSWR([findBooks, revisionStore()], findBooks).data ?? {};
   return (
     <>
-      {kept && <KeptBookCard {...kept} />}
       {copies.length > 0 && (
         <>
           <SectionTitle title={t('restore.copies')} />
@@ -65,6 +64,7 @@ export function OnThisPhone() {
           <Hint says="restore.copiesHint" />
         </>
       )}
+      {kept && <KeptBookCard {...kept} />}
     </>
   );
 }

@@ -41,7 +41,7 @@ function Banner({ says, icon, tone, onPress, children }: BannerProps) {
         <Text variant="label" style={styles.words}>
           {label}
         </Text>
-        <Icon name="next" tone="inkSoft" />
+        {!children && <Icon name="next" tone="inkSoft" />}
       </Touch>
       {children}
     </Line>

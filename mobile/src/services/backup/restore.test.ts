@@ -83,13 +83,12 @@ describe('restoring', () => {
       fc.string({ unit: 'binary', maxLength: 1 }),
       fc.constantFrom('\n{"id":', '}', '\u2028', '\ufeff', '\\', '"', '\0'),
     );
-    const property = fc.asyncProperty(fc.string({ unit, maxLength: 25 }), async (text) => {
-      const from = await fullBook(text);
+    const texts = fc.sample(fc.string({ unit, maxLength: 25 }), { seed: 7, numRuns: 25 });
+    const from = await startedPhone();
+    for (const text of texts) await from.write(addEveryRecord, text);
       expect(await contentsOf(await copy(from, await startedPhone()))).toEqual(
         liveOnly(await contentsOf(from)),
       );
-    });
-    await fc.assert(property, { seed: 7, numRuns: 25 });
   });
 
   it('takes a book whose longest note was cut in the middle of an emoji', async () => {

@@ -35,9 +35,13 @@ async function inFreeSlot(
 
 async function fill(db: Db, feed: Feed): Promise<BookSummary> {
   await dropDerived(db);
-  const { header, settings, records } = await readSnapshot(feed, (kind, rows) =>
-    insertRecords(db, kind, rows),
-  );
+  // SQLite has a thread of its own, so it stores one run of records while the next is being read.
+  let storing: Promise<unknown> = Promise.resolve();
+  const { header, settings, records } = await readSnapshot(feed, async (kind, rows) => {
+    await storing;
+    storing = insertRecords(db, kind, rows);
+    storing.catch(() => undefined);
+  }).finally(() => storing);
   await writeSettings(db, settings);
   await buildDerived(db);
   await checkReferences(db);

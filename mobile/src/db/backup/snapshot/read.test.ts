@@ -22,15 +22,18 @@ let book, bytes, text, whole, phone;
 /** The book that a restore of this file gives. */
 const read = async (file) => contentsOf(await restoreBytes(phone, file));
 
-/** The snapshot, or null when the file is refused in words. */
-const readOrRefuse = (file) =>
-  read(file).catch((error) => (error instanceof Refusal ? null : Promise.reject(error)));
-
 /** Without building a database, which is the slow part. */
 const readOnly = (file) =>
   readSnapshot(
     (take) => gunzipText(file, take, unwatched),
     async () => undefined,
+  );
+
+/** The restored book, or null when the file is refused. */
+const readOrRefuse = (file) =>
+  readOnly(file).then(
+    () => read(file).catch((error) => (error instanceof Refusal ? null : Promise.reject(error))),
+    () => null,
   );
 
 function edited(edit) {

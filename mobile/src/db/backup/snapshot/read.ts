@@ -6,6 +6,7 @@ import {
   type Settings,
   type SnapshotHeader,
 } from '@ledger/shared';
+import { z } from 'zod';
 import { upgraderFrom } from '#/db/backup/upgrades';
 import { RECORD_TYPES, type RecordKind, type RecordOf } from '#/db/records';
 import { checkSize } from '#/lib/backup/size';
@@ -14,6 +15,8 @@ import { documentCutter } from './document';
 import { COUNTED_KINDS, KINDS } from './kinds';
 
 const VERSION = /"schemaVersion"\s*:\s*(\d+)/;
+// Strict throughout: a table or a field that this version would drop must not pass for a whole restore.
+const SCHEMAS = new Map(KINDS.map((kind) => [kind, z.compile(RECORD_TYPES[kind].schema.strict())]));
 
 /** Gives a snapshot's text to `take`, from its start, a piece at a time. */
 export type Feed = (take: (piece: string) => Promise<void>) => Promise<unknown>;
@@ -36,15 +39,13 @@ function refuseNewer(version: unknown): void {
  * references to nothing are left for SQLite to find, so that nothing here grows with the book.
  */
 export async function readSnapshot(feed: Feed, keep: Keep, knownVersion?: number): Promise<Contents> {
-  // Strict throughout: a table or a field that this version would drop must not pass for a whole restore.
-  const schemas = new Map(KINDS.map((kind) => [kind, RECORD_TYPES[kind].schema.strict()]));
   const cutter = documentCutter();
   const settings: Settings[] = [];
   let upgrade = knownVersion ? upgraderFrom(knownVersion) : undefined;
   let [rowCount, records, begun] = [0, 0, false];
 
   async function takeRecords(kind: RecordKind, rows: Stored[]): Promise<void> {
-    const schema = schemas.get(kind)!;
+    const schema = SCHEMAS.get(kind)!;
     const checked = rows.map((row) => schema.parse(row));
     if (COUNTED_KINDS.includes(kind)) records += checked.filter(isLiveRecord).length;
     await keep(kind, checked);
