@@ -5,7 +5,7 @@ import { cash } from './cash';
 import { checkSums } from './checkSums';
 import { deletions } from './deletions';
 import { money } from './money';
-import { recount, tableOf, triggersOf } from './rollup';
+import { fills, recount, tableOf, triggersOf } from './rollup';
 import { shop } from './shop';
 import { stock } from './stock';
 
@@ -60,7 +60,7 @@ export async function buildDerived(db: Db): Promise<void> {
     const changes = Object.entries(values).map(([column, value]) => `${column} = ${value}`);
     return `UPDATE ${table} SET ${changes.join(', ')}`;
   });
-  const recounts = ROLLUPS.map((rollup) => `INSERT INTO ${rollup.table} ${recount(rollup)}`);
+  const recounts = fills(ROLLUPS);
   await db.exec([...tables, ...indexes, ...columnRecounts, ...recounts, ...triggers].join(';\n'));
   for (const { fill } of REPLAYED) await fill(db);
 }

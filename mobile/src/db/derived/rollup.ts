@@ -50,6 +50,32 @@ export function recount({ source, where, keys, sums }: Rollup): string {
     WHERE ${where} GROUP BY ${groups.map((_group, index) => index + 1).join(', ')}`;
 }
 
+/** For each key of `coarse`, how to get it from a row of `fine`; null unless both add up the same things. */
+function keysWithin(fine: Rollup, coarse: Rollup): string[] | null {
+  const counted = ({ source, where, sums }: Rollup) => JSON.stringify([source, where, sums]);
+  if (counted(fine) !== counted(coarse)) return null;
+  const known = new Map(Object.entries(fine.keys).map(([key, value]) => [value, key]));
+  const keys = Object.values(coarse.keys).map(
+    (value) => known.get(value) ?? value.replace(/\brow\.\w+/g, (column) => known.get(column) ?? column),
+  );
+  return keys.some((key) => /\brow\.|SELECT/.test(key)) ? null : keys;
+}
+
+/** Fills the tables. Where it can, it adds up a finer total, as days make a month, and not the records again. */
+export function fills(rollups: Rollup[]): string[] {
+  const isFiner = (fine: Rollup, coarse: Rollup) => keysWithin(fine, coarse) && !keysWithin(coarse, fine);
+  const finest = rollups.filter((rollup) => !rollups.some((other) => isFiner(other, rollup)));
+  const coarser = rollups.filter((rollup) => !finest.includes(rollup));
+  return [...finest, ...coarser].map((rollup) => {
+    const fine = finest.find((other) => isFiner(other, rollup));
+    if (!fine) return `INSERT INTO ${rollup.table} ${recount(rollup)}`;
+    const keys = keysWithin(fine, rollup)!;
+    const sums = [...Object.keys(rollup.sums), 'count'].map((sum) => `sum(${sum})`);
+    return `INSERT INTO ${rollup.table} SELECT ${[...keys, ...sums].join(', ')} FROM ${fine.table}
+      GROUP BY ${keys.join(', ')}`;
+  });
+}
+
 export function tableOf({ table, keys, sums }: Rollup): string {
   const columns = [
     ...Object.keys(keys).map((key) => `${key} ANY NOT NULL`),

@@ -86,9 +86,9 @@ describe('restoring', () => {
     const texts = fc.sample(fc.string({ unit, maxLength: 25 }), { seed: 7, numRuns: 25 });
     const from = await startedPhone();
     for (const text of texts) await from.write(addEveryRecord, text);
-      expect(await contentsOf(await copy(from, await startedPhone()))).toEqual(
-        liveOnly(await contentsOf(from)),
-      );
+    expect(await contentsOf(await copy(from, await startedPhone()))).toEqual(
+      liveOnly(await contentsOf(from)),
+    );
   });
 
   it('takes a book whose longest note was cut in the middle of an emoji', async () => {
