@@ -92,6 +92,13 @@ export const screens: Screen[] = [
     await app.tap('suppliers.title');
     await app.row(app.t('suppliers.totalPaid')).waitFor();
   }),
+  onCustomer('suppliers-history', async (app) => {
+    await openSupplier(app);
+    await app.tap('common.back');
+    await app.tap('suppliers.title');
+    await app.tap('history.title');
+    await app.row(app.t('suppliers.bought')).first().waitFor();
+  }),
   onCustomer('entry-return', async (app) => {
     await app.tap('ledger.payment');
     await app.tap('ledger.return');

@@ -82,7 +82,7 @@ const useStyles = themedStyles((colors) => ({
   rootBar: { paddingHorizontal: space.lg, paddingTop: space.sm },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(104), paddingVertical: space.xs },
   rootTitle: { flexGrow: 1, flexShrink: 1 },
-  actions: { marginStart: 'auto' },
+  actions: { marginStart: 'auto', maxWidth: '100%' },
   body: { flex: 1 },
   content: {
     gap: space.md,
