@@ -203,7 +203,7 @@ test('a supplier has the words turned round, and stays out of the customers’ t
   await expect(balance(app)).toHaveText('$7,200.00to give');
   await app.tap('common.back');
   await expect(
-    app.row('You will give · USD $8,200.00, Total dues $10,200.00, Total paid $2,000.00'),
+    app.row('You will give · USD $8,200.00, Total on credit $10,200.00, Total paid $2,000.00'),
   ).toBeVisible();
 });
 
