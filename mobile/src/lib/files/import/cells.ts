@@ -77,7 +77,7 @@ export function cellReaders(source: Source) {
   function money(row: CsvRow, field: Field, text = cell(row, field)): { amount: number; currency: string } {
     const stated = cell(row, 'currency');
     const ofRow = currencyIn(stated) ?? rejectCell('currency', stated);
-    if (!text || NOTHING.test(text)) return { amount: 0, currency: ofRow };
+    if (isBlank(text) || text === 'null') return { amount: 0, currency: ofRow };
     const sign = signIn(text);
     const ofSign = named(sign, ofRow);
     const currency = ofSign ?? ofRow;

@@ -1,13 +1,13 @@
-import type { Transaction } from '@ledger/shared';
 import type { Db } from '#/db/book';
-import { insertRecords, newRecord } from '#/db/records';
+import { idSeries, insertTransactions, type NewTransaction } from '#/db/files/insertMany';
+import { insertRecords } from '#/db/records';
 import type { Locale } from '#/i18n';
 import type { ImportedTransaction, Movement } from '#/lib/files/import/statement/lines';
 import type { ImportFile } from './file';
 import { nameResolver } from './names';
 import { walletResolver } from './wallets';
 
-type Details = Pick<Transaction, 'opening' | 'mark' | 'linkId' | 'categoryId' | 'projectId'>;
+type Details = Pick<NewTransaction, 'opening' | 'mark' | 'linkId' | 'categoryId' | 'projectId'>;
 
 const PLAIN: Details = { opening: false, mark: null, linkId: null, categoryId: null, projectId: null };
 
@@ -30,29 +30,37 @@ export async function transactionWriter(
   await insertRecords(db, 'wallets', made);
   await insertRecords(db, 'categories', added.categories);
   await insertRecords(db, 'projects', added.projects);
+  const nextId = idSeries();
   /** The latest transfer, while it can still take a fee. */
-  let feeless: Transaction | undefined;
+  let feeless: NewTransaction | undefined;
 
   function recordOf(
     { date, note }: ImportedTransaction,
     { wallet, currency, change }: Movement,
     details: Details,
-  ) {
+  ): NewTransaction {
     const { id: walletId, scope } = walletOf(wallet);
     const type = change > 0 && details.mark !== 'refund' ? 'income' : 'expense';
-    return newRecord('transactions', {
+    const { opening, mark, linkId, categoryId, projectId } = details;
+    const amount = Math.abs(change);
+    return {
+      id: nextId(),
       type,
-      amount: Math.abs(change),
+      amount,
       currency,
       date,
       note,
       walletId,
       scope,
-      ...details,
-    });
+      opening,
+      mark,
+      linkId,
+      categoryId,
+      projectId,
+    };
   }
 
-  function feeOf(draft: ImportedTransaction, side: Movement, fee: number): Transaction {
+  function feeOf(draft: ImportedTransaction, side: Movement, fee: number): NewTransaction {
     const record = recordOf(draft, { ...side, change: -fee }, PLAIN);
     const isItsFee =
       fee > 0 &&
@@ -64,9 +72,9 @@ export async function transactionWriter(
     return record;
   }
 
-  function recordsOf(draft: ImportedTransaction): Transaction[] {
+  function recordsOf(draft: ImportedTransaction): NewTransaction[] {
     const { other, opening, mark, change, fee } = draft;
-    const records: Transaction[] = [];
+    const records: NewTransaction[] = [];
     if (other) {
       const sides = change < 0 ? [draft, other] : [other, draft];
       records.push(...sides.map((side) => recordOf(draft, side, { ...PLAIN, mark: 'transfer' })));
@@ -76,7 +84,8 @@ export async function transactionWriter(
     } else if (mark === 'fee') records.push(feeOf(draft, draft, -change));
     else if (change !== 0) {
       const linkId = refunded.get(draft.expense) ?? null;
-      records.push(recordOf(draft, draft, { opening, mark, linkId, ...idsOf(draft) }));
+      const { categoryId, projectId } = idsOf(draft);
+      records.push(recordOf(draft, draft, { opening, mark, linkId, categoryId, projectId }));
       if (refunded.has(draft)) refunded.set(draft, records[0]!.id);
     }
     if (fee) records.push(feeOf(draft, draft, fee));
@@ -85,7 +94,7 @@ export async function transactionWriter(
 
   async function store(batch: ImportedTransaction[]): Promise<string[]> {
     const records = batch.flatMap(recordsOf);
-    await insertRecords(db, 'transactions', records);
+    await insertTransactions(db, records);
     return records.map(({ id }) => id);
   }
 
