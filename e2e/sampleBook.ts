@@ -1,6 +1,7 @@
 import type { Db } from '#/db/book';
 import { listCategories } from '#/db/money/categories';
 import { addRecord, type Draft } from '#/db/records';
+import { saveMove } from '#/db/stock/moves';
 import { today } from '#/lib/time/clock';
 import { shiftDay } from '#/lib/time/days';
 import { customerDraft, entryDraft, transactionDraft } from '#testing/drafts';
@@ -93,16 +94,23 @@ async function addLedger(db: Db, currency: string): Promise<void> {
 }
 
 async function addStock(db: Db, currency: string): Promise<void> {
-  const rice = { name: SAMPLE.product, sku: 'R-25', unit: 'kg', price: 6_500, quantity: 120_000 };
+  const rice = {
+    name: SAMPLE.product,
+    sku: 'R-25',
+    unit: 'kg',
+    price: 6_500,
+    cost: 5_800,
+    quantity: 120_000,
+  };
   const productId = await addRecord(db, 'products', {
     ...rice,
     currency,
     lowStockAt: 25_000,
     archived: false,
   });
-  await addRecord(db, 'stockMoves', { productId, delta: 50_000, reason: 'Delivery', date: daysAgo(6) });
-  await addRecord(db, 'stockMoves', { productId, delta: -12_500, reason: 'Counter sales', date: daysAgo(1) });
-  const oil = { name: SAMPLE.lowProduct, sku: null, unit: 'L', price: 18_000, quantity: 4_000 };
+  await saveMove(db, undefined, { productId, delta: 50_000, reason: 'Delivery', date: daysAgo(6) });
+  await saveMove(db, undefined, { productId, delta: -12_500, reason: 'Counter sales', date: daysAgo(1) });
+  const oil = { name: SAMPLE.lowProduct, sku: null, unit: 'L', price: 18_000, cost: null, quantity: 4_000 };
   await addRecord(db, 'products', { ...oil, currency, lowStockAt: 5_000, archived: false });
 }
 

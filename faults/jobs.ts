@@ -4,8 +4,11 @@ import type { Book, Db } from '#/db/book';
 import { deleteRecords } from '#/db/deletions/delete';
 import { FIRST_TABLES } from '#/db/migrations/005';
 import { addRecord, changeRecord, getRecord, setDeleted } from '#/db/records';
+import { startCashBox } from '#/db/shop/cash/wallets';
+import { saveCashTrade } from '#/db/shop/lines/forCash';
 import { saveEntry } from '#/db/shop/saveEntry';
 import { unwatched } from '#/lib/progress';
+import type { Line } from '#/lib/shop/lines';
 import { packBook } from '#/services/backup/backup';
 import { fromFile, fromKeptBook, restore } from '#/services/backup/restore';
 import { importCsv } from '#testing/csv';
@@ -64,13 +67,52 @@ const WRITES: ((db: Db, random: Random) => Promise<unknown>)[] = [
 ];
 const ROUNDS = 8;
 
-const writing: Job = {
+const roundsOf = (writes: typeof WRITES): Job => ({
   createBook: createSeededBook,
   steps: async (seed) =>
-    Array.from({ length: ROUNDS * WRITES.length }, (_item, index) => {
-      return (book) => book.write(WRITES[index % WRITES.length]!, seededRandom(seed + index));
+    Array.from({ length: ROUNDS * writes.length }, (_item, index) => {
+      return (book) => book.write(writes[index % writes.length]!, seededRandom(seed + index));
     }),
-};
+});
+
+async function anyLines(db: Db, random: Random): Promise<Line[]> {
+  const stocked = sql`SELECT id, name FROM products WHERE quantity > 10000 ORDER BY seq`;
+  const products = await db.values<[string, string]>(stocked);
+  return Array.from({ length: 2 + random.below(4) }, () => {
+    const [productId, name] = random.pick(products);
+    return { productId, name, quantity: 100 + random.below(100), price: 100 + anyAmount(random) };
+  });
+}
+
+/** Sells on credit with a discount and a part paid, or changes the sale with that id. */
+async function sellItems(db: Db, random: Random, id?: string): Promise<string> {
+  const [customerId] = await db.get<[string]>(sql`SELECT id FROM customers ORDER BY seq`);
+  const walletId = await startCashBox(db, { currency: 'USD', date: '2026-03-01', balance: 0 });
+  const parts = { discount: { amount: 1 }, paidNow: { amount: anyAmount(random), walletId } };
+  return saveEntry(db, id, { ...entryDraft(customerId), ...parts, lines: await anyLines(db, random) });
+}
+
+const latestSale = async (db: Db) =>
+  (
+    await db.get<[string]>(
+      sql`SELECT entryId FROM stock_moves WHERE entryId NOT NULL AND deleted = 0 ORDER BY seq DESC`,
+    )
+  )[0];
+
+/** Each moves several of a due, a wallet and the stock. */
+const SALES: typeof WRITES = [
+  sellItems,
+  async (db, random) => sellItems(db, random, await latestSale(db)),
+  async (db, random) => {
+    const [walletId] = await db.get<[string]>(sql`SELECT id FROM wallets WHERE scope = 'business'`);
+    const items = { lines: await anyLines(db, random), discount: 1 };
+    return saveCashTrade(db, undefined, transactionDraft({ type: 'income', walletId }), items);
+  },
+  sellItems,
+  async (db) => deleteRecords(db, 'ledgerEntries', [await latestSale(db)]),
+];
+
+const [writing, selling] = [roundsOf(WRITES), roundsOf(SALES)];
 
 const ROWS_PER_FILE = 2500;
 
@@ -138,5 +180,5 @@ const migrating: Job = {
   steps: async () => [],
 };
 
-export const JOBS = { writing, importing, restoring, swapping, migrating };
+export const JOBS = { writing, selling, importing, restoring, swapping, migrating };
 export type JobName = keyof typeof JOBS;

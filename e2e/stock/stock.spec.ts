@@ -1,4 +1,5 @@
 import { addRecord } from '#/db/records';
+import { saveMove } from '#/db/stock/moves';
 import { productDraft } from '#testing/plans';
 import { expect, test } from '../app';
 
@@ -46,13 +47,13 @@ test('deleting a product that a finished month holds empties and archives it, an
 }) => {
   await app.start({}, async (db) => {
     const productId = await addRecord(db, 'products', productDraft());
-    await addRecord(db, 'stockMoves', { productId, delta: 1700, reason: '', date: '2020-01-10' });
+    await saveMove(db, undefined, { productId, delta: 1700, reason: '', date: '2020-01-10' });
   });
   await app.go('stock');
   await app.row('Rice').click();
   await app.tap('stock.edit');
   await app.tap('common.delete');
-  await expect(app.text(/past months.*2 kg/)).toBeVisible();
+  await expect(app.text(/earlier reports.*2 kg/)).toBeVisible();
   await app.tap('common.delete');
   await expect(page.getByTestId('in-stock')).toHaveText('In stock0 kg');
   await app.tap('common.undo');

@@ -5,6 +5,7 @@ import { saveRefund } from '#/db/money/refunds';
 import { saveTransfer } from '#/db/money/transfers';
 import { addRecord, RECORD_TYPES, setDeleted } from '#/db/records';
 import { readSettings, writeSettings } from '#/db/settings';
+import { BY_HAND } from '#/db/stock/moves';
 import { customerDraft, entryDraft, transactionDraft, transferDraft, walletDraft } from './drafts';
 
 /**
@@ -63,14 +64,27 @@ export async function addEveryRecord(db: Db, text = 'চাল · أرز · 🍚
     entryDraft(customerId, { kind: 'payment', amount: 10_000, walletId: box }),
   );
   await addRecord(db, 'closings', { walletId: box, currency, date, counted: 10_000 });
-  await addRecord(db, 'counters', { name: 'receipt', last: 1 });
+  await addRecord(db, 'counters', { name: 'receipt', last: 2 });
 
-  const product = { name: 'Rice', unit: 'kg', currency, quantity: 5500, archived: false };
+  const product = { name: 'Rice', unit: 'kg', currency, cost: 60, quantity: 5500, archived: false };
   const productId = await addRecord(db, 'products', { ...product, sku: 'R1', price: 80, lowStockAt: 1000 });
-  await addRecord(db, 'products', { ...product, sku: null, price: null, lowStockAt: null, archived: true });
+  await addRecord(db, 'products', {
+    ...product,
+    sku: null,
+    price: null,
+    cost: null,
+    lowStockAt: null,
+    archived: true,
+  });
   const earlier = { sku: null, price: 70, lowStockAt: null };
   await addRecord(db, 'productEdits', { ...product, ...earlier, productId, changedOn: date });
-  await addRecord(db, 'stockMoves', { productId, delta: -250, reason: text, date });
+  await addRecord(db, 'stockMoves', { ...BY_HAND, productId, delta: -250, reason: text, date });
+  const line = { ...BY_HAND, party: 'customer', reason: 'চাল', delta: -1000, date } as const;
+  await addRecord(db, 'stockMoves', { ...line, productId, entryId, price: 70_000 });
+  const cashSale = transactionDraft({ type: 'income', walletId: box, scope: 'business' });
+  const transactionId = await addRecord(db, 'transactions', cashSale);
+  await addRecord(db, 'stockMoves', { ...line, productId: null, transactionId, price: 1000 });
+  await addRecord(db, 'cashReceipts', { transactionId, number: 2 });
 }
 
 /** The settings and every stored column of every record, in order; read with no help from the backup code. */

@@ -5,6 +5,7 @@ export const productDraft = (fields: Partial<Draft<'products'>> = {}): Draft<'pr
   sku: null,
   unit: 'kg',
   price: null,
+  cost: null,
   currency: 'USD',
   quantity: 300,
   lowStockAt: null,

@@ -13,6 +13,7 @@ export const UNCOUNTED_TABLES = [
   'productEdits',
   'budgetMonths',
   'counters',
+  'cashReceipts',
 ];
 
 /** A backup, once gzip is taken off. The records in `tables` are checked one by one, by their own schemas. */

@@ -1,6 +1,7 @@
 import {
   budgetMonthSchema,
   budgetSchema,
+  cashReceiptSchema,
   categorySchema,
   closingSchema,
   counterSchema,
@@ -28,7 +29,7 @@ import { categories, transactions, wallets } from './schema/money';
 import { budgetMonths, budgets } from './schema/budgets';
 import { projects } from './schema/projects';
 import { closings, counters, customers, ledgerEdits, ledgerEntries } from './schema/shop';
-import { productEdits, products, stockMoves } from './schema/stock';
+import { cashReceipts, productEdits, products, stockMoves } from './schema/stock';
 
 interface RecordType {
   table: SQLiteTable & { id: SQLiteColumn; deleted: SQLiteColumn };
@@ -50,9 +51,10 @@ export const RECORD_TYPES = {
   ledgerEdits: { table: ledgerEdits, schema: ledgerEditSchema },
   closings: { table: closings, schema: closingSchema },
   counters: { table: counters, schema: counterSchema },
-  products: { table: products, schema: productSchema },
+  products: { table: products, schema: productSchema, searched: 'name' },
   productEdits: { table: productEdits, schema: productEditSchema },
   stockMoves: { table: stockMoves, schema: stockMoveSchema },
+  cashReceipts: { table: cashReceipts, schema: cashReceiptSchema },
 } satisfies Record<string, RecordType>;
 
 export type RecordKind = keyof typeof RECORD_TYPES;
@@ -187,3 +189,11 @@ export async function setDeleted(
 /** Flags the live records that pass `where` as deleted at `stamp`. Returns their ids. */
 export const markDeleted = (db: Db, kind: RecordKind, where: SQL, stamp: number): Promise<string[]> =>
   update(db, kind, and(isLive(typeOf(kind).table), where), { deleted: true, updatedAt: stamp });
+
+/** For a part that an edit takes out of a record, and that must never come back on its own. */
+export async function eraseRecords(db: Db, kind: RecordKind, ids: readonly string[]): Promise<void> {
+  if (ids.length === 0) return;
+  const { table } = typeOf(kind);
+  await db.delete(table).where(isAmong(table.id, ids));
+  await countChange(db);
+}

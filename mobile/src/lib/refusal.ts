@@ -21,6 +21,16 @@ export function accepted<T>(field: string, reading: T | Refusal): T {
   return reading;
 }
 
+/** What `read` gives, or null when it throws a refusal. */
+export function unlessRefused<T>(read: () => T): T | null {
+  try {
+    return read();
+  } catch (error) {
+    if (error instanceof Refusal) return null;
+    throw error;
+  }
+}
+
 /** Trimmed text, refused when it is longer than the field holds. */
 export function readText(text: string, maxLength: number): string | Refusal {
   // Half of a surrogate pair would come back from SQLite as three characters.

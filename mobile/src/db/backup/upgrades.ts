@@ -69,6 +69,14 @@ const addCashBox: Upgrade = {
   tables: { closings: [] },
 };
 
+const addItems: Upgrade = {
+  records: {
+    products: (old) => ({ ...old, cost: null }),
+    stockMoves: (old) => ({ ...old, entryId: null, transactionId: null, party: null, price: null }),
+  },
+  tables: { cashReceipts: [] },
+};
+
 /** The steps that bring a snapshot up to each `schemaVersion`. A released one never changes. */
 const UPGRADES: [version: number, steps: Upgrade[]][] = [
   [
@@ -92,6 +100,7 @@ const UPGRADES: [version: number, steps: Upgrade[]][] = [
       },
       intoOneWallet,
       addCashBox,
+      addItems,
     ],
   ],
 ];

@@ -14,9 +14,20 @@ interface Options {
   partOf?: number;
 }
 
-async function take(db: Db, stamp: number, kind: RecordKind, where: SQL, moveTo: string | null = null) {
+/** The ids that a deletion has taken so far. */
+type Taken = Map<RecordKind, string[]>;
+
+async function take(
+  db: Db,
+  stamp: number,
+  taken: Taken,
+  kind: RecordKind,
+  where: SQL,
+  moveTo: string | null = null,
+) {
   const ids = await markDeleted(db, kind, where, stamp);
-  if (ids.length === 0) return 0;
+  if (ids.length === 0) return;
+  taken.set(kind, ids.concat(taken.get(kind) ?? []));
   const { takes = [], frees = [], deleting } = ruleOf(kind);
   const facts = JSON.stringify((await deleting?.(db, ids, moveTo)) ?? {});
   await db.run(sql`UPDATE deletions SET size = size + ${ids.length}, facts = json_patch(facts, ${facts})
@@ -24,7 +35,7 @@ async function take(db: Db, stamp: number, kind: RecordKind, where: SQL, moveTo:
 
   for (const { kind: part, field, key = 'id' } of takes) {
     const keys = sql`SELECT ${sql.raw(key)} FROM ${tableOf(kind)} WHERE ${isAmong(sql`id`, ids)}`;
-    await take(db, stamp, part, sql`${sql.identifier(field)} IN (${keys})`);
+    await take(db, stamp, taken, part, sql`${sql.identifier(field)} IN (${keys})`);
   }
   for (const { kind: part, field } of frees) {
     const pointing = isAmong(sql`${sql.identifier(field)}`, ids);
@@ -32,7 +43,6 @@ async function take(db: Db, stamp: number, kind: RecordKind, where: SQL, moveTo:
       SELECT ${stamp}, ${part}, ${field}, ${sql.identifier(field)}, id, ${moveTo} FROM ${tableOf(part)} WHERE ${pointing}`);
     await changeRecords(db, part, pointing, { [field]: moveTo });
   }
-  return ids.length;
 }
 
 /** Deletes softly, with all that the kind's rule takes along. */
@@ -43,8 +53,10 @@ export async function deleteRecords(
   { moveTo, partOf }: Options = {},
 ): Promise<Deletion> {
   const stamp = partOf ?? (await newStamp(db, kind));
-  if ((await take(db, stamp, kind, isAmong(sql`id`, ids), moveTo)) === 0)
-    throw new Refusal('error.recordGone');
+  const taken: Taken = new Map();
+  await take(db, stamp, taken, kind, isAmong(sql`id`, ids), moveTo);
+  if (taken.size === 0) throw new Refusal('error.recordGone');
+  for (const [part, gone] of taken) await ruleOf(part).deleted?.(db, gone);
   return (await getDeletion(db, stamp))!;
 }
 

@@ -37,6 +37,8 @@ export interface DeletionRule {
   frees?: (Link & { fits?: string })[];
   /** Runs once the records are marked, before anything is taken or freed. */
   deleting?: (db: Db, ids: string[], moveTo: string | null) => Promise<Facts | void>;
+  /** Runs once all of the deletion is gone. */
+  deleted?: (db: Db, ids: string[]) => Promise<void>;
   /** Runs once all of the deletion is back. */
   restored?: (db: Db, ids: string[], restoring: Restoring) => Promise<void>;
 }

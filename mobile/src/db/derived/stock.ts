@@ -2,14 +2,21 @@ import { LIVE, type Derived } from './declaration';
 
 export const stock: Derived = {
   indexes: {
-    stock_moves_by_product: 'stock_moves (productId, date, seq)',
+    stock_moves_by_product: 'stock_moves (productId, deleted, date, seq, delta)',
+    stock_moves_by_entry: 'stock_moves (entryId) WHERE entryId IS NOT NULL',
+    stock_moves_by_transaction: 'stock_moves (transactionId) WHERE transactionId IS NOT NULL',
+    stock_arrivals: 'stock_moves (productId, date, seq, delta, party, price) WHERE deleted = 0 AND delta > 0',
+    stock_purchases: `stock_moves (productId, date, seq, price)
+      WHERE deleted = 0 AND delta > 0 AND party = 'supplier'`,
+    cash_receipts_by_transaction: 'cash_receipts (transactionId)',
+    products_by_name: 'products (fold) WHERE deleted = 0',
     product_edits_by_product: 'product_edits (productId, changedOn)',
   },
   totals: [
     {
       table: 'stock_totals',
       source: 'stock_moves',
-      where: LIVE,
+      where: `${LIVE} AND row.productId IS NOT NULL`,
       keys: { productId: 'row.productId' },
       sums: { moved: 'row.delta' },
     },

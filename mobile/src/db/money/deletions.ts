@@ -37,7 +37,11 @@ export const moneyDeletions = {
       date: 'row.date',
     },
     // A transfer goes whole from either side, and an expense takes its refunds.
-    takes: [{ kind: 'transactions', field: 'linkId', key: "iif(mark = 'transfer', linkId, id)" }],
+    takes: [
+      { kind: 'transactions', field: 'linkId', key: "iif(mark = 'transfer', linkId, id)" },
+      { kind: 'stockMoves', field: 'transactionId' },
+      { kind: 'cashReceipts', field: 'transactionId' },
+    ],
     restored: settleLinks,
   },
   wallets: {

@@ -4,6 +4,7 @@ import type { Db } from '#/db/book';
 import { effectOf } from '#/db/derived/figures';
 import { addRecord, changeRecord, type Draft } from '#/db/records';
 import { asChange, MONEY } from '#/lib/money/figures';
+import { Refusal } from '#/lib/refusal';
 import { settleLinks } from './links';
 import { liveWallet, placeIn, walletBalances } from './wallets';
 
@@ -20,14 +21,24 @@ export const PLAIN = {
   linkId: null,
 };
 
+/** The lines of a cash sale add up to it and move stock on its day, so these change only together with them. */
+async function checkNoLines(db: Db, id: string, { type, amount, currency, date }: TransactionInput) {
+  const apart =
+    await db.values(sql`SELECT 1 FROM transactions AS row JOIN stock_moves ON transactionId = row.id
+    WHERE row.id = ${id} AND (type, amount, currency, row.date) <> (${type}, ${amount}, ${currency}, ${date})`);
+  if (apart.length > 0) throw new Refusal('items.changeInCashBox');
+}
+
 /** Changes the transaction with that id, or adds one when there is no id. Returns the id. */
 export async function saveTransaction(
   db: Db,
   id: string | undefined,
   input: TransactionInput,
+  { withLines = false } = {},
 ): Promise<string> {
   const fields = { ...input, ...placeIn(await liveWallet(db, input.walletId)) };
   if (!id) return addRecord(db, 'transactions', { ...PLAIN, ...fields });
+  if (!withLines) await checkNoLines(db, id, input);
   await changeRecord(db, 'transactions', id, fields);
   await settleLinks(db, [id]);
   return id;

@@ -1,3 +1,4 @@
+import type { Party } from '@ledger/shared';
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { flag, recordColumns, whole } from './columns';
 
@@ -6,6 +7,7 @@ const detailColumns = () => ({
   sku: text(),
   unit: text().notNull(),
   price: integer(),
+  cost: integer(),
   currency: text().notNull(),
   lowStockAt: integer(),
   archived: flag(),
@@ -15,6 +17,8 @@ export const products = sqliteTable('products', {
   ...recordColumns(),
   ...detailColumns(),
   quantity: whole(),
+  /** The name as search compares it. */
+  fold: text().notNull(),
 });
 
 export const productEdits = sqliteTable('product_edits', {
@@ -26,10 +30,20 @@ export const productEdits = sqliteTable('product_edits', {
 
 export const stockMoves = sqliteTable('stock_moves', {
   ...recordColumns(),
-  productId: text().notNull(),
+  productId: text(),
   delta: whole(),
   reason: text().notNull(),
   date: text().notNull(),
+  entryId: text(),
+  transactionId: text(),
+  party: text().$type<Party>(),
+  price: integer(),
+});
+
+export const cashReceipts = sqliteTable('cash_receipts', {
+  ...recordColumns(),
+  transactionId: text().notNull(),
+  number: whole(),
 });
 
 export const stockTotals = sqliteTable('stock_totals', {

@@ -5,6 +5,7 @@ import { changeRecords } from '#/db/records';
 import { isAmong } from '#/db/schema/columns';
 import { customers, ledgerEntries } from '#/db/schema/shop';
 import { Refusal } from '#/lib/refusal';
+import { turnLines } from './lines/onCredit';
 
 /** The currency that the entries' amounts are in, by customer. */
 async function currenciesOf(db: Db, entryIds: string[]): Promise<Facts> {
@@ -34,6 +35,7 @@ const STRANDED = sql`saleId IS NOT NULL AND (
 async function entriesRestored(db: Db, ids: string[], restoring: Restoring): Promise<void> {
   await checkCurrencies(db, ids, restoring);
   await changeRecords(db, 'ledgerEntries', and(isAmong(ledgerEntries.id, ids), STRANDED), { saleId: null });
+  await turnLines(db, isAmong(ledgerEntries.id, ids));
 }
 
 async function checkClosedOnce(db: Db, ids: string[]): Promise<void> {
@@ -57,6 +59,7 @@ export const shopDeletions = {
     takes: [
       { kind: 'ledgerEdits', field: 'entryId' },
       { kind: 'ledgerEntries', field: 'saleId' },
+      { kind: 'stockMoves', field: 'entryId' },
     ],
     deleting: currenciesOf,
     restored: entriesRestored,

@@ -4,15 +4,22 @@ import { deleteRecords } from '#/db/deletions/delete';
 import { liveWallet } from '#/db/money/wallets';
 import { addRecord, changeRecord, getRecord, saveRecord, type Draft } from '#/db/records';
 import { Refusal } from '#/lib/refusal';
+import { ownWords, withItems, type Line } from '#/lib/shop/lines';
+import { holdsLines, settleLines } from './lines/onCredit';
+import { amountOf, checkDiscount } from './lines/rules';
 import { takeReceiptNumber } from './numbers';
-import { getWholeEntry, isSale, PART_MARKS, returnableSales, type PartName, type WholeEntry } from './sales';
+import { getWholeEntry, isSale, PART_MARKS, saleOfReturn, type PartName, type WholeEntry } from './sales';
 
 type Row = Draft<'ledgerEntries'>;
 /** What a part does not take from its sale. */
 type Part = Pick<Row, 'amount'> & Partial<Pick<Row, 'walletId'>>;
 
-/** A sale's `amount` is before its discount. A part that is left out stays as it is, and null removes it. */
-export type EntryDraft = Omit<Row, 'number'> & Partial<Record<PartName, Part | null>>;
+/**
+ * A sale's `amount` is before its discount, and its `lines` decide it if it has any. A part that is left out stays
+ * as it is, and null removes it.
+ */
+export type EntryDraft = Omit<Row, 'number'> &
+  Partial<Record<PartName, Part | null>> & { lines?: readonly Line[] };
 
 /** The customer that the entry is for, once the entry has passed the rules. */
 async function check(
@@ -26,12 +33,6 @@ async function check(
   const from = before ? await getRecord(db, 'customers', before.customerId) : to;
   if (from?.currency !== to.currency) throw new Refusal('ledger.moveCurrency', {}, 'customerId');
   return to;
-}
-
-/** The sale that was picked, if it is this customer's and no later than the return; or else their latest. */
-async function saleOfReturn(db: Db, draft: EntryDraft, id?: string): Promise<string | null> {
-  const sales = (await returnableSales(db, draft)).map((sale) => sale.id).filter((sale) => sale !== id);
-  return sales.find((sale) => sale === draft.saleId) ?? sales[0] ?? null;
 }
 
 /** Only money moves a wallet, and never a personal one. */
@@ -92,12 +93,19 @@ export async function saveEntry(db: Db, id: string | undefined, draft: EntryDraf
   const customer = await check(db, draft, before);
   if (!before && customer.archived) await changeRecord(db, 'customers', customer.id, { archived: false });
 
-  const { discount: _discount, paidNow: _paidNow, ...fields } = draft;
+  const { discount, paidNow: _paidNow, lines: _lines, ...fields } = draft;
+  const lines = holdsLines(draft) ? (draft.lines ?? before?.lines ?? []) : [];
+  const amount = lines.length > 0 ? amountOf(lines) : draft.amount;
+  const description = withItems(ownWords(draft.description, before?.lines ?? []), lines);
+  if (isSale(draft)) checkDiscount(discount?.amount, amount);
   const hasReceipt = customer.party === 'customer' && draft.mark !== 'opening';
   const number = before?.number ?? (hasReceipt ? await takeReceiptNumber(db) : null);
   const saleId = draft.mark === 'return' ? await saleOfReturn(db, draft, id) : null;
-  const saved = await write(db, before, { ...fields, saleId, number }, NOTED);
+  const saved = await write(db, before, { ...fields, amount, description, saleId, number }, NOTED);
   await saveParts(db, saved, draft, before);
-  await bringReturns(db, draft, before?.returns ?? []);
+  const returns = before?.returns ?? [];
+  await bringReturns(db, draft, returns);
+  if (lines.length > 0 || before)
+    await settleLines(db, [saved, ...returns.map((back) => back.id)], { [saved]: lines });
   return saved;
 }

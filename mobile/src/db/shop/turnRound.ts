@@ -6,6 +6,7 @@ import { isAmong } from '#/db/schema/columns';
 import { ledgerEntries } from '#/db/schema/shop';
 import { Refusal } from '#/lib/refusal';
 import { now } from '#/lib/time/clock';
+import { turnLines } from './lines/onCredit';
 
 export const otherParty = (party: Party): Party => (party === 'customer' ? 'supplier' : 'customer');
 
@@ -47,4 +48,5 @@ export async function turnRound(db: Db, id: string, swap: boolean): Promise<void
   await changeRecord(db, 'customers', id, { party: otherParty(customer.party) });
   if (swap) await swapKinds(db, theirs);
   await setDeleted(db, 'ledgerEntries', entryIds, false);
+  await turnLines(db, theirs);
 }

@@ -1,23 +1,19 @@
-import { min } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import type { DeletionRules } from '#/db/deletions/rule';
 import { isAmong } from '#/db/schema/columns';
 import { stockMoves } from '#/db/schema/stock';
+import { checkCurrencies, checkReturns } from '#/db/shop/lines/rules';
 import { Refusal } from '#/lib/refusal';
-import { checkStock } from './moves';
 import { havePast } from './past';
+import { checkStock } from './shortages';
 
 async function checkNoPast(db: Db, ids: string[]): Promise<void> {
   if (await havePast(db, ids)) throw new Refusal('stock.hasPast');
 }
 
 async function checkMoves(db: Db, ids: string[]): Promise<void> {
-  const touched = await db
-    .select({ productId: stockMoves.productId, since: min(stockMoves.date) })
-    .from(stockMoves)
-    .where(isAmong(stockMoves.id, ids))
-    .groupBy(stockMoves.productId);
-  for (const { productId, since } of touched) await checkStock(db, productId, since!);
+  const { id, productId, date } = stockMoves;
+  await checkStock(db, await db.selectDistinct({ productId, date }).from(stockMoves).where(isAmong(id, ids)));
 }
 
 export const stockDeletions = {
@@ -35,7 +31,11 @@ export const stockDeletions = {
       quantity: 'row.delta',
       date: 'row.date',
     },
-    deleting: checkMoves,
-    restored: checkMoves,
+    deleted: checkMoves,
+    async restored(db, ids) {
+      await checkCurrencies(db, isAmong(stockMoves.id, ids));
+      await checkReturns(db, isAmong(stockMoves.id, ids));
+      await checkMoves(db, ids);
+    },
   },
 } satisfies DeletionRules;

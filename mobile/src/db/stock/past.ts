@@ -1,5 +1,5 @@
 import type { Product } from '@ledger/shared';
-import { and, lt, sql } from 'drizzle-orm';
+import { and, isNotNull, lt, or, sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import { isAmong, isLive } from '#/db/schema/columns';
 import { products, stockMoves } from '#/db/schema/stock';
@@ -46,14 +46,14 @@ export async function stockDuring(db: Db, { from, to }: Period, currency: string
   );
 }
 
-/** Whether a finished month's report holds any of these products. Such a one is retired, never deleted. */
+/** Whether a finished month's report, or a sale or purchase, holds any of these products. Such a one is retired, never deleted. */
 export async function havePast(db: Db, ids: string[]): Promise<boolean> {
   const monthStart = `${monthOf(today())}-01`;
   const made = await db.select({ at: products.createdAt }).from(products).where(isAmong(products.id, ids));
   const earlier = and(
     isAmong(stockMoves.productId, ids),
     isLive(stockMoves),
-    lt(stockMoves.date, monthStart),
+    or(lt(stockMoves.date, monthStart), isNotNull(stockMoves.party)),
   );
   return made.some(({ at }) => dayOf(at) < monthStart) || (await db.$count(stockMoves, earlier)) > 0;
 }

@@ -62,8 +62,7 @@ test('the history pages through every move once, newest first', async () => {
 test('a period shows what came and went in it, and the stock at its end', async () => {
   const { book, id: productId } = await bookWithRice();
   const moves = { '2026-02-28': 1000, '2026-03-01': 500, '2026-03-31': -200, '2026-04-01': -900 };
-  for (const [date, delta] of Object.entries(moves))
-    await book.write(addRecord, 'stockMoves', { productId, date, delta, reason: '' });
+  for (const [date, delta] of Object.entries(moves)) await book.write(adjustStock, productId, delta, date);
   expect(await book.read(stockDuring, { from: '2026-03-01', to: '2026-03-31' }, 'USD')).toMatchObject([
     { opening: 1300, added: 500, removed: 200, inStock: 1600 },
   ]);
@@ -75,18 +74,20 @@ test('no adjustment can be added, changed, deleted or restored so that any day e
   const sold = await book.write(adjustStock, id, -1200, '2026-03-05');
   await book.write(adjustStock, id, 5000, '2026-03-09');
   const refused = (...write) => expect(book.write(...write)).rejects.toThrow('stock.notEnoughThen');
+  const named = (...write) =>
+    expect(book.write(...write)).rejects.toMatchObject({ key: 'items.notEnough', values: { name: 'Rice' } });
 
   await refused(adjustStock, id, -101, '2026-03-01');
   await refused(adjustStock, id, 899, '2026-03-02', delivery);
   await refused(adjustStock, id, 1000, '2026-03-06', delivery);
   await refused(adjustStock, id, -1200, '2026-03-01', sold);
-  await refused(deleteRecords, 'stockMoves', [delivery]);
+  await named(deleteRecords, 'stockMoves', [delivery]);
   expect(await inStock()).toBe(5100);
 
   await book.write(adjustStock, id, 900, '2026-03-05', delivery);
   const deletion = await book.write(deleteRecords, 'stockMoves', [sold]);
   await book.write(deleteRecords, 'stockMoves', [delivery]);
-  await refused(restore, deletion);
+  await named(restore, deletion);
   expect(await inStock()).toBe(5300);
 });
 

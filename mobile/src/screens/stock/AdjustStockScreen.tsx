@@ -18,7 +18,7 @@ import { accepted, readText, Refusal } from '#/lib/refusal';
 import { readAdjustment, typedSign } from '#/lib/stock/adjustment';
 import { today } from '#/lib/time/clock';
 import { writeBook } from '#/stores/book';
-import { quantityIn } from './quantityIn';
+import { quantityIn } from '#/i18n/names/stock';
 
 export function AdjustStockScreen({ route: { params } }: ScreenProps<'AdjustStock'>) {
   const stored = useRecord('stockMoves', params.moveId);

@@ -14,15 +14,16 @@ import { Badge, EmptyState } from '#/kit/layout/Status';
 import { Text } from '#/kit/text/Text';
 import { isLow } from '#/lib/stock/levels';
 import { MoveRow } from './MoveRow';
-import { quantityIn } from './quantityIn';
+import { quantityIn } from '#/i18n/names/stock';
 
 function ProductCard({ product }: { product: StockedProduct }) {
   const locale = useLocale();
   const { t, money } = locale;
-  const { sku, unit, price, currency, quantity, lowStockAt, inStock } = product;
+  const { sku, unit, price, cost, currency, quantity, lowStockAt, inStock } = product;
   const details = [
     [t('stock.sku'), sku],
     [t('stock.price'), price !== null && money(price, currency)],
+    [t('stock.cost'), cost !== null && money(cost, currency)],
     [t('stock.starting'), quantityIn(locale, quantity, unit)],
     [t('stock.lowAt'), lowStockAt !== null && quantityIn(locale, lowStockAt, unit)],
   ] as const;
@@ -88,7 +89,7 @@ export function ProductDetailScreen({ route: { params } }: ScreenProps<'ProductD
         onEndReached={moves.loadMore}
         keyOf={({ id }) => id}
         empty={<EmptyState text={t('stock.noHistory')} />}
-        renderRow={(move) => <MoveRow move={move} unit={product.unit} />}
+        renderRow={(move) => <MoveRow move={move} unit={product.unit} currency={product.currency} />}
       />
     </Screen>
   );

@@ -6,10 +6,13 @@ import { useForm } from '#/hooks/useForm';
 import { useRecord } from '#/hooks/useRecord';
 import { useLocale } from '#/i18n';
 import { AmountField } from '#/components/money/AmountField';
+import { Segments } from '#/kit/controls/Segments';
 import { TextField } from '#/kit/forms/Field';
 import { FormScreen } from '#/kit/forms/FormScreen';
-import { readAmount, readQuantity } from '#/lib/money/amount';
+import { readOptionalAmount, readQuantity } from '#/lib/money/amount';
 import { accepted, readName, readText } from '#/lib/refusal';
+import { today } from '#/lib/time/clock';
+import { dayOf } from '#/lib/time/days';
 import { writeBook } from '#/stores/book';
 import { useSettings } from '#/stores/settings';
 import { StoredProductActions } from './StoredProductActions';
@@ -27,26 +30,32 @@ function ProductForm({ stored }: { stored: Product | null }) {
     quantity: '',
     unit: stored?.unit ?? '',
     price: stored?.price ? amountText(stored.price) : '',
+    cost: stored?.cost ? amountText(stored.cost) : '',
+    correctsCost: false,
     currency: stored?.currency ?? defaultCurrency,
     lowStockAt: typeof stored?.lowStockAt === 'number' ? quantityText(stored.lowStockAt) : '',
     sku: stored?.sku ?? '',
   });
   const { values } = form;
+  const hasOlderCost = !!stored?.cost && dayOf(stored.createdAt) < today();
+  const costChanges = hasOlderCost && !!values.cost.trim() && values.cost !== amountText(stored.cost!);
 
   async function store() {
     const quantityAt = (name: 'quantity' | 'lowStockAt') =>
       values[name].trim() ? accepted(name, readQuantity(values[name], numberStyle)) : null;
-    await writeBook(saveProduct, stored?.id, {
+    const amountAt = (name: 'price' | 'cost') =>
+      accepted(name, readOptionalAmount(values[name], numberStyle, values.currency));
+    const draft = {
       name: accepted('name', readName(values.name, MAX_LENGTH.name)),
       quantity: quantityAt('quantity') ?? 0,
       unit: accepted('unit', readText(values.unit, MAX_LENGTH.code)),
-      price: values.price.trim()
-        ? accepted('price', readAmount(values.price, numberStyle, values.currency))
-        : null,
+      price: amountAt('price'),
+      cost: amountAt('cost'),
       currency: values.currency,
       lowStockAt: quantityAt('lowStockAt'),
       sku: accepted('sku', readText(values.sku, MAX_LENGTH.code)) || null,
-    });
+    };
+    await writeBook(saveProduct, stored?.id, draft, values.correctsCost);
   }
 
   return (
@@ -64,6 +73,17 @@ function ProductForm({ stored }: { stored: Product | null }) {
         autoCapitalize="none"
       />
       <AmountField label={t('stock.price')} currency={values.currency} {...form.field('price')} />
+      <AmountField label={t('stock.cost')} currency={values.currency} {...form.field('cost')} />
+      {costChanges && (
+        <Segments
+          label={t('stock.cost')}
+          options={[
+            { value: false, label: t('stock.costFromToday') },
+            { value: true, label: t('stock.costWasWrong') },
+          ]}
+          {...form.field('correctsCost')}
+        />
+      )}
       <CurrencyField {...form.field('currency')} />
       <TextField label={t('stock.lowAt')} {...form.field('lowStockAt')} inputMode="decimal" />
       <TextField label={t('stock.sku')} {...form.field('sku')} autoCorrect={false} />

@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { listProducts } from '#/db/stock/products';
 import { useRead } from '#/hooks/useRead';
 import { useLocale } from '#/i18n';
+import { joinFacts } from '#/i18n/facts';
 import { Chip, Chips } from '#/kit/controls/Chip';
 import { SearchField } from '#/kit/forms/Field';
 import { List } from '#/kit/layout/List';
@@ -12,7 +13,8 @@ import { Badge, EmptyState } from '#/kit/layout/Status';
 import { Text } from '#/kit/text/Text';
 import { isLow } from '#/lib/stock/levels';
 import { fold } from '#/lib/text/fold';
-import { quantityIn } from './quantityIn';
+import { quantityIn } from '#/i18n/names/stock';
+import { ValueCard } from './ValueCard';
 
 export function StockScreen() {
   const locale = useLocale();
@@ -46,6 +48,7 @@ export function StockScreen() {
             {!!products?.length && (
               <SearchField label={t('common.search')} value={search} onChange={setSearch} />
             )}
+            {!wanted && <ValueCard />}
             {anyArchived && !wanted && (
               <Chips>
                 <Chip
@@ -62,14 +65,15 @@ export function StockScreen() {
         empty={<EmptyState text={t(products?.length ? 'common.noMatch' : 'stock.empty')} />}
         renderRow={(product) => {
           const quantity = quantityIn(locale, product.inStock, product.unit);
+          const price = product.price !== null && locale.money(product.price, product.currency);
           const badge = product.archived ? t('ledger.archived') : isLow(product) && t('stock.low');
           return (
             <Row
               card
               leading={<Disc icon="stock" />}
               title={product.name}
-              caption={product.sku}
-              label={[product.name, product.sku, quantity, badge].filter(Boolean).join(', ')}
+              caption={joinFacts(locale, [price, product.sku])}
+              label={[product.name, product.sku, quantity, badge, price].filter(Boolean).join(', ')}
               trailing={
                 <>
                   <Text variant="button">{quantity}</Text>

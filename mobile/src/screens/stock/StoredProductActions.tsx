@@ -10,7 +10,7 @@ import { DeleteButton } from '#/kit/forms/DeleteButton';
 import type { Form } from '#/kit/forms/form';
 import { Line } from '#/kit/layout/Layout';
 import { writeBook } from '#/stores/book';
-import { quantityIn } from './quantityIn';
+import { quantityIn } from '#/i18n/names/stock';
 
 interface Props {
   product: Product;

@@ -1,10 +1,11 @@
+import type { Owner } from '#/db/shop/lines/read';
 import { safeFileName } from '#/lib/files/fileName';
 import type { Progress } from '#/lib/progress';
 import { Refusal } from '#/lib/refusal';
 import { today } from '#/lib/time/clock';
 import { printPdf, type Pdf } from '#/platform/files/print';
 import { fontFacesFor, fontFamilyFor } from '#/platform/files/printFonts';
-import { readReceipt } from '#/services/shop/receipt';
+import { isOnAccount, readCashReceipt, readReceipt } from '#/services/shop/receipt';
 import { readBook } from '#/stores/book';
 import { currentSettings } from '#/stores/settings';
 import { readContents } from './contents';
@@ -29,10 +30,16 @@ export async function prepareReport(request: ReportRequest, progress: Progress):
   return prepared(contents, await layOut(contents, progress));
 }
 
-export async function prepareReceipt({ entryId }: { entryId: string }): Promise<PreparedReport> {
-  const receipt = await readBook(readReceipt, currentSettings(), entryId, today());
+export async function prepareReceipt(of: Owner): Promise<PreparedReport> {
+  const receipt =
+    'entryId' in of
+      ? await readBook(readReceipt, currentSettings(), of.entryId, today())
+      : await readBook(readCashReceipt, currentSettings(), of.transactionId);
   if (!receipt) throw new Refusal('error.recordGone');
-  const fileName = safeFileName(`${receipt.title} ${receipt.customer.name}`, 'pdf');
+  const fileName = safeFileName(
+    `${receipt.title} ${isOnAccount(receipt) ? receipt.customer.name : ''}`,
+    'pdf',
+  );
   return prepared({ locale: receipt.locale, fileName }, receiptSlip(receipt, currentSettings()));
 }
 

@@ -1,5 +1,5 @@
 import type { Settings } from '@ledger/shared';
-import { howToPay, type Figure, type Receipt } from '#/services/shop/receipt';
+import { howToPay, isOnAccount, type Figure, type Receipt, type Slip } from '#/services/shop/receipt';
 import { slip } from '#/theme/paper';
 import { joined, pairBlock, textBlock, wordsOf } from './blocks';
 import { leadingFor, type Pages } from './pages';
@@ -7,22 +7,9 @@ import { caption, headline, typed, type Cell } from './report';
 
 type Part = { words: Cell } | { figures: Figure[] };
 
-function partsOf({ locale, customer, ...receipt }: Receipt, settings: Settings): Part[] {
-  const { businessName, businessAddress, businessPhone } = settings;
-  const shop = [
-    typed(businessName, 'title'),
-    typed(businessAddress, 'caption'),
-    businessPhone && typed(locale.phone(businessPhone), 'caption'),
-  ];
+function accountParts({ locale, customer, ...receipt }: Receipt, settings: Settings): Part[] {
   const [afterName, after] = receipt.after;
   return [
-    {
-      words: [
-        ...shop,
-        { text: receipt.title, variant: businessName ? 'strong' : 'title' },
-        caption(receipt.day),
-      ],
-    },
     { words: [typed(customer.name, 'strong'), typed(receipt.description)] },
     { figures: receipt.items },
     { figures: [receipt.before, ...receipt.amounts] },
@@ -33,12 +20,28 @@ function partsOf({ locale, customer, ...receipt }: Receipt, settings: Settings):
         howToPay(locale, settings, receipt.balanceAfter),
       ],
     },
+  ];
+}
+
+function partsOf(receipt: Slip, settings: Settings): Part[] {
+  const { locale, title, day, description, items, amounts } = receipt;
+  const { businessName, businessAddress, businessPhone } = settings;
+  const shop = [
+    typed(businessName, 'title'),
+    typed(businessAddress, 'caption'),
+    businessPhone && typed(locale.phone(businessPhone), 'caption'),
+  ];
+  return [
+    { words: [...shop, { text: title, variant: businessName ? 'strong' : 'title' }, caption(day)] },
+    ...(isOnAccount(receipt)
+      ? accountParts(receipt, settings)
+      : [{ words: [typed(description)] }, { figures: items }, { figures: amounts }]),
     { words: [locale.t('messages.thanks')] },
   ];
 }
 
 /** One narrow sheet, which reads on a phone without zooming. */
-export function receiptSlip(receipt: Receipt, settings: Settings): Pages {
+export function receiptSlip(receipt: Slip, settings: Settings): Pages {
   const parts = partsOf(receipt, settings);
   const text = parts
     .map((part) => ('words' in part ? wordsOf(part.words).map((words) => words.text) : part.figures))

@@ -5,7 +5,7 @@ import type { Locale } from '#/i18n';
 import { leftToRight } from '#/i18n/bidi';
 import type { Day } from '#/lib/time/days';
 import { customerLocale } from './customerLocale';
-import { howToPay, readReceipt, type Figure, type Receipt } from './receipt';
+import { howToPay, readCashReceipt, readReceipt, type Figure, type Receipt, type Slip } from './receipt';
 
 /** A receipt for this entry, or without one a reminder. */
 export interface MessageRequest {
@@ -44,18 +44,31 @@ function reminderLines(locale: Locale, customer: CustomerStanding): Line[] {
   ];
 }
 
-function receiptLines({ locale, customer, ...receipt }: Receipt): Line[] {
-  const line = ([name, value]: Figure) => locale.t('messages.figure', { name, value });
+const figureLine = ({ t }: Locale, [name, value]: Figure) => t('messages.figure', { name, value });
+
+function slipLines({ locale, title, day, description, items }: Slip, amounts: Figure[]): Line[] {
+  return [title, day, description, ...[...items, ...amounts].map((figure) => figureLine(locale, figure))];
+}
+
+function receiptLines(receipt: Receipt): Line[] {
+  const { locale, customer } = receipt;
   return [
-    receipt.title,
-    receipt.day,
-    receipt.description,
-    ...[...receipt.items, receipt.before, ...receipt.amounts].map(line),
+    ...slipLines(receipt, [receipt.before, ...receipt.amounts]),
     // The next line says it, unless the receipt is for another day or entries have been made since.
-    receipt.balanceAfter !== owedToday(customer) && line(receipt.after),
+    receipt.balanceAfter !== owedToday(customer) && figureLine(locale, receipt.after),
     balanceLine(locale, customer),
     receipt.promise,
   ];
+}
+
+function signed(locale: Locale, { businessName, businessPhone }: Settings, lines: Line[]): string {
+  // In the digits 0–9, or the customer could not tap it to call.
+  const phone = businessPhone && (locale.direction === 'rtl' ? leftToRight(businessPhone) : businessPhone);
+  // One no-break space would turn an SMS into Unicode, which holds under half as much for the same price.
+  return [...lines, locale.t('messages.thanks'), businessName, phone]
+    .filter(Boolean)
+    .join('\n')
+    .replace(/[\u00a0\u202f]/g, ' ');
 }
 
 /** In the customer's language. Null when the customer, or the entry of a receipt, is gone. */
@@ -70,20 +83,20 @@ export async function draftMessage(
   if (customer?.id !== customerId) return null;
 
   const locale = receipt?.locale ?? (await customerLocale(settings, customer));
-  const { businessName, businessPhone } = settings;
   const lines = [
     locale.t('messages.greeting', { name: customer.name }),
     ...(receipt ? receiptLines(receipt) : reminderLines(locale, customer)),
     howToPay(locale, settings, owedToday(customer)),
-    locale.t('messages.thanks'),
-    businessName,
-    // In the digits 0–9, or the customer could not tap it to call.
-    businessPhone && (locale.direction === 'rtl' ? leftToRight(businessPhone) : businessPhone),
   ];
-  // One no-break space would turn an SMS into Unicode, which holds under half as much for the same price.
-  const text = lines
-    .filter(Boolean)
-    .join('\n')
-    .replace(/[\u00a0\u202f]/g, ' ');
-  return { customer, language: locale.language, text };
+  return { customer, language: locale.language, text: signed(locale, settings, lines) };
+}
+
+/** Null when the sale is gone. */
+export async function cashReceiptText(
+  db: Db,
+  settings: Settings,
+  transactionId: string,
+): Promise<string | null> {
+  const slip = await readCashReceipt(db, settings, transactionId);
+  return slip && signed(slip.locale, settings, slipLines(slip, slip.amounts));
 }

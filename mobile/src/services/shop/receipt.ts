@@ -1,19 +1,22 @@
 import type { Settings } from '@ledger/shared';
 import type { Db } from '#/db/book';
 import { getCustomer, type CustomerStanding } from '#/db/shop/customers';
+import { getCashTrade } from '#/db/shop/lines/forCash';
+import type { StoredLine } from '#/db/shop/lines/read';
 import { getWholeEntry, isSale } from '#/db/shop/sales';
 import { balanceBefore } from '#/db/shop/statements';
-import type { Locale } from '#/i18n';
-import { balanceText, entryName } from '#/i18n/names/shop';
+import { loadLocale, type Locale } from '#/i18n';
+import { balanceText, entryName, type NamedFigure } from '#/i18n/names/shop';
+import { quantityIn } from '#/i18n/names/stock';
 import { TRADE } from '#/lib/shop/figures';
+import { lineTotal } from '#/lib/shop/lines';
 import type { Day } from '#/lib/time/days';
 import { customerLocale } from './customerLocale';
 
 export type Figure = [name: string, value: string];
 
 /** What a receipt or a bill says, in the customer's language. The text and the PDF are both made from it. */
-export interface Receipt {
-  customer: CustomerStanding;
+export interface Slip {
   locale: Locale;
   title: string;
   day: string;
@@ -22,10 +25,59 @@ export interface Receipt {
   items: Figure[];
   /** The amount, its discount and what was paid of it. */
   amounts: Figure[];
+}
+
+/** A slip for someone in the credit book, which also says what is owed. */
+export interface Receipt extends Slip {
+  customer: CustomerStanding;
   before: Figure;
   after: Figure;
   balanceAfter: number;
   promise: string | null;
+}
+
+export const isOnAccount = (slip: Slip): slip is Receipt => 'customer' in slip;
+
+function itemsOf(locale: Locale, lines: readonly StoredLine[], currency: string): Figure[] {
+  const { t, money } = locale;
+  return lines.map(({ name, unit, ...line }) => [
+    t('items.line', {
+      name,
+      quantity: quantityIn(locale, line.quantity, unit),
+      price: money(line.price, currency),
+    }),
+    money(lineTotal(line), currency),
+  ]);
+}
+
+/** In the app's language. Null when the sale is gone. */
+export async function readCashReceipt(
+  db: Db,
+  settings: Settings,
+  transactionId: string,
+): Promise<Slip | null> {
+  const sale = await getCashTrade(db, transactionId);
+  if (!sale) return null;
+  const locale = await loadLocale(settings);
+  const { t, money } = locale;
+  const { amount, discount, currency, number } = sale;
+  const figures: NamedFigure[] = discount
+    ? [
+        ['reports.total', amount + discount],
+        ['ledger.discount', discount],
+      ]
+    : [];
+  return {
+    locale,
+    title: number ? t('messages.receiptNumber', { number: locale.digits(number) }) : t('messages.receipt'),
+    day: locale.day(sale.date),
+    description: sale.note,
+    items: itemsOf(locale, sale.lines, currency),
+    amounts: [...figures, ['ledger.payment', amount] as const].map(([name, value]) => [
+      t(name),
+      money(value, currency),
+    ]),
+  };
 }
 
 /** Null when the entry is gone. */
@@ -52,8 +104,8 @@ export async function readReceipt(
       ? t(isSale(entry) ? 'messages.billNumber' : 'messages.receiptNumber', { number })
       : t('messages.receipt'),
     day: day(entry.date),
-    description: entry.description,
-    items: [],
+    description: entry.words,
+    items: itemsOf(locale, entry.lines, customer.currency),
     amounts: parts.map((part) => [entryName(locale, part), money(part.amount, customer.currency)]),
     before: [t('ledger.balanceBefore'), balanceText(locale, before, customer.currency)],
     after: [t('ledger.balanceAfter'), balanceText(locale, after, customer.currency)],

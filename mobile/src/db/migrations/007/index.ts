@@ -1,5 +1,6 @@
 import { addCashBox } from './cashBox';
 import { addDeletions } from './deletions';
+import { addItems } from './items';
 import { addPasts } from './pasts';
 import { renewSearch } from './search';
 import { completeShop } from './shop';
@@ -14,4 +15,5 @@ export const TO_VERSION_7 = [
   completeShop,
   addWallets,
   addCashBox,
+  addItems,
 ];

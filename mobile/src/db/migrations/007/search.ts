@@ -6,7 +6,7 @@ import { fold } from '#/lib/text/fold';
 const SEARCHED = { transactions: 'note', customers: 'name', ledger_entries: 'description' };
 const ROWS_PER_STEP = 2000;
 
-async function foldAgain(db: Db, table: string, column: string): Promise<void> {
+export async function foldAgain(db: Db, table: string, column: string): Promise<void> {
   for (let after: number | undefined = 0; after !== undefined;) {
     const rows: { seq: number; text: string; folded: string }[] = await select(
       db,

@@ -1,4 +1,5 @@
 import type { Party } from '@ledger/shared';
+import { forParty } from '#/i18n/names/suppliers';
 import type { Form } from '#/kit/forms/form';
 import { useLocale } from '#/i18n';
 import { AmountField } from '#/components/money/AmountField';
@@ -22,7 +23,7 @@ interface Props {
 
 /** The fields beneath the amount, all of which may be left alone. */
 export function EntryDetails({ form, currency, party, wallets, id }: Props) {
-  const { t } = useLocale();
+  const { t } = forParty(useLocale(), party);
   const { kind, mark, customerId, date, paidNow } = form.values;
   const movesMoney = kind === 'payment' ? !mark : mark !== 'opening' && !!paidNow.trim();
   return (

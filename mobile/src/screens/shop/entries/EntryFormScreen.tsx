@@ -18,11 +18,14 @@ import { isTextLarge } from '#/kit/text/largeText';
 import { Refusal } from '#/lib/refusal';
 import { today } from '#/lib/time/clock';
 import { blankCustomer, readCustomer } from '#/screens/shop/customers/customerValues';
+import { saveWithStock } from '#/screens/shop/lines/saveWithStock';
+import { typedItems } from '#/screens/shop/lines/typedItems';
 import { writeBook } from '#/stores/book';
 import { useSettings } from '#/stores/settings';
 import { BalancePreview } from './BalancePreview';
 import { EarlierVersions } from './EarlierVersions';
 import { EntryDetails } from './EntryDetails';
+import { EntryItems } from './EntryItems';
 import { chosenWallet, netEffect, readEntry, typedEffect, type EntryValues } from './entryValues';
 import { KindSegments } from './KindSegments';
 import { StoredEntryActions } from './StoredEntryActions';
@@ -38,7 +41,8 @@ interface Props {
 }
 
 function EntryForm({ stored, preset }: Props) {
-  const { t, money, amountText, numberStyle } = useLocale();
+  const locale = useLocale();
+  const { t, money, amountText, numberStyle } = locale;
   const front = useFrontNavigation();
   const { defaultCurrency } = useSettings();
   const largeText = isTextLarge();
@@ -52,7 +56,8 @@ function EntryForm({ stored, preset }: Props) {
     walletId: (stored?.kind === 'payment' && !stored.mark ? stored : stored?.paidNow)?.walletId,
     date: stored?.date ?? preset.date ?? today(),
     promisedDate: stored?.promisedDate ?? null,
-    description: stored?.description ?? '',
+    description: stored?.words ?? '',
+    ...typedItems(locale, stored && { lines: stored.lines, discount: stored.discount?.amount ?? null }),
   });
   const wallets = useShopWallets();
   const values = { ...form.values, walletId: chosenWallet(form.values, wallets ?? []) };
@@ -78,7 +83,7 @@ function EntryForm({ stored, preset }: Props) {
         {},
         'customerId',
       );
-    const entryId = await writeBook(saveEntry, stored?.id, readEntry(values, numberStyle, customer));
+    const entryId = await saveWithStock(saveEntry, stored?.id, readEntry(values, numberStyle, customer));
     setAsSaved(customer);
     form.close();
     return {
@@ -105,7 +110,13 @@ function EntryForm({ stored, preset }: Props) {
     form.set({ customerId });
   }
 
-  const offersAll = values.kind === 'payment' && !stored && !values.amount && owed > 0 && owed <= MAX_AMOUNT;
+  const offersAll =
+    values.kind === 'payment' &&
+    !stored &&
+    effect === null &&
+    !values.amount &&
+    owed > 0 &&
+    owed <= MAX_AMOUNT;
   const preview = customer && (
     <BalancePreview customer={customer} change={effect === null ? null : effect - replaced}>
       {offersAll && (
@@ -136,12 +147,14 @@ function EntryForm({ stored, preset }: Props) {
         />
       )}
       <KindSegments party={party} opening={values.mark === 'opening'} {...form.field('kind')} />
-      <AmountCard
-        {...form.field('amount')}
-        currency={currency}
-        autoFocus={!!preset.customerId}
-        onSubmit={() => void form.run(save)}
-      />
+      <EntryItems form={form} party={party} currency={currency} id={stored?.id}>
+        <AmountCard
+          {...form.field('amount')}
+          currency={currency}
+          autoFocus={!!preset.customerId}
+          onSubmit={() => void form.run(save)}
+        />
+      </EntryItems>
       {largeText && preview}
       <EntryDetails form={form} currency={currency} party={party} wallets={wallets} id={stored?.id} />
       {stored && (

@@ -1,15 +1,19 @@
 import { MAX_LENGTH, type LedgerEntry } from '@ledger/shared';
 import { usualWallet, type ShopWallet } from '#/db/shop/cash/wallets';
+import { holdsLines } from '#/db/shop/lines/onCredit';
+import { isSale } from '#/db/shop/sales';
 import type { EntryDraft } from '#/db/shop/saveEntry';
 import { readAmount, readOptionalAmount, type NumberStyle } from '#/lib/money/amount';
-import { accepted, readText, Refusal } from '#/lib/refusal';
+import { accepted, readText, unlessRefused } from '#/lib/refusal';
 import { TRADE } from '#/lib/shop/figures';
+import { linesTotal } from '#/lib/shop/lines';
+import { readItems, type ItemValues } from '#/screens/shop/lines/typedItems';
 
 /** What the entry form holds. A field that the chosen kind hides keeps its value, and is not saved. */
-export interface EntryValues extends Pick<
-  LedgerEntry,
-  'kind' | 'mark' | 'date' | 'promisedDate' | 'description' | 'saleId'
-> {
+export interface EntryValues
+  extends
+    ItemValues,
+    Pick<LedgerEntry, 'kind' | 'mark' | 'date' | 'promisedDate' | 'description' | 'saleId'> {
   customerId: string | null;
   amount: string;
   paidNow: string;
@@ -21,31 +25,39 @@ export interface EntryValues extends Pick<
 export const chosenWallet = ({ walletId, date }: EntryValues, wallets: ShopWallet[]): string | null =>
   walletId === undefined ? usualWallet(wallets, date) : walletId;
 
-function readAmounts({ kind, mark, ...values }: EntryValues, style: NumberStyle, currency: string) {
-  const amount = accepted('amount', readAmount(values.amount, style, currency));
-  const mayBePaid = kind === 'credit' && mark !== 'opening';
-  const paid = mayBePaid && accepted('paidNow', readOptionalAmount(values.paidNow, style, currency));
+/** A sale has no mark, though the form remembers the one that it had as a payment. */
+export const typedKind = ({ kind, mark }: EntryValues) => ({
+  kind,
+  mark: kind === 'credit' && mark !== 'opening' ? null : mark,
+});
+
+function readAmounts(values: EntryValues, style: NumberStyle, currency: string) {
+  const entry = typedKind(values);
+  const typed = {
+    lines: holdsLines(entry) ? values.lines : [],
+    discount: isSale(entry) && values.lines.length > 0 ? values.discount : '',
+  };
+  const { lines, discount } = readItems(typed, style, currency);
+  const amount =
+    lines.length > 0 ? linesTotal(lines) : accepted('amount', readAmount(values.amount, style, currency));
+  const paid = isSale(entry) && accepted('paidNow', readOptionalAmount(values.paidNow, style, currency));
   return {
-    kind,
-    mark: mayBePaid ? null : mark,
+    ...entry,
     amount,
+    lines,
+    discount: discount ? { amount: discount } : null,
     paidNow: paid ? { amount: paid, walletId: values.walletId } : null,
   };
 }
 
-/** What an entry adds to the balance, with the part of it that was paid on the spot. */
-export const netEffect = (entry: Pick<EntryDraft, 'kind' | 'mark' | 'amount' | 'paidNow'>): number =>
-  TRADE.effectOf(entry) - (entry.paidNow?.amount ?? 0);
+/** What an entry adds to the balance, after its discount and the part of it that was paid on the spot. */
+export const netEffect = (
+  entry: Pick<EntryDraft, 'kind' | 'mark' | 'amount' | 'discount' | 'paidNow'>,
+): number => TRADE.effectOf(entry) - (entry.discount?.amount ?? 0) - (entry.paidNow?.amount ?? 0);
 
 /** Null while an amount cannot be read. */
-export function typedEffect(values: EntryValues, style: NumberStyle, currency: string): number | null {
-  try {
-    return netEffect(readAmounts(values, style, currency));
-  } catch (error) {
-    if (error instanceof Refusal) return null;
-    throw error;
-  }
-}
+export const typedEffect = (values: EntryValues, style: NumberStyle, currency: string): number | null =>
+  unlessRefused(() => netEffect(readAmounts(values, style, currency)));
 
 /** Throws the refusal of the first field that cannot be read. */
 export function readEntry(

@@ -1,0 +1,180 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { deleteRecords } from '#/db/deletions/delete';
+import { wrongTotals } from '#/db/derived';
+import { addRecord, getRecord } from '#/db/records';
+import { saveCashTrade } from '#/db/shop/lines/forCash';
+import { saveEntry } from '#/db/shop/saveEntry';
+import { today } from '#/lib/time/clock';
+import { shiftDay } from '#/lib/time/days';
+import { restore } from '#testing/deletions';
+import { customerDraft, entryDraft, transactionDraft, walletDraft } from '#testing/drafts';
+import { productDraft } from '#testing/plans';
+import { startedBook } from '#testing/sqlite';
+import { saveMove } from './moves';
+import { listProducts } from './products';
+import { productValues } from './value';
+
+const DAYS = [-3, -2, -1, 0].map((offset) => shiftDay(today(), offset));
+const PRODUCTS = [
+  { quantity: 9000, cost: 3_33 },
+  { quantity: 2500, cost: null },
+  { quantity: 0, cost: 7_00 },
+];
+const RETURN = { kind: 'payment', mark: 'return' };
+/** The sign of each kind's stock, and what it is stored as. */
+const KINDS = {
+  sale: [-1, 'ledgerEntries'],
+  purchase: [1, 'ledgerEntries'],
+  returnIn: [1, 'ledgerEntries'],
+  returnOut: [-1, 'ledgerEntries'],
+  cashSale: [-1, 'transactions'],
+  cashPurchase: [1, 'transactions'],
+  added: [1, 'stockMoves'],
+  removed: [-1, 'stockMoves'],
+};
+
+const line = fc.record({
+  product: fc.nat(PRODUCTS.length - 1),
+  quantity: fc.integer({ min: 100, max: 4000 }),
+  price: fc.integer({ min: 10, max: 9_99 }),
+});
+const step = fc.record({
+  action: fc.constantFrom('add', 'add', 'add', 'edit', 'delete', 'undo'),
+  kind: fc.constantFrom(...Object.keys(KINDS)),
+  which: fc.nat(),
+  date: fc.constantFrom(...DAYS),
+  lines: fc.array(line, { minLength: 1, maxLength: 3 }),
+});
+
+const totalOf = ({ quantity, price }) => Number((BigInt(quantity) * BigInt(price) + 500n) / 1000n);
+
+/** A queue of what came in, from whose front each day's outgoings are taken. Null if a day ends below zero. */
+function naiveStock(records, product, day) {
+  const moves = records
+    .filter(({ deletion }) => !deletion)
+    .flatMap(({ kind, date, lines }) => lines.map((item) => ({ ...item, kind, date })))
+    .filter((move) => move.product === product)
+    .sort((a, b) => a.date.localeCompare(b.date) || a.turn - b.turn);
+  const isPurchase = ({ kind }) => /purchase/i.test(kind);
+  const { quantity, cost } = PRODUCTS[product];
+  const queue = [{ quantity, price: cost }];
+  for (const date of DAYS.filter((earlier) => earlier <= day)) {
+    const known = moves.findLast((move) => isPurchase(move) && move.date <= date)?.price ?? cost;
+    let out = 0;
+    for (const move of moves.filter((other) => other.date === date)) {
+      if (KINDS[move.kind][0] < 0) out += move.quantity;
+      else queue.push({ quantity: move.quantity, price: isPurchase(move) ? move.price : known });
+    }
+    for (const lot of queue) {
+      const taken = Math.min(out, lot.quantity);
+      [lot.quantity, out] = [lot.quantity - taken, out - taken];
+    }
+    if (out > 0) return null;
+  }
+  const left = queue.filter((lot) => lot.quantity > 0);
+  return {
+    quantity: left.reduce((sum, lot) => sum + lot.quantity, 0),
+    value: left.reduce((sum, lot) => sum + (lot.price ? totalOf(lot) : 0), 0),
+    lacksCost: left.some((lot) => !lot.price),
+  };
+}
+
+async function openShop() {
+  const book = await startedBook();
+  const add = (kind, draft) => book.write(addRecord, kind, draft);
+  const ids = [];
+  for (const product of PRODUCTS) ids.push(await add('products', productDraft(product)));
+  const walletId = await add('wallets', walletDraft({ scope: 'business' }));
+  // Returns have parties of their own, so that no sale limits them.
+  const parties = {};
+  for (const kind of ['sale', 'returnIn']) parties[kind] = await add('customers', customerDraft());
+  for (const kind of ['purchase', 'returnOut'])
+    parties[kind] = await add('customers', customerDraft({ party: 'supplier' }));
+
+  function save({ id, kind, date, lines: items }) {
+    const [sign, table] = KINDS[kind];
+    const lines = items.map(({ product, quantity, price }) => ({
+      productId: ids[product],
+      name: 'P',
+      quantity,
+      price,
+    }));
+    const [{ productId, quantity }] = lines;
+    if (table === 'stockMoves')
+      return book.write(saveMove, id, { productId, delta: sign * quantity, reason: '', date });
+    if (table === 'ledgerEntries')
+      return book.write(
+        saveEntry,
+        id,
+        entryDraft(parties[kind], { date, lines, ...(kind.startsWith('return') && RETURN) }),
+      );
+    const type = sign < 0 ? 'income' : 'expense';
+    return book.write(saveCashTrade, id, transactionDraft({ type, walletId, date }), {
+      lines,
+      discount: null,
+    });
+  }
+  return { book, ids, save };
+}
+
+test('after any trading, editing, deleting and undoing, every day’s stock and its value are those of a plain queue', async () => {
+  const trading = fc.asyncProperty(fc.array(step, { minLength: 10, maxLength: 40 }), async (steps) => {
+    const { book, ids, save } = await openShop();
+    let [records, turns] = [[], 0];
+
+    for (const { action, kind, which, date, lines } of steps) {
+      const fitting = records.filter(({ deletion }) => !!deletion === (action === 'undo'));
+      const before = action === 'add' ? { kind, lines: [] } : fitting[which % fitting.length];
+      if (!before) continue;
+      const table = KINDS[before.kind][1];
+      const typed =
+        table === 'stockMoves' ? [{ ...lines[0], product: (before.lines[0] ?? lines[0]).product }] : lines;
+      const after = ['add', 'edit'].includes(action)
+        ? {
+            ...before,
+            date,
+            lines: typed.map((item, at) => ({ ...item, turn: before.lines[at]?.turn ?? turns++ })),
+          }
+        : { ...before, deletion: action === 'delete' };
+      const wanted = [...records.filter((record) => record !== before), after];
+
+      async function act() {
+        if (action === 'undo') await book.write(restore, before.deletion);
+        else if (action === 'delete') after.deletion = await book.write(deleteRecords, table, [before.id]);
+        else after.id = await save(after);
+      }
+      if (ids.every((_id, product) => naiveStock(wanted, product, today()))) {
+        await act();
+        records = wanted;
+      } else await expect(act()).rejects.toThrow(/notEnough/);
+    }
+
+    for (const day of DAYS) {
+      const values = await book.read(productValues, day);
+      for (const [product, id] of ids.entries()) {
+        const isThere =
+          day === today() ||
+          records.some(
+            (record) =>
+              !record.deletion && record.date <= day && record.lines.some((item) => item.product === product),
+          );
+        const naive = naiveStock(records, product, day);
+        const found = values.find((value) => value.id === id);
+        if (isThere && naive.quantity > 0) expect(found).toMatchObject(naive);
+        else expect(found).toBeUndefined();
+      }
+    }
+    for (const { id, inStock } of await book.read(listProducts))
+      expect(inStock).toBe(naiveStock(records, ids.indexOf(id), today()).quantity);
+    for (const { id, kind, lines } of records.filter(
+      (record) => !record.deletion && KINDS[record.kind][1] !== 'stockMoves',
+    ))
+      expect((await book.read(getRecord, KINDS[kind][1], id)).amount).toBe(
+        lines.reduce((sum, item) => sum + totalOf(item), 0),
+      );
+    expect(await book.read(wrongTotals)).toEqual([]);
+    await book.close();
+  });
+  await fc.assert(trading, { seed: 17, numRuns: 40 });
+}, 60_000);

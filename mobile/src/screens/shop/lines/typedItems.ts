@@ -1,0 +1,53 @@
+import type { Items } from '#/db/shop/lines/forCash';
+import type { Locale } from '#/i18n';
+import { readAmount, readOptionalAmount, readQuantity, type NumberStyle } from '#/lib/money/amount';
+import { accepted, Refusal } from '#/lib/refusal';
+import type { Line } from '#/lib/shop/lines';
+
+/** What can become a line. A price that is not known is left for her to type. */
+export type Offer = Omit<Line, 'price'> & { unit: string; price: number | null };
+
+export type TypedLine = Omit<Offer, 'quantity' | 'price'> & { key: number; quantity: string; price: string };
+
+/** What a form holds for the items of a sale. */
+export interface ItemValues {
+  lines: TypedLine[];
+  discount: string;
+}
+
+export function typedLine({ amountText, quantityText }: Locale, offer: Offer, key: number): TypedLine {
+  const { productId, name, unit, quantity, price } = offer;
+  return {
+    key,
+    productId,
+    name,
+    unit,
+    quantity: quantityText(quantity),
+    price: price === null ? '' : amountText(price),
+  };
+}
+
+export const typedItems = (locale: Locale, stored?: Items<Offer> | null): ItemValues => ({
+  lines: stored?.lines.map((line, index) => typedLine(locale, line, index)) ?? [],
+  discount: stored?.discount ? locale.amountText(stored.discount) : '',
+});
+
+export function readLine(line: TypedLine, style: NumberStyle, currency: string) {
+  const [quantity, price] = [readQuantity(line.quantity, style), readAmount(line.price, style, currency)];
+  return {
+    quantity: quantity === 0 ? new Refusal('stock.zero') : quantity,
+    price: price instanceof Refusal && price.key === 'amount.zero' ? 0 : price,
+  };
+}
+
+/** Throws the refusal of the first field that cannot be read. */
+export function readItems(values: ItemValues, style: NumberStyle, currency: string): Items {
+  return {
+    lines: values.lines.map((line) => {
+      const { quantity, price } = readLine(line, style, currency);
+      const { productId, name } = line;
+      return { productId, name, quantity: accepted('lines', quantity), price: accepted('lines', price) };
+    }),
+    discount: accepted('discount', readOptionalAmount(values.discount, style, currency)),
+  };
+}
