@@ -30,8 +30,10 @@ function otherSide({ rows }: Table, known: number | undefined, unused: Profile[]
 
 function statementColumns(table: Table, named: Columns, vocabulary: Vocabulary): Columns {
   const { amount, debit, credit, type, ...others } = named;
-  const holdsAmounts = (column?: number) =>
-    column !== undefined && profileOf(table, column, vocabulary).looks !== 'text' ? column : undefined;
+  function holdsAmounts(column: number | undefined) {
+    const cells = column === undefined ? [] : profileOf(table, column, vocabulary).cells;
+    return cells.length === 0 || cells.some(isAmount) ? column : undefined;
+  }
   const [out, into] = [holdsAmounts(debit), holdsAmounts(credit)];
   const twoSided = amount === undefined || (out !== undefined && into !== undefined);
   const columns: Columns = { ...others, ...(twoSided ? { debit: out, credit: into } : { amount }) };
@@ -47,9 +49,11 @@ function statementColumns(table: Table, named: Columns, vocabulary: Vocabulary):
     unused.find(saysSides) ??
     unused.find((it) => it.column === type && saidIn(it).some(isSide))
   )?.column;
-  columns.status ??= unused.find(
-    (it) => it.column !== columns.type && it.cells.length < 10 && saidIn(it).includes('failed'),
-  )?.column;
+  const saysStatus = (it: Profile) =>
+    it.cells.length < 10 && saidIn(it).some((meaning) => meaning === 'failed' || meaning === 'done');
+  const isNote = ({ column }: Profile) =>
+    vocabulary.headers.note.includes(wordKey(table.header[column] ?? ''));
+  columns.status ??= unused.find((it) => it.column !== columns.type && !isNote(it) && saysStatus(it))?.column;
   // Codes straight after the amounts are their currency, under any name. Others may be those of a price abroad.
   columns.currency ??= unused.find(
     ({ column, looks }) => looks === 'currencies' && column - 1 === amount,

@@ -1,3 +1,12 @@
+function isSumOf(
+  { plus, minus, count }: Record<'plus' | 'minus' | 'count', number>,
+  amount: number,
+  start: number,
+) {
+  const [size, net] = [Math.abs(amount), plus - minus];
+  return count > 0 && [plus, minus, plus + minus, Math.abs(net), Math.abs(start + net)].includes(size);
+}
+
 /** Follows a list, to tell a row that adds up the others from one that only has such a name. */
 export function runningSums() {
   const empty = () => ({ plus: 0, minus: 0, count: 0 });
@@ -13,15 +22,8 @@ export function runningSums() {
       }
     },
     /** Whether it is a sum of all rows so far or of those since the last total, perhaps with `start` added. */
-    addsUpTo(amount: number, start = 0): boolean {
-      return [all, section].some(
-        ({ plus, minus, count }) =>
-          count > 0 &&
-          [plus, minus, plus - minus, plus + minus, start + plus - minus].some(
-            (sum) => Math.abs(sum) === Math.abs(amount),
-          ),
-      );
-    },
+    addsUpTo: (amount: number, start = 0): boolean =>
+      isSumOf(all, amount, start) || isSumOf(section, amount, start),
     endSection: () => void (section = empty()),
   };
 }

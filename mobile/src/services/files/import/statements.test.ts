@@ -97,6 +97,19 @@ describe('balance rows', () => {
     });
   });
 
+  test('each month’s total is left out, whatever else its name holds', async () => {
+    const months = [
+      '2026-05-31,May total,550',
+      '2026-06-02,Total Fitness,-20',
+      '2026-06-03,Tea,-5',
+      '2026-06-30,Total for June,-25',
+    ];
+    expect(await imported(file(...rows, ...months), { direction: 1 })).toMatchObject({
+      balance: 525,
+      leftOut: ['4 total', '7 total'],
+    });
+  });
+
   test('a total that is not the sum of its rows is pointed out', async () => {
     const { checks } = await imported(file(...rows, 'Total,,900'), { direction: 1 });
     expect(checks).toEqual([{ result: 'wrongTotal', line: 4 }]);
@@ -300,6 +313,17 @@ describe('nothing that looks like money is passed over', () => {
     });
   });
 
+  test('a status is known by its words, and amounts stay amounts among lines of stars', async () => {
+    const content = csv(
+      'Date,Debit,Credit,Outcome',
+      '***,***,***,',
+      '2026-05-01,,90,OK',
+      '2026-05-02,15,,Bounced',
+    );
+    expect(await asked(content)).toMatchObject({ about: 'word', text: 'Bounced' });
+    expect((await imported(content, { meanings: { 'status bounced': 'failed' } })).balance).toBe(90);
+  });
+
   test('long decimals are rounded and counted, but a dinar’s third decimal waits for her', async () => {
     const file = (...amounts) =>
       csv('Date,Debit,Credit', ...amounts.map((amount) => `2026-05-01,${amount},`));
@@ -378,6 +402,19 @@ describe('wallets', () => {
       income: 80,
       expense: 4,
       wallets: { Bank: 50, Cash: 26 },
+    });
+  });
+
+  test('a category that quotes another wallet is a transfer', async () => {
+    const content = csv(
+      'Date,Account,Category,Amount',
+      "2026-05-01,Card,To 'Jar',-40",
+      "2026-05-01,Jar,From 'Card',40",
+    );
+    expect(await imported(content, { direction: 1 })).toMatchObject({
+      income: 0,
+      expense: 0,
+      wallets: { Card: -40, Jar: 40 },
     });
   });
 

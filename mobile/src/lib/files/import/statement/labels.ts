@@ -54,7 +54,7 @@ const FEWEST_SUMMED = 3;
  * Finds the rows that are balances or totals, by their words and by their sums, and asks where the two disagree.
  * Returns the first total that is not the sum of its rows.
  */
-export function settleRoles(lines: Line[], { answers, isOwn }: Source): Line | undefined {
+export function settleRoles(lines: Line[], { answers, isOwn, vocabulary }: Source): Line | undefined {
   const [sums, all] = [runningSums(), runningSums()];
   for (const { label, draft, cause, said } of lines)
     if (!label && !cause && said !== 'opening') all.add(draft.change);
@@ -71,12 +71,18 @@ export function settleRoles(lines: Line[], { answers, isOwn }: Source): Line | u
     );
   }
 
+  const mentionsSum = (text: string) =>
+    text.split(/[\s:()-]+/).some((word) => vocabulary.meanings.get(wordKey(word)) === 'total');
+
   function roleOf(line: Line): Line['role'] {
     const { label, draft, said } = line;
     if (isOwn) return 'record';
     if (said === 'opening') return 'opening';
     if (label?.isSure) return label.meaning === 'opening' ? 'opening' : 'closing';
     if (!label) {
+      // "March total" is one if it adds up, and "Total Fitness" is a shop.
+      if (sums.addsUpTo(draft.change, start) && mentionsSum(`${draft.note} ${draft.category}`))
+        return sums.count() > 1 ? 'total' : asked(line, draft.note);
       // Words of another language: only the sum gives it away.
       const isLast =
         line === lines.at(-1) && sums.count() >= FEWEST_SUMMED && !said && line.balance === undefined;

@@ -11,6 +11,8 @@ export const MOST_DAYS = 4;
 const MOST_TRIED = 50;
 /** "Transfer : Savings", as budget apps write it, and "Transfer to Savings". */
 const NAMING = /^(\p{L}+) ?(?:([:>→]) ?|(?:\p{L}{1,4} )?)(.+)$/u;
+/** "To 'Savings'" */
+const QUOTING = /^\p{L}{1,5} '(.+)'$/u;
 
 /** Marks the rows that are transfers, and gives the wallet that each names at its other end. */
 export function findTransfers(
@@ -25,6 +27,8 @@ export function findTransfers(
   const others = new Map<Line, string>();
 
   function namedIn(text: string): string | undefined {
+    const quoted = text.endsWith("'") && QUOTING.exec(text)?.[1];
+    if (quoted && isWallet(quoted)) return quoted;
     if (
       text.length > 2 * MAX_LENGTH.name ||
       !/^\p{L}/u.test(text) ||
