@@ -105,8 +105,12 @@ test('a count books the difference, and a deleted wallet hands its records on un
   await app.tap('count.title');
   await app.type('count.real', '390');
   await app.tap('common.save');
-  await expect(app.row('Difference at count, Today, -$10.00, Balance then $390.00')).toBeVisible();
-  await expect(app.row('Transfer, Bank to Cash, Today, -$100.00, Balance then $400.00')).toBeVisible();
+  await expect(
+    app.row('Difference at count, Today, -$10.00, $390.00 in the wallet afterwards'),
+  ).toBeVisible();
+  await expect(
+    app.row('Transfer, Bank to Cash, Today, -$100.00, $400.00 in the wallet afterwards'),
+  ).toBeVisible();
 
   await app.tap('wallet.edit');
   await app.tap('common.delete');

@@ -7,22 +7,28 @@ import { Text } from '#/kit/text/Text';
 import { defaultFirst } from '#/lib/money/byCurrency';
 import { useSettings } from '#/stores/settings';
 
-/** A balance for each currency. They are never added together. */
-export function Balances({
-  balances,
-  testID,
-}: {
-  balances: (Balance & { ahead?: number })[];
-  testID: string;
-}) {
+type Shown = (Balance & { ahead?: number })[];
+
+/** Each balance with the words above and beneath it, the default currency's first. */
+export function useBalanceLines(balances: Shown) {
   const { t, currencyName, money } = useLocale();
   const shown = defaultFirst(balances, useSettings().defaultCurrency, { balance: 0 });
-  return shown.map(({ currency, balance, ahead }, index) => (
+  return shown.map(({ currency, balance, ahead }) => ({
+    currency,
+    balance,
+    title: shown.length > 1 ? t('home.balanceIn', { currency: currencyName(currency) }) : t('common.balance'),
+    remark: ahead ? t('home.datedAhead', { amount: money(ahead, currency, { signed: true }) }) : undefined,
+  }));
+}
+
+/** A balance for each currency. They are never added together. */
+export function Balances({ balances, testID }: { balances: Shown; testID: string }) {
+  return useBalanceLines(balances).map(({ currency, balance, title, remark }, index) => (
     <Fragment key={currency}>
       {index > 0 && <Divider />}
       <Stack gap="none" accessible testID={`${testID}-${currency}`}>
         <Text variant="label" tone="inkSoft">
-          {shown.length > 1 ? t('home.balanceIn', { currency: currencyName(currency) }) : t('common.balance')}
+          {title}
         </Text>
         <Amount
           value={balance}
@@ -30,9 +36,9 @@ export function Balances({
           variant={index === 0 ? 'balance' : 'heading'}
           tone={balance < 0 ? 'lossInk' : 'ink'}
         />
-        {!!ahead && (
+        {remark && (
           <Text variant="caption" tone="inkSoft">
-            {t('home.datedAhead', { amount: money(ahead, currency, { signed: true }) })}
+            {remark}
           </Text>
         )}
       </Stack>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Balances } from '#/components/money/Balances';
+import { Balances, useBalanceLines } from '#/components/money/Balances';
 import { WalletRow } from '#/components/money/WalletRow';
 import type { BalanceWithAhead } from '#/db/home/summary';
 import type { WalletWithBalances } from '#/db/money/wallets';
@@ -27,13 +27,12 @@ export function BalanceCard({
   const listed = wallets.filter(
     (wallet) => !wallet.archived || wallet.balances.some(({ balance }) => balance !== 0),
   );
-  const spoken = balances.flatMap(({ balance, currency, ahead }) => [
-    money(balance, currency),
-    ...(ahead ? [t('home.datedAhead', { amount: money(ahead, currency, { signed: true }) })] : []),
-  ]);
+  const spoken = useBalanceLines(balances).flatMap(({ title, balance, currency, remark }) =>
+    [title, money(balance, currency), remark ?? []].flat(),
+  );
   return (
     <Card>
-      <Touch label={[t('common.balance'), ...spoken, t('wallet.title')].join(', ')} onPress={open}>
+      <Touch label={[...spoken, t('wallet.title')].join(', ')} onPress={open}>
         <Line>
           <Stack grow>
             <Balances balances={balances} testID="balance" />
