@@ -7,6 +7,14 @@ export const screens: Screen[] = [
     open: (app) => app.go('more', 'budget.title').then(() => app.row(SAMPLE.budget).waitFor()),
   },
   {
+    name: 'budget',
+    async open(app) {
+      await app.go('more', 'budget.title');
+      await app.row(SAMPLE.budget).click();
+      await app.button('budget.edit').waitFor();
+    },
+  },
+  {
     name: 'budget-add',
     async open(app) {
       await app.go('more', 'budget.title', 'budget.add');

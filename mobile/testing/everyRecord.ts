@@ -16,7 +16,13 @@ export async function addEveryRecord(db: Db, text = 'চাল · أرز · 🍚
   const [date, currency] = ['2026-03-10', 'BDT'];
   await writeSettings(db, { businessName: 'দোকান', businessAddress: text, weekStart: 6 });
 
-  const categoryId = await addRecord(db, 'categories', { name: 'Tea', kind: 'expense', preset: null });
+  const categoryId = await addRecord(db, 'categories', {
+    name: 'Tea',
+    kind: 'expense',
+    preset: null,
+    icon: 'tea',
+    color: 'brown',
+  });
   const projectId = await addRecord(db, 'projects', { name: 'A', client: 'B', status: 'active', currency });
   await addRecord(db, 'projects', { name: 'C', client: null, status: 'closed', currency });
   const budget = { name: 'Budget', amount: 10_000, currency, since: null, scope: 'personal' } as const;

@@ -63,11 +63,34 @@ export const STARTING_CATEGORIES = {
   income: ['salary', 'sales', 'services', 'gifts'],
 } as const;
 
+/** Each starting category has the picture of its own name. */
+export const CATEGORY_ICONS = [
+  ...STARTING_CATEGORIES.expense,
+  ...([
+    'groceries',
+    'tea',
+    'fuel',
+    'phone',
+    'clothes',
+    'children',
+    'farm',
+    'charity',
+    'travel',
+    'fun',
+  ] as const),
+  ...STARTING_CATEGORIES.income,
+  'other',
+] as const;
+export const CATEGORY_COLORS = ['red', 'orange', 'brown', 'green', 'blue', 'purple', 'pink', 'grey'] as const;
+
 export const categorySchema = z.object({
   ...recordFields,
   name: textSchema('category').min(1),
   kind: transactionTypeSchema,
   /** Set on a starting category, whose shown name follows the language until it is renamed. The shop's two keep it even then. */
   preset: z.enum([...STARTING_CATEGORIES.expense, ...STARTING_CATEGORIES.income]).nullable(),
+  /** Both are null until she chooses, and the category has its usual look. */
+  icon: z.enum(CATEGORY_ICONS).nullable(),
+  color: z.enum(CATEGORY_COLORS).nullable(),
 });
 export type Category = z.infer<typeof categorySchema>;

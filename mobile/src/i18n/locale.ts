@@ -18,7 +18,7 @@ export interface Locale {
   /** What the readers in `lib/amount` need to know about this language. */
   numberStyle: NumberStyle;
   /** Hundredths with the currency's sign. `signed` adds a plus to what is above zero. */
-  money: (amount: number, currency: string, options?: { signed?: boolean }) => string;
+  money: (amount: number, currency: string, options?: { signed?: boolean; decimals?: boolean }) => string;
   /** Hundredths as a form field holds them: no currency sign, no grouping. */
   amountText: (amount: number) => string;
   /** Thousandths, for reading. */

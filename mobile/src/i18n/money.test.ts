@@ -30,6 +30,17 @@ test.each([
   expect(visible(money(123456750, defaultCurrency))).toBe(expected);
 });
 
+test.each([
+  ['BD', 'BDT', ['৳1,250', '৳1,250.50', '৳1,250.00']],
+  ['IN', 'INR', ['₹1,250', '₹1,250.50', '₹1,250.00']],
+  ['PK', 'PKR', ['Rs 1,250', 'Rs 1,250.50', 'Rs 1,250.00']],
+  ['US', 'USD', ['$1,250.00', '$1,250.50', '$1,250.00']],
+])('in %s a whole amount of %s has decimals only where people pay them', async (country, code, expected) => {
+  const { money } = await formatsOf('en', { country, defaultCurrency: code });
+  const written = [money(1250_00, code), money(1250_50, code), money(1250_00, code, { decimals: true })];
+  expect(written.map(visible)).toEqual(expected);
+});
+
 test('English figures hold no invisible marks, and a plus only when asked', async () => {
   const { money, quantity, percent, number, amountText } = await formatsOf('en');
   expect([

@@ -1,4 +1,4 @@
-import { decimalsOf } from '#/lib/money/currencies';
+import { isTradedWhole } from '#/lib/money/currencies';
 import { isolate, leftToRight, turnsText } from './bidi';
 import type { Conventions, NumberConventions } from './conventions';
 import type { NumberWriter, Signed } from './numbers';
@@ -32,6 +32,11 @@ function affixes(pattern: string, sign: string, rightToLeft: boolean): string[] 
     .map((affix) => affix.replace('¤', () => kept));
 }
 
+export interface MoneyOptions extends Signed {
+  /** Gives a whole amount its decimals in any currency, to line up with others that have them. */
+  decimals?: boolean;
+}
+
 export function moneyWriter(
   conventions: NumberConventions,
   numbers: NumberWriter,
@@ -52,10 +57,10 @@ export function moneyWriter(
     return layout;
   }
 
-  return (amount: number, currency: string, options?: Signed): string => {
+  return (amount: number, currency: string, options?: MoneyOptions): string => {
     const plusOrMinus = numbers.signOf(amount, options);
     const layout = layouts.get(currency + plusOrMinus) ?? makeLayout(currency, plusOrMinus);
-    const decimals = amount % 100 === 0 && decimalsOf(currency) === 0 ? 0 : 2;
+    const decimals = amount % 100 === 0 && !options?.decimals && isTradedWhole(currency) ? 0 : 2;
     return layout(numbers.unsigned(amount, 2, decimals, true));
   };
 }

@@ -18,6 +18,15 @@ const light = {
   tabBar: '#0b0d10',
   tabRule: '#1e242b',
   tabInk: '#9aa3ad',
+  /** The colours of categories. Each keeps a contrast of 3 with its own tint. */
+  red: '#c9372c',
+  orange: '#c25e00',
+  brown: '#8a5a2b',
+  green: '#22803a',
+  blue: '#1d6fd1',
+  purple: '#7a4fd0',
+  pink: '#c2368a',
+  grey: '#696d75',
 };
 
 export type Colors = typeof light;
@@ -37,6 +46,14 @@ const dark: Colors = {
   lossFill: '#e5624b',
   lossInk: '#e5624b',
   onMoney: '#241a06',
+  red: '#f5776b',
+  orange: '#fb9a3f',
+  brown: '#cfa577',
+  green: '#5fcb79',
+  blue: '#63a9f7',
+  purple: '#b092f5',
+  pink: '#f280c1',
+  grey: '#9aa3ad',
 };
 
 export const palettes = { light, dark };

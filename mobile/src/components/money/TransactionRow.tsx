@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import type { RecordRowProps } from '#/components/recordRow';
 import type { ListedTransaction } from '#/db/money/transactions';
+import { useCategoryLook } from '#/hooks/money/useCategories';
 import { useWallets } from '#/hooks/money/useWallets';
 import { useLocale } from '#/i18n';
 import { joinFacts } from '#/i18n/facts';
@@ -11,6 +12,7 @@ import { Amount } from '#/kit/text/Amount';
 import type { IconName } from '#/kit/text/Icon';
 import { Text } from '#/kit/text/Text';
 import { MONEY } from '#/lib/money/figures';
+import { CategoryDisc } from './CategoryDisc';
 
 interface Props extends RecordRowProps {
   transaction: ListedTransaction;
@@ -42,6 +44,7 @@ export const TransactionRow = memo(function TransactionRow({
   const { t, money } = locale;
   const navigation = useNavigation();
   const wallets = useWallets();
+  const look = useCategoryLook(transaction.categoryId);
   const { id, currency, note, other, walletId } = transaction;
 
   const mark = markName(locale, transaction);
@@ -76,10 +79,14 @@ export const TransactionRow = memo(function TransactionRow({
         .filter(Boolean)
         .join(', ')}
       leading={
-        <Disc
-          icon={icon}
-          tone={icon === 'income' ? 'gainInk' : icon === 'expense' ? 'lossInk' : 'actionInk'}
-        />
+        look && icon === transaction.type ? (
+          <CategoryDisc {...look} />
+        ) : (
+          <Disc
+            icon={icon}
+            tone={icon === 'income' ? 'gainInk' : icon === 'expense' ? 'lossInk' : 'actionInk'}
+          />
+        )
       }
       trailing={
         <>

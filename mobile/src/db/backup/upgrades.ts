@@ -90,6 +90,7 @@ const UPGRADES: [version: number, steps: Upgrade[]][] = [
           stockMoves: softDeletable,
         },
       },
+      { records: { categories: (old) => ({ ...old, icon: null, color: null }) } },
       completeShop,
       {
         records: {

@@ -20,7 +20,7 @@ const SPENT = sql.raw(`iif(categoryId IS NULL,
   ${spentIn('month_totals', 'day_totals', 'scope = dated.scope AND currency = dated.currency')},
   ${spentIn('category_totals', 'category_spending', 'scope = dated.scope AND currency = dated.currency AND categoryId = dated.categoryId')})`);
 
-type Spending = Pick<Budget, 'scope' | 'categoryId' | 'currency'> & Period;
+export type Spending = Pick<Budget, 'scope' | 'categoryId' | 'currency'> & Period;
 
 /** What was spent in each, in order. */
 export async function spentOver(db: Db, spendings: Spending[]): Promise<number[]> {

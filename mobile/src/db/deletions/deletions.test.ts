@@ -16,7 +16,7 @@ import { DELETION_RULES } from './rules';
 
 afterEach(() => vi.useRealTimers());
 
-const TEA = { name: 'Tea', kind: 'expense', preset: null };
+const TEA = { name: 'Tea', kind: 'expense', preset: null, icon: null, color: null };
 const listed = async (book) => (await book.read(pageDeletions, null)).rows;
 const spend = (book, fields) => book.write(addRecord, 'transactions', transactionDraft(fields));
 const categoryOf = async (book, id) => (await book.read(getRecord, 'transactions', id)).categoryId;

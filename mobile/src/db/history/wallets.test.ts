@@ -25,6 +25,8 @@ async function household() {
     name: 'Shoes',
     kind: 'expense',
     preset: null,
+    icon: null,
+    color: null,
   });
   const expenseId = await book.write(
     addRecord,
@@ -80,6 +82,8 @@ test('a change of category takes refunds along, and passes over a transfer', asy
     name: 'Sport',
     kind: 'expense',
     preset: null,
+    icon: null,
+    color: null,
   });
   await book.write(recategorize, [{ ids: [transfer, expenseId], categoryId }]);
   expect(await book.read(getRecord, 'transactions', refund)).toMatchObject({ categoryId });

@@ -4,6 +4,7 @@ import { wrongTotals } from '#/db/derived';
 import { addRecord, getRecord, setDeleted } from '#/db/records';
 import { transactionDraft } from '#testing/drafts';
 import { startedBook } from '#testing/sqlite';
+import { lookOf } from '#/lib/money/categoryLook';
 import { favouriteCategories, listCategories, saveCategory } from './categories';
 
 const storedName = ({ name }) => name;
@@ -24,6 +25,17 @@ test('saving a starting category under its own name keeps it following the langu
     preset === 'food' ? 'Comida' : preset,
   );
   expect((await book.read(getRecord, 'categories', food.id)).preset).toBe('food');
+});
+
+test('a starting category keeps its picture when renamed, and its translated name when given another', async () => {
+  const book = await startedBook();
+  const [food, transport] = await book.read(listCategories);
+  const look = { icon: 'fuel', color: 'red' };
+  await book.write(saveCategory, { ...food, name: 'Meals' }, storedName);
+  await book.write(saveCategory, { ...transport, look }, storedName);
+  const [meals, changed] = await book.read(listCategories);
+  expect([meals.preset, lookOf(meals)]).toEqual([null, { icon: 'food', color: 'orange' }]);
+  expect([changed.name, changed.preset, lookOf(changed)]).toEqual(['transport', 'transport', look]);
 });
 
 test('the most used categories come first', async () => {

@@ -5,12 +5,15 @@ import { insertRecords, newRecord, saveRecord } from '#/db/records';
 import { isLive, sumOf } from '#/db/schema/columns';
 import { categories, categoryTotals } from '#/db/schema/money';
 import { budgets } from '#/db/schema/budgets';
+import { lookOf, USUAL_LOOK, type CategoryLook } from '#/lib/money/categoryLook';
 import { Refusal } from '#/lib/refusal';
 import { shiftMonth, type Month } from '#/lib/time/days';
 
 export async function addStartingCategories(db: Db): Promise<void> {
   const records = (['expense', 'income'] as const).flatMap((kind) =>
-    STARTING_CATEGORIES[kind].map((preset) => newRecord('categories', { kind, name: preset, preset })),
+    STARTING_CATEGORIES[kind].map((preset) =>
+      newRecord('categories', { kind, name: preset, preset, ...USUAL_LOOK }),
+    ),
   );
   await insertRecords(db, 'categories', records);
 }
@@ -20,7 +23,7 @@ export async function listCategories(db: Db): Promise<Category[]> {
   return db.select().from(categories).where(isLive(categories)).orderBy(categories.seq);
 }
 
-const FAVOURITES = 6;
+const FAVOURITES = 24;
 
 /** For each kind, the ids of the categories most used in the half year up to `month`, then the oldest. */
 export async function favouriteCategories(
@@ -51,27 +54,30 @@ export async function favouriteCategories(
 export const categoryKey = (kind: TransactionType, name: string): string =>
   `${kind} ${name.normalize('NFC').toLowerCase()}`;
 
-/** Adds or renames. `nameOf` gives a category's name as the user sees it. Returns the id. */
+/** Adds or changes. `nameOf` gives a category's name as the user sees it. Returns the id. */
 export async function saveCategory(
   db: Db,
-  { id, kind, name }: { id?: string; kind: TransactionType; name: string },
+  { id, kind, name, look }: { id?: string; kind: TransactionType; name: string; look?: CategoryLook },
   nameOf: (category: Category) => string,
 ): Promise<string> {
   const all = await listCategories(db);
   const namesake = all.find((other) => categoryKey(other.kind, nameOf(other)) === categoryKey(kind, name));
   if (namesake && namesake.id !== id)
     throw new Refusal('category.duplicate', { name: nameOf(namesake) }, 'name');
-  if (namesake && nameOf(namesake) === name) return namesake.id;
-  const preset = all.find((stored) => stored.id === id)?.preset;
-  const isShops = preset === 'sales' || preset === 'supplies';
-  return saveRecord(db, 'categories', id, { kind, name, preset: isShops ? preset : null });
+  const stored = all.find((category) => category.id === id);
+  // A starting category that is renamed keeps its picture.
+  const shown = look ?? (stored ? lookOf(stored) : USUAL_LOOK);
+  if (stored && nameOf(stored) === name)
+    return saveRecord(db, 'categories', id, { kind, name: stored.name, preset: stored.preset, ...shown });
+  const preset = stored?.preset === 'sales' || stored?.preset === 'supplies' ? stored.preset : null;
+  return saveRecord(db, 'categories', id, { kind, name, preset, ...shown });
 }
 
 /** The category of the shop's cash sales, or of the goods that it buys. It is made again if she has deleted it. */
 export async function shopCategory(db: Db, preset: 'sales' | 'supplies'): Promise<string> {
   const stored = (await listCategories(db)).find((category) => category.preset === preset);
   const kind = preset === 'sales' ? 'income' : 'expense';
-  return stored?.id ?? saveRecord(db, 'categories', undefined, { kind, name: preset, preset });
+  return stored?.id ?? saveRecord(db, 'categories', undefined, { kind, name: preset, preset, ...USUAL_LOOK });
 }
 
 export async function categoryUse(db: Db, id: string): Promise<{ transactions: number; budgets: number }> {

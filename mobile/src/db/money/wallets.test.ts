@@ -23,7 +23,13 @@ const addWallet = (book, fields) => book.write(addRecord, 'wallets', walletDraft
 test('a refund lowers the budget and project of its expense in its own month, and follows it to another category', async () => {
   const book = await startedBook();
   const add = (kind, draft) => book.write(addRecord, kind, draft);
-  const categoryId = await add('categories', { name: 'Shoes', kind: 'expense', preset: null });
+  const categoryId = await add('categories', {
+    name: 'Shoes',
+    kind: 'expense',
+    preset: null,
+    icon: null,
+    color: null,
+  });
   const projectId = await add('projects', { name: 'A', client: null, status: 'active', currency: 'USD' });
   await add('budgets', budgetDraft({ categoryId }));
   const expenseId = await spend(book, { amount: 12_000, categoryId, projectId });

@@ -8,6 +8,8 @@ export const categories = sqliteTable('categories', {
   name: text().notNull(),
   kind: text().$type<TransactionType>().notNull(),
   preset: text().$type<Category['preset']>(),
+  icon: text().$type<Category['icon']>(),
+  color: text().$type<Category['color']>(),
 });
 
 const scope = () => text().$type<Scope>().notNull();

@@ -18,6 +18,32 @@ const PRESET_NAMES: Record<NonNullable<Category['preset']>, MessageKey> = {
   gifts: 'preset.gifts',
 };
 
+export const PICTURE_NAMES: Record<NonNullable<Category['icon']>, MessageKey> = {
+  ...PRESET_NAMES,
+  groceries: 'picture.groceries',
+  tea: 'picture.tea',
+  fuel: 'picture.fuel',
+  phone: 'picture.phone',
+  clothes: 'picture.clothes',
+  children: 'picture.children',
+  farm: 'picture.farm',
+  charity: 'picture.charity',
+  travel: 'picture.travel',
+  fun: 'picture.fun',
+  other: 'picture.other',
+};
+
+export const COLOR_NAMES: Record<NonNullable<Category['color']>, MessageKey> = {
+  red: 'color.red',
+  orange: 'color.orange',
+  brown: 'color.brown',
+  green: 'color.green',
+  blue: 'color.blue',
+  purple: 'color.purple',
+  pink: 'color.pink',
+  grey: 'color.grey',
+};
+
 /** A category's name as the user sees it. */
 export function categoryName({ t }: Locale, category: Pick<Category, 'name' | 'preset'> | undefined): string {
   if (!category) return t('category.none');

@@ -32,7 +32,7 @@ export function Radios<Value, Extra>({
         const selected = option.value === value;
         return (
           <Touch
-            key={option.label}
+            key={String(option.value)}
             role="radio"
             aria-checked={selected}
             label={option.label}

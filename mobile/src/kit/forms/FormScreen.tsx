@@ -14,6 +14,7 @@ import { Text } from '#/kit/text/Text';
 import { textRoom } from '#/platform/host';
 import { KeyboardAwareScrollView } from '#/platform/keyboard';
 import { size, space, themedStyles } from '#/theme';
+import { DockContext } from './AboveKeyboard';
 import { RevealContext } from './Field';
 
 interface Props {
@@ -39,6 +40,7 @@ export function FormScreen({ title, form, onSave, saveLabel, footer, children }:
   const scroll = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   const content = useRef<View>(null);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [docked, dock] = useState<ReactNode>(null);
 
   // Above the keyboard, a toast from before would cover the fields, with its Undo under a thumb.
   useEffect(hideToast, []);
@@ -68,13 +70,16 @@ export function FormScreen({ title, form, onSave, saveLabel, footer, children }:
         keyboardShouldPersistTaps="handled"
       >
         <View ref={content} collapsable={false} style={[styles.fields, { paddingBottom: footerHeight }]}>
-          <RevealContext value={reveal}>{children}</RevealContext>
+          <RevealContext value={reveal}>
+            <DockContext value={dock}>{children}</DockContext>
+          </RevealContext>
         </View>
       </KeyboardAwareScrollView>
       <ActionBar>
         <Stack gap="sm" onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height + space.lg)}>
           {form.error && <Notice kind="error" text={form.error} />}
           {form.saved && <Notice kind="done" text={form.saved} />}
+          {docked}
           {footer}
           <Button {...save} />
         </Stack>

@@ -57,11 +57,19 @@ export function Row({ title, caption, label, leading, trailing, end, card, onPre
   );
 }
 
+interface DiscProps {
+  icon: IconName;
+  tone?: ColorName;
+  /** Filled with its colour, as a chosen one is. */
+  solid?: boolean;
+}
+
 /** The tinted circle that leads a row. */
-export function Disc({ icon, tone = 'actionInk' }: { icon: IconName; tone?: ColorName }) {
+export function Disc({ icon, tone = 'actionInk', solid }: DiscProps) {
+  const color = useColors()[tone];
   return (
-    <View style={[styles.disc, { backgroundColor: tint(useColors()[tone]) }]}>
-      <Icon name={icon} tone={tone} />
+    <View style={[styles.disc, { backgroundColor: solid ? color : tint(color) }]}>
+      <Icon name={icon} tone={solid ? 'onMoney' : tone} />
     </View>
   );
 }

@@ -18,7 +18,7 @@ export interface Option<Value> {
 interface Props<Value> {
   title: string;
   /** A search also looks in the caption, and in `keywords`, which are not shown. */
-  options: (Option<Value> & { caption?: string; keywords?: string })[];
+  options: (Option<Value> & { caption?: string; keywords?: string; leading?: ReactNode })[];
   /** The ticked values. */
   selected: Value[];
   onPick: (value: Value) => void;
@@ -58,8 +58,9 @@ export function PickerSheet<Value>({
         rows={shown}
         keyOf={({ value }) => String(value)}
         empty={<EmptyState text={t('common.noMatch')} />}
-        renderRow={({ value, label, caption }) => (
+        renderRow={({ value, label, caption, leading }) => (
           <Row
+            leading={leading}
             title={label}
             caption={caption}
             role={multiple ? 'checkbox' : 'radio'}

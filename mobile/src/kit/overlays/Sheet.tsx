@@ -5,6 +5,7 @@ import { useLocale } from '#/i18n';
 import { IconButton } from '#/kit/controls/Button';
 import { isStrayTap } from '#/kit/controls/secondTap';
 import { Direction, Line } from '#/kit/layout/Layout';
+import { isTextLarge } from '#/kit/text/largeText';
 import { Text } from '#/kit/text/Text';
 import { useModalTurn } from '#/platform/modalTurn';
 import { radius, size, space, themedStyles } from '#/theme';
@@ -48,8 +49,15 @@ export function Overlay({ title, onClose, children, style }: Props & { style: St
   );
 }
 
-/** Hangs from the top, clear of the keyboard. Render it only while it is open. `list` content scrolls itself. */
-export function Sheet({ title, onClose, children, list }: Props & { list?: boolean }) {
+interface SheetProps extends Props {
+  /** The content scrolls by itself. */
+  list?: boolean;
+  /** A button beside the title, for a sheet that is long enough to reach beneath the keyboard. */
+  action?: ReactNode;
+}
+
+/** Hangs from the top, clear of the keyboard. Render it only while it is open. */
+export function Sheet({ title, onClose, children, list, action }: SheetProps) {
   const { t } = useLocale();
   const styles = useStyles();
   return (
@@ -59,6 +67,7 @@ export function Sheet({ title, onClose, children, list }: Props & { list?: boole
           <Text variant="heading" role="heading" style={styles.title}>
             {title}
           </Text>
+          {!isTextLarge() && action}
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
         </Line>
         {list ? (
@@ -70,6 +79,7 @@ export function Sheet({ title, onClose, children, list }: Props & { list?: boole
             contentContainerStyle={styles.content}
           >
             {children}
+            {isTextLarge() && action}
           </ScrollView>
         )}
       </View>

@@ -58,8 +58,10 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { useLocale } from '#/i18n';
 import { size as sizes, useColors, type ColorName } from '#/theme';
+import { PICTURES } from './pictures';
 
 const ICONS = {
+  ...PICTURES,
   home: House,
   ledger: NotebookText,
   stock: Package,

@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
+import { CategoryDisc } from '#/components/money/CategoryDisc';
 import type { SpentBudget } from '#/db/budgets/budgets';
+import { useCategoryLook } from '#/hooks/money/useCategories';
 import { useLocale } from '#/i18n';
 import { Touch } from '#/kit/controls/Touch';
 import { Line } from '#/kit/layout/Layout';
+import { Disc } from '#/kit/layout/Row';
 import { ProgressBar } from '#/kit/layout/Status';
 import { Text } from '#/kit/text/Text';
 import { budgetLevel, percentSpent } from '#/lib/budgets/usage';
@@ -15,8 +18,16 @@ const TONES = {
   over: { bar: 'lossFill', ink: 'lossInk' },
 } as const;
 
-/** Spent against the limit. A tap edits the budget. */
-export function BudgetBar({ budget, caption }: { budget: SpentBudget; caption?: string }) {
+interface Props {
+  budget: SpentBudget;
+  caption?: string;
+  /** Left out, a tap opens what was spent. */
+  onPress?: () => void;
+}
+
+/** Spent against the limit. */
+export function BudgetBar({ budget, caption, onPress }: Props) {
+  const look = useCategoryLook(budget.categoryId);
   const { t, money, percent } = useLocale();
   const navigation = useNavigation();
   const { id, name, amount, spent, currency } = budget;
@@ -29,11 +40,12 @@ export function BudgetBar({ budget, caption }: { budget: SpentBudget; caption?: 
   return (
     <Touch
       label={[name, used, caption, progress, rest].filter(Boolean).join(', ')}
-      onPress={() => navigation.navigate('BudgetForm', { id })}
+      onPress={onPress ?? (() => navigation.navigate('Budget', { id }))}
       style={styles.budget}
     >
-      <Line spread>
-        <Text>{name}</Text>
+      <Line>
+        {look ? <CategoryDisc {...look} /> : <Disc icon="budget" />}
+        <Text style={styles.name}>{name}</Text>
         <Text variant="button" tone={tones.ink} style={styles.used}>
           {used}
         </Text>
@@ -58,6 +70,7 @@ export function BudgetBar({ budget, caption }: { budget: SpentBudget; caption?: 
 
 const styles = StyleSheet.create({
   budget: { gap: space.xs },
+  name: { flex: 1 },
   used: { flexShrink: 0 },
   figures: { rowGap: 0 },
 });

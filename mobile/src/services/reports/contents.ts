@@ -13,6 +13,7 @@ import { customerLocale } from '#/services/shop/customerLocale';
 import { budgetsReport } from './budgets';
 import { entriesReport } from './entries';
 import { ledgerReport } from './ledger';
+import { linedUp } from './linedUp';
 import type { Contents } from './pages';
 import { projectsReport } from './projects';
 import { checkLength, sumOf, typed, type Report, type ReportReader, type ReportRequest } from './report';
@@ -91,13 +92,8 @@ export async function readContents(db: Db, settings: Settings, request: ReportRe
     if (!customer) throw new Refusal('ledger.customerGone');
     const locale = forParty(await customerLocale(settings, customer), customer.party);
     const scope = { locale, period, currency: customer.currency, today: today() };
-    return contentsOf(
-      settings,
-      request,
-      locale,
-      [await statementReport(db, scope, customer, settings)],
-      customer.name,
-    );
+    const report = await linedUp(scope, (lined) => statementReport(db, lined, customer, settings));
+    return contentsOf(settings, request, locale, [report], customer.name);
   }
 
   const locale = await loadLocale(settings);
@@ -105,14 +101,8 @@ export async function readContents(db: Db, settings: Settings, request: ReportRe
   for (const code of currency
     ? [currency]
     : new Set([settings.defaultCurrency, ...(await everyCurrency(db))])) {
-    const report = await READERS[type](db, {
-      locale,
-      period,
-      currency: code,
-      amongOthers: !currency,
-      today: today(),
-      filter,
-    });
+    const scope = { locale, period, currency: code, amongOthers: !currency, today: today(), filter };
+    const report = await linedUp(scope, (lined) => READERS[type](db, lined));
     reports.push({ ...report, subject: [...report.subject, typed(joinFacts(locale, chips), 'caption')] });
     checkLength(sumOf(reports, ({ rows }) => rows.length));
   }

@@ -44,7 +44,7 @@ test('a customer who owes nothing is not asked to pay', async () => {
 
 test('it is in the customer’s language, with a shop number that can be tapped', async () => {
   const { reminder } = await setUp({ language: 'bn', currency: 'BDT' }, ENTRIES, { country: 'BD' });
-  expect(visible(reminder)).toMatch(/আপনার মোট বাকি ২৫০\.০০ ?৳.* 01700 000000$/);
+  expect(visible(reminder)).toMatch(/আপনার মোট বাকি ২৫০ ?৳.* 01700 000000$/);
 });
 
 test('an English reminder keeps to the plain characters of a cheap SMS', async () => {

@@ -1,4 +1,5 @@
 import { addCashBox } from './cashBox';
+import { addCategoryLooks } from './categoryLooks';
 import { addDeletions } from './deletions';
 import { addItems } from './items';
 import { addPasts } from './pasts';
@@ -10,6 +11,7 @@ import { addWallets } from './wallets';
 export const TO_VERSION_7 = [
   addSoftDeletes,
   addDeletions,
+  addCategoryLooks,
   addPasts,
   renewSearch,
   completeShop,

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CategoryDisc } from '#/components/money/CategoryDisc';
 import { breakDown } from '#/db/history/figures';
 import { useLocale } from '#/i18n';
 import { Touch } from '#/kit/controls/Touch';
@@ -62,6 +63,7 @@ export function GroupList({ history, pages, header, onScroll }: Props) {
       );
     }
     const name = names.get(share.groupId) ?? '';
+    const look = scope === 'personal' ? categories?.lookOf(share.groupId) : undefined;
     const trend =
       share.change !== null && t('history.change', { percent: percent(share.change, { signed: true }) });
     const severalCurrencies = found?.some((other) => other.currency !== currency);
@@ -80,11 +82,18 @@ export function GroupList({ history, pages, header, onScroll }: Props) {
         style={styles.share}
       >
         <Line spread wrap>
-          <Text>{name}</Text>
+          <Line style={styles.name}>
+            {look && <CategoryDisc {...look} />}
+            <Text>{name}</Text>
+          </Line>
           <Amount value={share.amount} currency={currency} />
         </Line>
         <View aria-hidden>
-          <ProgressBar label={name} share={share.percent / 100} tone={SIDE_FILLS[scope][side]} />
+          <ProgressBar
+            label={name}
+            share={share.percent / 100}
+            tone={look?.color ?? SIDE_FILLS[scope][side]}
+          />
         </View>
         <Line spread wrap>
           <Text variant="label">{percent(share.percent)}</Text>
@@ -113,5 +122,6 @@ export function GroupList({ history, pages, header, onScroll }: Props) {
 const styles = StyleSheet.create({
   content: { paddingBottom: CLEAR_OF_ADD_BUTTON },
   title: { paddingVertical: space.sm, paddingHorizontal: space.lg },
+  name: { flexShrink: 1 },
   share: { gap: space.xs, paddingVertical: space.sm, paddingHorizontal: space.lg },
 });

@@ -1,5 +1,6 @@
 import type { Category, TransactionType } from '@ledger/shared';
 import { useState } from 'react';
+import { CategoryDisc } from '#/components/money/CategoryDisc';
 import { TypeSegments } from '#/components/money/TypeSegments';
 import { categoryUse } from '#/db/money/categories';
 import { attempt, deleteWithUndo } from '#/hooks/actions';
@@ -8,10 +9,11 @@ import { useLocale } from '#/i18n';
 import { IconButton } from '#/kit/controls/Button';
 import { Line, Stack } from '#/kit/layout/Layout';
 import { List } from '#/kit/layout/List';
-import { Disc, Row } from '#/kit/layout/Row';
+import { Row } from '#/kit/layout/Row';
 import { Screen } from '#/kit/layout/Screen';
 import { EmptyState } from '#/kit/layout/Status';
 import { confirm } from '#/kit/overlays/Dialog';
+import { lookOf } from '#/lib/money/categoryLook';
 import { readBook } from '#/stores/book';
 import { CategorySheet } from './CategorySheet';
 
@@ -47,9 +49,9 @@ export function CategoriesScreen() {
           <Line gap="none">
             <Stack grow>
               <Row
-                leading={<Disc icon="category" tone={kind === 'income' ? 'gainInk' : 'lossInk'} />}
+                leading={<CategoryDisc {...lookOf(category)} />}
                 title={category.name}
-                label={t('category.renameNamed', { name: category.name })}
+                label={t('category.editNamed', { name: category.name })}
                 end="edit"
                 onPress={() => setEditing({ category })}
               />

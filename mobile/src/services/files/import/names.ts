@@ -7,6 +7,7 @@ import type { Locale } from '#/i18n';
 import { categoryName } from '#/i18n/names/money';
 import type { ImportedTransaction } from '#/lib/files/import/statement/lines';
 import { remembered } from '#/lib/files/import/readings';
+import { USUAL_LOOK } from '#/lib/money/categoryLook';
 import { Refusal } from '#/lib/refusal';
 import { nameKey } from '#/lib/text/namesakes';
 import type { ImportFile } from './file';
@@ -41,10 +42,10 @@ export async function nameResolver(db: Db, { vocabulary }: ImportFile, locale: L
     const key = categoryKey(kind, name);
     if (!categoryIds.has(key)) {
       const preset = presets.get(key) ?? null;
-      const shown = categoryKey(kind, categoryName(locale, { name: preset ?? name, preset }));
+      const shown = categoryKey(kind, categoryName(locale, { name: preset ?? name, preset, ...USUAL_LOOK }));
       const id =
         categoryIds.get(shown) ??
-        add(added.categories, newRecord('categories', { kind, name: preset ?? name, preset }));
+        add(added.categories, newRecord('categories', { kind, name: preset ?? name, preset, ...USUAL_LOOK }));
       categoryIds.set(key, id).set(shown, id);
     }
     return categoryIds.get(key) ?? null;

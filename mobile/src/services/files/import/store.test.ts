@@ -40,7 +40,13 @@ async function fill(db) {
     status: 'active',
     currency: 'USD',
   });
-  const own = await addRecord(db, 'categories', { name: 'চা, tea', kind: 'expense', preset: null });
+  const own = await addRecord(db, 'categories', {
+    name: 'চা, tea',
+    kind: 'expense',
+    preset: null,
+    icon: null,
+    color: null,
+  });
   for (const { id, kind } of await listCategories(db))
     await add(db, { categoryId: id, type: kind, amount: 150000 });
   for (const note of NOTES) await add(db, { note, projectId, categoryId: own, type: 'expense', amount: 1 });

@@ -1,0 +1,24 @@
+import { sql } from 'drizzle-orm';
+import type { Db } from '#/db/book';
+import { LISTED_FIELDS, type ListedTransaction } from '#/db/money/transactions';
+import { pageByDate, type DateCursor } from '#/db/paging';
+import { select } from '#/db/select';
+import type { Spending } from './budgets';
+
+const PAGE = 30;
+
+/** The expenses and refunds that a budget counts, newest first. */
+export async function spendingPage(db: Db, spending: Spending, after: DateCursor | null) {
+  const { scope, currency, categoryId, from, to } = spending;
+  const found = await select<ListedTransaction>(
+    db,
+    LISTED_FIELDS,
+    sql`transactions AS row INDEXED BY transactions_by_date
+      WHERE deleted = 0 AND scope = ${scope} AND date BETWEEN ${from} AND ${after?.date ?? to}
+      ${after ? sql`AND (date, seq) < (${after.date}, ${after.seq})` : sql``}
+      AND currency = ${currency} AND type = 'expense' AND NOT opening AND mark IS NOT 'transfer'
+      ${categoryId ? sql`AND categoryId = ${categoryId}` : sql``}
+      ORDER BY date DESC, seq DESC LIMIT ${PAGE + 1}`,
+  );
+  return pageByDate(found, PAGE);
+}
