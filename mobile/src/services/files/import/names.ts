@@ -42,7 +42,7 @@ export async function nameResolver(db: Db, { vocabulary }: ImportFile, locale: L
     const key = categoryKey(kind, name);
     if (!categoryIds.has(key)) {
       const preset = presets.get(key) ?? null;
-      const shown = categoryKey(kind, categoryName(locale, { name: preset ?? name, preset, ...USUAL_LOOK }));
+      const shown = categoryKey(kind, categoryName(locale, { name: preset ?? name, preset }));
       const id =
         categoryIds.get(shown) ??
         add(added.categories, newRecord('categories', { kind, name: preset ?? name, preset, ...USUAL_LOOK }));
