@@ -41,6 +41,7 @@ import Package from 'lucide-react-native/icons/package';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Phone from 'lucide-react-native/icons/phone';
 import Plus from 'lucide-react-native/icons/plus';
+import Repeat from 'lucide-react-native/icons/repeat';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import Share2 from 'lucide-react-native/icons/share-2';
@@ -99,6 +100,7 @@ const ICONS = {
   history: History,
   category: Tag,
   budget: ChartPie,
+  repeat: Repeat,
   report: FileText,
   settings: Settings,
   account: Cloud,

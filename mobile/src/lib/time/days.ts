@@ -44,8 +44,10 @@ export function makeDay(year: number, month: number, date: number): Day | null {
 
 export const isWithin = (day: Day, { from, to }: Period): boolean => from <= day && day <= to;
 export const shiftDay = (day: Day, days: number): Day => dayIn(addDays(noonOf(day), days));
+/** The same date that many months on, or the last day of a month too short for it. */
+export const shiftDayByMonths = (day: Day, months: number): Day => dayIn(addMonths(noonOf(day), months));
 export const shiftMonth = (month: Month, months: number): Month =>
-  monthOf(dayIn(addMonths(noonOf(`${month}-01`), months)));
+  monthOf(shiftDayByMonths(`${month}-01`, months));
 export const daysBetween = (from: Day, to: Day): number => differenceInCalendarDays(noonOf(to), noonOf(from));
 
 const lengthOf = (month: Month) => getDaysInMonth(noonOf(`${month}-01`));

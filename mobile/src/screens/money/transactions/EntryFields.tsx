@@ -1,6 +1,5 @@
 import type { Scope, Transaction } from '@ledger/shared';
-import { useRef } from 'react';
-import { DateField } from '#/kit/forms/DateField';
+import { useRef, type ReactNode } from 'react';
 import type { Form } from '#/kit/forms/form';
 import { CategoryField } from './CategoryField';
 import { NoteField } from './NoteField';
@@ -12,10 +11,11 @@ interface Props {
   opening: boolean;
   scope: Scope;
   keptProject?: string | null;
+  date: ReactNode;
 }
 
 /** What an income, an expense or an opening balance has beside its amount and wallet. */
-export function EntryFields({ form, opening, scope, keptProject }: Props) {
+export function EntryFields({ form, opening, scope, keptProject, date }: Props) {
   const type = form.values.mode === 'income' ? 'income' : 'expense';
   const category = form.field(`${type}Category`);
   const suggestedCategory = useRef<string>(null);
@@ -38,7 +38,7 @@ export function EntryFields({ form, opening, scope, keptProject }: Props) {
       {!opening && (
         <CategoryField kind={type} scope={scope} value={category.value} onChange={chooseCategory} />
       )}
-      <DateField {...form.field('date')} />
+      {date}
       <NoteField
         {...form.field('note')}
         type={opening ? null : type}

@@ -1,7 +1,5 @@
 import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
-import { AmountCard } from '#/components/money/AmountField';
-import { WalletField } from '#/components/money/WalletField';
 import type { FormStart } from '#/db/money/formStart';
 import { useFormStart } from '#/hooks/money/useFormStart';
 import type { ScreenProps } from '#/hooks/routes';
@@ -13,10 +11,9 @@ import { Notice } from '#/kit/layout/Status';
 import { RefundForm } from '#/screens/money/refunds/RefundForm';
 import { writeBook } from '#/stores/book';
 import { useSettings } from '#/stores/settings';
-import { EntryFields } from './EntryFields';
 import { ModeField } from './ModeField';
+import { MoneyFields } from './MoneyFields';
 import { StoredActions } from './StoredActions';
-import { TransferFields } from './TransferFields';
 import { useWalletChoice } from './useWalletChoice';
 import { mainSide, NEXT_ENTRY, readEntry, saveEntry, startValues, type Preset } from './values';
 
@@ -90,30 +87,16 @@ function TransactionForm({ start, preset }: { start: FormStart; preset: Preset }
       }
     >
       <ModeField form={form} start={start} preset={preset} isNew={!id} />
-      <AmountCard
-        {...form.field('amount')}
-        currency={values.currency}
-        onCurrencyChange={choice.setCurrency}
+      <MoneyFields
+        form={form}
+        wallets={wallets}
+        choice={choice}
+        opening={opening}
+        keptProject={id && stored?.projectId}
         autoFocus
         onSubmit={() => void form.run(save)}
         inputRef={amountInput}
       />
-      <WalletField
-        label={isTransfer ? t('transfer.from') : undefined}
-        offered={choice.offered}
-        value={values.walletId}
-        onChange={choice.setWallet}
-      />
-      {isTransfer ? (
-        <TransferFields form={form} wallets={wallets} offered={choice.offered} />
-      ) : (
-        <EntryFields
-          form={form}
-          opening={opening}
-          scope={choice.scope}
-          keptProject={id && stored?.projectId}
-        />
-      )}
       {!repeating && addAnother}
       {id && stored && (
         <StoredActions form={form} start={start} stored={stored} onCopy={() => setId(undefined)} />

@@ -1,9 +1,9 @@
+import type { ReactNode } from 'react';
 import { AmountField } from '#/components/money/AmountField';
 import { CurrencyField } from '#/components/money/CurrencyField';
 import { WalletField } from '#/components/money/WalletField';
 import type { OfferedWallet } from '#/db/money/formStart';
 import { useLocale, type Locale } from '#/i18n';
-import { DateField } from '#/kit/forms/DateField';
 import { TextField } from '#/kit/forms/Field';
 import type { Form } from '#/kit/forms/form';
 import { Text } from '#/kit/text/Text';
@@ -37,10 +37,11 @@ interface Props {
   form: Form<Values>;
   wallets: OfferedWallet[];
   offered: OfferedWallet[];
+  date: ReactNode;
 }
 
 /** Where the money goes, what arrives there, and what it cost to send. */
-export function TransferFields({ form, wallets, offered }: Props) {
+export function TransferFields({ form, wallets, offered, date }: Props) {
   const locale = useLocale();
   const { t } = locale;
   const { values } = form;
@@ -71,7 +72,7 @@ export function TransferFields({ form, wallets, offered }: Props) {
         currency={values.currency}
         {...form.field('fee')}
       />
-      <DateField {...form.field('date')} />
+      {date}
       <TextField label={t('common.note')} {...form.field('note')} />
     </>
   );

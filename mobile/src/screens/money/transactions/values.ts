@@ -1,8 +1,9 @@
 import { MAX_LENGTH, type TransactionType } from '@ledger/shared';
 import type { Db } from '#/db/book';
-import { rememberWallet, type FormStart, type OfferedWallet } from '#/db/money/formStart';
-import { saveTransaction, type TransactionInput } from '#/db/money/save';
-import { saveTransfer, type Transfer } from '#/db/money/transfers';
+import { storeEntry, type Entry } from '#/db/money/entry';
+import { rememberWallet, type OfferedWallet } from '#/db/money/formStart';
+import type { TransactionInput } from '#/db/money/save';
+import type { Transfer } from '#/db/money/transfers';
 import type { Routes } from '#/hooks/routes';
 import type { Locale } from '#/i18n';
 import { readAmount, readOptionalAmount, type NumberStyle } from '#/lib/money/amount';
@@ -24,12 +25,19 @@ export function usualTarget(wallets: OfferedWallet[], from: OfferedWallet): Offe
   return others.find(({ scope }) => scope === from.scope) ?? others[0] ?? from;
 }
 
+interface Start {
+  wallets: OfferedWallet[];
+  stored: TransactionInput | null;
+  transfer: Transfer | null;
+}
+
 export function startValues(
-  { wallets, stored, transfer }: FormStart,
+  { wallets, stored, transfer }: Start,
   preset: Preset,
-  { amountText }: Locale,
+  locale: Locale,
   defaultCurrency: string,
 ) {
+  const { amountText } = locale;
   const side = transfer?.from ?? stored;
   const wallet = wallets.find(({ id }) => id === (side?.walletId ?? preset.walletId)) ?? usualWallet(wallets);
   const walletCurrency = wallets.length > 1 ? wallet.currency : undefined;
@@ -49,8 +57,8 @@ export function startValues(
     toCurrency: exchange?.currency ?? null,
     toAmount: exchange ? amountText(exchange.amount) : '',
     fee: transfer?.fee ? amountText(transfer.fee) : '',
-    date: stored?.date ?? preset.date ?? today(),
-    note: stored?.note ?? '',
+    date: (transfer ?? stored)?.date ?? preset.date ?? today(),
+    note: (transfer ?? stored)?.note ?? '',
   };
 }
 
@@ -72,8 +80,6 @@ export function arrivingCurrency({ to, toCurrency, currency }: Values, wallets: 
   const holdsIt = target?.balances.some((held) => held.currency === currency);
   return toCurrency ?? (holdsIt ? currency : (target?.currency ?? currency));
 }
-
-export type Entry = { transfer: Transfer } | { transaction: TransactionInput };
 
 /** Throws the refusal of the first field that cannot be read. */
 export function readEntry(
@@ -109,7 +115,6 @@ export function readEntry(
 export const mainSide = (entry: Entry) => ('transfer' in entry ? entry.transfer.from : entry.transaction);
 
 export async function saveEntry(db: Db, id: string | undefined, entry: Entry): Promise<void> {
-  if ('transfer' in entry) await saveTransfer(db, id, entry.transfer);
-  else await saveTransaction(db, id, entry.transaction);
+  await storeEntry(db, id, entry);
   if (!id) await rememberWallet(db, mainSide(entry));
 }
