@@ -27,7 +27,7 @@ export const FIELD_NAMES = {
   sku: 'stock.sku',
   unit: 'stock.unit',
   price: 'stock.price',
-  cost: 'import.cost',
+  cost: 'stock.cost',
   quantity: 'stock.quantity',
   lowStockAt: 'stock.lowAt',
 } as const satisfies Record<string, MessageKey>;
@@ -53,7 +53,7 @@ export const FIELDS_OF: Record<ImportKind, Field[]> = {
     'note',
   ],
   customers: ['name', 'phone', 'type', 'toGet', 'toGive', 'due', 'date', 'currency', 'note', 'unpaid'],
-  products: ['name', 'sku', 'unit', 'price', 'quantity', 'lowStockAt', 'currency'],
+  products: ['name', 'sku', 'unit', 'price', 'cost', 'quantity', 'lowStockAt', 'currency'],
 };
 
 export const NUMBER_FIELDS: Field[] = [

@@ -47,13 +47,13 @@ test('products come with price, cost and quantity, once, and go again on undo', 
   const book = await startedBook();
   const content =
     'Item;Code;Sale price;Purchase price;Qty\nLentils;L-1;1,20;0,95;12,5 kg\nSoap;;2;;\nSalt;;1;;-4';
-  const { items } = await importCsv(book, content, { kind: 'products', passed: [3] });
+  const { items } = await importCsv(book, content, { kind: 'products' });
   expect(items[2].cause).toMatchObject({ key: 'import.unreadable', field: 'quantity' });
   expect(await book.read((db) => db.select().from(products))).toMatchObject([
-    { name: 'Lentils', sku: 'L-1', unit: 'kg', price: 120, quantity: 12500 },
-    { name: 'Soap', sku: null, price: 200, quantity: 0 },
+    { name: 'Lentils', sku: 'L-1', unit: 'kg', price: 120, cost: 95, quantity: 12500 },
+    { name: 'Soap', sku: null, price: 200, cost: null, quantity: 0 },
   ]);
-  expect((await previewCsv(book, content, { kind: 'products', passed: [3] })).preview.repeats).toBe(2);
+  expect((await previewCsv(book, content, { kind: 'products' })).preview.repeats).toBe(2);
   await book.write(undoImport);
   expect(await book.read(listProducts)).toEqual([]);
 });

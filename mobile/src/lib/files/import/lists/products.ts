@@ -10,10 +10,8 @@ import { leaveOutTotals, nameIn } from './names';
 
 export type ImportedProduct = Pick<
   Product,
-  'name' | 'sku' | 'unit' | 'price' | 'currency' | 'quantity' | 'lowStockAt'
-> & {
-  cost: number | null;
-};
+  'name' | 'sku' | 'unit' | 'price' | 'cost' | 'currency' | 'quantity' | 'lowStockAt'
+>;
 
 /** "50 kg" */
 const WITH_UNIT = /^(.*\p{Nd}) ?([\p{L}\p{M}.]+)$/u;
