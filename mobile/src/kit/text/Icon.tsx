@@ -9,6 +9,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import Calculator from 'lucide-react-native/icons/calculator';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartNoAxesCombined from 'lucide-react-native/icons/chart-no-axes-combined';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -48,6 +49,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Store from 'lucide-react-native/icons/store';
+import Table from 'lucide-react-native/icons/table';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -102,6 +104,8 @@ const ICONS = {
   budget: ChartPie,
   repeat: Repeat,
   report: FileText,
+  trends: ChartNoAxesCombined,
+  table: Table,
   settings: Settings,
   account: Cloud,
   backup: CloudUpload,

@@ -28,6 +28,8 @@ const dayIn = (date: Date): Day => formatISO(date, { representation: 'date' });
 export const dayOf = (timestamp: number): Day => dayIn(wallClockAt(timestamp));
 export const monthOf = (day: Day): Month => day.slice(0, 7);
 export const yearOf = (dayOrMonth: string): number => Number(dayOrMonth.slice(0, 4));
+/** 1 to 12. */
+export const monthNumberOf = (month: Month): number => Number(month.slice(5, 7));
 /** 0 is Sunday. */
 export const weekdayOf = (day: Day): number => noonOf(day).getDay();
 
