@@ -1,4 +1,4 @@
-import type { Scope } from '@ledger/shared';
+import type { Scope, TransactionType } from '@ledger/shared';
 import type { Day } from '#/lib/time/days';
 import type { Area } from '#/navigation/area';
 import { CategoriesScreen } from '#/screens/money/categories/CategoriesScreen';
@@ -17,6 +17,7 @@ declare global {
       TransactionForm:
         | {
             id?: string;
+            type?: TransactionType;
             date?: Day;
             projectId?: string;
             currency?: string;

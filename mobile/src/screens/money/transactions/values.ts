@@ -41,7 +41,7 @@ export function startValues(
   const side = transfer?.from ?? stored;
   const wallet = wallets.find(({ id }) => id === (side?.walletId ?? preset.walletId)) ?? usualWallet(wallets);
   const walletCurrency = wallets.length > 1 ? wallet.currency : undefined;
-  const newMode = preset.transfer ? 'transfer' : preset.opening ? 'income' : 'expense';
+  const newMode = preset.transfer ? 'transfer' : preset.opening ? 'income' : (preset.type ?? 'expense');
   const exchange = transfer && transfer.to.currency !== transfer.from.currency ? transfer.to : null;
   return {
     mode: (transfer ? 'transfer' : (stored?.type ?? newMode)) as Mode,
