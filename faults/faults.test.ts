@@ -85,3 +85,9 @@ test.skipIf(process.platform === 'win32')(
       expect(JSON.parse(String(printed))).toEqual({ save: 'error.diskFull', inCloud: 5 });
     }),
 );
+
+test('a book that is larger than the heap is backed up, restored and undone', { timeout: 240_000 }, () => {
+  const script = ['--import', 'tsx', path.join(__dirname, 'smallHeap.ts'), '80000'];
+  const printed = execFileSync(process.execPath, ['--max-old-space-size=48', ...script]);
+  expect(String(printed).trim()).toBe('80000 80000');
+});

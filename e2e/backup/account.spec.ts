@@ -1,3 +1,4 @@
+import { UNCOUNTED_TABLES } from '@ledger/shared';
 import { randomUUID } from 'node:crypto';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { addRecord } from '#/db/records';
@@ -9,6 +10,8 @@ import { leaveAndReturn, openAccount, restoreFile, saveFile, signIn } from './ac
 const documentOf = (file: Buffer) => JSON.parse(gunzipSync(file).toString());
 const tablesOf = async (app: App) => documentOf(await saveFile(app)).tables;
 const records = (app: App, count: number) => app.t('backup.records', { count });
+const countOf = (tables: Record<string, unknown[]>) =>
+  Object.entries(tables).flatMap(([name, rows]) => (UNCOUNTED_TABLES.includes(name) ? [] : rows)).length;
 const dialog = (app: App) => app.page.getByRole('dialog');
 
 const startWithOne = (app: App) =>
@@ -59,7 +62,7 @@ test('acceptance 11: after a reinstall, signing in and restoring brings back all
 
   await app.install();
   await signIn(app, name);
-  await expect(dialog(app)).toContainText(records(app, 14));
+  await expect(dialog(app)).toContainText(records(app, countOf(before)));
   await confirmRestore(app);
   await expect(app.page.getByTestId('balance-USD')).toContainText(app.money(6950));
 
@@ -111,7 +114,7 @@ test("leaving the app backs up, but never over another phone's backup", async ({
   await expect(otherPhone.message('backup.suspended')).toBeVisible();
 
   await otherPhone.tap('backup.now');
-  await expect(dialog(otherPhone)).toContainText(records(app, 14));
+  await expect(dialog(otherPhone)).toContainText(records(app, countOf(await tablesOf(app))));
   await expect(dialog(otherPhone)).toContainText(records(app, 1));
   await otherPhone.tap('backup.replace');
   await expect(otherPhone.message('backup.done')).toBeVisible();

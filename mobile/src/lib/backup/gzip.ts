@@ -6,7 +6,7 @@ import type { Progress } from '#/lib/progress';
 import { checkSize, checkUnpacked } from './size';
 
 /** Small, since it can unpack to a thousand times as much. */
-const PACKED_PER_STEP = 4096;
+const PACKED_PER_STEP = 16_384;
 const UNPACKED_PER_STEP = 65_536;
 const TRAILER_BYTES = 8;
 
