@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import { select } from '#/db/select';
 import { breakdowns, type Breakdown } from '#/lib/history/breakdown';
-import { picksRows } from '#/lib/history/filter';
+import { PARTY_OF, picksRows } from '#/lib/history/filter';
 import { kindsOf } from '#/lib/history/kinds';
 import { periodAround, samePeriod, stepFrom } from '#/lib/history/periods';
 import { NO_TOTALS, type KeyedTotals, type Reductions, type Totals } from '#/lib/history/totals';
@@ -65,7 +65,8 @@ export async function summarize(db: Db, listing: Listing): Promise<Summary[]> {
       totals,
       reductions: await reductionsIn(db, listing, totals),
     });
-  if (!filter.period || picksRows(filter)) return summaries;
+  // The shop's wallets also hold the credit book's payments, so its transactions alone lead to no balance.
+  if (!filter.period || picksRows(filter) || scope === 'cash') return summaries;
 
   return (await periodBalances(db, scope, filter.period)).flatMap((balance) => {
     const { currency } = balance;
@@ -93,6 +94,6 @@ export async function breakDown(db: Db, { scope, filter }: Listing): Promise<Bre
   return breakdowns(
     await totalsBy(db, scope, filter, 'group'),
     monthBefore ? await totalsBy(db, scope, monthBefore, 'group') : [],
-    scope === 'personal' ? ['minus', 'plus'] : ['plus', 'minus'],
+    PARTY_OF[scope] ? ['plus', 'minus'] : ['minus', 'plus'],
   );
 }

@@ -21,6 +21,7 @@ export type FoundEntry = Omit<
 };
 export interface RowOf {
   personal: FoundTransaction;
+  cash: FoundTransaction;
   business: FoundEntry;
   suppliers: FoundEntry;
 }
@@ -126,6 +127,7 @@ const entriesOf = (party: Party): Source<FoundEntry> => ({
 
 export const SOURCES: { [Name in Scope]: Source<RowOf[Name]> } = {
   personal,
+  cash: { ...personal, within: "scope = 'business'" },
   business: entriesOf('customer'),
   suppliers: entriesOf('supplier'),
 };

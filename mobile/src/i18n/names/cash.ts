@@ -1,6 +1,8 @@
 import { stillAgrees, type CashDay } from '#/lib/shop/cash';
 import type { Locale } from '#/i18n/locale';
+import type { ShopProfit } from '#/lib/shop/profit';
 import type { NamedFigure } from './shop';
+import { withoutCostText } from './stock';
 
 /** What leads to the amount that should be there. */
 export const dayFlows = ({ opening, cameIn, wentOut }: CashDay): NamedFigure[] => [
@@ -13,6 +15,10 @@ export function differenceText({ t, money }: Locale, difference: number, currenc
   if (difference === 0) return t('count.agrees');
   return t(difference > 0 ? 'cash.over' : 'cash.short', { amount: money(Math.abs(difference), currency) });
 }
+
+/** What the cost of goods leaves out, if anything. */
+export const stockNote = (locale: Locale, { valuesStock, withoutCost }: ShopProfit) =>
+  valuesStock ? withoutCostText(locale, withoutCost) : locale.t('profit.noStock');
 
 /** How a closed day's count came out, or that it no longer holds. */
 export const closingText = (locale: Locale, day: CashDay): string =>

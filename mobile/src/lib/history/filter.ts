@@ -2,11 +2,24 @@ import type { PhoneSearch } from '#/lib/shop/phone';
 import type { Period } from '#/lib/time/days';
 import type { Kind } from './kinds';
 
-/** Transactions are the personal book, customers' entries the business one, and suppliers have their own. */
-export type Scope = 'personal' | 'business' | 'suppliers';
+/** The personal transactions, and the three parts of the shop: customers' entries, suppliers' and its own transactions. */
+export type Scope = 'personal' | 'business' | 'suppliers' | 'cash';
 
 /** Whose entries a book holds. */
-export const PARTY_OF = { personal: undefined, business: 'customer', suppliers: 'supplier' } as const;
+export const PARTY_OF = {
+  personal: undefined,
+  business: 'customer',
+  suppliers: 'supplier',
+  cash: undefined,
+} as const;
+
+/** Whose wallets' transactions a book holds. */
+export const WALLETS_OF = {
+  personal: 'personal',
+  business: undefined,
+  suppliers: undefined,
+  cash: 'business',
+} as const;
 
 /** `plus` raises a book's balance: income, or a credit sale. `minus` is an expense, or a payment. */
 export type Side = 'plus' | 'minus';

@@ -50,7 +50,7 @@ describe.each(['UTC', 'Asia/Dhaka', 'America/Los_Angeles', 'Europe/Berlin', 'Ame
 );
 
 test('a search covers all time unless a period is chosen, and clearing it returns to the month', () => {
-  const view = firstView('personal', '2026-03-10');
+  const view = firstView({ scope: 'personal' }, '2026-03-10');
   const range = monthPeriod('2025-01');
   expect(periodOf({ ...view, search: 'rent' })).toEqual(ALL_TIME);
   expect(periodOf({ ...view, search: 'rent', range })).toEqual(range);
@@ -58,14 +58,14 @@ test('a search covers all time unless a period is chosen, and clearing it return
 });
 
 test('the Day view of this month opens at today', () => {
-  const view = firstView('personal', '2026-03-01');
+  const view = firstView({ scope: 'personal' }, '2026-03-01');
   expect(inMode(view, 'day', '2026-03-10').day).toBe('2026-03-10');
   expect(inMode(view, 'day', '2026-04-10').day).toBe('2026-03-01');
 });
 
 test('a category chosen in one book does not empty the other', () => {
   const view = {
-    ...firstView('personal', '2026-03-10'),
+    ...firstView({ scope: 'personal' }, '2026-03-10'),
     picks: { groupIds: ['a'], projectId: 'b', currency: 'USD' },
   };
   expect(inScope(view, 'business').picks).toEqual({ currency: 'USD' });

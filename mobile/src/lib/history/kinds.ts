@@ -27,7 +27,7 @@ const entry = (
   when,
 });
 const transaction = (name: MessageKey, figure: Declared['figure'], when: Partial<Transaction>): Declared => ({
-  scopes: ['personal'],
+  scopes: ['personal', 'cash'],
   name,
   figure,
   when,

@@ -35,6 +35,7 @@ export type Reductions = { kind: Kind; amount: number }[];
 
 export const SIDE_NAMES = {
   personal: { plus: 'common.income', minus: 'common.expense' },
+  cash: { plus: 'common.income', minus: 'common.expense' },
   business: { plus: 'ledger.creditGiven', minus: 'ledger.collected' },
   suppliers: { plus: 'suppliers.bought', minus: 'suppliers.paid' },
 } as const;

@@ -21,14 +21,20 @@ export interface HistoryView {
   origin: HistoryView | null;
 }
 
-export const firstView = (scope: Scope, today: Day): HistoryView => ({
+/** What another screen opens History at. */
+export type HistoryStart = Partial<Pick<HistoryView, 'scope' | 'range' | 'picks'>>;
+
+export const firstView = (
+  { scope = 'personal', range = null, picks = {} }: HistoryStart,
+  today: Day,
+): HistoryView => ({
   scope,
   mode: 'month',
   day: today,
-  range: null,
+  range,
   search: '',
   readings: {},
-  picks: {},
+  picks,
   origin: null,
 });
 

@@ -1,11 +1,11 @@
-import type { Scope } from '#/lib/history/filter';
+import type { HistoryStart } from '#/lib/history/view';
 import type { Area } from '#/navigation/area';
 import { HistoryScreen } from '#/screens/history/HistoryScreen';
 
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
-      History: { scope?: Scope } | undefined;
+      History: HistoryStart | undefined;
     }
   }
 }

@@ -12,6 +12,7 @@ import { EntryFormScreen } from '#/screens/shop/entries/EntryFormScreen';
 import { DebtorsScreen } from '#/screens/shop/ledger/DebtorsScreen';
 import { DuesScreen } from '#/screens/shop/ledger/DuesScreen';
 import { LedgerScreen, type LedgerPart } from '#/screens/shop/ledger/LedgerScreen';
+import { ProfitScreen } from '#/screens/shop/profit/ProfitScreen';
 
 declare global {
   namespace ReactNavigation {
@@ -21,6 +22,10 @@ declare global {
       /** Those who owe in one ageing band or, with no band, the overdue. */
       Debtors: { currency: string; party: Party; band?: number };
       CustomerDetail: { id: string };
+      /** Changes to that tab, at its first screen. */
+      LedgerTab: { screen: 'Ledger'; params: { part: LedgerPart }; pop: true };
+      StockTab: { screen: 'Stock'; pop: true };
+      Profit: { date: Day };
       CashStart: undefined;
       CashMove: { kind: CashMoveKind; walletId: string; currency: string; date: Day };
       CloseDay: { walletId: string; currency: string; date: Day };
@@ -40,6 +45,7 @@ export const shop: Area = {
     Ledger: () => LedgerScreen,
     Dues: () => DuesScreen,
     Debtors: () => DebtorsScreen,
+    Profit: () => ProfitScreen,
     Closings: () => ClosingsScreen,
     CustomerDetail: () => CustomerDetailScreen,
   },

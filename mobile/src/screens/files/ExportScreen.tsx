@@ -23,6 +23,7 @@ const KINDS = {
   customers: { title: 'files.customers', icon: 'customer' },
   business: { title: 'export.entries', icon: 'ledger' },
   suppliers: { title: 'suppliers.entries', icon: 'shop' },
+  cash: { title: 'cash.records', icon: 'cash' },
 } as const;
 
 function ExportCard({ kind, filter: asked }: { kind: ExportKind; filter?: HistoryFilter }) {
@@ -44,7 +45,7 @@ function ExportCard({ kind, filter: asked }: { kind: ExportKind; filter?: Histor
   }
   const share = async () => shareFile(await makeFile());
 
-  if (kind === 'suppliers' && !count && !asked) return null;
+  if ((kind === 'suppliers' || kind === 'cash') && !count && !asked) return null;
   const look = { grow: true, look: 'secondary', disabled } as const;
   return (
     <Card>

@@ -7,7 +7,7 @@ import { useRead } from '#/hooks/useRead';
 import { useCustomerName } from '#/hooks/shop/useCustomerName';
 import { useLocale } from '#/i18n';
 import type { Option } from '#/kit/overlays/PickerSheet';
-import { PARTY_OF, UNCATEGORIZED, type Picks, type Scope } from '#/lib/history/filter';
+import { PARTY_OF, UNCATEGORIZED, WALLETS_OF, type Picks, type Scope } from '#/lib/history/filter';
 import { KINDS, kindsOf } from '#/lib/history/kinds';
 import type { History } from './useHistory';
 import { amountsText, SCOPE_WORDS } from './words';
@@ -20,7 +20,7 @@ const customersOf = async (db: Db, scope: Scope) =>
 /** The categories, or in the business book the customers. */
 export function useGroups(scope: Scope, categories: History['categories']): Choice[] {
   const { t } = useLocale();
-  const nameOf = useCustomerName(scope !== 'personal');
+  const nameOf = useCustomerName(!!PARTY_OF[scope]);
   const customers = useRead(customersOf, scope);
   if (PARTY_OF[scope])
     return (
@@ -59,8 +59,7 @@ export function useChoices({ view: { scope, picks }, categories }: History): Cho
   // One that was picked in the other book may have no rows in this.
   const currencies = [...new Set(used.concat(picks.currency ?? []))];
   const projects = useRead(listProjects) ?? [];
-  const wallets =
-    useWallets()?.all.filter((wallet) => wallet.scope === 'personal' && scope === 'personal') ?? [];
+  const wallets = useWallets()?.all.filter((wallet) => wallet.scope === WALLETS_OF[scope]) ?? [];
 
   function chip(name: Exclude<keyof Picks, 'amount'>, offer: Offer) {
     const nameOf = (picked: string) =>
@@ -90,7 +89,7 @@ export function useChoices({ view: { scope, picks }, categories }: History): Cho
     amount: { title: t('common.amount'), chosen: picks.amount ? [amountsText(locale, picks.amount)] : [] },
     projectId: chip('projectId', {
       title: t('project.one'),
-      options: scope === 'personal' ? projects.map(({ id, name }) => ({ value: id, label: name })) : [],
+      options: WALLETS_OF[scope] ? projects.map(({ id, name }) => ({ value: id, label: name })) : [],
     }),
   };
 }

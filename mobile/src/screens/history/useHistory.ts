@@ -3,8 +3,7 @@ import { useMemo, useState } from 'react';
 import type { HistoryItem, Listing } from '#/db/history/browse';
 import { useCategories, type Categories } from '#/hooks/money/useCategories';
 import type { Pages } from '#/hooks/useRead';
-import type { Scope } from '#/lib/history/filter';
-import { firstView, type HistoryView } from '#/lib/history/view';
+import { firstView, type HistoryStart, type HistoryView } from '#/lib/history/view';
 import { useToday } from '#/platform/today';
 import { useSearch, type SettledSearch } from './useSearch';
 
@@ -18,10 +17,10 @@ export interface History extends SettledSearch {
 export type HistoryPages = Pages<HistoryItem, Listing>;
 
 /** The same object until the view changes, so that the controls are not drawn again when rows arrive. */
-export function useHistory(scope: Scope): History {
+export function useHistory(start: HistoryStart): History {
   const today = useToday();
   const categories = useCategories();
-  const [view, setView] = useState(() => firstView(scope, today));
+  const [view, setView] = useState(() => firstView(start, today));
   const search = useSearch(view, categories);
   return useMemo(() => {
     const change = (changes: Partial<HistoryView>) => setView((current) => ({ ...current, ...changes }));

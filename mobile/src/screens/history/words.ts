@@ -7,19 +7,21 @@ import { LEAP_YEAR } from '#/lib/history/search/dateFigures';
 import { SIDE_NAMES } from '#/lib/history/totals';
 import { ALL_TIME, makeDay, monthOf, yearOf, yearPeriod, type Period } from '#/lib/time/days';
 
+const OF_TRANSACTIONS = {
+  ...SIDE_NAMES.personal,
+  opening: 'history.opening',
+  closing: 'history.closing',
+  group: 'common.category',
+  byGroup: 'history.byCategory',
+  add: 'transaction.add',
+} as const;
+
 /** What each book calls the same things. */
 export const SCOPE_WORDS = {
-  personal: {
-    name: 'history.personal',
-    ...SIDE_NAMES.personal,
-    opening: 'history.opening',
-    closing: 'history.closing',
-    group: 'common.category',
-    byGroup: 'history.byCategory',
-    add: 'transaction.add',
-  },
+  personal: { name: 'history.personal', ...OF_TRANSACTIONS },
+  cash: { name: 'wallet.cashBox', ...OF_TRANSACTIONS },
   business: {
-    name: 'history.business',
+    name: 'files.customers',
     ...SIDE_NAMES.business,
     opening: 'history.duesBefore',
     closing: 'history.duesAfter',
@@ -41,6 +43,7 @@ export const SCOPE_WORDS = {
 /** Credit given is money that has not come in. */
 export const SIDE_FILLS = {
   personal: { plus: 'gainFill', minus: 'lossFill' },
+  cash: { plus: 'gainFill', minus: 'lossFill' },
   business: { plus: 'lossFill', minus: 'gainFill' },
   suppliers: { plus: 'lossFill', minus: 'gainFill' },
 } as const;

@@ -64,7 +64,11 @@ async function bookLines<Name extends Scope>(
   return lines;
 }
 
-async function transactionLines(db: Db, job: Job): Promise<string[]> {
+async function transactionLines(
+  db: Db,
+  job: Job,
+  scope: 'personal' | 'cash' = 'personal',
+): Promise<string[]> {
   const { locale } = job;
   const names = new Map<string | null, string>([
     ...(await listCategories(db)).map((category) => [category.id, categoryName(locale, category)] as const),
@@ -79,7 +83,7 @@ async function transactionLines(db: Db, job: Job): Promise<string[]> {
   const nameOf = (id: string | null = null) => names.get(id) ?? '';
   const hasWallets = wallets.length > 1;
   const header = headerOf(locale, [...EXPORTED_FIELDS.transactions, ...(hasWallets ? WALLET_FIELDS : [])]);
-  return bookLines(db, 'personal', job, header, (row) => [
+  return bookLines(db, scope, job, header, (row) => [
     row.date,
     locale.t(MEANING_NAMES[row.opening ? 'opening' : (row.mark ?? row.type)]),
     MONEY.effectOf(row),
@@ -136,6 +140,7 @@ async function customerLines(db: Db, { locale }: Job): Promise<string[]> {
 
 const LINES = {
   personal: transactionLines,
+  cash: (db: Db, job: Job) => transactionLines(db, job, 'cash'),
   business: entryLines('business'),
   suppliers: entryLines('suppliers'),
   customers: customerLines,

@@ -15,6 +15,7 @@ import { entriesReport } from './entries';
 import { ledgerReport } from './ledger';
 import { linedUp } from './linedUp';
 import type { Contents } from './pages';
+import { profitReport } from './profit';
 import { projectsReport } from './projects';
 import { checkLength, sumOf, typed, type Report, type ReportReader, type ReportRequest } from './report';
 import { statementReport } from './statement';
@@ -28,6 +29,8 @@ export const REPORT_TITLES: Record<ReportRequest['type'], MessageKey> = {
   statement: 'reports.statement',
   ledger: 'reports.ledger',
   suppliers: 'suppliers.summary',
+  shopTransactions: 'cash.records',
+  profit: 'profit.shop',
   stock: 'reports.stock',
   projects: 'reports.projects',
   budgets: 'reports.budgets',
@@ -36,7 +39,9 @@ export const REPORT_TITLES: Record<ReportRequest['type'], MessageKey> = {
 const READERS: Record<Exclude<ReportRequest['type'], 'statement'>, ReportReader> = {
   entries: entriesReport('business'),
   supplierEntries: entriesReport('suppliers'),
-  transactions: transactionsReport,
+  transactions: transactionsReport('personal'),
+  shopTransactions: transactionsReport('cash'),
+  profit: profitReport,
   ledger: ledgerReport('customer'),
   suppliers: ledgerReport('supplier'),
   stock: stockReport,

@@ -10,6 +10,7 @@ export const REPORT_TYPES = [
   'statement',
   'ledger',
   'suppliers',
+  'profit',
   'stock',
   'projects',
   'budgets',
@@ -17,8 +18,8 @@ export const REPORT_TYPES = [
 export type ReportType = (typeof REPORT_TYPES)[number];
 
 export interface ReportRequest {
-  /** Lists of entries are made only from History. */
-  type: ReportType | 'entries' | 'supplierEntries';
+  /** Lists of the shop's records are made only from History. */
+  type: ReportType | 'entries' | 'supplierEntries' | 'shopTransactions';
   period: Period;
   /** Left out, each currency that has records gets its own pages. A statement is in its customer's. */
   currency?: string;

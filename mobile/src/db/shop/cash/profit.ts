@@ -3,10 +3,11 @@ import { sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import { keptSumsOf } from '#/db/derived/figures';
 import { columns, select } from '#/db/select';
+import { startingStock, stockValue, type StockValue } from '#/db/stock/value';
 import { TRADE, type Trade } from '#/lib/shop/figures';
-import type { Earnings } from '#/lib/shop/profit';
-import type { Period } from '#/lib/time/days';
-import { standingOn, type Standing } from './standing';
+import type { ShopProfit, Takings } from '#/lib/shop/profit';
+import { shiftDay, type Period } from '#/lib/time/days';
+import { standingOn } from './standing';
 
 const during = ({ from, to }: Period, currency: string) =>
   sql`currency = ${currency} AND date BETWEEN ${from} AND ${to}`;
@@ -16,14 +17,7 @@ async function tradeDuring(db: Db, period: Period, currency: string, party: Part
   return (await select<Trade>(db, keptSumsOf(TRADE), from))[0]!;
 }
 
-type CashLine = 'cashSales' | 'otherIncome' | 'cashGoods' | 'otherExpenses';
-
-/** `categories` are those that make up each line, with the empty id for none. */
-export type Takings = Omit<Earnings, 'stockAtStart' | 'stockAtEnd'> & {
-  categories: Record<CashLine, string[]>;
-};
-
-/** All of a period's earnings but the stock. Only kept totals are read. */
+/** Only kept totals are read. */
 export async function takingsDuring(db: Db, period: Period, currency: string): Promise<Takings> {
   const rows = await select<{ categoryId: string; preset: string | null; income: number; expense: number }>(
     db,
@@ -60,25 +54,22 @@ export async function takingsDuring(db: Db, period: Period, currency: string): P
   };
 }
 
-export interface ShopProfit extends Takings, Earnings, Standing {
-  currency: string;
-  period: Period;
-  /** Whether any product has a cost. Without, the cost of goods is simply what was bought. */
-  valuesStock: boolean;
-  /** The names of the products in stock that have no cost. */
-  unvalued: string[];
-}
-
-/** What the shop earned in a period, and how it stood at the end. */
 export async function shopProfit(db: Db, period: Period, currency: string): Promise<ShopProfit> {
+  const inCurrency = (values: StockValue[]) =>
+    values.find((one) => one.currency === currency) ?? { value: 0, withoutCost: [] };
+  const before = inCurrency(await stockValue(db, shiftDay(period.from, -1)));
+  const entered = inCurrency(await startingStock(db, period));
+  const after = inCurrency(await stockValue(db, period.to));
+  const unvalued = [after, before, entered].flatMap(({ withoutCost }) => withoutCost);
+  const stockAtStart = before.value + entered.value;
   return {
     currency,
     period,
     ...(await takingsDuring(db, period, currency)),
     ...(await standingOn(db, period.to, currency)),
-    stockAtStart: 0,
-    stockAtEnd: 0,
-    valuesStock: false,
-    unvalued: [],
+    stockAtStart,
+    stockAtEnd: after.value,
+    valuesStock: stockAtStart > 0 || after.value > 0,
+    withoutCost: [...new Map(unvalued.map((product) => [product.id, product])).values()],
   };
 }

@@ -4,16 +4,9 @@ import type { Db } from '#/db/book';
 import { effectOf } from '#/db/derived/figures';
 import { walletsWithBalances } from '#/db/money/wallets';
 import { TRADE } from '#/lib/shop/figures';
+import type { Standing } from '#/lib/shop/profit';
 import type { Day } from '#/lib/time/days';
 import { DAILY_MOVES, DAYS_CHANGE } from './day';
-
-/** An advance lessens neither what others owe nor what others are owed. */
-export interface Standing {
-  /** In all of the shop's wallets. */
-  cash: number;
-  willGet: number;
-  willGive: number;
-}
 
 async function cashOn(db: Db, day: Day, currency: string): Promise<number> {
   let cash = 0;

@@ -1,9 +1,9 @@
 import type { Db } from '#/db/book';
 import { listWallets } from '#/db/money/wallets';
-import { salesOf } from '#/lib/shop/profit';
+import { salesOf, type Standing } from '#/lib/shop/profit';
 import { dayPeriod, type Day } from '#/lib/time/days';
 import { takingsDuring } from './profit';
-import { shopCurrencies, standingOn, type Standing } from './standing';
+import { shopCurrencies, standingOn } from './standing';
 
 /** `cash` is null until the shop has a wallet. */
 export type ShopDay = Omit<Standing, 'cash'> & {

@@ -17,7 +17,12 @@ interface Props {
   onClose: () => void;
 }
 
-const REPORTS = { personal: 'transactions', business: 'entries', suppliers: 'supplierEntries' } as const;
+const REPORTS = {
+  personal: 'transactions',
+  cash: 'shopTransactions',
+  business: 'entries',
+  suppliers: 'supplierEntries',
+} as const;
 
 /** What can be done with the records that are listed. */
 export function ActionsSheet({ history: { view, change, asked, terms }, choices, onSelect, onClose }: Props) {

@@ -1,3 +1,4 @@
+import type { Scope } from '@ledger/shared';
 import { useState } from 'react';
 import { moveTransactions } from '#/db/money/move';
 import { attempt, offerUndo } from '#/hooks/actions';
@@ -8,13 +9,13 @@ import { PickerSheet } from '#/kit/overlays/PickerSheet';
 import type { Selection } from '#/screens/history/useSelection';
 import { writeBook } from '#/stores/book';
 
-/** Moves the selected transactions to a personal wallet. Absent while there is only one. */
-export function MoveToWallet({ selection }: { selection: Selection }) {
+/** Moves the selected transactions to another wallet of their scope. Absent while there is only one. */
+export function MoveToWallet({ scope, selection }: { scope: Scope; selection: Selection }) {
   const { t } = useLocale();
   const wallets = useWallets();
   const [asking, setAsking] = useState(false);
-  const personal = wallets?.all.filter(({ scope }) => scope === 'personal') ?? [];
-  if (!wallets || personal.length < 2) return null;
+  const offered = wallets?.all.filter((wallet) => wallet.scope === scope) ?? [];
+  if (!wallets || offered.length < 2) return null;
 
   const move = async (walletId: string) => {
     const undo = await writeBook(moveTransactions, [{ ids: [...selection.ids], walletId }]);
@@ -32,7 +33,7 @@ export function MoveToWallet({ selection }: { selection: Selection }) {
       {asking && (
         <PickerSheet
           title={t('wallet.moveRecords')}
-          options={personal.flatMap(({ id, name, archived }) => (archived ? [] : { value: id, label: name }))}
+          options={offered.flatMap(({ id, name, archived }) => (archived ? [] : { value: id, label: name }))}
           selected={[]}
           onPick={(walletId) => void attempt(() => move(walletId))}
           onClose={() => setAsking(false)}

@@ -10,6 +10,7 @@ import { confirm } from '#/kit/overlays/Dialog';
 import { PickerSheet } from '#/kit/overlays/PickerSheet';
 import { Text } from '#/kit/text/Text';
 import { Refusal } from '#/lib/refusal';
+import { WALLETS_OF } from '#/lib/history/filter';
 import type { History, HistoryPages } from '#/screens/history/useHistory';
 import type { Selection } from '#/screens/history/useSelection';
 import { readBook, writeBook } from '#/stores/book';
@@ -41,7 +42,7 @@ export function SelectionBar({ history, pages, selection }: Props) {
       destructive: true,
     };
     if (!(await confirm(question))) return;
-    await deleteWithUndo(scope === 'personal' ? 'transactions' : 'ledgerEntries', ids);
+    await deleteWithUndo(WALLETS_OF[scope] ? 'transactions' : 'ledgerEntries', ids);
     selection.end();
   }
   async function offerCategories() {
@@ -66,7 +67,7 @@ export function SelectionBar({ history, pages, selection }: Props) {
       </Text>
       <Line gap="none">
         <IconButton icon="select" label={t('history.selectAll')} onPress={does(selectAll)} />
-        {scope === 'personal' && (
+        {WALLETS_OF[scope] && (
           <IconButton
             icon="category"
             label={t('history.changeCategory')}
@@ -74,7 +75,7 @@ export function SelectionBar({ history, pages, selection }: Props) {
             disabled={size === 0}
           />
         )}
-        {scope === 'personal' && <MoveToWallet selection={selection} />}
+        {WALLETS_OF[scope] && <MoveToWallet scope={WALLETS_OF[scope]} selection={selection} />}
         <IconButton
           icon="delete"
           tone="lossInk"

@@ -4,7 +4,7 @@ import { useLocale } from '#/i18n';
 import { Line } from '#/kit/layout/Layout';
 import { Amount, Figure } from '#/kit/text/Amount';
 import { Text } from '#/kit/text/Text';
-import type { Scope } from '#/lib/history/filter';
+import { PARTY_OF, type Scope } from '#/lib/history/filter';
 import { flowsOf, netOf } from '#/lib/history/totals';
 import { SCOPE_WORDS } from '#/screens/history/words';
 import { space } from '#/theme';
@@ -38,7 +38,7 @@ interface Props extends Summary {
 export function Flows({ scope, sideBySide, variant, ...summary }: Props) {
   const { t } = useLocale();
   const { currency, totals } = summary;
-  const gain = scope === 'personal' ? 0 : 1;
+  const gain = PARTY_OF[scope] ? 1 : 0;
   const figures = [
     ...flowsOf(scope, summary).map(({ name, amount }, index) => ({
       label: t(name),

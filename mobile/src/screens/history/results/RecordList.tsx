@@ -5,7 +5,7 @@ import type { HistoryItem } from '#/db/history/browse';
 import { useCustomerName } from '#/hooks/shop/useCustomerName';
 import { List } from '#/kit/layout/List';
 import { CLEAR_OF_ADD_BUTTON } from '#/kit/layout/Screen';
-import { searchesAmount } from '#/lib/history/filter';
+import { PARTY_OF, searchesAmount } from '#/lib/history/filter';
 import type { Fold } from '#/screens/history/controls/Folding';
 import type { History, HistoryPages } from '#/screens/history/useHistory';
 import type { Selection } from '#/screens/history/useSelection';
@@ -29,7 +29,7 @@ const kindOf = (item: HistoryItem) => ('totals' in item ? 'day' : 'type' in item
 export function RecordList({ history, pages, header, onScroll, selection }: Props) {
   const { categories } = history;
   const rows = categories && pages.rows;
-  const customerName = useCustomerName(history.view.scope !== 'personal');
+  const customerName = useCustomerName(!!PARTY_OF[history.view.scope]);
   const { filter } = pages.filter;
   const words = useMemo(
     () => filter.terms?.flatMap((term) => term.words?.map(({ text }) => text) ?? []).join(' '),

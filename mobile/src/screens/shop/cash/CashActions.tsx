@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import type { WalletDay } from '#/db/shop/cash/day';
 import { attempt } from '#/hooks/actions';
 import { useLocale } from '#/i18n';
@@ -36,7 +37,13 @@ export function CashActions({ canTransfer, ...day }: WalletDay & { currency: str
           />
         )}
       </Chips>
-      <Line wrap gap="lg" style={{ rowGap: 0 }}>
+      <Line wrap gap="lg" style={styles.links}>
+        <Button
+          look="link"
+          icon="budget"
+          label={t('project.profit')}
+          onPress={() => navigation.navigate('Profit', { date })}
+        />
         <Button
           look="link"
           icon="history"
@@ -48,3 +55,5 @@ export function CashActions({ canTransfer, ...day }: WalletDay & { currency: str
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ links: { rowGap: 0 } });

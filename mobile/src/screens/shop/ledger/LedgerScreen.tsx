@@ -57,9 +57,7 @@ export function LedgerScreen({ route: { params } }: ScreenProps<'Ledger'>) {
         <IconButton
           icon="history"
           label={t('history.title')}
-          onPress={() =>
-            navigation.navigate('History', { scope: party === 'supplier' ? 'suppliers' : 'business' })
-          }
+          onPress={() => navigation.navigate('History', { scope: part === 'customers' ? 'business' : part })}
         />
       }
     >
