@@ -1,6 +1,7 @@
 import type { Screen } from '.';
 import type { App } from '../driver';
 import { SAMPLE } from '../sampleBook';
+import { cashScreens } from '../shop/cashScreens';
 
 const customerRow = (app: App) => app.row(SAMPLE.customer).last();
 
@@ -44,6 +45,7 @@ async function openSupplier(app: App) {
 }
 
 export const screens: Screen[] = [
+  ...cashScreens,
   { name: 'ledger', open: openLedger },
   {
     name: 'ledger-empty',

@@ -9,6 +9,7 @@ import { addRecord } from '#/db/records';
 import { daysBetween, monthPeriod, shiftDay } from '#/lib/time/days';
 import { restore } from '#testing/deletions';
 import { customerDraft, transactionDraft } from '#testing/drafts';
+import { naiveStanding } from '#testing/paperBook';
 import { startedBook } from '#testing/sqlite';
 import { ageing } from './dues/ageing';
 import { pageCustomers } from './customerList';
@@ -80,50 +81,6 @@ const naiveTrade = (entries) => ({
 
 const isSale = ({ kind, mark }) => kind === 'credit' && !mark;
 const byDate = (a, b) => daysBetween(b.date, a.date);
-
-/** Goes through the days as one would on paper, with a list of sales and the money in hand. */
-function naiveStanding(entries) {
-  const sales = [];
-  let inHand = 0;
-  function spend(money, on) {
-    for (const sale of on) {
-      const cleared = Math.min(money, sale.amount);
-      sale.amount -= cleared;
-      money -= cleared;
-    }
-    return money;
-  }
-  for (const day of new Set(entries.map(({ date }) => date).filter((date) => date <= TODAY))) {
-    const ofDay = (wanted) => entries.filter(({ date, kind }) => date === day && kind === wanted);
-    const made = ofDay('credit').map((entry) => ({
-      ...entry,
-      entry,
-      age: daysBetween(day, TODAY),
-      due: entry.promisedDate ?? shiftDay(day, 30),
-    }));
-    sales.push(...made);
-    const loose = sum(
-      ofDay('payment').map(({ amount, sale }) =>
-        spend(
-          amount,
-          sales.filter(({ entry }) => entry === sale),
-        ),
-      ),
-    );
-    inHand = spend(
-      spend(inHand, made) + loose,
-      sales.toSorted((a, b) => daysBetween(b.due, a.due)),
-    );
-  }
-  const open = sales.filter(({ amount }) => amount > 0);
-  const bandOf = (age) => [30, 60, 90, Infinity].findIndex((end) => age <= end);
-  return {
-    balance: net(entries),
-    overdue: amountOf(open, ({ due }) => due < TODAY),
-    bands: [0, 1, 2, 3].map((band) => amountOf(open, ({ age }) => bandOf(age) === band)),
-    oldestDue: open[0]?.date ?? null,
-  };
-}
 
 /** What saving does to the paper book. `entry.sale` is the sale that a payment names. */
 function writeOnPaper(entries, entry, person, { paidNow, ...fields }) {
@@ -270,7 +227,7 @@ test('after any adds, edits, moves, deletes and undos, every figure equals the p
         .filter(({ deletion }) => !deletion)
         .map((person) => {
           const entries = written.filter((entry) => entry.person === person && !entry.deletion).sort(byDate);
-          return { ...person, entries, ...naiveStanding(entries) };
+          return { ...person, entries, ...naiveStanding(entries, TODAY) };
         });
       for (const account of accounts) await expectCustomer(book, account);
       for (const party of PARTIES)
@@ -310,7 +267,7 @@ test('entries made day after day leave the same sales unpaid as the paper does',
         });
         expect(await book.read(unpaid.isRight)).toBe(true);
       }
-      const { bands, overdue } = naiveStanding(entries);
+      const { bands, overdue } = naiveStanding(entries, TODAY);
       expect(await book.read(ageing, 'USD', TODAY)).toEqual({ bands, overdue });
     }),
     { seed: 4, numRuns: 30 },
