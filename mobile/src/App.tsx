@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SWRConfig } from 'swr';
 import { ErrorBoundary, Failure } from './components/ErrorBoundary';
+import { useSelfSaving } from './hooks/money/useSelfSaving';
 import { READ_CONFIG } from './hooks/useRead';
 import { useStartUp } from './hooks/useStartUp';
 import { useLocale } from './i18n';
@@ -26,6 +27,7 @@ import { SchemeContext } from './theme';
 function OpenBook() {
   const started = settingsStore((state) => state.started);
   useEffect(() => startAutomaticBackup(), []);
+  useSelfSaving();
   return <ErrorBoundary>{started ? <RootNavigator /> : <OnboardingScreen />}</ErrorBoundary>;
 }
 

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { KINDS } from '#/db/backup/snapshot/kinds';
 import type { Book, Db } from '#/db/book';
 import { saveRefund } from '#/db/money/refunds';
+import { addRepeat, pauseRepeat } from '#/db/money/repeats/save';
 import { saveTransfer } from '#/db/money/transfers';
 import { addRecord, RECORD_TYPES, setDeleted } from '#/db/records';
 import { readSettings, writeSettings } from '#/db/settings';
@@ -55,6 +56,11 @@ export async function addEveryRecord(db: Db, text = 'চাল · أرز · 🍚
   await saveTransfer(db, undefined, transferDraft(box, till, 5000, { fee: 50, note: text }));
   const expenseId = await addRecord(db, 'transactions', transactionDraft({ walletId: bank }));
   await saveRefund(db, undefined, { expenseId, walletId: bank, amount: 1000, date, note: '' });
+  const plan = { unit: 'month', every: 1, until: null, savesItself: false } as const;
+  const rent = { transaction: transactionDraft({ categoryId, projectId, note: text }) };
+  await addRepeat(db, rent, { ...plan, until: '2026-03-31' }, { start: date, settled: 1 });
+  const sweep = { transfer: transferDraft(box, till, 5000, { fee: 50 }) };
+  await pauseRepeat(db, await addRepeat(db, sweep, { ...plan, savesItself: true }), date);
 
   const details = { phone: '+880 1700-000000', note: text, language: 'bn', creditLimit: 1, remindedAt: 1 };
   const customerId = await addRecord(db, 'customers', customerDraft({ name: 'রহিম', currency, ...details }));

@@ -3,6 +3,7 @@ export * from './budgets';
 export * from './limits';
 export * from './money';
 export * from './projects';
+export * from './repeats';
 export * from './settings';
 export * from './shop';
 export * from './snapshot';

@@ -11,6 +11,7 @@ import {
   productEditSchema,
   productSchema,
   projectSchema,
+  repeatSchema,
   stockMoveSchema,
   transactionSchema,
   walletSchema,
@@ -28,6 +29,7 @@ import { isAmong, isLive } from './schema/columns';
 import { categories, transactions, wallets } from './schema/money';
 import { budgetMonths, budgets } from './schema/budgets';
 import { projects } from './schema/projects';
+import { repeats } from './schema/repeats';
 import { closings, counters, customers, ledgerEdits, ledgerEntries } from './schema/shop';
 import { cashReceipts, productEdits, products, stockMoves } from './schema/stock';
 
@@ -46,6 +48,7 @@ export const RECORD_TYPES = {
   budgets: { table: budgets, schema: budgetSchema },
   budgetMonths: { table: budgetMonths, schema: budgetMonthSchema },
   transactions: { table: transactions, schema: transactionSchema, searched: 'note' },
+  repeats: { table: repeats, schema: repeatSchema },
   customers: { table: customers, schema: customerSchema, searched: 'name' },
   ledgerEntries: { table: ledgerEntries, schema: ledgerEntrySchema, searched: 'description' },
   ledgerEdits: { table: ledgerEdits, schema: ledgerEditSchema },

@@ -101,6 +101,7 @@ const UPGRADES: [version: number, steps: Upgrade[]][] = [
       },
       intoOneWallet,
       addCashBox,
+      { tables: { repeats: [] } },
       addItems,
     ],
   ],

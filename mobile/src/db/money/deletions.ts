@@ -27,15 +27,16 @@ async function checkHeir(db: Db, ids: string[], moveTo: string | null): Promise<
 
 const ofCategory = (column: string) => `(SELECT ${column} FROM categories WHERE id = row.categoryId)`;
 
+const NAME_AND_AMOUNT = {
+  name: `coalesce(nullif(row.note, ''), ${ofCategory('name')})`,
+  preset: `iif(row.note = '', ${ofCategory('preset')}, NULL)`,
+  amount: 'row.amount',
+  currency: 'row.currency',
+};
+
 export const moneyDeletions = {
   transactions: {
-    shown: {
-      name: `coalesce(nullif(row.note, ''), ${ofCategory('name')})`,
-      preset: `iif(row.note = '', ${ofCategory('preset')}, NULL)`,
-      amount: 'row.amount',
-      currency: 'row.currency',
-      date: 'row.date',
-    },
+    shown: { ...NAME_AND_AMOUNT, date: 'row.date' },
     // A transfer goes whole from either side, and an expense takes its refunds.
     takes: [
       { kind: 'transactions', field: 'linkId', key: "iif(mark = 'transfer', linkId, id)" },
@@ -44,12 +45,15 @@ export const moneyDeletions = {
     ],
     restored: settleLinks,
   },
+  repeats: { shown: NAME_AND_AMOUNT },
   wallets: {
     shown: { name: 'row.name' },
     takes: [{ kind: 'closings', field: 'walletId' }],
     frees: [
       { kind: 'transactions', field: 'walletId' },
       { kind: 'ledgerEntries', field: 'walletId' },
+      { kind: 'repeats', field: 'walletId' },
+      { kind: 'repeats', field: 'toWalletId' },
     ],
     deleting: checkHeir,
   },
@@ -59,6 +63,7 @@ export const moneyDeletions = {
     frees: [
       { kind: 'transactions', field: 'categoryId', fits: 'row.type = owner.kind AND NOT row.opening' },
       { kind: 'budgetMonths', field: 'categoryId' },
+      { kind: 'repeats', field: 'categoryId', fits: 'row.type = owner.kind' },
     ],
     deleting: keepSpending,
     async restored(db, ids, restoring) {

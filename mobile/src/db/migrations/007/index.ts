@@ -3,6 +3,7 @@ import { addCategoryLooks } from './categoryLooks';
 import { addDeletions } from './deletions';
 import { addItems } from './items';
 import { addPasts } from './pasts';
+import { addRepeats } from './repeats';
 import { renewSearch } from './search';
 import { completeShop } from './shop';
 import { addSoftDeletes } from './softDeletes';
@@ -18,4 +19,5 @@ export const TO_VERSION_7 = [
   addWallets,
   addCashBox,
   addItems,
+  addRepeats,
 ];

@@ -11,6 +11,7 @@ const PLACES: Record<DeletableKind, { icon: IconName; label: MessageKey }> = {
   transactions: { icon: 'history', label: 'reports.transactions' },
   categories: { icon: 'category', label: 'common.category' },
   wallets: { icon: 'wallet', label: 'wallet.one' },
+  repeats: { icon: 'repeat', label: 'repeat.title' },
   customers: { icon: 'customer', label: 'ledger.customer' },
   ledgerEntries: { icon: 'ledger', label: 'tab.ledger' },
   closings: { icon: 'lock', label: 'cash.closed' },
