@@ -1,5 +1,6 @@
 import type { Screen } from '.';
 import type { App } from '../driver';
+import { addRepeats, tapDue, typeRepeat } from '../money/repeats';
 import { addWallet, openWallet } from '../money/wallets';
 import { SAMPLE } from '../sampleBook';
 
@@ -69,6 +70,59 @@ export const screens: Screen[] = [
       await editTransaction(app);
       await app.tap('refund.one');
       await app.message('refund.hint').waitFor();
+    },
+  },
+  {
+    name: 'repeats',
+    async open(app) {
+      await addRepeats(app, [app.t('preset.rent')]);
+    },
+  },
+  {
+    name: 'repeat-add',
+    async open(app) {
+      await app.go('more', 'repeat.title');
+      await typeRepeat(app, app.t('preset.rent'), 1400);
+    },
+  },
+  {
+    name: 'repeat-edit',
+    async open(app) {
+      await addRepeats(app, [app.t('preset.rent')]);
+      await app.row(app.t('repeat.monthly')).click();
+      await app.button('repeat.pause').scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'repeat-due',
+    async open(app) {
+      await addRepeats(app, [app.t('preset.rent')]);
+      await app.go('home');
+      await app.button('repeat.skip').scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'repeat-all-due',
+    async open(app) {
+      await addRepeats(
+        app,
+        [...'ABCD'].map((letter) => `${app.t('preset.rent')} ${letter}`),
+      );
+      await app.go('home');
+      await app
+        .row(app.t('repeat.seeAll', { number: 4 }).split('(')[0]!.trim())
+        .filter({ hasText: '(' })
+        .click();
+      await app.button('common.back').waitFor();
+    },
+  },
+  {
+    name: 'repeat-paid',
+    async open(app) {
+      await addRepeats(app, [app.t('preset.rent')]);
+      await app.go('home');
+      await tapDue(app, app.t('preset.rent'), 'repeat.paid');
+      await app.field('common.amount').waitFor();
     },
   },
   {

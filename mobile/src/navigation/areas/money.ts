@@ -3,6 +3,10 @@ import type { Day } from '#/lib/time/days';
 import type { Area } from '#/navigation/area';
 import { CategoriesScreen } from '#/screens/money/categories/CategoriesScreen';
 import { RefundFormScreen } from '#/screens/money/refunds/RefundForm';
+import { DueScreen } from '#/screens/money/repeats/DueScreen';
+import { RepeatFormScreen } from '#/screens/money/repeats/RepeatFormScreen';
+import { RepeatPayScreen } from '#/screens/money/repeats/RepeatPayScreen';
+import { RepeatsScreen } from '#/screens/money/repeats/RepeatsScreen';
 import { TransactionFormScreen } from '#/screens/money/transactions/TransactionFormScreen';
 import { CountScreen } from '#/screens/money/wallets/CountScreen';
 import { WalletFormScreen } from '#/screens/money/wallets/WalletFormScreen';
@@ -28,6 +32,11 @@ declare global {
           }
         | undefined;
       RefundForm: { expenseId: string };
+      Repeats: undefined;
+      Due: undefined;
+      /** With an `id` it edits; a new one may be `like` a saved transaction. */
+      RepeatForm: { id?: string; like?: string } | undefined;
+      RepeatPay: { id: string };
       Wallets: undefined;
       Wallet: { id: string };
       /** With an `id` it edits; a new one is personal unless `scope` says otherwise. */
@@ -40,12 +49,16 @@ declare global {
 export const money: Area = {
   pages: {
     Categories: () => CategoriesScreen,
+    Repeats: () => RepeatsScreen,
+    Due: () => DueScreen,
     Wallets: () => WalletsScreen,
     Wallet: () => WalletScreen,
   },
   forms: {
     TransactionForm: () => TransactionFormScreen,
     RefundForm: () => RefundFormScreen,
+    RepeatForm: () => RepeatFormScreen,
+    RepeatPay: () => RepeatPayScreen,
     WalletForm: () => WalletFormScreen,
     Count: () => CountScreen,
   },

@@ -9,6 +9,7 @@ import { Screen } from '#/kit/layout/Screen';
 const GROUPS = [
   [
     { route: 'Wallets', icon: 'wallet', label: 'wallet.title' },
+    { route: 'Repeats', icon: 'repeat', label: 'repeat.title' },
     { route: 'Categories', icon: 'category', label: 'category.title' },
     { route: 'Budgets', icon: 'budget', label: 'budget.title' },
     { route: 'Reports', icon: 'report', label: 'reports.title' },

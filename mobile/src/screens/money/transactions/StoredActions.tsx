@@ -40,7 +40,7 @@ interface Props {
   onCopy: () => void;
 }
 
-/** Refund, Duplicate and Delete, beneath a saved record. */
+/** Refund, Duplicate, Repeat and Delete, beneath a saved record. */
 export function StoredActions({ form, start: { transfer }, stored, onCopy }: Props) {
   const { t } = useLocale();
   const navigation = useNavigation();
@@ -75,13 +75,22 @@ export function StoredActions({ form, start: { transfer }, stored, onCopy }: Pro
           />
         )}
         {!stored.opening && stored.mark !== 'count' && (
-          <Button
-            grow
-            look="secondary"
-            icon="duplicate"
-            label={t('transaction.duplicate')}
-            onPress={() => void form.run(duplicate)}
-          />
+          <>
+            <Button
+              grow
+              look="secondary"
+              icon="duplicate"
+              label={t('transaction.duplicate')}
+              onPress={() => void form.run(duplicate)}
+            />
+            <Button
+              grow
+              look="secondary"
+              icon="repeat"
+              label={t('repeat.one')}
+              onPress={() => navigation.navigate('RepeatForm', { like: stored.id })}
+            />
+          </>
         )}
         <DeleteTransaction
           form={form}

@@ -2,6 +2,7 @@ import { MAX_LENGTH, type TransactionType } from '@ledger/shared';
 import type { Db } from '#/db/book';
 import { storeEntry, type Entry } from '#/db/money/entry';
 import { rememberWallet, type OfferedWallet } from '#/db/money/formStart';
+import { addWithRepeat, type Plan } from '#/db/money/repeats/save';
 import type { TransactionInput } from '#/db/money/save';
 import type { Transfer } from '#/db/money/transfers';
 import type { Routes } from '#/hooks/routes';
@@ -9,6 +10,7 @@ import type { Locale } from '#/i18n';
 import { readAmount, readOptionalAmount, type NumberStyle } from '#/lib/money/amount';
 import { accepted, readText } from '#/lib/refusal';
 import { today } from '#/lib/time/clock';
+import { planValues } from '#/screens/money/repeats/plan';
 
 export type Preset = NonNullable<Routes['TransactionForm']>;
 export type Mode = TransactionType | 'transfer';
@@ -59,6 +61,7 @@ export function startValues(
     fee: transfer?.fee ? amountText(transfer.fee) : '',
     date: (transfer ?? stored)?.date ?? preset.date ?? today(),
     note: (transfer ?? stored)?.note ?? '',
+    ...planValues(locale),
   };
 }
 
@@ -72,6 +75,7 @@ export const NEXT_ENTRY = {
   toAmount: '',
   fee: '',
   note: '',
+  unit: null,
 };
 
 /** Money arrives in the currency that it left in, unless the wallet has only ever held another. */
@@ -114,7 +118,13 @@ export function readEntry(
 /** The wallet, amount and currency that an entry was typed with. */
 export const mainSide = (entry: Entry) => ('transfer' in entry ? entry.transfer.from : entry.transaction);
 
-export async function saveEntry(db: Db, id: string | undefined, entry: Entry): Promise<void> {
-  await storeEntry(db, id, entry);
+export async function saveEntry(
+  db: Db,
+  id: string | undefined,
+  entry: Entry,
+  plan: Plan | null = null,
+): Promise<void> {
+  if (plan) await addWithRepeat(db, entry, plan, today());
+  else await storeEntry(db, id, entry);
   if (!id) await rememberWallet(db, mainSide(entry));
 }

@@ -1,5 +1,6 @@
 import type { Wallet } from '@ledger/shared';
 import { useState } from 'react';
+import { walletHasRepeats } from '#/db/money/repeats/list';
 import { getWallet } from '#/db/money/walletPage';
 import { archiveWallet, checkNotLast } from '#/db/money/wallets';
 import { deleteWithUndo } from '#/hooks/actions';
@@ -13,7 +14,7 @@ import { confirm } from '#/kit/overlays/Dialog';
 import { PickerSheet } from '#/kit/overlays/PickerSheet';
 import { readBook, writeBook } from '#/stores/book';
 
-/** Archive and Delete. A wallet with records asks which other one takes them. */
+/** Archive and Delete. A wallet with records or repeats asks which other one takes them. */
 export function WalletActions({
   wallet,
   form,
@@ -33,7 +34,7 @@ export function WalletActions({
   async function startDeleting() {
     await readBook(checkNotLast, wallet);
     const title = t('common.deleteQuestion', { name: walletName(locale, wallet) });
-    if ((await readBook(getWallet, id))?.records) setAsking(true);
+    if ((await readBook(getWallet, id))?.records || (await readBook(walletHasRepeats, id))) setAsking(true);
     else if (await confirm({ title, yes: t('common.delete'), destructive: true }))
       await remove(others[0]!.id);
   }
