@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { listCategories, saveCategory } from '#/db/money/categories';
 import { addRecord } from '#/db/records';
+import { saveEntry } from '#/db/shop/saveEntry';
 import { loadLocale } from '#/i18n';
 import { categoryName } from '#/i18n/names/money';
 import { searchVocabulary } from '#/i18n/vocabulary/search';
@@ -281,5 +282,19 @@ test('a discount and a write-off each have their own name, in an order that adds
     'ledger.collected 0',
     'ledger.writeOff 300',
     -300,
+  ]);
+});
+
+test('a sale is found by what was sold, and no longer once that is taken off it', async () => {
+  const { book, search } = await bookWith([]);
+  const customerId = await book.write(addRecord, 'customers', customerDraft());
+  const sell = (id, name) => {
+    const lines = [{ productId: null, name, quantity: 1000, price: 5_00 }];
+    return book.write(saveEntry, id, entryDraft(customerId, { description: 'Feast', lines }));
+  };
+  await sell(await sell(undefined, 'Lentils'), 'Mustard');
+  expect([await search('mustard', 'business'), await search('lentils', 'business')]).toEqual([
+    ['Feast — Mustard'],
+    [],
   ]);
 });

@@ -2,6 +2,7 @@ import type { Scope, Transaction } from '@ledger/shared';
 import type { Db } from '#/db/book';
 import { getRecord } from '#/db/records';
 import { readDeviceValues, writeDeviceValues } from '#/db/settings';
+import { getCashTrade } from '#/db/shop/lines/forCash';
 import { refundedExpense } from './refunds';
 import { getTransfer } from './transfers';
 import { liveWallet, walletsWithBalances, type WalletWithBalances } from './wallets';
@@ -48,10 +49,13 @@ export async function offeredWallets(db: Db): Promise<OfferedWallet[]> {
 export async function formStart(db: Db, id: string | undefined) {
   const stored = id ? await getRecord(db, 'transactions', id) : null;
   const isTransfer = stored?.mark === 'transfer' || stored?.mark === 'fee';
+  const trade = stored && (await getCashTrade(db, stored.id));
   return {
     wallets: await offeredWallets(db),
     stored,
     transfer: isTransfer ? await getTransfer(db, stored.linkId!) : null,
+    /** Of a cash sale or a purchase that has lines. */
+    trade: trade?.lines.length ? trade : null,
     /** Of an expense, and of a refund its expense. */
     refunded: stored && !isTransfer ? await refundedExpense(db, stored.linkId ?? stored.id) : null,
   };

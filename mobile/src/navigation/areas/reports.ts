@@ -1,6 +1,8 @@
+import type { Owner } from '#/db/shop/lines/read';
 import type { Area } from '#/navigation/area';
 import { ReceiptPreviewScreen, ReportPreviewScreen } from '#/screens/reports/ReportPreviewScreen';
 import { ReportsScreen } from '#/screens/reports/ReportsScreen';
+import { CashReceiptScreen } from '#/screens/shop/messages/CashReceiptScreen';
 import { CustomerMessageScreen } from '#/screens/shop/messages/CustomerMessageScreen';
 import { ReminderRoundScreen } from '#/screens/shop/messages/ReminderRoundScreen';
 import type { ReportRequest } from '#/services/reports/report';
@@ -11,7 +13,8 @@ declare global {
     interface RootParamList {
       Reports: undefined;
       ReportPreview: ReportRequest;
-      ReceiptPreview: { entryId: string };
+      ReceiptPreview: Owner;
+      CashReceipt: { transactionId: string };
       CustomerMessage: MessageRequest;
       ReminderRound: { customerIds: string[] };
     }
@@ -23,6 +26,7 @@ export const reports: Area = {
   forms: {
     ReportPreview: () => ReportPreviewScreen,
     ReceiptPreview: () => ReceiptPreviewScreen,
+    CashReceipt: () => CashReceiptScreen,
     CustomerMessage: () => CustomerMessageScreen,
     ReminderRound: () => ReminderRoundScreen,
   },

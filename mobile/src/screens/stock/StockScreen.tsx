@@ -48,7 +48,8 @@ export function StockScreen() {
             {!!products?.length && (
               <SearchField label={t('common.search')} value={search} onChange={setSearch} />
             )}
-            {!wanted && <ValueCard />}
+            {/* Only now, so that working out the value never holds up the list. */}
+            {products && !wanted && <ValueCard />}
             {anyArchived && !wanted && (
               <Chips>
                 <Chip

@@ -4,6 +4,7 @@ import { shopCategory } from '#/db/money/categories';
 import { PLAIN, saveTransaction } from '#/db/money/save';
 import { saveTransfer } from '#/db/money/transfers';
 import { firstWallet } from '#/db/money/wallets';
+import { saveCashTrade, type Items } from '#/db/shop/lines/forCash';
 import { CASH_MOVES, type CashMoveKind } from '#/lib/shop/cash';
 
 /** Money into or out of a shop wallet, with no customer or supplier. */
@@ -14,6 +15,8 @@ export interface CashMove
   kind: CashMoveKind;
   /** The personal wallet that the owner took to or gave from; the first unless given. */
   ownWalletId?: string;
+  /** Of a sale, or of goods bought. */
+  items?: Items;
 }
 
 /** The category that a kind is always filed under, if it has one. */
@@ -23,11 +26,12 @@ export async function categoryOfMove(db: Db, kind: CashMoveKind): Promise<string
 }
 
 /** Returns the id of the transaction or transfer. */
-export async function addCashMove(db: Db, { kind, ownWalletId, ...move }: CashMove): Promise<string> {
+export async function addCashMove(db: Db, { kind, ownWalletId, items, ...move }: CashMove): Promise<string> {
   const { type, owner } = CASH_MOVES[kind];
   if (!owner) {
     const categoryId = (await categoryOfMove(db, kind)) ?? move.categoryId ?? null;
-    return saveTransaction(db, undefined, { ...PLAIN, ...move, type, categoryId });
+    const input = { ...PLAIN, ...move, type, categoryId };
+    return items ? saveCashTrade(db, undefined, input, items) : saveTransaction(db, undefined, input);
   }
   const { walletId, amount, currency, date, note = '' } = move;
   const shop = { walletId, amount, currency };

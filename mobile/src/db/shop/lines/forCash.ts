@@ -1,4 +1,4 @@
-import type { Transaction } from '@ledger/shared';
+import type { Party, Transaction, TransactionType } from '@ledger/shared';
 import { eq } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import { saveTransaction, type TransactionInput } from '#/db/money/save';
@@ -21,6 +21,8 @@ export interface Items<Item = Line> {
 
 /** `note` is her own words. `number` is that of a sale's receipt. */
 export type CashTrade = Transaction & Items<StoredLine> & { number: number | null };
+
+export const tradesWith = (type: TransactionType): Party => (type === 'income' ? 'customer' : 'supplier');
 
 export async function getCashTrade(db: Db, transactionId: string): Promise<CashTrade | null> {
   const transaction = await getRecord(db, 'transactions', transactionId);
@@ -48,10 +50,9 @@ export async function saveCashTrade(
   const fields = { ...input, amount, note: withItems(input.note, lines) };
   const transactionId = await saveTransaction(db, id, fields, { withLines: true });
 
-  const isSale = input.type === 'income';
-  const trade = { party: isSale ? 'customer' : 'supplier', isReturn: false, date: input.date } as const;
+  const trade = { party: tradesWith(input.type), isReturn: false, date: input.date };
   await checkStock(db, await writeLines(db, { transactionId }, trade, lines));
-  if (isSale && lines.length > 0 && !(await getCashTrade(db, transactionId))!.number)
+  if (trade.party === 'customer' && lines.length > 0 && !(await getCashTrade(db, transactionId))!.number)
     await addRecord(db, 'cashReceipts', { transactionId, number: await takeReceiptNumber(db) });
   return transactionId;
 }

@@ -9,6 +9,7 @@ import { Button } from '#/kit/controls/Button';
 import { FormScreen } from '#/kit/forms/FormScreen';
 import { Notice } from '#/kit/layout/Status';
 import { RefundForm } from '#/screens/money/refunds/RefundForm';
+import { CashTradeForm } from '#/screens/shop/lines/CashTradeForm';
 import { writeBook } from '#/stores/book';
 import { useSettings } from '#/stores/settings';
 import { ModeField } from './ModeField';
@@ -23,6 +24,7 @@ export function TransactionFormScreen({ route: { params = {} } }: ScreenProps<'T
   const { stored, refunded, wallets } = start;
   if (stored?.mark === 'refund' && refunded)
     return <RefundForm stored={stored} refunded={refunded} wallets={wallets} />;
+  if (start.trade) return <CashTradeForm stored={start.trade} />;
   return <TransactionForm start={start} preset={params} />;
 }
 

@@ -1,27 +1,30 @@
-import { MAX_LENGTH } from '@ledger/shared';
 import { AmountCard } from '#/components/money/AmountField';
 import { WalletField } from '#/components/money/WalletField';
 import { addCashMove } from '#/db/shop/cash/moves';
+import { tradesWith } from '#/db/shop/lines/forCash';
 import { useWallets } from '#/hooks/money/useWallets';
-import type { ScreenProps } from '#/hooks/routes';
+import { useFrontNavigation, type ScreenProps } from '#/hooks/routes';
 import { useForm } from '#/hooks/useForm';
 import { useLocale } from '#/i18n';
 import { DateField } from '#/kit/forms/DateField';
 import { TextField } from '#/kit/forms/Field';
 import { FormScreen } from '#/kit/forms/FormScreen';
 import { showToast } from '#/kit/overlays/Toast';
-import { readAmount } from '#/lib/money/amount';
-import { accepted, readText } from '#/lib/refusal';
 import { CASH_MOVES } from '#/lib/shop/cash';
 import { CategoryField } from '#/screens/money/transactions/CategoryField';
 import { ProjectField } from '#/screens/money/transactions/ProjectField';
-import { writeBook } from '#/stores/book';
+import { ItemsField } from '#/screens/shop/lines/ItemsField';
+import { saveWithStock } from '#/screens/shop/lines/saveWithStock';
+import { readCashTrade, typedItems } from '#/screens/shop/lines/typedItems';
 
 /** Adds one kind of money in or out. What it saves is edited like any other transaction or transfer. */
 export function CashMoveScreen({ route: { params } }: ScreenProps<'CashMove'>) {
-  const { t, money, numberStyle } = useLocale();
+  const locale = useLocale();
+  const { t, money, numberStyle } = locale;
+  const front = useFrontNavigation();
   const form = useForm({
     ...params,
+    ...typedItems(locale),
     amount: '',
     note: '',
     ownWalletId: undefined as string | undefined,
@@ -34,22 +37,29 @@ export function CashMoveScreen({ route: { params } }: ScreenProps<'CashMove'>) {
   const own = inUse.filter(({ scope }) => scope === 'personal');
 
   async function save() {
-    const amount = accepted('amount', readAmount(values.amount, numberStyle, values.currency));
-    const note = accepted('note', readText(values.note, MAX_LENGTH.note));
-    await writeBook(addCashMove, { ...values, amount, note });
+    const { amount, items, note } = readCashTrade(values, numberStyle);
+    const transactionId = await saveWithStock(addCashMove, { ...values, amount, items, note });
     form.close();
-    showToast(t('transaction.saved', { amount: money(amount, values.currency) }));
+    const receipt = {
+      label: t('ledger.receipt'),
+      onPress: () => front.navigate('CashReceipt', { transactionId }),
+    };
+    showToast(t('transaction.saved', { amount: money(amount, values.currency) }), {
+      action: params.kind === 'sale' && items.lines.length > 0 ? receipt : undefined,
+    });
   }
 
   return (
     <FormScreen title={t(name)} form={form} onSave={save}>
-      <AmountCard
-        {...form.field('amount')}
-        currency={values.currency}
-        onCurrencyChange={(currency) => form.set({ currency })}
-        autoFocus
-        onSubmit={() => void form.run(save)}
-      />
+      <ItemsField form={form} party={tradesWith(type)} currency={values.currency} amountOnly={!preset}>
+        <AmountCard
+          {...form.field('amount')}
+          currency={values.currency}
+          onCurrencyChange={(currency) => form.set({ currency })}
+          autoFocus
+          onSubmit={() => void form.run(save)}
+        />
+      </ItemsField>
       <WalletField
         label={t(type === 'income' ? 'cash.paidInto' : 'cash.paidFrom')}
         offered={inUse.filter(({ scope }) => scope === 'business')}

@@ -35,7 +35,7 @@ function readAmounts(values: EntryValues, style: NumberStyle, currency: string) 
   const entry = typedKind(values);
   const typed = {
     lines: holdsLines(entry) ? values.lines : [],
-    discount: isSale(entry) && values.lines.length > 0 ? values.discount : '',
+    discount: isSale(entry) ? values.discount : '',
   };
   const { lines, discount } = readItems(typed, style, currency);
   const amount =

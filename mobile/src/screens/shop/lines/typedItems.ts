@@ -1,8 +1,9 @@
+import { MAX_LENGTH } from '@ledger/shared';
 import type { Items } from '#/db/shop/lines/forCash';
 import type { Locale } from '#/i18n';
 import { readAmount, readOptionalAmount, readQuantity, type NumberStyle } from '#/lib/money/amount';
-import { accepted, Refusal } from '#/lib/refusal';
-import type { Line } from '#/lib/shop/lines';
+import { accepted, readText, Refusal } from '#/lib/refusal';
+import { linesTotal, type Line } from '#/lib/shop/lines';
 
 /** What can become a line. A price that is not known is left for her to type. */
 export type Offer = Omit<Line, 'price'> & { unit: string; price: number | null };
@@ -48,6 +49,22 @@ export function readItems(values: ItemValues, style: NumberStyle, currency: stri
       const { productId, name } = line;
       return { productId, name, quantity: accepted('lines', quantity), price: accepted('lines', price) };
     }),
-    discount: accepted('discount', readOptionalAmount(values.discount, style, currency)),
+    discount:
+      values.lines.length === 0
+        ? null
+        : accepted('discount', readOptionalAmount(values.discount, style, currency)),
   };
+}
+
+/** `amount` is the money that moves: what the items come to after the discount or, with none, what was typed. */
+export function readCashTrade(
+  values: ItemValues & Record<'amount' | 'currency' | 'note', string>,
+  style: NumberStyle,
+) {
+  const items = readItems(values, style, values.currency);
+  const amount =
+    items.lines.length > 0
+      ? linesTotal(items.lines) - (items.discount ?? 0)
+      : accepted('amount', readAmount(values.amount, style, values.currency));
+  return { items, amount, note: accepted('note', readText(values.note, MAX_LENGTH.note)) };
 }
