@@ -10,6 +10,8 @@ import { FormScreen } from '#/kit/forms/FormScreen';
 import { Notice } from '#/kit/layout/Status';
 import { RefundForm } from '#/screens/money/refunds/RefundForm';
 import { CashTradeForm } from '#/screens/shop/lines/CashTradeForm';
+import { readPlan } from '#/screens/money/repeats/plan';
+import { PlanFields } from '#/screens/money/repeats/PlanFields';
 import { writeBook } from '#/stores/book';
 import { useSettings } from '#/stores/settings';
 import { ModeField } from './ModeField';
@@ -43,7 +45,7 @@ function TransactionForm({ start, preset }: { start: FormStart; preset: Preset }
 
   async function store() {
     const entry = readEntry(values, opening, wallets, locale.numberStyle);
-    await writeBook(saveEntry, id, entry);
+    await writeBook(saveEntry, id, entry, readPlan(values));
     return mainSide(entry);
   }
 
@@ -99,6 +101,7 @@ function TransactionForm({ start, preset }: { start: FormStart; preset: Preset }
         onSubmit={() => void form.run(save)}
         inputRef={amountInput}
       />
+      {!id && !opening && <PlanFields form={form} optional />}
       {!repeating && addAnother}
       {id && stored && (
         <StoredActions form={form} start={start} stored={stored} onCopy={() => setId(undefined)} />

@@ -122,7 +122,7 @@ export async function saveEntry(
   db: Db,
   id: string | undefined,
   entry: Entry,
-  plan: Plan | null = null,
+  plan: Plan | null,
 ): Promise<void> {
   if (plan) await addWithRepeat(db, entry, plan, today());
   else await storeEntry(db, id, entry);
