@@ -92,16 +92,16 @@ export async function insertRecords<Kind extends RecordKind>(
   const type = typeOf(kind);
   const fields = [...Object.keys(type.schema.shape), ...(type.searched ? ['fold'] : [])];
   const columns = sql.raw(fields.map((field) => `"${field}"`).join(', '));
-  const values = sql.raw(fields.map((_field, index) => `value ->> ${index}`).join(', '));
+  const values = sql.raw(fields.map((_field, index) => `row ->> ${index}`).join(', '));
 
   for (let start = 0; start < records.length; start += ROWS_PER_INSERT) {
     const rows = records.slice(start, start + ROWS_PER_INSERT).map((record) => {
-      const row = withFold(type, record);
-      return fields.map((field) => row[field]);
+      const row: Record<string, unknown> = record;
+      return fields.map((field) => (field === 'fold' ? fold(row[type.searched!] as string) : row[field]));
     });
-    await db.run(
-      sql`INSERT INTO ${type.table} (${columns}) SELECT ${values} FROM json_each(${JSON.stringify(rows)})`,
-    );
+    // Materialized, or SQLite would parse a row again for each of its fields.
+    await db.run(sql`WITH parsed AS MATERIALIZED (SELECT jsonb(value) AS row FROM json_each(${JSON.stringify(rows)}))
+      INSERT INTO ${type.table} (${columns}) SELECT ${values} FROM parsed`);
   }
   if (records.length > 0) await countChange(db);
 }
