@@ -15,6 +15,7 @@ export interface Deletion extends Shown {
 const NOTHING = {
   name: 'NULL',
   preset: 'NULL',
+  wallet: 'NULL',
   amount: 'NULL',
   currency: 'NULL',
   quantity: 'NULL',

@@ -1,4 +1,4 @@
-import type { Category } from '@ledger/shared';
+import type { Category, Wallet } from '@ledger/shared';
 import type { Db } from '#/db/book';
 import type { RecordKind } from '#/db/records';
 
@@ -12,6 +12,7 @@ export interface Link {
 export interface Shown {
   name: string | null;
   preset: Category['preset'];
+  wallet: Pick<Wallet, 'kind' | 'scope'> | null;
   amount: number | null;
   currency: string | null;
   quantity: number | null;

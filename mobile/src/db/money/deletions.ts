@@ -47,7 +47,7 @@ export const moneyDeletions = {
   },
   repeats: { shown: NAME_AND_AMOUNT },
   wallets: {
-    shown: { name: 'row.name' },
+    shown: { name: 'row.name', wallet: "json_object('kind', row.kind, 'scope', row.scope)" },
     takes: [{ kind: 'closings', field: 'walletId' }],
     frees: [
       { kind: 'transactions', field: 'walletId' },

@@ -108,7 +108,8 @@ test('a transaction deleted before its wallet comes back in the wallet that took
   const book = await startedBook();
   const bank = await addWallet(book);
   const deletion = await book.write(deleteRecords, 'transactions', [await spend(book, { walletId: bank })]);
-  await book.write(deleteRecords, 'wallets', [bank], { moveTo: CASH });
+  const { wallet } = await book.write(deleteRecords, 'wallets', [bank], { moveTo: CASH });
+  expect(wallet).toEqual({ kind: 'bank', scope: 'personal' });
   await book.write(restore, deletion);
   expect(await book.read(latestTransactions, 1)).toMatchObject([{ walletId: CASH }]);
 });
