@@ -29,7 +29,7 @@ async function addItems(app: App) {
 
 async function sellForCash(app: App) {
   await app.go('ledger', 'wallet.cashBox', 'cash.start');
-  await app.type('cash.question', '500');
+  await app.type('common.amount', '500');
   await app.tap('common.save');
   await app.tap('cash.sale');
   await app.tap('items.add');
