@@ -77,6 +77,11 @@ describe('balance rows', () => {
     });
   });
 
+  test('one above the header that cannot be read is listed', async () => {
+    const content = csv('Opening balance,$75', file(...rows));
+    expect((await imported(content, { direction: 1, currency: 'EUR' })).leftOut).toEqual(['1 otherCurrency']);
+  });
+
   test('a dated total is no record, and a shop of that name is asked about', async () => {
     const direction = 1;
     expect(await imported(file(...rows, '2026-05-31,Total,550'), { direction })).toMatchObject({

@@ -1,4 +1,5 @@
-import { stepOf, type Progress } from '#/lib/progress';
+import { MAX_COLUMNS } from '#/lib/files/csv/read';
+import { stepOf, unwatched, type Progress } from '#/lib/progress';
 import { cellReaders, type Cells } from '#/lib/files/import/cells';
 import { ask, meaningKey, type Direction, type Example } from '#/lib/files/import/questions';
 import { cellOf, readRows, strayItems, type Item, type Source } from '#/lib/files/import/rows';
@@ -86,8 +87,14 @@ function feeIsInside(lines: Line[], proof: Reconciled, { answers }: Source): boo
 export async function settleStatement(source: Source, progress: Progress) {
   const cells = cellReaders(source);
   const { read, readAbove } = lineReader(source, cells);
-  const above = source.table.above.flatMap<Item<ImportedTransaction>>(
-    (row) => readAbove(row) ?? strayItems([row]),
+  const titles = {
+    ...source.table,
+    rows: source.table.above,
+    header: Array(MAX_COLUMNS),
+    mostCells: Infinity,
+  };
+  const above = (await readRows(titles, (row) => readAbove(row) ?? { id: row.line, row }, unwatched)).flatMap(
+    (item: Item<ImportedTransaction>) => (item.draft || item.cause ? item : strayItems([item.row])),
   );
   const items = [...above, ...(await readRows(source.table, read, stepOf(progress, 0, 0.8)))];
   const lines = items.filter(isLine);
