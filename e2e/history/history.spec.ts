@@ -308,6 +308,24 @@ test('an amount that a search found is highlighted', async ({ app, page }) => {
   await expect(page.getByTestId('match')).toHaveText(['-$1,275.50']);
 });
 
+for (const [language, note] of [
+  ['bn', 'চাল'],
+  ['ar', 'أرز'],
+]) {
+  test(`at 360×640 five records of five days show whole in ${language} too`, async ({ app, page }) => {
+    await page.setViewportSize({ width: 360, height: 640 });
+    const rows = [0, 1, 2, 3, 4].map((index) => ({
+      date: `${lastMonth}-2${5 - index}`,
+      note: `${note} ${index}`,
+      preset: 'food',
+    }));
+    await app.start({ language }, (db) => addTransactions(db, rows));
+    await app.go('home', 'history.title', 'common.previousMonth');
+    await expect(app.message('history.net')).toBeVisible();
+    await expect(app.row(`${note} 4,`)).toBeInViewport({ ratio: 1 });
+  });
+}
+
 test('at 360×640 five records of five days show whole, and the controls fold away on a scroll', async ({
   app,
   page,

@@ -3,10 +3,19 @@ import { today } from '#/lib/time/clock';
 import { shiftDay } from '#/lib/time/days';
 import { transactionDraft } from '#testing/drafts';
 import type { Screen } from '.';
+import { addBusyShop } from '../home/busyShop';
 import { SAMPLE } from '../sampleBook';
 
 export const screens: Screen[] = [
   { name: 'home', open: (app) => app.row(SAMPLE.note).waitFor() },
+  {
+    name: 'home-shop',
+    book: 'empty',
+    async open(app) {
+      await app.start({}, (db) => addBusyShop(db, app.settings.defaultCurrency));
+      await app.page.getByTestId('shop-card').waitFor();
+    },
+  },
   { name: 'home-empty', book: 'empty', open: (app) => app.message('home.empty').waitFor() },
   {
     name: 'home-ahead',

@@ -9,7 +9,8 @@ export const size = {
   tabIcon: 22,
   tabBar: 60,
   bar: 6,
-  addButton: 56,
+  /** A window this high has room to spare. */
+  tall: 720,
   /** On a tablet or in a wide browser the app keeps a phone's proportions. */
   page: 640,
 } as const;

@@ -12,14 +12,19 @@ import { useSettings } from '#/stores/settings';
 export const walletIcon = ({ kind, scope }: Pick<Wallet, 'kind' | 'scope'>): IconName =>
   scope === 'business' && kind === 'cash' ? 'shop' : kind;
 
+/** Its balances that are not zero, or else one that is. */
+export function heldIn({ balances }: WalletWithBalances, defaultCurrency: string) {
+  const all = defaultFirst(balances, defaultCurrency, { balance: 0 });
+  const held = all.filter(({ balance }) => balance !== 0);
+  return held.length > 0 ? held : all.slice(0, 1);
+}
+
 /** A wallet with what it holds, which opens its page. `card` is for a list of its own. */
 export function WalletRow({ wallet, card }: { wallet: WalletWithBalances; card?: boolean }) {
   const locale = useLocale();
   const navigation = useNavigation();
   const [name, kind] = [walletName(locale, wallet), locale.t(KIND_NAMES[wallet.kind])];
-  const all = defaultFirst(wallet.balances, useSettings().defaultCurrency, { balance: 0 });
-  const held = all.filter(({ balance }) => balance !== 0);
-  const shown = held.length > 0 ? held : all.slice(0, 1);
+  const shown = heldIn(wallet, useSettings().defaultCurrency);
   return (
     <Row
       card={card}

@@ -16,6 +16,8 @@ const LOOKS = {
 
 interface Props {
   label: string;
+  /** Shorter words to show, where the icon says the rest. */
+  text?: string;
   onPress: () => void;
   look?: keyof typeof LOOKS;
   icon?: IconName;
@@ -25,7 +27,16 @@ interface Props {
   disabled?: boolean;
 }
 
-export function Button({ label, onPress, look = 'primary', icon, grow, busy, disabled }: Props) {
+export function Button({
+  label,
+  text = label,
+  onPress,
+  look = 'primary',
+  icon,
+  grow,
+  busy,
+  disabled,
+}: Props) {
   const colors = useColors();
   const { ground, ink }: { ground?: ColorName; ink: ColorName } = LOOKS[look];
   return (
@@ -43,7 +54,7 @@ export function Button({ label, onPress, look = 'primary', icon, grow, busy, dis
     >
       {busy ? <ActivityIndicator aria-hidden color={colors[ink]} /> : icon && <Icon name={icon} tone={ink} />}
       <Text variant="button" tone={ink} align="center">
-        {label}
+        {text}
       </Text>
     </Touch>
   );
@@ -66,15 +77,6 @@ export function IconButton({ icon, tone, ...touch }: IconButtonProps) {
   );
 }
 
-/** The "+" that floats over a screen's content. */
-export function AddButton(touch: { label: string; onPress: () => void }) {
-  return (
-    <Touch once {...touch} style={[styles.add, { backgroundColor: useColors().actionFill }]}>
-      <Icon name="add" tone="onAction" size={size.addButton / 2} />
-    </Touch>
-  );
-}
-
 const styles = StyleSheet.create({
   button: {
     flexDirection: 'row',
@@ -86,13 +88,4 @@ const styles = StyleSheet.create({
   filled: { borderRadius: radius.button, paddingHorizontal: space.lg },
   grow: { flexGrow: 1 },
   icon: { alignItems: 'center' },
-  add: {
-    position: 'absolute',
-    end: space.lg,
-    bottom: space.lg,
-    width: size.addButton,
-    height: size.addButton,
-    borderRadius: radius.round,
-    alignItems: 'center',
-  },
 });

@@ -3,7 +3,6 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '#/theme';
 import { Divider, Stack } from './Layout';
-import { CLEAR_OF_ADD_BUTTON } from './Screen';
 
 interface Props<Row> extends Omit<FlashListProps<Row>, 'data' | 'renderItem'> {
   /** Undefined while they load. */
@@ -41,7 +40,7 @@ export function List<Row>({ rows, keyOf, renderRow, header, empty, cards, ...pro
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: space.lg, paddingBottom: CLEAR_OF_ADD_BUTTON },
+  content: { paddingHorizontal: space.lg, paddingBottom: space.lg },
   header: { paddingBottom: space.md },
   gap: { height: space.sm },
 });

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useLocale } from '#/i18n';
 import { Touch, type TouchProps } from '#/kit/controls/Touch';
 import { Icon, type IconName } from '#/kit/text/Icon';
 import { Text } from '#/kit/text/Text';
+import { tallestScript } from '#/lib/text/scripts';
 import { textRoom } from '#/platform/host';
 import { radius, size, space, tint, useColors, type ColorName } from '#/theme';
 import { useCardStyles } from './Card';
@@ -23,9 +25,15 @@ interface Props extends Pick<TouchProps, 'role' | 'aria-checked' | 'onLongPress'
   onPress?: () => void;
 }
 
+/** The tall scripts bring their own air, so on a short screen their rows do without padding. */
+function useTight(): boolean {
+  const short = useWindowDimensions().height < size.tall;
+  return tallestScript(useLocale().t('common.save')) !== 'latin' && short;
+}
+
 export function Row({ title, caption, label, leading, trailing, end, card, onPress, ...touch }: Props) {
   const cardStyles = useCardStyles();
-  const style = [styles.row, card && [cardStyles.card, styles.card]];
+  const style = [styles.row, useTight() && styles.tight, card && [cardStyles.card, styles.card]];
   const content = (
     <>
       {leading}
@@ -82,6 +90,7 @@ const styles = StyleSheet.create({
     minHeight: size.row,
     paddingVertical: space.sm,
   },
+  tight: { minHeight: size.target, paddingVertical: 0 },
   card: { paddingVertical: space.md },
   middle: { rowGap: 0, justifyContent: 'flex-end' },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(104) },

@@ -3,14 +3,12 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocale } from '#/i18n';
-import { AddButton, IconButton } from '#/kit/controls/Button';
+import { IconButton } from '#/kit/controls/Button';
 import { Text } from '#/kit/text/Text';
 import { textRoom } from '#/platform/host';
 import { size, space, themedStyles } from '#/theme';
+import { AddAtFoot, AddInBar, useRoomAtFoot, type Add } from './AddButton';
 import { Line } from './Layout';
-
-/** The room that scrolling content leaves at its end, so that the "+" covers none of it. */
-export const CLEAR_OF_ADD_BUTTON = size.addButton + space.lg + space.md;
 
 /** The ground of every screen: clear of the status bar, and no wider than a page. */
 export function Page({ children }: { children: ReactNode }) {
@@ -28,8 +26,8 @@ interface Props {
   root?: boolean;
   /** Buttons at the end of the title bar. */
   actions?: ReactNode;
-  /** The floating "+". */
-  add?: { label: string; onPress: () => void };
+  /** The "+". It covers nothing: it stands at the foot where that is free and there is room, else in the title bar. */
+  add?: Add;
   /** The content scrolls by itself, as a `List` does. */
   list?: boolean;
   /** Stays beneath the content. */
@@ -40,6 +38,8 @@ interface Props {
 export function Screen({ title, root, actions, add, list, footer, children }: Props) {
   const { t } = useLocale();
   const navigation = useNavigation();
+  const atFoot = useRoomAtFoot() && !footer;
+  const inBar = add && !atFoot && <AddInBar {...add} />;
   const styles = useStyles();
   return (
     <Page>
@@ -54,9 +54,10 @@ export function Screen({ title, root, actions, add, list, footer, children }: Pr
         >
           {title}
         </Text>
-        {actions && (
+        {(actions || inBar) && (
           <Line gap="none" style={styles.actions}>
             {actions}
+            {inBar}
           </Line>
         )}
       </Line>
@@ -68,8 +69,8 @@ export function Screen({ title, root, actions, add, list, footer, children }: Pr
             {children}
           </ScrollView>
         )}
-        {add && <AddButton {...add} />}
       </View>
+      {add && atFoot && <AddAtFoot {...add} />}
       {footer}
     </Page>
   );
@@ -80,7 +81,7 @@ const useStyles = themedStyles((colors) => ({
   page: { flex: 1, width: '100%', maxWidth: size.page },
   bar: { minHeight: size.row, padding: space.xs, alignContent: 'center' },
   rootBar: { paddingHorizontal: space.lg, paddingTop: space.sm },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(104), paddingVertical: space.xs },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(64), paddingVertical: space.xs },
   rootTitle: { flexGrow: 1, flexShrink: 1 },
   actions: { marginStart: 'auto', maxWidth: '100%' },
   body: { flex: 1 },
@@ -88,6 +89,6 @@ const useStyles = themedStyles((colors) => ({
     gap: space.md,
     paddingHorizontal: space.lg,
     paddingTop: space.xs,
-    paddingBottom: CLEAR_OF_ADD_BUTTON,
+    paddingBottom: space.lg,
   },
 }));

@@ -5,7 +5,6 @@ import ToastManager, { Toast } from 'toastify-react-native';
 import { currentLocale } from '#/i18n';
 import { Button } from '#/kit/controls/Button';
 import { Line } from '#/kit/layout/Layout';
-import { CLEAR_OF_ADD_BUTTON } from '#/kit/layout/Screen';
 import { Icon } from '#/kit/text/Icon';
 import { Text } from '#/kit/text/Text';
 import { KeyboardStickyView } from '#/platform/keyboard';
@@ -70,7 +69,7 @@ export function ToastHost() {
         useModal={false}
         showProgressBar={false}
         position="bottom"
-        bottomOffset={tabBar + CLEAR_OF_ADD_BUTTON}
+        bottomOffset={tabBar + size.target + space.xl}
       />
     </KeyboardStickyView>
   );

@@ -45,5 +45,5 @@ export function Figure({ label, ...amount }: Props & { label: string }) {
 }
 
 const styles = StyleSheet.create({
-  figure: { rowGap: 0 },
+  figure: { rowGap: 0, maxWidth: '100%' },
 });

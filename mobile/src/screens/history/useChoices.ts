@@ -1,3 +1,5 @@
+import { createElement, type ReactNode } from 'react';
+import { CategoryDisc } from '#/components/money/CategoryDisc';
 import type { Db } from '#/db/book';
 import { totalsOf } from '#/db/history/totals';
 import { listProjects } from '#/db/projects/projects';
@@ -12,7 +14,7 @@ import { KINDS, kindsOf } from '#/lib/history/kinds';
 import type { History } from './useHistory';
 import { amountsText, SCOPE_WORDS } from './words';
 
-type Choice = Option<string> & { caption?: string };
+type Choice = Option<string> & { caption?: string; leading?: ReactNode };
 
 const customersOf = async (db: Db, scope: Scope) =>
   PARTY_OF[scope] ? listCustomers(db, PARTY_OF[scope]) : [];
@@ -30,12 +32,14 @@ export function useGroups(scope: Scope, categories: History['categories']): Choi
         caption: phone ?? undefined,
       })) ?? []
     );
+  const discOf = (id: string) => categories && createElement(CategoryDisc, categories.lookOf(id));
   const named = (categories?.all ?? []).map(({ id, name, kind }) => ({
     value: id,
     label: name,
+    leading: discOf(id),
     caption: t(kind === 'income' ? 'common.income' : 'common.expense'),
   }));
-  return [...named, { value: UNCATEGORIZED, label: t('category.none') }];
+  return [...named, { value: UNCATEGORIZED, label: t('category.none'), leading: discOf(UNCATEGORIZED) }];
 }
 
 interface Offer {

@@ -1,28 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 import { Balances, useBalanceLines } from '#/components/money/Balances';
-import { WalletRow } from '#/components/money/WalletRow';
-import type { BalanceWithAhead } from '#/db/home/summary';
-import type { WalletWithBalances } from '#/db/money/wallets';
+import { heldIn, walletIcon } from '#/components/money/WalletRow';
+import type { HomeSummary } from '#/db/home/summary';
 import { useLocale } from '#/i18n';
-import { Button } from '#/kit/controls/Button';
+import { joinFacts } from '#/i18n/facts';
+import { walletName } from '#/i18n/names/wallets';
+import { Chip, Chips } from '#/kit/controls/Chip';
 import { Touch } from '#/kit/controls/Touch';
-import { Card } from '#/kit/layout/Card';
-import { Divider, Line, Stack } from '#/kit/layout/Layout';
+import { useCardStyles } from '#/kit/layout/Card';
+import { Line, Stack } from '#/kit/layout/Layout';
 import { Icon } from '#/kit/text/Icon';
+import { isTextLarge } from '#/kit/text/largeText';
+import { useSettings } from '#/stores/settings';
+import { space } from '#/theme';
 
-const MOST_WALLETS = 5;
-
-/** The balance, which leads to the wallets, and beneath it the first few once there are two. */
-export function BalanceCard({
-  balances,
-  wallets,
-}: {
-  balances: BalanceWithAhead[];
-  wallets: WalletWithBalances[];
-}) {
-  const { t, money } = useLocale();
+/** The balance, which leads to the wallets, and beneath it each of them once there are two. */
+export function BalanceCard({ balances, wallets }: Pick<HomeSummary, 'balances' | 'wallets'>) {
+  const locale = useLocale();
+  const { t, money } = locale;
   const navigation = useNavigation();
-  const open = () => navigation.navigate('Wallets');
+  const { defaultCurrency } = useSettings();
   // An archived wallet that still holds money is part of the balance, so it stays in sight.
   const listed = wallets.filter(
     (wallet) => !wallet.archived || wallet.balances.some(({ balance }) => balance !== 0),
@@ -31,24 +29,36 @@ export function BalanceCard({
     [title, money(balance, currency), remark ?? []].flat(),
   );
   return (
-    <Card>
-      <Touch label={[...spoken, t('wallet.title')].join(', ')} onPress={open}>
+    <View style={[useCardStyles().card, styles.card]}>
+      <Touch label={[...spoken, t('wallet.title')].join(', ')} onPress={() => navigation.navigate('Wallets')}>
         <Line>
-          <Stack grow>
+          <Stack grow gap="xs">
             <Balances balances={balances} testID="balance" />
           </Stack>
           <Icon name="next" tone="inkSoft" />
         </Line>
       </Touch>
       {listed.length > 1 && (
-        <Stack gap="none">
-          <Divider />
-          {listed.slice(0, MOST_WALLETS).map((wallet) => (
-            <WalletRow key={wallet.id} wallet={wallet} />
-          ))}
-          {listed.length > MOST_WALLETS && <Button look="link" label={t('wallet.all')} onPress={open} />}
-        </Stack>
+        <Chips scroll={!isTextLarge()}>
+          {listed.map((wallet) => {
+            const held = heldIn(wallet, defaultCurrency).map(({ balance, currency }) =>
+              money(balance, currency),
+            );
+            const facts = [walletName(locale, wallet), ...held];
+            return (
+              <Chip
+                key={wallet.id}
+                icon={walletIcon(wallet)}
+                text={joinFacts(locale, facts)}
+                label={facts.join(', ')}
+                onPress={() => navigation.navigate('Wallet', { id: wallet.id })}
+              />
+            );
+          })}
+        </Chips>
       )}
-    </Card>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ card: { paddingTop: space.sm, paddingBottom: space.xs } });

@@ -1,20 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { dueAndComing } from '#/db/home/due';
-import { useRead } from '#/hooks/useRead';
+import type { HomeSummary } from '#/db/home/summary';
 import { useLocale } from '#/i18n';
 import { Button } from '#/kit/controls/Button';
 import { SectionTitle } from '#/kit/layout/Card';
-import { useToday } from '#/platform/today';
 import { DueList } from '#/screens/money/repeats/DueList';
 
 const MOST_ROWS = 3;
 
 /** The first few of what is due and coming. Absent with none. */
-export function DueCard() {
+export function DueCard({ due }: Pick<HomeSummary, 'due'>) {
   const { t } = useLocale();
   const navigation = useNavigation();
-  const due = useRead(dueAndComing, useToday());
-  if (!due?.length) return null;
+  if (due.length === 0) return null;
   return (
     <>
       <SectionTitle title={t('repeat.due')} />

@@ -1,29 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
-import { Fragment } from 'react';
-import { TransactionRow } from '#/components/money/TransactionRow';
 import { homeSummary } from '#/db/home/summary';
 import { useCategories } from '#/hooks/money/useCategories';
 import { useRead } from '#/hooks/useRead';
 import { useLocale } from '#/i18n';
-import { nearDay } from '#/i18n/nearDay';
 import { Button } from '#/kit/controls/Button';
 import { AdBanner } from '#/kit/layout/AdBanner';
-import { Card, SectionTitle } from '#/kit/layout/Card';
-import { Divider } from '#/kit/layout/Layout';
+import { Stack } from '#/kit/layout/Layout';
 import { Screen } from '#/kit/layout/Screen';
-import { EmptyState } from '#/kit/layout/Status';
+import { isTextLarge } from '#/kit/text/largeText';
 import { useToday } from '#/platform/today';
 import { RiskLine } from '#/screens/backup/RiskLine';
+import { Attention } from './Attention';
 import { BalanceCard } from './BalanceCard';
 import { BudgetsCard } from './BudgetsCard';
-import { FlowCard } from './FlowCard';
+import { DueCard } from './DueCard';
+import { Latest } from './Latest';
+import { MonthCard } from './MonthCard';
+import { QuickAdd } from './QuickAdd';
+import { ShopCard } from './ShopCard';
 
 export function HomeScreen() {
-  const locale = useLocale();
-  const { t } = locale;
+  const { t } = useLocale();
   const navigation = useNavigation();
-  const today = useToday();
-  const summary = useRead(homeSummary, today);
+  const summary = useRead(homeSummary, useToday());
   const categories = useCategories();
 
   const add = { label: t('transaction.add'), onPress: () => navigation.navigate('TransactionForm') };
@@ -35,30 +34,28 @@ export function HomeScreen() {
       onPress={() => navigation.navigate('History')}
     />
   );
+  const footer = (
+    <>
+      {!isTextLarge() && <QuickAdd />}
+      <AdBanner />
+    </>
+  );
   return (
-    <Screen root title={t('tab.home')} actions={history} add={add} footer={<AdBanner />}>
+    <Screen root title={t('tab.home')} actions={history} add={add} footer={footer}>
       {summary && categories && (
         <>
-          <RiskLine />
-          <BalanceCard balances={summary.balances} wallets={summary.wallets} />
-          <FlowCard today={summary.today} month={summary.month} />
+          <Stack gap="sm">
+            <RiskLine />
+            <BalanceCard balances={summary.balances} wallets={summary.wallets} />
+            {isTextLarge() && <QuickAdd />}
+            <MonthCard month={summary.month} />
+            <ShopCard shop={summary.shop} />
+            {/* With no shop's card above it, the list of what is due is in sight and needs no count. */}
+            <Attention due={summary.shop.length > 0 ? summary.due.length : 0} lowStock={summary.lowStock} />
+          </Stack>
+          <DueCard due={summary.due} />
           <BudgetsCard budgets={summary.budgets} />
-          <SectionTitle title={t('home.latest')} />
-          <Card rows>
-            {summary.latest.length === 0 && (
-              <EmptyState text={t(summary.balances.length > 0 ? 'home.allAhead' : 'home.empty')} />
-            )}
-            {summary.latest.map((transaction, index) => (
-              <Fragment key={transaction.id}>
-                {index > 0 && <Divider />}
-                <TransactionRow
-                  transaction={transaction}
-                  categoryName={categories.nameOf(transaction.categoryId)}
-                  day={nearDay(locale, transaction.date, today)}
-                />
-              </Fragment>
-            ))}
-          </Card>
+          <Latest summary={summary} categories={categories} />
           <Button
             look="link"
             icon="wallet"

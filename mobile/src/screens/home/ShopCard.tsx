@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { shopDay } from '#/db/shop/cash/summary';
-import { useRead } from '#/hooks/useRead';
+import type { HomeSummary } from '#/db/home/summary';
 import { useLocale } from '#/i18n';
 import { Touch } from '#/kit/controls/Touch';
-import { Card } from '#/kit/layout/Card';
+import { useCardStyles } from '#/kit/layout/Card';
 import { Line } from '#/kit/layout/Layout';
+import { Disc } from '#/kit/layout/Row';
 import { Amount } from '#/kit/text/Amount';
-import { Icon } from '#/kit/text/Icon';
 import { Text } from '#/kit/text/Text';
 import { withFirst } from '#/lib/money/byCurrency';
-import { useToday } from '#/platform/today';
 import { useSettings } from '#/stores/settings';
 import { space } from '#/theme';
 
@@ -22,21 +20,17 @@ const CELLS = [
 ] as const;
 
 /** The shop at a glance. Absent until it has records. */
-export function ShopCard() {
+export function ShopCard({ shop }: Pick<HomeSummary, 'shop'>) {
   const { t, money } = useLocale();
   const navigation = useNavigation();
-  const days = withFirst(useSettings().defaultCurrency, useRead(shopDay, useToday()) ?? []);
+  const { card } = useCardStyles();
+  const days = withFirst(useSettings().defaultCurrency, shop);
   if (days.length === 0) return null;
 
   return (
-    <Card>
-      <Line>
-        <Icon name="shop" tone="actionInk" />
-        <Text variant="heading" role="heading">
-          {t('cash.shop')}
-        </Text>
-      </Line>
-      <Line wrap testID="shop-card" style={styles.cells}>
+    <Line gap="md" role="group" aria-label={t('cash.shop')} style={[card, styles.card]}>
+      <Disc icon="shop" />
+      <Line grow wrap testID="shop-card" style={styles.cells}>
         {CELLS.filter(({ figure }) => days[0]![figure] !== null).map(({ figure, label, part }) => {
           const shown = days.filter((day, index) => index === 0 || day[figure]);
           return (
@@ -59,11 +53,12 @@ export function ShopCard() {
           );
         })}
       </Line>
-    </Card>
+    </Line>
   );
 }
 
 const styles = StyleSheet.create({
-  cells: { alignItems: 'flex-start', rowGap: space.xs },
+  cells: { alignItems: 'flex-start', rowGap: 0 },
+  card: { paddingVertical: space.xs },
   cell: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
 });

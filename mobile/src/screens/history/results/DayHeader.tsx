@@ -54,7 +54,6 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'flex-end',
     rowGap: 0,
     paddingHorizontal: space.lg,
-    paddingVertical: 1,
     backgroundColor: colors.well,
   },
   day: { flexGrow: 1 },

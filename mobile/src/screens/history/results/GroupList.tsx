@@ -7,7 +7,6 @@ import { Touch } from '#/kit/controls/Touch';
 import { SectionTitle } from '#/kit/layout/Card';
 import { Line } from '#/kit/layout/Layout';
 import { List } from '#/kit/layout/List';
-import { CLEAR_OF_ADD_BUTTON } from '#/kit/layout/Screen';
 import { ProgressBar } from '#/kit/layout/Status';
 import { Amount } from '#/kit/text/Amount';
 import { Text } from '#/kit/text/Text';
@@ -120,7 +119,7 @@ export function GroupList({ history, pages, header, onScroll }: Props) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: CLEAR_OF_ADD_BUTTON },
+  content: { paddingBottom: space.lg },
   title: { paddingVertical: space.sm, paddingHorizontal: space.lg },
   name: { flexShrink: 1 },
   share: { gap: space.xs, paddingVertical: space.sm, paddingHorizontal: space.lg },

@@ -4,11 +4,11 @@ import { StyleSheet } from 'react-native';
 import type { HistoryItem } from '#/db/history/browse';
 import { useCustomerName } from '#/hooks/shop/useCustomerName';
 import { List } from '#/kit/layout/List';
-import { CLEAR_OF_ADD_BUTTON } from '#/kit/layout/Screen';
 import { PARTY_OF, searchesAmount } from '#/lib/history/filter';
 import type { Fold } from '#/screens/history/controls/Folding';
 import type { History, HistoryPages } from '#/screens/history/useHistory';
 import type { Selection } from '#/screens/history/useSelection';
+import { space } from '#/theme';
 import { DayHeader } from './DayHeader';
 import { FoundRow } from './FoundRow';
 import { NoRecords } from './NoRecords';
@@ -90,5 +90,5 @@ export function RecordList({ history, pages, header, onScroll, selection }: Prop
 
 // A sticky header is drawn outside the list's padding, so each item brings its own.
 const styles = StyleSheet.create({
-  content: { paddingBottom: CLEAR_OF_ADD_BUTTON },
+  content: { paddingBottom: space.lg },
 });

@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useLocale } from '#/i18n';
+import { Button } from '#/kit/controls/Button';
+import { useFootStyles } from '#/kit/layout/AddButton';
+import { Stack } from '#/kit/layout/Layout';
+import { isTextLarge } from '#/kit/text/largeText';
+
+const WAYS = [
+  { type: 'income', look: 'gain', text: 'common.income', label: 'home.addIncome' },
+  { type: 'expense', look: 'loss', text: 'common.expense', label: 'home.addExpense' },
+] as const;
+
+/** Money in and money out. With large text they are too tall for the foot, and belong in the content. */
+export function QuickAdd() {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const { foot } = useFootStyles();
+  const buttons = WAYS.map(({ type, look, text, label }) => (
+    <Stack key={type} grow={!isTextLarge()}>
+      <Button
+        look={look}
+        icon={type}
+        text={t(text)}
+        label={t(label)}
+        onPress={() => navigation.navigate('TransactionForm', { type })}
+      />
+    </Stack>
+  ));
+  return isTextLarge() ? buttons : <View style={foot}>{buttons}</View>;
+}
