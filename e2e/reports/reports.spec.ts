@@ -6,13 +6,9 @@ import { expect, SAMPLE, test, type App } from '../app';
 import { sharePdf } from './pdf';
 
 async function generate(app: App, type: string, dates: 'history.allTime' | 'history.lastYear') {
-  await app.choose('common.type', type);
   await app.choose('history.dates', app.t(dates));
-  if (type === 'statement') {
-    await app.row(app.t('ledger.chooseCustomer')).click();
-    await app.page.getByRole('radio', { name: SAMPLE.customer }).click();
-  }
-  await app.tap('reports.generate');
+  await app.tap(`reports.${type}`);
+  if (type === 'statement') await app.page.getByRole('radio', { name: SAMPLE.customer }).click();
 }
 
 const PRINTED = {
@@ -62,14 +58,14 @@ test('a report leaves out no currency, unless one is chosen', async ({ app }) =>
     for (const currency of ['USD', 'EUR'])
       await addRecord(db, 'transactions', transactionDraft({ date: today(), currency }));
   });
-  await app.go('more', 'reports.title', 'reports.generate');
+  await app.go('more', 'reports.title', 'reports.transactions');
   expect((await sharePdf(app)).pages).toEqual([
     expect.stringContaining('$10.00'),
     expect.stringContaining('€10.00'),
   ]);
   await app.tap('common.back');
   await app.choose('common.currency', 'EUR');
-  await app.tap('reports.generate');
+  await app.tap('reports.transactions');
   expect((await sharePdf(app)).pages).toEqual([expect.stringContaining('€10.00')]);
 });
 
@@ -83,9 +79,9 @@ test('an empty range prints "No records"', async ({ app }) => {
 test('a statement without a customer asks for one', async ({ app }) => {
   await app.start();
   await app.go('more', 'reports.title');
-  await app.choose('common.type', 'statement');
-  await app.tap('reports.generate');
-  await expect(app.message('reports.customerNeeded')).toBeVisible();
+  await app.tap('reports.statement');
+  await expect(app.message('ledger.chooseCustomer')).toBeVisible();
+  await expect(app.message('ledger.empty')).toBeVisible();
 });
 
 const withExpenses = (app: App, count: number) =>
@@ -96,7 +92,7 @@ const withExpenses = (app: App, count: number) =>
 
 test('a long report previews its first pages and prints them all', async ({ app }) => {
   await withExpenses(app, 1200);
-  await app.go('more', 'reports.title', 'reports.generate');
+  await app.go('more', 'reports.title', 'reports.transactions');
   const { pages } = await sharePdf(app);
   await expect(app.message('reports.previewCut', { shown: 20, pages: pages.length })).toBeVisible();
   expect(pages.join().match(/Uncategorized \$10\.00/g)).toHaveLength(1200);
@@ -106,6 +102,6 @@ test('a long report previews its first pages and prints them all', async ({ app 
 
 test('past the limit of rows, a shorter range is asked for', async ({ app }) => {
   await withExpenses(app, MOST_ROWS + 1);
-  await app.go('more', 'reports.title', 'reports.generate');
+  await app.go('more', 'reports.title', 'reports.transactions');
   await expect(app.message('reports.tooLong', { rows: 20_001, limit: 20_000 })).toBeVisible();
 });

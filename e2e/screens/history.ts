@@ -4,6 +4,7 @@ import { today } from '#/lib/time/clock';
 import { monthOf, shiftDay } from '#/lib/time/days';
 import { transactionDraft } from '#testing/drafts';
 import type { App } from '../driver';
+import { trendsScreens } from '../history/trendsScreens';
 import { SAMPLE } from '../sampleBook';
 import type { Screen } from '.';
 
@@ -76,4 +77,5 @@ export const screens: Screen[] = [
       await app.page.getByRole('checkbox', { name: SAMPLE.note }).click();
     },
   },
+  ...trendsScreens,
 ];

@@ -17,7 +17,8 @@ async function startRound(app: App) {
 export const screens: Screen[] = [
   {
     name: 'reports',
-    open: (app) => app.go('more', 'reports.title').then(() => app.button('reports.generate').waitFor()),
+    open: (app) =>
+      app.go('more', 'reports.title').then(() => app.page.getByTestId('month-bar').last().waitFor()),
   },
   {
     name: 'report-preview',

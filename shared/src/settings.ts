@@ -18,6 +18,8 @@ export const settingsSchema = z.object({
   digits: z.enum(['local', 'latin']).nullable(),
   /** 0 is Sunday; null follows the country. */
   weekStart: z.int().min(0).max(6).nullable(),
+  /** The month, 1 to 12, with which the table by month begins. Left out, it is the first. */
+  yearStart: z.int().min(1).max(12).optional(),
   theme: z.enum(['system', 'light', 'dark']),
   businessName: textSchema('name'),
   businessPhone: textSchema('phone'),

@@ -38,7 +38,7 @@ interface Props extends Omit<FieldProps<string>, 'value'> {
   onAdd?: (name: string) => void;
 }
 
-function CustomerSheet({
+export function CustomerSheet({
   value,
   onChange,
   party,

@@ -18,6 +18,10 @@ export interface Breakdown {
   shares: Share[];
 }
 
+/** Null when there was nothing to compare with. */
+export const percentChange = (amount: number, was: number): number | null =>
+  was > 0 ? Math.round(((amount - was) * 100) / was) : null;
+
 /** One for each currency and side that has an amount. */
 export function breakdowns(totals: KeyedTotals[], before: KeyedTotals[], sides: Side[]): Breakdown[] {
   const earlier = new Map(before.map((group) => [group.currency + group.key, group]));
@@ -29,8 +33,7 @@ export function breakdowns(totals: KeyedTotals[], before: KeyedTotals[], sides: 
     // Refunds can take a category below zero, and it then has no share.
     const shared = groups.reduce((sum, group) => sum + Math.max(group[side], 0), 0);
     const shares = groups.map(({ key, [side]: amount }) => {
-      const was = earlier.get(currency + key)?.[side];
-      const change = was && was > 0 ? Math.round(((amount - was) / was) * 100) : null;
+      const change = percentChange(amount, earlier.get(currency + key)?.[side] ?? 0);
       return { groupId: key, amount, percent: amount > 0 ? Math.round((amount / shared) * 100) : 0, change };
     });
     return { currency, side, total, shares: shares.sort((a, b) => b.amount - a.amount) };

@@ -4,10 +4,11 @@ import type { ScreenProps } from '#/hooks/routes';
 import { useShopWallets } from '#/hooks/shop/useShopWallets';
 import { usePages } from '#/hooks/useRead';
 import { useLocale } from '#/i18n';
+import { IconButton } from '#/kit/controls/Button';
 import { Screen } from '#/kit/layout/Screen';
 import { PARTY_OF } from '#/lib/history/filter';
-import { isBrowsing } from '#/lib/history/view';
-import { BookTabs, ShopTabs } from './controls/BookTabs';
+import { inScope, isBrowsing } from '#/lib/history/view';
+import { BookTabs, ShopTabs, type BookChoice } from './controls/BookTabs';
 import { FindBar } from './controls/FindBar';
 import { Folding } from './controls/Folding';
 import { SelectionBar } from './controls/SelectionBar';
@@ -26,6 +27,8 @@ export function HistoryScreen({ route }: ScreenProps<'History'>) {
   const shopWallet = useShopWallets()?.find(({ archived }) => !archived);
   useWayBack(history, selection.active && selection.end);
 
+  const books: BookChoice = { scope: view.scope, onChange: (scope) => history.change(inScope(view, scope)) };
+
   function add() {
     const preset = { date: isBrowsing(view) && view.mode === 'day' ? view.day : undefined };
     const party = PARTY_OF[view.scope];
@@ -41,11 +44,21 @@ export function HistoryScreen({ route }: ScreenProps<'History'>) {
     <Screen
       list
       title={t('history.title')}
-      actions={<BookTabs history={history} />}
+      actions={
+        <>
+          <BookTabs {...books} />
+          <IconButton
+            once
+            icon="trends"
+            label={t('trends.title')}
+            onPress={() => navigation.navigate('Trends', { scope: view.scope })}
+          />
+        </>
+      }
       add={selection.active ? undefined : { label: t(SCOPE_WORDS[view.scope].add), onPress: add }}
       footer={selection.active && <SelectionBar history={history} pages={pages} selection={selection} />}
     >
-      <ShopTabs history={history} />
+      <ShopTabs inset {...books} />
       <Folding
         bar={<FindBar history={history} onSelect={selection.start} />}
         listKey={String(view.mode === 'groups')}

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { Chip, Chips } from '#/kit/controls/Chip';
 import type { KeyedTotals } from '#/lib/history/totals';
 import { makeMonth, yearOf } from '#/lib/time/days';
 import { useSettings } from '#/stores/settings';
+import { CurrencyChips } from './trends/CurrencyChips';
 
 /** One year of the monthly totals, as a picture draws it: in one currency, with chips that choose another. */
 export function useYear(totals: KeyedTotals[], year: number) {
@@ -18,12 +18,6 @@ export function useYear(totals: KeyedTotals[], year: number) {
       const month = makeMonth(year, index + 1);
       return { month, totals: drawn.find(({ key }) => key === month) };
     }),
-    currencyChips: currencies.length > 1 && (
-      <Chips scroll>
-        {currencies.map((code) => (
-          <Chip key={code} text={code} selected={code === currency} onPress={() => setWanted(code)} />
-        ))}
-      </Chips>
-    ),
+    currencyChips: <CurrencyChips currencies={currencies} currency={currency} onChange={setWanted} />,
   };
 }

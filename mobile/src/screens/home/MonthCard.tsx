@@ -42,7 +42,7 @@ export function MonthCard({ month }: Pick<HomeSummary, 'month'>) {
       once
       testID="flow-month"
       label={[t('common.thisMonth'), ...spoken].join(', ')}
-      onPress={() => navigation.navigate('History')}
+      onPress={() => navigation.navigate('Trends')}
       style={[useCardStyles().card, styles.card]}
     >
       <Line>

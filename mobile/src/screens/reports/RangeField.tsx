@@ -1,7 +1,10 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useLocale, type MessageKey } from '#/i18n';
 import { PERIOD_NAMES } from '#/i18n/vocabulary/searchDates';
 import { PeriodFields } from '#/kit/forms/PeriodFields';
 import { SelectField } from '#/kit/forms/SelectField';
+import { Line, Stack } from '#/kit/layout/Layout';
 import { namedPeriods, samePeriod } from '#/lib/history/periods';
 import { ALL_TIME, type Period } from '#/lib/time/days';
 import { useToday } from '#/platform/today';
@@ -11,10 +14,12 @@ const PRESETS = ['today', 'thisWeek', 'thisMonth', 'lastMonth', 'thisYear', 'las
 interface Props {
   value: Period;
   onChange: (period: Period) => void;
+  /** A field to stand beside the period's name. */
+  children?: ReactNode;
 }
 
 /** A named period, or any two days. */
-export function RangeField({ value, onChange }: Props) {
+export function RangeField({ value, onChange, children }: Props) {
   const { t, weekStart } = useLocale();
   const named = namedPeriods(useToday(), weekStart);
   const presets = PRESETS.map((name): [MessageKey, Period] => [PERIOD_NAMES[name], named[name]]);
@@ -23,12 +28,17 @@ export function RangeField({ value, onChange }: Props) {
 
   return (
     <>
-      <SelectField
-        label={t('history.dates')}
-        options={presets.map(([key], index) => ({ value: index, label: t(key) }))}
-        value={presets.findIndex(([, period]) => samePeriod(period, value))}
-        onChange={(index) => onChange(presets[index]![1])}
-      />
+      <Line wrap gap="md">
+        <Stack style={styles.half}>
+          <SelectField
+            label={t('history.dates')}
+            options={presets.map(([key], index) => ({ value: index, label: t(key) }))}
+            value={presets.findIndex(([, period]) => samePeriod(period, value))}
+            onChange={(index) => onChange(presets[index]![1])}
+          />
+        </Stack>
+        {children && <Stack style={styles.half}>{children}</Stack>}
+      </Line>
       <PeriodFields
         openEnded
         labels={{ from: t('history.firstDay'), to: t('history.lastDay') }}
@@ -38,3 +48,5 @@ export function RangeField({ value, onChange }: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ half: { flexGrow: 1, flexBasis: 150 } });

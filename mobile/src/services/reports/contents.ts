@@ -14,6 +14,7 @@ import { budgetsReport } from './budgets';
 import { entriesReport } from './entries';
 import { ledgerReport } from './ledger';
 import { linedUp } from './linedUp';
+import { halfYearReports } from './months/pdf';
 import type { Contents } from './pages';
 import { profitReport } from './profit';
 import { projectsReport } from './projects';
@@ -34,9 +35,10 @@ export const REPORT_TITLES: Record<ReportRequest['type'], MessageKey> = {
   stock: 'reports.stock',
   projects: 'reports.projects',
   budgets: 'reports.budgets',
+  months: 'trends.table',
 };
 
-const READERS: Record<Exclude<ReportRequest['type'], 'statement'>, ReportReader> = {
+const READERS: Record<Exclude<ReportRequest['type'], 'statement'>, ReportReader | ReportReader[]> = {
   entries: entriesReport('business'),
   supplierEntries: entriesReport('suppliers'),
   transactions: transactionsReport('personal'),
@@ -47,6 +49,7 @@ const READERS: Record<Exclude<ReportRequest['type'], 'statement'>, ReportReader>
   stock: stockReport,
   projects: projectsReport,
   budgets: budgetsReport,
+  months: halfYearReports,
 };
 
 function periodText({ t, day, period }: Locale, { from, to }: Period): string {
@@ -91,7 +94,7 @@ function contentsOf(
 
 /** One read of the book, so that no write comes between a report's rows and its totals. */
 export async function readContents(db: Db, settings: Settings, request: ReportRequest): Promise<Contents> {
-  const { type, period, currency, customerId = '', filter, chips = [] } = request;
+  const { type, period, currency, customerId = '', filter, chips = [], book } = request;
   if (type === 'statement') {
     const customer = await getCustomer(db, customerId, today());
     if (!customer) throw new Refusal('ledger.customerGone');
@@ -106,9 +109,11 @@ export async function readContents(db: Db, settings: Settings, request: ReportRe
   for (const code of currency
     ? [currency]
     : new Set([settings.defaultCurrency, ...(await everyCurrency(db))])) {
-    const scope = { locale, period, currency: code, amongOthers: !currency, today: today(), filter };
-    const report = await linedUp(scope, (lined) => READERS[type](db, lined));
-    reports.push({ ...report, subject: [...report.subject, typed(joinFacts(locale, chips), 'caption')] });
+    const scope = { locale, period, currency: code, amongOthers: !currency, today: today(), filter, book };
+    for (const read of [READERS[type]].flat()) {
+      const report = await linedUp(scope, (lined) => read(db, lined));
+      reports.push({ ...report, subject: [...report.subject, typed(joinFacts(locale, chips), 'caption')] });
+    }
     checkLength(sumOf(reports, ({ rows }) => rows.length));
   }
   const withRows = reports.filter(({ rows }) => rows.length > 0);

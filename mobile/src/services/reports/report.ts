@@ -1,6 +1,6 @@
 import type { Db } from '#/db/book';
 import type { Locale } from '#/i18n';
-import type { HistoryFilter } from '#/lib/history/filter';
+import type { HistoryFilter, Scope } from '#/lib/history/filter';
 import { Refusal } from '#/lib/refusal';
 import type { Day, Period } from '#/lib/time/days';
 import type { PaperTone, PaperVariant } from '#/theme/paper';
@@ -19,7 +19,7 @@ export type ReportType = (typeof REPORT_TYPES)[number];
 
 export interface ReportRequest {
   /** Lists of the shop's records are made only from History. */
-  type: ReportType | 'entries' | 'supplierEntries' | 'shopTransactions';
+  type: ReportType | 'entries' | 'supplierEntries' | 'shopTransactions' | 'months';
   period: Period;
   /** Left out, each currency that has records gets its own pages. A statement is in its customer's. */
   currency?: string;
@@ -27,6 +27,8 @@ export interface ReportRequest {
   /** What History lists, and the same in the words of its chips. */
   filter?: HistoryFilter;
   chips?: string[];
+  /** Of the table by month. */
+  book?: Scope;
 }
 
 /** One paragraph of plain text. It is escaped in one place, when it becomes HTML. */
@@ -71,6 +73,7 @@ export interface ReportScope {
   amongOthers?: boolean;
   today: Day;
   filter?: HistoryFilter;
+  book?: Scope;
 }
 
 export type ReportReader = (db: Db, scope: ReportScope) => Promise<Report>;

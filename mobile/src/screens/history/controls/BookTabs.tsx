@@ -3,15 +3,19 @@ import { hasParties } from '#/db/shop/dues';
 import { useShopWallets } from '#/hooks/shop/useShopWallets';
 import { useRead } from '#/hooks/useRead';
 import { useLocale } from '#/i18n';
-import { inScope } from '#/lib/history/view';
-import type { History } from '#/screens/history/useHistory';
+import type { Scope } from '#/lib/history/filter';
 import { SCOPE_WORDS } from '#/screens/history/words';
 import { space } from '#/theme';
 import { Tabs } from './Tabs';
 
-export function BookTabs({ history: { view, change } }: { history: History }) {
+export interface BookChoice {
+  scope: Scope;
+  onChange: (scope: Scope) => void;
+}
+
+export function BookTabs({ scope, onChange }: BookChoice) {
   const { t } = useLocale();
-  const book = view.scope === 'personal' ? 'personal' : 'business';
+  const book = scope === 'personal' ? 'personal' : 'business';
   return (
     <Tabs<typeof book>
       label={t('history.book')}
@@ -20,30 +24,28 @@ export function BookTabs({ history: { view, change } }: { history: History }) {
         { value: 'business', label: t('history.business') },
       ]}
       value={book}
-      onChange={(chosen) => chosen !== book && change(inScope(view, chosen))}
+      onChange={(chosen) => chosen !== book && onChange(chosen)}
     />
   );
 }
 
 /** The parts of the business book. Absent while the shop has only customers. */
-export function ShopTabs({ history: { view, change } }: { history: History }) {
+export function ShopTabs({ scope, onChange, inset }: BookChoice & { inset?: boolean }) {
   const { t } = useLocale();
   const has = {
     business: true,
     suppliers: useRead(hasParties, 'supplier'),
     cash: !!useShopWallets()?.length,
   };
-  const parts = (['business', 'suppliers', 'cash'] as const).filter(
-    (part) => has[part] || part === view.scope,
-  );
-  if (view.scope === 'personal' || parts.length < 2) return null;
+  const parts = (['business', 'suppliers', 'cash'] as const).filter((part) => has[part] || part === scope);
+  if (scope === 'personal' || parts.length < 2) return null;
   return (
-    <View style={styles.parts}>
+    <View style={inset && styles.parts}>
       <Tabs
         label={t('history.business')}
         options={parts.map((value) => ({ value, label: t(SCOPE_WORDS[value].name) }))}
-        value={view.scope}
-        onChange={(part) => change(inScope(view, part))}
+        value={scope}
+        onChange={onChange}
       />
     </View>
   );
