@@ -9,7 +9,7 @@ import { SAMPLE } from '../sampleBook';
 export const screens: Screen[] = [
   { name: 'home', open: (app) => app.row(SAMPLE.note).waitFor() },
   {
-    name: 'home-shop',
+    name: 'home-full',
     book: 'empty',
     async open(app) {
       await app.start({}, (db) => addBusyShop(db, app.settings.defaultCurrency));

@@ -11,7 +11,6 @@ import { Amount } from '#/kit/text/Amount';
 import { Icon } from '#/kit/text/Icon';
 import { Text } from '#/kit/text/Text';
 import { defaultFirst } from '#/lib/money/byCurrency';
-import { textRoom } from '#/platform/host';
 import { useSettings } from '#/stores/settings';
 import { space } from '#/theme';
 
@@ -56,7 +55,7 @@ export function MonthCard({ month }: Pick<HomeSummary, 'month'>) {
         </Line>
         <Icon name="next" tone="inkSoft" />
       </Line>
-      <Line wrap gap="lg" style={styles.columns}>
+      <Line wrap gap="none" style={styles.columns}>
         {SIDES.map(({ type, name, fill }) => (
           <Stack key={type} gap="none" style={styles.column}>
             <Line gap="xs">
@@ -87,6 +86,6 @@ const styles = StyleSheet.create({
   card: { paddingVertical: space.sm, gap: space.xs },
   tight: { rowGap: 0 },
   columns: { alignItems: 'flex-start', rowGap: space.sm },
-  column: { flexGrow: 1, flexBasis: textRoom(112), maxWidth: '100%' },
+  column: { flexGrow: 1, minWidth: '50%', maxWidth: '100%', paddingEnd: space.md },
   bars: { gap: 2, paddingTop: 2 },
 });

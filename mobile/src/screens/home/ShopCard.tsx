@@ -7,6 +7,7 @@ import { useCardStyles } from '#/kit/layout/Card';
 import { Line } from '#/kit/layout/Layout';
 import { Disc } from '#/kit/layout/Row';
 import { Amount } from '#/kit/text/Amount';
+import { isTextLarge } from '#/kit/text/largeText';
 import { Text } from '#/kit/text/Text';
 import { withFirst } from '#/lib/money/byCurrency';
 import { useSettings } from '#/stores/settings';
@@ -29,8 +30,8 @@ export function ShopCard({ shop }: Pick<HomeSummary, 'shop'>) {
 
   return (
     <Line gap="md" role="group" aria-label={t('cash.shop')} style={[card, styles.card]}>
-      <Disc icon="shop" />
-      <Line grow wrap testID="shop-card" style={styles.cells}>
+      {!isTextLarge() && <Disc icon="shop" />}
+      <Line grow wrap gap="none" testID="shop-card" style={styles.cells}>
         {CELLS.filter(({ figure }) => days[0]![figure] !== null).map(({ figure, label, part }) => {
           const shown = days.filter((day, index) => index === 0 || day[figure]);
           return (
@@ -58,7 +59,7 @@ export function ShopCard({ shop }: Pick<HomeSummary, 'shop'>) {
 }
 
 const styles = StyleSheet.create({
-  cells: { alignItems: 'flex-start', rowGap: 0 },
+  cells: { alignItems: 'flex-start' },
   card: { paddingVertical: space.xs },
-  cell: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  cell: { flexGrow: 1, minWidth: '50%', maxWidth: '100%', paddingEnd: space.xs },
 });
