@@ -68,9 +68,11 @@ export type Draft<Kind extends RecordKind> = Omit<
   'id' | 'createdAt' | 'updatedAt' | 'deleted'
 >;
 
+type Row = Record<string, unknown>;
+
 const typeOf = (kind: RecordKind): RecordType => RECORD_TYPES[kind];
 
-function withFold({ searched }: RecordType, record: Record<string, unknown>): Record<string, unknown> {
+function withFold({ searched }: RecordType, record: Row): Row {
   return searched && searched in record ? { ...record, fold: fold(record[searched] as string) } : record;
 }
 
@@ -81,27 +83,58 @@ export function newRecord<Kind extends RecordKind>(kind: Kind, draft: Draft<Kind
   return typeOf(kind).schema.parse(record) as RecordOf<Kind>;
 }
 
+/** Ids in rising order from one draw of chance, which on a phone is a call into native code. */
+export function idSeries(): () => string {
+  const start = uuid().slice(0, -6);
+  let count = 0;
+  return () => start + (count++).toString(16).padStart(6, '0');
+}
+
+/** As `newRecord`, for many that have their ids. They are much alike, so each different value is checked once. */
+export function newRecords<Kind extends RecordKind>(
+  kind: Kind,
+  drafts: (Draft<Kind> & { id: string })[],
+): RecordOf<Kind>[] {
+  const stamps = { createdAt: now(), updatedAt: now(), deleted: false };
+  const records: Row[] = drafts.map((draft) => Object.assign(draft, stamps));
+  for (const [field, schema] of Object.entries(typeOf(kind).schema.shape)) {
+    if (field !== 'id')
+      new Set(records.map((record) => record[field])).forEach((value) => schema.parse(value));
+  }
+  return records as RecordOf<Kind>[];
+}
+
 const ROWS_PER_INSERT = 2000;
 
-/** Stores records that have been checked, in order. Rows travel as JSON, far quicker than as parameters. */
+/** Rows travel as JSON, far quicker than as parameters, and a value that all of them share travels once. */
+async function insertRows(db: Db, { table, schema, searched }: RecordType, rows: Row[]): Promise<void> {
+  const columns = Object.fromEntries(
+    Object.keys(schema.shape).map((field) => [field, rows.map((row) => row[field])]),
+  );
+  if (searched) columns.fold = rows.map((row) => fold(row[searched] as string));
+
+  const shared: unknown[] = [];
+  const varying: unknown[][] = [];
+  const values = Object.values(columns).map((column) =>
+    column.every((value) => value === column[0])
+      ? `(SELECT list ->> ${shared.push(column[0]) - 1} FROM shared)`
+      : `row ->> ${varying.push(column) - 1}`,
+  );
+  const json = JSON.stringify(rows.map((_row, index) => varying.map((column) => column[index])));
+  // Materialized, or SQLite would parse a row again for each of its fields.
+  await db.run(sql`WITH shared (list) AS MATERIALIZED (SELECT jsonb(${JSON.stringify(shared)})),
+      parsed (row) AS MATERIALIZED (SELECT jsonb(value) FROM json_each(${json}))
+    INSERT INTO ${table} ${sql.raw(`("${Object.keys(columns).join('", "')}") SELECT ${values.join()}`)} FROM parsed`);
+}
+
+/** Stores records that have been checked, in order. */
 export async function insertRecords<Kind extends RecordKind>(
   db: Db,
   kind: Kind,
   records: readonly RecordOf<Kind>[],
 ): Promise<void> {
-  const type = typeOf(kind);
-  const fields = [...Object.keys(type.schema.shape), ...(type.searched ? ['fold'] : [])];
-  const columns = sql.raw(fields.map((field) => `"${field}"`).join(', '));
-  const values = sql.raw(fields.map((_field, index) => `row ->> ${index}`).join(', '));
-
   for (let start = 0; start < records.length; start += ROWS_PER_INSERT) {
-    const rows = records.slice(start, start + ROWS_PER_INSERT).map((record) => {
-      const row: Record<string, unknown> = record;
-      return fields.map((field) => (field === 'fold' ? fold(row[type.searched!] as string) : row[field]));
-    });
-    // Materialized, or SQLite would parse a row again for each of its fields.
-    await db.run(sql`WITH parsed AS MATERIALIZED (SELECT jsonb(value) AS row FROM json_each(${JSON.stringify(rows)}))
-      INSERT INTO ${type.table} (${columns}) SELECT ${values} FROM parsed`);
+    await insertRows(db, typeOf(kind), records.slice(start, start + ROWS_PER_INSERT));
   }
   if (records.length > 0) await countChange(db);
 }

@@ -1,6 +1,6 @@
 import type { Db } from '#/db/book';
 import { rememberLayout } from '#/db/files/answers';
-import { inBulk } from '#/db/files/bulk';
+import { inBulk } from '#/db/derived/bulk';
 import { rememberImport } from '#/db/files/imports';
 import { insertRecords, newRecord } from '#/db/records';
 import { addCustomers } from '#/db/shop/customers';

@@ -1,12 +1,12 @@
 import type { Db } from '#/db/book';
-import { idSeries, insertTransactions, type NewTransaction } from '#/db/files/insertMany';
-import { insertRecords } from '#/db/records';
+import { idSeries, insertRecords, newRecords, type Draft } from '#/db/records';
 import type { Locale } from '#/i18n';
 import type { ImportedTransaction, Movement } from '#/lib/files/import/statement/lines';
 import type { ImportFile } from './file';
 import { nameResolver } from './names';
 import { walletResolver } from './wallets';
 
+type NewTransaction = Draft<'transactions'> & { id: string };
 type Details = Pick<NewTransaction, 'opening' | 'mark' | 'linkId' | 'categoryId' | 'projectId'>;
 
 const PLAIN: Details = { opening: false, mark: null, linkId: null, categoryId: null, projectId: null };
@@ -94,7 +94,7 @@ export async function transactionWriter(
 
   async function store(batch: ImportedTransaction[]): Promise<string[]> {
     const records = batch.flatMap(recordsOf);
-    await insertTransactions(db, records);
+    await insertRecords(db, 'transactions', newRecords('transactions', records));
     return records.map(({ id }) => id);
   }
 

@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
-import { checkSums } from '#/db/derived/checkSums';
-import { money } from '#/db/derived/money';
-import { recount, triggersOf } from '#/db/derived/rollup';
+import { checkSums } from './checkSums';
+import { money } from './money';
+import { recount, triggersOf } from './rollup';
 import { select } from '#/db/select';
 
 /**
