@@ -9,7 +9,7 @@ export const stock: Derived = {
     stock_purchases: `stock_moves (productId, date, seq, price)
       WHERE deleted = 0 AND delta > 0 AND party = 'supplier'`,
     cash_receipts_by_transaction: 'cash_receipts (transactionId)',
-    products_by_name: 'products (fold) WHERE deleted = 0',
+    products_by_name: 'products (fold)',
     product_edits_by_product: 'product_edits (productId, changedOn)',
   },
   totals: [

@@ -17,7 +17,7 @@ interface Wanted {
 
 const MOST = 30;
 /** How far back "recent" looks, in stock moves. */
-const RECENT_MOVES = 300;
+const RECENT_MOVES = 100;
 
 const offered = (db: Db, from: SQL) =>
   select<OfferedProduct & Pick<Product, 'cost'> & { paid: KnownCost | null }>(
@@ -42,7 +42,7 @@ export async function offerProducts(db: Db, { search, party, currency }: Wanted)
   const bySku = folded ? await offered(db, sql`products WHERE lower(sku) = ${folded} AND ${wanted}`) : [];
   const recent = await offered(
     db,
-    sql`(SELECT productId, max(seq) AS used FROM (SELECT * FROM stock_moves ORDER BY seq DESC LIMIT ${RECENT_MOVES})
+    sql`(SELECT productId, max(seq) AS used FROM (SELECT seq, productId, deleted, party FROM stock_moves ORDER BY seq DESC LIMIT ${RECENT_MOVES})
         WHERE deleted = 0 AND party IS NOT NULL GROUP BY productId)
       CROSS JOIN products ON id = productId WHERE ${wanted} ORDER BY used DESC`,
   );

@@ -80,7 +80,7 @@ export async function productValues(db: Db, day: Day): Promise<ProductValue[]> {
   const given = await givenCosts(db);
   const values = [];
   // What is left is mostly of the last few arrivals, so earlier ones are read only where those fall short.
-  for (let most = 2, which: SQL | null = isThereBy(day); which; most *= 8) {
+  for (let most = 4, which: SQL | null = isThereBy(day); which; most *= 4) {
     const deeper: string[] = [];
     for (const product of await heldOn(db, day, most, which)) {
       const { arrivals, quantity } = product;
