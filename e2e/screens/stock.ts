@@ -61,7 +61,7 @@ export const screens: Screen[] = [
     name: 'items-cash-sale',
     async open(app) {
       await sellForCash(app);
-      await app.row(SAMPLE.lowProduct).click();
+      await app.row(`${SAMPLE.product}, ${SAMPLE.lowProduct}`).click();
       await app.button('common.delete').waitFor();
     },
   },

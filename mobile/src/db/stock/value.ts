@@ -1,5 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '#/db/book';
+import { idsOf } from '#/db/deletions/stamps';
 import { isAmong } from '#/db/schema/columns';
 import { columns, select } from '#/db/select';
 import { lineTotal } from '#/lib/shop/lines';
@@ -75,12 +76,12 @@ function valueOf(product: Held, arrivals: Arrival[], given: Given): ProductValue
   return { id, name, currency, quantity, value, lacksCost };
 }
 
-/** Every product that is in stock at the end of a day, in no order. */
-export async function productValues(db: Db, day: Day): Promise<ProductValue[]> {
+/** Every product that is in stock at the end of a day, in no order. `among` is a condition on `product`. */
+export async function productValues(db: Db, day: Day, among = isThereBy(day)): Promise<ProductValue[]> {
   const given = await givenCosts(db);
   const values = [];
   // What is left is mostly of the last few arrivals, so earlier ones are read only where those fall short.
-  for (let most = 4, which: SQL | null = isThereBy(day); which; most *= 4) {
+  for (let most = 4, which: SQL | null = among; which; most *= 4) {
     const deeper: string[] = [];
     for (const product of await heldOn(db, day, most, which)) {
       const { arrivals, quantity } = product;
@@ -108,14 +109,15 @@ function byCurrency(products: ProductValue[]): StockValue[] {
 export const stockValue = async (db: Db, day: Day): Promise<StockValue[]> =>
   byCurrency(await productValues(db, day));
 
-/** The starting quantities of the products that came into the book in a period: stock that was not bought in it. */
-export async function startingStock(db: Db, { from, to }: Period): Promise<StockValue[]> {
-  const given = await givenCosts(db);
-  const entered = await select<Held>(
-    db,
-    columns('id', 'name', 'currency', 'quantity', 'cost'),
-    sql`products AS product WHERE deleted = 0 AND quantity > 0
-      AND NOT ${isThereBy(shiftDay(from, -1))} AND ${isThereBy(to)}`,
-  );
-  return byCurrency(entered.map((product) => valueOf(product, [], given)));
+/** The stock at a period's two ends. The starting quantity of a product entered in it is stock at the start. */
+export async function stockAtEnds(
+  db: Db,
+  { from, to }: Period,
+): Promise<Record<'start' | 'end', StockValue[]>> {
+  const end = await productValues(db, to);
+  // A product that did not move was worth the same at the start.
+  const hasMoved = sql`EXISTS (SELECT 1 FROM ${itsMoves} AND date BETWEEN ${from} AND ${to})`;
+  const moved = new Set(await idsOf(db, sql`products AS product WHERE ${hasMoved}`));
+  const start = await productValues(db, shiftDay(from, -1), isAmong(sql`id`, [...moved]));
+  return { start: byCurrency([...start, ...end.filter(({ id }) => !moved.has(id))]), end: byCurrency(end) };
 }

@@ -3,10 +3,10 @@ import { sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import { keptSumsOf } from '#/db/derived/figures';
 import { columns, select } from '#/db/select';
-import { startingStock, stockValue, type StockValue } from '#/db/stock/value';
+import { stockAtEnds, type StockValue } from '#/db/stock/value';
 import { TRADE, type Trade } from '#/lib/shop/figures';
 import type { ShopProfit, Takings } from '#/lib/shop/profit';
-import { shiftDay, type Period } from '#/lib/time/days';
+import { type Period } from '#/lib/time/days';
 import { standingOn } from './standing';
 
 const during = ({ from, to }: Period, currency: string) =>
@@ -57,11 +57,10 @@ export async function takingsDuring(db: Db, period: Period, currency: string): P
 export async function shopProfit(db: Db, period: Period, currency: string): Promise<ShopProfit> {
   const inCurrency = (values: StockValue[]) =>
     values.find((one) => one.currency === currency) ?? { value: 0, withoutCost: [] };
-  const before = inCurrency(await stockValue(db, shiftDay(period.from, -1)));
-  const entered = inCurrency(await startingStock(db, period));
-  const after = inCurrency(await stockValue(db, period.to));
-  const unvalued = [after, before, entered].flatMap(({ withoutCost }) => withoutCost);
-  const stockAtStart = before.value + entered.value;
+  const { start, end } = await stockAtEnds(db, period);
+  const [before, after] = [inCurrency(start), inCurrency(end)];
+  const unvalued = [after, before].flatMap(({ withoutCost }) => withoutCost);
+  const stockAtStart = before.value;
   return {
     currency,
     period,

@@ -10,7 +10,7 @@ import { turnRound } from '#/db/shop/turnRound';
 import { saveMove } from '#/db/stock/moves';
 import { offerProducts } from '#/db/stock/picker';
 import { getProduct, saveProduct } from '#/db/stock/products';
-import { startingStock, stockValue } from '#/db/stock/value';
+import { stockAtEnds, stockValue } from '#/db/stock/value';
 import { lineTotal, ownWords, withItems } from '#/lib/shop/lines';
 import { dayPeriod } from '#/lib/time/days';
 import { restore } from '#testing/deletions';
@@ -86,8 +86,11 @@ test('a shop’s day leaves 135 kg of rice and 19 L of oil, worth 11,340', async
     6200_00,
     11_340_00,
   ]);
-  expect(await book.read(startingStock, dayPeriod(FIRST))).toMatchObject([{ value: 6200_00 }]);
-  expect(await book.read(startingStock, dayPeriod(DAY))).toEqual([]);
+  for (const from of ['2026-02-01', FIRST, DAY]) {
+    const ends = { start: [{ value: 6200_00 }], end: [{ value: 11_340_00 }] };
+    expect(await book.read(stockAtEnds, { from, to: DAY })).toMatchObject(ends);
+  }
+  expect((await book.read(stockAtEnds, dayPeriod(FIRST))).start).toMatchObject([{ value: 6200_00 }]);
 });
 
 test('a sale’s due, cash and stock are edited, deleted and undone together', async () => {
