@@ -93,6 +93,12 @@ const OTHER_WAYS_TO_WRITE = ['insert', 'update', 'delete'].map((property) => ({
   message: 'A record is written through db/records.ts, which checks it, dates it and counts the change.',
 }));
 
+const OTHER_WAYS_TO_READ = ['get', 'all', 'values'].map((property) => ({
+  object: 'db',
+  property,
+  message: "Rows are read by name: use drizzle's builder, or db/select.ts.",
+}));
+
 const WORD = '/[A-Za-z]{2}/';
 const VISIBLE_PROP = 'JSXAttribute[name.name=/(^label|Label|^title|^placeholder|^hint|Hint|^aria-label)$/]';
 const SHOWN = `:matches(JSXElement, JSXFragment, ${VISIBLE_PROP}) > JSXExpressionContainer`;
@@ -141,9 +147,21 @@ export default defineConfig(
     },
   },
   {
+    files: ['mobile/src/**/*.{ts,tsx}'],
+    ignores: [...TESTS, 'mobile/src/db/select.ts'],
+    rules: { 'no-restricted-properties': ['error', ...MISSING_PROPERTIES, ...OTHER_WAYS_TO_READ] },
+  },
+  {
     files: ['mobile/src/db/{home,money,shop,history,stock,projects,budgets,reports,files}/**'],
     ignores: TESTS,
-    rules: { 'no-restricted-properties': ['error', ...MISSING_PROPERTIES, ...OTHER_WAYS_TO_WRITE] },
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...MISSING_PROPERTIES,
+        ...OTHER_WAYS_TO_READ,
+        ...OTHER_WAYS_TO_WRITE,
+      ],
+    },
   },
   LAYERS.map(importRules),
   {

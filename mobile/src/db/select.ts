@@ -6,6 +6,8 @@ import type { Db } from './book';
 /** For each field of a row, its SQL. A string is SQL of the app's own, never what a user typed. */
 export type Fields<Row> = Record<keyof Row, string | SQL>;
 
+const asSql = (value: string | SQL): SQL => (typeof value === 'string' ? sql.raw(value) : value);
+
 export function asObject(fields: Record<string, string | SQL>): SQL {
   const pairs = Object.entries(fields).map(([name, value]) =>
     typeof value === 'string' ? `'${name}', ${value}` : sql`${sql.raw(`'${name}'`)}, ${value}`,
@@ -25,4 +27,31 @@ export const columns = <Name extends string>(...names: Name[]) =>
 export async function select<Row>(db: Db, fields: Fields<NoInfer<Row>>, from: SQL): Promise<Row[]> {
   const rows = await db.values<[string]>(sql`SELECT ${asObject(fields)} FROM ${from}`);
   return JSON.parse(`[${rows.join()}]`);
+}
+
+/** The first row, if there is one. */
+export const selectOne = async <Row>(
+  db: Db,
+  fields: Fields<NoInfer<Row>>,
+  from: SQL,
+): Promise<Row | undefined> => (await select<Row>(db, fields, sql`${from} LIMIT 1`))[0];
+
+/** One value of each row. */
+export async function selectValues<Value>(db: Db, value: string | SQL, from: SQL): Promise<Value[]> {
+  const rows = await db.values<[Value]>(sql`SELECT ${asSql(value)} FROM ${from}`);
+  return rows.flat();
+}
+
+/** The value of a query that always has a row, such as a sum. */
+export const selectValue = async <Value>(db: Db, value: string | SQL, from: SQL): Promise<Value> =>
+  (await selectValues<Value>(db, value, from))[0]!;
+
+export const exists = async (db: Db, from: SQL): Promise<boolean> =>
+  (await selectValues(db, '1', sql`${from} LIMIT 1`)).length > 0;
+
+/** As `selectValue` for several fields, when one is a long text that JSON would have to quote and unquote. */
+export async function selectUnparsed<Row>(db: Db, fields: Fields<NoInfer<Row>>, from: SQL): Promise<Row> {
+  const values = Object.values<string | SQL>(fields).map(asSql);
+  const row = await db.get<unknown[]>(sql`SELECT ${sql.join(values, sql`, `)} FROM ${from}`);
+  return Object.fromEntries(Object.keys(fields).map((name, place) => [name, row[place]])) as Row;
 }

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
+import { selectValue } from '#/db/select';
 import { lostMany } from '#/lib/backup/loss';
 import { now } from '#/lib/time/clock';
 import { dayOf } from '#/lib/time/days';
@@ -72,7 +73,7 @@ export async function addCopy(storage: Storage, bytes: Uint8Array, { at, records
 
 /** Writes the open database anew beside itself, under this name. Not in a transaction. */
 export async function copyDatabase(db: Db, name: string): Promise<void> {
-  const [path] = await db.get<[string]>(sql`SELECT file FROM pragma_database_list WHERE name = 'main'`);
+  const path = await selectValue<string>(db, 'file', sql`pragma_database_list WHERE name = 'main'`);
   await db.run(sql`VACUUM INTO ${path.replace(/[^/\\]*$/, name)}`);
 }
 
@@ -82,8 +83,10 @@ export async function copyBeforeUpgrade(storage: Storage, db: Db, version: numbe
   const name = databaseBefore(version);
   try {
     await storage.deleteDatabase(name);
-    const [size] = await db.get<[number]>(
-      sql`SELECT page_count * page_size FROM pragma_page_count, pragma_page_size`,
+    const size = await selectValue<number>(
+      db,
+      'page_count * page_size',
+      sql`pragma_page_count, pragma_page_size`,
     );
     // The upgrade itself needs as much again.
     if ((await storage.freeBytes()) < 2 * size + RESERVE_BYTES) return undefined;

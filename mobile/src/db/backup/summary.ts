@@ -3,6 +3,7 @@ import type { Db } from '#/db/book';
 import { readChanges } from '#/db/changes';
 import { checkTableOf } from '#/db/derived/checkSums';
 import { RECORD_TYPES } from '#/db/records';
+import { selectValue } from '#/db/select';
 import { COUNTED_KINDS } from './snapshot/kinds';
 
 /** What a person is shown of a book or a backup before one replaces the other. */
@@ -16,8 +17,10 @@ export async function summarizeBook(db: Db): Promise<BookSummary> {
   const counts = COUNTED_KINDS.map(
     (kind) => `SELECT live FROM ${checkTableOf(getTableName(RECORD_TYPES[kind].table))}`,
   );
-  const [records] = await db.get<[number]>(
-    sql.raw(`SELECT coalesce(sum(live), 0) FROM (${counts.join(' UNION ALL ')})`),
+  const records = await selectValue<number>(
+    db,
+    'coalesce(sum(live), 0)',
+    sql.raw(`(${counts.join(' UNION ALL ')})`),
   );
   return { at: (await readChanges(db)).at, records };
 }

@@ -1,7 +1,7 @@
 import type { Budget } from '@ledger/shared';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '#/db/book';
-import { columns, select } from '#/db/select';
+import { columns, select, selectValues } from '#/db/select';
 import { monthOf, monthPeriod, type Day, type Month, type Period } from '#/lib/time/days';
 
 /** A budget with the days that it covers, and the expenses of its currency and category in them. */
@@ -31,12 +31,15 @@ export async function spentOver(db: Db, spendings: Spending[]): Promise<number[]
     to,
     scope,
   ]);
-  const rows = await db.values<[number]>(
-    sql`WITH dated (place, categoryId, currency, "from", "to", scope) AS MATERIALIZED (
-      SELECT key, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(${JSON.stringify(listed)})
-    ) SELECT ${SPENT} FROM dated ORDER BY place`,
+  return selectValues(
+    db,
+    SPENT,
+    sql`(
+      WITH listed (place, categoryId, currency, "from", "to", scope) AS MATERIALIZED (
+        SELECT key, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(${JSON.stringify(listed)})
+      ) SELECT * FROM listed
+    ) AS dated ORDER BY place`,
   );
-  return rows.flat();
 }
 
 function withSpending(db: Db, month: Month, rest: SQL): Promise<SpentBudget[]> {

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Db, Page } from '#/db/book';
-import { select } from '#/db/select';
+import { selectOne, selectValue, selectValues } from '#/db/select';
 import type { Shown } from './rule';
 import { ruleOf, type DeletableKind } from './rules';
 import { ofEveryKind, tableOf, wholeDeletion } from './stamps';
@@ -27,18 +27,21 @@ export async function getDeletion(db: Db, stamp: number): Promise<Deletion | nul
   if (!whole) return null;
   const { kind, count, facts } = whole;
   const { shown, takes = [] } = ruleOf(kind);
-  const [first] = await select<Shown>(
+  const first = await selectOne<Shown>(
     db,
     { ...NOTHING, ...shown },
     sql`${tableOf(kind)} AS row, (SELECT ${JSON.stringify(facts)} AS facts)
-      WHERE row.deleted AND row.updatedAt = ${stamp} ORDER BY row.seq LIMIT 1`,
+      WHERE row.deleted AND row.updatedAt = ${stamp} ORDER BY row.seq`,
   );
   // Rows of one kind that go together, such as the two sides of a transfer, are one record to a person.
   const together = takes.find((link) => link.kind === kind);
-  const [things] = together
-    ? await db.get<[number]>(sql`SELECT count(DISTINCT coalesce(${sql.identifier(together.field)}, id))
-        FROM ${tableOf(kind)} WHERE deleted AND updatedAt = ${stamp}`)
-    : [count];
+  const things = together
+    ? await selectValue<number>(
+        db,
+        sql`count(DISTINCT coalesce(${sql.identifier(together.field)}, id))`,
+        sql`${tableOf(kind)} WHERE deleted AND updatedAt = ${stamp}`,
+      )
+    : count;
   return { ...first!, stamp, kind: kind as DeletableKind, count: things };
 }
 
@@ -51,9 +54,7 @@ export async function pageDeletions(db: Db, from: number | null): Promise<Page<D
     (deleted) =>
       sql`SELECT DISTINCT updatedAt FROM ${deleted} AND updatedAt <= ${from ?? Number.MAX_SAFE_INTEGER} ${latest}`,
   );
-  const stamps = (
-    await db.values<[number]>(sql`SELECT DISTINCT updatedAt FROM (${ofKinds}) ${latest}`)
-  ).flat();
+  const stamps = await selectValues<number>(db, 'DISTINCT updatedAt', sql`(${ofKinds}) ${latest}`);
   const rows = [];
   for (const stamp of stamps.slice(0, PAGE_SIZE)) rows.push(await getDeletion(db, stamp));
   return { rows: rows.filter((row) => row !== null), next: stamps[PAGE_SIZE] ?? null };

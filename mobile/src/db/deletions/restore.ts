@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import { changeRecords, setDeleted, type RecordKind } from '#/db/records';
 import { isAmong } from '#/db/schema/columns';
+import { columns, select, selectOne } from '#/db/select';
 import { Refusal } from '#/lib/refusal';
 import { getDeletion } from './list';
 import type { Restoring } from './rule';
@@ -12,10 +13,14 @@ import { forget, stampedIds, tableOf, wholeDeletion } from './stamps';
 async function checkOwners(db: Db, kind: RecordKind, ids: string[], { nameOf }: Restoring): Promise<void> {
   for (const owner of Object.keys(DELETION_RULES) as RecordKind[]) {
     for (const { field } of ruleOf(owner).takes?.filter((link) => link.kind === kind && !link.key) ?? []) {
-      const [gone] = await db.values<[number]>(sql`SELECT updatedAt FROM ${tableOf(owner)} WHERE deleted
-        AND id IN (SELECT ${sql.identifier(field)} FROM ${tableOf(kind)} WHERE ${isAmong(sql`id`, ids)}) LIMIT 1`);
+      const gone = await selectOne<{ updatedAt: number }>(
+        db,
+        columns('updatedAt'),
+        sql`${tableOf(owner)} WHERE deleted
+        AND id IN (SELECT ${sql.identifier(field)} FROM ${tableOf(kind)} WHERE ${isAmong(sql`id`, ids)})`,
+      );
       if (!gone) continue;
-      const first = await getDeletion(db, gone[0]);
+      const first = await getDeletion(db, gone.updatedAt);
       if (!first) throw new Refusal('error.recordGone');
       throw new Refusal('deleted.ownerFirst', { name: nameOf({ ...first, name: first.name ?? '' }) });
     }
@@ -25,13 +30,15 @@ async function checkOwners(db: Db, kind: RecordKind, ids: string[], { nameOf }: 
 /** A record that has been pointed elsewhere since stays where it is. */
 async function relink(db: Db, stamp: number, owner: RecordKind): Promise<void> {
   for (const { kind, field, fits = 'TRUE' } of ruleOf(owner).frees ?? []) {
-    const groups = await db.values<[string, string]>(sql`SELECT link.was, json_group_array(row.id)
-      FROM deletion_links AS link
+    const groups = await select<{ was: string; ids: string[] }>(
+      db,
+      { was: 'link.was', ids: 'json_group_array(row.id)' },
+      sql`deletion_links AS link
         JOIN ${tableOf(kind)} AS row ON row.id = link.id JOIN ${tableOf(owner)} AS owner ON owner.id = link.was
       WHERE link.stamp = ${stamp} AND link.kind = ${kind} AND link.field = ${field}
-        AND row.${sql.identifier(field)} IS link.became AND (${sql.raw(fits)}) GROUP BY link.was`);
-    for (const [was, ids] of groups)
-      await changeRecords(db, kind, isAmong(sql`id`, JSON.parse(ids)), { [field]: was });
+        AND row.${sql.identifier(field)} IS link.became AND (${sql.raw(fits)}) GROUP BY link.was`,
+    );
+    for (const { was, ids } of groups) await changeRecords(db, kind, isAmong(sql`id`, ids), { [field]: was });
   }
 }
 

@@ -1,7 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import { RECORD_TYPES, type RecordKind } from '#/db/records';
-import { select } from '#/db/select';
+import { columns, select, selectOne, selectValues } from '#/db/select';
 import { now } from '#/lib/time/clock';
 import type { Facts } from './rule';
 
@@ -19,32 +19,32 @@ export const ofEveryKind = (query: (deleted: SQL, kind: RecordKind) => SQL): SQL
     sql` UNION ALL `,
   );
 
-export const idsOf = async (db: Db, from: SQL): Promise<string[]> =>
-  (await select<{ id: string }>(db, { id: 'id' }, from)).map(({ id }) => id);
+export const idsOf = (db: Db, from: SQL): Promise<string[]> => selectValues(db, 'id', from);
 
 export const stampedIds = (db: Db, kind: RecordKind, stamp: number): Promise<string[]> =>
   idsOf(db, sql`${tableOf(kind)} WHERE deleted AND updatedAt = ${stamp}`);
 
 /** How many records of each kind carry the stamp. A kind comes after those that it points to. */
-export async function partsOf(db: Db, stamp: number): Promise<[RecordKind, number][]> {
-  const counts = await db.values<[RecordKind, number]>(
-    ofEveryKind((deleted, kind) => sql`SELECT ${kind}, count(*) FROM ${deleted} AND updatedAt = ${stamp}`),
+async function partsOf(db: Db, stamp: number): Promise<{ kind: RecordKind; count: number }[]> {
+  const counts = ofEveryKind(
+    (deleted, kind) =>
+      sql`SELECT ${kind} AS kind, count(*) AS count FROM ${deleted} AND updatedAt = ${stamp}`,
   );
-  return counts.filter(([, count]) => count > 0);
+  return select(db, columns('kind', 'count'), sql`(${counts}) WHERE count > 0`);
 }
 
 /** Null once any of it has been cleared for good: a customer must never come back without her entries. */
 export async function wholeDeletion(db: Db, stamp: number) {
   const parts = await partsOf(db, stamp);
-  const [noted] = await select<{ kind: RecordKind; size: number; facts: Facts }>(
+  const noted = await selectOne<{ kind: RecordKind; size: number; facts: Facts }>(
     db,
     { kind: 'kind', size: 'size', facts: 'json(facts)' },
     sql`deletions WHERE stamp = ${stamp}`,
   );
-  const size = parts.reduce((sum, [, count]) => sum + count, 0);
+  const size = parts.reduce((sum, { count }) => sum + count, 0);
   if (size === 0 || size < (noted?.size ?? 0)) return null;
-  const [kind, count] = parts.find(([part]) => part === noted?.kind) ?? parts[0]!;
-  return { kind, count, kinds: parts.map(([part]) => part), facts: noted?.facts ?? {} };
+  const { kind, count } = parts.find((part) => part.kind === noted?.kind) ?? parts[0]!;
+  return { kind, count, kinds: parts.map((part) => part.kind), facts: noted?.facts ?? {} };
 }
 
 export const forget = (db: Db, which: SQL) => db.run(sql`DELETE FROM deletions WHERE ${which}`);

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import { isAmong } from '#/db/schema/columns';
-import { columns, select } from '#/db/select';
+import { columns, select, selectOne, selectValues } from '#/db/select';
 import { dueEntries, replayDues } from '#/db/shop/dues/replay';
 import { unpaidSales, type DueEntry, type UnpaidSale } from '#/lib/shop/dues';
 import { ALL_TIME } from '#/lib/time/days';
@@ -47,9 +47,15 @@ async function playOn(db: Db, { customerId, newFrom }: Stale): Promise<boolean> 
     columns('seq', 'date', 'dueDate', 'amount'),
     sql`unpaid_sales WHERE customerId = ${customerId} ORDER BY dueDate, date, seq LIMIT ${FIRST_TO_FALL_DUE}`,
   );
-  const [balance, lastDay] = await db.get<[number, string]>(sql`SELECT balance, coalesce((
-      SELECT date FROM ledger_entries WHERE customerId = customers.id AND deleted = 0 AND seq < ${newFrom}
-      ORDER BY date DESC LIMIT 1), '') FROM customers WHERE id = ${customerId}`);
+  const { balance, lastDay } = (await selectOne<{ balance: number; lastDay: string }>(
+    db,
+    {
+      balance: 'balance',
+      lastDay: sql`coalesce((SELECT date FROM ledger_entries
+        WHERE customerId = customers.id AND deleted = 0 AND seq < ${newFrom} ORDER BY date DESC LIMIT 1), '')`,
+    },
+    sql`customers WHERE id = ${customerId}`,
+  ))!;
 
   const paid = total(added.filter(({ kind }) => kind === 'payment'));
   const changesThePast = ({ kind, date, dueDate, saleSeq }: DueEntry) =>
@@ -74,8 +80,7 @@ async function playOn(db: Db, { customerId, newFrom }: Stale): Promise<boolean> 
   return true;
 }
 
-const whoOwes = async (db: Db) =>
-  (await select<{ id: string }>(db, columns('id'), sql`customers WHERE balance > 0`)).map(({ id }) => id);
+const whoOwes = (db: Db) => selectValues<string>(db, 'id', sql`customers WHERE balance > 0`);
 
 export const unpaid: Replayed = {
   table: 'unpaid_sales',
@@ -103,7 +108,11 @@ export const unpaid: Replayed = {
 
   async isRight(db) {
     const replayed = rowsOf(await replayDues(db, await whoOwes(db), ALL_TIME.to));
-    const kept = await db.values(sql`SELECT * FROM unpaid_sales`);
-    return String(kept.map(String).sort()) === String(replayed.map(String).sort());
+    const kept = await selectValues<string>(
+      db,
+      'json_array(customerId, dueDate, date, seq, amount)',
+      sql`unpaid_sales`,
+    );
+    return String(kept.sort()) === String(replayed.map((row) => JSON.stringify(row)).sort());
   },
 };

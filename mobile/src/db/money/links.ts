@@ -4,6 +4,7 @@ import type { Db } from '#/db/book';
 import { changeRecords, getRecord } from '#/db/records';
 import { isAmong, isLive } from '#/db/schema/columns';
 import { transactions } from '#/db/schema/money';
+import { selectValues } from '#/db/select';
 import { Refusal } from '#/lib/refusal';
 
 // Rows that share a `linkId` belong together: a transfer's sides and its fee, or the refunds of one expense.
@@ -45,10 +46,13 @@ async function settleRefunds(db: Db, expenseId: string, refunds: Transaction[]):
  * does not fit its expense, and files each refund under its expense's category and project.
  */
 export async function settleLinks(db: Db, ids: readonly string[]): Promise<void> {
-  const links = await db.values<[string]>(sql`
-    SELECT DISTINCT linkId FROM transactions INDEXED BY transactions_by_link WHERE deleted = 0 AND linkId IS NOT NULL
-      AND linkId IN (SELECT coalesce(linkId, id) FROM transactions WHERE ${isAmong(sql`id`, ids)})`);
-  for (const [linkId] of links) {
+  const links = await selectValues<string>(
+    db,
+    'DISTINCT linkId',
+    sql`transactions INDEXED BY transactions_by_link WHERE deleted = 0 AND linkId IS NOT NULL
+      AND linkId IN (SELECT coalesce(linkId, id) FROM transactions WHERE ${isAmong(sql`id`, ids)})`,
+  );
+  for (const linkId of links) {
     const rows = await linkedTo(db, linkId);
     if (rows[0]!.mark === 'refund') await settleRefunds(db, linkId, rows);
     else checkTransfer(rows);

@@ -3,6 +3,7 @@ import type { Db } from '#/db/book';
 import { changeRecords } from '#/db/records';
 import { isAmong, isLive } from '#/db/schema/columns';
 import { transactions } from '#/db/schema/money';
+import { exists } from '#/db/select';
 import { Refusal } from '#/lib/refusal';
 import { liveWallet, placeIn } from './wallets';
 
@@ -19,11 +20,11 @@ const withPartners = (ids: string[]) => sql`id IN (
     WHERE ${isAmong(sql`chosen.id`, ids)} AND chosen.mark IN ('transfer', 'fee'))`;
 
 async function checkSidesDiffer(db: Db, ids: string[]): Promise<void> {
-  const alike = await db.values(sql`SELECT 1 FROM transactions AS moved
+  const alike = sql`transactions AS moved
     CROSS JOIN transactions AS other INDEXED BY transactions_by_link ON other.linkId = moved.linkId
     WHERE ${isAmong(sql`moved.id`, ids)} AND moved.mark = 'transfer' AND other.mark = 'transfer'
-      AND other.id <> moved.id AND other.walletId = moved.walletId AND other.currency = moved.currency LIMIT 1`);
-  if (alike.length > 0) throw new Refusal('transfer.sameSides');
+      AND other.id <> moved.id AND other.walletId = moved.walletId AND other.currency = moved.currency`;
+  if (await exists(db, alike)) throw new Refusal('transfer.sameSides');
 }
 
 /** Returns the placings that take the move back. */
@@ -36,11 +37,10 @@ export async function moveTransactions(db: Db, placings: Placing[]): Promise<Pla
       .select({ id: transactions.id, walletId: transactions.walletId })
       .from(transactions)
       .where(chosen);
-    for (const row of rows)
-      before
-        .set(row.walletId, before.get(row.walletId) ?? [])
-        .get(row.walletId)!
-        .push(row.id);
+    for (const row of rows) {
+      if (!before.has(row.walletId)) before.set(row.walletId, []);
+      before.get(row.walletId)!.push(row.id);
+    }
     await changeRecords(db, 'transactions', chosen, placeIn(wallet));
   }
   await checkSidesDiffer(db, [...before.values()].flat());

@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import { effectOf } from '#/db/derived/figures';
 import { addRecord, changeRecord, type Draft } from '#/db/records';
+import { exists, selectValue } from '#/db/select';
 import { asChange, MONEY } from '#/lib/money/figures';
 import { Refusal } from '#/lib/refusal';
 import { settleLinks } from './links';
@@ -23,10 +24,9 @@ export const PLAIN = {
 
 /** The lines of a cash sale add up to it and move stock on its day, so these change only together with them. */
 async function checkNoLines(db: Db, id: string, { type, amount, currency, date }: TransactionInput) {
-  const apart =
-    await db.values(sql`SELECT 1 FROM transactions AS row JOIN stock_moves ON transactionId = row.id
-    WHERE row.id = ${id} AND (type, amount, currency, row.date) <> (${type}, ${amount}, ${currency}, ${date})`);
-  if (apart.length > 0) throw new Refusal('items.changeInCashBox');
+  const apart = sql`transactions AS row JOIN stock_moves ON transactionId = row.id
+    WHERE row.id = ${id} AND (type, amount, currency, row.date) <> (${type}, ${amount}, ${currency}, ${date})`;
+  if (await exists(db, apart)) throw new Refusal('items.changeInCashBox');
 }
 
 /** Changes the transaction with that id, or adds one when there is no id. Returns the id. */
@@ -75,13 +75,16 @@ export async function balanceOn(
   { walletId, currency, date }: Omit<Holding, 'balance'>,
 ): Promise<number> {
   const total = (await walletBalances(db, walletId)).find((held) => held.currency === currency);
-  const [later] = await db.get<[number]>(
-    sql`SELECT coalesce(sum(${sql.raw(effectOf(MONEY))}), 0) FROM transactions AS row INDEXED BY transactions_by_wallet
+  const later = await selectValue<number>(
+    db,
+    `coalesce(sum(${effectOf(MONEY)}), 0)`,
+    sql`transactions AS row INDEXED BY transactions_by_wallet
       WHERE deleted = 0 AND walletId = ${walletId} AND date > ${date} AND currency = ${currency}`,
   );
-  const [paidLater] = await db.get<[number]>(
-    sql`SELECT coalesce(sum(cameIn - wentOut), 0) FROM wallet_payment_days
-      WHERE walletId = ${walletId} AND currency = ${currency} AND date > ${date}`,
+  const paidLater = await selectValue<number>(
+    db,
+    'coalesce(sum(cameIn - wentOut), 0)',
+    sql`wallet_payment_days WHERE walletId = ${walletId} AND currency = ${currency} AND date > ${date}`,
   );
   return (total?.balance ?? 0) - later - paidLater;
 }

@@ -4,7 +4,7 @@ import type { Db, Page } from '#/db/book';
 import { ofCustomer, PAID_IN } from '#/db/derived/cash';
 import type { DateCursor } from '#/db/paging';
 import { getRecord } from '#/db/records';
-import { columns, select, type Fields } from '#/db/select';
+import { asFlag, columns, select, selectOne, type Fields } from '#/db/select';
 import { MONEY } from '#/lib/money/figures';
 import type { Day } from '#/lib/time/days';
 import { LISTED_FIELDS, type ListedTransaction } from './transactions';
@@ -17,11 +17,15 @@ export async function getWallet(
 ): Promise<(WalletWithBalances & { records: number; hasOpening: boolean }) | null> {
   const wallet = await getRecord(db, 'wallets', id);
   if (!wallet) return null;
-  const [records, openings] = await db.get<[number, number]>(
-    sql`SELECT total(count) + (SELECT total(count) FROM wallet_payments WHERE walletId = ${id}),
-      total(opening <> 0) FROM wallet_totals WHERE walletId = ${id}`,
+  const counts = await selectOne<{ records: number; hasOpening: boolean }>(
+    db,
+    {
+      records: sql`total(count) + (SELECT total(count) FROM wallet_payments WHERE walletId = ${id})`,
+      hasOpening: asFlag('total(opening <> 0) > 0'),
+    },
+    sql`wallet_totals WHERE walletId = ${id}`,
   );
-  return { ...wallet, balances: await walletBalances(db, id), records, hasOpening: openings > 0 };
+  return { ...wallet, balances: await walletBalances(db, id), ...counts! };
 }
 
 /** A payment of the credit book, as a shop wallet lists it. `change` is what it added to the wallet. */

@@ -4,6 +4,7 @@ import type { DeletionRules, Facts, Restoring } from '#/db/deletions/rule';
 import { changeRecords } from '#/db/records';
 import { isAmong } from '#/db/schema/columns';
 import { customers, ledgerEntries } from '#/db/schema/shop';
+import { exists } from '#/db/select';
 import { Refusal } from '#/lib/refusal';
 import { turnLines } from './lines/onCredit';
 
@@ -39,10 +40,9 @@ async function entriesRestored(db: Db, ids: string[], restoring: Restoring): Pro
 }
 
 async function checkClosedOnce(db: Db, ids: string[]): Promise<void> {
-  const twice =
-    await db.values(sql`SELECT 1 FROM closings AS back JOIN closings AS other USING (walletId, date, currency)
-    WHERE ${isAmong(sql`back.id`, ids)} AND other.id <> back.id AND other.deleted = 0`);
-  if (twice.length > 0) throw new Refusal('cash.closedSince');
+  const twice = sql`closings AS back JOIN closings AS other USING (walletId, date, currency)
+    WHERE ${isAmong(sql`back.id`, ids)} AND other.id <> back.id AND other.deleted = 0`;
+  if (await exists(db, twice)) throw new Refusal('cash.closedSince');
 }
 
 const ofCustomer = (column: string) => `(SELECT ${column} FROM customers WHERE id = row.customerId)`;

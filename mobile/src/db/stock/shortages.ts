@@ -1,6 +1,7 @@
 import { MAX_QUANTITY, type StockMove } from '@ledger/shared';
 import { sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
+import { selectOne } from '#/db/select';
 import { Refusal } from '#/lib/refusal';
 import type { Day } from '#/lib/time/days';
 import { getProduct } from './products';
@@ -30,13 +31,15 @@ async function shortageOf(db: Db, productId: string, date: Day): Promise<Shortag
   if (!product) return [];
   const { name, unit, inStock } = product;
   // Counted back from what is in stock now, so a move of today reads no earlier ones.
-  const [mostSince, leastSince] = await db.get<[number, number]>(
-    sql`SELECT max(0, coalesce(max(moved), 0)), min(0, coalesce(min(moved), 0)) FROM (
+  const since = await selectOne<{ most: number; least: number }>(
+    db,
+    { most: 'max(0, coalesce(max(moved), 0))', least: 'min(0, coalesce(min(moved), 0))' },
+    sql`(
       SELECT sum(sum(delta)) OVER (ORDER BY date DESC) AS moved FROM stock_moves
       WHERE productId = ${productId} AND deleted = 0 AND date > ${date} GROUP BY date)`,
   );
-  if (inStock - leastSince > MAX_QUANTITY) throw new Refusal('error.totalTooLarge', {}, 'quantity');
-  const missing = mostSince - inStock;
+  if (inStock - since!.least > MAX_QUANTITY) throw new Refusal('error.totalTooLarge', {}, 'quantity');
+  const missing = since!.most - inStock;
   return missing > 0 ? [{ productId, name, unit, missing, date, now: inStock < 0 }] : [];
 }
 

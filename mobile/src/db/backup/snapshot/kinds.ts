@@ -2,6 +2,7 @@ import { UNCOUNTED_TABLES } from '@ledger/shared';
 import { getTableName, sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import { RECORD_TYPES, type RecordKind } from '#/db/records';
+import { select } from '#/db/select';
 
 export const KINDS = Object.keys(RECORD_TYPES) as RecordKind[];
 
@@ -19,12 +20,13 @@ export interface Reference {
 
 export async function listReferences(db: Db): Promise<Reference[]> {
   const kindOf = new Map(KINDS.map((kind) => [getTableName(RECORD_TYPES[kind].table) as string, kind]));
-  const rows = await db.values<[string, string, string, string]>(
-    sql`SELECT source.value, link."from", link."table", link.on_delete
-      FROM json_each(${JSON.stringify([...kindOf.keys()])}) AS source,
+  const rows = await select<Record<'source' | 'field' | 'target' | 'onDelete', string>>(
+    db,
+    { source: 'source.value', field: 'link."from"', target: 'link."table"', onDelete: 'link.on_delete' },
+    sql`json_each(${JSON.stringify([...kindOf.keys()])}) AS source,
         pragma_foreign_key_list(source.value) AS link`,
   );
-  return rows.map(([source, field, target, onDelete]) => ({
+  return rows.map(({ source, field, target, onDelete }) => ({
     kind: kindOf.get(source)!,
     field,
     target: kindOf.get(target)!,

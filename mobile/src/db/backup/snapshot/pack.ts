@@ -5,6 +5,7 @@ import { changeCount } from '#/db/changes';
 import { summarizeBook } from '#/db/backup/summary';
 import { wrongTotals } from '#/db/derived';
 import { causeOf, isDamage } from '#/db/failures';
+import { exists, selectValue } from '#/db/select';
 import { gzipper } from '#/lib/backup/gzip';
 import type { Progress } from '#/lib/progress';
 import { Refusal } from '#/lib/refusal';
@@ -13,12 +14,12 @@ import { readSnapshot, type Feed } from './read';
 import { writeSnapshot } from './write';
 
 export async function checkReferences(db: Db): Promise<void> {
-  const dangling = await db.values(sql`SELECT 1 FROM pragma_foreign_key_check LIMIT 1`);
-  if (dangling.length > 0) throw new Error('A record points to one that is missing');
+  if (await exists(db, sql`pragma_foreign_key_check`))
+    throw new Error('A record points to one that is missing');
 }
 
 export async function checkBook(db: Db, pause: () => Promise<void>): Promise<void> {
-  const [verdict] = await db.get<[string]>(sql`PRAGMA integrity_check(1)`);
+  const verdict = await selectValue<string>(db, 'integrity_check', sql`pragma_integrity_check LIMIT 1`);
   if (verdict !== 'ok') throw new Error(verdict);
   await pause();
   await checkReferences(db);

@@ -3,6 +3,7 @@ import type { Db } from '#/db/book';
 import { forget, ofEveryKind, tableOf } from '#/db/deletions/stamps';
 import { undoableImport } from '#/db/files/imports';
 import type { RecordKind } from '#/db/records';
+import { selectValue } from '#/db/select';
 import { KINDS, listReferences } from './kinds';
 
 /** For each kind, its soft-deleted records as a JSON array of `[seq, updatedAt]`. */
@@ -18,10 +19,7 @@ async function byKind<Value>(find: (kind: RecordKind) => Promise<Value>) {
 }
 
 async function seqsWhere(db: Db, kind: RecordKind, where: SQL): Promise<number[]> {
-  const [seqs] = await db.get<[string]>(
-    sql`SELECT json_group_array(seq) FROM ${tableOf(kind)} WHERE ${where}`,
-  );
-  return JSON.parse(seqs);
+  return JSON.parse(await selectValue(db, 'json_group_array(seq)', sql`${tableOf(kind)} WHERE ${where}`));
 }
 
 /**
@@ -64,13 +62,13 @@ export async function findUnneeded(db: Db, where = (_kind: RecordKind) => sql`TR
 export async function listDeletions(db: Db): Promise<Deletions> {
   // An import is known by its first and last records, which must stay for as long as it can be undone.
   const { firstId = '', lastId = '' } = (await undoableImport(db)) ?? {};
-  return byKind(async (kind) => {
-    const [rows] = await db.get<[string]>(
-      sql`SELECT json_group_array(json_array(seq, updatedAt)) FROM ${tableOf(kind)}
-        WHERE deleted AND id NOT IN (${firstId}, ${lastId})`,
-    );
-    return rows;
-  });
+  return byKind((kind) =>
+    selectValue<string>(
+      db,
+      'json_group_array(json_array(seq, updatedAt))',
+      sql`${tableOf(kind)} WHERE deleted AND id NOT IN (${firstId}, ${lastId})`,
+    ),
+  );
 }
 
 /** Clears for good those of the listed records that are still as they were, and that nothing needs. */

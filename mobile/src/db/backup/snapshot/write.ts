@@ -4,7 +4,7 @@ import { v7 as uuid } from 'uuid';
 import { readBackupState } from '#/db/backup/state';
 import type { Db } from '#/db/book';
 import { RECORD_TYPES, type RecordKind } from '#/db/records';
-import { asFlag, asObject } from '#/db/select';
+import { asFlag, asObject, selectUnparsed } from '#/db/select';
 import { readSettings } from '#/db/settings';
 import { now } from '#/lib/time/clock';
 import { fieldsOf, KINDS } from './kinds';
@@ -14,6 +14,8 @@ const RECORDS_PER_LINE = 200;
 
 /** Takes a part of the text, and the number of rows that it covers. */
 type Emit = (part: string, rows: number) => Promise<void>;
+
+type Line = { line: string | null; last: number | null; rows: number };
 
 /** SQLite writes the JSON: it is far quicker than a phone's JavaScript, and keeps a NUL that drivers cut text at. */
 function recordAsJson(kind: RecordKind) {
@@ -29,10 +31,15 @@ async function writeTable(db: Db, kind: RecordKind, leftOut: number[], emit: Emi
   await emit(`,\n"${kind}":[`, 0);
   for (let [after, skipped, comma] = [0, 0, '']; ;) {
     const skips = leftOut.slice(skipped, skipped + RECORDS_PER_LINE);
-    const [line, last, rows] = await db.get<[string | null, number | null, number]>(
-      sql`SELECT group_concat(${record}, ',' ORDER BY seq)
-          FILTER (WHERE seq NOT IN (SELECT value FROM json_each(${JSON.stringify(skips)}))), max(seq), count(*)
-        FROM (SELECT * FROM ${RECORD_TYPES[kind].table} WHERE seq > ${after} ORDER BY seq LIMIT ${RECORDS_PER_LINE})`,
+    const { line, last, rows } = await selectUnparsed<Line>(
+      db,
+      {
+        line: sql`group_concat(${record}, ',' ORDER BY seq)
+          FILTER (WHERE seq NOT IN (SELECT value FROM json_each(${JSON.stringify(skips)})))`,
+        last: 'max(seq)',
+        rows: 'count(*)',
+      },
+      sql`(SELECT * FROM ${RECORD_TYPES[kind].table} WHERE seq > ${after} ORDER BY seq LIMIT ${RECORDS_PER_LINE})`,
     );
     if (last === null) break;
     await emit(line === null ? '' : `${comma}\n${line}`, rows);

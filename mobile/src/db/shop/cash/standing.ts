@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import { effectOf } from '#/db/derived/figures';
 import { walletsWithBalances } from '#/db/money/wallets';
+import { select, selectValue, selectValues } from '#/db/select';
 import { TRADE } from '#/lib/shop/figures';
 import type { Standing } from '#/lib/shop/profit';
 import type { Day } from '#/lib/time/days';
@@ -11,10 +12,11 @@ import { DAILY_MOVES, DAYS_CHANGE } from './day';
 async function cashOn(db: Db, day: Day, currency: string): Promise<number> {
   let cash = 0;
   for (const { id, balances } of await walletsWithBalances(db, 'business')) {
-    const [later] = await db.get<
-      [number]
-    >(sql`SELECT coalesce(sum(${sql.raw(DAYS_CHANGE)}), 0) FROM ${DAILY_MOVES}
-      WHERE walletId = ${id} AND currency = ${currency} AND date > ${day}`);
+    const later = await selectValue<number>(
+      db,
+      `coalesce(sum(${DAYS_CHANGE}), 0)`,
+      sql`${DAILY_MOVES} WHERE walletId = ${id} AND currency = ${currency} AND date > ${day}`,
+    );
     cash += (balances.find((held) => held.currency === currency)?.balance ?? 0) - later;
   }
   return cash;
@@ -22,14 +24,18 @@ async function cashOn(db: Db, day: Day, currency: string): Promise<number> {
 
 /** The kept sum of what each party owes, corrected for those with later entries: a recent day costs least. */
 async function owedOn(db: Db, day: Day, currency: string): Promise<Partial<Record<Party, number>>> {
-  const rows = await db.values<[Party, number]>(sql`SELECT party, sum(owed) FROM (
+  const rows = await select<{ party: Party; owed: number }>(
+    db,
+    { party: 'party', owed: 'sum(owed)' },
+    sql`(
     SELECT party, toCollect AS owed FROM due_totals WHERE currency = ${currency}
     UNION ALL SELECT party, max(balance - later, 0) - max(balance, 0) FROM (
       SELECT customerId, sum(${sql.raw(effectOf(TRADE))}) AS later FROM ledger_entries AS row INDEXED BY ledger_entries_by_date
       WHERE deleted = 0 AND date > ${day} GROUP BY customerId
     ) CROSS JOIN customers ON id = customerId WHERE currency = ${currency}
-  ) GROUP BY party`);
-  return Object.fromEntries(rows);
+  ) GROUP BY party`,
+  );
+  return Object.fromEntries(rows.map(({ party, owed }) => [party, owed]));
 }
 
 /** How the shop stood at the end of a day. */
@@ -39,9 +45,9 @@ export async function standingOn(db: Db, day: Day, currency: string): Promise<St
 }
 
 /** Those that the shop has transactions or entries in. */
-export async function shopCurrencies(db: Db): Promise<string[]> {
-  const rows = await db.values<[string]>(
-    sql`SELECT currency FROM currency_totals WHERE scope = 'business' UNION SELECT currency FROM ledger_totals`,
+export const shopCurrencies = (db: Db): Promise<string[]> =>
+  selectValues(
+    db,
+    'currency',
+    sql`currency_totals WHERE scope = 'business' UNION SELECT currency FROM ledger_totals`,
   );
-  return rows.flat();
-}
