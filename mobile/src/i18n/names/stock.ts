@@ -3,13 +3,15 @@ import type { Locale } from '#/i18n/locale';
 
 /** A quantity with its unit, if the product has one. */
 export function quantityIn(
-  { t, quantity }: Locale,
+  { t, quantity, direction }: Locale,
   value: number,
   unit: string,
   options?: { signed: boolean },
 ): string {
   const text = quantity(value, options);
-  return unit ? t('stock.withUnit', { quantity: text, unit }) : text;
+  // Both parts are isolated, so inside another message only this mark gives the pair its direction.
+  const mark = direction === 'rtl' ? '\u200f' : '';
+  return unit ? mark + t('stock.withUnit', { quantity: text, unit }) : text;
 }
 
 const MOST_NAMED = 5;
