@@ -20,6 +20,16 @@ async function openDeleted(app: App): Promise<void> {
 export const screens: Screen[] = [
   { name: 'onboarding', book: 'none', open: (app) => app.button('onboarding.continue').waitFor() },
   {
+    name: 'sample-book',
+    book: 'none',
+    async open(app) {
+      await app.tap('sample.offer');
+      // More shows none of the sample's names, which stay in the language that it was made in.
+      await app.go('more');
+      await app.heading('tab.more').waitFor();
+    },
+  },
+  {
     name: 'country-question',
     book: 'empty',
     async open(app) {

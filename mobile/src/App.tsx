@@ -11,6 +11,7 @@ import { READ_CONFIG } from './hooks/useRead';
 import { useStartUp } from './hooks/useStartUp';
 import { useLocale } from './i18n';
 import { Direction } from './kit/layout/Layout';
+import { Page } from './kit/layout/Screen';
 import { DialogHost } from './kit/overlays/Dialog';
 import { ToastHost } from './kit/overlays/Toast';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -19,8 +20,9 @@ import { KeyboardProvider } from './platform/keyboard';
 import { RecoveryScreen } from './screens/backup/RecoveryScreen';
 import { LockGate } from './screens/settings/lock/LockGate';
 import { OnboardingScreen } from './screens/settings/OnboardingScreen';
+import { SampleFrame } from './screens/settings/sample/SampleFrame';
 import { startAutomaticBackup } from './services/backup/automatic';
-import { healthStore } from './stores/book';
+import { healthStore, sampleStore } from './stores/book';
 import { settingsStore, useSettings } from './stores/settings';
 import { SchemeContext } from './theme';
 
@@ -31,11 +33,26 @@ function OpenBook() {
   return <ErrorBoundary>{started ? <RootNavigator /> : <OnboardingScreen />}</ErrorBoundary>;
 }
 
+/** Starts no backup and no daily copy. */
+function SampleBook() {
+  useSelfSaving();
+  return (
+    <SampleFrame>
+      <ErrorBoundary>
+        <RootNavigator />
+      </ErrorBoundary>
+    </SampleFrame>
+  );
+}
+
 function Unlocked() {
   const recovering = healthStore((health) => health.recovering);
+  const sample = sampleStore();
+  // This also takes away a toast, whose Undo would reach her own book.
+  if (sample.leaving) return <Page>{null}</Page>;
   return (
     <SWRConfig value={READ_CONFIG}>
-      {recovering ? <RecoveryScreen /> : <OpenBook />}
+      {sample.book ? <SampleBook /> : recovering ? <RecoveryScreen /> : <OpenBook />}
       <ToastHost />
       <DialogHost />
     </SWRConfig>

@@ -11,9 +11,23 @@ export const refreshReads = (): void => revisionStore.setState((revision) => rev
 /** Her own book, with its copies. Backup and restore go through this, and screens through the two below. */
 export const shelf = createShelf(storage, refreshReads);
 
-export const readBook: Book['read'] = shelf.read;
+/** While there is a sample book, screens read and write it in place of her own. `leaving` shows neither. */
+export const sampleStore = create<{ book: Book | null; leaving: boolean }>(() => ({
+  book: null,
+  leaving: false,
+}));
+export const useInSample = (): boolean => sampleStore(({ book }) => book !== null);
+
+export const readBook: Book['read'] = (query, ...args) =>
+  (sampleStore.getState().book ?? shelf).read(query, ...args);
 /** Runs the write as one transaction, then refreshes what is on screen. */
-export const writeBook: Book['write'] = shelf.write;
+export const writeBook: Book['write'] = async (query, ...args) => {
+  const { book } = sampleStore.getState();
+  if (!book) return shelf.write(query, ...args);
+  const result = await book.write(query, ...args);
+  refreshReads();
+  return result;
+};
 
 interface Health {
   damaged: boolean;

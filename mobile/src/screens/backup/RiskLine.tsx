@@ -13,7 +13,7 @@ import { Icon, type IconName } from '#/kit/text/Icon';
 import { Text } from '#/kit/text/Text';
 import { now } from '#/lib/time/clock';
 import { useToday } from '#/platform/today';
-import { healthStore, startRecovery } from '#/stores/book';
+import { healthStore, startRecovery, useInSample } from '#/stores/book';
 import { jobStore } from '#/stores/job';
 import { sessionStore } from '#/stores/session';
 import { radius, size, space, tint, useColors, type ColorName } from '#/theme';
@@ -60,8 +60,9 @@ export function RiskLine() {
   const signedIn = sessionStore(({ session }) => session !== null);
   const risk = useRead(riskToShow, signedIn, useToday());
   const working = jobStore(({ work }) => work !== null);
+  const inSample = useInSample();
   if (healthStore((health) => health.damaged)) return <DamageLine />;
-  if (!risk || working) return null;
+  if (!risk || working || inSample) return null;
   const putOff = () => void attemptWrite(writeBackupState, { warningPutOffAt: now() });
   return (
     <Banner says={RISKS[risk]} icon="backup" tone="actionInk" onPress={() => navigation.navigate('Account')}>

@@ -5,6 +5,7 @@ import { Card } from '#/kit/layout/Card';
 import { Divider } from '#/kit/layout/Layout';
 import { Disc, Row } from '#/kit/layout/Row';
 import { Screen } from '#/kit/layout/Screen';
+import { useInSample } from '#/stores/book';
 
 const GROUPS = [
   [
@@ -25,13 +26,20 @@ const GROUPS = [
   ],
 ] as const;
 
+/** Her own records would be lost in the sample, which is never backed up. */
+const OWN_BOOK_ONLY: string[] = ['Import', 'Account'];
+
 export function MoreScreen() {
   const { t } = useLocale();
   const navigation = useNavigation();
+  const inSample = useInSample();
+  const groups = GROUPS.map((group) =>
+    group.filter(({ route }) => !(inSample && OWN_BOOK_ONLY.includes(route))),
+  );
   return (
     <Screen root title={t('tab.more')}>
-      {GROUPS.map((group) => (
-        <Card rows key={group[0].route}>
+      {groups.map((group) => (
+        <Card rows key={group[0]?.route}>
           {group.map(({ route, icon, label }, index) => (
             <Fragment key={route}>
               {index > 0 && <Divider />}

@@ -18,6 +18,7 @@ import { SignInButton } from '#/screens/backup/SignInButton';
 import { jobStore } from '#/stores/job';
 import { finishOnboarding } from '#/stores/settings';
 import { size, space } from '#/theme';
+import { SampleButton } from './sample/SampleButton';
 
 export function OnboardingScreen() {
   const { t } = useLocale();
@@ -50,6 +51,7 @@ export function OnboardingScreen() {
           onPress={() => void attempt(finishOnboarding)}
         />
         <SignInButton look="secondary" onSignedIn={finishOnboarding} />
+        <SampleButton />
         <JobProgress />
         <RestoreLink />
       </ScrollView>

@@ -5,11 +5,13 @@ import { Field } from '#/kit/forms/Field';
 import { Card } from '#/kit/layout/Card';
 import { canLock } from '#/platform/screenLock';
 import { lockStore, setLockEnabled } from '#/stores/appLock';
+import { useInSample } from '#/stores/book';
 
 export function LockSetting() {
   const { t } = useLocale();
   const enabled = lockStore((lock) => lock.enabled);
-  if (!canLock) return null;
+  const inSample = useInSample();
+  if (!canLock || inSample) return null;
   return (
     <Card>
       <Field label={t('lock.title')} hint={t('lock.hint')}>
