@@ -1,8 +1,8 @@
 import type { Settings } from '@ledger/shared';
 import type { Db } from '#/db/book';
-import { listWallets } from '#/db/money/wallets';
 import { cashDays } from '#/db/shop/cash/day';
 import { shopDay } from '#/db/shop/cash/summary';
+import { shopWallets } from '#/db/shop/cash/wallets';
 import type { Locale } from '#/i18n';
 import { closingText, dayFlows } from '#/i18n/names/cash';
 import type { NamedFigure } from '#/i18n/names/shop';
@@ -27,8 +27,12 @@ export async function daySummary(db: Db, locale: Locale, settings: Settings, dat
     ];
     parts.push(lines(figures, currency));
   }
-  for (const wallet of await listWallets(db, 'business')) {
-    for (const day of await cashDays(db, { walletId: wallet.id, date }, settings.defaultCurrency)) {
+  for (const wallet of await shopWallets(db)) {
+    for (const day of await cashDays(
+      db,
+      { walletId: wallet.id, date },
+      wallet.currency ?? settings.defaultCurrency,
+    )) {
       const { currency, expected, counted, cameIn, wentOut } = day;
       if (wallet.archived && !expected && !cameIn && !wentOut) continue;
       parts.push([

@@ -23,11 +23,11 @@ import { budgetDraft } from '#testing/plans';
 import { addShopDay } from '#testing/shopDay';
 import { startedBook, TEST_SETTINGS } from '#testing/sqlite';
 import { closeDay, pageClosings, reopenDay } from './closings';
-import { cashDay } from './day';
+import { cashDay, cashDays } from './day';
 import { addCashMove } from './moves';
 import { shopProfit } from './profit';
 import { shopDay } from './summary';
-import { shopWallets, usualWallet } from './wallets';
+import { shopWallets, startCashBox, usualWallet } from './wallets';
 
 const [TODAY, currency] = [today(), 'USD'];
 const YESTERDAY = shiftDay(TODAY, -1);
@@ -135,6 +135,18 @@ test('a payment dated before the cash box began is outside it, and never lies in
   const id = await book.write(addRecord, 'customers', customerDraft());
   const payment = entryDraft(id, { kind: 'payment', walletId: FIRST_WALLET_ID });
   await expect(book.write(saveEntry, undefined, payment)).rejects.toMatchObject({ key: 'wallet.gone' });
+});
+
+test('a payment in another currency does not change the one that the cash box is kept in', async () => {
+  const book = await startedBook();
+  const walletId = await book.write(startCashBox, { currency, date: TODAY, balance: 0 });
+  const id = await book.write(addRecord, 'customers', customerDraft({ currency: 'EUR' }));
+  await book.write(saveEntry, undefined, entryDraft(id, { kind: 'payment', date: TODAY, walletId }));
+  expect(await book.read(shopWallets)).toMatchObject([{ currency }]);
+  expect(await book.read(cashDays, { walletId, date: TODAY }, currency)).toMatchObject([
+    { currency, expected: 0 },
+    { currency: 'EUR', expected: 1000 },
+  ]);
 });
 
 test('a deleted wallet hands its payments to the one that takes over, until Undo', async () => {

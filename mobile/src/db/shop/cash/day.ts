@@ -53,13 +53,18 @@ export async function cashDay(db: Db, { walletId, date }: WalletDay, currency: s
   };
 }
 
-/** The day in `usual` and in each other currency that the wallet held or moved then. Never empty. */
+/** The day in `usual` and in each other currency that the wallet held or moved then. */
 export async function cashDays(db: Db, day: WalletDay, usual: string): Promise<CashDay[]> {
   const held = (await walletBalances(db, day.walletId)).map(({ currency }) => currency);
   const days = [];
   for (const currency of new Set([usual, ...held])) days.push(await cashDay(db, day, currency));
-  const used = days.filter(
-    (one) => one.opening || one.cameIn || one.wentOut || one.difference || one.counted !== null,
+  return days.filter(
+    (one) =>
+      one.currency === usual ||
+      one.opening ||
+      one.cameIn ||
+      one.wentOut ||
+      one.difference ||
+      one.counted !== null,
   );
-  return used.length > 0 ? used : [days.find(({ currency }) => held.includes(currency)) ?? days[0]!];
 }

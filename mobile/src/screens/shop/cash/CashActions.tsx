@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { WalletDay } from '#/db/shop/cash/day';
 import { attempt } from '#/hooks/actions';
 import { useLocale } from '#/i18n';
-import { Button } from '#/kit/controls/Button';
+import { Button, IconButton } from '#/kit/controls/Button';
 import { Chip, Chips } from '#/kit/controls/Chip';
 import { Line, Stack } from '#/kit/layout/Layout';
 import { CASH_MOVES, type CashMoveKind } from '#/lib/shop/cash';
@@ -37,7 +37,7 @@ export function CashActions({ canTransfer, ...day }: WalletDay & { currency: str
           />
         )}
       </Chips>
-      <Line wrap gap="lg" style={styles.links}>
+      <Line wrap spread style={styles.links}>
         <Button
           look="link"
           icon="budget"
@@ -50,7 +50,13 @@ export function CashActions({ canTransfer, ...day }: WalletDay & { currency: str
           label={t('cash.closings')}
           onPress={() => navigation.navigate('Closings', { walletId })}
         />
-        <Button look="link" icon="share" label={t('cash.shareDay')} onPress={() => void attempt(share)} />
+        <IconButton
+          once
+          tone="actionInk"
+          icon="share"
+          label={t('cash.shareDay')}
+          onPress={() => void attempt(share)}
+        />
       </Line>
     </Stack>
   );

@@ -43,7 +43,10 @@ function WalletDay({ wallets }: { wallets: ShopWallet[] }) {
     walletId: (wallets.find(({ id }) => id === chosenId) ?? wallets[0]!).id,
     date: pastDay ?? today,
   };
-  const days = useRead(cashDays, day, useSettings().defaultCurrency);
+  const { defaultCurrency } = useSettings();
+  // The wallet's own, so that one payment in another currency does not change what a cash sale is in.
+  const currency = wallets.find(({ id }) => id === day.walletId)!.currency ?? defaultCurrency;
+  const days = useRead(cashDays, day, currency);
   const { rows, loadMore } = usePages(walletRecords, day);
   const categories = useCategories();
   if (!days || !categories) return null;
@@ -54,7 +57,7 @@ function WalletDay({ wallets }: { wallets: ShopWallet[] }) {
         <>
           <WalletChips wallets={wallets} value={day.walletId} onChange={setChosenId} />
           <DayCard {...day} days={days} onDate={(date) => setPastDay(date < today ? date : null)} />
-          <CashActions {...day} currency={days[0]!.currency} canTransfer={wallets.length > 1} />
+          <CashActions {...day} currency={currency} canTransfer={wallets.length > 1} />
         </>
       }
       rows={rows}
