@@ -23,7 +23,7 @@ export function ClosingsScreen({ route: { params } }: ScreenProps<'Closings'>) {
       <Row
         title={title}
         caption={caption}
-        label={[title, locale.money(counted!, currency), caption].join(', ')}
+        label={[title, caption, locale.money(counted!, currency)].join(', ')}
         leading={stillAgrees(day) ? <Disc icon="check" tone="gainInk" /> : <Disc icon="warning" />}
         trailing={<Amount value={counted!} currency={currency} />}
         onPress={() => navigation.navigate('CloseDay', { ...params, date, currency })}
