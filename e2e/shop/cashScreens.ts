@@ -54,7 +54,7 @@ export const cashScreens: Screen[] = [
     app.tap('history.title').then(() => app.page.getByTestId('record').first().waitFor()),
   ),
   {
-    name: 'home-shop',
+    name: 'home-cash-box',
     book: 'empty',
     open: (app) => startShop(app).then(() => app.page.getByTestId('shop-card').waitFor()),
   },
