@@ -50,9 +50,9 @@ export function OnboardingScreen() {
           disabled={busy}
           onPress={() => void attempt(finishOnboarding)}
         />
-        <SignInButton look="secondary" onSignedIn={finishOnboarding} />
         <SampleButton />
         <JobProgress />
+        <SignInButton look="secondary" onSignedIn={finishOnboarding} />
         <RestoreLink />
       </ScrollView>
     </Page>
