@@ -21,8 +21,7 @@ const SIDES = [
 
 /** This month's income and expense. The bars set its days so far against the same days of the last. */
 export function MonthCard({ month }: Pick<HomeSummary, 'month'>) {
-  const locale = useLocale();
-  const { t, money, period } = locale;
+  const { t, money, dayAndMonth } = useLocale();
   const navigation = useNavigation();
   const shown = defaultFirst(month.whole, useSettings().defaultCurrency, { income: 0, expense: 0 });
   const { currency } = shown[0]!;
@@ -30,17 +29,18 @@ export function MonthCard({ month }: Pick<HomeSummary, 'month'>) {
   const inCurrency = (flows: Flow[]) => flows.find((flow) => flow.currency === currency);
   const [soFar, before] = [inCurrency(month.soFar), inCurrency(month.before)];
   const largest = Math.max(1, ...SIDES.flatMap(({ type }) => [soFar?.[type] ?? 0, before?.[type] ?? 0]));
+  const against = before && t('home.against', { period: `${dayAndMonth(from)} – ${dayAndMonth(to)}` });
 
+  // In the order shown, so that voice control finds it by its words.
   const spoken = SIDES.flatMap(({ type, name }) => [
     t(name),
-    ...shown.map((flow) => money(flow[type], flow.currency)),
-    ...(before ? [`${period(month.daysBefore)}: ${money(before[type], currency)}`] : []),
+    ...[shown[0], before, ...shown.slice(1)].map((flow) => flow && money(flow[type], flow.currency)),
   ]);
   return (
     <Touch
       once
       testID="flow-month"
-      label={[t('common.thisMonth'), ...spoken].join(', ')}
+      label={[t('common.thisMonth'), against, ...spoken].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('Trends')}
       style={[useCardStyles().card, styles.card]}
     >
@@ -49,7 +49,7 @@ export function MonthCard({ month }: Pick<HomeSummary, 'month'>) {
           <Text variant="label">{t('common.thisMonth')}</Text>
           {before && (
             <Text variant="caption" tone="inkSoft">
-              {t('home.against', { period: `${locale.dayAndMonth(from)} – ${locale.dayAndMonth(to)}` })}
+              {against}
             </Text>
           )}
         </Line>
