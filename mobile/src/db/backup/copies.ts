@@ -34,7 +34,7 @@ export async function listCopies(storage: Storage): Promise<Copy[]> {
   ];
 }
 
-export async function deleteCopy(storage: Storage, { file, database }: Copy): Promise<void> {
+async function deleteCopy(storage: Storage, { file, database }: Copy): Promise<void> {
   if (database) await storage.deleteDatabase(database);
   await storage.deleteFile(file);
 }

@@ -1,11 +1,14 @@
 import { sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
+import { sharesOf } from '#/db/derived/figures';
 import { LISTED_FIELDS, type ListedTransaction } from '#/db/money/transactions';
 import { pageByDate, type DateCursor } from '#/db/paging';
 import { select } from '#/db/select';
+import { MONEY } from '#/lib/money/figures';
 import type { Spending } from './budgets';
 
 const PAGE = 30;
+const IS_SPENT = sql.raw(`${sharesOf(MONEY).expense} <> 0`);
 
 /** The expenses and refunds that a budget counts, newest first. */
 export async function spendingPage(db: Db, spending: Spending, after: DateCursor | null) {
@@ -16,7 +19,7 @@ export async function spendingPage(db: Db, spending: Spending, after: DateCursor
     sql`transactions AS row INDEXED BY transactions_by_date
       WHERE deleted = 0 AND scope = ${scope} AND date BETWEEN ${from} AND ${after?.date ?? to}
       ${after ? sql`AND (date, seq) < (${after.date}, ${after.seq})` : sql``}
-      AND currency = ${currency} AND type = 'expense' AND NOT opening AND mark IS NOT 'transfer'
+      AND currency = ${currency} AND ${IS_SPENT}
       ${categoryId ? sql`AND categoryId = ${categoryId}` : sql``}
       ORDER BY date DESC, seq DESC LIMIT ${PAGE + 1}`,
   );

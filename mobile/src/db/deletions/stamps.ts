@@ -2,6 +2,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import { RECORD_TYPES, type RecordKind } from '#/db/records';
 import { columns, select, selectOne, selectValues } from '#/db/select';
+import { sumBy } from '#/lib/lists';
 import { now } from '#/lib/time/clock';
 import type { Facts } from './rule';
 
@@ -41,7 +42,7 @@ export async function wholeDeletion(db: Db, stamp: number) {
     { kind: 'kind', size: 'size', facts: 'json(facts)' },
     sql`deletions WHERE stamp = ${stamp}`,
   );
-  const size = parts.reduce((sum, { count }) => sum + count, 0);
+  const size = sumBy(parts, ({ count }) => count);
   if (size === 0 || size < (noted?.size ?? 0)) return null;
   const { kind, count } = parts.find((part) => part.kind === noted?.kind) ?? parts[0]!;
   return { kind, count, kinds: parts.map((part) => part.kind), facts: noted?.facts ?? {} };

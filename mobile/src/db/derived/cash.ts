@@ -1,8 +1,6 @@
 import { MONEY } from '#/lib/money/figures';
-import { LIVE, type Derived } from './declaration';
+import { LIVE, ofCustomer, type Derived } from './declaration';
 import { effectOf, sharesOf } from './figures';
-
-export const ofCustomer = (column: string) => `(SELECT ${column} FROM customers WHERE id = row.customerId)`;
 
 /** What the payment `row` adds to its wallet: a customer's comes in, and one to a supplier goes out. */
 export const PAID_IN = `iif(${ofCustomer('party')} = 'customer', row.amount, -row.amount)`;

@@ -34,3 +34,6 @@ export interface KeptColumns {
 
 export const LIVE = 'row.deleted = 0';
 export const MONTH = 'substr(row.date, 1, 7)';
+
+/** A column of the customer or supplier whose entry `row` is. */
+export const ofCustomer = (column: string) => `(SELECT ${column} FROM customers WHERE id = row.customerId)`;

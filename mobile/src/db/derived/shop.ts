@@ -1,5 +1,5 @@
 import { TRADE } from '#/lib/shop/figures';
-import { LIVE, MONTH, type Derived, type KeptColumns } from './declaration';
+import { LIVE, MONTH, ofCustomer, type Derived, type KeptColumns } from './declaration';
 import { effectOf, sharesOf } from './figures';
 import { unpaid } from './unpaidSales';
 
@@ -32,8 +32,7 @@ const balances: KeptColumns = {
 const totals = { source: 'ledger_entries', where: LIVE, sums: sharesOf(TRADE) };
 
 // Neither changes while a customer has live entries, so an entry always leaves the total that it joined.
-const ofCustomer = (column: string) => `(SELECT ${column} FROM customers WHERE id = row.customerId)`;
-const account = { currency: ofCustomer('currency'), party: ofCustomer('party') };
+const ofParty = { currency: ofCustomer('currency'), party: ofCustomer('party') };
 
 export const shop: Derived = {
   indexes: {
@@ -50,9 +49,9 @@ export const shop: Derived = {
   replayed: [unpaid],
   totals: [
     { ...totals, table: 'customer_totals', keys: { customerId: 'row.customerId' } },
-    { ...totals, table: 'ledger_totals', keys: account },
-    { ...totals, table: 'ledger_day_totals', keys: { date: 'row.date', ...account } },
-    { ...totals, table: 'ledger_month_totals', keys: { month: MONTH, ...account } },
+    { ...totals, table: 'ledger_totals', keys: ofParty },
+    { ...totals, table: 'ledger_day_totals', keys: { date: 'row.date', ...ofParty } },
+    { ...totals, table: 'ledger_month_totals', keys: { month: MONTH, ...ofParty } },
     {
       table: 'due_totals',
       source: 'customers',

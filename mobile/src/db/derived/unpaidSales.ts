@@ -3,6 +3,7 @@ import type { Db } from '#/db/book';
 import { isAmong } from '#/db/schema/columns';
 import { columns, select, selectOne, selectValues } from '#/db/select';
 import { dueEntries, replayDues } from '#/db/shop/dues/replay';
+import { byDate, sumBy } from '#/lib/lists';
 import { unpaidSales, type DueEntry, type UnpaidSale } from '#/lib/shop/dues';
 import { ALL_TIME } from '#/lib/time/days';
 import type { Replayed } from './declaration';
@@ -36,7 +37,7 @@ async function replay(db: Db, ids: string[]): Promise<void> {
 }
 
 const FIRST_TO_FALL_DUE = 20;
-const total = (sales: UnpaidSale[]) => sales.reduce((sum, { amount }) => sum + amount, 0);
+const total = (sales: UnpaidSale[]) => sumBy(sales, ({ amount }) => amount);
 
 /** Plays new entries on from the kept sales, so that a save costs the same after years. False if that could be wrong. */
 async function playOn(db: Db, { customerId, newFrom }: Stale): Promise<boolean> {
@@ -67,7 +68,7 @@ async function playOn(db: Db, { customerId, newFrom }: Stale): Promise<boolean> 
 
   const before = kept
     .map((sale): DueEntry => ({ ...sale, kind: 'credit', saleSeq: null }))
-    .sort((a, b) => Number(a.date > b.date) - Number(a.date < b.date) || a.seq - b.seq);
+    .sort((a, b) => byDate(a, b) || a.seq - b.seq);
   const advance = Math.max(0, total(added) - 2 * paid - balance);
   const left = unpaidSales([...before, ...added], advance);
 

@@ -2,6 +2,7 @@ import type { Db, Page } from '#/db/book';
 import type { DateCursor } from '#/db/paging';
 import { picksRows, type Scope, type HistoryFilter } from '#/lib/history/filter';
 import { changeOf, type Totals } from '#/lib/history/totals';
+import { sumBy } from '#/lib/lists';
 import { ALL_TIME, monthOf, shiftDay, type Day, type Period } from '#/lib/time/days';
 import type { RowOf } from './rows';
 import { findInStretch } from './stretch';
@@ -31,7 +32,7 @@ export const BUSY_DAY = 2000;
 async function quickDays(db: Db, { scope, filter }: Listing, days: Day[]): Promise<Day[]> {
   if (!picksRows(filter) || days.length === 0) return days;
   const kept = await totalsBy(db, scope, { days }, 'day');
-  const recordsOn = (day: Day) => kept.reduce((sum, { key, count }) => sum + (key === day ? count : 0), 0);
+  const recordsOn = (day: Day) => sumBy(kept, ({ key, count }) => (key === day ? count : 0));
   return days.filter((day) => recordsOn(day) <= BUSY_DAY);
 }
 
@@ -71,7 +72,7 @@ export async function periodBalances(db: Db, scope: Scope, period: Period): Prom
   ];
   const byEnd = [...before, ...(await totalsOf(db, scope, { period }))];
   const balance = (totals: Totals[], currency: string) =>
-    totals.reduce((sum, part) => sum + (part.currency === currency ? changeOf(part) : 0), 0);
+    sumBy(totals, (part) => (part.currency === currency ? changeOf(part) : 0));
 
   return [...new Set(byEnd.map(({ currency }) => currency))]
     .sort()

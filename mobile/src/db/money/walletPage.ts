@@ -1,7 +1,8 @@
 import type { LedgerEntry, Party } from '@ledger/shared';
 import { and, sql } from 'drizzle-orm';
 import type { Db, Page } from '#/db/book';
-import { ofCustomer, PAID_IN } from '#/db/derived/cash';
+import { PAID_IN } from '#/db/derived/cash';
+import { ofCustomer } from '#/db/derived/declaration';
 import type { DateCursor } from '#/db/paging';
 import { getRecord } from '#/db/records';
 import { asFlag, columns, select, selectOne, type Fields } from '#/db/select';

@@ -10,6 +10,7 @@ import { isAmong, isLive } from '#/db/schema/columns';
 import { projectTotals } from '#/db/schema/money';
 import { projects } from '#/db/schema/projects';
 import { columns, select } from '#/db/select';
+import { groupBy } from '#/lib/lists';
 import { MONEY } from '#/lib/money/figures';
 import { namesApart } from '#/lib/text/namesakes';
 import type { Period } from '#/lib/time/days';
@@ -57,8 +58,7 @@ export async function listProjects(db: Db): Promise<(Project & { plainName: stri
 }
 
 function allWithLines(listed: Project[], flows: (Flow & { projectId: string | null })[]): ProjectWithLines[] {
-  const byProject = new Map<string | null, Flow[]>();
-  for (const flow of flows) byProject.set(flow.projectId, [...(byProject.get(flow.projectId) ?? []), flow]);
+  const byProject = groupBy(flows, (flow) => flow.projectId);
   return listed.map((project) => withLines(project, byProject.get(project.id) ?? []));
 }
 

@@ -1,9 +1,11 @@
 import type { Party } from '@ledger/shared';
 import { and, desc, eq, not, or, sql, type SQL } from 'drizzle-orm';
 import type { Db, Page } from '#/db/book';
+import { sharesOf } from '#/db/derived/figures';
 import { isAmong, isLive } from '#/db/schema/columns';
 import { customers } from '#/db/schema/shop';
 import { columns, select } from '#/db/select';
+import { TRADE } from '#/lib/shop/figures';
 import { PHONE_MARKS, readPhoneSearch, type PhoneSearch } from '#/lib/shop/phone';
 import { fold } from '#/lib/text/fold';
 import type { Day } from '#/lib/time/days';
@@ -30,7 +32,7 @@ export interface CustomerQuery {
 }
 
 /** An archived customer comes back into view as soon as an edit or an import unsettles them. */
-export const isArchived = sql<boolean>`(customers.archived AND customers.balance = 0)`.mapWith(Boolean);
+const isArchived = sql<boolean>`(customers.archived AND customers.balance = 0)`.mapWith(Boolean);
 
 const FILTERS: Record<CustomerFilter, (query: CustomerQuery, unpaid: Unpaid) => SQL | undefined> = {
   all: ({ search }) => (search?.trim() ? undefined : not(isArchived)),
@@ -77,6 +79,8 @@ function matches(query: CustomerQuery, unpaid: Unpaid): SQL | undefined {
 
 type Payment = { date: Day; amount: number };
 
+const IS_COLLECTED = sql.raw(`${sharesOf(TRADE, 'entry').collected} <> 0`);
+
 /** The figures that are worked out for a customer wherever one is shown. */
 export const standingColumns = (today: Day, { overdue }: Unpaid) => ({
   archived: isArchived,
@@ -84,7 +88,7 @@ export const standingColumns = (today: Day, { overdue }: Unpaid) => ({
   /** The latest money paid by today. */
   lastPayment:
     sql`(SELECT json_object('date', entry.date, 'amount', entry.amount) FROM ledger_entries AS entry
-    WHERE entry.customerId = customers.id AND entry.deleted = 0 AND entry.kind = 'payment' AND entry.mark IS NULL
+    WHERE entry.customerId = customers.id AND entry.deleted = 0 AND ${IS_COLLECTED}
       AND entry.date <= ${today}
     ORDER BY entry.date DESC, entry.seq DESC LIMIT 1)`.mapWith((json: string): Payment | null =>
       JSON.parse(json),

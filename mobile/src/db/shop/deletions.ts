@@ -1,6 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import type { DeletionRules, Facts, Restoring } from '#/db/deletions/rule';
+import { ofCustomer } from '#/db/derived/declaration';
 import { changeRecords } from '#/db/records';
 import { isAmong } from '#/db/schema/columns';
 import { customers, ledgerEntries } from '#/db/schema/shop';
@@ -44,8 +45,6 @@ async function checkClosedOnce(db: Db, ids: string[]): Promise<void> {
     WHERE ${isAmong(sql`back.id`, ids)} AND other.id <> back.id AND other.deleted = 0`;
   if (await exists(db, twice)) throw new Refusal('cash.closedSince');
 }
-
-const ofCustomer = (column: string) => `(SELECT ${column} FROM customers WHERE id = row.customerId)`;
 
 export const shopDeletions = {
   customers: { shown: { name: 'row.name' }, takes: [{ kind: 'ledgerEntries', field: 'customerId' }] },

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import { columns, select } from '#/db/select';
+import { groupBy } from '#/lib/lists';
 import type { Day } from '#/lib/time/days';
 
 /** A cost, and the day from which it is known. */
@@ -15,16 +16,15 @@ interface Change {
 
 /** The costs that she has given to products, as they changed. */
 export async function givenCosts(db: Db) {
-  const changes = new Map<string, Change[]>();
-  for (const change of await select<Change>(
+  const latestFirst = await select<Change>(
     db,
     columns('productId', 'changedOn', 'was', 'became'),
     sql`(SELECT productId, changedOn, edit.cost AS was,
         lead(edit.cost, 1, product.cost) OVER (PARTITION BY productId ORDER BY changedOn) AS became
       FROM product_edits AS edit CROSS JOIN products AS product ON product.id = productId)
       WHERE was <> became ORDER BY changedOn DESC`,
-  ))
-    changes.set(change.productId, [...(changes.get(change.productId) ?? []), change]);
+  );
+  const changes = groupBy(latestFirst, (change) => change.productId);
 
   /** The first cost that a product was given holds from the beginning, which is the day ''. */
   return ({ id, cost }: { id: string; cost: number | null }, day: Day): KnownCost | null => {

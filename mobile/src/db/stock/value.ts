@@ -3,6 +3,7 @@ import type { Db } from '#/db/book';
 import { idsOf } from '#/db/deletions/stamps';
 import { isAmong } from '#/db/schema/columns';
 import { columns, select } from '#/db/select';
+import { sumBy } from '#/lib/lists';
 import { lineTotal } from '#/lib/shop/lines';
 import { shiftDay, type Day, type Period } from '#/lib/time/days';
 import { wallClockAt } from '#/lib/time/zone';
@@ -85,7 +86,7 @@ export async function productValues(db: Db, day: Day, among = isThereBy(day)): P
     const deeper: string[] = [];
     for (const product of await heldOn(db, day, most, which)) {
       const { arrivals, quantity } = product;
-      if (arrivals.length === most && arrivals.reduce((sum, [arrived]) => sum + arrived, 0) < quantity)
+      if (arrivals.length === most && sumBy(arrivals, ([arrived]) => arrived) < quantity)
         deeper.push(product.id);
       else if (quantity > 0) values.push(valueOf(product, arrivals, given));
     }

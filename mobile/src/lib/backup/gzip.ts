@@ -1,6 +1,7 @@
 import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import CRC32 from 'crc-32';
 import { Gunzip, Gzip } from 'fflate';
+import { sumBy } from '#/lib/lists';
 import { Refusal } from '#/lib/refusal';
 import type { Progress } from '#/lib/progress';
 import { checkSize, checkUnpacked } from './size';
@@ -11,7 +12,7 @@ const UNPACKED_PER_STEP = 65_536;
 const TRAILER_BYTES = 8;
 
 function joinBytes(parts: Uint8Array[]): Uint8Array<ArrayBuffer> {
-  const whole = new Uint8Array(parts.reduce((sum, part) => sum + part.length, 0));
+  const whole = new Uint8Array(sumBy(parts, (part) => part.length));
   let offset = 0;
   for (const part of parts) {
     whole.set(part, offset);

@@ -1,3 +1,4 @@
+import { sumBy } from '#/lib/lists';
 import type { Side } from './filter';
 import type { KeyedTotals } from './totals';
 
@@ -29,9 +30,9 @@ export function breakdowns(totals: KeyedTotals[], before: KeyedTotals[], sides: 
 
   function breakdown(currency: string, side: Side): Breakdown {
     const groups = totals.filter((group) => group.currency === currency && group[side] !== 0);
-    const total = groups.reduce((sum, group) => sum + group[side], 0);
+    const total = sumBy(groups, (group) => group[side]);
     // Refunds can take a category below zero, and it then has no share.
-    const shared = groups.reduce((sum, group) => sum + Math.max(group[side], 0), 0);
+    const shared = sumBy(groups, (group) => Math.max(group[side], 0));
     const shares = groups.map(({ key, [side]: amount }) => {
       const change = percentChange(amount, earlier.get(currency + key)?.[side] ?? 0);
       return { groupId: key, amount, percent: amount > 0 ? Math.round((amount / shared) * 100) : 0, change };

@@ -1,4 +1,5 @@
 import { MAX_LENGTH } from '@ledger/shared/limits';
+import { sumBy } from '#/lib/lists';
 
 /** An item of a sale, a purchase or a return. With no product it is free text. */
 export interface Line {
@@ -14,7 +15,7 @@ export const lineTotal = ({ quantity, price }: Pick<Line, 'quantity' | 'price'>)
   Math.floor(quantity / 1000) * price + Math.floor(((quantity % 1000) * price + 500) / 1000);
 
 export const linesTotal = (lines: readonly Pick<Line, 'quantity' | 'price'>[]): number =>
-  lines.reduce((sum, line) => sum + lineTotal(line), 0);
+  sumBy(lines, lineTotal);
 
 /** What makes two lines the same item. */
 export const itemKey = ({ productId, name }: Pick<Line, 'productId' | 'name'>): string => productId ?? name;

@@ -1,3 +1,5 @@
+import { groupBy } from '#/lib/lists';
+
 interface Named {
   id: string;
   name: string;
@@ -16,11 +18,7 @@ export function namesApart(
   records: Named[],
   { most = Infinity, digits = String }: { most?: number; digits?: (number: number) => string } = {},
 ): Map<string, string> {
-  const groups = new Map<string, Named[]>();
-  for (const record of records) {
-    const key = nameKey(record.name);
-    (groups.get(key) ?? groups.set(key, []).get(key)!).push(record);
-  }
+  const groups = groupBy(records, ({ name }) => nameKey(name));
   const taken = new Set(groups.keys());
   const names = new Map<string, string>();
 

@@ -1,7 +1,8 @@
 import { MAX_LENGTH } from '@ledger/shared';
+import { sumBy } from '#/lib/lists';
 import { linesFor, widthFor } from '#/lib/text/textRoom';
 import { lineHeightOf, paper, paperType } from '#/theme/paper';
-import { sumOf, type Cell, type Column, type Report, type Words } from './report';
+import { type Cell, type Column, type Report, type Words } from './report';
 
 /** A part of a page that is never split, and the height that it takes at most. */
 export interface Block {
@@ -44,7 +45,7 @@ const linesOf = ({ text, variant = 'body' }: Words, width: number) =>
   linesFor(text, paperType[variant].size, width);
 
 const heightOf = (cell: Cell, width: number, leading: number) =>
-  sumOf(wordsOf(cell), (words) => linesOf(words, width) * lineHeightOf(words.variant ?? 'body', leading));
+  sumBy(wordsOf(cell), (words) => linesOf(words, width) * lineHeightOf(words.variant ?? 'body', leading));
 
 const { gap, cell: padding } = paper;
 const WIDTH = paper.width - 2 * paper.margin;
@@ -105,7 +106,7 @@ function columnWidths(columns: Column[], rows: Cell[][]) {
     return widest;
   });
   const room = WIDTH - 2 * padding.across * columns.length;
-  const fixed = sumOf(wanted, (width) => width);
+  const fixed = sumBy(wanted, (width) => width);
   const fit = Math.min(1, (room * MOST_FIXED) / fixed);
   const textWidth = (room - fixed * fit) / wanted.filter((width) => !width).length;
   return { fit, widths: wanted.map((width) => Math.floor(width ? width * fit : textWidth)) };
@@ -161,5 +162,5 @@ export function tableFor(columns: Column[], rows: Cell[][], leading: number) {
 
 export const joined = (blocks: Block[]): Block => ({
   html: blocks.map(({ html }) => html).join(''),
-  height: sumOf(blocks, ({ height }) => height),
+  height: sumBy(blocks, ({ height }) => height),
 });

@@ -6,6 +6,7 @@ import { loadLocale, type Locale, type MessageKey } from '#/i18n';
 import { joinFacts } from '#/i18n/facts';
 import { forParty } from '#/i18n/names/suppliers';
 import { safeFileName } from '#/lib/files/fileName';
+import { sumBy } from '#/lib/lists';
 import { Refusal } from '#/lib/refusal';
 import { now, today } from '#/lib/time/clock';
 import { ALL_TIME, monthOf, monthPeriod, type Period } from '#/lib/time/days';
@@ -18,7 +19,7 @@ import { halfYearReports } from './months/pdf';
 import type { Contents } from './pages';
 import { profitReport } from './profit';
 import { projectsReport } from './projects';
-import { checkLength, sumOf, typed, type Report, type ReportReader, type ReportRequest } from './report';
+import { checkLength, typed, type Report, type ReportReader, type ReportRequest } from './report';
 import { statementReport } from './statement';
 import { stockReport } from './stock';
 import { transactionsReport } from './transactions';
@@ -114,7 +115,7 @@ export async function readContents(db: Db, settings: Settings, request: ReportRe
       const report = await linedUp(scope, (lined) => read(db, lined));
       reports.push({ ...report, subject: [...report.subject, typed(joinFacts(locale, chips), 'caption')] });
     }
-    checkLength(sumOf(reports, ({ rows }) => rows.length));
+    checkLength(sumBy(reports, ({ rows }) => rows.length));
   }
   const withRows = reports.filter(({ rows }) => rows.length > 0);
   return contentsOf(settings, request, locale, withRows.length ? withRows : reports.slice(0, 1), currency);

@@ -5,7 +5,7 @@ import { caption, headline, type Cell, type Report, type ReportScope } from './r
 
 // What a statement and the ledger summary have in common.
 
-export type Account = Pick<PeriodStanding, 'broughtForward' | 'trade' | 'closing'>;
+export type Balances = Pick<PeriodStanding, 'broughtForward' | 'trade' | 'closing'>;
 
 /** All that lowered the due: money collected, discounts and the like, and an opening advance. */
 export const totalPayments = (trade: Trade): number => totalDues(trade) - TRADE.balanceOf(trade);
@@ -18,7 +18,7 @@ export const balanceCell = ({ locale, currency }: ReportScope, balance: number, 
 ];
 
 /** The way from the balance brought forward to the closing one. The lines add up to it. */
-export function accountFigures({ locale, currency }: ReportScope, { broughtForward, trade }: Account) {
+export function balanceFigures({ locale, currency }: ReportScope, { broughtForward, trade }: Balances) {
   const { t, money } = locale;
   const change = (label: string, amount: number): [string, string] => [
     label,

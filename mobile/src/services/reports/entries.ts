@@ -4,6 +4,7 @@ import { entryName } from '#/i18n/names/shop';
 import { forParty } from '#/i18n/names/suppliers';
 import { PARTY_OF } from '#/lib/history/filter';
 import { flowsOf, netOf } from '#/lib/history/totals';
+import { sumBy } from '#/lib/lists';
 import { TRADE } from '#/lib/shop/figures';
 import {
   checkLength,
@@ -27,7 +28,7 @@ export const entriesReport =
     checkLength(summary?.totals.count ?? 0);
     const { rows } = await findRows(db, book, filter, { size: MOST_ROWS, oldestFirst: true });
     const signed = (amount: number) => money(amount, currency, { signed: true });
-    const total = rows.reduce((sum, entry) => sum + TRADE.effectOf(entry), 0);
+    const total = sumBy(rows, (entry) => TRADE.effectOf(entry));
 
     return {
       subject: currencySubject(scope),

@@ -1,13 +1,13 @@
 import type { Party } from '@ledger/shared';
 import { periodStandings, type PeriodStanding } from '#/db/shop/statements';
 import { forParty } from '#/i18n/names/suppliers';
+import { sumBy } from '#/lib/lists';
 import { TRADE, totalDues, type Trade } from '#/lib/shop/figures';
-import { accountFigures, balanceCell, closingHeadline, totalPayments, type Account } from './dues';
+import { balanceFigures, balanceCell, closingHeadline, totalPayments, type Balances } from './dues';
 import {
   checkLength,
   currencySubject,
   strong,
-  sumOf,
   typed,
   type Cell,
   type ReportReader,
@@ -16,7 +16,7 @@ import {
 
 function figures(
   scope: ReportScope,
-  { broughtForward, trade, closing }: Account,
+  { broughtForward, trade, closing }: Balances,
   variant?: 'strong',
 ): Cell[] {
   const amount = (value: number): Cell => [{ text: scope.locale.money(value, scope.currency), variant }];
@@ -28,14 +28,14 @@ function figures(
   ];
 }
 
-function together(accounts: PeriodStanding[]): Account {
+function together(standings: PeriodStanding[]): Balances {
   const trade = { ...TRADE.none };
   for (const part of Object.keys(trade) as (keyof Trade)[])
-    trade[part] = sumOf(accounts, (one) => one.trade[part]);
+    trade[part] = sumBy(standings, (one) => one.trade[part]);
   return {
-    broughtForward: sumOf(accounts, (one) => one.broughtForward),
+    broughtForward: sumBy(standings, (one) => one.broughtForward),
     trade,
-    closing: sumOf(accounts, (one) => one.closing),
+    closing: sumBy(standings, (one) => one.closing),
   };
 }
 
@@ -46,12 +46,12 @@ export const ledgerReport =
     const scope = { ...given, locale: forParty(given.locale, party) };
     const { locale, period, currency } = scope;
     const { t, money } = locale;
-    const accounts = (await periodStandings(db, period, { currency, party })).filter(
+    const standings = (await periodStandings(db, period, { currency, party })).filter(
       ({ count, closing }) => count || closing,
     );
-    checkLength(accounts.length);
-    const all = together(accounts);
-    const toCollect = sumOf(accounts, ({ closing }) => Math.max(closing, 0));
+    checkLength(standings.length);
+    const all = together(standings);
+    const toCollect = sumBy(standings, ({ closing }) => Math.max(closing, 0));
     const advances = toCollect - all.closing;
 
     return {
@@ -64,7 +64,7 @@ export const ledgerReport =
           advances > 0 &&
             t('messages.figure', { name: t('ledger.advancesHeld'), value: money(advances, currency) }),
         ],
-        figures: accountFigures(scope, all),
+        figures: balanceFigures(scope, all),
       },
       columns: [
         { title: t('ledger.customer'), kind: 'text' },
@@ -73,11 +73,11 @@ export const ledgerReport =
         { title: t('reports.paid'), kind: 'figure' },
         { title: t('ledger.closing'), kind: 'figure' },
       ],
-      rows: accounts.map((account) => () => [
-        [typed(account.name), account.phone && typed(locale.phone(account.phone), 'caption')],
-        ...figures(scope, account),
+      rows: standings.map((standing) => () => [
+        [typed(standing.name), standing.phone && typed(locale.phone(standing.phone), 'caption')],
+        ...figures(scope, standing),
       ]),
-      totals: accounts.length ? [[[strong(t('reports.total'))], ...figures(scope, all, 'strong')]] : [],
-      empty: accounts.every(({ count }) => count === 0),
+      totals: standings.length ? [[[strong(t('reports.total'))], ...figures(scope, all, 'strong')]] : [],
+      empty: standings.every(({ count }) => count === 0),
     };
   };

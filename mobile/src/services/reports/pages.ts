@@ -1,5 +1,6 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import type { Locale } from '#/i18n';
+import { sumBy } from '#/lib/lists';
 import { stepOf, type Progress } from '#/lib/progress';
 import { tallestScript } from '#/lib/text/scripts';
 import { paper, paperStyles, slipStyles, type SheetSize } from '#/theme/paper';
@@ -14,7 +15,7 @@ import {
   wordsOf,
   type Block,
 } from './blocks';
-import { caption, checkLength, sumOf, type Cell, type Report } from './report';
+import { caption, checkLength, type Cell, type Report } from './report';
 
 // iOS prints a table's header only once, however many pages the table runs to. So the pages are cut here,
 // and each carries its own header, column titles and number.
@@ -126,8 +127,8 @@ export async function layOut(contents: Contents, progress: Progress): Promise<Pa
     const number = locale.t('reports.page', { page: index + 1, pages: bodies.length });
     return `<section>${body}<footer>${paragraphs([caption(made), caption(number)])}</footer></section>`;
   });
-  const rows = sumOf(reports, (report) => report.rows.length);
-  const bytes = sumOf(sheets, (sheet) => utf8fromStringLoose(sheet).length);
+  const rows = sumBy(reports, (report) => report.rows.length);
+  const bytes = sumBy(sheets, (sheet) => utf8fromStringLoose(sheet).length);
   checkLength(rows, Math.floor((rows * MOST_BYTES) / bytes));
   return { sheets, text, leading };
 }

@@ -1,10 +1,10 @@
 import { projectsDuring, type ProjectLine } from '#/db/projects/projects';
+import { sumBy } from '#/lib/lists';
 import {
   checkLength,
   currencySubject,
   headline,
   strong,
-  sumOf,
   typed,
   type Cell,
   type ReportReader,
@@ -23,7 +23,7 @@ export const projectsReport: ReportReader = async (db, scope) => {
   checkLength(listed.length);
 
   const counted = listed.filter(({ line }) => line.currency === currency);
-  const total = (part: 'income' | 'expense' | 'profit') => sumOf(counted, ({ line }) => line[part]);
+  const total = (part: 'income' | 'expense' | 'profit') => sumBy(counted, ({ line }) => line[part]);
   const all = { currency, income: total('income'), expense: total('expense'), profit: total('profit') };
   const figures = (line: ProjectLine, variant?: 'strong'): Cell[] => [
     [{ text: money(line.income, line.currency), variant }],

@@ -95,9 +95,6 @@ export const currencySubject = ({ locale, currency }: ReportScope): Cell => [
   strong(locale.t('reports.currency', { name: locale.currencyName(currency), code: currency })),
 ];
 
-export const sumOf = <Row>(rows: Row[], valueOf: (row: Row) => number): number =>
-  rows.reduce((sum, row) => sum + valueOf(row), 0);
-
 export const MOST_ROWS = 20_000;
 
 export function checkLength(rows: number, limit = MOST_ROWS): void {

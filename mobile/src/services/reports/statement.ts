@@ -7,7 +7,7 @@ import { entryName } from '#/i18n/names/shop';
 import { totalDues } from '#/lib/shop/figures';
 import { isWithin } from '#/lib/time/days';
 import { howToPay } from '#/services/shop/receipt';
-import { accountFigures, balanceCell, closingHeadline, totalPayments } from './dues';
+import { balanceFigures, balanceCell, closingHeadline, totalPayments } from './dues';
 import { caption, checkLength, strong, typed, type Cell, type Report, type ReportScope } from './report';
 
 function entryRow(scope: ReportScope, entry: RunningEntry): Cell[] {
@@ -41,13 +41,13 @@ export async function statementReport(
 ): Promise<Report> {
   const { locale, period, currency, today } = scope;
   const { t, money } = locale;
-  const account = (await periodStandings(db, period, { customerId: customer.id }))[0]!;
-  checkLength(account.count);
+  const standing = (await periodStandings(db, period, { customerId: customer.id }))[0]!;
+  checkLength(standing.count);
   const entries = await listEntries(db, customer.id, period);
 
   // What is overdue is known for today's balance only.
   const overdue =
-    isWithin(today, period) && account.closing === customer.balance - customer.ahead ? customer.overdue : 0;
+    isWithin(today, period) && standing.closing === customer.balance - customer.ahead ? customer.overdue : 0;
   return {
     subject: [
       typed(customer.name, 'strong'),
@@ -55,11 +55,11 @@ export async function statementReport(
     ],
     summary: {
       headline: [
-        ...closingHeadline(scope, account.closing),
+        ...closingHeadline(scope, standing.closing),
         overdue > 0 && t('messages.overdue', { amount: money(overdue, currency) }),
-        customer.party === 'customer' && howToPay(locale, settings, account.closing),
+        customer.party === 'customer' && howToPay(locale, settings, standing.closing),
       ],
-      figures: accountFigures(scope, account),
+      figures: balanceFigures(scope, standing),
     },
     columns: [
       { title: t('common.date'), kind: 'date' },
@@ -68,16 +68,16 @@ export async function statementReport(
       { title: t('reports.paid'), kind: 'figure' },
       { title: t('reports.balance'), kind: 'figure' },
     ],
-    lead: [[], [t('ledger.broughtForward')], [], [], balanceCell(scope, account.broughtForward)],
+    lead: [[], [t('ledger.broughtForward')], [], [], balanceCell(scope, standing.broughtForward)],
     rows: entries.map((entry) => () => entryRow(scope, entry)),
     totals: [
       [
         [],
         [strong(t('reports.total'))],
-        [strong(money(totalDues(account.trade), currency))],
-        [strong(money(totalPayments(account.trade), currency))],
+        [strong(money(totalDues(standing.trade), currency))],
+        [strong(money(totalPayments(standing.trade), currency))],
       ],
-      [[], [strong(t('ledger.closing'))], [], [], balanceCell(scope, account.closing, 'strong')],
+      [[], [strong(t('ledger.closing'))], [], [], balanceCell(scope, standing.closing, 'strong')],
     ],
     empty: entries.length === 0,
   };

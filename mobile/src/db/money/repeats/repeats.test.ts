@@ -114,6 +114,8 @@ test('it follows a deleted wallet to its heir, lets go of a category and project
     name: 'Tea',
     kind: 'expense',
     preset: null,
+    icon: null,
+    color: null,
   });
   const projectId = await book.write(addRecord, 'projects', {
     name: 'A',

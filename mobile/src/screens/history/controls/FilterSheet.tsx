@@ -2,7 +2,7 @@ import { useLocale } from '#/i18n';
 import { Button } from '#/kit/controls/Button';
 import { PickerSheet } from '#/kit/overlays/PickerSheet';
 import type { Picks } from '#/lib/history/filter';
-import { toggled } from '#/lib/toggled';
+import { toggled } from '#/lib/lists';
 import type { Choices } from '#/screens/history/useChoices';
 import type { History } from '#/screens/history/useHistory';
 import { AmountSheet } from './AmountSheet';

@@ -5,6 +5,7 @@ import { Calendar, type DayMark } from '#/kit/controls/Calendar';
 import { Text } from '#/kit/text/Text';
 import { heatOf, peaksOf } from '#/lib/history/heat';
 import { opened } from '#/lib/history/view';
+import { sumBy } from '#/lib/lists';
 import { monthOf, type Day } from '#/lib/time/days';
 import { useFigures } from '#/screens/history/useFigures';
 import type { History } from '#/screens/history/useHistory';
@@ -23,7 +24,7 @@ export function ActivityCalendar({ history, currency }: { history: History; curr
   const peaks = peaksOf(drawn);
 
   function markOf(day: Day): DayMark | undefined {
-    const count = days.reduce((sum, totals) => sum + (totals.key === day ? totals.count : 0), 0);
+    const count = sumBy(days, (totals) => (totals.key === day ? totals.count : 0));
     if (count === 0) return undefined;
     const label = `${locale.dayInFull(day)}, ${t('history.records', { count })}`;
     const totals = drawn.find(({ key }) => key === day);

@@ -10,6 +10,7 @@ import { Divider, Line, Stack } from '#/kit/layout/Layout';
 import { Icon } from '#/kit/text/Icon';
 import { Text } from '#/kit/text/Text';
 import { flowsOf, netOf } from '#/lib/history/totals';
+import { sumBy } from '#/lib/lists';
 import { withFirst } from '#/lib/money/byCurrency';
 import { ALL_TIME } from '#/lib/time/days';
 import { useFigures } from '#/screens/history/useFigures';
@@ -67,7 +68,7 @@ export const SummaryCard = memo(function SummaryCard({ listing, counted, brief }
       </View>
     </Touch>
   );
-  const count = all.reduce((sum, { totals }) => sum + totals.count, 0);
+  const count = sumBy(all, ({ totals }) => totals.count);
   // "All time" would mislabel the totals of a search for a month.
   const dated = filter.terms?.some(({ dates }) => dates);
 

@@ -4,6 +4,7 @@ import { useLocale } from '#/i18n';
 import { joinFacts } from '#/i18n/facts';
 import { Disc, Row } from '#/kit/layout/Row';
 import { Amount } from '#/kit/text/Amount';
+import { MONEY } from '#/lib/money/figures';
 import { useRepeatName } from './useRepeatName';
 
 interface Props {
@@ -19,7 +20,7 @@ export function RepeatRow({ repeat, facts, late }: Props) {
   const name = useRepeatName(repeat);
   const { id, type, amount, currency } = repeat;
   const signed = type !== 'transfer';
-  const value = type === 'expense' ? -amount : amount;
+  const value = signed ? MONEY.effectOf({ type, amount, opening: false, mark: null }) : amount;
   return (
     <Row
       leading={<Disc icon="repeat" tone={late ? 'lossInk' : 'actionInk'} />}

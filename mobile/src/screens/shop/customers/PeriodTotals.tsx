@@ -21,9 +21,9 @@ export function PeriodTotals({
   period: Period;
 }) {
   const locale = forParty(useLocale(), party);
-  const account = useRead(periodStandings, period, { customerId })?.[0];
-  if (!account) return null;
-  const { currency, trade } = account;
+  const standing = useRead(periodStandings, period, { customerId })?.[0];
+  if (!standing) return null;
+  const { currency, trade } = standing;
 
   const balanceLine = (label: MessageKey, balance: number) => (
     <Line spread wrap accessible testID={label} style={styles.line}>
@@ -35,14 +35,14 @@ export function PeriodTotals({
   );
   return (
     <Card>
-      {balanceLine('ledger.broughtForward', account.broughtForward)}
+      {balanceLine('ledger.broughtForward', standing.broughtForward)}
       <FigureLines
         figures={[...openingFigures(trade), ...tradeFigures(trade)]}
         currency={currency}
         party={party}
       />
       <Divider />
-      {balanceLine('ledger.closing', account.closing)}
+      {balanceLine('ledger.closing', standing.closing)}
     </Card>
   );
 }

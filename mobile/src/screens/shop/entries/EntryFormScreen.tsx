@@ -19,14 +19,13 @@ import { Refusal } from '#/lib/refusal';
 import { today } from '#/lib/time/clock';
 import { blankCustomer, readCustomer } from '#/screens/shop/customers/customerValues';
 import { saveWithStock } from '#/screens/shop/lines/saveWithStock';
-import { typedItems } from '#/screens/shop/lines/typedItems';
 import { writeBook } from '#/stores/book';
 import { useSettings } from '#/stores/settings';
 import { BalancePreview } from './BalancePreview';
 import { EarlierVersions } from './EarlierVersions';
 import { EntryDetails } from './EntryDetails';
 import { EntryItems } from './EntryItems';
-import { chosenWallet, netEffect, readEntry, typedEffect, type EntryValues } from './entryValues';
+import { chosenWallet, netEffect, readEntry, startValues, typedEffect } from './entryValues';
 import { KindSegments } from './KindSegments';
 import { StoredEntryActions } from './StoredEntryActions';
 
@@ -46,19 +45,7 @@ function EntryForm({ stored, preset }: Props) {
   const front = useFrontNavigation();
   const { defaultCurrency } = useSettings();
   const largeText = isTextLarge();
-  const form = useForm<EntryValues>({
-    customerId: stored?.customerId ?? preset.customerId ?? null,
-    kind: stored?.kind ?? preset.kind ?? 'credit',
-    mark: stored?.mark ?? null,
-    amount: stored ? amountText(stored.amount) : '',
-    paidNow: stored?.paidNow ? amountText(stored.paidNow.amount) : '',
-    saleId: stored?.saleId ?? null,
-    walletId: (stored?.kind === 'payment' && !stored.mark ? stored : stored?.paidNow)?.walletId,
-    date: stored?.date ?? preset.date ?? today(),
-    promisedDate: stored?.promisedDate ?? null,
-    description: stored?.words ?? '',
-    ...typedItems(locale, stored && { lines: stored.lines, discount: stored.discount?.amount ?? null }),
-  });
+  const form = useForm(startValues(locale, stored, preset));
   const wallets = useShopWallets();
   const values = { ...form.values, walletId: chosenWallet(form.values, wallets ?? []) };
 

@@ -1,13 +1,16 @@
 import { MAX_LENGTH, type LedgerEntry } from '@ledger/shared';
 import { usualWallet, type ShopWallet } from '#/db/shop/cash/wallets';
 import { holdsLines } from '#/db/shop/lines/onCredit';
-import { isSale } from '#/db/shop/sales';
+import { isSale, type WholeEntry } from '#/db/shop/sales';
 import type { EntryDraft } from '#/db/shop/saveEntry';
+import type { Routes } from '#/hooks/routes';
+import type { Locale } from '#/i18n';
 import { readAmount, readOptionalAmount, type NumberStyle } from '#/lib/money/amount';
 import { accepted, readText, unlessRefused } from '#/lib/refusal';
 import { TRADE } from '#/lib/shop/figures';
 import { linesTotal } from '#/lib/shop/lines';
-import { readItems, type ItemValues } from '#/screens/shop/lines/typedItems';
+import { today } from '#/lib/time/clock';
+import { readItems, typedItems, type ItemValues } from '#/screens/shop/lines/typedItems';
 
 /** What the entry form holds. A field that the chosen kind hides keeps its value, and is not saved. */
 export interface EntryValues
@@ -20,6 +23,25 @@ export interface EntryValues
   /** Of the payment, or of what is paid now. Undefined until she picks one, which means the usual wallet. */
   walletId?: string | null;
 }
+
+/** The stored entry as it would be typed, or a new one with what its route gives. */
+export const startValues = (
+  locale: Locale,
+  stored: WholeEntry | null,
+  preset: NonNullable<Routes['EntryForm']>,
+): EntryValues => ({
+  customerId: stored?.customerId ?? preset.customerId ?? null,
+  kind: stored?.kind ?? preset.kind ?? 'credit',
+  mark: stored?.mark ?? null,
+  amount: stored ? locale.amountText(stored.amount) : '',
+  paidNow: stored?.paidNow ? locale.amountText(stored.paidNow.amount) : '',
+  saleId: stored?.saleId ?? null,
+  walletId: (stored?.kind === 'payment' && !stored.mark ? stored : stored?.paidNow)?.walletId,
+  date: stored?.date ?? preset.date ?? today(),
+  promisedDate: stored?.promisedDate ?? null,
+  description: stored?.words ?? '',
+  ...typedItems(locale, stored && { lines: stored.lines, discount: stored.discount?.amount ?? null }),
+});
 
 /** The wallet that the form shows, and saves. */
 export const chosenWallet = ({ walletId, date }: EntryValues, wallets: ShopWallet[]): string | null =>

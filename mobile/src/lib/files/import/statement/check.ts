@@ -1,3 +1,4 @@
+import { sumBy } from '#/lib/lists';
 import type { Line } from './lines';
 
 /** One way in which a file's balances may follow from its rows. */
@@ -36,7 +37,7 @@ export interface Walk {
 export function walk(lines: Line[], { sign, feeInside, daily, mends }: Way): Walk {
   const result: Walk = { compared: 0, misses: 0, end: 0, idle: [], turned: [] };
   const effectOf = ({ draft }: Line) => sign * (draft.change - (feeInside ? 0 : draft.fee));
-  const sumOf = (some: Line[]) => some.reduce((sum, line) => sum + effectOf(line), 0);
+  const sumOf = (some: Line[]) => sumBy(some, effectOf);
   let [moved, lastGap] = [0, 0];
   let since: Line[] = [];
 

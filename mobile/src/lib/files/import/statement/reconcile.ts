@@ -1,3 +1,4 @@
+import { sumBy } from '#/lib/lists';
 import type { Progress } from '#/lib/progress';
 import { walk, type Walk, type Way } from './check';
 import type { Line } from './lines';
@@ -38,7 +39,7 @@ export async function reconcile(lines: Line[], evidence: Evidence, progress: Pro
       await progress(index / ways.length);
       const accounts = (orders[turned] ??= accountsOf(lines, true));
       const walks = accounts.map((account) => (hasBalances ? walk(account, way) : walk([], way)));
-      const sumOf = (count: 'misses' | 'compared') => walks.reduce((sum, it) => sum + it[count], 0);
+      const sumOf = (count: 'misses' | 'compared') => sumBy(walks, (it) => it[count]);
       const [misses, compared] = [sumOf('misses'), sumOf('compared')];
       const agrees = compared > 0 && walks.every(({ difference }) => !difference);
       const tried = { way, accounts, walks, misses, agrees };

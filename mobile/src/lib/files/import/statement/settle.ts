@@ -5,6 +5,7 @@ import { ask, meaningKey, type Direction, type Example } from '#/lib/files/impor
 import { cellOf, readRows, strayItems, type Item, type Source } from '#/lib/files/import/rows';
 import { askAboutUnused, wordColumns } from '#/lib/files/import/unused';
 import { wordKey } from '#/lib/files/import/words';
+import { sumBy } from '#/lib/lists';
 import type { Way } from './check';
 import { settleRoles } from './labels';
 import { isLine, lineReader, type ImportedTransaction, type Line } from './lines';
@@ -27,7 +28,7 @@ function directionOf(
   source: Source,
 ): Direction {
   const records = lines.filter(counts);
-  const lean = records.reduce((sum, { draft }) => sum + Math.sign(draft.change), 0);
+  const lean = sumBy(records, ({ draft }) => Math.sign(draft.change));
   const isTurned = agrees && way.sign < 0;
   if (records.length === 0 || (evidence === 'stated' && !isTurned)) return 1;
   if (
@@ -102,7 +103,7 @@ export async function settleStatement(source: Source, progress: Progress) {
   const wrongTotal = settleRoles(lines, source);
   const proof = await reconcile(lines, evidence, stepOf(progress, 0.8, 1));
   // Half of its balances fit: the reading is right, and the file has a gap.
-  const fits = proof.misses * 2 <= proof.walks.reduce((sum, { compared }) => sum + compared, 0);
+  const fits = proof.misses * 2 <= sumBy(proof.walks, ({ compared }) => compared);
   if (fits) applyMends(proof, source);
 
   const direction = directionOf(lines, evidence, proof, source);

@@ -3,6 +3,7 @@ import { statesSide } from '#/lib/files/import/money';
 import { ask, meaningKey } from '#/lib/files/import/questions';
 import type { Source } from '#/lib/files/import/rows';
 import { wordKey, type Meaning } from '#/lib/files/import/words';
+import { sumBy } from '#/lib/lists';
 import type { Line } from './lines';
 
 /** What gives the direction of the rows: columns or words, plus and minus alone, or nothing. */
@@ -23,7 +24,7 @@ const MARKS: Partial<Record<Meaning, Line['draft']['mark']>> = {
 
 /** The sign that most of them have, or in a tie that of most of the money. Zero when there are none. */
 function usualSign(amounts: number[]): number {
-  const votes = amounts.reduce((sum, amount) => sum + Math.sign(amount), 0);
+  const votes = sumBy(amounts, Math.sign);
   const total = amounts.reduce((sum, amount) => sum + amount, 0);
   return Math.sign(votes || total || Number(amounts.some(Boolean)));
 }
