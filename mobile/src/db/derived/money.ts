@@ -28,6 +28,13 @@ export const money: Derived = {
       keys: { scope, month: MONTH, currency, categoryId: "coalesce(row.categoryId, '')" },
     },
     {
+      table: 'mark_totals',
+      source: 'transactions',
+      where: `${LIVE} AND row.mark IS NOT NULL`,
+      keys: { scope, mark: 'row.mark' },
+      sums: { linked: 'row.linkId IS NOT NULL' },
+    },
+    {
       table: 'category_spending',
       source: 'transactions',
       where: `${LIVE} AND row.categoryId IS NOT NULL AND ${shares.expense} <> 0`,

@@ -39,19 +39,22 @@ async function reductionsIn(
 }
 
 /** The totals, with a transfer counted as the one record that the list shows. */
-async function listedTotals(db: Db, { scope, filter }: Listing): Promise<Totals[]> {
+async function listedTotals(db: Db, { scope, filter }: Listing, by: 'all' | 'day'): Promise<KeyedTotals[]> {
   const source = SOURCES[scope];
-  const all = await totalsOf(db, scope, filter);
+  const all = await totalsBy(db, scope, filter, by);
   if (!source.hasTransfers) return all;
-  const unlisted = await select<{ currency: string; count: number }>(
+  const key = by === 'day' ? 'date' : "''";
+  const unlisted = await select<{ key: string; currency: string; count: number }>(
     db,
-    { currency: 'currency', count: 'count(*)' },
+    { key, currency: 'currency', count: 'count(*)' },
     sql`${rowsPassing(source, filter, filter.period && onDates(filter.period))}
-      AND EXISTS (SELECT 1 FROM transactions WHERE linkId IS NOT NULL) AND ${isSecondSide(source, filter)} GROUP BY currency`,
+      AND EXISTS (SELECT 1 FROM transactions WHERE linkId IS NOT NULL) AND ${isSecondSide(source, filter)} GROUP BY ${sql.raw(key)}, currency`,
   );
   return all.map((totals) => ({
     ...totals,
-    count: totals.count - (unlisted.find(({ currency }) => currency === totals.currency)?.count ?? 0),
+    count:
+      totals.count -
+      (unlisted.find((one) => one.key === totals.key && one.currency === totals.currency)?.count ?? 0),
   }));
 }
 
@@ -59,7 +62,7 @@ async function listedTotals(db: Db, { scope, filter }: Listing): Promise<Totals[
 export async function summarize(db: Db, listing: Listing): Promise<Summary[]> {
   const { scope, filter } = listing;
   const summaries: Summary[] = [];
-  for (const totals of await listedTotals(db, listing))
+  for (const totals of await listedTotals(db, listing, 'all'))
     summaries.push({
       currency: totals.currency,
       totals,
@@ -77,8 +80,8 @@ export async function summarize(db: Db, listing: Listing): Promise<Summary[]> {
   });
 }
 
-export const totalsByDay = (db: Db, { scope, filter }: Listing): Promise<KeyedTotals[]> =>
-  totalsBy(db, scope, filter, 'day');
+export const totalsByDay = (db: Db, listing: Listing): Promise<KeyedTotals[]> =>
+  listedTotals(db, listing, 'day');
 
 export const totalsByMonth = (db: Db, { scope, filter }: Listing): Promise<KeyedTotals[]> =>
   totalsBy(db, scope, filter, 'month');

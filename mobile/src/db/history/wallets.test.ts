@@ -5,7 +5,8 @@ import { saveTransfer } from '#/db/money/transfers';
 import { addRecord, getRecord } from '#/db/records';
 import { transactionDraft, transferDraft, walletDraft } from '#testing/drafts';
 import { startedBook } from '#testing/sqlite';
-import { breakDown, summarize } from './figures';
+import { breakDown, summarize, totalsByDay } from './figures';
+import { kindsOffered } from './marks';
 import { recategorize } from './recategorize';
 import { findRows } from './rows';
 
@@ -88,4 +89,19 @@ test('a change of category takes refunds along, and passes over a transfer', asy
   await book.write(recategorize, [{ ids: [transfer, expenseId], categoryId }]);
   expect(await book.read(getRecord, 'transactions', refund)).toMatchObject({ categoryId });
   expect(await book.read(getRecord, 'transactions', transfer)).toMatchObject({ categoryId: null });
+});
+
+test('a day counts a transfer as the one record that its list shows', async () => {
+  const { book } = await household();
+  const days = await book.read(totalsByDay, { scope: 'personal', filter: { period: MARCH } });
+  const counts = days.flatMap(({ key, count }) => (key === '2026-03-10' ? count : []));
+  expect(counts.reduce((sum, count) => sum + count)).toBe(2);
+});
+
+test('transfers, fees, refunds and counts are offered as types once the book has one', async () => {
+  const plain = ['income', 'expense', 'opening'];
+  expect(await (await startedBook()).read(kindsOffered, 'personal')).toEqual(plain);
+  const { book } = await household();
+  expect(await book.read(kindsOffered, 'personal')).toEqual([...plain, 'transfer', 'fee', 'refund']);
+  expect(await book.read(kindsOffered, 'cash')).toEqual(plain);
 });

@@ -1,6 +1,7 @@
 import { createElement, type ReactNode } from 'react';
 import { CategoryDisc } from '#/components/money/CategoryDisc';
 import type { Db } from '#/db/book';
+import { kindsOffered } from '#/db/history/marks';
 import { totalsOf } from '#/db/history/totals';
 import { listProjects } from '#/db/projects/projects';
 import { listCustomers } from '#/db/shop/customers';
@@ -10,7 +11,7 @@ import { useCustomerName } from '#/hooks/shop/useCustomerName';
 import { useLocale } from '#/i18n';
 import type { Option } from '#/kit/overlays/PickerSheet';
 import { PARTY_OF, UNCATEGORIZED, WALLETS_OF, type Picks, type Scope } from '#/lib/history/filter';
-import { KINDS, kindsOf } from '#/lib/history/kinds';
+import { KINDS } from '#/lib/history/kinds';
 import type { History } from './useHistory';
 import { amountsText, SCOPE_WORDS } from './words';
 
@@ -62,6 +63,7 @@ export function useChoices({ view: { scope, picks }, categories }: History): Cho
   const used = (useRead(totalsOf, scope, {}) ?? []).map(({ currency }) => currency);
   // One that was picked in the other book may have no rows in this.
   const currencies = [...new Set(used.concat(picks.currency ?? []))];
+  const kinds = [...new Set((useRead(kindsOffered, scope) ?? []).concat(picks.kinds ?? []))];
   const projects = useRead(listProjects) ?? [];
   const wallets = useWallets()?.all.filter((wallet) => wallet.scope === WALLETS_OF[scope]) ?? [];
 
@@ -74,7 +76,7 @@ export function useChoices({ view: { scope, picks }, categories }: History): Cho
     kinds: chip('kinds', {
       title: t('common.type'),
       takes: 'one',
-      options: kindsOf(scope).map((kind) => ({ value: kind, label: t(KINDS[kind].name) })),
+      options: kinds.map((kind) => ({ value: kind, label: t(KINDS[kind].name) })),
     }),
     groupIds: chip('groupIds', {
       title: t(SCOPE_WORDS[scope].group),
