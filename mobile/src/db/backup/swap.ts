@@ -4,6 +4,7 @@ import { DATABASE_VERSION } from '#/db/migrations';
 import { keptBook } from '#/db/schema/keptBook';
 import { device } from '#/db/schema/settings';
 import { readDeviceValues, readSettings, writeDeviceValues } from '#/db/settings';
+import { lastReceiptNumber } from '#/db/shop/numbers';
 import { now } from '#/lib/time/clock';
 import { deleteAllCopies } from './copies';
 import { readEssentials } from './essentials';
@@ -46,11 +47,15 @@ async function summaryToKeep(db: Db): Promise<BookSummary | undefined> {
 export async function swapIn(shelf: Shelf, database: string, settle: (db: Db) => Promise<void>) {
   const { storage } = shelf;
   const values = await deviceValuesOf(shelf);
+  const numbered = await shelf.read(lastReceiptNumber).then(
+    (lastReceipt) => ({ lastReceipt }),
+    () => ({}),
+  );
   const incoming = await openBook(await storage.connect(database));
   await incoming
     .write(async (db) => {
       await db.delete(device);
-      await writeDeviceValues(db, { ...values, ...OTHER_BOOK });
+      await writeDeviceValues(db, { ...values, ...numbered, ...OTHER_BOOK });
       await dropKeptSnapshot(db);
       await restartUnsaved(db, null);
       await countChange(db);

@@ -6,6 +6,7 @@ import { summarizeBook, type BookSummary } from '#/db/backup/summary';
 import { dbOn, openBook, type Book, type Db } from '#/db/book';
 import { buildDerived, dropDerived } from '#/db/derived';
 import { causeOf, isDiskFull } from '#/db/failures';
+import { groupDeleted } from '#/db/migrations/007/deletions';
 import { insertRecords } from '#/db/records';
 import { keptBook } from '#/db/schema/keptBook';
 import { writeSettings } from '#/db/settings';
@@ -43,6 +44,7 @@ async function fill(db: Db, feed: Feed): Promise<BookSummary> {
     storing.catch(() => undefined);
   }).finally(() => storing);
   await writeSettings(db, settings);
+  if (header.schemaVersion === 1) await groupDeleted(db);
   await buildDerived(db);
   await checkReferences(db);
   return { at: header.createdAt, records };

@@ -13,9 +13,15 @@ import { listDeletions } from './purge';
 import { readSnapshot, type Feed } from './read';
 import { writeSnapshot } from './write';
 
+/** Such a record would move a wallet of one scope and the balance of the other. */
+const OUT_OF_SCOPE = sql`(
+  SELECT walletId, scope FROM transactions UNION ALL SELECT walletId, 'business' FROM ledger_entries WHERE walletId IS NOT NULL
+) AS row CROSS JOIN wallets AS wallet ON wallet.id = row.walletId WHERE wallet.scope <> row.scope`;
+
 export async function checkReferences(db: Db): Promise<void> {
   if (await exists(db, sql`pragma_foreign_key_check`))
     throw new Error('A record points to one that is missing');
+  if (await exists(db, OUT_OF_SCOPE)) throw new Error('A record lies in a wallet of another scope');
 }
 
 export async function checkBook(db: Db, pause: () => Promise<void>): Promise<void> {

@@ -104,6 +104,11 @@ describe('refuses', () => {
     ['a day that does not exist', (tables) => (tables.transactions[0].date = '2026-02-30')],
     ['one id twice', (tables) => tables.transactions.push(tables.transactions[0])],
     ['entries without their customer', (tables) => tables.customers.shift()],
+    ['the shop’s record in a personal wallet', (tables) => (tables.transactions[0].scope = 'business')],
+    [
+      'a payment into a personal wallet',
+      (tables) => (tables.ledgerEntries[2].walletId = tables.wallets[0].id),
+    ],
     ['something that is no record', (tables) => tables.products.push(null, 3)],
   ])('a snapshot with %s', async (_fault, edit) => {
     await expect(read(edited(edit))).rejects.toMatchObject({ key: 'backup.damaged' });
