@@ -1,10 +1,19 @@
 import type { Budget } from '@ledger/shared';
 import { and } from 'drizzle-orm';
 import type { Db } from '#/db/book';
-import { addRecord, changeRecord, changeRecords, insertRecords, newRecord, type Draft } from '#/db/records';
+import {
+  addRecord,
+  changeRecord,
+  changeRecords,
+  getRecord,
+  insertRecords,
+  newRecord,
+  type Draft,
+} from '#/db/records';
 import { isAmong, isLive } from '#/db/schema/columns';
 import { budgetMonths, budgets } from '#/db/schema/budgets';
 import { daysOf, isNewIn, monthsJudged } from '#/lib/budgets/months';
+import { Refusal } from '#/lib/refusal';
 import { today } from '#/lib/time/clock';
 import { monthOf, monthPeriod, shiftMonth } from '#/lib/time/days';
 import { spentOver } from './budgets';
@@ -38,6 +47,9 @@ export async function saveBudget(
   id: string | undefined,
   terms: Omit<Draft<'budgets'>, 'since'>,
 ): Promise<void> {
+  // With no category it would count every expense.
+  if (terms.categoryId && !(await getRecord(db, 'categories', terms.categoryId)))
+    throw new Refusal('category.gone');
   if (!id) return void (await addRecord(db, 'budgets', { ...terms, since: null }));
   await keepPast(db, [id]);
   await changeRecord(db, 'budgets', id, terms);

@@ -5,7 +5,7 @@ import { isAmong } from '#/db/schema/columns';
 import { Refusal } from '#/lib/refusal';
 import { getDeletion, type Deletion } from './list';
 import { ruleOf, type DeletableKind } from './rules';
-import { forget, newStamp, stampedIds, tableOf, wholeDeletion } from './stamps';
+import { forget, idsOf, newStamp, stampedIds, tableOf, wholeDeletion } from './stamps';
 
 interface Options {
   /** The record of the same kind that takes over what pointed to the deleted ones. */
@@ -62,6 +62,7 @@ export async function deleteRecords(
 
 async function erase(db: Db, kind: RecordKind, where: SQL): Promise<void> {
   const gone = sql`${tableOf(kind)} WHERE deleted AND ${where}`;
+  await ruleOf(kind).erasing?.(db, await idsOf(db, gone));
   await db.run(sql`UPDATE deletions SET size = size - lost
     FROM (SELECT updatedAt, count(*) AS lost FROM ${gone} GROUP BY updatedAt) WHERE stamp = updatedAt`);
   for (const { kind: part, field, key } of ruleOf(kind).takes ?? []) {

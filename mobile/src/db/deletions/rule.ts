@@ -40,6 +40,8 @@ export interface DeletionRule {
   deleting?: (db: Db, ids: string[], moveTo: string | null) => Promise<Facts | void>;
   /** Runs once all of the deletion is gone. */
   deleted?: (db: Db, ids: string[]) => Promise<void>;
+  /** Runs before the records are deleted for good. */
+  erasing?: (db: Db, ids: string[]) => Promise<void>;
   /** Runs once all of the deletion is back. */
   restored?: (db: Db, ids: string[], restoring: Restoring) => Promise<void>;
 }

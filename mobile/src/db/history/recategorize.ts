@@ -12,13 +12,13 @@ export interface Filing {
   categoryId: string | null;
 }
 
-/** An opening balance and a transfer have no category, and a refund has its expense's: they are left as they are. */
+/** An opening balance and a transfer have no category, and a refund has its expense's, if it has one: they are left as they are. */
 const fileable = (ids: string[]) =>
   and(
     isAmong(transactions.id, ids),
     isLive(transactions),
     eq(transactions.opening, false),
-    sql`coalesce(mark, '') NOT IN ('transfer', 'refund')`,
+    sql`mark IS NOT 'transfer' AND (mark IS NOT 'refund' OR linkId IS NULL)`,
   );
 
 /** Whose categories could be given to these transactions. */

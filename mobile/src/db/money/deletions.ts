@@ -6,7 +6,7 @@ import { isAmong } from '#/db/schema/columns';
 import { wallets } from '#/db/schema/money';
 import { Refusal } from '#/lib/refusal';
 import { categoryKey, listCategories } from './categories';
-import { settleLinks } from './links';
+import { settleAdded, settleLinks } from './links';
 import { liveWallet } from './wallets';
 
 async function checkNamesFree(db: Db, ids: string[], { nameOf }: Restoring): Promise<void> {
@@ -56,6 +56,7 @@ export const moneyDeletions = {
       { kind: 'repeats', field: 'toWalletId' },
     ],
     deleting: checkHeir,
+    restored: settleAdded('walletId'),
   },
   categories: {
     shown: { name: 'row.name', preset: 'row.preset' },
@@ -68,6 +69,7 @@ export const moneyDeletions = {
     deleting: keepSpending,
     async restored(db, ids, restoring) {
       await checkNamesFree(db, ids, restoring);
+      await settleAdded('categoryId')(db, ids);
       await countSpendingAgain(db, ids);
     },
   },

@@ -1,7 +1,8 @@
 import type { Transaction } from '@ledger/shared';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
-import { changeRecords, getRecord } from '#/db/records';
+import { idsOf } from '#/db/deletions/stamps';
+import { changeRecord, changeRecords, getRecord } from '#/db/records';
 import { isAmong, isLive } from '#/db/schema/columns';
 import { transactions } from '#/db/schema/money';
 import { selectValues } from '#/db/select';
@@ -18,9 +19,15 @@ export async function linkedTo(db: Db, linkId: string): Promise<Transaction[]> {
     .orderBy(transactions.seq);
 }
 
-function checkTransfer(rows: Transaction[]): void {
-  const sides = rows.filter(({ mark }) => mark === 'transfer').length;
-  if (sides !== 2 || rows.length > 3) throw new Refusal('transfer.changedSince');
+/** A fee that was deleted while its transfer changed comes back to the wallet and day that the money left. */
+async function settleTransfer(db: Db, rows: Transaction[]): Promise<void> {
+  const sides = rows.filter(({ mark }) => mark === 'transfer');
+  if (sides.length !== 2 || rows.length > 3) throw new Refusal('transfer.changedSince');
+  const fee = rows.find(({ mark }) => mark === 'fee');
+  const { walletId, scope, date, currency } = sides.find(({ type }) => type === 'expense')!;
+  if (fee && fee.currency !== currency) throw new Refusal('transfer.changedSince');
+  if (fee && (fee.walletId !== walletId || fee.date !== date))
+    await changeRecord(db, 'transactions', fee.id, { walletId, scope, date });
 }
 
 async function settleRefunds(db: Db, expenseId: string, refunds: Transaction[]): Promise<void> {
@@ -55,6 +62,17 @@ export async function settleLinks(db: Db, ids: readonly string[]): Promise<void>
   for (const linkId of links) {
     const rows = await linkedTo(db, linkId);
     if (rows[0]!.mark === 'refund') await settleRefunds(db, linkId, rows);
-    else checkTransfer(rows);
+    else await settleTransfer(db, rows);
   }
 }
+
+/** A restored wallet, category or project takes back its records. A fee or refund that was added since follows. */
+export const settleAdded =
+  (field: 'walletId' | 'categoryId' | 'projectId') =>
+  async (db: Db, ids: string[]): Promise<void> => {
+    const column = sql.identifier(field);
+    const apart = sql`transactions AS part INDEXED BY transactions_by_link
+      WHERE linkId IS NOT NULL AND deleted = 0 AND mark <> 'transfer' AND EXISTS (SELECT 1 FROM transactions
+        WHERE id = part.linkId AND ${isAmong(sql`${column}`, ids)} AND ${column} IS NOT part.${column})`;
+    await settleLinks(db, await idsOf(db, apart));
+  };

@@ -2,10 +2,11 @@ import type { Transaction } from '@ledger/shared';
 import { sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import { effectOf } from '#/db/derived/figures';
-import { addRecord, changeRecord, type Draft } from '#/db/records';
+import { addRecord, changeRecord, getRecord, type Draft } from '#/db/records';
 import { exists, selectValue } from '#/db/select';
 import { asChange, MONEY } from '#/lib/money/figures';
 import { Refusal } from '#/lib/refusal';
+import { liveFiling } from './filing';
 import { settleLinks } from './links';
 import { liveWallet, placeIn, walletBalances } from './wallets';
 
@@ -36,8 +37,14 @@ export async function saveTransaction(
   input: TransactionInput,
   { withLines = false } = {},
 ): Promise<string> {
-  const fields = { ...input, ...placeIn(await liveWallet(db, input.walletId)) };
+  const fields = {
+    ...input,
+    ...(await liveFiling(db, input)),
+    ...placeIn(await liveWallet(db, input.walletId)),
+  };
   if (!id) return addRecord(db, 'transactions', { ...PLAIN, ...fields });
+  const stored = await getRecord(db, 'transactions', id);
+  if (stored?.mark === 'refund' && input.type !== 'expense') throw new Refusal('refund.hint');
   if (!withLines) await checkNoLines(db, id, input);
   await changeRecord(db, 'transactions', id, fields);
   await settleLinks(db, [id]);

@@ -1,4 +1,5 @@
 import type { DeletionRules } from '#/db/deletions/rule';
+import { settleAdded } from '#/db/money/links';
 
 export const projectDeletions = {
   projects: {
@@ -7,5 +8,6 @@ export const projectDeletions = {
       { kind: 'transactions', field: 'projectId' },
       { kind: 'repeats', field: 'projectId' },
     ],
+    restored: settleAdded('projectId'),
   },
 } satisfies DeletionRules;

@@ -1,5 +1,7 @@
+import { and, isNotNull } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import type { DeletionRules } from '#/db/deletions/rule';
+import { changeRecords } from '#/db/records';
 import { isAmong } from '#/db/schema/columns';
 import { stockMoves } from '#/db/schema/stock';
 import { checkCurrencies, checkReturns } from '#/db/shop/lines/rules';
@@ -16,6 +18,12 @@ async function checkMoves(db: Db, ids: string[]): Promise<void> {
   await checkStock(db, await db.selectDistinct({ productId, date }).from(stockMoves).where(isAmong(id, ids)));
 }
 
+/** A deleted sale can still come back, and its lines must add up to it: they stay, as free text. */
+async function freeLines(db: Db, ids: string[]): Promise<void> {
+  const lines = and(isAmong(stockMoves.productId, ids), isNotNull(stockMoves.party));
+  await changeRecords(db, 'stockMoves', lines, { productId: null });
+}
+
 export const stockDeletions = {
   products: {
     shown: { name: 'row.name' },
@@ -24,6 +32,7 @@ export const stockDeletions = {
       { kind: 'productEdits', field: 'productId' },
     ],
     deleting: checkNoPast,
+    erasing: freeLines,
   },
   stockMoves: {
     shown: {

@@ -1,6 +1,7 @@
 import type { Repeat } from '@ledger/shared';
 import type { Db } from '#/db/book';
 import { dateOf, storeEntry, type Entry } from '#/db/money/entry';
+import { liveFiling } from '#/db/money/filing';
 import { liveWallet } from '#/db/money/wallets';
 import { addRecord, changeRecord, getRecord, type Draft } from '#/db/records';
 import { dayInTurn, openDays, settledBefore, type Rhythm, type Schedule } from '#/lib/money/repeats';
@@ -29,7 +30,8 @@ async function draftOf(
   if (walletId === toWalletId && currency === toCurrency) throw new Refusal('transfer.sameSides', {}, 'to');
   await liveWallet(db, walletId);
   if (toWalletId) await liveWallet(db, toWalletId);
-  return { ...template, ...plan, start: place.start, settled: place.settled };
+  const filing = await liveFiling(db, template);
+  return { ...template, ...filing, ...plan, start: place.start, settled: place.settled };
 }
 
 function checkEnd({ until }: Plan, first: Day): void {

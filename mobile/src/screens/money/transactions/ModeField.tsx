@@ -4,6 +4,7 @@ import type { FormStart } from '#/db/money/formStart';
 import { useLocale } from '#/i18n';
 import { Segments } from '#/kit/controls/Segments';
 import type { Form } from '#/kit/forms/form';
+import { Text } from '#/kit/text/Text';
 import { OpeningHint } from './OpeningHint';
 import type { Mode, Preset, Values } from './values';
 
@@ -14,7 +15,7 @@ interface Props {
   isNew: boolean;
 }
 
-/** Expense, income or, once there are two wallets, transfer. An opening balance has its sign here. */
+/** Expense, income or, once there are two wallets, transfer. An opening balance has its sign here, and an imported refund stays one. */
 export function ModeField({ form, start: { stored, transfer, wallets }, preset, isNew }: Props) {
   const locale = useLocale();
   const { mode, walletId, currency } = form.values;
@@ -33,6 +34,12 @@ export function ModeField({ form, start: { stored, transfer, wallets }, preset, 
       </>
     );
   }
+  if (stored?.mark === 'refund')
+    return (
+      <Text variant="label" tone="inkSoft">
+        {locale.t('refund.hint')}
+      </Text>
+    );
   if (transfer && !isNew) return null;
 
   const transfers = isNew && (several || preset.transfer || transfer);

@@ -74,7 +74,7 @@ export function StoredActions({ form, start: { transfer }, stored, onCopy }: Pro
             onPress={() => navigation.navigate('RefundForm', { expenseId: stored.id })}
           />
         )}
-        {!stored.opening && stored.mark !== 'count' && (
+        {!stored.opening && stored.mark !== 'count' && stored.mark !== 'refund' && (
           <>
             <Button
               grow

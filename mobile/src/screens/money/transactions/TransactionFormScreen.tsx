@@ -61,7 +61,7 @@ function TransactionForm({ start, preset }: { start: FormStart; preset: Preset }
     amountInput.current?.focus();
   }
 
-  const isTransfer = values.mode === 'transfer';
+  const kindTitle = values.mode === 'transfer' ? 'transfer.one' : stored?.mark === 'refund' && 'refund.one';
   const addAnother = !id && !opening && (
     <Button
       look="secondary"
@@ -72,15 +72,7 @@ function TransactionForm({ start, preset }: { start: FormStart; preset: Preset }
   );
   return (
     <FormScreen
-      title={t(
-        opening
-          ? 'transaction.opening'
-          : isTransfer
-            ? 'transfer.one'
-            : id
-              ? 'transaction.edit'
-              : 'transaction.add',
-      )}
+      title={t(opening ? 'transaction.opening' : kindTitle || (id ? 'transaction.edit' : 'transaction.add'))}
       form={form}
       onSave={save}
       footer={
