@@ -1,16 +1,23 @@
 import type { Customer, Product, Transaction } from '@ledger/shared';
 import { sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
+import { ofCustomer, PAID_IN } from '#/db/derived/cash';
 import { asFlag, columns, select } from '#/db/select';
 import { MONEY } from '#/lib/money/figures';
 import type { Day, Period } from '#/lib/time/days';
 
 // What a file's rows are compared with, to find those that the book already holds.
 
-type Stored = Pick<
-  Transaction,
-  'walletId' | 'date' | 'type' | 'amount' | 'currency' | 'note' | 'mark' | 'opening'
->;
+/** One with no note is a payment of the credit book. */
+type Stored = Pick<Transaction, 'walletId' | 'date' | 'type' | 'amount' | 'currency' | 'mark' | 'opening'> & {
+  note: string | null;
+};
+
+/** Whatever has moved a wallet. A shop's statement also lists what customers and suppliers paid or were paid. */
+const MOVED = sql.raw(`(
+  SELECT walletId, date, type, amount, currency, note, mark, opening FROM transactions WHERE deleted = 0
+  UNION ALL SELECT walletId, date, iif(${PAID_IN} > 0, 'income', 'expense'), amount, ${ofCustomer('currency')}, NULL, NULL, 0
+    FROM ledger_entries AS row WHERE deleted = 0 AND walletId IS NOT NULL)`);
 
 export const transactionsDuring = (db: Db, { from, to }: Period): Promise<Stored[]> =>
   select(
@@ -19,7 +26,7 @@ export const transactionsDuring = (db: Db, { from, to }: Period): Promise<Stored
       ...columns('walletId', 'date', 'type', 'amount', 'currency', 'note', 'mark'),
       opening: asFlag('opening'),
     },
-    sql`transactions WHERE deleted = 0 AND date BETWEEN ${from} AND ${to}`,
+    sql`${MOVED} WHERE date BETWEEN ${from} AND ${to}`,
   );
 
 /** What a wallet held before a day. Null when it has no record in that currency at all. */
@@ -36,7 +43,7 @@ export async function balanceBefore(
       opening: asFlag('opening'),
       amount: sql`sum(iif(date < ${day}, amount, 0))`,
     },
-    sql`transactions WHERE deleted = 0 AND walletId = ${walletId} AND currency = ${currency} GROUP BY type, mark, opening`,
+    sql`${MOVED} WHERE walletId = ${walletId} AND currency = ${currency} GROUP BY type, mark, opening`,
   );
   return sums.length > 0 ? sums.reduce((balance, sum) => balance + MONEY.effectOf(sum), 0) : null;
 }

@@ -1,13 +1,16 @@
 import { and, between, eq, inArray, sql } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import type { Db } from '#/db/book';
 import { deleteRecords } from '#/db/deletions/delete';
 import { idsOf } from '#/db/deletions/stamps';
 import { categoryUse } from '#/db/money/categories';
+import { getWallet } from '#/db/money/walletPage';
 import { listWallets } from '#/db/money/wallets';
 import { projectTransactionsPage } from '#/db/projects/projects';
 import { getRecord, RECORD_TYPES } from '#/db/records';
 import { isLive } from '#/db/schema/columns';
-import { transactions } from '#/db/schema/money';
+import { repeats } from '#/db/schema/repeats';
+import { closings } from '#/db/schema/shop';
 import { readDeviceValues, writeDeviceValues } from '#/db/settings';
 import type { ImportKind } from '#/lib/files/import/fields';
 import { Refusal } from '#/lib/refusal';
@@ -55,12 +58,24 @@ const untouchedSince = (finishedAt: number) => sql`NOT EXISTS (SELECT 1 FROM led
 
 const UNMOVED = sql`NOT EXISTS (SELECT 1 FROM stock_moves WHERE productId = products.id AND stock_moves.deleted = 0)`;
 
+/** An expense stays if a refund of it has been entered since. */
+const unrefundedAfter = (seq: number) => sql`id NOT IN (SELECT linkId FROM transactions
+  WHERE seq > ${seq} AND deleted = 0 AND mark = 'refund' AND linkId IS NOT NULL)`;
+
 async function undoneIds(db: Db, { kind, from, to, finishedAt }: StoredImport): Promise<string[]> {
   const { table } = RECORD_TYPES[kind];
-  const untouched = { transactions: undefined, customers: untouchedSince(finishedAt), products: UNMOVED }[
-    kind
-  ];
+  const untouched = {
+    transactions: unrefundedAfter(to),
+    customers: untouchedSince(finishedAt),
+    products: UNMOVED,
+  }[kind];
   return idsOf(db, sql`${table} WHERE ${and(isLive(table), between(table.seq, from, to), untouched)}`);
+}
+
+async function isNamedBy(db: Db, id: string, ...fields: SQLiteColumn[]): Promise<boolean> {
+  for (const field of fields)
+    if ((await db.$count(field.table, and(eq(field, id), sql`deleted = 0`))) > 0) return true;
+  return false;
 }
 
 /** An empty wallet still needs an heir, so the last one of its scope stays. */
@@ -68,8 +83,10 @@ async function removeEmptyWallet(db: Db, id: string, partOf: number | undefined)
   const all = await listWallets(db);
   const scope = all.find((wallet) => wallet.id === id)?.scope;
   const heir = all.find((wallet) => wallet.id !== id && wallet.scope === scope && !wallet.archived);
-  const used = await db.$count(transactions, and(isLive(transactions), eq(transactions.walletId, id)));
-  if (heir && used === 0) await deleteRecords(db, 'wallets', [id], { partOf, moveTo: heir.id });
+  const used =
+    (await getWallet(db, id))?.records ||
+    (await isNamedBy(db, id, repeats.walletId, repeats.toWalletId, closings.walletId));
+  if (heir && !used) await deleteRecords(db, 'wallets', [id], { partOf, moveTo: heir.id });
 }
 
 /**
@@ -86,10 +103,12 @@ export async function undoImport(db: Db): Promise<void> {
 
   for (const id of last.categoryIds) {
     const use = await categoryUse(db, id);
-    if (use.transactions + use.budgets === 0) await remove('categories', id);
+    if (use.transactions + use.budgets === 0 && !(await isNamedBy(db, id, repeats.categoryId)))
+      await remove('categories', id);
   }
   for (const id of last.projectIds) {
-    if ((await projectTransactionsPage(db, id, null)).rows.length === 0) await remove('projects', id);
+    const { rows } = await projectTransactionsPage(db, id, null);
+    if (rows.length === 0 && !(await isNamedBy(db, id, repeats.projectId))) await remove('projects', id);
   }
   for (const id of last.walletIds ?? []) await removeEmptyWallet(db, id, partOf);
   await forgetLayout(db, last.layoutKey);

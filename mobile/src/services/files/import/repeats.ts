@@ -33,7 +33,7 @@ export async function storedAround(db: Db, lines: Line[]): Promise<Stored> {
 
 const NEAR = Array.from({ length: MOST_DAYS }, (_day, index) => [-index - 1, index + 1]).flat();
 
-/** Within a wallet. A transfer has the note and the day of whichever statement brought it, so those may differ. */
+/** Within a wallet. A transfer has the note and the day of whichever statement brought it, so those may differ, and a payment's words are never the bank's. */
 export function findRepeats(
   { lines, cells }: Statement,
   transfers: Map<Line, string>,
@@ -43,7 +43,7 @@ export function findRepeats(
   const take = stockOf(
     stored.map(
       (it) =>
-        `${it.walletId} ${it.date} ${MONEY.effectOf(it)} ${it.currency}${it.mark === 'transfer' ? '' : ` ${it.note}`}`,
+        `${it.walletId} ${it.date} ${MONEY.effectOf(it)} ${it.currency}${it.mark === 'transfer' || it.note === null ? '' : ` ${it.note}`}`,
     ),
   );
   const keyOf = ({ draft: { wallet, change, fee, currency } }: Line, date: string) =>

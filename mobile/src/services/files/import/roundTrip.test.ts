@@ -1,17 +1,20 @@
 import { FIRST_WALLET_ID } from '@ledger/shared';
 import { expect, test } from 'vitest';
 import { wrongTotals } from '#/db/derived';
+import { deleteRecords } from '#/db/deletions/delete';
 import { saveRefund } from '#/db/money/refunds';
 import { saveTransfer } from '#/db/money/transfers';
 import { addWallet, walletsWithBalances } from '#/db/money/wallets';
 import { addRecord } from '#/db/records';
 import { transactions } from '#/db/schema/money';
 import { findRows } from '#/db/history/rows';
+import { takingsDuring } from '#/db/shop/cash/profit';
 import { addCustomers, getCustomer, listCustomers } from '#/db/shop/customers';
 import { today } from '#/lib/time/clock';
-import { shiftDay } from '#/lib/time/days';
+import { ALL_TIME, shiftDay } from '#/lib/time/days';
 import { exportedCsv, importCsv, previewCsv } from '#testing/csv';
-import { entryDraft, transactionDraft } from '#testing/drafts';
+import { addShopDay } from '#testing/shopDay';
+import { entryDraft, transactionDraft, transferDraft } from '#testing/drafts';
 import { localeSettings } from '#testing/locales';
 import { startedBook } from '#testing/sqlite';
 
@@ -59,6 +62,44 @@ test.each(['en', 'ar', 'de'])(
   },
 );
 
+test.each([
+  ['en', ['cash', 'personal']],
+  ['bn', ['personal', 'cash']],
+])('shop cash exported in %s comes back beside her own money, imported as %s', async (language, kinds) => {
+  const [source, target] = [await startedBook(), await startedBook()];
+  await source.write(addShopDay, 'USD');
+  for (const kind of kinds)
+    await importCsv(target, await exportedCsv(source, kind, localeSettings(language)));
+  expect(await target.read(moneyOf)).toEqual(await source.read(moneyOf));
+  expect(await target.read(takingsDuring, ALL_TIME, 'USD')).toMatchObject({
+    cashSales: 2850_00,
+    cashGoods: 1800_00,
+    otherExpenses: 318_50,
+  });
+  expect((await previewCsv(source, await exportedCsv(source, 'cash'))).preview.drafts).toEqual([]);
+});
+
+test('transfers that a deleted wallet left within one wallet come back', async () => {
+  const [source, target] = [await startedBook(), await startedBook()];
+  await source.write(fillWallets);
+  const [, bank] = await source.read(walletsWithBalances, 'personal');
+  await source.write(deleteRecords, 'wallets', [bank.id], { moveTo: FIRST_WALLET_ID });
+  await importCsv(target, await exportedCsv(source, 'personal'));
+  expect(await target.read(moneyOf)).toEqual(await source.read(moneyOf));
+});
+
+test('an exchange in a book of one wallet comes back', async () => {
+  const [source, target] = [await startedBook(), await startedBook()];
+  const to = { walletId: FIRST_WALLET_ID, amount: 900, currency: 'EUR' };
+  await source.write(
+    saveTransfer,
+    undefined,
+    transferDraft(FIRST_WALLET_ID, FIRST_WALLET_ID, 1000, { to, fee: 5 }),
+  );
+  await importCsv(target, await exportedCsv(source, 'personal'));
+  expect(await target.read(moneyOf)).toEqual(await source.read(moneyOf));
+});
+
 async function fillLedger(db) {
   const details = { phone: null, note: null, currency: 'USD', language: null, creditLimit: null };
   const [ana, mill] = await addCustomers(db, [
@@ -71,6 +112,8 @@ async function fillLedger(db) {
     [ana, { kind: 'credit', amount: 200, date: ago(9), promisedDate: ago(2) }],
     [ana, { kind: 'credit', amount: 50, date: ago(3) }],
     [ana, { kind: 'payment', amount: 400, date: ago(50) }],
+    [ana, { kind: 'payment', amount: 600, date: ago(-40) }],
+    [mill, { kind: 'payment', amount: 7500, date: ago(-2) }],
     [mill, { kind: 'credit', amount: 7000, date: ago(45) }],
   ])
     await addRecord(db, 'ledgerEntries', entryDraft(id, fields));
@@ -99,6 +142,9 @@ test('customers and suppliers come back as overdue as they were', async () => {
 test.each([
   ['business', 'transactions', 'import.isEntries'],
   ['business', 'customers', 'import.isEntries'],
+  ['suppliers', 'transactions', 'import.isEntries'],
+  ['suppliers', 'customers', 'import.isEntries'],
+  ['cash', 'customers', 'import.isTransactions'],
   ['customers', 'transactions', 'import.isCustomers'],
   ['personal', 'products', 'import.isTransactions'],
 ])('the export of %s is refused by name as %s', async (exported, kind, key) => {

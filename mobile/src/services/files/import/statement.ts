@@ -101,7 +101,7 @@ export async function previewStatement(db: Db, file: ImportFile, wallets: Wallet
     if (difference) checks.push({ result: 'differs', ...difference });
     else if (compared > 0) checks.push({ result: 'agrees', wallet, currency, balance: end });
   }
-  const loneTransfers = joinTransfers(others, (name) => wallets.walletOf(name).id);
+  const loneTransfers = joinTransfers(others, (name) => wallets.walletOf(name).id, file.isOwn);
   for (const line of lines) {
     const { draft, role, cause } = line;
     const isEmpty = draft.change === 0 && draft.fee === 0;

@@ -24,14 +24,14 @@ async function storeParties(db: Db, batch: ImportedParty[]): Promise<string[]> {
   );
   const opening = { mark: 'opening', saleId: null, walletId: null, number: null, description: '' } as const;
   const dues = batch.flatMap(({ balance, parts, date }, index) =>
-    (balance < 0 ? [{ date, promisedDate: null, amount: -balance }] : partsOf(balance, parts, date)).map(
-      (part) =>
-        newRecord('ledgerEntries', {
-          ...opening,
-          ...part,
-          kind: balance < 0 ? 'payment' : 'credit',
-          customerId: ids[index]!,
-        }),
+    partsOf(balance, parts, date).map((part) =>
+      newRecord('ledgerEntries', {
+        ...opening,
+        ...part,
+        kind: part.amount < 0 ? 'payment' : 'credit',
+        amount: Math.abs(part.amount),
+        customerId: ids[index]!,
+      }),
     ),
   );
   await insertRecords(db, 'ledgerEntries', dues);

@@ -3,14 +3,14 @@ import type { Day } from '#/lib/time/days';
 import { readNumber } from '#/lib/files/import/money';
 import { rejectCell } from '#/lib/files/import/rows';
 
-/** What is still owed of one sale. */
+/** What is still owed of one sale or, below zero, a payment that is dated ahead. */
 export interface UnpaidPart {
   date: Day;
   promisedDate: Day | null;
   amount: number;
 }
 
-const PART = /^(\S+?)(?:>(\S+))? = (\d+\.\d\d)$/;
+const PART = /^(\S+?)(?:>(\S+))? = (-?\d+\.\d\d)$/;
 const isDay = (text: string) => daySchema.safeParse(text).success;
 
 /** One cell of our own file of customers: `2026-09-01 = 500.00 | 2026-12-30>2027-01-02 = 200.00`. */
@@ -32,13 +32,18 @@ export function readUnpaid(cell: string): UnpaidPart[] {
   });
 }
 
-/** The balance is what counts, since it may have been corrected in a spreadsheet. The newest parts make it up. */
+/** The balance is what counts, since it may have been corrected in a spreadsheet. Payments dated ahead are kept, and the newest sales make up the rest. Below zero, a part is a payment. */
 export function partsOf(balance: number, parts: UnpaidPart[], date: Day): UnpaidPart[] {
-  let left = balance;
-  const kept = [...parts].reverse().flatMap((part) => {
-    const amount = Math.min(part.amount, left);
-    left -= amount;
-    return amount > 0 ? [{ ...part, amount }] : [];
-  });
-  return [...kept.reverse(), ...(left > 0 ? [{ date, promisedDate: null, amount: left }] : [])];
+  const ahead = parts.filter(({ amount }) => amount < 0);
+  let left = ahead.reduce((sum, { amount }) => sum - amount, balance);
+  const kept = parts
+    .filter(({ amount }) => amount > 0)
+    .reverse()
+    .flatMap((part) => {
+      const amount = Math.min(part.amount, left);
+      if (amount <= 0) return [];
+      left -= amount;
+      return [{ ...part, amount }];
+    });
+  return [...kept.reverse(), ...(left ? [{ date, promisedDate: null, amount: left }] : []), ...ahead];
 }

@@ -64,7 +64,11 @@ export function findTransfers(
  * Two rows that are one transfer become one, and a row that names its other wallet becomes one by itself.
  * Returns how many are left with no other end, and so count as income or expense.
  */
-export function joinTransfers(others: Map<Line, string>, walletKey: (name: string) => string): number {
+export function joinTransfers(
+  others: Map<Line, string>,
+  walletKey: (name: string) => string,
+  isOwn: boolean,
+): number {
   const open = [...others.keys()].filter(
     ({ cause, draft }) => draft.change !== 0 && (!cause || /repeat|dropped/.test(cause.key)),
   );
@@ -102,6 +106,14 @@ export function joinTransfers(others: Map<Line, string>, walletKey: (name: strin
         join(isOut ? line : match, isOut ? match : line);
       } else if (!waiting.get(own)?.push(line)) waiting.set(own, [line]);
     }
+  }
+
+  // Our own file has the sides one after the other, even where a deleted wallet has left both in one.
+  for (const [index, into] of isOwn ? open.entries() : []) {
+    const out = open[index - 1];
+    if (!out || out.draft.change > 0 || into.draft.change < 0 || out.draft.date !== into.draft.date) continue;
+    const isWhole = out.draft.currency !== into.draft.currency || out.draft.change === -into.draft.change;
+    if (isWhole && names(out, into) && names(into, out)) join(out, into);
   }
 
   const sameMoney = ({ draft }: Line) => `${draft.currency} ${Math.abs(draft.change)}`;
