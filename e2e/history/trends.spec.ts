@@ -12,7 +12,7 @@ test('every bar opens its records, and going back returns to the pictures', asyn
       .getByRole('img', { name: /Expense/ })
       .nth(chart)
       .getByTestId('month-bar');
-  const records = app.row(/./).and(app.page.getByTestId('record'));
+  const records = app.page.getByTestId('record');
   async function expectRecords(texts: string[]) {
     await expect(records).toHaveCount(texts.length);
     for (const text of texts) await expect(records.filter({ hasText: text })).toHaveCount(1);
