@@ -4,7 +4,7 @@ import { startWithYear } from './trendsBook';
 
 async function open(app: App): Promise<void> {
   await startWithYear(app);
-  await app.go('home', 'history.title', 'trends.title');
+  await app.go('home', 'history.title', 'history.actions', 'trends.title');
   await app.heading('history.byCategory').waitFor();
 }
 
@@ -24,7 +24,7 @@ export const trendsScreens: Screen[] = [
     name: 'trends-empty',
     book: 'empty',
     async open(app) {
-      await app.go('home', 'history.title', 'trends.title');
+      await app.go('home', 'history.title', 'history.actions', 'trends.title');
       await app.message('trends.empty').waitFor();
     },
   },

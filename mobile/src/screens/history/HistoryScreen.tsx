@@ -5,6 +5,7 @@ import { useShopWallets } from '#/hooks/shop/useShopWallets';
 import { usePages } from '#/hooks/useRead';
 import { useLocale } from '#/i18n';
 import { IconButton } from '#/kit/controls/Button';
+import { useRoomAtFoot } from '#/kit/layout/AddButton';
 import { Screen } from '#/kit/layout/Screen';
 import { PARTY_OF } from '#/lib/history/filter';
 import { inScope, isBrowsing } from '#/lib/history/view';
@@ -27,6 +28,8 @@ export function HistoryScreen({ route }: ScreenProps<'History'>) {
   const shopWallet = useShopWallets()?.find(({ archived }) => !archived);
   useWayBack(history, selection.active && selection.end);
 
+  // Where "+" is in the title bar, one more button would take a row from the records.
+  const roomInBar = useRoomAtFoot();
   const books: BookChoice = { scope: view.scope, onChange: (scope) => history.change(inScope(view, scope)) };
 
   function add() {
@@ -47,12 +50,14 @@ export function HistoryScreen({ route }: ScreenProps<'History'>) {
       actions={
         <>
           <BookTabs {...books} />
-          <IconButton
-            once
-            icon="trends"
-            label={t('trends.title')}
-            onPress={() => navigation.navigate('Trends', { scope: view.scope })}
-          />
+          {roomInBar && (
+            <IconButton
+              once
+              icon="trends"
+              label={t('trends.title')}
+              onPress={() => navigation.navigate('Trends', { scope: view.scope })}
+            />
+          )}
         </>
       }
       add={selection.active ? undefined : { label: t(SCOPE_WORDS[view.scope].add), onPress: add }}

@@ -67,6 +67,7 @@ export function ActionsSheet({ history: { view, change, asked, terms }, choices,
         {action('report', t('history.report'), report)}
         {action('export', t('history.export'), () => navigation.navigate('Export', asked))}
         {action('select', t('history.select'), select)}
+        {action('trends', t('trends.title'), () => navigation.navigate('Trends', { scope }))}
       </Stack>
     </Sheet>
   );

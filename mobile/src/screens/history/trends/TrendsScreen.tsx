@@ -45,7 +45,7 @@ export function TrendsScreen({ route }: ScreenProps<'Trends'>) {
       {months?.scope === scope && months.currencies.length > 0 && (
         <>
           <CurrencyChips {...months} onChange={setCurrency} />
-          <Card rows>
+          <Card>
             <YearStepper first={months.first} onMove={move} />
             <MonthsPicture found={months} />
           </Card>

@@ -23,7 +23,9 @@ export function YearStepper({ first, onMove }: Props) {
   }
   return (
     <Stepper
-      title={yearOf(first) === yearOf(last) ? digits(yearOf(first)) : `${nameOf(first)} – ${nameOf(last)}`}
+      title={
+        yearOf(first) === yearOf(last) ? digits(yearOf(first)) : `${nameOf(first)}\u00a0– ${nameOf(last)}`
+      }
       previousLabel={t('common.previousYear')}
       nextLabel={t('common.nextYear')}
       onStep={step}

@@ -1,5 +1,5 @@
 import type { Db } from '#/db/book';
-import { monthNumberOf, monthOf, yearOf } from '#/lib/time/days';
+import { monthNumberOf, monthOf } from '#/lib/time/days';
 import {
   currencySubject,
   headline,
@@ -17,7 +17,7 @@ const MONTHS_ACROSS = 6;
 
 async function halfYear(db: Db, scope: ReportScope, start: number): Promise<Report> {
   const { locale, period, currency, book = 'personal' } = scope;
-  const { t, money, digits, monthNames } = locale;
+  const { t, money, monthNames } = locale;
   const table = await monthLines(db, locale, { scope: book, currency }, monthOf(period.from));
   const { months, groupTitle, lines, net, empty } = table;
 
@@ -30,7 +30,7 @@ async function halfYear(db: Db, scope: ReportScope, start: number): Promise<Repo
     }),
   ];
   return {
-    subject: currencySubject(scope),
+    subject: [...currencySubject(scope), t(book === 'personal' ? 'history.personal' : 'history.business')],
     summary: start
       ? undefined
       : {
@@ -42,7 +42,7 @@ async function halfYear(db: Db, scope: ReportScope, start: number): Promise<Repo
     columns: [
       { title: groupTitle, kind: 'text' },
       ...shown(months).map((month) => ({
-        title: `${monthNames.short[monthNumberOf(month) - 1]} ${digits(yearOf(month))}`,
+        title: monthNames.short[monthNumberOf(month) - 1] ?? '',
         kind: 'figure' as const,
       })),
       { title: t('trends.wholeYear'), kind: 'figure' },
