@@ -1,9 +1,9 @@
 import { sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
+import { selectValue } from '#/db/select';
 import { checkSums } from './checkSums';
 import { money } from './money';
 import { recount, triggersOf } from './rollup';
-import { select } from '#/db/select';
 
 /**
  * Runs `insert`, which only adds rows to the table `source`, and adds them to the money's totals in one pass afterwards.
@@ -13,12 +13,12 @@ export async function inBulk(db: Db, source: string, insert: () => Promise<void>
   const rollups = [money, checkSums]
     .flatMap(({ totals = [] }) => totals)
     .filter((rollup) => rollup.source === source);
-  const [before] = await select<{ seq: number }>(db, { seq: 'coalesce(max(seq), 0)' }, sql.raw(source));
+  const lastSeq = await selectValue<number>(db, 'coalesce(max(seq), 0)', sql.raw(source));
   await db.exec(rollups.map(({ table }) => `DROP TRIGGER ${table}_insert;`).join(''));
   await insert();
   for (const rollup of rollups) {
     const { table, where, sums } = rollup;
-    const added = recount({ ...rollup, where: `row.seq > ${before!.seq} AND ${where}` }).replace(
+    const added = recount({ ...rollup, where: `row.seq > ${lastSeq} AND ${where}` }).replace(
       ' AS row',
       ' AS row NOT INDEXED',
     );

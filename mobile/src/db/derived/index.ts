@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
-import { columns, select } from '#/db/select';
+import { columns, exists, select } from '#/db/select';
 import { cash } from './cash';
 import { checkSums } from './checkSums';
 import { deletions } from './deletions';
@@ -90,8 +90,7 @@ const DIFFERENCES = [
 export async function wrongTotals(db: Db): Promise<string[]> {
   const wrong = [];
   for (const { name, from } of DIFFERENCES) {
-    if ((await select<{ found: 1 }>(db, { found: '1' }, sql.raw(`${from} LIMIT 1`))).length > 0)
-      wrong.push(name);
+    if (await exists(db, sql.raw(from))) wrong.push(name);
   }
   for (const { table, isRight } of REPLAYED) if (!(await isRight(db))) wrong.push(table);
   return wrong;

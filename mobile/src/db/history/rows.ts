@@ -1,7 +1,7 @@
 import { and, sql } from 'drizzle-orm';
 import type { Db, Page } from '#/db/book';
 import { pageByDate, type DateCursor } from '#/db/paging';
-import { select } from '#/db/select';
+import { select, selectValue } from '#/db/select';
 import type { HistoryFilter, Scope } from '#/lib/history/filter';
 import { onDates, rowsListed, rowsPassing } from './conditions';
 import { SOURCES, type RowOf } from './sources';
@@ -43,5 +43,5 @@ export async function findRows<Name extends Scope>(
 
 export async function countRows(db: Db, scope: Scope, filter: HistoryFilter): Promise<number> {
   const from = rowsListed(SOURCES[scope], filter, filter.period && onDates(filter.period));
-  return (await select<{ count: number }>(db, { count: 'count(*)' }, from))[0]?.count ?? 0;
+  return selectValue(db, 'count(*)', from);
 }

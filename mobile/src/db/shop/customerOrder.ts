@@ -1,6 +1,6 @@
 import { and, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '#/db/book';
-import { columns, select } from '#/db/select';
+import { columns, select, selectValues } from '#/db/select';
 import { nameOrder } from '#/lib/text/names';
 import { mainCurrencyFirst } from './dues';
 import type { Unpaid } from './dues/unpaid';
@@ -19,8 +19,7 @@ type Order = (
 const firstBy = (key: SQL, where: SQL | undefined, count: number) =>
   sql`customers WHERE ${where} ORDER BY ${key}, customers.fold, customers.seq LIMIT ${count}`;
 
-const seqsFrom = async (db: Db, from: SQL) =>
-  (await select<{ seq: number }>(db, columns('seq'), from)).map(({ seq }) => seq);
+const seqsFrom = (db: Db, from: SQL) => selectValues<number>(db, 'seq', from);
 
 const ascending =
   (key: (unpaid: Unpaid) => SQL): Order =>

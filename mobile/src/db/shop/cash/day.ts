@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import { walletBalances } from '#/db/money/wallets';
-import { columns, select } from '#/db/select';
+import { columns, selectOne } from '#/db/select';
 import type { CashDay } from '#/lib/shop/cash';
 import type { Day } from '#/lib/time/days';
 
@@ -23,7 +23,7 @@ export async function cashDay(db: Db, { walletId, date }: WalletDay, currency: s
   const theDays = sql`walletId = ${walletId} AND currency = ${currency} AND date`;
   const onTheDay = (column: string) =>
     sql`coalesce(sum(${sql.raw(column)}) FILTER (WHERE date = ${date}), 0)`;
-  const [moves] = await select<Pick<CashDay, 'cameIn' | 'wentOut' | 'difference'> & { later: number }>(
+  const moves = await selectOne<Pick<CashDay, 'cameIn' | 'wentOut' | 'difference'> & { later: number }>(
     db,
     {
       cameIn: onTheDay('cameIn'),
@@ -33,7 +33,7 @@ export async function cashDay(db: Db, { walletId, date }: WalletDay, currency: s
     },
     sql`${DAILY_MOVES} WHERE ${theDays} >= ${date}`,
   );
-  const [closing] = await select<{ counted: number }>(
+  const closing = await selectOne<{ counted: number }>(
     db,
     columns('counted'),
     sql`closings WHERE ${theDays} = ${date} AND deleted = 0`,

@@ -2,7 +2,7 @@ import type { Party } from '@ledger/shared';
 import { sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import { keptSumsOf } from '#/db/derived/figures';
-import { columns, select } from '#/db/select';
+import { columns, select, selectOne } from '#/db/select';
 import { stockAtEnds, type StockValue } from '#/db/stock/value';
 import { TRADE, type Trade } from '#/lib/shop/figures';
 import type { ShopProfit, Takings } from '#/lib/shop/profit';
@@ -14,7 +14,7 @@ const during = ({ from, to }: Period, currency: string) =>
 
 async function tradeDuring(db: Db, period: Period, currency: string, party: Party): Promise<Trade> {
   const from = sql`ledger_day_totals WHERE ${during(period, currency)} AND party = ${party}`;
-  return (await select<Trade>(db, keptSumsOf(TRADE), from))[0]!;
+  return (await selectOne<Trade>(db, keptSumsOf(TRADE), from))!;
 }
 
 /** Only kept totals are read. */

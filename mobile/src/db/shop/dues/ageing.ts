@@ -1,7 +1,7 @@
 import type { Party } from '@ledger/shared';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '#/db/book';
-import { select } from '#/db/select';
+import { selectOne } from '#/db/select';
 import { BAND_ENDS } from '#/lib/shop/dues';
 import type { Day } from '#/lib/time/days';
 import { isInBand, isOverdue, unpaidOn } from './unpaid';
@@ -22,7 +22,7 @@ export async function ageing(
   party: Party = 'customer',
 ): Promise<Ageing> {
   const bands = [...BAND_ENDS, null].map((_end, band) => owed(isInBand(band, today)));
-  const [aged] = await select<Ageing>(
+  const aged = await selectOne<Ageing>(
     db,
     { bands: sql`json_array(${sql.join(bands, sql`, `)})`, overdue: owed(isOverdue(today)) },
     sql`${(await unpaidOn(db, today)).sales}
