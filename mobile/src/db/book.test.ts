@@ -8,7 +8,8 @@ import { connect, startedBook } from '#testing/sqlite';
 import { openBook } from './book';
 import { causeOf } from './failures';
 import { balances } from './money/totals';
-import { addRecord, RECORD_TYPES } from './records';
+import { addRecord } from './records';
+import { RECORD_TYPES } from './recordTypes';
 
 const folder = mkdtempSync(path.join(tmpdir(), 'book-'));
 afterAll(() => rmSync(folder, { recursive: true }));

@@ -2,7 +2,7 @@ import { getTableName, sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import { readChanges } from '#/db/changes';
 import { checkTableOf } from '#/db/derived/checkSums';
-import { RECORD_TYPES } from '#/db/records';
+import { RECORD_TYPES } from '#/db/recordTypes';
 import { selectValue } from '#/db/select';
 import { COUNTED_KINDS } from './snapshot/kinds';
 

@@ -1,6 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '#/db/book';
-import { RECORD_TYPES, type RecordKind } from '#/db/records';
+import type { RecordKind } from '#/db/records';
+import { RECORD_TYPES } from '#/db/recordTypes';
 import { columns, select, selectOne, selectValues } from '#/db/select';
 import { sumBy } from '#/lib/lists';
 import { now } from '#/lib/time/clock';

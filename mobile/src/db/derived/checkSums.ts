@@ -1,5 +1,5 @@
 import { getTableColumns, getTableName, type Column } from 'drizzle-orm';
-import { RECORD_TYPES } from '#/db/records';
+import { RECORD_TYPES } from '#/db/recordTypes';
 import type { Derived } from './declaration';
 
 /** No flipped bit changes a number by a multiple of a prime. */

@@ -1,5 +1,5 @@
 import { getTableName } from 'drizzle-orm';
-import { RECORD_TYPES } from '#/db/records';
+import { RECORD_TYPES } from '#/db/recordTypes';
 import type { Derived } from './declaration';
 
 const tables = Object.values(RECORD_TYPES).map(({ table }) => getTableName(table));

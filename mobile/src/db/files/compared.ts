@@ -1,7 +1,8 @@
 import type { Customer, Product, Transaction } from '@ledger/shared';
 import { sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
-import { ofCustomer, PAID_IN } from '#/db/derived/cash';
+import { PAID_IN } from '#/db/derived/cash';
+import { ofCustomer } from '#/db/derived/declaration';
 import { asFlag, columns, select } from '#/db/select';
 import { MONEY } from '#/lib/money/figures';
 import type { Day, Period } from '#/lib/time/days';

@@ -1,7 +1,8 @@
 import { UNCOUNTED_TABLES } from '@ledger/shared';
 import { getTableName, sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
-import { RECORD_TYPES, type RecordKind } from '#/db/records';
+import type { RecordKind } from '#/db/records';
+import { RECORD_TYPES } from '#/db/recordTypes';
 import { select } from '#/db/select';
 
 export const KINDS = Object.keys(RECORD_TYPES) as RecordKind[];

@@ -8,7 +8,8 @@ import {
 } from '@ledger/shared';
 import { z } from 'zod';
 import { upgraderFrom } from '#/db/backup/upgrades';
-import { RECORD_TYPES, type RecordKind, type RecordOf } from '#/db/records';
+import type { RecordKind, RecordOf } from '#/db/records';
+import { RECORD_TYPES } from '#/db/recordTypes';
 import { checkSize } from '#/lib/backup/size';
 import { Refusal } from '#/lib/refusal';
 import { documentCutter } from './document';

@@ -159,9 +159,9 @@ test('a transfer saves both sides and its fee, and waits while a wallet is archi
 test('a saved record repeats from its next day to come, and leads to its repeat from then on', async () => {
   const book = await startedBook();
   const like = await book.write(addRecord, 'transactions', rent().transaction);
-  const { entry, following } = await book.read(repeatStart, { like }, '2026-04-10');
-  expect(entry.transaction.date).toBe('2026-04-30');
-  const id = await book.write(addRepeat, entry, ITSELF, following);
+  const { booking, following } = await book.read(repeatStart, { like }, '2026-04-10');
+  expect(booking.transaction.date).toBe('2026-04-30');
+  const id = await book.write(addRepeat, booking, ITSELF, following);
   await book.write(saveItself, id, '2026-05-31');
   expect(await days(book)).toEqual(['2026-01-31', '2026-04-30', '2026-05-31']);
   expect((await book.read(repeatStart, { like }, '2026-06-01')).repeat.id).toBe(id);

@@ -1,6 +1,6 @@
 import type { Repeat } from '@ledger/shared';
 import type { Db } from '#/db/book';
-import { dateOf, storeEntry, type Entry } from '#/db/money/entry';
+import { dateOf, storeBooking, type Booking } from '#/db/money/booking';
 import { liveFiling } from '#/db/money/filing';
 import { liveWallet } from '#/db/money/wallets';
 import { addRecord, changeRecord, getRecord, type Draft } from '#/db/records';
@@ -21,11 +21,11 @@ export async function liveRepeat(db: Db, id: string): Promise<Repeat> {
 
 async function draftOf(
   db: Db,
-  entry: Entry,
+  booking: Booking,
   plan: Plan,
   place: Place,
 ): Promise<Omit<Draft<'repeats'>, 'pausedOn'>> {
-  const template = templateOf(entry);
+  const template = templateOf(booking);
   const { walletId, toWalletId, currency, toCurrency } = template;
   if (walletId === toWalletId && currency === toCurrency) throw new Refusal('transfer.sameSides', {}, 'to');
   await liveWallet(db, walletId);
@@ -38,36 +38,36 @@ function checkEnd({ until }: Plan, first: Day): void {
   if (until && until < first) throw new Refusal('repeat.endsEarly', {}, 'until');
 }
 
-/** Saves nothing yet. Its first day is the entry's, unless it carries on `from` an earlier one. Returns its id. */
-export async function addRepeat(db: Db, entry: Entry, plan: Plan, from?: Place): Promise<string> {
-  checkEnd(plan, dateOf(entry));
-  const draft = await draftOf(db, entry, plan, from ?? { start: dateOf(entry), settled: 0 });
+/** Saves nothing yet. Its first day is the booking's, unless it carries on `from` an earlier one. Returns its id. */
+export async function addRepeat(db: Db, booking: Booking, plan: Plan, from?: Place): Promise<string> {
+  checkEnd(plan, dateOf(booking));
+  const draft = await draftOf(db, booking, plan, from ?? { start: dateOf(booking), settled: 0 });
   return addRecord(db, 'repeats', { ...draft, pausedOn: null });
 }
 
-/** A new entry and its repeat. One that is dated ahead waits for its day, like those after it. */
-export async function addWithRepeat(db: Db, entry: Entry, plan: Plan, today: Day): Promise<string> {
-  const start = dateOf(entry);
-  if (start <= today) await storeEntry(db, undefined, entry);
-  return addRepeat(db, entry, plan, { start, settled: Number(start <= today) });
+/** A new booking and its repeat. One that is dated ahead waits for its day, like those after it. */
+export async function addWithRepeat(db: Db, booking: Booking, plan: Plan, today: Day): Promise<string> {
+  const start = dateOf(booking);
+  if (start <= today) await storeBooking(db, undefined, booking);
+  return addRepeat(db, booking, plan, { start, settled: Number(start <= today) });
 }
 
 /**
- * Changes the days to come, never what was saved. Unless she has `moved` it to the entry's date, it keeps its
+ * Changes the days to come, never what was saved. Unless she has `moved` it to the booking's date, it keeps its
  * place as stored now, since it may have saved itself while the form was open.
  */
 export async function changeRepeat(
   db: Db,
   id: string,
-  entry: Entry,
+  booking: Booking,
   plan: Plan,
   moved: boolean,
 ): Promise<void> {
   const stored = await liveRepeat(db, id);
-  if (moved || plan.until !== stored.until) checkEnd(plan, moved ? dateOf(entry) : stored.start);
+  if (moved || plan.until !== stored.until) checkEnd(plan, moved ? dateOf(booking) : stored.start);
   const keeps = !moved && plan.unit === stored.unit && plan.every === stored.every;
-  const place = keeps ? stored : { start: moved ? dateOf(entry) : dayInTurn(stored), settled: 0 };
-  await changeRecord(db, 'repeats', id, await draftOf(db, entry, plan, place));
+  const place = keeps ? stored : { start: moved ? dateOf(booking) : dayInTurn(stored), settled: 0 };
+  await changeRecord(db, 'repeats', id, await draftOf(db, booking, plan, place));
 }
 
 export const pauseRepeat = (db: Db, id: string, today: Day): Promise<void> =>

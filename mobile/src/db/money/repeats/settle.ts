@@ -1,21 +1,21 @@
 import type { Db } from '#/db/book';
 import { deleteForGood, deleteRecords } from '#/db/deletions/delete';
-import { storeEntry, type Entry } from '#/db/money/entry';
+import { storeBooking, type Booking } from '#/db/money/booking';
 import { changeRecord, getRecord } from '#/db/records';
 import { dayInTurn, nextDay, openDays } from '#/lib/money/repeats';
 import { Refusal } from '#/lib/refusal';
 import type { Day } from '#/lib/time/days';
 import { dueRepeats } from './list';
 import { liveRepeat } from './save';
-import { entryOf, type Template } from './template';
+import { bookingOf, type Template } from './template';
 
 // A day is settled once because the repeat's count moves on in the write that saves it. The count never looks at
 // the saved records or at the clock, and a backup holds it together with them.
 
 /** A closed project takes nothing new. */
-export async function entryToSave(db: Db, repeat: Template, date: Day): Promise<Entry> {
+export async function bookingToSave(db: Db, repeat: Template, date: Day): Promise<Booking> {
   const project = repeat.projectId ? await getRecord(db, 'projects', repeat.projectId) : null;
-  return entryOf({ ...repeat, projectId: project?.status === 'active' ? project.id : null }, date);
+  return bookingOf({ ...repeat, projectId: project?.status === 'active' ? project.id : null }, date);
 }
 
 export interface Settling {
@@ -25,12 +25,12 @@ export interface Settling {
   savedId: string | null;
 }
 
-/** Saves `entry` for the repeat's next day, or with none skips that day. Refuses if `day` is no longer the next. */
-export async function settleDay(db: Db, id: string, day: Day, entry: Entry | null): Promise<Settling> {
+/** Saves `booking` for the repeat's next day, or with none skips that day. Refuses if `day` is no longer the next. */
+export async function settleDay(db: Db, id: string, day: Day, booking: Booking | null): Promise<Settling> {
   const repeat = await liveRepeat(db, id);
   if (nextDay(repeat) !== day) throw new Refusal('repeat.settled');
   await changeRecord(db, 'repeats', id, { settled: repeat.settled + 1 });
-  return { id, day, savedId: entry && (await storeEntry(db, undefined, entry)) };
+  return { id, day, savedId: booking && (await storeBooking(db, undefined, booking)) };
 }
 
 /** The day is open again. What was saved for it goes for good, or restoring it would count the day twice. */
@@ -47,7 +47,7 @@ export async function saveWaiting(db: Db, id: string, today: Day): Promise<void>
   const repeat = await liveRepeat(db, id);
   const days = repeat.pausedOn ? [] : openDays(repeat, today);
   if (days.length === 0) return;
-  for (const day of days) await storeEntry(db, undefined, await entryToSave(db, repeat, day));
+  for (const day of days) await storeBooking(db, undefined, await bookingToSave(db, repeat, day));
   await changeRecord(db, 'repeats', id, { settled: repeat.settled + days.length });
 }
 

@@ -1,19 +1,19 @@
 import type { Repeat } from '@ledger/shared';
 import type { Db } from '#/db/book';
-import type { Entry } from '#/db/money/entry';
+import type { Booking } from '#/db/money/booking';
 import { formStart, offeredWallets, type OfferedWallet } from '#/db/money/formStart';
 import { getRecord } from '#/db/records';
 import { dayInTurn, settledBefore, type Schedule } from '#/lib/money/repeats';
 import type { Day } from '#/lib/time/days';
 import { listRepeats } from './list';
-import { entryToSave } from './settle';
+import { bookingToSave } from './settle';
 import { templateOf } from './template';
 
 export interface RepeatStart {
   wallets: OfferedWallet[];
   repeat: Repeat | null;
   /** Null on an empty form. */
-  entry: Entry | null;
+  booking: Booking | null;
   /** How a new repeat carries on from a saved record, unless she chooses other days. */
   following?: Schedule;
 }
@@ -21,8 +21,8 @@ export interface RepeatStart {
 const TELLS_APART = ['type', 'walletId', 'toWalletId', 'currency', 'categoryId', 'note'] as const;
 
 async function startOf(db: Db, repeat: Repeat | null): Promise<RepeatStart> {
-  const entry = repeat && (await entryToSave(db, repeat, dayInTurn(repeat)));
-  return { wallets: await offeredWallets(db), repeat, entry };
+  const booking = repeat && (await bookingToSave(db, repeat, dayInTurn(repeat)));
+  return { wallets: await offeredWallets(db), repeat, booking };
 }
 
 /** A record that already repeats leads to that repeat, so that the rent is not set up twice. */
@@ -40,7 +40,12 @@ async function startLike(db: Db, id: string, today: Day): Promise<RepeatStart> {
 
   const monthly: Schedule = { unit: 'month', every: 1, start: stored.date, until: null, settled: 1 };
   const following = { ...monthly, settled: settledBefore(monthly, today) };
-  return { wallets, repeat: null, following, entry: await entryToSave(db, template, dayInTurn(following)) };
+  return {
+    wallets,
+    repeat: null,
+    following,
+    booking: await bookingToSave(db, template, dayInTurn(following)),
+  };
 }
 
 /** All that a form starts from: the repeat with that `id`, one `like` a saved transaction, or a new one. */

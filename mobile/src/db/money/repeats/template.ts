@@ -1,4 +1,4 @@
-import type { Entry } from '#/db/money/entry';
+import type { Booking } from '#/db/money/booking';
 import type { Draft } from '#/db/records';
 import type { Schedule } from '#/lib/money/repeats';
 import type { Day } from '#/lib/time/days';
@@ -15,17 +15,17 @@ const NEITHER = {
   fee: null,
 };
 
-export function templateOf(entry: Entry): Template {
-  if ('transaction' in entry) {
-    const { type, amount, currency, walletId, categoryId, projectId, note } = entry.transaction;
+export function templateOf(booking: Booking): Template {
+  if ('transaction' in booking) {
+    const { type, amount, currency, walletId, categoryId, projectId, note } = booking.transaction;
     return { ...NEITHER, type, amount, currency, walletId, categoryId, projectId, note };
   }
-  const { from, to, fee, note } = entry.transfer;
+  const { from, to, fee, note } = booking.transfer;
   const arriving = { toWalletId: to.walletId, toAmount: to.amount, toCurrency: to.currency };
   return { ...NEITHER, type: 'transfer', ...from, ...arriving, fee, note };
 }
 
-export function entryOf(repeat: Template, date: Day): Entry {
+export function bookingOf(repeat: Template, date: Day): Booking {
   const { type, amount, currency, walletId, categoryId, projectId, note, fee } = repeat;
   const from = { walletId, amount, currency };
   if (type !== 'transfer')

@@ -24,7 +24,7 @@ export function RepeatFormScreen({ route: { params } }: ScreenProps<'RepeatForm'
 function RepeatForm({ start }: { start: RepeatStart }) {
   const locale = useLocale();
   const { t } = locale;
-  const { wallets, repeat, entry, following } = start;
+  const { wallets, repeat, booking, following } = start;
   const { form, choice, read } = useRepeatForm(start, planValues(locale, repeat ?? { unit: 'month' }));
   const [firstDate] = useState(form.values.date);
 
@@ -46,7 +46,7 @@ function RepeatForm({ start }: { start: RepeatStart }) {
   const third = transfers ? [{ value: 'transfer' as const, label: t('transfer.one') }] : [];
   return (
     <FormScreen title={t(repeat ? 'repeat.edit' : 'repeat.add')} form={form} onSave={save}>
-      {!entry && (
+      {!booking && (
         <Segments<Mode>
           label={t('common.type')}
           options={[...typeOptions(locale), ...third]}
@@ -57,7 +57,7 @@ function RepeatForm({ start }: { start: RepeatStart }) {
         form={form}
         wallets={wallets}
         choice={choice}
-        autoFocus={!entry}
+        autoFocus={!booking}
         onSubmit={() => void form.run(save)}
         dateField={
           <>

@@ -32,9 +32,9 @@ function RepeatPay({ start, repeat }: { start: RepeatStart; repeat: Repeat }) {
   const { form, choice, read } = useRepeatForm(start, { date: day < today() ? day : today() });
 
   async function save() {
-    const entry = read();
-    const settling = await writeBook(settleDay, repeat.id, day, entry);
-    const { amount, currency } = mainSide(entry);
+    const booking = read();
+    const settling = await writeBook(settleDay, repeat.id, day, booking);
+    const { amount, currency } = mainSide(booking);
     form.close();
     offerUndo(
       locale.t('transaction.saved', { amount: locale.money(amount, currency) }),

@@ -4,7 +4,7 @@ import type { Locale } from '#/i18n';
 import { readEvery } from '#/lib/money/repeats';
 import { accepted } from '#/lib/refusal';
 
-/** A form's fields for a plan. With no `unit`, the entry does not repeat. */
+/** A form's fields for a plan. With no `unit`, the booking does not repeat. */
 export const planValues = ({ digits }: Locale, plan?: Partial<Plan> | null) => ({
   unit: (plan?.unit ?? null) as Repeat['unit'] | null,
   every: digits(plan?.every ?? 1),

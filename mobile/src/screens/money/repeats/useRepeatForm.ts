@@ -6,7 +6,7 @@ import { useStored } from '#/hooks/useRecord';
 import { useLocale } from '#/i18n';
 import { today } from '#/lib/time/clock';
 import { useWalletChoice } from '#/screens/money/transactions/useWalletChoice';
-import { readEntry, startValues, type Values } from '#/screens/money/transactions/values';
+import { readBooking, startValues, type Values } from '#/screens/money/transactions/values';
 import { useSettings } from '#/stores/settings';
 
 /** Read once, so that a save never changes the form. Undefined while it loads. */
@@ -18,15 +18,15 @@ export function useRepeatStart({ id, like }: { id?: string; like?: string } = {}
 }
 
 /** The transaction form's values, filled from a repeat, with `changes` on top. */
-export function useRepeatForm({ wallets, entry }: RepeatStart, changes: Partial<Values>) {
+export function useRepeatForm({ wallets, booking }: RepeatStart, changes: Partial<Values>) {
   const locale = useLocale();
-  const stored = entry && 'transaction' in entry ? entry.transaction : null;
-  const transfer = entry && 'transfer' in entry ? entry.transfer : null;
+  const stored = booking && 'transaction' in booking ? booking.transaction : null;
+  const transfer = booking && 'transfer' in booking ? booking.transfer : null;
   const first = {
     ...startValues({ wallets, stored, transfer }, {}, locale, useSettings().defaultCurrency),
     ...changes,
   };
   const form = useForm(first);
-  const choice = useWalletChoice(form, wallets, Boolean(entry));
-  return { form, choice, read: () => readEntry(form.values, false, wallets, locale.numberStyle) };
+  const choice = useWalletChoice(form, wallets, Boolean(booking));
+  return { form, choice, read: () => readBooking(form.values, false, wallets, locale.numberStyle) };
 }

@@ -17,7 +17,7 @@ interface Props {
   choice: ReturnType<typeof useWalletChoice>;
   opening?: boolean;
   keptProject?: string | null;
-  /** Stands in place of the entry's date. */
+  /** Stands in place of the booking's date. */
   dateField?: ReactNode;
   autoFocus?: boolean;
   onSubmit: () => void;

@@ -18,7 +18,7 @@ import { ModeField } from './ModeField';
 import { MoneyFields } from './MoneyFields';
 import { StoredActions } from './StoredActions';
 import { useWalletChoice } from './useWalletChoice';
-import { mainSide, NEXT_ENTRY, readEntry, saveEntry, startValues, type Preset } from './values';
+import { mainSide, NEXT_ENTRY, readBooking, saveBooking, startValues, type Preset } from './values';
 
 export function TransactionFormScreen({ route: { params = {} } }: ScreenProps<'TransactionForm'>) {
   const start = useFormStart(params.id);
@@ -44,9 +44,9 @@ function TransactionForm({ start, preset }: { start: FormStart; preset: Preset }
   const amountInput = useRef<TextInput>(null);
 
   async function store() {
-    const entry = readEntry(values, opening, wallets, locale.numberStyle);
-    await writeBook(saveEntry, id, entry, readPlan(values));
-    return mainSide(entry);
+    const booking = readBooking(values, opening, wallets, locale.numberStyle);
+    await writeBook(saveBooking, id, booking, readPlan(values));
+    return mainSide(booking);
   }
 
   const save = () => store().then(form.close);

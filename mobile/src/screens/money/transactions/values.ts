@@ -1,6 +1,6 @@
 import { MAX_LENGTH, type TransactionType } from '@ledger/shared';
 import type { Db } from '#/db/book';
-import { storeEntry, type Entry } from '#/db/money/entry';
+import { storeBooking, type Booking } from '#/db/money/booking';
 import { rememberWallet, type OfferedWallet } from '#/db/money/formStart';
 import { addWithRepeat, type Plan } from '#/db/money/repeats/save';
 import type { TransactionInput } from '#/db/money/save';
@@ -86,12 +86,12 @@ export function arrivingCurrency({ to, toCurrency, currency }: Values, wallets: 
 }
 
 /** Throws the refusal of the first field that cannot be read. */
-export function readEntry(
+export function readBooking(
   values: Values,
   opening: boolean,
   wallets: OfferedWallet[],
   style: NumberStyle,
-): Entry {
+): Booking {
   const { mode, walletId, currency, projectId, date } = values;
   const from = { walletId, currency, amount: accepted('amount', readAmount(values.amount, style, currency)) };
   const note = accepted('note', readText(values.note, MAX_LENGTH.note));
@@ -115,16 +115,17 @@ export function readEntry(
   return { transfer: { from, to: { walletId: values.to, currency: arriving, amount }, fee, date, note } };
 }
 
-/** The wallet, amount and currency that an entry was typed with. */
-export const mainSide = (entry: Entry) => ('transfer' in entry ? entry.transfer.from : entry.transaction);
+/** The wallet, amount and currency that a booking was typed with. */
+export const mainSide = (booking: Booking) =>
+  'transfer' in booking ? booking.transfer.from : booking.transaction;
 
-export async function saveEntry(
+export async function saveBooking(
   db: Db,
   id: string | undefined,
-  entry: Entry,
+  booking: Booking,
   plan: Plan | null,
 ): Promise<void> {
-  if (plan) await addWithRepeat(db, entry, plan, today());
-  else await storeEntry(db, id, entry);
-  if (!id) await rememberWallet(db, mainSide(entry));
+  if (plan) await addWithRepeat(db, booking, plan, today());
+  else await storeBooking(db, id, booking);
+  if (!id) await rememberWallet(db, mainSide(booking));
 }

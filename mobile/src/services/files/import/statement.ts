@@ -3,10 +3,10 @@ import { balanceBefore } from '#/db/files/compared';
 import { applyChoices, isTaken, type Item } from '#/lib/files/import/rows';
 import { walk, type Difference } from '#/lib/files/import/statement/check';
 import type { ImportedTransaction, Line } from '#/lib/files/import/statement/lines';
-import { byDate } from '#/lib/files/import/statement/order';
 import { linkRefunds } from '#/lib/files/import/statement/refunds';
 import { settleStatement, type Statement } from '#/lib/files/import/statement/settle';
 import { findTransfers, joinTransfers } from '#/lib/files/import/statement/transfers';
+import { byDate } from '#/lib/lists';
 import { MONEY } from '#/lib/money/figures';
 import type { Progress } from '#/lib/progress';
 import type { ImportFile } from './file';
@@ -23,13 +23,13 @@ export type Check =
 /** An opening balance is a record only in an empty wallet. Any other wallet should hold that much already. */
 async function settleOpening(
   db: Db,
-  account: Line[],
+  ofWallet: Line[],
   start: number,
   stored: Stored,
   repeats: Set<Line>,
   wallets: Wallets,
 ) {
-  const first = account[0]!;
+  const first = ofWallet[0]!;
   const { wallet, currency, date } = first.draft;
   const { id } = wallets.walletOf(wallet);
   const before = await balanceBefore(db, id, currency, date);
@@ -51,7 +51,7 @@ async function settleOpening(
 
   // The book's records of that same day may come before the file's, unless they are the file's own.
   const sameDay = stored.filter((it) => it.walletId === id && it.currency === currency && it.date === date);
-  const repeated = account.filter((line) => repeats.has(line) && line.draft.date === date);
+  const repeated = ofWallet.filter((line) => repeats.has(line) && line.draft.date === date);
   const later = repeated.reduce((sum, it) => sum + it.draft.change - it.draft.fee, 0);
   const inBook = before + sameDay.reduce((sum, it) => sum + MONEY.effectOf(it), 0) - later;
   const result = start === inBook || start === before ? 'follows' : 'leavesGap';
@@ -71,7 +71,7 @@ async function settleBestOf(file: ImportFile, progress: Progress): Promise<State
 /** The rows of a file of transactions, checked against the file and the book. Its drafts are oldest first. */
 export async function previewStatement(db: Db, file: ImportFile, wallets: Wallets, progress: Progress) {
   const statement = await settleBestOf(file, progress);
-  const { lines, accounts, way, wrongTotal } = statement;
+  const { lines, byWallet, way, wrongTotal } = statement;
   const named = new Set(lines.map(({ draft }) => draft.wallet.toLowerCase()));
   const others = findTransfers(
     lines,
@@ -85,19 +85,19 @@ export async function previewStatement(db: Db, file: ImportFile, wallets: Wallet
 
   const openings: Item<ImportedTransaction>[] = [];
   const checks: Check[] = wrongTotal ? [{ result: 'wrongTotal', line: wrongTotal.row.line }] : [];
-  for (const account of accounts) {
-    const { start } = walk(account, way);
-    if (start === undefined || !(statement.fits || account[0]!.role === 'opening')) continue;
-    const { item, check } = await settleOpening(db, account, start, stored, repeats, wallets);
+  for (const ofWallet of byWallet) {
+    const { start } = walk(ofWallet, way);
+    if (start === undefined || !(statement.fits || ofWallet[0]!.role === 'opening')) continue;
+    const { item, check } = await settleOpening(db, ofWallet, start, stored, repeats, wallets);
     if (item) openings.push(item);
     if (check) checks.push(check);
   }
   const items: Item<ImportedTransaction>[] = [...openings.filter(({ id }) => id < 0), ...statement.items];
   applyChoices(items, file.answers);
 
-  for (const account of accounts) {
-    const { compared, difference, end } = walk(account, way);
-    const { wallet, currency } = account[0]!.draft;
+  for (const ofWallet of byWallet) {
+    const { compared, difference, end } = walk(ofWallet, way);
+    const { wallet, currency } = ofWallet[0]!.draft;
     if (difference) checks.push({ result: 'differs', ...difference });
     else if (compared > 0) checks.push({ result: 'agrees', wallet, currency, balance: end });
   }

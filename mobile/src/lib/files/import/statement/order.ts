@@ -1,7 +1,5 @@
+import { byDate, groupBy } from '#/lib/lists';
 import type { Line } from './lines';
-
-export const byDate = (a: { date: string }, b: { date: string }): number =>
-  Number(a.date > b.date) - Number(a.date < b.date);
 
 /** Banks print the opening and the closing balance wherever they like. Rows with no date get that of their place. */
 function withEndsInPlace(lines: Line[], first: string, last: string): Line[] {
@@ -21,22 +19,20 @@ function withEndsInPlace(lines: Line[], first: string, last: string): Line[] {
 }
 
 /** The lines of each wallet and currency, oldest first. A day's own rows may run against the file: that is `turned`. */
-export function accountsOf(lines: Line[], turned: boolean): Line[][] {
-  const accounts = new Map<string, Line[]>();
+export function linesByWallet(lines: Line[], turned: boolean): Line[][] {
   const records = lines.filter(({ role, draft }) => role === 'record' && draft.date);
   const newestFirst = (records[0]?.draft.date ?? '') > (records.at(-1)?.draft.date ?? '');
-  for (const line of newestFirst === turned ? lines : [...lines].reverse()) {
-    // A balance outside the table belongs to the wallet of its rows.
-    if (line.label?.isLoose) line.draft.wallet = records[0]?.draft.wallet ?? '';
-    const key = `${line.draft.currency} ${line.draft.wallet.toLowerCase()}`;
-    if (!accounts.has(key)) accounts.set(key, []);
-    accounts.get(key)!.push(line);
-  }
-  return [...accounts.values()].map((account) => {
-    const days = [...new Set(account.map(({ role, draft }) => (role === 'record' ? draft.date : '')))]
+  // A balance outside the table belongs to the wallet of its rows.
+  for (const { label, draft } of lines) if (label?.isLoose) draft.wallet = records[0]?.draft.wallet ?? '';
+  const byWallet = groupBy(
+    newestFirst === turned ? lines : [...lines].reverse(),
+    ({ draft }) => `${draft.currency} ${draft.wallet.toLowerCase()}`,
+  );
+  return [...byWallet.values()].map((ofWallet) => {
+    const days = [...new Set(ofWallet.map(({ role, draft }) => (role === 'record' ? draft.date : '')))]
       .filter(Boolean)
       .sort();
-    const placed = withEndsInPlace(account, days[0] ?? account[0]!.draft.date, days.at(-1) ?? '');
+    const placed = withEndsInPlace(ofWallet, days[0] ?? ofWallet[0]!.draft.date, days.at(-1) ?? '');
     return turned
       ? withEndsInPlace(
           placed.sort((a, b) => byDate(a.draft, b.draft)),

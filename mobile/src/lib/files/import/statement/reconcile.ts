@@ -2,12 +2,12 @@ import { sumBy } from '#/lib/lists';
 import type { Progress } from '#/lib/progress';
 import { walk, type Walk, type Way } from './check';
 import type { Line } from './lines';
-import { accountsOf } from './order';
+import { linesByWallet } from './order';
 import type { Evidence } from './sides';
 
 export interface Reconciled {
   way: Way;
-  accounts: Line[][];
+  byWallet: Line[][];
   walks: Walk[];
   misses: number;
   /** The file has balances to compare, and the rows end at them. */
@@ -32,17 +32,17 @@ function waysFor(lines: Line[], evidence: Evidence): Way[] {
 export async function reconcile(lines: Line[], evidence: Evidence, progress: Progress): Promise<Reconciled> {
   const hasBalances = lines.some(({ balance }) => balance !== undefined);
   const ways = waysFor(lines, evidence);
-  const orders = [accountsOf(lines, false)];
+  const orders = [linesByWallet(lines, false)];
   let best: Reconciled | undefined;
   for (const [index, way] of ways.entries()) {
     for (const turned of [0, 1]) {
       await progress(index / ways.length);
-      const accounts = (orders[turned] ??= accountsOf(lines, true));
-      const walks = accounts.map((account) => (hasBalances ? walk(account, way) : walk([], way)));
+      const byWallet = (orders[turned] ??= linesByWallet(lines, true));
+      const walks = byWallet.map((ofWallet) => (hasBalances ? walk(ofWallet, way) : walk([], way)));
       const sumOf = (count: 'misses' | 'compared') => sumBy(walks, (it) => it[count]);
       const [misses, compared] = [sumOf('misses'), sumOf('compared')];
       const agrees = compared > 0 && walks.every(({ difference }) => !difference);
-      const tried = { way, accounts, walks, misses, agrees };
+      const tried = { way, byWallet, walks, misses, agrees };
       // Looking at fewer balances is no better fit, unless they all agree.
       if (!best || (misses < best.misses && (!way.daily || (agrees && misses === 0)) && compared > 0))
         best = tried;

@@ -47,12 +47,12 @@ function directionOf(
   return ask({ about: 'direction', example: exampleOf(example), moneyIn, columns, signs });
 }
 
-function applyMends({ walks, accounts, way }: Reconciled, { answers }: Source): void {
+function applyMends({ walks, byWallet, way }: Reconciled, { answers }: Source): void {
   for (const [index, { idle, turned }] of walks.entries()) {
     for (const line of idle) line.cause = { key: 'import.balanceStill' };
     for (const line of turned) line.draft.change *= -1;
     // No balance comes before the first row, so its direction cannot be found.
-    const first = accounts[index]!.find(({ balance }) => balance !== undefined);
+    const first = byWallet[index]!.find(({ balance }) => balance !== undefined);
     if (turned.length === 0 || !first || !counts(first)) continue;
     const question = { example: exampleOf(first), moneyIn: way.sign, columns: [] };
     first.draft.change *= answers.firstDirection ?? ask({ about: 'firstDirection', ...question });
@@ -124,7 +124,7 @@ export async function settleStatement(source: Source, progress: Progress) {
   return {
     items,
     lines,
-    accounts: proof.accounts,
+    byWallet: proof.byWallet,
     way,
     fits,
     agrees: proof.agrees,
