@@ -8,6 +8,7 @@ import { customers, ledgerEntries } from '#/db/schema/shop';
 import { exists } from '#/db/select';
 import { Refusal } from '#/lib/refusal';
 import { turnLines } from './lines/onCredit';
+import { repriceReturnsBeside } from './lines/returns';
 
 /** The currency that the entries' amounts are in, by customer. */
 async function currenciesOf(db: Db, entryIds: string[]): Promise<Facts> {
@@ -38,6 +39,7 @@ async function entriesRestored(db: Db, ids: string[], restoring: Restoring): Pro
   await checkCurrencies(db, ids, restoring);
   await changeRecords(db, 'ledgerEntries', and(isAmong(ledgerEntries.id, ids), STRANDED), { saleId: null });
   await turnLines(db, isAmong(ledgerEntries.id, ids));
+  await repriceReturnsBeside(db, ids);
 }
 
 async function checkClosedOnce(db: Db, ids: string[]): Promise<void> {
@@ -61,6 +63,7 @@ export const shopDeletions = {
       { kind: 'stockMoves', field: 'entryId' },
     ],
     deleting: currenciesOf,
+    deleted: repriceReturnsBeside,
     restored: entriesRestored,
   },
   closings: {

@@ -35,7 +35,8 @@ export async function getWholeEntry(db: Db, id: string): Promise<WholeEntry | nu
   const linked = await db
     .select()
     .from(ledgerEntries)
-    .where(and(eq(ledgerEntries.saleId, entry.id), isLive(ledgerEntries)));
+    .where(and(eq(ledgerEntries.saleId, entry.id), isLive(ledgerEntries)))
+    .orderBy(ledgerEntries.seq);
   const part = (name: PartName) => linked.find(({ mark }) => mark === PART_MARKS[name]) ?? null;
   const lines = await linesOf(db, { entryId: entry.id });
   return {

@@ -5,7 +5,9 @@ import { liveWallet } from '#/db/money/wallets';
 import { addRecord, changeRecord, getRecord, saveRecord, type Draft } from '#/db/records';
 import { Refusal } from '#/lib/refusal';
 import { ownWords, withItems, type Line } from '#/lib/shop/lines';
+import { priceReturn } from '#/lib/shop/returns';
 import { holdsLines, settleLines } from './lines/onCredit';
+import { repriceReturns, returnedSale } from './lines/returns';
 import { amountOf, checkDiscount } from './lines/rules';
 import { takeReceiptNumber } from './numbers';
 import { getWholeEntry, isSale, PART_MARKS, saleOfReturn, type PartName, type WholeEntry } from './sales';
@@ -95,17 +97,20 @@ export async function saveEntry(db: Db, id: string | undefined, draft: EntryDraf
 
   const { discount, paidNow: _paidNow, lines: _lines, ...fields } = draft;
   const lines = holdsLines(draft) ? (draft.lines ?? before?.lines ?? []) : [];
-  const amount = lines.length > 0 ? amountOf(lines) : draft.amount;
+  const saleId = draft.mark === 'return' ? await saleOfReturn(db, draft, id) : null;
+  const sale = await returnedSale(db, saleId);
+  const worth = lines.length > 0 ? amountOf(lines) : draft.amount;
+  const amount = sale ? priceReturn(sale, { id, lines, amount: worth }).credit : worth;
   const description = withItems(ownWords(draft.description, before?.lines ?? []), lines);
   if (isSale(draft)) checkDiscount(discount?.amount, amount);
   const hasReceipt = customer.party === 'customer' && draft.mark !== 'opening';
   const number = before?.number ?? (hasReceipt ? await takeReceiptNumber(db) : null);
-  const saleId = draft.mark === 'return' ? await saleOfReturn(db, draft, id) : null;
   const saved = await write(db, before, { ...fields, amount, description, saleId, number }, NOTED);
   await saveParts(db, saved, draft, before);
   const returns = before?.returns ?? [];
   await bringReturns(db, draft, returns);
   if (lines.length > 0 || before)
     await settleLines(db, [saved, ...returns.map((back) => back.id)], { [saved]: lines });
+  if (before) await repriceReturns(db, [saved, saleId, before.saleId]);
   return saved;
 }

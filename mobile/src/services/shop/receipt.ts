@@ -6,10 +6,10 @@ import type { StoredLine } from '#/db/shop/lines/read';
 import { getWholeEntry, isSale } from '#/db/shop/sales';
 import { balanceBefore } from '#/db/shop/statements';
 import { loadLocale, type Locale } from '#/i18n';
-import { balanceText, entryName, type NamedFigure } from '#/i18n/names/shop';
+import { balanceText, entryName } from '#/i18n/names/shop';
 import { quantityIn } from '#/i18n/names/stock';
 import { TRADE } from '#/lib/shop/figures';
-import { lineTotal } from '#/lib/shop/lines';
+import { linesTotal, lineTotal } from '#/lib/shop/lines';
 import type { Day } from '#/lib/time/days';
 import { customerLocale } from './customerLocale';
 
@@ -50,6 +50,21 @@ function itemsOf(locale: Locale, lines: readonly StoredLine[], currency: string)
   ]);
 }
 
+/** How lines come to a smaller amount: that of a cash sale, or of a return that bears its sale's discount. */
+function lessDiscount(
+  { t, money }: Locale,
+  lines: readonly StoredLine[],
+  amount: number,
+  currency: string,
+): Figure[] {
+  const total = linesTotal(lines);
+  if (total <= amount) return [];
+  return [
+    [t('reports.total'), money(total, currency)],
+    [t('ledger.discount'), money(total - amount, currency)],
+  ];
+}
+
 /** In the app's language. Null when the sale is gone. */
 export async function readCashReceipt(
   db: Db,
@@ -60,23 +75,17 @@ export async function readCashReceipt(
   if (!sale) return null;
   const locale = await loadLocale(settings);
   const { t, money } = locale;
-  const { amount, discount, currency, number } = sale;
-  const figures: NamedFigure[] = discount
-    ? [
-        ['reports.total', amount + discount],
-        ['ledger.discount', discount],
-      ]
-    : [];
+  const { amount, lines, currency, number } = sale;
   return {
     locale,
     title: number ? t('messages.receiptNumber', { number: locale.digits(number) }) : t('messages.receipt'),
     day: locale.day(sale.date),
     description: sale.note,
-    items: itemsOf(locale, sale.lines, currency),
-    amounts: [...figures, ['ledger.payment', amount] as const].map(([name, value]) => [
-      t(name),
-      money(value, currency),
-    ]),
+    items: itemsOf(locale, lines, currency),
+    amounts: [
+      ...lessDiscount(locale, lines, amount, currency),
+      [t('ledger.payment'), money(amount, currency)],
+    ],
   };
 }
 
@@ -106,7 +115,10 @@ export async function readReceipt(
     day: day(entry.date),
     description: entry.words,
     items: itemsOf(locale, entry.lines, customer.currency),
-    amounts: parts.map((part) => [entryName(locale, part), money(part.amount, customer.currency)]),
+    amounts: [
+      ...lessDiscount(locale, entry.lines, entry.amount, customer.currency),
+      ...parts.map((part): Figure => [entryName(locale, part), money(part.amount, customer.currency)]),
+    ],
     before: [t('ledger.balanceBefore'), balanceText(locale, before, customer.currency)],
     after: [t('ledger.balanceAfter'), balanceText(locale, after, customer.currency)],
     balanceAfter: after,

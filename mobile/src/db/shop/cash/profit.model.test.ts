@@ -36,7 +36,7 @@ const PEOPLE = [
   ['supplier', 'USD'],
   ['customer', 'EUR'],
 ];
-/** Each product is always bought at its one cost, so the paper's stock is worth quantity times cost. */
+/** Of each product's starting quantity. Every purchase has a cost of its own. */
 const COSTS = [7, 30];
 const STARTING_UNITS = 12;
 
@@ -55,7 +55,7 @@ const step = fc.record({
       'cashMove',
       'cashMove',
     ],
-    ...['transfer', 'opening', 'close', 'edit', 'edit', 'remove', 'undo'],
+    ...['transfer', 'opening', 'close', 'edit', 'edit', 'remove', 'undo', 'undo'],
   ),
   which: fc.nat(999),
   who: fc.nat(PEOPLE.length - 1),
@@ -64,6 +64,7 @@ const step = fc.record({
   date: day,
   amount: fc.integer({ min: 1, max: 500 }),
   units: fc.array(fc.nat(4), { minLength: 2, maxLength: 2 }),
+  dearer: fc.nat(9),
   discount: fc.constantFrom(0, 0, 3),
   paid: fc.constantFrom(0, 5, 200),
   outside: fc.constantFrom(false, false, true),
@@ -77,14 +78,14 @@ const COMES_IN = { sale: 1, income: 1, gave: 1, expense: -1, goods: -1, took: -1
 
 /**
  * On paper a thing is a list of effects on one day. Each has a `currency`, and any of: `cash` in a `wallet`, `units`
- * of a `product`, money `earned`, money that was `brought` in or out without being earned, and the owner's `own`.
+ * of a `product` (with their `cost`, if bought), money `earned`, money that was `brought` in or out without being earned, and the owner's `own`.
  * A thing of a `person` also has that person's `entries`.
  */
 async function openShop() {
   vi.setSystemTime(new Date('2026-01-01T12:00'));
   const book = await startedBook();
   const add = (kind, draft) => book.write(addRecord, kind, draft);
-  const shop = { book, things: [], closings: new Map(), wallets: [], people: [], products: [] };
+  const shop = { book, things: [], turns: 0, closings: new Map(), wallets: [], people: [], products: [] };
   for (const kind of ['cash', 'mobile'])
     shop.wallets.push(await add('wallets', walletDraft({ kind, scope: 'business' })));
   for (const [party, currency] of PEOPLE)
@@ -103,15 +104,49 @@ const effectsIn = (shop, currency, { from = '', to = TODAY }) =>
 const cashOn = (shop, { walletId, currency, date }) =>
   sum(effectsIn(shop, currency, { to: date }), ({ wallet, cash }) => (wallet === walletId ? cash : 0));
 
+/** A queue of what came in, from whose front all that went out is taken. A return comes in at the latest cost. */
+function stockOn(shop, currency, day) {
+  const moves = live(shop)
+    .filter(({ date }) => date <= day)
+    .flatMap(({ date, effects, turns }) =>
+      effects.filter(({ units }) => units).map((move, line) => ({ ...move, date, turn: turns[line] })),
+    )
+    .sort((a, b) => a.date.localeCompare(b.date) || a.turn - b.turn);
+  return sum(currency === 'USD' ? [...COSTS.keys()] : [], (product) => {
+    const its = moves.filter((move) => move.product === product);
+    const arrivals = its.filter(({ units }) => units > 0);
+    const latest = (by) => arrivals.findLast(({ cost, date }) => cost && date <= by)?.cost ?? COSTS[product];
+    const queue = [{ units: STARTING_UNITS, cost: COSTS[product] }, ...arrivals].flatMap((lot) =>
+      Array(lot.units).fill(lot.cost ?? latest(lot.date)),
+    );
+    return sum(queue.slice(sum(its, ({ units }) => Math.max(-units, 0))), (cost) => cost);
+  });
+}
+
+/** After each step: a new line takes the next turn among those of its day, and returns stop at what was charged. */
+function settle(shop) {
+  for (const thing of live(shop)) {
+    const lines = thing.effects.filter(({ units }) => units);
+    thing.turns = lines.map((_move, line) => thing.turns?.[line] ?? shop.turns++);
+    let left = thing.charged;
+    for (const back of live(shop).filter(({ sale }) => sale === thing)) {
+      const credit = Math.min(back.total, left);
+      back.entries[0].amount = credit;
+      back.effects[0].earned = -towardsShop(back.person) * credit;
+      left -= credit;
+    }
+  }
+}
+
 /** `outwards` is 1 for goods that leave the shop. Products are priced in dollars. */
-function itemsOf(shop, { units, amount }, currency, outwards) {
+function itemsOf(shop, { units, amount, dearer }, currency, outwards) {
   const lines = units.flatMap((count, product) =>
     count && currency === 'USD'
       ? {
           productId: shop.products[product],
           name: `P${product}`,
           quantity: count * 1000,
-          price: COSTS[product] + (outwards > 0 ? 5 : 0),
+          price: COSTS[product] + (outwards > 0 ? 5 : 0) + dearer,
           product,
         }
       : [],
@@ -119,9 +154,10 @@ function itemsOf(shop, { units, amount }, currency, outwards) {
   return {
     lines: lines.map(({ product: _product, ...line }) => line),
     total: lines.length ? sum(lines, ({ quantity, price }) => (quantity / 1000) * price) : amount + 3,
-    moves: lines.map(({ product, quantity }) => ({
+    moves: lines.map(({ product, quantity, price }) => ({
       currency,
       product,
+      cost: outwards < 0 ? price : undefined,
       units: (-outwards * quantity) / 1000,
     })),
   };
@@ -143,9 +179,14 @@ const SAVES = {
     const fits = !old || (picked.party === old.person.party && picked.currency === old.person.currency);
     const person = fits ? picked : old.person;
     const returns = shop.things.filter((thing) => old && thing.sale === old);
-    const { date, units } = returns.length ? old : next;
+    const { date, units, dearer } = returns.length ? old : next;
     const { discount, paid } = next;
-    const { lines, total, moves } = itemsOf(shop, { ...next, units }, person.currency, towardsShop(person));
+    const { lines, total, moves } = itemsOf(
+      shop,
+      { ...next, units, dearer },
+      person.currency,
+      towardsShop(person),
+    );
     const { walletId, effect } = moneyOf(shop, next, person, paid);
     const id = await shop.book.write(saveEntry, old?.id, {
       ...entryDraft(person.id, { date, amount: total }),
@@ -157,7 +198,16 @@ const SAVES = {
     const earned = { currency: person.currency, earned: towardsShop(person) * (total - discount) };
     const credit = { kind: 'credit', amount: total, date };
     const entries = [credit, { kind: 'payment', amount: discount + paid, date, sale: credit }];
-    return { id, table: 'ledgerEntries', person, date, units, entries, effects: [earned, effect, ...moves] };
+    const terms = { units, dearer, charged: lines.length ? total - discount : Infinity };
+    return {
+      id,
+      table: 'ledgerEntries',
+      person,
+      date,
+      ...terms,
+      entries,
+      effects: [earned, effect, ...moves],
+    };
   },
   async payment(shop, next, old) {
     const person = old?.person ?? shop.people[next.who];
@@ -184,14 +234,19 @@ const SAVES = {
     if (!sale) return null;
     const { person } = sale;
     const units = sale.units.map((count) => Math.min(count, 1));
-    const { lines, total, moves } = itemsOf(shop, { units, amount: 1 }, person.currency, towardsShop(person));
+    const { lines, total, moves } = itemsOf(
+      shop,
+      { ...sale, units, amount: 1 },
+      person.currency,
+      towardsShop(person),
+    );
     const fields = { kind: 'payment', mark: 'return', saleId: sale.id, date: next.date, amount: total };
     const id = await shop.book.write(saveEntry, undefined, { ...entryDraft(person.id, fields), lines });
     const effects = [
       { currency: person.currency, earned: -towardsShop(person) * total },
       ...moves.map((move) => ({ ...move, units: -move.units })),
     ];
-    return { id, table: 'ledgerEntries', person, sale, date: next.date, entries: [fields], effects };
+    return { id, table: 'ledgerEntries', person, sale, total, date: next.date, entries: [fields], effects };
   },
   async cashTrade(shop, next, old) {
     const { date, currency, kind } = next;
@@ -336,9 +391,11 @@ async function expectPeriod(shop, currency, period) {
   const change =
     (await worthOn(shop, currency, period.to)) - (await worthOn(shop, currency, shiftDay(period.from, -1)));
   expect(change).toBe(profitOf(read) + sum(during, ({ brought = 0 }) => brought));
-  expect(profitOf(read)).toBe(
-    sum(during, ({ earned = 0, product, units }) => earned + (units ? units * COSTS[product] : 0)),
+  const [stockAtStart, stockAtEnd] = [shiftDay(period.from, -1), period.to].map((day) =>
+    stockOn(shop, currency, day),
   );
+  expect(read).toMatchObject({ stockAtStart, stockAtEnd });
+  expect(profitOf(read)).toBe(sum(during, ({ earned = 0 }) => earned) + stockAtEnd - stockAtStart);
 
   const owed = (party) =>
     sum(standingsOf(shop, party, currency, period.to), ({ balance }) => Math.max(balance, 0));
@@ -388,6 +445,7 @@ test('whatever a shop does, its worth changes by its profit and by what was brou
           const did = await play(shop, next).catch((error) =>
             error instanceof Refusal ? null : Promise.reject(error),
           );
+          settle(shop);
           if (did) done.set(next.action, (done.get(next.action) ?? 0) + 1);
         }
         for (const currency of CURRENCIES) {

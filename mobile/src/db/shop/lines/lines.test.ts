@@ -12,13 +12,14 @@ import { offerProducts } from '#/db/stock/picker';
 import { getProduct, saveProduct } from '#/db/stock/products';
 import { stockAtEnds, stockValue } from '#/db/stock/value';
 import { lineTotal, ownWords, withItems } from '#/lib/shop/lines';
+import { linesKept } from '#/lib/shop/returns';
 import { dayPeriod } from '#/lib/time/days';
 import { restore } from '#testing/deletions';
 import { customerDraft, entryDraft, transactionDraft, walletDraft } from '#testing/drafts';
 import { productDraft } from '#testing/plans';
 import { startedBook } from '#testing/sqlite';
 import { getCashTrade, saveCashTrade } from './forCash';
-import { returnableLines } from './returnable';
+import { saleToPickFrom } from './returns';
 
 const [FIRST, DAY] = ['2026-03-01', '2026-03-10'];
 const turnTo = (day) => vi.setSystemTime(new Date(`${day}T12:00`));
@@ -133,11 +134,68 @@ test('a return takes no more than its sale held, at the price of that day', asyn
   const sale = await enter(customer, { lines: [rice(10), oil(2)] });
   await book.write(saveProduct, riceId, { ...RICE, price: 99_00 });
   await enter(customer, { ...RETURN, lines: [rice(4), oil(2)] });
-  expect(await book.read(returnableLines, { customerId: customer, date: DAY, saleId: null })).toMatchObject([
-    rice(6),
-  ]);
+  const { lines, returns } = await book.read(saleToPickFrom, {
+    customerId: customer,
+    date: DAY,
+    saleId: null,
+  });
+  expect(linesKept(lines, returns)).toMatchObject([rice(6)]);
   await expect(enter(customer, { ...RETURN, lines: [rice(7)] })).rejects.toThrow('items.returnedTooMuch');
   await expect(enter(customer, { lines: [rice(10)] }, sale)).rejects.toThrow('items.returnedTooMuch');
+});
+
+test.each(['customer', 'supplier'])(
+  'returning everything of a %s credits what was charged',
+  async (party) => {
+    const { book, enter, rice, oil, ...people } = await shop();
+    /** What each return is worth, after a sale of 1,060. */
+    async function credits(discount, ...returns) {
+      const sale = await enter(people[party], { lines: [rice(10), oil(2)], discount: { amount: discount } });
+      for (const lines of returns) await enter(people[party], { ...RETURN, lines });
+      expect((await book.read(getRecord, 'customers', people[party])).balance).toBe(0);
+      return (await book.read(getWholeEntry, sale)).returns.map(({ amount }) => amount);
+    }
+    expect(await credits(10_00, [rice(10), oil(2)])).toEqual([1050_00]);
+    expect(await credits(10_00, [oil(1)], [rice(10)], [oil(1)])).toEqual([180_00, 700_00, 170_00]);
+    expect(await credits(530_00, [rice(10)], [oil(2)])).toEqual([350_00, 180_00]);
+  },
+);
+
+test('returns of parts that were each rounded still add up to the sale', async () => {
+  const { enter, rice, customer, figures } = await shop();
+  for (const price of [1_33, 1_35]) {
+    await enter(customer, { lines: [rice(1, price)] });
+    for (let part = 0; part < 4; part++) await enter(customer, { ...RETURN, lines: [rice(0.25, price)] });
+    expect(await figures()).toEqual([0, 0, 50, 20]);
+  }
+});
+
+test('a return at a lower price than its sale’s keeps that price', async () => {
+  const { enter, rice, customer, figures } = await shop();
+  await enter(customer, { lines: [rice(10)], discount: { amount: 10_00 } });
+  await enter(customer, { ...RETURN, lines: [rice(10, 60_00)] });
+  expect(await figures()).toEqual([90_00, 0, 50, 20]);
+});
+
+test('a return’s worth follows its sale’s discount and its other returns', async () => {
+  const { book, enter, rice, oil, customer, figures } = await shop();
+  const due = async () => (await figures())[0];
+  const lines = [rice(10), oil(2)];
+  const sale = await enter(customer, { lines, discount: { amount: 10_00 } });
+  const first = await enter(customer, { ...RETURN, lines: [oil(2)] });
+  await enter(customer, { ...RETURN, lines: [rice(10)] });
+  await enter(customer, { lines, discount: { amount: 60_00 } }, sale);
+  expect(await due()).toBe(0);
+
+  const deletion = await book.write(deleteRecords, 'ledgerEntries', [first]);
+  expect(await due()).toBe(300_00);
+  await book.write(restore, deletion);
+  expect(await due()).toBe(0);
+  await enter(customer, { ...RETURN, lines: [oil(1)] }, first);
+  expect(await due()).toBe(120_00);
+  await enter(customer, { ...RETURN, lines: [oil(2)] }, first);
+  await enter(customer, { lines, discount: null }, sale);
+  expect(await due()).toBe(0);
 });
 
 test('a cash sale keeps its discount and its number, and changes only with its lines', async () => {

@@ -24,7 +24,7 @@ import { useSettings } from '#/stores/settings';
 import { BalancePreview } from './BalancePreview';
 import { EarlierVersions } from './EarlierVersions';
 import { EntryDetails } from './EntryDetails';
-import { EntryItems } from './EntryItems';
+import { EntryItems, useReturnedSale } from './EntryItems';
 import { chosenWallet, netEffect, readEntry, startValues, typedEffect } from './entryValues';
 import { KindSegments } from './KindSegments';
 import { StoredEntryActions } from './StoredEntryActions';
@@ -53,13 +53,14 @@ function EntryForm({ stored, preset }: Props) {
   const [asSaved, setAsSaved] = useState<CustomerStanding>();
   const latest = useRead(getCustomer, values.customerId ?? '', today());
   const customer = asSaved ?? latest;
+  const sale = useReturnedSale(values, stored?.id);
   if (customer === undefined || !wallets) return null;
 
   const currency = customer?.currency ?? defaultCurrency;
   const party = customer?.party ?? preset.party ?? 'customer';
   const hasReceipt = party === 'customer';
   const replaced = stored && stored.customerId === customer?.id ? netEffect(stored) : 0;
-  const effect = typedEffect(values, numberStyle, currency);
+  const effect = typedEffect(values, numberStyle, currency, { sale, id: stored?.id });
   const owed = customer?.balance ?? 0;
 
   /** Closes the form, and gives a way to open the receipt. */
@@ -134,7 +135,7 @@ function EntryForm({ stored, preset }: Props) {
         />
       )}
       <KindSegments party={party} opening={values.mark === 'opening'} {...form.field('kind')} />
-      <EntryItems form={form} party={party} currency={currency} id={stored?.id}>
+      <EntryItems form={form} sale={sale} party={party} currency={currency} id={stored?.id}>
         <AmountCard
           {...form.field('amount')}
           currency={currency}

@@ -1,11 +1,11 @@
 import type { Party } from '@ledger/shared';
 import type { ReactNode } from 'react';
-import type { Db } from '#/db/book';
 import { holdsLines } from '#/db/shop/lines/onCredit';
-import { returnableLines } from '#/db/shop/lines/returnable';
-import type { Return } from '#/db/shop/sales';
+import { saleToPickFrom, type StoredSale } from '#/db/shop/lines/returns';
 import { useRead } from '#/hooks/useRead';
 import type { Form } from '#/kit/forms/form';
+import type { Line } from '#/lib/shop/lines';
+import { linesKept, priceReturn } from '#/lib/shop/returns';
 import { ItemsField } from '#/screens/shop/lines/ItemsField';
 import { typedKind, type EntryValues } from './entryValues';
 
@@ -15,19 +15,32 @@ interface Props {
   currency: string;
   /** Of a stored entry. */
   id?: string;
+  sale: StoredSale | null;
   /** The amount's field. */
   children: ReactNode;
 }
 
-const linesLeft = async (db: Db, back: Return | null, id?: string) => back && returnableLines(db, back, id);
+/** The sale whose lines the form takes back, if it holds a return. */
+export function useReturnedSale(values: EntryValues, id?: string): StoredSale | null {
+  const { customerId, date, saleId } = values;
+  const back = typedKind(values).mark === 'return' && customerId ? { customerId, date, saleId } : null;
+  const sale = useRead(saleToPickFrom, back, id);
+  return (back && sale) ?? null;
+}
 
 /** The amount or, on a sale, a purchase or a return, its items. */
-export function EntryItems({ id, ...field }: Props) {
-  const { customerId, date, saleId } = field.form.values;
+export function EntryItems({ id, sale, ...field }: Props) {
   const entry = typedKind(field.form.values);
-  const isReturn = entry.mark === 'return';
-  const those = useRead(linesLeft, isReturn && customerId ? { customerId, date, saleId } : null, id) ?? null;
+  const others = sale?.returns.filter((back) => back.id !== id) ?? [];
+  const returning = {
+    those: sale && linesKept(sale.lines, others),
+    worth: sale && ((lines: readonly Line[]) => priceReturn(sale, { id, lines, amount: 0 }).credit),
+  };
   return (
-    <ItemsField {...field} amountOnly={!holdsLines(entry)} returning={isReturn ? { those } : undefined} />
+    <ItemsField
+      {...field}
+      amountOnly={!holdsLines(entry)}
+      returning={entry.mark === 'return' ? returning : undefined}
+    />
   );
 }

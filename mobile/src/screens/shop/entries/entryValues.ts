@@ -10,6 +10,7 @@ import { accepted, readText, unlessRefused } from '#/lib/refusal';
 import { TRADE } from '#/lib/shop/figures';
 import { linesTotal } from '#/lib/shop/lines';
 import { today } from '#/lib/time/clock';
+import { priceReturn, type ReturnedSale } from '#/lib/shop/returns';
 import { readItems, typedItems, type ItemValues } from '#/screens/shop/lines/typedItems';
 
 /** What the entry form holds. A field that the chosen kind hides keeps its value, and is not saved. */
@@ -77,9 +78,19 @@ export const netEffect = (
   entry: Pick<EntryDraft, 'kind' | 'mark' | 'amount' | 'discount' | 'paidNow'>,
 ): number => TRADE.effectOf(entry) - (entry.discount?.amount ?? 0) - (entry.paidNow?.amount ?? 0);
 
-/** Null while an amount cannot be read. */
-export const typedEffect = (values: EntryValues, style: NumberStyle, currency: string): number | null =>
-  unlessRefused(() => netEffect(readAmounts(values, style, currency)));
+/** Null while an amount cannot be read. `sale` is that of a return, and `id` that of a stored one. */
+export const typedEffect = (
+  values: EntryValues,
+  style: NumberStyle,
+  currency: string,
+  { sale, id }: { sale: ReturnedSale | null; id?: string },
+): number | null =>
+  unlessRefused(() => {
+    const entry = readAmounts(values, style, currency);
+    if (!sale) return netEffect(entry);
+    const { credit, toOthers } = priceReturn(sale, { ...entry, id });
+    return -credit - toOthers;
+  });
 
 /** Throws the refusal of the first field that cannot be read. */
 export function readEntry(

@@ -8,7 +8,7 @@ import { Card } from '#/kit/layout/Card';
 import { Divider, Line } from '#/kit/layout/Layout';
 import { Text } from '#/kit/text/Text';
 import { unlessRefused } from '#/lib/refusal';
-import { linesTotal } from '#/lib/shop/lines';
+import { linesTotal, type Line as Item } from '#/lib/shop/lines';
 import { LineRow } from './LineRow';
 import { OfferChips, RecentChips } from './OfferChips';
 import { ProductSheet } from './ProductSheet';
@@ -18,8 +18,8 @@ interface Props {
   form: Pick<Form<ItemValues>, 'values' | 'set' | 'field'>;
   party: Party;
   currency: string;
-  /** A return has no discount. If its sale has lines, it takes only what is left of `those`. */
-  returning?: { those: Offer[] | null };
+  /** A return has no discount of its own. If its sale has lines, it takes only `those`, and the sale sets its `worth`. */
+  returning?: { those: Offer[] | null; worth: ((lines: readonly Item[]) => number) | null };
   /** This kind of record has no lines. Any that were typed are kept out of sight. */
   amountOnly?: boolean;
   /** The amount's field, which gives way to the first line. */
@@ -35,6 +35,8 @@ export function ItemsField({ form, party, currency, returning, amountOnly, child
   const { value: lines, onChange, error } = form.field('lines');
   const discount = returning ? '' : form.values.discount;
   const read = unlessRefused(() => readItems({ lines, discount }, numberStyle, currency));
+  const gross = linesTotal(read?.lines ?? []);
+  const total = read && unlessRefused(() => returning?.worth?.(read.lines) ?? gross - (read.discount ?? 0));
 
   function add(offer: Offer) {
     const key = Math.max(-1, newKey ?? -1, ...lines.map((line) => line.key)) + 1;
@@ -77,11 +79,15 @@ export function ItemsField({ form, party, currency, returning, amountOnly, child
           {!returning && (
             <AmountField label={t('ledger.discount')} currency={currency} {...form.field('discount')} />
           )}
+          {returning && total !== null && total < gross && (
+            <Line spread wrap accessible>
+              <Text>{t('ledger.discount')}</Text>
+              <Text>{money(gross - total, currency)}</Text>
+            </Line>
+          )}
           <Line spread wrap accessible testID="items-total">
             <Text variant="heading">{t('reports.total')}</Text>
-            {read && (
-              <Text variant="heading">{money(linesTotal(read.lines) - (read.discount ?? 0), currency)}</Text>
-            )}
+            {total !== null && <Text variant="heading">{money(total, currency)}</Text>}
           </Line>
         </Card>
       )}
