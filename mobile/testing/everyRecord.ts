@@ -1,11 +1,10 @@
 import { sql } from 'drizzle-orm';
-import { KINDS } from '#/db/backup/snapshot/kinds';
 import type { Book, Db } from '#/db/book';
 import { saveRefund } from '#/db/money/refunds';
 import { addRepeat, pauseRepeat } from '#/db/money/repeats/save';
 import { saveTransfer } from '#/db/money/transfers';
+import { RECORD_KINDS, RECORD_TYPES } from '#/db/recordTypes';
 import { addRecord, setDeleted } from '#/db/records';
-import { RECORD_TYPES } from '#/db/recordTypes';
 import { readSettings, writeSettings } from '#/db/settings';
 import { BY_HAND } from '#/db/stock/moves';
 import { customerDraft, entryDraft, transactionDraft, transferDraft, walletDraft } from './drafts';
@@ -104,7 +103,7 @@ export async function addEveryRecord(db: Db, text = 'চাল · أرز · 🍚
 export function contentsOf(book: Book): Promise<Record<string, unknown>> {
   return book.read(async (db) => {
     const contents: Record<string, unknown> = { settings: [await readSettings(db)] };
-    for (const kind of KINDS) {
+    for (const kind of RECORD_KINDS) {
       const rows = await db
         .select()
         .from(RECORD_TYPES[kind].table)

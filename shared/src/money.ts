@@ -31,7 +31,7 @@ export const walletSchema = z.object({
 });
 export type Wallet = z.infer<typeof walletSchema>;
 
-export const transactionTypeSchema = z.enum(['income', 'expense']);
+const transactionTypeSchema = z.enum(['income', 'expense']);
 export type TransactionType = z.infer<typeof transactionTypeSchema>;
 
 export const transactionSchema = z.object({

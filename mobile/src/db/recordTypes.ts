@@ -51,3 +51,9 @@ export const RECORD_TYPES = {
   stockMoves: { table: stockMoves, schema: stockMoveSchema },
   cashReceipts: { table: cashReceipts, schema: cashReceiptSchema },
 } satisfies Record<string, RecordType>;
+
+export type RecordKind = keyof typeof RECORD_TYPES;
+
+export const RECORD_KINDS = Object.keys(RECORD_TYPES) as RecordKind[];
+
+export const tableOf = (kind: RecordKind) => RECORD_TYPES[kind].table;

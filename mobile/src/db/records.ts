@@ -6,10 +6,10 @@ import { fold } from '#/lib/text/fold';
 import { now } from '#/lib/time/clock';
 import type { Db } from './book';
 import { countChange } from './changes';
-import { RECORD_TYPES, type RecordType } from './recordTypes';
+import { RECORD_TYPES, type RecordKind, type RecordType } from './recordTypes';
 import { isAmong, isLive } from './schema/columns';
 
-export type RecordKind = keyof typeof RECORD_TYPES;
+export type { RecordKind };
 export type RecordOf<Kind extends RecordKind> = z.infer<(typeof RECORD_TYPES)[Kind]['schema']>;
 /** The fields of a record that a person decides. */
 export type Draft<Kind extends RecordKind> = Omit<

@@ -2,7 +2,7 @@ import { getTableName, sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import { readChanges } from '#/db/changes';
 import { checkTableOf } from '#/db/derived/checkSums';
-import { RECORD_TYPES } from '#/db/recordTypes';
+import { tableOf } from '#/db/recordTypes';
 import { selectValue } from '#/db/select';
 import { COUNTED_KINDS } from './snapshot/kinds';
 
@@ -14,9 +14,7 @@ export interface BookSummary {
 }
 
 export async function summarizeBook(db: Db): Promise<BookSummary> {
-  const counts = COUNTED_KINDS.map(
-    (kind) => `SELECT live FROM ${checkTableOf(getTableName(RECORD_TYPES[kind].table))}`,
-  );
+  const counts = COUNTED_KINDS.map((kind) => `SELECT live FROM ${checkTableOf(getTableName(tableOf(kind)))}`);
   const records = await selectValue<number>(
     db,
     'coalesce(sum(live), 0)',

@@ -15,6 +15,7 @@ import { saveWaiting } from '#/db/money/repeats/settle';
 import { saveTransaction } from '#/db/money/save';
 import { saveTransfer } from '#/db/money/transfers';
 import { walletBalances } from '#/db/money/wallets';
+import { tableOf } from '#/db/recordTypes';
 import { addRecord, getRecord } from '#/db/records';
 import { closeDay, reopenDay } from '#/db/shop/cash/closings';
 import { saveCashTrade } from '#/db/shop/lines/forCash';
@@ -31,7 +32,7 @@ import { budgetDraft, productDraft } from '#testing/plans';
 import { startedBook } from '#testing/sqlite';
 import { deleteForGood, deleteRecords } from './delete';
 import { pageDeletions } from './list';
-import { idsOf, tableOf } from './stamps';
+import { idsOf } from './stamps';
 
 const MONTHLY = { unit: 'month', every: 1, until: null, savesItself: false };
 

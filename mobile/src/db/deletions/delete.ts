@@ -1,11 +1,12 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '#/db/book';
+import { tableOf } from '#/db/recordTypes';
 import { changeRecords, markDeleted, type RecordKind } from '#/db/records';
 import { isAmong } from '#/db/schema/columns';
 import { Refusal } from '#/lib/refusal';
 import { getDeletion, type Deletion } from './list';
 import { ruleOf, type DeletableKind } from './rules';
-import { forget, idsOf, newStamp, stampedIds, tableOf, wholeDeletion } from './stamps';
+import { forget, idsOf, newStamp, stampedIds, wholeDeletion } from './stamps';
 
 interface Options {
   /** The record of the same kind that takes over what pointed to the deleted ones. */

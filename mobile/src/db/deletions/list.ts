@@ -1,9 +1,10 @@
 import { sql } from 'drizzle-orm';
 import type { Db, Page } from '#/db/book';
+import { tableOf } from '#/db/recordTypes';
 import { selectOne, selectValue, selectValues } from '#/db/select';
 import type { Shown } from './rule';
 import { ruleOf, type DeletableKind } from './rules';
-import { ofEveryKind, tableOf, wholeDeletion } from './stamps';
+import { ofEveryKind, wholeDeletion } from './stamps';
 
 /** `count` records of `kind`, with all that went along. The rest describes the first of them. */
 export interface Deletion extends Shown {

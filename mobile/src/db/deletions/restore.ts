@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
+import { tableOf } from '#/db/recordTypes';
 import { changeRecords, setDeleted, type RecordKind } from '#/db/records';
 import { isAmong } from '#/db/schema/columns';
 import { columns, select, selectOne } from '#/db/select';
@@ -7,7 +8,7 @@ import { Refusal } from '#/lib/refusal';
 import { getDeletion } from './list';
 import type { Restoring } from './rule';
 import { DELETION_RULES, ruleOf } from './rules';
-import { forget, stampedIds, tableOf, wholeDeletion } from './stamps';
+import { forget, stampedIds, wholeDeletion } from './stamps';
 
 /** A live record never points to a deleted one. */
 async function checkOwners(db: Db, kind: RecordKind, ids: string[], { nameOf }: Restoring): Promise<void> {

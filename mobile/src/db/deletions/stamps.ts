@@ -1,7 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import type { RecordKind } from '#/db/records';
-import { RECORD_TYPES } from '#/db/recordTypes';
+import { RECORD_KINDS, tableOf } from '#/db/recordTypes';
 import { columns, select, selectOne, selectValues } from '#/db/select';
 import { sumBy } from '#/lib/lists';
 import { now } from '#/lib/time/clock';
@@ -10,14 +10,10 @@ import type { Facts } from './rule';
 // Records that were deleted together share one `updatedAt`, their stamp. So a deletion is there for exactly as
 // long as its records are, and the tables `deletions` and `deletion_links` only add what the records cannot say.
 
-const KINDS = Object.keys(RECORD_TYPES) as RecordKind[];
-
-export const tableOf = (kind: RecordKind) => RECORD_TYPES[kind].table;
-
 /** `query` of each kind's deleted records, one after another. */
 export const ofEveryKind = (query: (deleted: SQL, kind: RecordKind) => SQL): SQL =>
   sql.join(
-    KINDS.map((kind) => sql`SELECT * FROM (${query(sql`${tableOf(kind)} WHERE deleted`, kind)})`),
+    RECORD_KINDS.map((kind) => sql`SELECT * FROM (${query(sql`${tableOf(kind)} WHERE deleted`, kind)})`),
     sql` UNION ALL `,
   );
 

@@ -6,6 +6,7 @@ import { changeRecord, changeRecords, getRecord } from '#/db/records';
 import { isAmong, isLive } from '#/db/schema/columns';
 import { transactions } from '#/db/schema/money';
 import { selectValues } from '#/db/select';
+import { sumBy } from '#/lib/lists';
 import { Refusal } from '#/lib/refusal';
 
 // Rows that share a `linkId` belong together: a transfer's sides and its fee, or the refunds of one expense.
@@ -36,8 +37,7 @@ async function settleRefunds(db: Db, expenseId: string, refunds: Transaction[]):
   const { type, currency, amount, date, categoryId, projectId } = expense;
   if (type !== 'expense' || refunds.some((refund) => refund.currency !== currency))
     throw new Refusal('refund.fixesExpense');
-  if (refunds.reduce((sum, refund) => sum + refund.amount, 0) > amount)
-    throw new Refusal('refund.tooMuch', {}, 'amount');
+  if (sumBy(refunds, (refund) => refund.amount) > amount) throw new Refusal('refund.tooMuch', {}, 'amount');
   if (refunds.some((refund) => refund.date < date)) throw new Refusal('refund.tooEarly', {}, 'date');
 
   const strayed = refunds.filter(

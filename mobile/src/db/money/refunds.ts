@@ -8,11 +8,7 @@ import { liveWallet, placeIn } from './wallets';
 /** Its currency, category and project are its expense's. */
 export type Refund = Pick<Transaction, 'walletId' | 'amount' | 'date' | 'note'> & { expenseId: string };
 
-export const isRefundable = ({
-  type,
-  opening,
-  mark,
-}: Pick<Transaction, 'type' | 'opening' | 'mark'>): boolean =>
+const isRefundable = ({ type, opening, mark }: Pick<Transaction, 'type' | 'opening' | 'mark'>): boolean =>
   type === 'expense' && !opening && mark === null;
 
 export interface RefundedExpense {

@@ -3,15 +3,15 @@ import { getTableName, sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { listCopies } from '#/db/backup/copies';
-import { fieldsOf, KINDS } from '#/db/backup/snapshot/kinds';
+import { fieldsOf } from '#/db/backup/snapshot/kinds';
 import { readBackupState } from '#/db/backup/state';
 import { summarizeBook } from '#/db/backup/summary';
 import { eraseEverything, eraseKeptBook, findKeptBook } from '#/db/backup/swap';
 import { DERIVED_TABLES, wrongTotals } from '#/db/derived';
 import { causeOf } from '#/db/failures';
 import { listCategories } from '#/db/money/categories';
+import { RECORD_KINDS, RECORD_TYPES } from '#/db/recordTypes';
 import { addRecord, insertRecords, newRecord } from '#/db/records';
-import { RECORD_TYPES } from '#/db/recordTypes';
 import { readDeviceValues, writeDeviceValues } from '#/db/settings';
 import { unwatched } from '#/lib/progress';
 import { transactionDraft } from '#testing/drafts';
@@ -39,13 +39,13 @@ async function copy(from, to, progress = unwatched) {
 
 describe('what a backup holds', () => {
   it("is every table that is not derived or the device's own", async () => {
-    const backedUp = ['settings', ...KINDS.map((kind) => getTableName(RECORD_TYPES[kind].table))];
+    const backedUp = ['settings', ...RECORD_KINDS.map((kind) => getTableName(RECORD_TYPES[kind].table))];
     expect(await names(await startedPhone(), "SELECT name FROM sqlite_schema WHERE type = 'table'")).toEqual(
       [...backedUp, ...DERIVED_TABLES, 'device', 'kept_book', 'deletions', 'deletion_links'].sort(),
     );
   });
 
-  it.each(KINDS)('is every column of %s that is not derived', async (kind) => {
+  it.each(RECORD_KINDS)('is every column of %s that is not derived', async (kind) => {
     const book = await fullBook();
     const table = getTableName(RECORD_TYPES[kind].table);
     const columns = `SELECT name FROM pragma_table_info('${table}') WHERE name NOT IN ('seq', 'fold', 'balance', 'activity')`;

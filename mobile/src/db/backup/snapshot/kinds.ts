@@ -2,12 +2,10 @@ import { UNCOUNTED_TABLES } from '@ledger/shared';
 import { getTableName, sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import type { RecordKind } from '#/db/records';
-import { RECORD_TYPES } from '#/db/recordTypes';
+import { RECORD_KINDS, RECORD_TYPES } from '#/db/recordTypes';
 import { select } from '#/db/select';
 
-export const KINDS = Object.keys(RECORD_TYPES) as RecordKind[];
-
-export const COUNTED_KINDS = KINDS.filter((kind) => !UNCOUNTED_TABLES.includes(kind));
+export const COUNTED_KINDS = RECORD_KINDS.filter((kind) => !UNCOUNTED_TABLES.includes(kind));
 
 export const fieldsOf = (kind: RecordKind): string[] => Object.keys(RECORD_TYPES[kind].schema.shape);
 
@@ -20,7 +18,9 @@ export interface Reference {
 }
 
 export async function listReferences(db: Db): Promise<Reference[]> {
-  const kindOf = new Map(KINDS.map((kind) => [getTableName(RECORD_TYPES[kind].table) as string, kind]));
+  const kindOf = new Map(
+    RECORD_KINDS.map((kind) => [getTableName(RECORD_TYPES[kind].table) as string, kind]),
+  );
   const rows = await select<Record<'source' | 'field' | 'target' | 'onDelete', string>>(
     db,
     { source: 'source.value', field: 'link."from"', target: 'link."table"', onDelete: 'link.on_delete' },

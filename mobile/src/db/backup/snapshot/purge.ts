@@ -1,10 +1,11 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '#/db/book';
-import { forget, ofEveryKind, tableOf } from '#/db/deletions/stamps';
+import { forget, ofEveryKind } from '#/db/deletions/stamps';
 import { undoableImport } from '#/db/files/imports';
+import { RECORD_KINDS, tableOf } from '#/db/recordTypes';
 import type { RecordKind } from '#/db/records';
 import { selectValue } from '#/db/select';
-import { KINDS, listReferences } from './kinds';
+import { listReferences } from './kinds';
 
 /** For each kind, its soft-deleted records as a JSON array of `[seq, updatedAt]`. */
 export type Deletions = Record<RecordKind, string>;
@@ -14,7 +15,7 @@ const listed = (seqs: number[]) => sql`(SELECT value FROM json_each(${JSON.strin
 
 async function byKind<Value>(find: (kind: RecordKind) => Promise<Value>) {
   const found = {} as Record<RecordKind, Value>;
-  for (const kind of KINDS) found[kind] = await find(kind);
+  for (const kind of RECORD_KINDS) found[kind] = await find(kind);
   return found;
 }
 
@@ -78,7 +79,7 @@ export async function purgeDeletions(db: Db, deletions: Deletions): Promise<void
     (kind) => sql`(seq, updatedAt) IN (SELECT value ->> 0, value ->> 1 FROM json_each(${deletions[kind]}))`,
   );
   await db.exec('PRAGMA defer_foreign_keys = ON');
-  for (const kind of [...KINDS].reverse()) {
+  for (const kind of [...RECORD_KINDS].reverse()) {
     await db.run(sql`DELETE FROM ${tableOf(kind)} WHERE seq IN ${listed(unneeded[kind])}`);
   }
   await forget(db, sql`stamp NOT IN (${ofEveryKind((deleted) => sql`SELECT updatedAt FROM ${deleted}`)})`);

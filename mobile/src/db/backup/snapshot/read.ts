@@ -8,16 +8,16 @@ import {
 } from '@ledger/shared';
 import { z } from 'zod';
 import { upgraderFrom } from '#/db/backup/upgrades';
+import { RECORD_KINDS, RECORD_TYPES } from '#/db/recordTypes';
 import type { RecordKind, RecordOf } from '#/db/records';
-import { RECORD_TYPES } from '#/db/recordTypes';
 import { checkSize } from '#/lib/backup/size';
 import { Refusal } from '#/lib/refusal';
 import { documentCutter } from './document';
-import { COUNTED_KINDS, KINDS } from './kinds';
+import { COUNTED_KINDS } from './kinds';
 
 const VERSION = /"schemaVersion"\s*:\s*(\d+)/;
 // Strict throughout: a table or a field that this version would drop must not pass for a whole restore.
-const SCHEMAS = new Map(KINDS.map((kind) => [kind, z.compile(RECORD_TYPES[kind].schema.strict())]));
+const SCHEMAS = new Map(RECORD_KINDS.map((kind) => [kind, z.compile(RECORD_TYPES[kind].schema.strict())]));
 
 /** Gives a snapshot's text to `take`, from its start, a piece at a time. */
 export type Feed = (take: (piece: string) => Promise<void>) => Promise<unknown>;
@@ -80,7 +80,7 @@ export async function readSnapshot(feed: Feed, keep: Keep, knownVersion?: number
   const added = Object.entries(upgrade.addedTables) as [RecordKind, Stored[]][];
   for (const [kind, rows] of added) await takeRecords(kind, rows);
   const names = [...Object.keys(tables), ...added.map(([kind]) => kind)];
-  if (String(names.sort()) !== String(['settings', ...KINDS].sort()) || !settings[0]) {
+  if (String(names.sort()) !== String(['settings', ...RECORD_KINDS].sort()) || !settings[0]) {
     throw new Error('A table is missing or unknown');
   }
   return { header, settings: settings[0], records };

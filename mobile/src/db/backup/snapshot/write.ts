@@ -3,12 +3,12 @@ import { getTableColumns, sql, type Column } from 'drizzle-orm';
 import { v7 as uuid } from 'uuid';
 import { readBackupState } from '#/db/backup/state';
 import type { Db } from '#/db/book';
+import { RECORD_KINDS, RECORD_TYPES } from '#/db/recordTypes';
 import type { RecordKind } from '#/db/records';
-import { RECORD_TYPES } from '#/db/recordTypes';
 import { asFlag, asObject, selectUnparsed } from '#/db/select';
 import { readSettings } from '#/db/settings';
 import { now } from '#/lib/time/clock';
-import { fieldsOf, KINDS } from './kinds';
+import { fieldsOf } from './kinds';
 import { findUnneeded } from './purge';
 
 const RECORDS_PER_LINE = 200;
@@ -58,6 +58,6 @@ export async function writeSnapshot(db: Db, emit: Emit): Promise<void> {
   const settings = JSON.stringify([await readSettings(db)]);
   await emit(`${JSON.stringify(header).slice(0, -1)},"tables":{\n"settings":${settings}`, 0);
   const unneeded = await findUnneeded(db);
-  for (const kind of KINDS) await writeTable(db, kind, unneeded[kind], emit);
+  for (const kind of RECORD_KINDS) await writeTable(db, kind, unneeded[kind], emit);
   await emit('\n}}\n', 0);
 }

@@ -6,7 +6,7 @@ import type { ImportedTransaction, Line } from '#/lib/files/import/statement/lin
 import { linkRefunds } from '#/lib/files/import/statement/refunds';
 import { settleStatement, type Statement } from '#/lib/files/import/statement/settle';
 import { findTransfers, joinTransfers } from '#/lib/files/import/statement/transfers';
-import { byDate } from '#/lib/lists';
+import { byDate, sumBy } from '#/lib/lists';
 import { MONEY } from '#/lib/money/figures';
 import type { Progress } from '#/lib/progress';
 import type { ImportFile } from './file';
@@ -52,8 +52,8 @@ async function settleOpening(
   // The book's records of that same day may come before the file's, unless they are the file's own.
   const sameDay = stored.filter((it) => it.walletId === id && it.currency === currency && it.date === date);
   const repeated = ofWallet.filter((line) => repeats.has(line) && line.draft.date === date);
-  const later = repeated.reduce((sum, it) => sum + it.draft.change - it.draft.fee, 0);
-  const inBook = before + sameDay.reduce((sum, it) => sum + MONEY.effectOf(it), 0) - later;
+  const later = sumBy(repeated, ({ draft }) => draft.change - draft.fee);
+  const inBook = before + sumBy(sameDay, MONEY.effectOf) - later;
   const result = start === inBook || start === before ? 'follows' : 'leavesGap';
   return { check: { result, wallet, currency, stated: start, inBook } satisfies Check };
 }

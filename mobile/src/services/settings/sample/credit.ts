@@ -30,7 +30,7 @@ const PARTIES: { name: MessageKey; party: Party; kilos: number; last: number; st
 const NO_DETAILS = { phone: null, note: null, language: null, creditLimit: null, remindedAt: null };
 const PLAIN_ENTRY = { mark: null, promisedDate: null, description: '', saleId: null, walletId: null };
 
-async function openAccount(desk: Desk, box: Purse, name: string, party: Party) {
+async function openPage(desk: Desk, box: Purse, name: string, party: Party) {
   const { db, currency } = desk;
   const customerId = await addRecord(db, 'customers', {
     ...NO_DETAILS,
@@ -68,9 +68,9 @@ async function openAccount(desk: Desk, box: Purse, name: string, party: Party) {
 
 /** Returns what writes one day of the credit book. */
 export async function openCreditBook(desk: Desk, box: Purse, goods: Goods) {
-  const accounts: ((typeof PARTIES)[number] & Awaited<ReturnType<typeof openAccount>>)[] = [];
+  const pages: ((typeof PARTIES)[number] & Awaited<ReturnType<typeof openPage>>)[] = [];
   for (const one of PARTIES)
-    accounts.push({ ...one, ...(await openAccount(desk, box, desk.locale.t(one.name), one.party)) });
+    pages.push({ ...one, ...(await openPage(desk, box, desk.locale.t(one.name), one.party)) });
 
   function linesOf(party: Party, ago: number): Line[] {
     if (party === 'supplier') return ago === 9 ? goods.restock(60) : [];
@@ -78,7 +78,7 @@ export async function openCreditBook(desk: Desk, box: Purse, goods: Goods) {
   }
 
   return async ({ date, ago }: SampleDay): Promise<void> => {
-    for (const { party, kilos, last, stopped = 0, credit, settle } of accounts) {
+    for (const { party, kilos, last, stopped = 0, credit, settle } of pages) {
       const { every, paysAfter } = HABITS[party];
       if (ago % every === last) await credit(date, desk.price(kilos * 0.8, kilos * 1.2), linesOf(party, ago));
       if ((ago + paysAfter) % every === last && ago >= stopped) await settle(date);
