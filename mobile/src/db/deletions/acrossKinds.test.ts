@@ -12,7 +12,7 @@ import { moveTransactions } from '#/db/money/move';
 import { saveRefund } from '#/db/money/refunds';
 import { addRepeat } from '#/db/money/repeats/save';
 import { saveWaiting } from '#/db/money/repeats/settle';
-import { saveTransaction } from '#/db/money/save';
+import { countWallet, saveTransaction } from '#/db/money/save';
 import { saveTransfer } from '#/db/money/transfers';
 import { walletBalances } from '#/db/money/wallets';
 import { tableOf } from '#/db/recordTypes';
@@ -93,6 +93,7 @@ function actions(db, known, n) {
     () => saveEntry(db, undefined, entry({ kind: 'payment', walletId: day.walletId })),
     () =>
       saveCashTrade(db, undefined, transactionDraft({ ...day, type: 'income' }), { lines, discount: null }),
+    () => countWallet(db, { ...day, balance: n }, { categoryId: filed.categoryId }),
     () => closeDay(db, { ...day, counted: n }),
     () => reopenDay(db, day),
     () => turnRound(db, of(known.customers), n % 4 > 1),

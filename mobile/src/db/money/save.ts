@@ -104,6 +104,7 @@ export async function countWallet(
 ): Promise<string | null> {
   return addChange(db, counted, counted.balance - (await balanceOn(db, counted)), {
     ...filing,
+    ...(await liveFiling(db, { ...PLAIN, ...filing })),
     mark: 'count',
   });
 }
