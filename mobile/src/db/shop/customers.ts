@@ -5,7 +5,7 @@ import { effectOf } from '#/db/derived/figures';
 import { changeRecord, insertRecords, newRecord, type Draft } from '#/db/records';
 import { isLive, sumOf } from '#/db/schema/columns';
 import { customers, customerTotals } from '#/db/schema/shop';
-import { columns, select } from '#/db/select';
+import { columns, exists, select } from '#/db/select';
 import { Refusal } from '#/lib/refusal';
 import { TRADE } from '#/lib/shop/figures';
 import { isSamePhone, readPhoneSearch } from '#/lib/shop/phone';
@@ -40,6 +40,14 @@ export async function getCustomer(db: Db, id: string, today: Day): Promise<Custo
     .where(and(eq(customers.id, id), isLive(customers)));
   return customer ?? null;
 }
+
+/** Whether any of their entries moved a shop wallet or the stock, which deleting them would undo. */
+export const hasMovedCashOrStock = (db: Db, id: string): Promise<boolean> =>
+  exists(
+    db,
+    sql`ledger_entries AS entry WHERE customerId = ${id} AND deleted = 0 AND (walletId IS NOT NULL
+      OR EXISTS (SELECT 1 FROM stock_moves WHERE entryId = entry.id AND productId IS NOT NULL))`,
+  );
 
 type CustomerWithBalance = Pick<CustomerStanding, 'id' | 'name' | 'phone' | 'note' | 'currency' | 'balance'>;
 

@@ -6,7 +6,7 @@ import { confirm } from '#/kit/overlays/Dialog';
 interface Props {
   form: Pick<Form<unknown>, 'run' | 'close'>;
   question: string;
-  message?: string;
+  message?: string | string[];
   onDelete: () => Promise<unknown>;
 }
 

@@ -4,6 +4,7 @@ import { pageDeletions } from '#/db/deletions/list';
 import { saveTransaction } from '#/db/money/save';
 import { walletBalances } from '#/db/money/wallets';
 import { addRecord, getRecord } from '#/db/records';
+import { hasMovedCashOrStock } from '#/db/shop/customers';
 import { getWholeEntry } from '#/db/shop/sales';
 import { saveEntry } from '#/db/shop/saveEntry';
 import { turnRound } from '#/db/shop/turnRound';
@@ -107,6 +108,16 @@ test('a sale’s due, cash and stock are edited, deleted and undone together', a
   expect(await figures()).toEqual([0, 0, 50, 20]);
   await book.write(restore, deletion);
   expect(await figures()).toEqual([440_00, 100_00, 50, 17]);
+});
+
+test('deleting a party is known to touch the cash box or the stock only when it would', async () => {
+  const { book, enter, rice, customer, supplier, box } = await shop();
+  const touches = () => Promise.all([customer, supplier].map((id) => book.read(hasMovedCashOrStock, id)));
+  await enter(customer, { amount: 100 });
+  expect(await touches()).toEqual([false, false]);
+  await enter(customer, { kind: 'payment', amount: 100, walletId: box });
+  await enter(supplier, { lines: [rice(1)] });
+  expect(await touches()).toEqual([true, true]);
 });
 
 test('too little stock names every product and what is missing, and nothing is saved', async () => {

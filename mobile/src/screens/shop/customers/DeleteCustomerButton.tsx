@@ -1,5 +1,6 @@
-import type { CustomerStanding } from '#/db/shop/customers';
+import { hasMovedCashOrStock, type CustomerStanding } from '#/db/shop/customers';
 import { deleteWithUndo } from '#/hooks/actions';
+import { useRead } from '#/hooks/useRead';
 import { forParty } from '#/i18n/names/suppliers';
 import type { Form } from '#/kit/forms/form';
 import { useLocale } from '#/i18n';
@@ -19,12 +20,14 @@ export function DeleteCustomerButton({
   const { t } = locale;
   const { id, name, balance, currency } = customer;
   const outstanding = balance ? balanceText(locale, balance, currency) : locale.money(0, currency);
+  const message = [t('ledger.deleteOutstanding', { balance: outstanding })];
+  if (useRead(hasMovedCashOrStock, id)) message.push(t('ledger.deleteMoved'));
   return (
     <Line>
       <DeleteButton
         form={form}
         question={t('common.deleteQuestion', { name })}
-        message={t('ledger.deleteOutstanding', { balance: outstanding })}
+        message={message}
         onDelete={() => deleteWithUndo('customers', [id])}
       />
     </Line>
