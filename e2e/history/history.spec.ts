@@ -8,6 +8,7 @@ import { monthOf, shiftDay, shiftMonth, yearOf } from '#/lib/time/days';
 import { customerDraft, entryDraft, transactionDraft } from '#testing/drafts';
 import { expect, test } from '../app';
 import type { App } from '../driver';
+import { settle } from '../phone';
 
 type Fields = Partial<Draft<'transactions'>> & { preset?: string };
 
@@ -182,6 +183,9 @@ test('coming back from an edit keeps the search and the place', async ({ app }) 
     await app.page.mouse.wheel(0, 400);
     await expect(row).toBeInViewport({ timeout: 100 });
   }).toPass({ intervals: [0] });
+  // Clear of the edge, where the controls fold and unfold.
+  await row.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await settle(app.page);
   await row.click();
   await app.type('common.amount', '77');
   await app.tap('common.save');
@@ -233,6 +237,7 @@ test('several rows change category or are deleted together, and Undo takes it ba
 
   await selectTwo();
   await app.tap('common.delete');
+  await app.page.getByRole('dialog').waitFor();
   await app.tap('common.delete');
   await expectRows(app, [/Three/]);
   await app.tap('common.undo');

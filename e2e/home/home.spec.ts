@@ -6,7 +6,7 @@ test.use({ viewport: { width: 360, height: 640 } });
 test('at 360×640 the first screenful says how she is doing', async ({ app, page }) => {
   await app.start({ defaultCurrency: 'BDT' }, (db) => addBusyShop(db, 'BDT'));
   const cards = ['balance-BDT', 'flow-month', 'shop-card'].map((id) => page.getByTestId(id));
-  for (const part of [...cards, app.row('Bank, '), app.row('Due and coming, 1'), app.row('Low stock, 1')])
+  for (const part of [...cards, app.row(/^Bank, /), app.row('Due and coming, 1'), app.row('Low stock, 1')])
     await expect(part).toBeInViewport({ ratio: 1 });
   await expect(cards[1]).toContainText('Income৳21,500৳18,000Expense৳6,250৳9,400');
 });
