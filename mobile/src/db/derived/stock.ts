@@ -1,4 +1,5 @@
 import { LIVE, type Derived } from './declaration';
+import { stockValues } from './stockValues';
 
 export const stock: Derived = {
   indexes: {
@@ -12,6 +13,7 @@ export const stock: Derived = {
     products_by_name: 'products (fold)',
     product_edits_by_product: 'product_edits (productId, changedOn)',
   },
+  replayed: [stockValues],
   totals: [
     {
       table: 'stock_totals',

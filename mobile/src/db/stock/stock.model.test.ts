@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { deleteRecords } from '#/db/deletions/delete';
@@ -11,9 +12,10 @@ import { restore } from '#testing/deletions';
 import { customerDraft, entryDraft, transactionDraft, walletDraft } from '#testing/drafts';
 import { productDraft } from '#testing/plans';
 import { startedBook } from '#testing/sqlite';
+import { productValues } from './fifo';
 import { saveMove } from './moves';
 import { listProducts } from './products';
-import { productValues } from './value';
+import { stockAtEnds, stockValue } from './value';
 
 const DAYS = [-3, -2, -1, 0].map((offset) => shiftDay(today(), offset));
 const PRODUCTS = [
@@ -150,20 +152,31 @@ test('after any trading, editing, deleting and undoing, every day’s stock and 
       } else await expect(act()).rejects.toThrow(/notEnough/);
     }
 
-    for (const day of DAYS) {
-      const values = await book.read(productValues, day);
-      for (const [product, id] of ids.entries()) {
-        const isThere =
-          day === today() ||
-          records.some(
-            (record) =>
-              !record.deletion && record.date <= day && record.lines.some((item) => item.product === product),
-          );
-        const naive = naiveStock(records, product, day);
-        const found = values.find((value) => value.id === id);
-        if (isThere && naive.quantity > 0) expect(found).toMatchObject(naive);
-        else expect(found).toBeUndefined();
-      }
+    const hasMoved = (product, day) =>
+      records.some(
+        (record) =>
+          !record.deletion && record.date <= day && record.lines.some((item) => item.product === product),
+      );
+    /** The products that are in the book by `last`, as they were on `day`. */
+    function naiveValue(day, last) {
+      const held = ids
+        .map((id, product) => ({ id, ...naiveStock(records, product, day) }))
+        .filter(({ quantity }, product) => quantity > 0 && (last === today() || hasMoved(product, last)));
+      const withoutCost = held.filter(({ lacksCost }) => lacksCost).map(({ id }) => ({ id }));
+      return held.length ? [{ value: held.reduce((sum, { value }) => sum + value, 0), withoutCost }] : [];
+    }
+    const everyDay = await book.read(productValues, DAYS, sql`TRUE`);
+    for (const [index, to] of DAYS.entries()) {
+      for (const [product, id] of ids.entries())
+        expect(everyDay[index].find((value) => value.id === id)).toMatchObject(
+          naiveStock(records, product, to),
+        );
+      expect(await book.read(stockValue, to)).toMatchObject(naiveValue(to, to));
+      for (const from of DAYS.slice(0, index + 1))
+        expect(await book.read(stockAtEnds, { from, to })).toMatchObject({
+          start: naiveValue(shiftDay(from, -1), to),
+          end: naiveValue(to, to),
+        });
     }
     for (const { id, inStock } of await book.read(listProducts))
       expect(inStock).toBe(naiveStock(records, ids.indexOf(id), today()).quantity);

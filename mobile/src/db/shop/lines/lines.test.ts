@@ -256,6 +256,24 @@ test('a new cost counts from its day, and a corrected one from the start', async
   expect([await value(FIRST), await value()]).toEqual([6000_00, 6650_00]);
 });
 
+test('stock that has rested is worth the same, and follows a later correction', async () => {
+  const { book, enter, rice, riceId, customer, supplier, value } = await shop();
+  const bought = await enter(supplier, { lines: [rice(10, 62_00)] });
+  turnTo('2026-03-11');
+  for (let count = 0; count < 70; count++)
+    await book.write(saveMove, undefined, { productId: riceId, delta: 1000, reason: '', date: '2026-03-11' });
+  const LATER = '2026-04-02';
+  turnTo(LATER);
+  await book.write(async () => {});
+  expect([await value(), await value(LATER)]).toEqual([6820_00, 11_160_00]);
+  await enter(supplier, { lines: [rice(10, 63_00)], date: DAY }, bought);
+  expect(await value(LATER)).toBe(11_240_00);
+  await book.write(saveProduct, riceId, { ...RICE, cost: 50_00 }, true);
+  expect(await value(LATER)).toBe(10_740_00);
+  await enter(customer, { lines: [rice(127)], date: LATER });
+  expect(await value(LATER)).toBe(3389_00);
+});
+
 test('a product with no cost is named and not valued, until it is given one', async () => {
   const { book, add, enter, supplier } = await shop();
   const salt = productDraft({ name: 'Salt', quantity: 2000, currency: 'USD' });

@@ -1,0 +1,63 @@
+import { sql, type SQL } from 'drizzle-orm';
+import type { Db } from '#/db/book';
+import { exists } from '#/db/select';
+import { itsMoves, productValues } from '#/db/stock/fifo';
+import { today } from '#/lib/time/clock';
+import { ALL_TIME } from '#/lib/time/days';
+import type { Replayed } from './declaration';
+
+// What a traded product has been worth since its last move, so that a period values only those that moved in it.
+// Any change drops the product's row. It is valued again once the day of its sale is over, so that no Save waits.
+
+const forget = (productId: string) => `DELETE FROM stock_values WHERE productId = ${productId};`;
+
+const moved = (row: string) => `${forget(`${row}.productId`)}
+  INSERT INTO stock_values_stale SELECT ${row}.productId, ${row}.date
+    WHERE ${row}.productId IS NOT NULL AND ${row}.party IS NOT NULL
+    ON CONFLICT DO UPDATE SET date = excluded.date WHERE date < excluded.date;`;
+
+const onAnyChange = (name: string, table: string, action: (row: string) => string) => ({
+  [`${name}_insert`]: `AFTER INSERT ON ${table} BEGIN ${action('NEW')} END`,
+  [`${name}_update`]: `AFTER UPDATE ON ${table} BEGIN ${action('OLD')} ${action('NEW')} END`,
+  [`${name}_delete`]: `AFTER DELETE ON ${table} BEGIN ${action('OLD')} END`,
+});
+
+/** Selects what the table must hold for these products. `among` is a condition on `product`. */
+async function rowsOf(db: Db, among: SQL): Promise<SQL> {
+  const [products] = await productValues(db, [ALL_TIME.to], among);
+  const worths = products!.map(({ id, quantity, value, lacksCost }) => [id, quantity, value, lacksCost]);
+  return sql`SELECT product.id, currency, (SELECT max(date) FROM ${itsMoves}) AS lastMoved,
+      value ->> 1, value ->> 2, value ->> 3
+    FROM json_each(${JSON.stringify(worths)}) CROSS JOIN products AS product ON product.id = value ->> 0
+    WHERE lastMoved IS NOT NULL`;
+}
+
+async function keep(db: Db, among: SQL): Promise<void> {
+  await db.run(sql`INSERT OR REPLACE INTO stock_values ${await rowsOf(db, among)}`);
+}
+
+export const stockValues: Replayed = {
+  table: 'stock_values',
+  columns: `(productId TEXT PRIMARY KEY, currency TEXT NOT NULL, lastMoved TEXT NOT NULL,
+    quantity INTEGER NOT NULL, value ANY NOT NULL, lacksCost INTEGER NOT NULL) STRICT, WITHOUT ROWID`,
+  staleColumns: '(productId TEXT PRIMARY KEY, date TEXT NOT NULL) STRICT, WITHOUT ROWID',
+  triggers: {
+    ...onAnyChange('stock_values', 'stock_moves', moved),
+    ...onAnyChange('stock_values_of_products', 'products', (row) => forget(`${row}.id`)),
+    ...onAnyChange('stock_values_of_edits', 'product_edits', (row) => forget(`${row}.productId`)),
+  },
+
+  fill: (db) => keep(db, sql`EXISTS (SELECT 1 FROM ${itsMoves} AND party IS NOT NULL)`),
+
+  async catchUp(db) {
+    const due = sql`stock_values_stale WHERE date < ${today()}`;
+    if (!(await exists(db, due))) return;
+    await keep(db, sql`product.id IN (SELECT productId FROM ${due})`);
+    await db.run(sql`DELETE FROM ${due}`);
+  },
+
+  async isRight(db) {
+    const fresh = await rowsOf(db, sql`product.id IN (SELECT productId FROM stock_values)`);
+    return !(await exists(db, sql`(SELECT * FROM stock_values EXCEPT SELECT * FROM (${fresh}))`));
+  },
+};
