@@ -36,19 +36,22 @@ export function NoteField({ type, scope, onSuggestion, value, onChange, error }:
         }}
       />
       {suggesting &&
-        suggestions?.map((suggestion) => (
-          <Row
-            key={suggestion.note}
-            leading={<Icon name="history" tone="inkSoft" />}
-            title={suggestion.note}
-            caption={categories?.nameOf(suggestion.categoryId)}
-            label={t('transaction.useNote', { note: suggestion.note })}
-            onPress={() => {
-              setTyping(false);
-              onSuggestion(suggestion);
-            }}
-          />
-        ))}
+        suggestions?.map((suggestion) => {
+          const category = categories?.nameOf(suggestion.categoryId);
+          return (
+            <Row
+              key={suggestion.note}
+              leading={<Icon name="history" tone="inkSoft" />}
+              title={suggestion.note}
+              caption={category}
+              label={[t('transaction.useNote', { note: suggestion.note }), category].join(', ')}
+              onPress={() => {
+                setTyping(false);
+                onSuggestion(suggestion);
+              }}
+            />
+          );
+        })}
     </Stack>
   );
 }

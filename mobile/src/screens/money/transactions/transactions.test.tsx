@@ -63,7 +63,7 @@ test('an earlier note is suggested, and brings its category', async () => {
   await tap('Add transaction');
   await type('Amount', '3');
   await type('Note', 'lu');
-  await tap('Use the earlier note “Lunch”');
+  await tap(/^Use the earlier note “Lunch”/);
   await tap('Save');
   expect(await screen.findByLabelText('Lunch, Food, Today, -$3.00')).toBeOnTheScreen();
 });
@@ -74,7 +74,7 @@ test('a chosen category stays through a suggested note, and a look at the other 
   await type('Amount', '3');
   await tap('Health');
   await type('Note', 'lu');
-  await tap('Use the earlier note “Lunch”');
+  await tap(/^Use the earlier note “Lunch”/);
   await tap('Income');
   await tap('Expense');
   await tap('Save');
