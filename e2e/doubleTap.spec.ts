@@ -5,8 +5,8 @@ import { visit } from './screens';
 import { installTaps } from './doubleTap';
 
 const WAYS_BACK = ['Discard', 'Close', 'Cancel', 'Back'];
-/** These only lead elsewhere, and are tried on the way back. */
-const LEAVES = [...WAYS_BACK, 'Home', 'Ledger', 'Stock', 'Projects', 'More'];
+/** These write nothing: they lead elsewhere, or load the page again. The ways back are tried as they are taken. */
+const LEAVES = [...WAYS_BACK, 'Home', 'Ledger', 'Stock', 'Projects', 'More', 'Try again'];
 
 const controlsOf = (page) => page.evaluate(() => window.taps.controls());
 
