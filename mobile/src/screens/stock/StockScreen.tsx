@@ -74,7 +74,7 @@ export function StockScreen() {
               leading={<Disc icon="stock" />}
               title={product.name}
               caption={joinFacts(locale, [price, product.sku])}
-              label={[product.name, product.sku, quantity, badge, price].filter(Boolean).join(', ')}
+              label={[product.name, price, product.sku, quantity, badge].filter(Boolean).join(', ')}
               trailing={
                 <>
                   <Text variant="button">{quantity}</Text>
