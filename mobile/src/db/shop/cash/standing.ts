@@ -22,17 +22,17 @@ async function cashOn(db: Db, day: Day, currency: string): Promise<number> {
   return cash;
 }
 
-/** The kept sum of what each party owes, corrected for those with later entries: a recent day costs least. */
+/** The kept sum of what each party owes, corrected if there are later entries: today costs least. */
 async function owedOn(db: Db, day: Day, currency: string): Promise<Partial<Record<Party, number>>> {
+  const later = sql`ledger_entries AS row WHERE row.deleted = 0 AND date > ${day}`;
+  const theirs = sql`SELECT coalesce(sum(${sql.raw(effectOf(TRADE))}), 0) FROM ${later} AND customerId = customers.id`;
   const rows = await select<{ party: Party; owed: number }>(
     db,
     { party: 'party', owed: 'sum(owed)' },
     sql`(
     SELECT party, toCollect AS owed FROM due_totals WHERE currency = ${currency}
-    UNION ALL SELECT party, max(balance - later, 0) - max(balance, 0) FROM (
-      SELECT customerId, sum(${sql.raw(effectOf(TRADE))}) AS later FROM ledger_entries AS row INDEXED BY ledger_entries_by_date
-      WHERE deleted = 0 AND date > ${day} GROUP BY customerId
-    ) CROSS JOIN customers ON id = customerId WHERE currency = ${currency}
+    UNION ALL SELECT party, max(balance - (${theirs}), 0) - max(balance, 0) FROM customers
+      WHERE currency = ${currency} AND EXISTS (SELECT 1 FROM ${later})
   ) GROUP BY party`,
   );
   return Object.fromEntries(rows.map(({ party, owed }) => [party, owed]));
