@@ -57,22 +57,20 @@ function heldOn(db: Db, days: Day[], most: number, which: SQL): Promise<Held[]> 
 
 type Given = Awaited<ReturnType<typeof givenCosts>>;
 
-/** The latest purchase by a day. */
-function paidBy([arrivals, cutOff]: Held['latest'], day: Day): KnownCost | null {
-  const purchase = arrivals.find((arrival) => arrival[2] !== null && arrival[1] <= day);
-  return purchase ? [purchase[1], purchase[2]!] : (cutOff?.[1] ?? null);
-}
-
 /** Null if the arrivals that were read fall short of the quantity. */
 function valueOf(product: Held, quantity: number, day: Day, given: Given): ProductValue | null {
   const { id, name, currency, latest } = product;
   const [arrivals, cutOff] = latest;
   const worth = { id, name, currency, quantity, value: 0, lacksCost: false };
   if (quantity <= 0) return worth;
-  let left = quantity;
+  const purchases = arrivals.filter((arrival) => arrival[2] !== null);
+  let [left, next] = [quantity, 0];
   for (const [arrived, on, cost] of cutOff ? arrivals : [...arrivals, STARTING_QUANTITY]) {
     if (on > day) continue;
-    const price = cost ?? latestCost(paidBy(latest, on), given(product, on));
+    while ((purchases[next]?.[1] ?? '') > on) next++;
+    const purchase = purchases[next];
+    const paid: KnownCost | null = purchase ? [purchase[1], purchase[2]!] : (cutOff?.[1] ?? null);
+    const price = cost ?? latestCost(paid, given(product, on));
     if (price === null) worth.lacksCost = true;
     else worth.value += lineTotal({ quantity: Math.min(left, arrived), price });
     left -= arrived;

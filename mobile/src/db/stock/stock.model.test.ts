@@ -173,9 +173,9 @@ test('after any trading, editing, deleting and undoing, every day’s stock and 
         );
       expect(await book.read(stockValue, to)).toMatchObject(naiveValue(to, to));
       for (const from of DAYS.slice(0, index + 1))
-        expect(await book.read(stockAtEnds, { from, to })).toMatchObject({
-          start: naiveValue(shiftDay(from, -1), to),
-          end: naiveValue(to, to),
+        expect(await book.read(stockAtEnds, { from, to }, 'USD')).toMatchObject({
+          start: naiveValue(shiftDay(from, -1), to)[0] ?? { value: 0 },
+          end: naiveValue(to, to)[0] ?? { value: 0 },
         });
     }
     for (const { id, inStock } of await book.read(listProducts))

@@ -36,7 +36,7 @@ function byCurrency(resting: StockValue[], products: ProductValue[]): StockValue
 }
 
 /** Days come earliest first. A product that has not moved since the first is worth its kept value on them all. */
-async function stockOn(db: Db, days: Day[]): Promise<StockValue[][]> {
+async function stockOn(db: Db, days: Day[], wanted = sql`TRUE`): Promise<StockValue[][]> {
   const rests = sql`stock_values WHERE lastMoved <= ${days[0]}`;
   const resting = await select<StockValue>(
     db,
@@ -46,9 +46,9 @@ async function stockOn(db: Db, days: Day[]): Promise<StockValue[][]> {
       withoutCost: `json_group_array(json_object('id', productId,
         'name', (SELECT name FROM products WHERE id = productId))) FILTER (WHERE lacksCost)`,
     },
-    sql`${rests} AND quantity > 0 GROUP BY currency`,
+    sql`${rests} AND ${wanted} AND quantity > 0 GROUP BY currency`,
   );
-  const others = sql`NOT EXISTS (SELECT 1 FROM ${rests} AND productId = product.id) AND ${isThereBy(days.at(-1)!)}`;
+  const others = sql`${wanted} AND NOT EXISTS (SELECT 1 FROM ${rests} AND productId = product.id) AND ${isThereBy(days.at(-1)!)}`;
   return (await productValues(db, days, others)).map((products) => byCurrency(resting, products));
 }
 
@@ -59,7 +59,9 @@ export const stockValue = async (db: Db, day: Day): Promise<StockValue[]> => (aw
 export async function stockAtEnds(
   db: Db,
   { from, to }: Period,
-): Promise<Record<'start' | 'end', StockValue[]>> {
-  const [start, end] = await stockOn(db, [shiftDay(from, -1), to]);
-  return { start: start!, end: end! };
+  currency: string,
+): Promise<Record<'start' | 'end', StockValue>> {
+  const [start, end] = await stockOn(db, [shiftDay(from, -1), to], sql`currency = ${currency}`);
+  const none = { currency, value: 0, withoutCost: [] };
+  return { start: start![0] ?? none, end: end![0] ?? none };
 }

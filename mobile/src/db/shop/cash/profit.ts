@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import { keptSumsOf } from '#/db/derived/figures';
 import { columns, select, selectOne } from '#/db/select';
-import { stockAtEnds, type StockValue } from '#/db/stock/value';
+import { stockAtEnds } from '#/db/stock/value';
 import { TRADE, type Trade } from '#/lib/shop/figures';
 import type { ShopProfit, Takings } from '#/lib/shop/profit';
 import { type Period } from '#/lib/time/days';
@@ -55,10 +55,7 @@ export async function takingsDuring(db: Db, period: Period, currency: string): P
 }
 
 export async function shopProfit(db: Db, period: Period, currency: string): Promise<ShopProfit> {
-  const inCurrency = (values: StockValue[]) =>
-    values.find((one) => one.currency === currency) ?? { value: 0, withoutCost: [] };
-  const { start, end } = await stockAtEnds(db, period);
-  const [before, after] = [inCurrency(start), inCurrency(end)];
+  const { start: before, end: after } = await stockAtEnds(db, period, currency);
   const unvalued = [after, before].flatMap(({ withoutCost }) => withoutCost);
   const stockAtStart = before.value;
   return {

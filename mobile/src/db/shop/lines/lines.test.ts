@@ -89,10 +89,10 @@ test('a shop’s day leaves 135 kg of rice and 19 L of oil, worth 11,340', async
     11_340_00,
   ]);
   for (const from of ['2026-02-01', FIRST, DAY]) {
-    const ends = { start: [{ value: 6200_00 }], end: [{ value: 11_340_00 }] };
-    expect(await book.read(stockAtEnds, { from, to: DAY })).toMatchObject(ends);
+    const ends = { start: { value: 6200_00 }, end: { value: 11_340_00 } };
+    expect(await book.read(stockAtEnds, { from, to: DAY }, 'USD')).toMatchObject(ends);
   }
-  expect((await book.read(stockAtEnds, dayPeriod(FIRST))).start).toMatchObject([{ value: 6200_00 }]);
+  expect((await book.read(stockAtEnds, dayPeriod(FIRST), 'USD')).start.value).toBe(6200_00);
 });
 
 test('a sale’s due, cash and stock are edited, deleted and undone together', async () => {
