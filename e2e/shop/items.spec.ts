@@ -68,7 +68,7 @@ test('a three-item sale, part paid, takes at most 10 taps, and moves the due, th
   await app.go('stock');
   await expect(page.getByTestId('stock-value')).toHaveText('Stock value$5,440.00');
   await expect(app.text('No cost, so not counted: Salt')).toBeVisible();
-  await app.row('Oil, 19 L').click();
+  await app.row(/^Oil, .*19 L/).click();
   await app.row(/Credit sale, .*Rahim/).click();
   await expect(page.getByTestId('items-total')).toHaveText('Total$1,075.00');
 });
@@ -102,4 +102,27 @@ test('a cash sale of more than is in stock offers to add the rest, and has a rec
   await app.tap('common.delete');
   await app.tap('common.delete');
   await expect(page.getByTestId('in-stock')).toHaveText('In stock5 kg');
+});
+
+test('returning all of a discounted sale leaves nothing owed either way', async ({ app, page }) => {
+  await openShop(app);
+  await app.go('ledger');
+  await app.row('Rahim').last().click();
+  await app.tap('ledger.creditSale');
+  await addItem(app, 'oi', 'Oil', '2');
+  await app.type('ledger.discount', '10');
+  await app.tap('common.save');
+  await expect(page.getByTestId('customer-balance')).toHaveText('$350.00due');
+
+  await app.tap('ledger.payment');
+  await app.tap('ledger.return');
+  await app.row('Add item, Oil').click();
+  await page.keyboard.type('2');
+  await expect(page.getByTestId('items-total')).toHaveText('Total$350.00');
+  await expect(page.getByTestId('balance-after')).toContainText(app.t('ledger.settled'));
+  await app.tap('common.save');
+  await app.tap('ledger.receipt');
+  await expect(app.field('messages.message')).toHaveValue(
+    /Total: \$360.00\nDiscount: \$10.00\nReturn: \$350.00/,
+  );
 });
