@@ -11,3 +11,9 @@ export const isolate = (text: string): string => FROM_FIRST_LETTER + text + END;
 
 /** Strictly left to right. An isolate alone would still swap groups of Arabic digits around a space or dash. */
 export const leftToRight = (text: string): string => `${LEFT_TO_RIGHT}\u202d${text}\u202c${END}`;
+
+/** A chat app directs each line by its first letter outside an isolate, and "name: value" has none. */
+export const chatLines = (lines: string[], direction: 'ltr' | 'rtl'): string =>
+  lines
+    .map((line) => (direction === 'rtl' && line.startsWith(FROM_FIRST_LETTER) ? `\u200f${line}` : line))
+    .join('\n');

@@ -4,6 +4,7 @@ import { cashDays } from '#/db/shop/cash/day';
 import { shopDay } from '#/db/shop/cash/summary';
 import { shopWallets } from '#/db/shop/cash/wallets';
 import type { Locale } from '#/i18n';
+import { chatLines } from '#/i18n/bidi';
 import { closingText, dayFlows } from '#/i18n/names/cash';
 import type { NamedFigure } from '#/i18n/names/shop';
 import { walletName } from '#/i18n/names/wallets';
@@ -44,5 +45,5 @@ export async function daySummary(db: Db, locale: Locale, settings: Settings, dat
       ]);
     }
   }
-  return parts.map((part) => part.filter(Boolean).join('\n')).join('\n\n');
+  return parts.map((part) => chatLines(part.filter(Boolean), locale.direction)).join('\n\n');
 }

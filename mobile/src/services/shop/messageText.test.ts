@@ -104,3 +104,9 @@ test('there is no receipt for a deleted entry, or for another customer’s', asy
   await book.write(deleteRecords, 'ledgerEntries', entryIds);
   expect([await draft(entryIds[0]), await draft(other.entryIds[0])]).toEqual([null, null]);
 });
+
+test('every line of an Arabic bill reads from the right in a chat', async () => {
+  const { draft, entryIds } = await setUp({ language: 'ar' }, [sale(50_00)], { howToPay: 'Wallet 0170' });
+  const figures = (await draft(entryIds[0])).text.split('\n').filter((line) => line.includes('\u2069: '));
+  expect(figures.map((line) => line[0])).toEqual(['\u200f', '\u200f', '\u200f']);
+});

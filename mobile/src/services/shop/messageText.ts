@@ -2,7 +2,7 @@ import type { Settings } from '@ledger/shared';
 import type { Db } from '#/db/book';
 import { getCustomer, type CustomerStanding } from '#/db/shop/customers';
 import type { Locale } from '#/i18n';
-import { leftToRight } from '#/i18n/bidi';
+import { chatLines, leftToRight } from '#/i18n/bidi';
 import type { Day } from '#/lib/time/days';
 import { customerLocale } from './customerLocale';
 import { howToPay, readCashReceipt, readReceipt, type Figure, type Receipt, type Slip } from './receipt';
@@ -64,11 +64,9 @@ function receiptLines(receipt: Receipt): Line[] {
 function signed(locale: Locale, { businessName, businessPhone }: Settings, lines: Line[]): string {
   // In the digits 0–9, or the customer could not tap it to call.
   const phone = businessPhone && (locale.direction === 'rtl' ? leftToRight(businessPhone) : businessPhone);
+  const all = [...lines, locale.t('messages.thanks'), businessName, phone].flatMap((line) => line || []);
   // One no-break space would turn an SMS into Unicode, which holds under half as much for the same price.
-  return [...lines, locale.t('messages.thanks'), businessName, phone]
-    .filter(Boolean)
-    .join('\n')
-    .replace(/[\u00a0\u202f]/g, ' ');
+  return chatLines(all, locale.direction).replace(/[\u00a0\u202f]/g, ' ');
 }
 
 /** In the customer's language. Null when the customer, or the entry of a receipt, is gone. */
