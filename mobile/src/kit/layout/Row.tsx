@@ -31,14 +31,19 @@ function useTight(): boolean {
   return tallestScript(useLocale().t('common.save')) !== 'latin' && short;
 }
 
+/** Words as short as these need no room kept for them, which would only push the amount to the next line. */
+const FEW_LETTERS = 12;
+const isShort = (words: ReactNode) => !words || (typeof words === 'string' && words.length <= FEW_LETTERS);
+
 export function Row({ title, caption, label, leading, trailing, end, card, onPress, ...touch }: Props) {
   const cardStyles = useCardStyles();
   const style = [styles.row, useTight() && styles.tight, card && [cardStyles.card, styles.card]];
+  const long = !isShort(title) || !isShort(caption);
   const content = (
     <>
       {leading}
       <Line grow wrap style={styles.middle}>
-        <View style={styles.words}>
+        <View style={[styles.words, long && (card ? styles.longInCard : styles.long)]}>
           <Text numberOfLines={4}>{title}</Text>
           {caption ? (
             <Text variant="caption" tone="inkSoft">
@@ -93,7 +98,9 @@ const styles = StyleSheet.create({
   tight: { minHeight: size.target, paddingVertical: 0 },
   card: { paddingVertical: space.md },
   middle: { rowGap: 0, justifyContent: 'flex-end' },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(104) },
+  words: { flexGrow: 1, flexShrink: 1 },
+  long: { flexBasis: textRoom(104) },
+  longInCard: { flexBasis: textRoom(96) },
   trailing: { alignItems: 'flex-end', maxWidth: '100%' },
   disc: {
     minWidth: size.disc,

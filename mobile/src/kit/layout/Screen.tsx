@@ -26,6 +26,8 @@ interface Props {
   root?: boolean;
   /** Buttons at the end of the title bar. */
   actions?: ReactNode;
+  /** Words at the very end of the title bar. Unlike an icon, they bring no margin of their own. */
+  words?: ReactNode;
   /** The "+". It covers nothing: it stands at the foot where that is free and there is room, else in the title bar. */
   add?: Add;
   /** The content scrolls by itself, as a `List` does. */
@@ -35,7 +37,7 @@ interface Props {
   children?: ReactNode;
 }
 
-export function Screen({ title, root, actions, add, list, footer, children }: Props) {
+export function Screen({ title, root, actions, words, add, list, footer, children }: Props) {
   const { t } = useLocale();
   const navigation = useNavigation();
   const atFoot = useRoomAtFoot() && !footer;
@@ -60,6 +62,7 @@ export function Screen({ title, root, actions, add, list, footer, children }: Pr
             {inBar}
           </Line>
         )}
+        {words && <Line style={[styles.actions, styles.words]}>{words}</Line>}
       </Line>
       <View style={styles.body}>
         {list ? (
@@ -84,6 +87,7 @@ const useStyles = themedStyles((colors) => ({
   title: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(64), paddingVertical: space.xs },
   rootTitle: { flexGrow: 1, flexShrink: 1 },
   actions: { marginStart: 'auto', maxWidth: '100%' },
+  words: { paddingEnd: space.md },
   body: { flex: 1 },
   content: {
     gap: space.md,

@@ -35,7 +35,7 @@ export function BalanceCard({ balances, wallets }: Pick<HomeSummary, 'balances' 
           <Stack grow gap="xs">
             <Balances balances={balances} testID="balance" />
           </Stack>
-          <Icon name="next" tone="inkSoft" />
+          {!isTextLarge() && <Icon name="next" tone="inkSoft" />}
         </Line>
       </Touch>
       {listed.length > 1 && (

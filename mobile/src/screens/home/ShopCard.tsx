@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { HomeSummary } from '#/db/home/summary';
 import { useLocale } from '#/i18n';
 import { Touch } from '#/kit/controls/Touch';
@@ -20,17 +20,21 @@ const CELLS = [
   { figure: 'willGive', label: 'suppliers.willGive', part: 'suppliers' },
 ] as const;
 
+/** Below this width, two columns of amounts need the picture's room. */
+const NARROW = 360;
+
 /** The shop at a glance. Absent until it has records. */
 export function ShopCard({ shop }: Pick<HomeSummary, 'shop'>) {
   const { t, money } = useLocale();
   const navigation = useNavigation();
   const { card } = useCardStyles();
+  const pictured = useWindowDimensions().width >= NARROW && !isTextLarge();
   const days = withFirst(useSettings().defaultCurrency, shop);
   if (days.length === 0) return null;
 
   return (
     <Line gap="md" role="group" aria-label={t('cash.shop')} style={[card, styles.card]}>
-      {!isTextLarge() && <Disc icon="shop" />}
+      {pictured && <Disc icon="shop" />}
       <Line grow wrap gap="none" testID="shop-card" style={styles.cells}>
         {CELLS.filter(({ figure }) => days[0]![figure] !== null).map(({ figure, label, part }) => {
           const shown = days.filter((day, index) => index === 0 || day[figure]);
@@ -61,5 +65,5 @@ export function ShopCard({ shop }: Pick<HomeSummary, 'shop'>) {
 const styles = StyleSheet.create({
   cells: { alignItems: 'flex-start' },
   card: { paddingVertical: space.xs },
-  cell: { flexGrow: 1, minWidth: '50%', maxWidth: '100%', paddingEnd: space.xs },
+  cell: { flexGrow: 1, minWidth: '50%', maxWidth: '100%', paddingEnd: space.md },
 });

@@ -105,6 +105,7 @@ export function YearSheet({
 const useStyles = themedStyles((colors) => ({
   months: { alignItems: 'stretch' },
   month: {
+    flexGrow: 1,
     minWidth: '32%',
     maxWidth: '100%',
     justifyContent: 'flex-start',

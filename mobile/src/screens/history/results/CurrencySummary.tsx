@@ -6,6 +6,7 @@ import { Amount, Figure } from '#/kit/text/Amount';
 import { Text } from '#/kit/text/Text';
 import { PARTY_OF, type Scope } from '#/lib/history/filter';
 import { flowsOf, netOf } from '#/lib/history/totals';
+import { textScale } from '#/platform/host';
 import { SCOPE_WORDS } from '#/screens/history/words';
 import { space } from '#/theme';
 
@@ -19,11 +20,11 @@ const DIRECTION_MARKS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 /** Whether the figures of every currency fit in three columns, so that a card has one layout throughout. */
 export function useFitsSideBySide(summaries: Summary[], variant: Variant): boolean {
   const { money } = useLocale();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   return summaries.every(({ currency, totals }) =>
     [totals.plus, totals.minus, netOf(totals)].every((value) => {
       const { length } = money(value, currency).replace(DIRECTION_MARKS, '');
-      return length * ALIGNED.length * CHARACTER_WIDTH[variant] * fontScale <= width - MARGINS;
+      return length * ALIGNED.length * CHARACTER_WIDTH[variant] * textScale() <= width - MARGINS;
     }),
   );
 }

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { DayHeading, Listing } from '#/db/history/browse';
 import { totalsByDay } from '#/db/history/figures';
 import { useLocale } from '#/i18n';
@@ -8,7 +9,7 @@ import { Text } from '#/kit/text/Text';
 import { changeOf, type Totals } from '#/lib/history/totals';
 import { dayPeriod, type Day } from '#/lib/time/days';
 import { useFigures } from '#/screens/history/useFigures';
-import { space, themedStyles } from '#/theme';
+import { size, space, themedStyles } from '#/theme';
 
 const Changes = ({ totals }: { totals: Totals[] }) =>
   totals.map((figures) => (
@@ -38,9 +39,11 @@ export const DayHeader = memo(function DayHeader({
 }) {
   const { dayInFull } = useLocale();
   const styles = useStyles();
+  // On a short screen the padding would cost the fifth record.
+  const roomy = useWindowDimensions().height >= size.tall;
   const { date, totals } = heading;
   return (
-    <Line wrap accessible role="heading" style={styles.header}>
+    <Line wrap accessible role="heading" style={[styles.header, roomy && styles.roomy]}>
       <Text variant="label" tone="inkSoft" style={styles.day}>
         {dayInFull(date)}
       </Text>
@@ -56,5 +59,6 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.lg,
     backgroundColor: colors.well,
   },
+  roomy: { paddingVertical: space.xs },
   day: { flexGrow: 1 },
 }));

@@ -52,7 +52,7 @@ export function MonthTableScreen({ route }: ScreenProps<'MonthTable'>) {
   const share = async () => shareFile(await makeFile());
 
   return (
-    <Screen title={t('trends.table')} actions={<BookTabs {...books} />}>
+    <Screen title={t('trends.table')} words={<BookTabs {...books} />}>
       <ShopTabs {...books} />
       {found && <CurrencyChips {...found} onChange={setWanted} />}
       <Card>

@@ -39,7 +39,7 @@ export function TrendsScreen({ route }: ScreenProps<'Trends'>) {
   const books = { scope, onChange: setScope };
 
   return (
-    <Screen title={t('trends.title')} actions={<BookTabs {...books} />}>
+    <Screen title={t('trends.title')} words={<BookTabs {...books} />}>
       <ShopTabs {...books} />
       {months?.currencies.length === 0 && <EmptyState text={t('trends.empty')} />}
       {months?.scope === scope && months.currencies.length > 0 && (

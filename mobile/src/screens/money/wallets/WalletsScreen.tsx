@@ -25,7 +25,7 @@ export function WalletsScreen() {
   if (ordering) {
     const done = <Button look="link" label={t('common.done')} onPress={() => setOrdering(false)} />;
     return (
-      <Screen title={t('wallet.title')} actions={done}>
+      <Screen title={t('wallet.title')} words={done}>
         <WalletOrder wallets={inUse} />
       </Screen>
     );
