@@ -52,7 +52,7 @@ export function Screen({ title, root, actions, words, add, list, footer, childre
         <Text
           variant={root ? 'title' : 'heading'}
           role="heading"
-          style={root ? styles.rootTitle : styles.title}
+          style={[root ? styles.rootTitle : styles.title, !!words && styles.besideWords]}
         >
           {title}
         </Text>
@@ -85,6 +85,7 @@ const useStyles = themedStyles((colors) => ({
   bar: { minHeight: size.row, padding: space.xs, alignContent: 'center' },
   rootBar: { paddingHorizontal: space.lg, paddingTop: space.sm },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(64), paddingVertical: space.xs },
+  besideWords: { flexBasis: textRoom(104) },
   rootTitle: { flexGrow: 1, flexShrink: 1 },
   actions: { marginStart: 'auto', maxWidth: '100%' },
   words: { paddingEnd: space.md },
