@@ -43,7 +43,7 @@ for (const [area, { screens }] of gather(`${__dirname}/screens`)) {
     app,
     page,
   }) => {
-    test.setTimeout(600_000);
+    test.setTimeout(60_000 * (screens.length + 4));
     await page.addInitScript(installTaps);
     const tried = new Set();
     for (const screen of screens) {
