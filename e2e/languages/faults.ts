@@ -40,5 +40,6 @@ export function englishAmong(texts: Shown[], english: Messages): string[] {
     .filter((message) => message.includes(' ') && /[a-z]{5}/i.test(message.replace(/\{\w+\}/g, '')))
     .map((message) => message.replace(/[$()*+.?[\\\]^|]/g, '\\$&').replace(/\{\w+\}/g, '.+'));
   const sentence = new RegExp(`^(${patterns.join('|')})$`);
-  return texts.map(({ text }) => text.replace(INVISIBLE, '')).filter((text) => sentence.test(text));
+  const lines = texts.flatMap(({ text }) => text.replace(INVISIBLE, '').split('\n'));
+  return lines.filter((line) => sentence.test(line));
 }
