@@ -69,7 +69,7 @@ test.each([
 });
 
 test('fields and tables that the server has never heard of pass', async () => {
-  const fields = { since: { phones: [[1], { a: [2] }] }, tables: { wallets: [{ lines: [{ a: [] }] }] } };
+  const fields = { since: { phones: [[1], { a: [2] }] }, tables: { laterKind: [{ lines: [{ a: [] }] }] } };
   expect(await receive([packed(fields)])).toMatchObject({ ...HEAD, records: 1 });
 });
 
