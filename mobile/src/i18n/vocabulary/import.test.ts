@@ -6,7 +6,10 @@ import { importVocabulary } from './import';
 
 test.each([
   [['When', 'How much'], ['es']],
-  [['Tarih', 'Tutar', 'Not'], ['es', 'tr']],
+  [
+    ['Tarih', 'Tutar', 'Not'],
+    ['es', 'tr'],
+  ],
 ])('a file with the columns %s loads only %s', async (cells, codes) => {
   const loads = LANGUAGES.map((language) => [language.code, vi.spyOn(language, 'messages').mockClear()]);
   await importVocabulary(localeSettings('es'), '2026-06-30', cells);

@@ -13,7 +13,13 @@ test('the transactions report names wallets, keeps a transfer out of its totals,
   const bank = await book.write(addRecord, 'wallets', walletDraft());
   await book.write(saveTransfer, undefined, transferDraft(bank, CASH, 300_00, { fee: 2_50 }));
   const expenseId = await book.write(addRecord, 'transactions', transactionDraft({ amount: 120_00 }));
-  await book.write(saveRefund, undefined, { expenseId, walletId: bank, amount: 45_00, date: '2026-03-11', note: '' });
+  await book.write(saveRefund, undefined, {
+    expenseId,
+    walletId: bank,
+    amount: 45_00,
+    date: '2026-03-11',
+    note: '',
+  });
 
   const { table } = await readReport(book, { type: 'transactions', period: monthPeriod('2026-03') }, {});
   expect(table.map((cells) => cells.slice(1).join('|'))).toEqual([
