@@ -97,7 +97,7 @@ test('a cash sale of more than is in stock offers to add the rest, and has a rec
 
   await app.reload();
   await app.go('stock');
-  await app.row('Salt, 0 kg').click();
+  await app.row(/^Salt, .*, 0 kg/).click();
   await app.row('Cash sale').click();
   await app.tap('common.delete');
   await app.tap('common.delete');
