@@ -45,6 +45,7 @@ export async function unpaidOn(db: Db, today: Day, only?: string) {
     /** A table of every unpaid `sale`. */
     sales: sql`(SELECT * FROM unpaid_sales WHERE NOT ${isAmong(sql`customerId`, ahead)}
       UNION ALL SELECT party.key, ${FIELDS} FROM json_each(${afresh}) AS party, json_each(party.value) AS own) AS sale`,
+    total: sql<number>`iif(${isAmong(sql`customers.id`, ahead)}, ${owed(sql`TRUE`)}, max(customers.balance, 0))`,
     overdue: owed(isOverdue(today)),
     inBand: (band: number) => owed(isInBand(band, today)),
     /** The date of the oldest sale that is not fully paid; null when nothing is owed. */
