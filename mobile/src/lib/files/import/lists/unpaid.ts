@@ -26,7 +26,7 @@ export function readUnpaid(cell: string): UnpaidPart[] {
   return (cell ? cell.split(' | ') : []).map((text) => {
     const [, date = '', promisedDate = null, figure = ''] = PART.exec(text) ?? [];
     const amount = readNumber(figure, '.', 2)?.value;
-    return amount && isDay(date) && isDay(promisedDate ?? date)
+    return amount && isDay(date) && isDay(promisedDate ?? date) && (promisedDate ?? date) >= date
       ? { date, promisedDate, amount }
       : rejectCell('unpaid', text);
   });
