@@ -15,7 +15,6 @@ async function start() {
   await rotateKeys(connection);
   const app = createApp({ issuer: googleIssuer(settings.clientIds), store: async () => connection });
   const server = await listen(app, settings.host, settings.port);
-  console.log(`Listening on ${settings.host}:${(server.address() as AddressInfo).port}`);
 
   setInterval(() => sweep(connection.db).catch((fault) => logFault('sweep', fault)), 3_600_000).unref();
   function stop() {
@@ -24,6 +23,8 @@ async function start() {
     setInterval(() => server.closeIdleConnections(), 250).unref();
   }
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, stop);
+  // Last, since whoever reads this line may send a signal at once.
+  console.log(`Listening on ${settings.host}:${(server.address() as AddressInfo).port}`);
 }
 
 start().catch(({ message, code }: NodeJS.ErrnoException) => {
