@@ -9,8 +9,8 @@ export async function serveApp(webDir: string): Promise<void> {
   const port = Number(process.env.PORT || DEFAULT_PORT);
   try {
     const { url, close } = await startLocal({ port, webDir, dataDir: DATA_DIR });
-    console.log(`Personal Business Ledger is at ${url}`);
     for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, close);
+    console.log(`Personal Business Ledger is at ${url}`);
   } catch (error) {
     console.error(`Cannot serve on port ${process.env.PORT || port}. Set PORT to a free one.\n${error}`);
     process.exitCode = 1;

@@ -1,10 +1,19 @@
+import { sql, type SQL } from 'drizzle-orm';
 import { TRADE } from '#/lib/shop/figures';
+import type { Day } from '#/lib/time/days';
 import { LIVE, MONTH, ofCustomer, type Derived, type KeptColumns } from './declaration';
 import { effectOf, sharesOf } from './figures';
 import { unpaid } from './unpaidSales';
 
+const PLACES_A_DAY = '1000000000';
+
 /** One number that orders entries by date and then as they were made. */
-const placeOf = (row: string) => `CAST(julianday(${row}.date) AS INTEGER) * 1000000000 + ${row}.seq`;
+const placeOf = (row: string) => `CAST(julianday(${row}.date) AS INTEGER) * ${PLACES_A_DAY} + ${row}.seq`;
+
+/** Whether a customer has an entry after the day, told without reading her entries. */
+export const isActiveAfter = (day: Day): SQL =>
+  sql`activity / ${sql.raw(PLACES_A_DAY)} > CAST(julianday(${day}) AS INTEGER)`;
+
 const WITH_NEW_ENTRY = `max(activity, ${placeOf('NEW')})`;
 const THEIR_ENTRIES = 'ledger_entries AS entry WHERE customerId = customers.id AND entry.deleted = 0';
 const LATEST_ENTRY = `coalesce((SELECT ${placeOf('entry')} FROM ${THEIR_ENTRIES}

@@ -1,13 +1,16 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import { exists } from '#/db/select';
-import { itsMoves, productValues } from '#/db/stock/fifo';
+import { itsMoves, onLastDaysMoved, productValues } from '#/db/stock/fifo';
 import { today } from '#/lib/time/clock';
-import { ALL_TIME } from '#/lib/time/days';
 import type { Replayed } from './declaration';
 
-// What a traded product has been worth since its last move, so that a period values only those that moved in it.
-// Any change drops the product's row. It is valued again once the day of its sale is over, so that no Save waits.
+// What a traded product was worth between the last few days on which it moved, so that a period values only the
+// busiest. Any change drops its rows. It is valued again once the day of its sale is over, so that no Save waits.
+
+const DAYS_KEPT = 5;
+/** Sorts after every day. */
+const NEVER = 'never';
 
 const forget = (productId: string) => `DELETE FROM stock_values WHERE productId = ${productId};`;
 
@@ -24,12 +27,12 @@ const onAnyChange = (name: string, table: string, action: (row: string) => strin
 
 /** Selects what the table must hold for these products. `among` is a condition on `product`. */
 async function rowsOf(db: Db, among: SQL): Promise<SQL> {
-  const [products] = await productValues(db, [ALL_TIME.to], among);
-  const worths = products!.map(({ id, quantity, value, lacksCost }) => [id, quantity, value, lacksCost]);
-  return sql`SELECT product.id, currency, (SELECT max(date) FROM ${itsMoves}) AS lastMoved,
-      value ->> 1, value ->> 2, value ->> 3
-    FROM json_each(${JSON.stringify(worths)}) CROSS JOIN products AS product ON product.id = value ->> 0
-    WHERE lastMoved IS NOT NULL`;
+  const values = await productValues(db, onLastDaysMoved(DAYS_KEPT), among);
+  const rows = values.map((its) => [its.id, its.day, its.currency, its.quantity, its.value, its.lacksCost]);
+  return sql`SELECT lead(since, 1, ${NEVER}) OVER its, productId, since, min(since) OVER its,
+      value ->> 2, value ->> 3, value ->> 4, value ->> 5
+    FROM (SELECT value ->> 0 AS productId, value ->> 1 AS since, value FROM json_each(${JSON.stringify(rows)}))
+    WINDOW its AS (PARTITION BY productId ORDER BY since)`;
 }
 
 async function keep(db: Db, among: SQL): Promise<void> {
@@ -38,8 +41,9 @@ async function keep(db: Db, among: SQL): Promise<void> {
 
 export const stockValues: Replayed = {
   table: 'stock_values',
-  columns: `(productId TEXT PRIMARY KEY, currency TEXT NOT NULL, lastMoved TEXT NOT NULL,
-    quantity INTEGER NOT NULL, value ANY NOT NULL, lacksCost INTEGER NOT NULL) STRICT, WITHOUT ROWID`,
+  columns: `(until TEXT, productId TEXT, since TEXT NOT NULL, keptSince TEXT NOT NULL, currency TEXT NOT NULL,
+    quantity INTEGER NOT NULL, value ANY NOT NULL, lacksCost INTEGER NOT NULL,
+    PRIMARY KEY (until, productId), UNIQUE (productId, until)) STRICT, WITHOUT ROWID`,
   staleColumns: '(productId TEXT PRIMARY KEY, date TEXT NOT NULL) STRICT, WITHOUT ROWID',
   triggers: {
     ...onAnyChange('stock_values', 'stock_moves', moved),

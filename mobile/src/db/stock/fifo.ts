@@ -3,7 +3,7 @@ import type { Db } from '#/db/book';
 import { isAmong } from '#/db/schema/columns';
 import { columns, select } from '#/db/select';
 import { lineTotal } from '#/lib/shop/lines';
-import type { Day } from '#/lib/time/days';
+import { ALL_TIME, type Day } from '#/lib/time/days';
 import { givenCosts, lastPaid, latestCost, type KnownCost } from './costs';
 
 // First in, first out: what is left of a product is the latest that came in, and then its starting quantity.
@@ -12,6 +12,8 @@ export interface ProductValue {
   id: string;
   name: string;
   currency: string;
+  /** At the end of which it is valued. */
+  day: Day;
   quantity: number;
   /** Of the part whose cost is known. */
   value: number;
@@ -26,8 +28,7 @@ const STARTING_QUANTITY: Arrival = [Infinity, '', null];
 interface Held extends Pick<ProductValue, 'id' | 'name' | 'currency'> {
   cost: number | null;
   inStock: number;
-  /** What has moved since each of the days that were asked for. */
-  movedSince: number[];
+  days: [day: Day, movedSince: number][];
   /** The last few arrivals, latest first. If there may be more, the day of the earliest and the last purchase by then. */
   latest: [arrivals: Arrival[], cutOff: [Day, KnownCost | null] | null];
 }
@@ -41,19 +42,41 @@ const latestArrivals = (day: Day, most: SQL) => sql`json((SELECT json_array(
     WHERE productId = product.id AND deleted = 0 AND delta > 0 AND date <= ${day}
     ORDER BY date DESC, seq DESC LIMIT ${most}) AS arrival))`;
 
-function heldOn(db: Db, days: Day[], most: number, which: SQL): Promise<Held[]> {
-  const sums = days.map((day) => sql`coalesce(sum(delta) FILTER (WHERE date > ${day}), 0)`);
-  return select<Held>(
+/** The days on which a product is valued: SQL for its `Held['days']`, and a day that none is after. */
+interface When {
+  days: SQL;
+  last: Day;
+}
+
+/** Earliest first. */
+export function onDays(days: Day[]): When {
+  const each = days.map(
+    (day) => sql`json_array(${day}, coalesce(sum(delta) FILTER (WHERE date > ${day}), 0))`,
+  );
+  return {
+    days: sql`SELECT json_array(${sql.join(each, sql`, `)}) FROM ${itsMoves} AND date > ${days[0]}`,
+    last: days.at(-1)!,
+  };
+}
+
+export const onLastDaysMoved = (count: number): When => ({
+  days: sql`SELECT json_group_array(json_array(date, movedSince))
+    FROM (SELECT date, sum(moved) OVER (ORDER BY date DESC) - moved AS movedSince
+      FROM (SELECT date, sum(delta) AS moved FROM ${itsMoves} GROUP BY date ORDER BY date DESC LIMIT ${count}))`,
+  last: ALL_TIME.to,
+});
+
+const held = (db: Db, { days, last }: When, most: number, among: SQL) =>
+  select<Held>(
     db,
     {
       ...columns('id', 'name', 'currency', 'cost'),
       inStock: 'quantity + coalesce((SELECT moved FROM stock_totals WHERE productId = product.id), 0)',
-      movedSince: sql`json((SELECT json_array(${sql.join(sums, sql`, `)}) FROM ${itsMoves} AND date > ${days[0]}))`,
-      latest: latestArrivals(days.at(-1)!, sql.raw(String(most))),
+      days: sql`json((${days}))`,
+      latest: latestArrivals(last, sql.raw(String(most))),
     },
-    sql`products AS product WHERE deleted = 0 AND ${which}`,
+    sql`products AS product WHERE deleted = 0 AND ${among}`,
   );
-}
 
 type Given = Awaited<ReturnType<typeof givenCosts>>;
 
@@ -61,7 +84,7 @@ type Given = Awaited<ReturnType<typeof givenCosts>>;
 function valueOf(product: Held, quantity: number, day: Day, given: Given): ProductValue | null {
   const { id, name, currency, latest } = product;
   const [arrivals, cutOff] = latest;
-  const worth = { id, name, currency, quantity, value: 0, lacksCost: false };
+  const worth = { id, name, currency, day, quantity, value: 0, lacksCost: false };
   if (quantity <= 0) return worth;
   const purchases = arrivals.filter((arrival) => arrival[2] !== null);
   let [left, next] = [quantity, 0];
@@ -80,25 +103,18 @@ function valueOf(product: Held, quantity: number, day: Day, given: Given): Produ
 }
 
 /** What is left is mostly of the last few arrivals, so one reading serves all days, and few products need another. */
-async function valuesOn(db: Db, days: Day[], among: SQL, given: Given, most = 8): Promise<ProductValue[][]> {
-  const products = await heldOn(db, days, most, among);
-  const everyDay = [];
-  for (const [index, day] of days.entries()) {
-    const values: ProductValue[] = [];
-    const deeper: string[] = [];
-    for (const product of products) {
-      const quantity = product.inStock - product.movedSince[index]!;
-      const value = valueOf(product, quantity, day, given);
-      if (value) values.push(value);
-      else deeper.push(product.id);
-    }
-    const rest =
-      deeper.length > 0 ? await valuesOn(db, [day], isAmong(sql`id`, deeper), given, most * 8) : [];
-    everyDay.push(values.concat(...rest));
+async function valuesOn(db: Db, when: When, among: SQL, given: Given, most = 8): Promise<ProductValue[]> {
+  const values: ProductValue[] = [];
+  const deeper: string[] = [];
+  for (const product of await held(db, when, most, among)) {
+    const its = product.days.map(([day, moved]) => valueOf(product, product.inStock - moved, day, given));
+    if (its.every((value) => value !== null)) values.push(...its);
+    else deeper.push(product.id);
   }
-  return everyDay;
+  if (deeper.length === 0) return values;
+  return values.concat(await valuesOn(db, when, isAmong(sql`id`, deeper), given, most * 8));
 }
 
-/** For each of the days, earliest first, the products at its end. `among` is a condition on `product`. */
-export const productValues = async (db: Db, days: Day[], among: SQL): Promise<ProductValue[][]> =>
-  valuesOn(db, days, among, await givenCosts(db));
+/** Each product on each of the days. `among` is a condition on `product`. */
+export const productValues = async (db: Db, when: When, among: SQL): Promise<ProductValue[]> =>
+  valuesOn(db, when, among, await givenCosts(db));

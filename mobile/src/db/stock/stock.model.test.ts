@@ -12,12 +12,12 @@ import { restore } from '#testing/deletions';
 import { customerDraft, entryDraft, transactionDraft, walletDraft } from '#testing/drafts';
 import { productDraft } from '#testing/plans';
 import { startedBook } from '#testing/sqlite';
-import { productValues } from './fifo';
+import { onDays, productValues } from './fifo';
 import { saveMove } from './moves';
 import { listProducts } from './products';
 import { stockAtEnds, stockValue } from './value';
 
-const DAYS = [-3, -2, -1, 0].map((offset) => shiftDay(today(), offset));
+const DAYS = [-7, -6, -5, -4, -3, -2, -1, 0].map((offset) => shiftDay(today(), offset));
 const PRODUCTS = [
   { quantity: 9000, cost: 3_33 },
   { quantity: 2500, cost: null },
@@ -165,10 +165,10 @@ test('after any trading, editing, deleting and undoing, every day’s stock and 
       const withoutCost = held.filter(({ lacksCost }) => lacksCost).map(({ id }) => ({ id }));
       return held.length ? [{ value: held.reduce((sum, { value }) => sum + value, 0), withoutCost }] : [];
     }
-    const everyDay = await book.read(productValues, DAYS, sql`TRUE`);
+    const everyDay = await book.read(productValues, onDays(DAYS), sql`TRUE`);
     for (const [index, to] of DAYS.entries()) {
       for (const [product, id] of ids.entries())
-        expect(everyDay[index].find((value) => value.id === id)).toMatchObject(
+        expect(everyDay.find((value) => value.id === id && value.day === to)).toMatchObject(
           naiveStock(records, product, to),
         );
       expect(await book.read(stockValue, to)).toMatchObject(naiveValue(to, to));

@@ -3,7 +3,7 @@ import type { Db } from '#/db/book';
 import { columns, select } from '#/db/select';
 import { shiftDay, type Day, type Period } from '#/lib/time/days';
 import { wallClockAt } from '#/lib/time/zone';
-import { itsMoves, productValues, type ProductValue } from './fifo';
+import { itsMoves, onDays, productValues, type ProductValue } from './fifo';
 
 export interface StockValue {
   currency: string;
@@ -21,9 +21,9 @@ function endOf(day: Day): number {
 const isThereBy = (day: Day) =>
   sql`(product.createdAt < ${endOf(day)} OR EXISTS (SELECT 1 FROM ${itsMoves} AND date <= ${day}))`;
 
-function byCurrency(resting: StockValue[], products: ProductValue[]): StockValue[] {
+function byCurrency(kept: StockValue[], products: ProductValue[]): StockValue[] {
   const totals = new Map(
-    resting.map((total) => [total.currency, { ...total, withoutCost: [...total.withoutCost] }]),
+    kept.map((total) => [total.currency, { ...total, withoutCost: [...total.withoutCost] }]),
   );
   for (const { id, name, currency, value, lacksCost, quantity } of products) {
     if (quantity <= 0) continue;
@@ -35,21 +35,35 @@ function byCurrency(resting: StockValue[], products: ProductValue[]): StockValue
   return [...totals.values()].sort((a, b) => (a.currency < b.currency ? -1 : 1));
 }
 
-/** Days come earliest first. A product that has not moved since the first is worth its kept value on them all. */
+/** Days come earliest first. Only a product whose kept values do not reach back to the first is valued afresh. */
 async function stockOn(db: Db, days: Day[], wanted = sql`TRUE`): Promise<StockValue[][]> {
-  const rests = sql`stock_values WHERE lastMoved <= ${days[0]}`;
-  const resting = await select<StockValue>(
+  const keptOn = (day: Day | undefined) =>
+    sql`stock_values WHERE until > ${day} AND since <= ${day} AND keptSince <= ${days[0]}`;
+  const others = await productValues(
     db,
-    {
-      ...columns('currency'),
-      value: 'CAST(total(value) AS INTEGER)',
-      withoutCost: `json_group_array(json_object('id', productId,
-        'name', (SELECT name FROM products WHERE id = productId))) FILTER (WHERE lacksCost)`,
-    },
-    sql`${rests} AND ${wanted} AND quantity > 0 GROUP BY currency`,
+    onDays(days),
+    sql`${wanted} AND id NOT IN (SELECT productId FROM ${keptOn(days[0])}) AND ${isThereBy(days.at(-1)!)}`,
   );
-  const others = sql`${wanted} AND NOT EXISTS (SELECT 1 FROM ${rests} AND productId = product.id) AND ${isThereBy(days.at(-1)!)}`;
-  return (await productValues(db, days, others)).map((products) => byCurrency(resting, products));
+  const everyDay = [];
+  for (const day of days) {
+    const kept = await select<StockValue>(
+      db,
+      {
+        ...columns('currency'),
+        value: 'CAST(total(value) AS INTEGER)',
+        withoutCost: `json_group_array(json_object('id', productId,
+          'name', (SELECT name FROM products WHERE id = productId))) FILTER (WHERE lacksCost)`,
+      },
+      sql`${keptOn(day)} AND ${wanted} AND quantity > 0 GROUP BY currency`,
+    );
+    everyDay.push(
+      byCurrency(
+        kept,
+        others.filter((product) => product.day === day),
+      ),
+    );
+  }
+  return everyDay;
 }
 
 /** The stock at the end of a day. A currency with none is left out. */

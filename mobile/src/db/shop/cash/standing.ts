@@ -2,6 +2,7 @@ import type { Party } from '@ledger/shared';
 import { sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import { effectOf } from '#/db/derived/figures';
+import { isActiveAfter } from '#/db/derived/shop';
 import { walletsWithBalances } from '#/db/money/wallets';
 import { select, selectValue, selectValues } from '#/db/select';
 import { TRADE } from '#/lib/shop/figures';
@@ -32,7 +33,7 @@ async function owedOn(db: Db, day: Day, currency: string): Promise<Partial<Recor
     sql`(
     SELECT party, toCollect AS owed FROM due_totals WHERE currency = ${currency}
     UNION ALL SELECT party, max(balance - (${theirs}), 0) - max(balance, 0) FROM customers
-      WHERE currency = ${currency} AND EXISTS (SELECT 1 FROM ${later})
+      WHERE currency = ${currency} AND EXISTS (SELECT 1 FROM ${later}) AND ${isActiveAfter(day)}
   ) GROUP BY party`,
   );
   return Object.fromEntries(rows.map(({ party, owed }) => [party, owed]));
