@@ -21,8 +21,10 @@ const locales = Object.fromEntries(
     { ios: iosTexts(texts), android: androidTexts(texts) },
   ]),
 );
-// Android knows Indonesian by its former code. Keep this last: Expo writes no iOS texts after an entry without them.
-if (messages.id) locales.in = { android: androidTexts(messages.id) };
+// Android knows these by their former codes. Keep this last: Expo writes no iOS texts after an entry without them.
+for (const [code, former] of Object.entries({ id: 'in', he: 'iw', fil: 'tl' })) {
+  if (messages[code]) locales[former] = { android: androidTexts(messages[code]) };
+}
 
 module.exports = ({ config }) => ({
   ...config,

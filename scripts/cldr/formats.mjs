@@ -26,16 +26,42 @@ function numberConventions(numbers, system) {
   };
 }
 
+/** A language's own digits, where it has ten that stand for 0–9 and nothing else: 一 and 三 are words too. */
+function localConventions(numbers, latin) {
+  const { native } = numbers.otherNumberingSystems;
+  // Tamil has digits of its own, but no country uses them day to day.
+  if (['latn', 'tamldec'].includes(native)) return undefined;
+  const local = numberConventions(numbers, native);
+  if (!/^\p{Nd}{10}$/u.test(local.digits)) return undefined;
+  // A point or comma means the same with either digits, or typed text would have two readings.
+  const { decimal, group, groupSize } = /[.,]/.test(local.decimal) ? latin : local;
+  return { ...local, decimal, group, groupSize };
+}
+
 export function numberSystems(locale) {
   const numbers = numbersOf(locale);
-  const { native } = numbers.otherNumberingSystems;
+  const latin = numberConventions(numbers, 'latn');
   return {
     usual: numbers.defaultNumberingSystem === 'latn' ? 'latin' : 'local',
-    latin: numberConventions(numbers, 'latn'),
-    // Tamil has digits of its own, but no country uses them day to day.
-    local: ['latn', 'tamldec'].includes(native) ? undefined : numberConventions(numbers, native),
+    latin,
+    local: localConventions(numbers, latin),
   };
 }
+
+const WRITTEN_FIELD = /^(y|M{1,4}|LLLL|dd?|EEEE|HH?|hh?|mm|a)$/;
+/** The era goes, "in the evening" becomes "PM", and a short month has one form. */
+const STAND_INS = { G: '', B: 'a', LLL: 'MMM' };
+
+/** A date pattern in the fields that the app writes. Any other would be printed as its letter, so it is refused. */
+export const writablePattern = (pattern) =>
+  pattern
+    .replace(/'[^']*'|([a-zA-Z])\1*/g, (part, letter) => {
+      if (!letter || WRITTEN_FIELD.test(part)) return part;
+      if (part in STAND_INS) return STAND_INS[part];
+      throw new Error(`The app cannot write the field ${part} of the pattern "${pattern}"`);
+    })
+    .replace(/ +/g, ' ')
+    .trim();
 
 export function dateConventions(locale, script) {
   const { months, days, dayPeriods, dateFormats, timeFormats, dateTimeFormats } = calendarOf(locale);
@@ -58,11 +84,11 @@ export function dateConventions(locale, script) {
       narrow: week(days['stand-alone'].narrow),
     },
     halvesOfDay,
-    day: availableFormats.yMMMd,
-    dayInFull: dateFormats.full,
-    dayAndMonth: availableFormats.MMMd,
-    month: availableFormats.yMMMM,
-    time: needsForeignWord ? availableFormats.Hm : timeFormats.short,
+    day: writablePattern(availableFormats.yMMMd),
+    dayInFull: writablePattern(dateFormats.full),
+    dayAndMonth: writablePattern(availableFormats.MMMd),
+    month: writablePattern(availableFormats.yMMMM),
+    time: writablePattern(needsForeignWord ? availableFormats.Hm : timeFormats.short),
     moment: dateTimeFormats.medium.replaceAll("'", ''),
     period: intervalFormats.intervalFormatFallback,
   };

@@ -1,9 +1,17 @@
 // Writes the app's locale data from the Unicode CLDR packages: `npm run cldr`.
-import { readFileSync, writeFileSync } from 'node:fs';
+import { writeFileSync } from 'node:fs';
 import { format, resolveConfig } from 'prettier';
 import { currencyConventions } from './currencies.mjs';
 import { dateConventions, numberSystems } from './formats.mjs';
-import { countryNamesOf, hasLocale, likelySubtagsOf, regionsOf, scriptMetadata, tableOf } from './source.mjs';
+import {
+  countryNamesOf,
+  hasLocale,
+  LANGUAGES,
+  likelySubtagsOf,
+  regionsOf,
+  scriptMetadata,
+  tableOf,
+} from './source.mjs';
 import { spokenWords } from './spoken.mjs';
 import { COUNTRIES, world } from './world.mjs';
 
@@ -45,19 +53,16 @@ function conventionsOf(language) {
   };
 }
 
-const listed = [...readFileSync(pathOf('i18n/languages.ts'), 'utf8').matchAll(/code: '(\w+)'/g)].map(
-  ([, code]) => code,
-);
-const languages = listed.sort();
+const keyOf = (language) => (language.includes('-') ? `'${language}'` : language);
 
 await writeJson('lib/cldr.json', world());
-await writeJson('i18n/cldr/spoken.json', tableOf(languages, spokenWords));
-for (const language of languages) await writeJson(`i18n/cldr/${language}.json`, conventionsOf(language));
+await writeJson('i18n/cldr/spoken.json', tableOf(LANGUAGES, spokenWords));
+for (const language of LANGUAGES) await writeJson(`i18n/cldr/${language}.json`, conventionsOf(language));
 writeFileSync(
   pathOf('i18n/cldr/index.ts'),
   `// Written by \`npm run cldr\` from the Unicode CLDR, © Unicode, Inc., under the licence in this folder.
 export const CONVENTIONS = {
-${languages.map((language) => `  ${language}: () => import('./${language}.json'),`).join('\n')}
+${LANGUAGES.map((language) => `  ${keyOf(language)}: () => import('./${language}.json'),`).join('\n')}
 };
 `,
 );

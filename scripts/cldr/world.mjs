@@ -1,4 +1,4 @@
-import { likelySubtagsOf, supplemental, tableOf } from './source.mjs';
+import { LANGUAGES, likelySubtagsOf, supplemental, tableOf } from './source.mjs';
 
 export const WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
 
@@ -21,10 +21,20 @@ export const COUNTRIES = Object.keys(region)
   .sort();
 export const CURRENCIES = [...new Set(COUNTRIES.flatMap(tenderOf))].sort();
 
-const officialLanguagesOf = (country) =>
+const tagOf = (name) => (name === 'zh' ? 'zh-Hans' : name.replace('_', '-'));
+
+/** Those of the app's languages that are at home in a country, official there, or spoken by a third of it. */
+const languagesOf = (country) =>
   Object.entries(supplemental('territoryInfo').territoryInfo[country]?.languagePopulation ?? {})
-    .filter(([, use]) => use._officialStatus)
-    .map(([tag]) => tag.replace(/_.*/, ''));
+    .map(([name, use]) => ({
+      tag: tagOf(name),
+      official: use._officialStatus,
+      share: use._populationPercent,
+    }))
+    .filter(({ tag }) => LANGUAGES.includes(tag))
+    .filter(({ tag, official, share }) => official || share > 33 || likelySubtagsOf(tag).country === country)
+    .sort((a, b) => b.share - a.share)
+    .map(({ tag }) => tag);
 
 /** The facts that hold in every language. */
 export function world() {
@@ -41,7 +51,9 @@ export function world() {
     weekStart: tableOf(COUNTRIES, (code) =>
       (firstDay[code] ?? 'mon') === 'mon' ? undefined : WEEKDAYS.indexOf(firstDay[code]),
     ),
-    officialLanguages: tableOf(COUNTRIES, (code) => [...new Set(officialLanguagesOf(code))].join(' ')),
-    likelyCountry: tableOf(languages, (code) => COUNTRIES.find((c) => c === likelySubtagsOf(code).country)),
+    languages: tableOf(COUNTRIES, (code) => languagesOf(code).join(' ') || undefined),
+    likelyCountry: tableOf([...languages, ...LANGUAGES], (code) =>
+      COUNTRIES.find((c) => c === likelySubtagsOf(code).country),
+    ),
   };
 }

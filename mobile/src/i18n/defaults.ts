@@ -3,7 +3,7 @@ import {
   COUNTRIES,
   countryOfCurrency,
   currencyOfCountry,
-  isOfficialIn,
+  languagesOfCountry,
   likelyCountryOf,
 } from '#/lib/countries';
 import { CURRENCIES } from '#/lib/money/currencies';
@@ -18,12 +18,33 @@ interface DeviceLocale {
 
 export type Place = Pick<Settings, 'language' | 'country' | 'defaultCurrency'>;
 
-// Older Android versions still call Indonesian "in".
-const languageOf = ({ languageTag }: DeviceLocale) =>
-  languageTag
-    .toLowerCase()
-    .replace(/[-_].*/, '')
-    .replace(/^in$/, 'id');
+/** What a phone's tag is read as, by its first two parts or else its first. */
+const READ_AS: Record<string, string> = {
+  // Former codes, which Android still gives.
+  in: 'id',
+  iw: 'he',
+  mo: 'ro',
+  tl: 'fil',
+  prs: 'fa',
+  zh: 'zh-Hans',
+  'zh-hant': 'zh-Hant',
+  'zh-hk': 'zh-Hant',
+  'zh-mo': 'zh-Hant',
+  'zh-tw': 'zh-Hant',
+  yue: 'zh-Hant',
+  'yue-hans': 'zh-Hans',
+  // Who reads her language in Arabic letters cannot read the app's, and learnt these at school.
+  'az-arab': 'fa',
+  'pa-arab': 'ur',
+  'pa-pk': 'ur',
+  'uz-af': 'fa',
+  'uz-arab': 'fa',
+};
+
+function languageOf({ languageTag }: DeviceLocale): string {
+  const [language = '', next] = languageTag.toLowerCase().split(/[-_]/);
+  return READ_AS[`${language}-${next}`] ?? READ_AS[language] ?? language;
+}
 
 const firstAmong = <T extends string>(known: readonly T[], candidates: (string | null | undefined)[]) =>
   candidates.find((candidate): candidate is T => known.includes(candidate as T));
@@ -54,7 +75,7 @@ function countryOfLanguage(language: string, device: Place): string | null {
   const fitsDevice =
     language === device.language ||
     language === 'en' ||
-    (device.country !== null && isOfficialIn(device.country, language));
+    languagesOfCountry(device.country).includes(language);
   return fitsDevice ? device.country : (likelyCountryOf(language) ?? device.country);
 }
 

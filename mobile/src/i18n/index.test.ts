@@ -73,7 +73,7 @@ test('the language chosen last wins, even when an earlier choice loads later', a
 
 const device = (languageTag, currencyCode = null) => ({
   languageTag,
-  regionCode: languageTag.split('-')[1] ?? null,
+  regionCode: /-([A-Z]{2})$/.exec(languageTag)?.[1] ?? null,
   currencyCode,
 });
 
@@ -83,8 +83,8 @@ test.each([
   [[device('ar-MA')], 'ar', 'MA', 'MAD'],
   [[device('en'), device('en-KE')], 'en', 'KE', 'KES'],
   [[device('bn'), device('en-US')], 'bn', 'BD', 'BDT'],
-  [[device('ja-JP')], 'en', 'JP', 'JPY'],
-  [[device('fa-IR'), device('ar-SA')], 'ar', 'IR', 'IRR'],
+  [[device('sv-SE')], 'en', 'SE', 'SEK'],
+  [[device('ckb-IQ'), device('ar-SA')], 'ar', 'IQ', 'IQD'],
   [[device('en-HR', 'HRK')], 'en', 'HR', 'EUR'],
   [[device('en-001')], 'en', 'US', 'USD'],
   [[], 'en', null, 'USD'],

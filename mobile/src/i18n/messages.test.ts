@@ -1,25 +1,15 @@
 import * as pluralRules from 'make-plural/cardinals';
 import * as pluralCategories from 'make-plural/pluralCategories';
 import { describe, expect, test } from 'vitest';
-import { conventionsOf } from '#testing/locales';
 import { messageUses } from '#testing/messageUses';
 import { LANGUAGES } from './languages';
+import { baseOf } from './translate';
 
 /** Names that every language writes in Latin letters. */
 const NAMES =
   /\b(PDF|CSV|JSON|SMS|SKU|PIN|QR|MB|KB|UTF-(8|16)|Google|WhatsApp|Excel|Documents|Android|iPhone|Face ID|Touch ID|Wi-Fi|Bugsnag|gz|csv|xlsx?)\b/g;
-const SCRIPTS = [
-  'Latin',
-  'Arabic',
-  'Bengali',
-  'Cyrillic',
-  'Devanagari',
-  'Tamil',
-  'Thai',
-  'Han',
-  'Greek',
-  'Hebrew',
-];
+/** Unicode's scripts for those of CLDR that are a mixture, or a variant. */
+const SCRIPTS = { Jpan: ['Hani', 'Hira', 'Kana'], Kore: ['Hang'], Hans: ['Hani'], Hant: ['Hani'] };
 
 const english = (await LANGUAGES[0].messages()).default;
 
@@ -29,12 +19,16 @@ const placeholdersIn = (text) =>
   [...new Set([...text.matchAll(/\{(\w+)\}/g)].map(([, name]) => name))].sort();
 const placeholdersOf = (message) => placeholdersIn(textsOf(message).join());
 const wordsOf = (text) => text.replace(/\{\w+\}/g, '').replace(NAMES, '');
-const scriptsIn = (text) =>
-  SCRIPTS.filter((script) => new RegExp(`(?=\\p{L})\\p{Script=${script}}`, 'u').test(text));
+
+/** Matches a letter or vowel sign that the language is not written in. */
+function foreignLetter(code) {
+  const { script } = new Intl.Locale(code).maximize();
+  const own = [...(SCRIPTS[script] ?? [script]), 'Zyyy', 'Zinh'].map((name) => `\\p{sc=${name}}`);
+  return new RegExp(`(?![${own.join('')}])[\\p{L}\\p{M}]`, 'u');
+}
 
 describe.each(LANGUAGES)('$code', async ({ code, messages: load }) => {
   const messages = (await load()).default;
-  const [script] = scriptsIn((await conventionsOf(code)).dates[0].months.long[0]);
   const keysWhere = (isFaulty) =>
     Object.keys(english).filter((key) => key in messages && isFaulty(messages[key], english[key]));
 
@@ -51,12 +45,12 @@ describe.each(LANGUAGES)('$code', async ({ code, messages: load }) => {
 
   test('has exactly the plural forms of the language', () => {
     const formsOf = (message) => (isPlural(message) ? Object.keys(message).sort().join() : '');
-    const forms = [...pluralCategories[code].cardinal].sort().join();
+    const forms = [...pluralCategories[baseOf(code)].cardinal].sort().join();
     expect(keysWhere((message, source) => formsOf(message) !== (isPlural(source) ? forms : ''))).toEqual([]);
   });
 
   test('keeps every placeholder, and leaves out the count only where a form means one number', () => {
-    const formOfEach = Array.from({ length: 200 }, (_, count) => pluralRules[code](count));
+    const formOfEach = Array.from({ length: 200 }, (_, count) => pluralRules[baseOf(code)](count));
     const meansOneNumber = (form) => formOfEach.filter((other) => other === form).length === 1;
     const faulty = keysWhere((message, source) =>
       Object.entries(isPlural(message) ? message : { text: message }).some(([form, text]) => {
@@ -68,7 +62,8 @@ describe.each(LANGUAGES)('$code', async ({ code, messages: load }) => {
   });
 
   test('uses no letters of another script', () => {
-    const isForeign = (text) => scriptsIn(wordsOf(text)).some((other) => other !== script);
+    const foreign = foreignLetter(code);
+    const isForeign = (text) => foreign.test(wordsOf(text));
     expect(keysWhere((message) => textsOf(message).some(isForeign))).toEqual([]);
   });
 

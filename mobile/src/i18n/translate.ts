@@ -10,13 +10,18 @@ export type Messages = Record<string, string | Record<string, string>>;
 // A placeholder, a name such as UTF-8 or A4 that keeps its digits, or a number that follows the setting.
 const PART = /\{(\w+)\}|[A-Za-z]-?\d+|([\d\u0660-\u0669\u06f0-\u06f9\u0966-\u096f\u09e6-\u09ef]+)/g;
 
+type Base<Tag> = Tag extends `${infer Code}-${string}` ? Code : Tag;
+
+/** A language without its script: Chinese counts alike in both. */
+export const baseOf = (language: Language) => language.split('-')[0] as Base<Language>;
+
 export function translator(
   language: Language,
   messages: Messages,
   numbers: NumberWriter,
   rightToLeft: boolean,
 ) {
-  const pluralFormOf = pluralRules[language];
+  const pluralFormOf = pluralRules[baseOf(language)];
 
   function written(value: string | number): string {
     if (typeof value === 'number') return numbers.number(value);

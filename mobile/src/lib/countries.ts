@@ -2,7 +2,7 @@ import world from './cldr.json';
 
 const CURRENCY: Record<string, string> = world.countryCurrency;
 const WEEK_START: Record<string, number> = world.weekStart;
-const OFFICIAL_LANGUAGES: Record<string, string> = world.officialLanguages;
+const LANGUAGES: Record<string, string> = world.languages;
 const LIKELY_COUNTRY: Record<string, string> = world.likelyCountry;
 
 /** ISO 3166 codes, in alphabetical order. */
@@ -16,9 +16,9 @@ export function countryOfCurrency(currency: string): string | undefined {
   return currency !== 'USD' && CURRENCY[country] === currency ? country : undefined;
 }
 
-/** In the whole country, or in a part of it. */
-export const isOfficialIn = (country: string, language: string): boolean =>
-  OFFICIAL_LANGUAGES[country]?.split(' ').includes(language) ?? false;
+/** Those of the app's languages that are official or widely spoken in a country, the most spoken first. */
+export const languagesOfCountry = (country: string | null): string[] =>
+  (country && LANGUAGES[country]?.split(' ')) || [];
 
 /** 0 is Sunday. The table lists only the countries whose week does not start on Monday. */
 export const weekStartOf = (country: string): number => WEEK_START[country] ?? 1;

@@ -94,7 +94,7 @@ test.each(LANGUAGES)(
   'a phone set to $code shows the name and the permission texts in that language',
   async ({ code, messages }) => {
     const texts = (await messages()).default;
-    const androidCode = code === 'id' ? 'in' : code.replace('-', '+');
+    const androidCode = { id: 'in', he: 'iw', fil: 'tl' }[code] ?? code.replace('-', '+');
     const android = read(`${MAIN}/res/values-b+${androidCode}/strings.xml`).replaceAll('\\', '');
     expect(android).toContain(texts['common.appName']);
     expect(read(`ios/Ledger/Supporting/${code}.lproj/InfoPlist.strings`).split('\n')).toEqual([
