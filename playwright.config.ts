@@ -6,6 +6,7 @@ export default defineConfig({
   testDir: 'e2e',
   testMatch: '*.spec.ts',
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: Boolean(process.env.CI),
   // A shared machine can stall a page past a timeout. A test that needs its second try is listed as flaky.
   retries: process.env.CI ? 1 : 0,

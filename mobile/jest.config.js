@@ -41,4 +41,5 @@ function project(platform) {
   };
 }
 
-module.exports = { projects: ['android', 'ios'].map(project), testTimeout: 120_000 };
+// Most of a first run is Babel's, whose work a third worker would only do again.
+module.exports = { projects: ['android', 'ios'].map(project), maxWorkers: 2, testTimeout: 120_000 };
