@@ -1,15 +1,23 @@
-import { chromium, type BrowserContext, type BrowserContextOptions } from '@playwright/test';
+import {
+  chromium,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type LaunchOptions,
+} from '@playwright/test';
 import { chromiumOptions } from '../scripts/chromium';
 import { webBuild } from '../scripts/webBuild';
 import { startLocal } from '../server/src/local';
 import { App } from './driver';
 import { PHONE } from './phone';
 
-type NewApp = (options?: BrowserContextOptions) => Promise<App>;
+type NewApp = (options?: BrowserContextOptions & LaunchOptions) => Promise<App>;
 
 /** Serves the app to a script. Each `newApp` is another phone. */
-export async function withBrowser(work: (newApp: NewApp) => Promise<void>): Promise<void> {
-  const server = await startLocal({ port: 0, webDir: webBuild() });
+export async function withBrowser(
+  work: (newApp: NewApp) => Promise<void>,
+  webDir = webBuild(),
+): Promise<void> {
+  const server = await startLocal({ port: 0, webDir });
   const phones: BrowserContext[] = [];
   try {
     await work(async (options) => {
