@@ -27,6 +27,10 @@
       textarea {
         field-sizing: content;
       }
+      /* Korean has spaces, and reads best when its lines end at them. */
+      :lang(ko) {
+        word-break: keep-all;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #0b0d10;

@@ -51,6 +51,7 @@ export function paperStyles(leading: number): string {
 *{box-sizing:border-box;margin:0;padding:0}
 html{color:${ink};font-variant-numeric:tabular-nums;overflow-wrap:anywhere;-webkit-text-size-adjust:none;
   -webkit-print-color-adjust:exact;print-color-adjust:exact}
+html:lang(ko){word-break:keep-all}
 ${variants.join('\n')}
 .caption,.label{color:${inkSoft}}
 .gain{color:${gainInk}}

@@ -1,9 +1,33 @@
 import type { Script } from '#/lib/text/scripts';
 import { typeScale, type TextVariant } from './measures';
 
-const LEADING: Partial<Record<Script, number>> = { arabic: 1.8, bengali: 1.6, devanagari: 1.6, tamil: 1.6 };
+/** Android cuts off what reaches past a text's first or last line, so each leaves room for its stacked marks. */
+const LEADING: Partial<Record<Script, number>> = {
+  myanmar: 1.9,
+  khmer: 1.8,
+  arabic: 1.8,
+  oriya: 1.7,
+  telugu: 1.7,
+  kannada: 1.7,
+  thai: 1.6,
+  bengali: 1.6,
+  devanagari: 1.6,
+  gujarati: 1.6,
+  gurmukhi: 1.6,
+  malayalam: 1.6,
+  sinhala: 1.6,
+  tamil: 1.6,
+  cjk: 1.4,
+  ethiopic: 1.4,
+};
 const LATIN_LEADING = 1.3;
-const LEAST_NON_LATIN_SIZE = 13;
+/** For the scripts above, whose letters have more detail than Latin, Greek or Hebrew ones. */
+const LEAST_DETAILED_SIZE = 13;
+
+export const leadingOf = (script: Script): number => LEADING[script] ?? LATIN_LEADING;
+
+/** Whether a script's lines bring their own air. */
+export const isTall = (script: Script): boolean => leadingOf(script) > 1.5;
 
 /** Large sizes are legible already, and five tabs share one row, so these follow the text size setting only so far. */
 export const MOST_SCALE: Partial<Record<TextVariant, number>> = {
@@ -16,9 +40,9 @@ export const MOST_SCALE: Partial<Record<TextVariant, number>> = {
 export function typeMetrics(variant: TextVariant, script: Script) {
   const { size, weight } = typeScale[variant];
   return {
-    size: script === 'latin' ? size : Math.max(size, LEAST_NON_LATIN_SIZE),
+    size: script in LEADING ? Math.max(size, LEAST_DETAILED_SIZE) : size,
     weight,
-    leading: LEADING[script] ?? LATIN_LEADING,
+    leading: leadingOf(script),
     mostScale: MOST_SCALE[variant],
   };
 }

@@ -7,6 +7,7 @@ import { Text } from '#/kit/text/Text';
 import { tallestScript } from '#/lib/text/scripts';
 import { textRoom } from '#/platform/host';
 import { radius, size, space, tint, useColors, type ColorName } from '#/theme';
+import { isTall } from '#/theme/type';
 import { useCardStyles } from './Card';
 import { Line } from './Layout';
 
@@ -28,7 +29,7 @@ interface Props extends Pick<TouchProps, 'role' | 'aria-checked' | 'onLongPress'
 /** The tall scripts bring their own air, so on a short screen their rows do without padding. */
 function useTight(): boolean {
   const short = useWindowDimensions().height < size.tall;
-  return tallestScript(useLocale().t('common.save')) !== 'latin' && short;
+  return isTall(tallestScript(useLocale().t('common.save'))) && short;
 }
 
 /** Words as short as these need no room kept for them, which would only push the amount to the next line. */

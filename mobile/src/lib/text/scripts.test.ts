@@ -12,6 +12,11 @@ test.each([
   ['র\u200d্যাব', ['bengali:র\u200d্যাব']],
   ['ملف PDF جاهز', ['arabic:ملف', 'latin: PDF ', 'arabic:جاهز']],
   ['\u2068\u200f١٢٠\u00a0ر.س.\u200f\u2069', ['arabic:\u2068\u200f١٢٠\u00a0ر.س.\u200f\u2069']],
+  ['ਬਾਕੀ 50।', ['gurmukhi:ਬਾਕੀ', 'latin: 50', 'gurmukhi:।']],
+  ['ขาย\u200bเชื่อ ฿5', ['thai:ขาย\u200bเชื่อ', 'latin: ฿5']],
+  ['Όλα τα μήλα', ['greek:Όλα τα μήλα']],
+  ['Kuɗi', ['latin:Ku', 'signs:ɗ', 'latin:i']],
+  ['PDFを保存。', ['latin:PDF', 'cjk:を保存。']],
   ['৳1,200', ['bengali:৳', 'latin:1,200']],
   ['1\u202f200 ₫', ['latin:1', 'signs:\u202f', 'latin:200 ', 'signs:₫']],
 ])('each part of “%s” gets the font of its script', (text, runs) => {

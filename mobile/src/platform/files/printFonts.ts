@@ -1,6 +1,6 @@
 import { Asset } from 'expo-asset';
 import { otherScriptsIn, tallestScript, unicodeRange, type Script } from '#/lib/text/scripts';
-import { familyOf, fontStackFor, typefaces } from '#/platform/fonts/typefaces';
+import { familyOf, fontStackFor, isBundled, typefaces } from '#/platform/fonts/typefaces';
 import { assetAsBase64 } from './files';
 
 const WEIGHTS = [400, 700];
@@ -15,7 +15,7 @@ async function fontFace(script: Script, weight: number): Promise<string> {
 
 /** CSS rules that hold the fonts of just this text's scripts. iOS prints no font that is only linked. */
 export async function fontFacesFor(text: string): Promise<string> {
-  const scripts: Script[] = ['latin', ...otherScriptsIn(text)];
+  const scripts: Script[] = ['latin', ...otherScriptsIn(text).filter(isBundled)];
   const rules = await Promise.all(
     scripts.flatMap((script) => WEIGHTS.map((weight) => fontFace(script, weight))),
   );

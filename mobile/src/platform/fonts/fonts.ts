@@ -1,10 +1,10 @@
 import { loadAsync } from 'expo-font';
 import { useEffect } from 'react';
-import type { TextStyle } from 'react-native';
+import type { TextProps, TextStyle } from 'react-native';
 import { create } from 'zustand';
 import { lacksDirection, sideOf, type Align, type Direction } from '#/lib/text/alignment';
 import { otherScriptsIn, splitByScript, type Script } from '#/lib/text/scripts';
-import { familyOf, typefaces } from './typefaces';
+import { familyOf, isBundled, typefaces } from './typefaces';
 
 const useLoaded = create<Partial<Record<Script, true>>>(() => ({}));
 const loading: Partial<Record<Script, Promise<void>>> = {};
@@ -27,7 +27,7 @@ export const loadFonts = (): Promise<void> => load('latin');
 /** Loads the fonts that a text needs, and gives the style that selects one of them. */
 export function useFonts(text: string): (script: Script, weight: number) => TextStyle {
   const loaded = useLoaded();
-  useEffect(() => otherScriptsIn(text).forEach(load), [text]);
+  useEffect(() => otherScriptsIn(text).filter(isBundled).forEach(load), [text]);
   return (script, weight) => {
     if (!loaded[script]) return { fontWeight: weight as TextStyle['fontWeight'] };
     const nearest = weight in typefaces[script] ? weight : weight > 500 ? 700 : 400;
@@ -47,7 +47,10 @@ export const textSize = (metrics: { size: number; leading: number; mostScale?: n
 /** Native text swaps left and right by itself in a right-to-left layout. */
 export const textSide = (align: Align, _direction: Direction): TextStyle['textAlign'] => sideOf(align, 'ltr');
 
+const WHOLE_KOREAN_WORDS: TextProps = { lineBreakStrategyIOS: 'hangul-word' };
+
 /** A phone takes a paragraph's direction from its first letter outside isolates. Without one, a mark leads. */
 export const paragraph = (text: string, direction: Direction): { mark?: string; props?: object } => ({
   mark: direction === 'rtl' && lacksDirection(text) ? '\u200f' : undefined,
+  props: WHOLE_KOREAN_WORDS,
 });

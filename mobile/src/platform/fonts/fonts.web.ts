@@ -3,7 +3,7 @@ import type { TextStyle } from 'react-native';
 import { isComposed, sideOf } from '#/lib/text/alignment';
 import { unicodeRange, type Script } from '#/lib/text/scripts';
 import type * as Phone from './fonts';
-import { allScripts, familyOf, fontStackFor, typefaces } from './typefaces';
+import { bundledScripts, familyOf, fontStackFor, typefaces } from './typefaces';
 
 const ROOT_SIZE = 16;
 
@@ -22,13 +22,13 @@ function declare(script: Script): FontFace[] {
 
 /** The browser fetches a font when a character in its range is first shown. Only the Latin one is awaited. */
 export const loadFonts: typeof Phone.loadFonts = async () => {
-  const latin = allScripts.flatMap(declare).filter((face) => face.family === familyOf('latin'));
+  const latin = bundledScripts.flatMap(declare).filter((face) => face.family === familyOf('latin'));
   await Promise.allSettled(latin.map((face) => face.load()));
 };
 
-const stacks = Object.fromEntries(allScripts.map((script) => [script, fontStackFor(script)]));
+const stacks = {} as Record<Script, string>;
 const fontOf = (script: Script, weight: number) =>
-  ({ fontFamily: stacks[script], fontWeight: weight }) as TextStyle;
+  ({ fontFamily: (stacks[script] ??= fontStackFor(script)), fontWeight: weight }) as TextStyle;
 
 export const useFonts: typeof Phone.useFonts = () => fontOf;
 

@@ -3,25 +3,22 @@ import { Geist_500Medium } from '@expo-google-fonts/geist/500Medium';
 import { Geist_600SemiBold } from '@expo-google-fonts/geist/600SemiBold';
 import { Geist_700Bold } from '@expo-google-fonts/geist/700Bold';
 import { Geist_800ExtraBold } from '@expo-google-fonts/geist/800ExtraBold';
-import { NotoSansArabic_400Regular } from '@expo-google-fonts/noto-sans-arabic/400Regular';
-import { NotoSansArabic_700Bold } from '@expo-google-fonts/noto-sans-arabic/700Bold';
-import { NotoSansBengali_400Regular } from '@expo-google-fonts/noto-sans-bengali/400Regular';
-import { NotoSansBengali_700Bold } from '@expo-google-fonts/noto-sans-bengali/700Bold';
-import { NotoSansDevanagari_400Regular } from '@expo-google-fonts/noto-sans-devanagari/400Regular';
-import { NotoSansDevanagari_700Bold } from '@expo-google-fonts/noto-sans-devanagari/700Bold';
-import { NotoSansTamil_400Regular } from '@expo-google-fonts/noto-sans-tamil/400Regular';
-import { NotoSansTamil_700Bold } from '@expo-google-fonts/noto-sans-tamil/700Bold';
 import type { Script } from '#/lib/text/scripts';
 import dram from '../../../assets/fonts/dram-400.ttf';
 import dramBold from '../../../assets/fonts/dram-700.ttf';
+import greek from '../../../assets/fonts/greek-400.ttf';
+import greekBold from '../../../assets/fonts/greek-700.ttf';
 import lari from '../../../assets/fonts/lari-400.ttf';
 import lariBold from '../../../assets/fonts/lari-700.ttf';
 import riel from '../../../assets/fonts/riel-400.ttf';
 import rielBold from '../../../assets/fonts/riel-700.ttf';
 import signs from '../../../assets/fonts/signs-400.ttf';
+import signsMedium from '../../../assets/fonts/signs-500.ttf';
+import signsSemiBold from '../../../assets/fonts/signs-600.ttf';
 import signsBold from '../../../assets/fonts/signs-700.ttf';
+import { noto } from './noto';
 
-/** Each script's font files, by weight. Every script has 400 and 700. */
+/** Each script's font files, by weight. A script that has any has 400 and 700. */
 export const typefaces: Record<Script, Record<number, number>> = {
   latin: {
     400: Geist_400Regular,
@@ -30,20 +27,24 @@ export const typefaces: Record<Script, Record<number, number>> = {
     700: Geist_700Bold,
     800: Geist_800ExtraBold,
   },
-  arabic: { 400: NotoSansArabic_400Regular, 700: NotoSansArabic_700Bold },
-  bengali: { 400: NotoSansBengali_400Regular, 700: NotoSansBengali_700Bold },
-  devanagari: { 400: NotoSansDevanagari_400Regular, 700: NotoSansDevanagari_700Bold },
-  tamil: { 400: NotoSansTamil_400Regular, 700: NotoSansTamil_700Bold },
-  signs: { 400: signs, 700: signsBold },
+  ...noto,
+  greek: { 400: greek, 700: greekBold },
+  // The device's own fonts draw Chinese, Japanese and Korean: each would add several megabytes.
+  cjk: {},
+  // Its letters stand within Latin words, so it follows their weights.
+  signs: { 400: signs, 500: signsMedium, 600: signsSemiBold, 700: signsBold },
   dram: { 400: dram, 700: dramBold },
   riel: { 400: riel, 700: rielBold },
   lari: { 400: lari, 700: lariBold },
 };
 
-export const allScripts = Object.keys(typefaces) as Script[];
+export const isBundled = (script: Script): boolean => 400 in typefaces[script];
+
+export const bundledScripts = (Object.keys(typefaces) as Script[]).filter(isBundled);
 
 export const familyOf = (script: Script): string => `ledger-${script}`;
 
 /** A CSS font stack. The text's own script goes early, since it shares its full stop with others. */
 export const fontStackFor = (script: Script): string =>
-  [...new Set<Script>(['latin', script, ...allScripts])].map(familyOf).join(', ') + ', sans-serif';
+  [...new Set<Script>(['latin', script, ...bundledScripts])].filter(isBundled).map(familyOf).join(', ') +
+  ', sans-serif';
