@@ -58,7 +58,12 @@ export async function addEveryRecord(db: Db, text = 'চাল · أرز · 🍚
   await saveRefund(db, undefined, { expenseId, walletId: bank, amount: 1000, date, note: '' });
   const plan = { unit: 'month', every: 1, until: null, savesItself: false } as const;
   const rent = { transaction: transactionDraft({ categoryId, projectId, note: text }) };
-  await addRepeat(db, rent, { ...plan, until: '2026-03-31' }, { start: date, settled: 1 });
+  await addRepeat(
+    db,
+    rent,
+    { ...plan, until: '2026-03-31' },
+    { calendar: 'persian', start: date, settled: 1 },
+  );
   const sweep = { transfer: transferDraft(box, till, 5000, { fee: 50 }) };
   await pauseRepeat(db, await addRepeat(db, sweep, { ...plan, savesItself: true }), date);
 

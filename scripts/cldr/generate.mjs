@@ -1,6 +1,7 @@
 // Writes the app's locale data from the Unicode CLDR packages: `npm run cldr`.
 import { writeFileSync } from 'node:fs';
 import { format, resolveConfig } from 'prettier';
+import { calendarWords } from './calendars.mjs';
 import { currencyConventions } from './currencies.mjs';
 import { dateConventions, numberSystems } from './formats.mjs';
 import {
@@ -56,6 +57,7 @@ function conventionsOf(language) {
 const keyOf = (language) => (language.includes('-') ? `'${language}'` : language);
 
 await writeJson('lib/cldr.json', world());
+await writeJson('i18n/cldr/calendars.json', calendarWords(LANGUAGES));
 await writeJson('i18n/cldr/spoken.json', tableOf(LANGUAGES, spokenWords));
 for (const language of LANGUAGES) await writeJson(`i18n/cldr/${language}.json`, conventionsOf(language));
 writeFileSync(

@@ -1,8 +1,19 @@
 import { z } from 'zod';
 import { scopeSchema } from './money';
-import { amountSchema, currencySchema, daySchema, idSchema, nameSchema, recordFields } from './values';
+import {
+  amountSchema,
+  CALENDARS,
+  currencySchema,
+  daySchema,
+  idSchema,
+  nameSchema,
+  recordFields,
+} from './values';
 
-const monthSchema = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/);
+/** `2027-01`, or in any other calendar `1405-10@persian`. */
+const monthSchema = z
+  .string()
+  .regex(new RegExp(String.raw`^\d{4}-((0[1-9]|1[0-2])(@(${CALENDARS.join('|')}))?|13@ethiopic)$`));
 
 const terms = {
   name: nameSchema,

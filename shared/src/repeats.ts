@@ -1,5 +1,13 @@
 import { z } from 'zod';
-import { amountSchema, currencySchema, daySchema, idSchema, noteSchema, recordFields } from './values';
+import {
+  amountSchema,
+  calendarSchema,
+  currencySchema,
+  daySchema,
+  idSchema,
+  noteSchema,
+  recordFields,
+} from './values';
 
 export const REPEAT_UNITS = ['week', 'month', 'year'] as const;
 export const MAX_EVERY = 99;
@@ -21,6 +29,8 @@ export const repeatSchema = z.object({
   fee: amountSchema.nullable(),
   unit: z.enum(REPEAT_UNITS),
   every: z.int().min(1).max(MAX_EVERY),
+  /** Whose months and years it counts: the book's when its days were chosen. */
+  calendar: calendarSchema,
   /** Every day is counted from this one, so that the 31st comes back after a short month. */
   start: daySchema,
   /** The last day that it may fall on. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { currencySchema, textSchema } from './values';
+import { calendarSchema, currencySchema, textSchema } from './values';
 
 /** `language` writes dates the way that the language and region do. */
 export const DATE_FORMATS = ['language', 'dd/MM/yyyy', 'MM/dd/yyyy', 'yyyy-MM-dd', 'dd.MM.yyyy'] as const;
@@ -18,8 +18,10 @@ export const settingsSchema = z.object({
   digits: z.enum(['local', 'latin']).nullable(),
   /** 0 is Sunday; null follows the country. */
   weekStart: z.int().min(0).max(6).nullable(),
-  /** The month, 1 to 12, with which the table by month begins. Left out, it is the first. */
-  yearStart: z.int().min(1).max(12).optional(),
+  /** What a month and a year are. Left out, it is the Gregorian. */
+  calendar: calendarSchema.optional(),
+  /** The number of the month with which the table by month begins. Left out, it is the first. */
+  yearStart: z.int().min(1).max(13).optional(),
   theme: z.enum(['system', 'light', 'dark']),
   businessName: textSchema('name'),
   businessPhone: textSchema('phone'),

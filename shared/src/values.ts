@@ -7,6 +7,10 @@ export const quantitySchema = z.int().min(0).max(MAX_QUANTITY);
 export const currencySchema = z.string().regex(/^[A-Z]{3}$/);
 /** `YYYY-MM-DD`: a day on the wall calendar, which no time zone moves. */
 export const daySchema = z.iso.date();
+/** `persian` is the Solar Hijri calendar, and `bikram` Bikram Sambat. */
+export const CALENDARS = ['gregorian', 'persian', 'bikram', 'ethiopic', 'buddhist'] as const;
+export const calendarSchema = z.enum(CALENDARS);
+export type Calendar = z.infer<typeof calendarSchema>;
 /** Milliseconds since 1970, UTC. */
 export const timestampSchema = z.int().min(0).max(Date.UTC(9999, 0));
 

@@ -1,6 +1,8 @@
+import type { Calendar } from '@ledger/shared';
 import { likelyCountryOf, weekStartOf } from '#/lib/countries';
 import { nameOrder } from '#/lib/text/names';
 import { leftToRight } from './bidi';
+import { monthNamesIn } from './calendars';
 import type { Conventions } from './conventions';
 import { dateWriter } from './dates';
 import type { Language } from './languages';
@@ -29,6 +31,11 @@ export function createLocale(
   const rightToLeft = conventions.direction === 'rtl';
   const numbers = numberWriter(system, rightToLeft);
   const { signOf, signsOf } = currencySigns(conventions, settings.defaultCurrency);
+  const { calendar = 'gregorian', dateFormat } = settings;
+  function datesIn(calendar: Calendar) {
+    const months = monthNamesIn(calendar, language, country) ?? dates.months;
+    return dateWriter({ ...dates, months }, { calendar, dateFormat }, numbers.digits, rightToLeft);
+  }
   const currencyName = (currency: string) => conventions.currencies[currency]?.[0] ?? currency;
 
   return {
@@ -53,7 +60,9 @@ export function createLocale(
     localDigits: systems.local?.digits ?? null,
     phone: (text) => (rightToLeft ? leftToRight(numbers.digits(text)) : numbers.digits(text)),
 
-    ...dateWriter(dates, settings.dateFormat, numbers.digits, rightToLeft),
+    calendar,
+    gregorian: datesIn('gregorian'),
+    ...datesIn(calendar),
     weekStart: settings.weekStart ?? weekStartOf(country),
 
     currencyName,

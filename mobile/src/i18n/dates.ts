@@ -1,8 +1,10 @@
-import type { Settings } from '@ledger/shared';
-import { dayOf, weekdayOf, type Day, type Month, type Period } from '#/lib/time/days';
+import type { Calendar, Settings } from '@ledger/shared';
+import { dayOf, firstDayOf, numbersOf, weekdayOf, type Day, type Month, type Period } from '#/lib/time/days';
 import { wallClockAt } from '#/lib/time/zone';
 import { leftToRight } from './bidi';
 import type { DateConventions } from './conventions';
+
+type Numbers = ReturnType<typeof numbersOf>;
 
 const FIELD = /'([^']*)'|y+|M+|L+|d+|E+|H+|h+|m+|a/g;
 
@@ -14,26 +16,26 @@ function orderOf(pattern: string): 'dmy' | 'mdy' | 'ymd' {
 
 export function dateWriter(
   conventions: DateConventions,
-  dateFormat: Settings['dateFormat'],
+  { calendar, dateFormat }: { calendar: Calendar; dateFormat: Settings['dateFormat'] },
   digits: (text: string) => string,
   rightToLeft: boolean,
 ) {
   const { months, weekdays, halvesOfDay } = conventions;
 
-  function fieldOf(field: string, day: Day, time?: Date): string | undefined {
-    const month = Number(day.slice(5, 7));
+  function fieldOf(field: string, day: Day, numbers: Numbers, time?: Date): string | undefined {
+    const { year, month, date } = numbers;
     const hour = time?.getHours() ?? 0;
     const padded = (value: number) => String(value).padStart(field.length, '0');
     switch (field[0]) {
       case 'y':
-        return day.slice(0, 4);
+        return String(year);
       case 'M':
         if (field.length < 3) return padded(month);
         return (field.length === 3 ? months.shortInDates : months.inDates)[month - 1];
       case 'L':
         return months.long[month - 1];
       case 'd':
-        return padded(Number(day.slice(8, 10)));
+        return padded(date);
       case 'E':
         return weekdays.long[weekdayOf(day)];
       case 'H':
@@ -47,8 +49,12 @@ export function dateWriter(
     }
   }
 
-  const write = (pattern: string, day: Day, time?: Date) =>
-    digits(pattern.replace(FIELD, (field, quoted?: string) => quoted ?? fieldOf(field, day, time) ?? ''));
+  function write(pattern: string, day: Day, time?: Date): string {
+    const numbers = numbersOf(day, calendar);
+    return digits(
+      pattern.replace(FIELD, (field, quoted?: string) => quoted ?? fieldOf(field, day, numbers, time) ?? ''),
+    );
+  }
 
   function dayAs(day: Day, format: Settings['dateFormat']): string {
     if (format === 'language') return write(conventions.day, day);
@@ -62,7 +68,7 @@ export function dateWriter(
     dayAs,
     dayInFull: (value: Day) => write(conventions.dayInFull, value),
     dayAndMonth: (value: Day) => write(conventions.dayAndMonth, value),
-    month: (value: Month) => write(conventions.month, value),
+    month: (value: Month) => write(conventions.month, firstDayOf(value)),
     period: ({ from, to }: Period) =>
       from === to ? day(from) : conventions.period.replace('{0}', day(from)).replace('{1}', day(to)),
     moment: (timestamp: number) =>

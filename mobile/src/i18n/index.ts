@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { setBookCalendar } from '#/lib/time/calendars';
 import { CONVENTIONS } from './cldr';
 import { createLocale } from './createLocale';
 import { LANGUAGES } from './languages';
@@ -24,7 +25,9 @@ export async function applyLocale(settings: LocaleSettings): Promise<void> {
   for (let awaited; awaited !== latest;) {
     awaited = latest;
     const locale = await awaited;
-    if (awaited === latest) useApplied.setState({ locale });
+    if (awaited !== latest) continue;
+    setBookCalendar(locale.calendar);
+    useApplied.setState({ locale });
   }
 }
 

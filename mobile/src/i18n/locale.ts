@@ -1,4 +1,4 @@
-import type { Settings } from '@ledger/shared';
+import type { Calendar, Settings } from '@ledger/shared';
 import type { NumberStyle } from '#/lib/money/amount';
 import type { Day, Month, Period } from '#/lib/time/days';
 import type { Language } from './languages';
@@ -6,7 +6,7 @@ import type { MessageKey, MessageValues } from './messages';
 
 export type LocaleSettings = Pick<
   Settings,
-  'language' | 'country' | 'defaultCurrency' | 'dateFormat' | 'digits' | 'weekStart'
+  'language' | 'country' | 'defaultCurrency' | 'dateFormat' | 'digits' | 'weekStart' | 'calendar'
 >;
 
 /** Everything that depends on the language. Screens, reminders and PDFs print through one of these. */
@@ -36,6 +36,10 @@ export interface Locale {
   /** A phone number in the chosen digits, kept left to right. */
   phone: (text: string) => string;
 
+  /** Every date below is written in it. */
+  calendar: Calendar;
+  /** For the dates of files and of people who use both. */
+  gregorian: Pick<Locale, 'dayAndMonth' | 'monthNames'>;
   /** In the date format setting. */
   day: (day: Day) => string;
   /** In any of the date formats, as an example of it. */
@@ -52,7 +56,7 @@ export interface Locale {
   moment: (timestamp: number) => string;
   /** The order in which the date format setting writes a date's parts. */
   dateOrder: 'dmy' | 'mdy' | 'ymd';
-  /** January first. The forms `inDates` follow a day's number: Russian "марта". */
+  /** The year's first month first. The forms `inDates` follow a day's number: Russian "марта". */
   monthNames: {
     long: string[];
     short: string[];

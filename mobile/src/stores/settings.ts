@@ -6,7 +6,8 @@ import { readDeviceValues, readSettings, startBook, writeDeviceValues, writeSett
 import { applyLocale } from '#/i18n';
 import { deviceDefaults, placeFrom } from '#/i18n/defaults';
 import { currencyOfCountry } from '#/lib/countries';
-import { readBook, writeBook } from './book';
+import { bookCalendar, calendarOfCountry } from '#/lib/time/calendars';
+import { readBook, refreshReads, writeBook } from './book';
 
 const firstSettings = (): Settings => ({
   ...deviceDefaults(getLocales()),
@@ -18,6 +19,12 @@ const firstSettings = (): Settings => ({
   businessPhone: '',
   businessAddress: '',
 });
+
+/** Only a new book takes it: one that has no such setting has always been Gregorian. */
+function withCountrysCalendar(settings: Settings): Settings {
+  const calendar = settings.calendar ?? calendarOfCountry(settings.country);
+  return calendar ? { ...settings, calendar } : settings;
+}
 
 interface SettingsState {
   settings: Settings;
@@ -48,8 +55,11 @@ export const usePhoneCountry = (): string | null => settingsStore(trustedCountry
 export const currentPhoneCountry = (): string | null => trustedCountry(settingsStore.getState());
 
 async function adopt(stored: Settings | null, confirmedCountry?: string | null): Promise<void> {
-  const settings = { ...firstSettings(), ...stored };
+  const settings = stored ? { ...firstSettings(), ...stored } : withCountrysCalendar(firstSettings());
+  const calendar = bookCalendar();
   await applyLocale(settings);
+  // What was read since the setting was stored still had the old months.
+  if (bookCalendar() !== calendar) refreshReads();
   settingsStore.setState({ settings, started: stored !== null, picked: {}, confirmedCountry });
 }
 
@@ -76,7 +86,8 @@ export async function changeSettings(changes: Partial<Settings>): Promise<void> 
   const state = settingsStore.getState();
   if (!state.started) {
     const [device, picked] = [firstSettings(), { ...state.picked, ...changes }];
-    settingsStore.setState({ picked, settings: { ...device, ...picked, ...placeFrom(picked, device) } });
+    const settings = withCountrysCalendar({ ...device, ...picked, ...placeFrom(picked, device) });
+    settingsStore.setState({ picked, settings });
     return applyLocale(currentSettings());
   }
   await writeBook(async (db) => {

@@ -1,14 +1,33 @@
-import { between } from 'drizzle-orm';
+import { desc } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import { budgetMonths, budgets } from '#/db/schema/budgets';
 import { isLive } from '#/db/schema/columns';
-import { daysOf, monthsJudged } from '#/lib/budgets/months';
-import { monthOf, type Month, type Period } from '#/lib/time/days';
+import { daysOf, monthsEndingIn, monthsJudged } from '#/lib/budgets/months';
+import { firstDayOf, monthOf, monthPeriod, type Month, type Period } from '#/lib/time/days';
 import type { SpentBudget } from './budgets';
 import { spentByMonthEnd, type MonthOfBudget } from './past';
 
 /** `categoryGone` tells a budget whose category has been deleted from one of all expenses. */
 export type JudgedBudget = SpentBudget & { categoryGone: boolean };
+
+/**
+ * The terms kept for the months in a period, earliest first. Those of a monthly budget that were kept in another
+ * calendar pass to the book's months, unless the spending of their own days is all that is left.
+ */
+async function keptDuring(db: Db, { from, to }: Period): Promise<MonthOfBudget[]> {
+  const kept = await db.select().from(budgetMonths).orderBy(desc(budgetMonths.seq));
+  // Months of two calendars overlap. Of those that hold a month's end, the one that was kept first comes last.
+  return kept
+    .flatMap((terms) =>
+      terms.period === 'monthly' && terms.lastSpent === null
+        ? monthsEndingIn(terms.month).map((month) => ({ ...terms, month }))
+        : terms,
+    )
+    .map((terms) => ({ terms, days: monthPeriod(terms.month) }))
+    .filter(({ days }) => days.from <= to && days.to >= from)
+    .sort((a, b) => Number(a.days.to > b.days.to) - Number(a.days.to < b.days.to))
+    .map(({ terms }) => terms);
+}
 
 /**
  * The budgets that the period touches, earliest first: a monthly one for each of its months up to `lastMonth`,
@@ -23,11 +42,7 @@ export async function budgetsDuring(
   const [first, last] = [monthOf(period.from), monthOf(period.to)];
   const live = await db.select().from(budgets).where(isLive(budgets));
   const months: MonthOfBudget[] = [
-    ...(await db
-      .select()
-      .from(budgetMonths)
-      .where(between(budgetMonths.month, first, last))
-      .orderBy(budgetMonths.month)),
+    ...(await keptDuring(db, { from: firstDayOf(first), to: monthPeriod(last).to })),
     ...live.flatMap((budget) =>
       monthsJudged(budget, budget.period === 'monthly' && lastMonth < last ? lastMonth : last)
         .filter((month) => month >= first)

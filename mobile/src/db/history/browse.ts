@@ -3,7 +3,7 @@ import type { DateCursor } from '#/db/paging';
 import { picksRows, type Scope, type HistoryFilter } from '#/lib/history/filter';
 import { changeOf, type Totals } from '#/lib/history/totals';
 import { sumBy } from '#/lib/lists';
-import { ALL_TIME, monthOf, shiftDay, type Day, type Period } from '#/lib/time/days';
+import { ALL_TIME, firstDayOf, keptMonthOf, shiftDay, type Day, type Period } from '#/lib/time/days';
 import type { RowOf } from './rows';
 import { findInStretch } from './stretch';
 import { totalsBy, totalsOf } from './totals';
@@ -65,7 +65,7 @@ export interface PeriodBalance {
 /** The balance before and after a period, in each currency that had records by its end. */
 export async function periodBalances(db: Db, scope: Scope, period: Period): Promise<PeriodBalance[]> {
   // Whole months and then a few days, so that the cost does not grow with the days in the book.
-  const firstOfMonth = `${monthOf(period.from)}-01`;
+  const firstOfMonth = firstDayOf(keptMonthOf(period.from));
   const before = [
     ...(await totalsOf(db, scope, { period: { from: ALL_TIME.from, to: shiftDay(firstOfMonth, -1) } })),
     ...(await totalsOf(db, scope, { period: { from: firstOfMonth, to: shiftDay(period.from, -1) } })),

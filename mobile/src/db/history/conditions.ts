@@ -10,6 +10,9 @@ import {
   type SearchWord,
 } from '#/lib/history/filter';
 import { KINDS, type Kind } from '#/lib/history/kinds';
+import { everyYear } from '#/lib/history/periods';
+import { monthsOf } from '#/lib/time/calendars';
+import { inPeriods } from './months';
 import type { Source } from './sources';
 
 const inRange = ({ min, max }: AmountRange): SQL => sql`amount BETWEEN ${min} AND ${max}`;
@@ -17,6 +20,7 @@ const inRange = ({ min, max }: AmountRange): SQL => sql`amount BETWEEN ${min} AN
 export function onDates(dates: Dates): SQL {
   if ('from' in dates) return sql`date BETWEEN ${dates.from} AND ${dates.to}`;
   if ('weekday' in dates) return sql`strftime('%w', date) = ${String(dates.weekday)}`;
+  if (monthsOf(dates.calendar ?? 'gregorian') !== 'gregorian') return sql.raw(inPeriods(everyYear(dates)));
   const pattern = [dates.month, dates.date ?? '??'].map((part) => String(part).padStart(2, '0')).join('-');
   return sql`date GLOB ${`????-${pattern}`}`;
 }

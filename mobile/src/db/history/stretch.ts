@@ -3,7 +3,7 @@ import type { Db, Page } from '#/db/book';
 import type { DateCursor } from '#/db/paging';
 import { select } from '#/db/select';
 import { picksRows, type HistoryFilter, type Scope } from '#/lib/history/filter';
-import { ALL_TIME, monthOf, shiftDay, type Day } from '#/lib/time/days';
+import { ALL_TIME, keptMonthOf, shiftDay, type Day } from '#/lib/time/days';
 import { findRows, type RowOf } from './rows';
 import { SOURCES } from './sources';
 
@@ -15,7 +15,7 @@ async function stretchStart(db: Db, scope: Scope, last: Day): Promise<Day | null
   const months = await select<{ month: string; count: number }>(
     db,
     { month: 'month', count: 'sum(count)' },
-    sql`${sql.raw(SOURCES[scope].kept.month)} WHERE ${sql.raw(SOURCES[scope].within)} AND month <= ${monthOf(last)} GROUP BY month ORDER BY month DESC`,
+    sql`${sql.raw(SOURCES[scope].kept.month)} WHERE ${sql.raw(SOURCES[scope].within)} AND month <= ${keptMonthOf(last)} GROUP BY month ORDER BY month DESC`,
   );
   let passed = 0;
   const reached = months.slice(0, -1).find(({ count }) => (passed += count) >= STRETCH);

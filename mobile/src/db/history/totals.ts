@@ -3,10 +3,12 @@ import type { Db } from '#/db/book';
 import { isAmong } from '#/db/schema/columns';
 import { select, type Fields } from '#/db/select';
 import { picksRows, type HistoryFilter, type Scope } from '#/lib/history/filter';
-import { isWholeMonths } from '#/lib/history/periods';
+import { isWholeKeptMonths } from '#/lib/history/periods';
 import type { KeyedTotals, Totals } from '#/lib/history/totals';
-import { ALL_TIME, monthOf, type Day } from '#/lib/time/days';
+import { bookCalendar } from '#/lib/time/calendars';
+import { ALL_TIME, keptMonthOf, type Day } from '#/lib/time/days';
 import { onDates, rowsPassing } from './conditions';
+import { monthOfDate } from './months';
 import { SOURCES, type Source } from './sources';
 
 /** `group` is the category, or in the business book the customer. */
@@ -22,8 +24,9 @@ interface Summing {
 
 const during = ({ days, period }: Selection) => (days ? isAmong(sql`date`, days) : period && onDates(period));
 
-function fromRecords(source: Source<unknown>, filter: Selection, by: Grouping): Summing {
-  const key = { all: "''", day: 'date', month: 'substr(date, 1, 7)', group: source.group }[by];
+/** `month` is the SQL for the month of a date. */
+function fromRecords(source: Source<unknown>, filter: Selection, by: Grouping, month: string): Summing {
+  const key = { all: "''", day: 'date', month, group: source.group }[by];
   return {
     fields: { key, currency: source.currency, count: 'count(*)', ...source.sums },
     from: rowsPassing(source, filter, during(filter)),
@@ -31,21 +34,27 @@ function fromRecords(source: Source<unknown>, filter: Selection, by: Grouping): 
 }
 
 /** Null when no table of kept totals can answer. */
-function fromKeptTotals(source: Source<unknown>, filter: Selection, by: Grouping): Summing | null {
+function fromKeptTotals(
+  source: Source<unknown>,
+  filter: Selection,
+  by: Grouping,
+  month: string,
+): Summing | null {
   if (picksRows(filter)) return null;
   const { period = ALL_TIME, days, currency } = filter;
-  const monthly = by !== 'day' && !days && isWholeMonths(period);
+  const finer = by === 'day' || (by === 'month' && bookCalendar() !== 'gregorian');
+  const monthly = !finer && !days && isWholeKeptMonths(period);
   const table = by === 'group' ? monthly && source.kept.group : source.kept[monthly ? 'month' : 'day'];
   if (!table) return null;
 
   const key = {
     all: "''",
     day: 'date',
-    month: monthly ? 'month' : 'substr(date, 1, 7)',
+    month: monthly ? 'month' : month,
     group: 'categoryId',
   }[by];
   const when = monthly
-    ? sql`month BETWEEN ${monthOf(period.from)} AND ${monthOf(period.to)}`
+    ? sql`month BETWEEN ${keptMonthOf(period.from)} AND ${keptMonthOf(period.to)}`
     : during({ period, days });
   return {
     fields: { key, currency: 'currency', count: 'sum(count)', ...source.keptSums },
@@ -54,9 +63,16 @@ function fromKeptTotals(source: Source<unknown>, filter: Selection, by: Grouping
 }
 
 /** The totals of every row that passes the filter, in order of key and then of currency. */
-export function totalsBy(db: Db, scope: Scope, filter: Selection, by: Grouping): Promise<KeyedTotals[]> {
+export async function totalsBy(
+  db: Db,
+  scope: Scope,
+  filter: Selection,
+  by: Grouping,
+): Promise<KeyedTotals[]> {
   const source = SOURCES[scope];
-  const { fields, from } = fromKeptTotals(source, filter, by) ?? fromRecords(source, filter, by);
+  const month = by === 'month' ? await monthOfDate(db, source.kept.month) : '';
+  const { fields, from } =
+    fromKeptTotals(source, filter, by, month) ?? fromRecords(source, filter, by, month);
   const keys = `${fields.key}, ${fields.currency}`;
   return select(db, fields, sql`${from} ${sql.raw(`GROUP BY ${keys} ORDER BY ${keys}`)}`);
 }

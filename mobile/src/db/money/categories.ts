@@ -7,7 +7,7 @@ import { categories, categoryTotals } from '#/db/schema/money';
 import { budgets } from '#/db/schema/budgets';
 import { lookOf, USUAL_LOOK, type CategoryLook } from '#/lib/money/categoryLook';
 import { Refusal } from '#/lib/refusal';
-import { shiftMonth, type Month } from '#/lib/time/days';
+import { firstDayOf, keptMonthOf, shiftMonth, type Month } from '#/lib/time/days';
 
 export async function addStartingCategories(db: Db): Promise<void> {
   const records = (['expense', 'income'] as const).flatMap((kind) =>
@@ -39,7 +39,7 @@ export async function favouriteCategories(
       and(
         eq(categoryTotals.scope, scope),
         eq(categoryTotals.categoryId, categories.id),
-        gte(categoryTotals.month, shiftMonth(month, -5)),
+        gte(categoryTotals.month, keptMonthOf(firstDayOf(shiftMonth(month, -5)))),
       ),
     )
     .where(isLive(categories))

@@ -17,6 +17,7 @@ export const repeats = sqliteTable('repeats', {
   fee: integer(),
   unit: text().$type<Repeat['unit']>().notNull(),
   every: whole(),
+  calendar: text().$type<Repeat['calendar']>().notNull(),
   start: text().notNull(),
   until: text(),
   settled: whole(),

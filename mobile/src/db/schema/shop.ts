@@ -73,10 +73,6 @@ export const ledgerDayTotals = sqliteTable('ledger_day_totals', {
   date: text().notNull(),
   ...totalsByCurrency(),
 });
-export const ledgerMonthTotals = sqliteTable('ledger_month_totals', {
-  month: text().notNull(),
-  ...totalsByCurrency(),
-});
 /** Sums of customers' balances, with those who owe kept apart from those who paid ahead. */
 export const dueTotals = sqliteTable('due_totals', {
   currency: text().notNull(),

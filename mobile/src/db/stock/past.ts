@@ -5,7 +5,7 @@ import { isAmong, isLive } from '#/db/schema/columns';
 import { products, stockMoves } from '#/db/schema/stock';
 import { asFlag, select } from '#/db/select';
 import { today } from '#/lib/time/clock';
-import { dayOf, monthOf, type Period } from '#/lib/time/days';
+import { dayOf, firstDayOf, monthOf, type Period } from '#/lib/time/days';
 
 /** `opening` + `added` − `removed` = `inStock`. A starting quantity is part of `opening`. */
 type StockRow = Pick<
@@ -48,7 +48,7 @@ export async function stockDuring(db: Db, { from, to }: Period, currency: string
 
 /** Whether a finished month's report, or a sale or purchase, holds any of these products. Such a one is retired, never deleted. */
 export async function havePast(db: Db, ids: string[]): Promise<boolean> {
-  const monthStart = `${monthOf(today())}-01`;
+  const monthStart = firstDayOf(monthOf(today()));
   const made = await db.select({ at: products.createdAt }).from(products).where(isAmong(products.id, ids));
   const earlier = and(
     isAmong(stockMoves.productId, ids),

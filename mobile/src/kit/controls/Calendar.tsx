@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLocale } from '#/i18n';
 import { Text } from '#/kit/text/Text';
-import { weeksOf, type Day, type Month } from '#/lib/time/days';
+import { numbersOf, weeksOf, type Day, type Month } from '#/lib/time/days';
 import { useToday } from '#/platform/today';
 import { radius, space, themedStyles, useColors, type ColorName } from '#/theme';
 import { Touch } from './Touch';
@@ -65,7 +65,7 @@ export function Calendar({ month, selected, onPick, markOf }: Props) {
           tone={day === selected ? 'onAction' : 'ink'}
           align="center"
         >
-          {digits(Number(day.slice(8)))}
+          {digits(numbersOf(day).date)}
         </Text>
         {markOf && <View style={styles.mark}>{marked?.mark}</View>}
       </Touch>

@@ -11,7 +11,19 @@ import { Notice } from '#/kit/layout/Status';
 import { Sheet } from '#/kit/overlays/Sheet';
 import { Icon } from '#/kit/text/Icon';
 import { Text } from '#/kit/text/Text';
-import { ALL_TIME, isWithin, monthOf, shiftDay, shiftMonth, yearOf, type Day } from '#/lib/time/days';
+import {
+  ALL_TIME,
+  firstDayOf,
+  isWithin,
+  monthNumberOf,
+  monthOf,
+  shiftDay,
+  shiftMonth,
+  shiftMonthByYears,
+  yearOfMonth,
+  type Day,
+  type Month,
+} from '#/lib/time/days';
 import { textRoom } from '#/platform/host';
 import { useToday } from '#/platform/today';
 import { Field, useFieldStyles } from './Field';
@@ -28,9 +40,8 @@ export function DaySheet({ title, value, onPick, onClose, onClear }: SheetProps)
   const { t, digits, monthNames } = useLocale();
   const today = useToday();
   const [month, setMonth] = useState(monthOf(value ?? today));
-  function move(months: number) {
-    const next = shiftMonth(month, months);
-    if (isWithin(`${next}-01`, ALL_TIME)) setMonth(next);
+  function open(next: Month) {
+    if (isWithin(firstDayOf(next), ALL_TIME)) setMonth(next);
   }
   const closeAnd = (action: () => void) => {
     onClose();
@@ -41,18 +52,18 @@ export function DaySheet({ title, value, onPick, onClose, onClear }: SheetProps)
       <Line wrap gap="none">
         <Stack style={room.month}>
           <Stepper
-            title={monthNames.long[Number(month.slice(5)) - 1] ?? ''}
+            title={monthNames.long[monthNumberOf(month) - 1] ?? ''}
             previousLabel={t('common.previousMonth')}
             nextLabel={t('common.nextMonth')}
-            onStep={move}
+            onStep={(step) => open(shiftMonth(month, step))}
           />
         </Stack>
         <Stack style={room.year}>
           <Stepper
-            title={digits(yearOf(month))}
+            title={digits(yearOfMonth(month))}
             previousLabel={t('common.previousYear')}
             nextLabel={t('common.nextYear')}
-            onStep={(step) => move(step * 12)}
+            onStep={(step) => open(shiftMonthByYears(month, step))}
           />
         </Stack>
       </Line>

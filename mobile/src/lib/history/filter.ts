@@ -1,3 +1,4 @@
+import type { Calendar } from '@ledger/shared';
 import type { PhoneSearch } from '#/lib/shop/phone';
 import type { Period } from '#/lib/time/days';
 import type { Kind } from './kinds';
@@ -33,8 +34,15 @@ export interface AmountRange {
   max: number;
 }
 
-/** A run of days; a month (1 to 12) or one of its dates in every year; or a weekday (0 is Sunday) in every week. */
-export type Dates = Period | { month: number; date?: number } | { weekday: number };
+/** A month, by its number, or one of its dates, in every year. With no `calendar` it is Gregorian. */
+export interface Yearly {
+  calendar?: Calendar;
+  month: number;
+  date?: number;
+}
+
+/** A run of days; the same days of every year; or a weekday (0 is Sunday) in every week. */
+export type Dates = Period | Yearly | { weekday: number };
 
 /** Matches a row that shows it: in its text, its customer, category or wallet, or the name of its kind. */
 export interface SearchWord {

@@ -1,7 +1,11 @@
 import {
   ALL_TIME,
   dayPeriod,
+  firstDayOf,
   isWithin,
+  keptMonthOf,
+  makeDay,
+  makeMonth,
   monthOf,
   monthPeriod,
   shiftDay,
@@ -12,12 +16,13 @@ import {
   type Day,
   type Period,
 } from '#/lib/time/days';
+import type { Yearly } from './filter';
 
 export type Unit = 'day' | 'month';
 
-/** Whether the period runs from the first day of a month to the last day of one. */
-export const isWholeMonths = ({ from, to }: Period): boolean =>
-  from.endsWith('-01') && to === monthPeriod(monthOf(to)).to;
+/** Whether the period runs from the first day of a Gregorian month to the last day of one. */
+export const isWholeKeptMonths = ({ from, to }: Period): boolean =>
+  from.endsWith('-01') && to === monthPeriod(keptMonthOf(to)).to;
 
 export const samePeriod = (a: Period, b: Period): boolean => a.from === b.from && a.to === b.to;
 
@@ -27,8 +32,18 @@ export const periodAround = (day: Day, unit: Unit): Period =>
 
 /** The day that is some days or months away; in a month, its first. It stays put at the ends of the calendar. */
 export function stepFrom(day: Day, unit: Unit, steps: number): Day {
-  const reached = unit === 'day' ? shiftDay(day, steps) : `${shiftMonth(monthOf(day), steps)}-01`;
+  const reached = unit === 'day' ? shiftDay(day, steps) : firstDayOf(shiftMonth(monthOf(day), steps));
   return isWithin(reached, ALL_TIME) ? reached : day;
+}
+
+/** Those days in each year that has them, earliest first. */
+export function everyYear({ calendar = 'gregorian', month, date }: Yearly): Period[] {
+  const periods = [];
+  for (let year = yearOf(ALL_TIME.from, calendar); year <= yearOf(ALL_TIME.to, calendar); year++) {
+    const day = makeDay(year, month, date ?? 1, calendar);
+    if (day) periods.push(date ? dayPeriod(day) : monthPeriod(makeMonth(year, month, calendar)));
+  }
+  return periods;
 }
 
 /** The periods that have a name, both in search and in the list of presets. */

@@ -1,16 +1,20 @@
 import { MAX_EVERY, type Repeat } from '@ledger/shared';
 import { Refusal } from '#/lib/refusal';
 import { toLatinDigits } from '#/lib/text/digits';
-import { ALL_TIME, daysBetween, shiftDay, shiftDayByMonths, type Day } from '#/lib/time/days';
+import { ALL_TIME, dayOfMonth, daysBetween, makeMonth, numbersOf, shiftDay, type Day } from '#/lib/time/days';
 
 export type Rhythm = Pick<Repeat, 'unit' | 'every'>;
-export type Schedule = Rhythm & Pick<Repeat, 'start' | 'until' | 'settled'>;
+export type Schedule = Rhythm & Pick<Repeat, 'calendar' | 'start' | 'until' | 'settled'>;
 
 /** The first day that is neither saved nor skipped, whether or not the repeat has ended by then. */
-export function dayInTurn({ unit, every, start, settled }: Omit<Schedule, 'until'>): Day {
+export function dayInTurn({ unit, every, calendar, start, settled }: Omit<Schedule, 'until'>): Day {
   const steps = every * settled;
-  if (unit === 'week') return shiftDay(start, steps * 7);
-  return shiftDayByMonths(start, unit === 'year' ? steps * 12 : steps);
+  if (unit === 'week' || steps === 0) return shiftDay(start, steps * 7);
+  const { year, month, date } = numbersOf(start, calendar);
+  if (unit === 'year') return dayOfMonth(makeMonth(year + steps, month, calendar), date);
+  // Rent and wages come twelve times a year in Ethiopia too: the few days of its thirteenth month have none.
+  const count = Math.min(month, 12) - 1 + steps;
+  return dayOfMonth(makeMonth(year + Math.floor(count / 12), (count % 12) + 1, calendar), date);
 }
 
 /** Null once it has ended. */

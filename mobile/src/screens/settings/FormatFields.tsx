@@ -1,11 +1,15 @@
-import { DATE_FORMATS } from '@ledger/shared';
+import { CALENDARS, DATE_FORMATS, type Calendar } from '@ledger/shared';
+import { attempt } from '#/hooks/actions';
 import { useSetting } from '#/hooks/useSetting';
 import { useLocale } from '#/i18n';
+import { calendarName } from '#/i18n/calendars';
 import { Segments } from '#/kit/controls/Segments';
 import { Field } from '#/kit/forms/Field';
 import { SelectField } from '#/kit/forms/SelectField';
-import { yearOf } from '#/lib/time/days';
+import { monthsOf } from '#/lib/time/calendars';
+import { dayOfMonth, makeMonth, yearOf } from '#/lib/time/days';
 import { useToday } from '#/platform/today';
+import { changeSettings } from '#/stores/settings';
 
 export function DigitsField() {
   const { t, localDigits, digits } = useLocale();
@@ -26,11 +30,22 @@ export function DigitsField() {
   );
 }
 
+export function CalendarSetting() {
+  const { t, language, calendar } = useLocale();
+  const options = CALENDARS.map((value) => ({ value, label: calendarName(language, value) }));
+  function choose(chosen: Calendar) {
+    // The number of the month that began her year would now name another month.
+    const yearStart = monthsOf(chosen) !== monthsOf(calendar) && { yearStart: 1 };
+    void attempt(() => changeSettings({ calendar: chosen, ...yearStart }));
+  }
+  return <SelectField label={t('history.calendar')} options={options} value={calendar} onChange={choose} />;
+}
+
 export function DateFormatField() {
   const { t, dayAs } = useLocale();
   const field = useSetting('dateFormat');
   // A day that cannot be taken for a month, so that each example shows its order.
-  const example = `${yearOf(useToday())}-12-31`;
+  const example = dayOfMonth(makeMonth(yearOf(useToday()), 12), 31);
   const options = DATE_FORMATS.map((format) => ({ value: format, label: dayAs(example, format) }));
   return <SelectField label={t('settings.dateFormat')} options={options} {...field} />;
 }

@@ -16,13 +16,15 @@ import { Text } from '#/kit/text/Text';
 import { RestoreLink } from '#/screens/backup/RestoreChoices';
 import { SignInButton } from '#/screens/backup/SignInButton';
 import { jobStore } from '#/stores/job';
-import { finishOnboarding } from '#/stores/settings';
+import { finishOnboarding, useSettings } from '#/stores/settings';
 import { size, space } from '#/theme';
+import { CalendarSetting } from './FormatFields';
 import { SampleButton } from './sample/SampleButton';
 
 export function OnboardingScreen() {
   const { t } = useLocale();
   const { bottom } = useSafeAreaInsets();
+  const { calendar } = useSettings();
   const busy = jobStore((state) => state.busy);
   return (
     <Page>
@@ -44,6 +46,7 @@ export function OnboardingScreen() {
           <LanguageField {...useSetting('language')} />
           <CurrencyField {...useSetting('defaultCurrency')} />
           <CountryField {...useSetting('country')} />
+          {calendar && <CalendarSetting />}
         </Card>
         <Button
           label={t('onboarding.continue')}

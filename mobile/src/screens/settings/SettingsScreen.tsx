@@ -12,7 +12,7 @@ import { Disc, Row } from '#/kit/layout/Row';
 import { Screen } from '#/kit/layout/Screen';
 import { Text } from '#/kit/text/Text';
 import { useSettings } from '#/stores/settings';
-import { DateFormatField, DigitsField, WeekStartField } from './FormatFields';
+import { CalendarSetting, DateFormatField, DigitsField, WeekStartField } from './FormatFields';
 import { LockSetting } from './lock/LockSetting';
 
 export function SettingsScreen() {
@@ -27,6 +27,7 @@ export function SettingsScreen() {
       </Card>
       <Card>
         <DigitsField />
+        <CalendarSetting />
         <DateFormatField />
         <WeekStartField />
         <Field label={t('settings.theme')}>

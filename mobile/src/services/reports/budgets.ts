@@ -4,6 +4,7 @@ import { totalsBy } from '#/db/history/totals';
 import { listCategories } from '#/db/money/categories';
 import { categoryName } from '#/i18n/names/money';
 import { budgetLevel, percentSpent } from '#/lib/budgets/usage';
+import { periodAround, samePeriod } from '#/lib/history/periods';
 import { monthOf, monthPeriod, type Month } from '#/lib/time/days';
 import {
   caption,
@@ -38,10 +39,11 @@ export const budgetsReport: ReportReader = async (db, scope) => {
     const { name, categoryId, categoryGone, amount, spent } = budget;
     const category = categoryId ? categoryName(locale, categories.get(categoryId)) : t('budget.allExpenses');
     const over = budgetLevel(budget) === 'over';
+    const isMonth = budget.period === 'monthly' && samePeriod(budget, periodAround(budget.from, 'month'));
     const tone = over ? 'loss' : undefined;
     return [
       [typed(name), !categoryGone && typed(category, 'caption')],
-      [budget.period === 'monthly' ? locale.month(monthOf(budget.from)) : locale.period(budget)],
+      [isMonth ? locale.month(monthOf(budget.from)) : locale.period(budget)],
       [money(amount, currency)],
       [money(spent, currency)],
       [

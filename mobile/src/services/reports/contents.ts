@@ -9,7 +9,7 @@ import { safeFileName } from '#/lib/files/fileName';
 import { sumBy } from '#/lib/lists';
 import { Refusal } from '#/lib/refusal';
 import { now, today } from '#/lib/time/clock';
-import { ALL_TIME, monthOf, monthPeriod, type Period } from '#/lib/time/days';
+import { ALL_TIME, monthInFigures, monthOf, monthPeriod, type Period } from '#/lib/time/days';
 import { customerLocale } from '#/services/shop/customerLocale';
 import { budgetsReport } from './budgets';
 import { entriesReport } from './entries';
@@ -61,7 +61,7 @@ function periodText({ t, day, period }: Locale, { from, to }: Period): string {
 
 function periodInName({ from, to }: Period): string {
   const month = monthPeriod(monthOf(from));
-  if (from === month.from && to === month.to) return monthOf(from);
+  if (from === month.from && to === month.to) return monthInFigures(monthOf(from));
   const ends = [from !== ALL_TIME.from && from, to === ALL_TIME.to ? today() : to];
   return [...new Set(ends.filter(Boolean))].join(' ');
 }

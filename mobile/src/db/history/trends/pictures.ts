@@ -4,7 +4,7 @@ import { totalsBy, totalsOf } from '#/db/history/totals';
 import { PARTY_OF, type Scope } from '#/lib/history/filter';
 import { changeOf, NO_TOTALS, type KeyedTotals, type Totals } from '#/lib/history/totals';
 import { risesOf, watchedSide, type MonthFigures, type Pictured } from '#/lib/history/trends/figures';
-import { COMPARED, soFar, twelveMonthsFrom, twelveMonthsPeriod } from '#/lib/history/trends/periods';
+import { COMPARED, soFar, yearOfMonthsFrom, yearPeriodFrom } from '#/lib/history/trends/periods';
 import { monthPeriod, type Day, type Month, type Period } from '#/lib/time/days';
 
 // Every figure here is one of History's totals, asked for by its period.
@@ -41,14 +41,14 @@ export interface Months extends Pictured {
   months: MonthFigures[];
 }
 
-/** Twelve months of in and out, with the balance wherever History gives one. */
+/** A year of months, in and out, with the balance wherever History gives one. */
 export async function readMonths(db: Db, asked: Asked): Promise<Months> {
   const { scope, first } = asked;
   const pictured = await picturedOf(db, asked);
-  const balances = await periodBalances(db, scope, twelveMonthsPeriod(first));
+  const balances = await periodBalances(db, scope, yearPeriodFrom(first));
   let balance = balances.find(({ currency }) => currency === pictured.currency)?.opening ?? 0;
   const months: MonthFigures[] = [];
-  for (const month of twelveMonthsFrom(first)) {
+  for (const month of yearOfMonthsFrom(first)) {
     const totals = await totalsIn(db, pictured, monthPeriod(month));
     balance += changeOf(totals);
     months.push({ month, plus: totals.plus, minus: totals.minus, ...(scope !== 'cash' && { balance }) });
@@ -56,14 +56,14 @@ export async function readMonths(db: Db, asked: Asked): Promise<Months> {
   return { ...pictured, first, months };
 }
 
-/** The same twelve months of one category or party. */
+/** The same months of one category or party. */
 export async function readGroupMonths(db: Db, asked: Asked, groupId: string) {
   const { scope, first } = asked;
   const pictured = await picturedOf(db, asked);
   // Categories have kept totals, which a filter would pass by.
   const groupIds = PARTY_OF[scope] && [groupId];
   const months: MonthFigures[] = [];
-  for (const month of twelveMonthsFrom(first)) {
+  for (const month of yearOfMonthsFrom(first)) {
     const filter = { period: monthPeriod(month), currency: pictured.currency, groupIds };
     const groups = await totalsBy(db, scope, filter, 'group');
     const { plus, minus } = groups.find(({ key }) => key === groupId) ?? NO_TOTALS;

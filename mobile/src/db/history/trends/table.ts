@@ -2,7 +2,7 @@ import type { Db } from '#/db/book';
 import type { Side } from '#/lib/history/filter';
 import { netOf, type KeyedTotals, type Totals } from '#/lib/history/totals';
 import type { Pictured } from '#/lib/history/trends/figures';
-import { twelveMonthsFrom } from '#/lib/history/trends/periods';
+import { yearOfMonthsFrom } from '#/lib/history/trends/periods';
 import { monthPeriod, type Month } from '#/lib/time/days';
 import { groupsIn } from './pictures';
 
@@ -29,7 +29,7 @@ export async function readMonthTable(
   pictured: Pick<Pictured, 'scope' | 'currency'>,
   first: Month,
 ): Promise<MonthTable> {
-  const months = twelveMonthsFrom(first);
+  const months = yearOfMonthsFrom(first);
   const found: Map<string, KeyedTotals>[] = [];
   for (const month of months)
     found.push(

@@ -5,7 +5,7 @@ import { listCategories } from '#/db/money/categories';
 import { addRecord, setDeleted } from '#/db/records';
 import { netOf, NO_TOTALS } from '#/lib/history/totals';
 import { recordsOf, SIDES, watchedSide } from '#/lib/history/trends/figures';
-import { firstOfLastTwelve, twelveMonthsPeriod } from '#/lib/history/trends/periods';
+import { firstOfPastYear, yearPeriodFrom } from '#/lib/history/trends/periods';
 import { filterOf, firstView } from '#/lib/history/view';
 import { monthPeriod, shiftDay } from '#/lib/time/days';
 import { customerDraft, entryDraft, transactionDraft } from '#testing/drafts';
@@ -87,7 +87,7 @@ async function expectAsInHistory(book, asked, day) {
       expect((await opened({ period: compared[index].period, side, groupId })).totals[side]).toBe(figure);
 
   const table = await book.read(readMonthTable, year, asked.first);
-  const whole = (await opened({ period: twelveMonthsPeriod(asked.first) })).totals;
+  const whole = (await opened({ period: yearPeriodFrom(asked.first) })).totals;
   expect([table.net.total, table.reduced.total]).toEqual([netOf(whole), whole.reduced]);
   for (const side of SIDES) {
     const { amounts, groups } = table.sides[side];
@@ -109,7 +109,7 @@ test('every figure of every chart is the one that History shows when its bar is 
     fc.asyncProperty(records, today, currency, async (rows, day, currency) => {
       const book = await store(rows, day);
       for (const scope of ['personal', 'business', 'suppliers', 'cash'])
-        rises += await expectAsInHistory(book, { scope, currency, first: firstOfLastTwelve(day) }, day);
+        rises += await expectAsInHistory(book, { scope, currency, first: firstOfPastYear(day) }, day);
     }),
     { seed: 18, numRuns: 6 },
   );

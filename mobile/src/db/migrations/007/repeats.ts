@@ -9,6 +9,6 @@ export const addRepeats = (db: Db): Promise<void> =>
       walletId TEXT NOT NULL REFERENCES wallets (id), categoryId TEXT REFERENCES categories (id),
       projectId TEXT REFERENCES projects (id), note TEXT NOT NULL,
       toWalletId TEXT REFERENCES wallets (id), toAmount INTEGER, toCurrency TEXT, fee INTEGER,
-      unit TEXT NOT NULL, every INTEGER NOT NULL, start TEXT NOT NULL, until TEXT,
+      unit TEXT NOT NULL, every INTEGER NOT NULL, calendar TEXT NOT NULL, start TEXT NOT NULL, until TEXT,
       settled INTEGER NOT NULL, savesItself INTEGER NOT NULL, pausedOn TEXT
     ) STRICT`);

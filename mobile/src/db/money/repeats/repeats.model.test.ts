@@ -50,7 +50,9 @@ const schedules = fc.record({
 test('a repeat falls on the days that a walk through the calendar finds', () => {
   fc.assert(
     fc.property(schedules, after('2024-01-01', 5000), (schedule, last) => {
-      expect(openDays({ ...schedule, settled: 0 }, last)).toEqual(naiveDays(schedule, last));
+      expect(openDays({ ...schedule, calendar: 'gregorian', settled: 0 }, last)).toEqual(
+        naiveDays(schedule, last),
+      );
     }),
     fuzzRuns({ seed: 31, numRuns: 200 }),
   );

@@ -6,12 +6,15 @@ import { liveWallet } from '#/db/money/wallets';
 import { addRecord, changeRecord, getRecord, type Draft } from '#/db/records';
 import { dayInTurn, openDays, settledBefore, type Rhythm, type Schedule } from '#/lib/money/repeats';
 import { Refusal } from '#/lib/refusal';
+import { bookCalendar } from '#/lib/time/calendars';
 import { shiftDay, type Day } from '#/lib/time/days';
 import { templateOf } from './template';
 
 /** When it comes round, and whether it asks. */
 export type Plan = Rhythm & Pick<Repeat, 'until' | 'savesItself'>;
-type Place = Pick<Schedule, 'start' | 'settled'>;
+type Place = Pick<Schedule, 'calendar' | 'start' | 'settled'>;
+
+const startingOn = (start: Day, settled = 0): Place => ({ calendar: bookCalendar(), start, settled });
 
 export async function liveRepeat(db: Db, id: string): Promise<Repeat> {
   const repeat = await getRecord(db, 'repeats', id);
@@ -31,7 +34,8 @@ async function draftOf(
   await liveWallet(db, walletId);
   if (toWalletId) await liveWallet(db, toWalletId);
   const filing = await liveFiling(db, template);
-  return { ...template, ...filing, ...plan, start: place.start, settled: place.settled };
+  const { calendar, start, settled } = place;
+  return { ...template, ...filing, ...plan, calendar, start, settled };
 }
 
 function checkEnd({ until }: Plan, first: Day): void {
@@ -41,7 +45,7 @@ function checkEnd({ until }: Plan, first: Day): void {
 /** Saves nothing yet. Its first day is the booking's, unless it carries on `from` an earlier one. Returns its id. */
 export async function addRepeat(db: Db, booking: Booking, plan: Plan, from?: Place): Promise<string> {
   checkEnd(plan, dateOf(booking));
-  const draft = await draftOf(db, booking, plan, from ?? { start: dateOf(booking), settled: 0 });
+  const draft = await draftOf(db, booking, plan, from ?? startingOn(dateOf(booking)));
   return addRecord(db, 'repeats', { ...draft, pausedOn: null });
 }
 
@@ -49,7 +53,7 @@ export async function addRepeat(db: Db, booking: Booking, plan: Plan, from?: Pla
 export async function addWithRepeat(db: Db, booking: Booking, plan: Plan, today: Day): Promise<string> {
   const start = dateOf(booking);
   if (start <= today) await storeBooking(db, undefined, booking);
-  return addRepeat(db, booking, plan, { start, settled: Number(start <= today) });
+  return addRepeat(db, booking, plan, startingOn(start, Number(start <= today)));
 }
 
 /**
@@ -66,7 +70,7 @@ export async function changeRepeat(
   const stored = await liveRepeat(db, id);
   if (moved || plan.until !== stored.until) checkEnd(plan, moved ? dateOf(booking) : stored.start);
   const keeps = !moved && plan.unit === stored.unit && plan.every === stored.every;
-  const place = keeps ? stored : { start: moved ? dateOf(booking) : dayInTurn(stored), settled: 0 };
+  const place = keeps ? stored : startingOn(moved ? dateOf(booking) : dayInTurn(stored));
   await changeRecord(db, 'repeats', id, await draftOf(db, booking, plan, place));
 }
 

@@ -4,6 +4,7 @@ import type { Booking } from '#/db/money/booking';
 import { formStart, offeredWallets, type OfferedWallet } from '#/db/money/formStart';
 import { getRecord } from '#/db/records';
 import { dayInTurn, settledBefore, type Schedule } from '#/lib/money/repeats';
+import { bookCalendar } from '#/lib/time/calendars';
 import type { Day } from '#/lib/time/days';
 import { listRepeats } from './list';
 import { bookingToSave } from './settle';
@@ -38,7 +39,14 @@ async function startLike(db: Db, id: string, today: Day): Promise<RepeatStart> {
   );
   if (twin) return startOf(db, twin);
 
-  const monthly: Schedule = { unit: 'month', every: 1, start: stored.date, until: null, settled: 1 };
+  const monthly: Schedule = {
+    unit: 'month',
+    every: 1,
+    calendar: bookCalendar(),
+    start: stored.date,
+    until: null,
+    settled: 1,
+  };
   const following = { ...monthly, settled: settledBefore(monthly, today) };
   return {
     wallets,

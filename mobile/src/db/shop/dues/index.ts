@@ -1,9 +1,11 @@
 import type { Party } from '@ledger/shared';
 import { and, eq, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Db } from '#/db/book';
-import { dueTotals, ledgerDayTotals, ledgerMonthTotals, ledgerTotals } from '#/db/schema/shop';
+import { keptSumsOf } from '#/db/derived/figures';
+import { dueTotals, ledgerDayTotals, ledgerTotals } from '#/db/schema/shop';
+import { asObject, select } from '#/db/select';
 import { TRADE, type Trade, type TradeFigure } from '#/lib/shop/figures';
-import { monthOf, type Day } from '#/lib/time/days';
+import { monthOf, monthPeriod, type Day } from '#/lib/time/days';
 
 const tradeColumns = <Totals extends Record<TradeFigure, Column>>(totals: Totals) =>
   Object.fromEntries(TRADE.names.map((name) => [name, totals[name]])) as Pick<Totals, TradeFigure>;
@@ -36,22 +38,23 @@ export async function ledgerDues(db: Db, today: Day, party: Party = 'customer'):
       toCollect,
       advances,
       allTime: tradeColumns(ledgerTotals),
-      month: tradeColumns(ledgerMonthTotals),
       day: tradeColumns(ledgerDayTotals),
     })
     .from(dueTotals)
     .leftJoin(ledgerTotals, isTheirs(ledgerTotals))
-    .leftJoin(
-      ledgerMonthTotals,
-      and(eq(ledgerMonthTotals.month, monthOf(today)), isTheirs(ledgerMonthTotals)),
-    )
     .leftJoin(ledgerDayTotals, and(eq(ledgerDayTotals.date, today), isTheirs(ledgerDayTotals)))
     .where(eq(dueTotals.party, party))
     .orderBy(mainCurrencyFirst);
+  const { from, to } = monthPeriod(monthOf(today));
+  const months = await select<{ currency: string; trade: Trade }>(
+    db,
+    { currency: 'currency', trade: asObject(keptSumsOf(TRADE)) },
+    sql`ledger_day_totals WHERE date BETWEEN ${from} AND ${to} AND party = ${party} GROUP BY currency`,
+  );
   return rows.map((row) => ({
     ...row,
     allTime: row.allTime ?? TRADE.none,
-    month: row.month ?? TRADE.none,
+    month: months.find((month) => month.currency === row.currency)?.trade ?? TRADE.none,
     day: row.day ?? TRADE.none,
   }));
 }

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { firstOfYear, soFar, twelveMonthsPeriod } from './periods';
+import { firstOfYear, soFar, yearPeriodFrom } from './periods';
 
 test.each([
   ['2027-01-06', ['2026-12-01', '2026-12-06'], ['2026-01-01', '2026-01-06']],
@@ -17,5 +17,5 @@ test.each([
   ['2027-04-01', 4, '2027-04-01', '2028-03-31'],
   ['2028-01-06', 3, '2027-03-01', '2028-02-29'],
 ])('on %s, a year that begins in month %i runs from %s to %s', (today, yearStart, from, to) => {
-  expect(twelveMonthsPeriod(firstOfYear(today, yearStart))).toEqual({ from, to });
+  expect(yearPeriodFrom(firstOfYear(today, yearStart))).toEqual({ from, to });
 });

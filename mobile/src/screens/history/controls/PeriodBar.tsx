@@ -8,7 +8,7 @@ import { Line, Stack } from '#/kit/layout/Layout';
 import { Icon } from '#/kit/text/Icon';
 import { Text } from '#/kit/text/Text';
 import { inMode, isBrowsing, stepped, type Mode } from '#/lib/history/view';
-import { monthOf, yearOf } from '#/lib/time/days';
+import { monthOf, numbersOf, yearOf } from '#/lib/time/days';
 import { useToday } from '#/platform/today';
 import type { History } from '#/screens/history/useHistory';
 import { SCOPE_WORDS } from '#/screens/history/words';
@@ -54,9 +54,7 @@ function Navigator({ history }: { history: History }) {
   const [jumping, setJumping] = useState(false);
   const { view, change } = history;
   const daily = view.mode === 'day';
-  const title = daily
-    ? locale.dayAndMonth(view.day)
-    : locale.monthNames.short[Number(view.day.slice(5, 7)) - 1];
+  const title = daily ? locale.dayAndMonth(view.day) : locale.monthNames.short[numbersOf(view.day).month - 1];
   const year = locale.digits(yearOf(view.day));
   const close = () => setJumping(false);
   const arrow = (icon: 'previous' | 'next', step: number) => (

@@ -12,13 +12,13 @@ import { Sheet } from '#/kit/overlays/Sheet';
 import { Text } from '#/kit/text/Text';
 import { stepFrom } from '#/lib/history/periods';
 import type { HistoryView } from '#/lib/history/view';
-import { monthOf, yearOf, yearPeriod } from '#/lib/time/days';
+import { firstDayOf, monthOf, monthsInYear, yearOf, yearOfMonth, yearPeriod } from '#/lib/time/days';
 import type { History } from '#/screens/history/useHistory';
 import { useYear } from '#/screens/history/useYear';
 import { SIDE_FILLS } from '#/screens/history/words';
 import { radius, size, space, themedStyles, useColors } from '#/theme';
 
-/** A year's twelve months with their totals, and every year that has records one tap away. */
+/** A year's months with their totals, and every year that has records one tap away. */
 export function YearSheet({
   history: { view, change, asked },
   onClose,
@@ -32,7 +32,7 @@ export function YearSheet({
   const colors = useColors();
   const found = useRead(totalsByMonth, { ...asked, filter: { ...asked.filter, period: undefined } }) ?? [];
 
-  const years = [...new Set(found.map(({ key }) => yearOf(key)))].reverse();
+  const years = [...new Set(found.map(({ key }) => yearOfMonth(key)))].reverse();
   const { months, largest, currency, currencyChips } = useYear(found, year);
   const fills = [SIDE_FILLS[view.scope].plus, SIDE_FILLS[view.scope].minus].map((fill) => ({
     backgroundColor: colors[fill],
@@ -51,7 +51,7 @@ export function YearSheet({
       <Touch
         key={index}
         label={[name, ...texts, monthText(month)].join(', ')}
-        onPress={() => open({ day: `${month}-01` })}
+        onPress={() => open({ day: firstDayOf(month) })}
         style={[styles.month, month === monthOf(view.day) && styles.current]}
       >
         <Text variant="label">{name}</Text>
@@ -74,7 +74,7 @@ export function YearSheet({
           title={digits(year)}
           previousLabel={t('common.previousYear')}
           nextLabel={t('common.nextYear')}
-          onStep={(step) => setYear(yearOf(stepFrom(`${year}-01-01`, 'month', step * 12)))}
+          onStep={(step) => setYear(yearOf(stepFrom(yearPeriod(year).from, 'month', step * monthsInYear())))}
         />
         {years.some((other) => other !== yearOf(view.day)) && (
           <Chips scroll>

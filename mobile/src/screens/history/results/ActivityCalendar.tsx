@@ -6,7 +6,7 @@ import { Text } from '#/kit/text/Text';
 import { heatOf, peaksOf } from '#/lib/history/heat';
 import { opened } from '#/lib/history/view';
 import { sumBy } from '#/lib/lists';
-import { monthOf, type Day } from '#/lib/time/days';
+import { monthOf, numbersOf, type Day } from '#/lib/time/days';
 import { useFigures } from '#/screens/history/useFigures';
 import type { History } from '#/screens/history/useHistory';
 import { SCOPE_WORDS, SIDE_FILLS } from '#/screens/history/words';
@@ -38,7 +38,7 @@ export function ActivityCalendar({ history, currency }: { history: History; curr
     );
     const figures = sides.map((one) => SIGNS[one] + shortAmount(locale, totals[one]));
     // Someone who steers by voice says what she sees.
-    const seen = [locale.digits(Number(day.slice(8))), ...figures].join(' ');
+    const seen = [locale.digits(numbersOf(day).date), ...figures].join(' ');
     return {
       label: [seen, label, ...spoken].join(', '),
       shade: { fill: SIDE_FILLS[view.scope][side], share },

@@ -10,7 +10,7 @@ import { useYear } from '#/screens/history/useYear';
 import { space } from '#/theme';
 import { ActivityCalendar } from './ActivityCalendar';
 
-/** The year as twelve months of bars, and beneath it the days of the browsed one. */
+/** The year as bars by month, and beneath it the days of the browsed one. */
 export function Overview({ history }: { history: History }) {
   const { view, change, asked } = history;
   const year = yearOf(view.day);

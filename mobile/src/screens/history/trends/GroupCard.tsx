@@ -14,7 +14,7 @@ interface Props {
   groups: Option<string>[];
   /** Drawn until she chooses another. */
   firstId: string;
-  onMove: (months: number) => void;
+  onMove: (years: number) => void;
 }
 
 /** One category or party through time. */

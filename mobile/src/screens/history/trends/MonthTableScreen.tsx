@@ -12,8 +12,8 @@ import { Card } from '#/kit/layout/Card';
 import { Line } from '#/kit/layout/Layout';
 import { Screen } from '#/kit/layout/Screen';
 import { showToast } from '#/kit/overlays/Toast';
-import { firstOfYear, twelveMonthsPeriod } from '#/lib/history/trends/periods';
-import { shiftMonth } from '#/lib/time/days';
+import { firstOfYear, yearPeriodFrom } from '#/lib/history/trends/periods';
+import { shiftMonthByYears } from '#/lib/time/days';
 import { saveFile, shareFile } from '#/platform/files/files';
 import { useToday } from '#/platform/today';
 import { BookTabs, ShopTabs } from '#/screens/history/controls/BookTabs';
@@ -33,7 +33,7 @@ export function MonthTableScreen({ route }: ScreenProps<'MonthTable'>) {
   const [scope, setScope] = useState(route.params.scope);
   const [wanted, setWanted] = useState(useSettings().defaultCurrency);
   const [moved, setMoved] = useState(0);
-  const first = shiftMonth(firstOfYear(useToday(), yearStart), moved);
+  const first = shiftMonthByYears(firstOfYear(useToday(), yearStart), moved);
   const found = useRead(readMonths, { scope, currency: wanted, first });
   const currency = found?.currency ?? wanted;
   const books = { scope, onChange: setScope };
@@ -42,7 +42,7 @@ export function MonthTableScreen({ route }: ScreenProps<'MonthTable'>) {
     navigation.navigate('ReportPreview', {
       type: 'months',
       book: scope,
-      period: twelveMonthsPeriod(first),
+      period: yearPeriodFrom(first),
       currency,
     });
   const makeFile = () => readBook(monthTableCsv, locale, { scope, currency }, first);
@@ -56,7 +56,7 @@ export function MonthTableScreen({ route }: ScreenProps<'MonthTable'>) {
       <ShopTabs {...books} />
       {found && <CurrencyChips {...found} onChange={setWanted} />}
       <Card>
-        <YearStepper first={first} onMove={(months) => setMoved(moved + months)} />
+        <YearStepper first={first} onMove={(years) => setMoved(moved + years)} />
         {found && <MonthsPicture brief found={found} />}
       </Card>
       <SelectField

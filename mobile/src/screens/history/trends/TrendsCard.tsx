@@ -5,7 +5,7 @@ import { useLocale } from '#/i18n';
 import { Button } from '#/kit/controls/Button';
 import { Card } from '#/kit/layout/Card';
 import { Line } from '#/kit/layout/Layout';
-import { firstOfLastTwelve } from '#/lib/history/trends/periods';
+import { firstOfPastYear } from '#/lib/history/trends/periods';
 import { useToday } from '#/platform/today';
 import { BookTabs, type BookChoice } from '#/screens/history/controls/BookTabs';
 import { useSettings } from '#/stores/settings';
@@ -17,7 +17,7 @@ export function TrendsCard(books: BookChoice) {
   const navigation = useNavigation();
   const { scope } = books;
   const { defaultCurrency: currency } = useSettings();
-  const found = useRead(readMonths, { scope, currency, first: firstOfLastTwelve(useToday()) });
+  const found = useRead(readMonths, { scope, currency, first: firstOfPastYear(useToday()) });
   return (
     <Card>
       <Line spread wrap>

@@ -9,8 +9,8 @@ import { Card } from '#/kit/layout/Card';
 import { Disc, Row } from '#/kit/layout/Row';
 import { Screen } from '#/kit/layout/Screen';
 import { EmptyState } from '#/kit/layout/Status';
-import { firstOfLastTwelve } from '#/lib/history/trends/periods';
-import { shiftMonth } from '#/lib/time/days';
+import { firstOfPastYear } from '#/lib/history/trends/periods';
+import { shiftMonthByYears } from '#/lib/time/days';
 import { useToday } from '#/platform/today';
 import { BookTabs, ShopTabs } from '#/screens/history/controls/BookTabs';
 import { useGroups } from '#/screens/history/useChoices';
@@ -29,8 +29,9 @@ export function TrendsScreen({ route }: ScreenProps<'Trends'>) {
   const today = useToday();
   const [scope, setScope] = useState(route.params?.scope ?? 'personal');
   const [currency, setCurrency] = useState(useSettings().defaultCurrency);
-  const [first, setFirst] = useState(firstOfLastTwelve(today));
-  const move = (months: number) => setFirst(shiftMonth(first, months));
+  const [moved, setMoved] = useState(0);
+  const first = shiftMonthByYears(firstOfPastYear(today), moved);
+  const move = (years: number) => setMoved(moved + years);
 
   const months = useRead(readMonths, { scope, currency, first });
   const comparison = useRead(readComparison, { scope, currency }, today);

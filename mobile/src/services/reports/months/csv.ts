@@ -3,7 +3,7 @@ import type { Locale } from '#/i18n';
 import { csvBytes, csvLines } from '#/lib/files/csv/write';
 import { safeFileName } from '#/lib/files/fileName';
 import type { Pictured } from '#/lib/history/trends/figures';
-import type { Month } from '#/lib/time/days';
+import { monthInFigures, type Month } from '#/lib/time/days';
 import type { OutgoingFile } from '#/platform/files/files';
 import { monthLines, type NamedLine } from './lines';
 
@@ -26,7 +26,7 @@ export async function monthTableCsv(
     line.total,
   ];
   return {
-    name: safeFileName(`${t('trends.table')} ${currency} ${first}`, 'csv'),
+    name: safeFileName(`${t('trends.table')} ${currency} ${monthInFigures(first)}`, 'csv'),
     mimeType: 'text/csv',
     content: csvBytes([csvLines([header, ...[...lines, net].map(cells)], locale.numberStyle.decimal)]),
   };

@@ -21,7 +21,8 @@ async function halfYear(db: Db, scope: ReportScope, start: number): Promise<Repo
   const table = await monthLines(db, locale, { scope: book, currency }, monthOf(period.from));
   const { months, groupTitle, lines, net, empty } = table;
 
-  const shown = <Item>(items: Item[]) => items.slice(start, start + MONTHS_ACROSS);
+  // A thirteenth month joins the second half.
+  const shown = <Item>(items: Item[]) => (start ? items.slice(start) : items.slice(0, MONTHS_ACROSS));
   const cells = ({ figure, group, amounts, total }: NamedLine): Cell[] => [
     [group === undefined ? strong(figure) : typed(group)],
     ...[...shown(amounts), total].map((amount) => {

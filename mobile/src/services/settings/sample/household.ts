@@ -4,7 +4,7 @@ import { PLAIN } from '#/db/money/save';
 import { addWallet } from '#/db/money/wallets';
 import { addRecord } from '#/db/records';
 import { categoryName } from '#/i18n/names/money';
-import { monthOf, shiftDayByMonths, type Day } from '#/lib/time/days';
+import { dayOfMonth, monthOf, shiftMonth, type Day } from '#/lib/time/days';
 import type { Desk, SampleDay } from './desk';
 
 const REPEATS = [
@@ -28,8 +28,8 @@ async function addPlans(desk: Desk, walletId: string, today: Day): Promise<void>
   const { db, currency, price } = desk;
   for (const { preset, on, kilos, savesItself } of REPEATS) {
     const { id, kind } = desk.category(preset);
-    const thisMonth = `${monthOf(today)}-0${on}`;
-    const date = thisMonth > today ? thisMonth : shiftDayByMonths(thisMonth, 1);
+    const thisMonth = dayOfMonth(monthOf(today), on);
+    const date = thisMonth > today ? thisMonth : dayOfMonth(shiftMonth(monthOf(today), 1), on);
     const transaction = {
       ...PLAIN,
       type: kind,
