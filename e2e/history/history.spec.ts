@@ -267,7 +267,6 @@ test('the business book shows who took credit and who paid, apart from personal 
 
   await app.type('common.search', 'corner oil');
   await expect(records(app)).toHaveCount(1);
-  await app.tap('history.actions');
   await app.tap('history.report');
   const pdf = app.page.frameLocator('iframe').locator('body');
   await expect(pdf).toContainText(/Corner Stall.*Oil.*\$700/);
@@ -299,7 +298,6 @@ test('a project’s chip lists its rows, and the CSV and the PDF hold those alon
   expect([file.includes('Banner'), file.includes('Lunch')]).toEqual([true, false]);
 
   await app.tap('common.back');
-  await app.tap('history.actions');
   await app.tap('history.report');
   const pdf = app.page.frameLocator('iframe').locator('body');
   await expect(pdf).toContainText(/Fair.*Banner/);

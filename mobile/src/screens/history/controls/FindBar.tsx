@@ -13,6 +13,7 @@ import { space } from '#/theme';
 import { ActionsSheet } from './ActionsSheet';
 import { FilterChips, type ChipName } from './FilterChips';
 import { FilterSheet } from './FilterSheet';
+import { ReportButton } from './ReportButton';
 
 const LONGEST_SEARCH = 200;
 
@@ -43,11 +44,12 @@ export const FindBar = memo(function FindBar({ history, onSelect }: Props) {
           />
         </View>
         {shared && <Stack grow>{chips}</Stack>}
+        <ReportButton history={history} choices={choices} />
         <IconButton icon="more" label={t('history.actions')} onPress={() => setOpen('actions')} />
       </Line>
       {!shared && chips}
       {open === 'actions' ? (
-        <ActionsSheet history={history} choices={choices} onSelect={onSelect} onClose={close} />
+        <ActionsSheet history={history} onSelect={onSelect} onClose={close} />
       ) : (
         open && <FilterSheet name={open} history={history} choices={choices} onClose={close} />
       )}
