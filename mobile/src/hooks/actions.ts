@@ -6,6 +6,7 @@ import type { DeletableKind } from '#/db/deletions/rules';
 import { currentLocale } from '#/i18n';
 import { deletionName } from '#/i18n/names/deletions';
 import { categoryName } from '#/i18n/names/money';
+import { walletName } from '#/i18n/names/wallets';
 import { showToast } from '#/kit/overlays/Toast';
 import { explainFailure } from '#/services/failures';
 import { writeBook } from '#/stores/book';
@@ -38,7 +39,10 @@ export function offerUndo<Args extends unknown[]>(
 
 /** The one way back, for a toast's Undo and for Recently deleted. */
 export const restore = (db: Db, { stamp }: Deletion): Promise<void> =>
-  restoreDeletion(db, stamp, (category) => categoryName(currentLocale(), category));
+  restoreDeletion(db, stamp, {
+    nameOf: (category) => categoryName(currentLocale(), category),
+    walletNameOf: (wallet) => walletName(currentLocale(), wallet),
+  });
 
 /** `moveTo` takes over what pointed to the deleted records. */
 export async function deleteWithUndo(kind: DeletableKind, ids: string[], moveTo?: string): Promise<void> {

@@ -6,7 +6,7 @@ import { isAmong } from '#/db/schema/columns';
 import { columns, select, selectOne } from '#/db/select';
 import { Refusal } from '#/lib/refusal';
 import { getDeletion } from './list';
-import type { Restoring } from './rule';
+import type { Namers, Restoring } from './rule';
 import { DELETION_RULES, ruleOf } from './rules';
 import { forget, stampedIds, wholeDeletion } from './stamps';
 
@@ -44,10 +44,10 @@ async function relink(db: Db, stamp: number, owner: RecordKind): Promise<void> {
 }
 
 /** Brings back exactly what one deletion took, or refuses and says why. */
-export async function restoreDeletion(db: Db, stamp: number, nameOf: Restoring['nameOf']): Promise<void> {
+export async function restoreDeletion(db: Db, stamp: number, namers: Namers): Promise<void> {
   const deletion = await wholeDeletion(db, stamp);
   if (!deletion) throw new Refusal('error.recordGone');
-  const restoring = { facts: deletion.facts, nameOf };
+  const restoring = { facts: deletion.facts, ...namers };
 
   const parts = new Map<RecordKind, string[]>();
   for (const kind of deletion.kinds) {

@@ -1,5 +1,6 @@
 import type { Category, Wallet } from '@ledger/shared';
 import type { Db } from '#/db/book';
+import type { WalletNamer } from '#/db/money/wallets';
 import type { RecordKind } from '#/db/records';
 
 /** The records of `kind` whose `field` holds the deleted record's id. */
@@ -22,10 +23,14 @@ export interface Shown {
 /** What was true at a deletion and must still be at its restore, by id. Never anything that was typed. */
 export type Facts = Record<string, string>;
 
-export interface Restoring {
-  facts: Facts;
-  /** A category's name as the user sees it. */
+/** The names of a category and of a wallet, as the user sees them. */
+export interface Namers {
   nameOf: (category: Pick<Category, 'name' | 'preset'>) => string;
+  walletNameOf: WalletNamer;
+}
+
+export interface Restoring extends Namers {
+  facts: Facts;
 }
 
 /** What deleting a kind of record means. A hook refuses by throwing, which takes back the whole write. */

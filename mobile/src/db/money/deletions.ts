@@ -7,7 +7,7 @@ import { wallets } from '#/db/schema/money';
 import { Refusal } from '#/lib/refusal';
 import { categoryKey, listCategories } from './categories';
 import { settleAdded, settleLinks } from './links';
-import { liveWallet } from './wallets';
+import { checkNameFree, liveWallet } from './wallets';
 
 async function checkNamesFree(db: Db, ids: string[], { nameOf }: Restoring): Promise<void> {
   const all = await listCategories(db);
@@ -56,7 +56,10 @@ export const moneyDeletions = {
       { kind: 'repeats', field: 'toWalletId' },
     ],
     deleting: checkHeir,
-    restored: settleAdded('walletId'),
+    async restored(db, ids, { walletNameOf }) {
+      for (const id of ids) await checkNameFree(db, await liveWallet(db, id), walletNameOf);
+      await settleAdded('walletId')(db, ids);
+    },
   },
   categories: {
     shown: { name: 'row.name', preset: 'row.preset' },

@@ -59,7 +59,7 @@ async function world() {
   const book = await startedPhone();
   const scopes = new Map([[FIRST_WALLET_ID, 'personal']]);
   for (const scope of ['personal', 'personal', 'business'])
-    scopes.set(await book.write(addWallet, { name: null, kind: 'bank', scope }), scope);
+    scopes.set(await book.write(addWallet, { name: `W${scopes.size}`, kind: 'bank', scope }), scope);
   const state = { book, scopes, model: new Map(), deleted: [] };
 
   /** The book must take a change exactly when the model stays sound with it. Returns the write's answer. */

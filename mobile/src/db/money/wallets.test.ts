@@ -113,3 +113,12 @@ test('a transaction deleted before its wallet comes back in the wallet that took
   await book.write(restore, deletion);
   expect(await book.read(latestTransactions, 1)).toMatchObject([{ walletId: CASH }]);
 });
+
+test('a deleted wallet does not come back beside a newer one of its name', async () => {
+  const book = await startedBook();
+  const add = (name) => book.write(addRecord, 'wallets', walletDraft({ name }));
+  const deletion = await book.write(deleteRecords, 'wallets', [await add('Savings')], { moveTo: CASH });
+  await add('SAVINGS');
+  await expect(book.write(restore, deletion)).rejects.toMatchObject({ key: 'wallet.duplicate' });
+  expect(await book.read(listWallets)).toHaveLength(2);
+});

@@ -77,17 +77,28 @@ export async function addWallet(db: Db, { name, kind, scope }: WalletDetails): P
   return addRecord(db, 'wallets', { name, kind, scope, position, archived: false });
 }
 
-/** Adds or changes, and refuses a name that is taken. `nameOf` gives a name as the user sees it. Returns the id. */
+/** Gives a name as the user sees it. */
+export type WalletNamer = (wallet: WalletDetails) => string;
+
+export async function checkNameFree(
+  db: Db,
+  wallet: WalletDetails & { id?: string },
+  nameOf: WalletNamer,
+): Promise<void> {
+  const keyOf = (any: WalletDetails) => nameOf(any).normalize('NFC').toLowerCase();
+  const others = (await listWallets(db, wallet.scope)).filter((other) => other.id !== wallet.id);
+  const namesake = others.find((other) => keyOf(other) === keyOf(wallet));
+  if (namesake) throw new Refusal('wallet.duplicate', { name: nameOf(namesake) }, 'name');
+}
+
+/** Adds or changes, and refuses a name that is taken. Returns the id. */
 export async function saveWallet(
   db: Db,
   id: string | undefined,
   details: WalletDetails,
-  nameOf: (wallet: WalletDetails) => string,
+  nameOf: WalletNamer,
 ): Promise<string> {
-  const keyOf = (wallet: WalletDetails) => nameOf(wallet).normalize('NFC').toLowerCase();
-  const others = (await listWallets(db, details.scope)).filter((other) => other.id !== id);
-  const namesake = others.find((other) => keyOf(other) === keyOf(details));
-  if (namesake) throw new Refusal('wallet.duplicate', { name: nameOf(namesake) }, 'name');
+  await checkNameFree(db, { ...details, id }, nameOf);
   if (!id) return addWallet(db, details);
   await changeRecord(db, 'wallets', id, { name: details.name, kind: details.kind });
   return id;
