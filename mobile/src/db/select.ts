@@ -42,6 +42,8 @@ export async function selectValues<Value>(db: Db, value: string | SQL, from: SQL
   return rows.flat();
 }
 
+export const idsOf = (db: Db, from: SQL): Promise<string[]> => selectValues(db, 'id', from);
+
 /** The value of a query that always has a row, such as a sum. */
 export const selectValue = async <Value>(db: Db, value: string | SQL, from: SQL): Promise<Value> =>
   (await selectValues<Value>(db, value, from))[0]!;

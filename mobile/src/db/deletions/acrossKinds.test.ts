@@ -17,6 +17,7 @@ import { saveTransfer } from '#/db/money/transfers';
 import { walletBalances } from '#/db/money/wallets';
 import { tableOf } from '#/db/recordTypes';
 import { addRecord, getRecord } from '#/db/records';
+import { idsOf } from '#/db/select';
 import { closeDay, reopenDay } from '#/db/shop/cash/closings';
 import { saveCashTrade } from '#/db/shop/lines/forCash';
 import { getWholeEntry } from '#/db/shop/sales';
@@ -32,7 +33,6 @@ import { budgetDraft, productDraft } from '#testing/plans';
 import { startedBook } from '#testing/sqlite';
 import { deleteForGood, deleteRecords } from './delete';
 import { pageDeletions } from './list';
-import { idsOf } from './stamps';
 
 const MONTHLY = { unit: 'month', every: 1, until: null, savesItself: false };
 
@@ -45,7 +45,7 @@ async function furnish(db) {
   const category = (n) => ({ name: `C${n}`, kind: 'expense', preset: null, icon: null, color: null });
   return {
     own: [CASH, await addRecord(db, 'wallets', walletDraft())],
-    shop: await two('wallets', () => walletDraft({ scope: 'business' })),
+    shop: await two('wallets', (n) => walletDraft({ name: `W${n}`, scope: 'business' })),
     categories: await two('categories', category),
     projects: await two('projects', () => ({ name: 'P', client: null, status: 'active', currency: 'USD' })),
     customers: await two('customers', (n) => customerDraft({ party: n ? 'supplier' : 'customer' })),

@@ -3,10 +3,11 @@ import type { Db } from '#/db/book';
 import { tableOf } from '#/db/recordTypes';
 import { changeRecords, markDeleted, type RecordKind } from '#/db/records';
 import { isAmong } from '#/db/schema/columns';
+import { idsOf } from '#/db/select';
 import { Refusal } from '#/lib/refusal';
 import { getDeletion, type Deletion } from './list';
 import { ruleOf, type DeletableKind } from './rules';
-import { forget, idsOf, newStamp, stampedIds, wholeDeletion } from './stamps';
+import { forget, newStamp, stampedIds, wholeDeletion } from './stamps';
 
 interface Options {
   /** The record of the same kind that takes over what pointed to the deleted ones. */

@@ -2,7 +2,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import type { RecordKind } from '#/db/records';
 import { RECORD_KINDS, tableOf } from '#/db/recordTypes';
-import { columns, select, selectOne, selectValues } from '#/db/select';
+import { columns, idsOf, select, selectOne } from '#/db/select';
 import { sumBy } from '#/lib/lists';
 import { now } from '#/lib/time/clock';
 import type { Facts } from './rule';
@@ -16,8 +16,6 @@ export const ofEveryKind = (query: (deleted: SQL, kind: RecordKind) => SQL): SQL
     RECORD_KINDS.map((kind) => sql`SELECT * FROM (${query(sql`${tableOf(kind)} WHERE deleted`, kind)})`),
     sql` UNION ALL `,
   );
-
-export const idsOf = (db: Db, from: SQL): Promise<string[]> => selectValues(db, 'id', from);
 
 export const stampedIds = (db: Db, kind: RecordKind, stamp: number): Promise<string[]> =>
   idsOf(db, sql`${tableOf(kind)} WHERE deleted AND updatedAt = ${stamp}`);

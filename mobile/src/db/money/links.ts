@@ -1,11 +1,10 @@
 import type { Transaction } from '@ledger/shared';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
-import { idsOf } from '#/db/deletions/stamps';
 import { changeRecord, changeRecords, getRecord } from '#/db/records';
 import { isAmong, isLive } from '#/db/schema/columns';
 import { transactions } from '#/db/schema/money';
-import { selectValues } from '#/db/select';
+import { idsOf, selectValues } from '#/db/select';
 import { sumBy } from '#/lib/lists';
 import { Refusal } from '#/lib/refusal';
 

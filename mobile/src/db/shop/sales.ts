@@ -16,7 +16,7 @@ export type PartName = keyof typeof PART_MARKS;
 export const isSale = ({ kind, mark }: Pick<LedgerEntry, 'kind' | 'mark'>): boolean =>
   kind === 'credit' && !mark;
 
-export const isPart = ({ saleId, mark }: Pick<LedgerEntry, 'saleId' | 'mark'>): boolean =>
+const isPart = ({ saleId, mark }: Pick<LedgerEntry, 'saleId' | 'mark'>): boolean =>
   !!saleId && mark !== 'return';
 
 export type WholeEntry = LedgerEntry &

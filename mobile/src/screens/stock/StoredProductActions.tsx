@@ -5,7 +5,7 @@ import { retireProduct, undoRetiring } from '#/db/stock/retire';
 import { deleteWithUndo, offerUndo } from '#/hooks/actions';
 import { useRead } from '#/hooks/useRead';
 import { useLocale } from '#/i18n';
-import { Button } from '#/kit/controls/Button';
+import { ArchiveButton } from '#/kit/forms/ArchiveButton';
 import { DeleteButton } from '#/kit/forms/DeleteButton';
 import type { Form } from '#/kit/forms/form';
 import { Line } from '#/kit/layout/Layout';
@@ -40,13 +40,7 @@ export function StoredProductActions({ product: { id, name, unit, archived }, fo
   ];
   return (
     <Line wrap>
-      <Button
-        grow
-        look="secondary"
-        icon="archive"
-        label={t(archived ? 'ledger.unarchive' : 'ledger.archive')}
-        onPress={() => void form.run(toggleArchived)}
-      />
+      <ArchiveButton archived={archived} onToggle={() => form.run(toggleArchived)} />
       {!(hasPast && archived && !left) && (
         <DeleteButton
           form={form}

@@ -1,10 +1,10 @@
 import type { LedgerEntry } from '@ledger/shared';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '#/db/book';
-import { idsOf } from '#/db/deletions/stamps';
 import { getRecord } from '#/db/records';
 import { isAmong } from '#/db/schema/columns';
 import { checkStock, type Touched } from '#/db/stock/shortages';
+import { idsOf } from '#/db/select';
 import type { Line } from '#/lib/shop/lines';
 import { linesOf } from './read';
 import { checkReturns } from './rules';

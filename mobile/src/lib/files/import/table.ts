@@ -15,7 +15,7 @@ export interface Table {
   mostCells: number;
 }
 
-export const HEAD_LENGTH = 100_000;
+const HEAD_LENGTH = 100_000;
 export const SAMPLE_ROWS = 200;
 
 /** A cell that is a date, an amount or a phone number, which no header is. */
@@ -80,7 +80,7 @@ function usualLength(rows: CsvRow[]): number {
   return lengths.sort((a, b) => a - b)[Math.floor((lengths.length - 1) / 2)] ?? 0;
 }
 
-export function tableOf(all: CsvRow[], kind: ImportKind, vocabulary: Vocabulary): Table {
+function tableOf(all: CsvRow[], kind: ImportKind, vocabulary: Vocabulary): Table {
   const header = knownHeader(all, kind, vocabulary).row ?? likelyHeader(all, kind, vocabulary);
   const start = header ? all.indexOf(header) : 0;
   // A long statement repeats its header on each page.

@@ -8,6 +8,7 @@ import { useWallets } from '#/hooks/money/useWallets';
 import { useLocale } from '#/i18n';
 import { walletName } from '#/i18n/names/wallets';
 import { Button } from '#/kit/controls/Button';
+import { ArchiveButton } from '#/kit/forms/ArchiveButton';
 import type { Form } from '#/kit/forms/form';
 import { Line } from '#/kit/layout/Layout';
 import { confirm } from '#/kit/overlays/Dialog';
@@ -41,12 +42,9 @@ export function WalletActions({
 
   return (
     <Line wrap>
-      <Button
-        grow
-        look="secondary"
-        icon="archive"
-        label={t(archived ? 'ledger.unarchive' : 'ledger.archive')}
-        onPress={() => void form.run(() => writeBook(archiveWallet, id, !archived).then(form.close))}
+      <ArchiveButton
+        archived={archived}
+        onToggle={() => form.run(() => writeBook(archiveWallet, id, !archived).then(form.close))}
       />
       <Button
         grow

@@ -8,6 +8,7 @@ import { balanceText, standingWord } from '#/i18n/names/shop';
 import { forParty } from '#/i18n/names/suppliers';
 import { nearDay } from '#/i18n/nearDay';
 import { Button } from '#/kit/controls/Button';
+import { ArchiveButton } from '#/kit/forms/ArchiveButton';
 import { Card } from '#/kit/layout/Card';
 import { Divider, Line, Stack } from '#/kit/layout/Layout';
 import { Badge } from '#/kit/layout/Status';
@@ -53,15 +54,7 @@ function Actions({
             onPress={() => navigation.navigate('CustomerMessage', { customerId: id })}
           />
         )}
-        {balance === 0 && (
-          <Button
-            grow
-            look="link"
-            icon="archive"
-            label={t(archived ? 'ledger.unarchive' : 'ledger.archive')}
-            onPress={() => void toggleArchived()}
-          />
-        )}
+        {balance === 0 && <ArchiveButton look="link" archived={archived} onToggle={toggleArchived} />}
       </Line>
     </>
   );
