@@ -5,8 +5,6 @@ import type { Shown } from './measure';
 const INVISIBLE = /\p{Cf}/gu;
 /** Digits that belong to a name and keep their script: R-25, UTF-8, ledger-2027.csv, an e-mail address. */
 const NAME_WITH_DIGITS = /\S+@\S+|[A-Za-z][-_.]?\d[\w.-]*/g;
-/** The digits setting shows one sample of each choice. */
-const DIGITS_SAMPLE = /^(123|١٢٣|۱۲۳|१२३|১২৩|௧௨௩)$/;
 
 /** What is wrong with the room that a text has. Enlarged, it may break words or outgrow a field, never a number. */
 export function layoutFaults(
@@ -25,7 +23,8 @@ export function layoutFaults(
 export function wordingFaults(shown: Shown, locale: Locale, english: Messages): string[] {
   const text = shown.text.replace(INVISIBLE, '');
   const ownDigits = locale.digits('0123456789');
-  const digits = DIGITS_SAMPLE.test(text) ? [] : [...text.replace(NAME_WITH_DIGITS, '').matchAll(/\p{Nd}/gu)];
+  // The digits setting shows one sample of each choice.
+  const digits = text === '123' ? [] : [...text.replace(NAME_WITH_DIGITS, '').matchAll(/\p{Nd}/gu)];
   return [
     text.match(/[a-z]+\.[a-z.]*[a-z]/gi)?.some((word) => word in english) && `"${text}" holds a raw key`,
     /\{\w+\}|\bundefined\b|\bNaN\b|\[object /.test(text) && `"${text}" holds an unfilled value`,

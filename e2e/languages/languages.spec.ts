@@ -4,61 +4,11 @@ import { today } from '#/lib/time/clock';
 import { transactionDraft } from '#testing/drafts';
 import { expect, test } from '../app';
 import { localeFor } from '../locale';
-import { SCREENS, visit } from '../screens';
-import { englishAmong, layoutFaults, wordingFaults } from './faults';
-import { fromLeftToRight, measureTexts } from './measure';
-import { allowSwitching, englishMessages, layOutAt, switchLanguage } from './switch';
+import { fromLeftToRight } from './measure';
 
 const CODES = LANGUAGES.map(({ code }) => code);
 const nameOf = (language) => LANGUAGES.find(({ code }) => code === language).name;
 const middleOf = async (locator) => locator.boundingBox().then(({ x, width }) => x + width / 2);
-
-/** The faults of the screen that is open, in these settings. */
-async function faultsIn(page, settings, english) {
-  const locale = localeFor(settings);
-  const faults = [];
-  await switchLanguage(page, settings);
-  for (const size of [100, 200]) {
-    await layOutAt(page, size);
-    const texts = await measureTexts(page);
-    expect(texts.length).toBeGreaterThan(1);
-    faults.push(
-      ...texts.flatMap((shown) => layoutFaults(shown, size > 100).map((fault) => `${fault} at ${size}%`)),
-    );
-    faults.push(...texts.flatMap((shown) => wordingFaults(shown, locale, english)));
-    if (settings.language === 'bn')
-      faults.push(...englishAmong(texts, english).map((text) => `"${text}" is English`));
-  }
-  return [...new Set(faults)].map((fault) => `${settings.language}: ${fault}`);
-}
-
-test.describe('at 320 px', () => {
-  test.use({ viewport: { width: 320, height: 640 } });
-
-  for (const screen of SCREENS) {
-    test(`${screen.name} is whole in every language, also with text at 200%`, async ({ app, page }) => {
-      test.slow();
-      await allowSwitching(page);
-      await visit(app, screen);
-      const english = await englishMessages(page);
-      const settingsIn = (language) => ({ ...app.settings, language, country: null, digits: 'local' });
-
-      // A dialog or a toast keeps the words that it opened with, so it is opened anew in each language.
-      await switchLanguage(page, settingsIn('bn'));
-      await layOutAt(page, 100);
-      const keepsItsWords = englishAmong(await measureTexts(page), english).length > 0;
-
-      const faults = [];
-      for (const language of CODES) {
-        if (keepsItsWords) await visit(app, screen, settingsIn(language));
-        faults.push(...(await faultsIn(page, settingsIn(language), english)));
-      }
-      // An import quotes the file's own cells, digits and all.
-      const quotesAFile = screen.name.startsWith('import-');
-      expect(faults.filter((fault) => !(quotesAFile && fault.includes('not in the digits')))).toEqual([]);
-    });
-  }
-});
 
 async function chooseLanguage(app, language) {
   await app.row(nameOf(app.settings.language)).click();

@@ -27,13 +27,24 @@ function measureInPage(): Shown[] {
   const pokesSideways = (inner: DOMRect, outer: DOMRect) =>
     inner.left < outer.left - SLACK || inner.right > outer.right + SLACK;
 
+  const WORD =
+    /[\p{sc=Han}\p{scx=Hiragana}\p{scx=Katakana}]|[[\p{L}\p{M}\u200c\u200d]--[\p{sc=Han}\p{scx=Hiragana}\p{scx=Katakana}]]+|\p{N}([.,٫٬'\u00a0]?\p{N})*/gv;
+  const NO_SPACES = /[\p{sc=Thai}\p{sc=Khmer}\p{sc=Myanmar}]/u;
+  const dictionary = new Intl.Segmenter('en', { granularity: 'word' });
+
+  /** A line may end after any Chinese or Japanese character, and in Thai, Khmer and Burmese after any word. */
+  const wordsIn = (text: string) =>
+    [...text.matchAll(WORD)].flatMap(({ 0: run, index: start }) =>
+      NO_SPACES.test(run) && !/^\p{N}/u.test(run)
+        ? [...dictionary.segment(run)].map(({ segment, index }) => ({ segment, index: start + index }))
+        : { segment: run, index: start },
+    );
+
   function wordsOf(element: Element) {
     const words = [];
     const nodes = document.createNodeIterator(element, NodeFilter.SHOW_TEXT);
     for (let node = nodes.nextNode(); node; node = nodes.nextNode()) {
-      for (const { 0: word, index } of node.textContent!.matchAll(
-        /[\p{L}\p{M}]+|\p{N}([.,٫٬'\u00a0]?\p{N})*/gu,
-      )) {
+      for (const { segment: word, index } of wordsIn(node.textContent!)) {
         const range = new Range();
         range.setStart(node, index);
         range.setEnd(node, index + word.length);
@@ -90,7 +101,9 @@ function measureInPage(): Shown[] {
   return [
     ...[...blocks].map(measureText),
     ...onTop('input[placeholder]').map(measureHint),
-    ...onTop('[aria-label]').map((element) => ({ text: element.ariaLabel! })),
+    ...onTop('[aria-label]').map(({ ariaLabel }) => ({
+      text: window.inApp?.reworded(ariaLabel) ?? ariaLabel!,
+    })),
   ];
 }
 
