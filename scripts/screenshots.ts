@@ -1,8 +1,10 @@
+import { calendarSchema } from '@ledger/shared';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
 import { likelyCountryOf } from '#/lib/countries';
+import { calendarOfCountry, setBookCalendar } from '#/lib/time/calendars';
 import { PHONE, setTextSize } from '../e2e/phone';
 import { SCREENS, visit } from '../e2e/screens';
 import { withBrowser } from '../e2e/standalone';
@@ -16,6 +18,7 @@ const { values } = parseArgs({
     height: option(String(PHONE.viewport.height)),
     text: option('100'),
     currency: option('USD'),
+    calendar: option(''),
     only: option(''),
     out: option(path.join(tmpdir(), 'ledger-screenshots')),
   },
@@ -30,9 +33,13 @@ withBrowser(async (newApp) => {
     const viewport = { width: Number(values.width), height: Number(values.height) };
     const app = await newApp({ viewport, locale: language, deviceScaleFactor: 2 });
     await setTextSize(app.page, Number(values.text));
+    const country = likelyCountryOf(language) ?? null;
+    const calendar = calendarSchema.parse(values.calendar || (calendarOfCountry(country) ?? 'gregorian'));
+    setBookCalendar(calendar);
     const settings = {
       language,
-      country: likelyCountryOf(language) ?? null,
+      country,
+      calendar,
       defaultCurrency: values.currency,
     };
 
