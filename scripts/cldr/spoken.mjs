@@ -1,3 +1,4 @@
+import { existsSync, readFileSync } from 'node:fs';
 import {
   calendarOf,
   currenciesOf,
@@ -41,8 +42,8 @@ function multiples(language, length) {
   });
 }
 
-/** How a language says dates and amounts, in any of its countries: what search reads beyond what the app prints. */
-export function spokenWords(language) {
+/** How a language says dates and amounts, in any of its countries. */
+function fromCldr(language) {
   const locales = [language, ...regionsOf(language).map((country) => `${language}-${country}`)];
   const [calendars, fields] = [locales.map(calendarOf), locales.map(dateFieldsOf)];
   const relative = (unit, steps) => listed(fields.map((field) => field[unit][`relative-type-${steps}`]));
@@ -74,7 +75,7 @@ export function spokenWords(language) {
       money
         .flatMap((code) => Object.entries(currenciesOf(language)[code]))
         .flatMap(([key, name]) => (key.startsWith('displayName') ? [name, ...wordsIn(name)] : []))
-        .filter((word) => word.length > 2)
+        .filter((word) => word.length > 2 || /\p{sc=Han}|\p{sc=Hang}/u.test(word))
         .map((word) => word.toLowerCase()),
     ),
     multiples: Object.fromEntries([...short, ...long].map(({ pattern, size }) => [pattern, size])),
@@ -82,4 +83,17 @@ export function spokenWords(language) {
       short.filter(({ plural }) => plural === 'other').map(({ pattern, size }) => [size, pattern]),
     ),
   };
+}
+
+function merged(first, second) {
+  if (typeof first === 'string') return listed([first, second].flatMap((text) => text.split('|')));
+  if (typeof first !== 'object') return second;
+  return { ...first, ...tableOf(Object.keys(second), (key) => merged(first[key], second[key])) };
+}
+
+/** CLDR's words, with those of `everyday/`: what people also type, and what their banks write. */
+export function spokenWords(language) {
+  const file = new URL(`everyday/${language}.json`, import.meta.url);
+  const { compact, ...everyday } = existsSync(file) ? JSON.parse(readFileSync(file, 'utf8')) : {};
+  return { ...merged(fromCldr(language), everyday), ...(compact && { compact }) };
 }

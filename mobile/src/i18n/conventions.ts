@@ -36,6 +36,33 @@ export interface DateConventions {
   period: string;
 }
 
+/** How a language says dates and amounts. In each text `|` parts the spellings, and `#` is a number. */
+export interface Spoken {
+  /** Left out of a date: "on", "de", the "th" of "12th". */
+  small?: string;
+  /** Joined to the name of a month or day. */
+  endings?: string;
+  beginnings?: string;
+  until?: string;
+  atLeast?: string;
+  atMost?: string;
+  above?: string;
+  below?: string;
+  halvesOfDay?: string;
+  currencies?: string;
+  /** By the month's number, or the weekday's from 0 for Sunday. */
+  months?: Record<string, string>;
+  weekdays?: Record<string, string>;
+  lastWeekdays?: Record<string, string>;
+  periods?: Record<string, string>;
+  multiples?: Record<string, number>;
+  /** From which size each short form is used: `{ 1000: '#K' }`. */
+  compact?: Record<string, string>;
+  /** What banks and other apps write in a file, by the keys of `vocabulary/importWords.json`. */
+  headers?: Record<string, string>;
+  meanings?: Record<string, string>;
+}
+
 /** One language's file in `cldr/`, as `npm run cldr` writes it. */
 export interface Conventions {
   direction: string;
@@ -49,4 +76,5 @@ export interface Conventions {
   /** Signs to fall back on when the default currency has taken the usual one. */
   spareSigns: Record<string, string>;
   countries: Record<string, string>;
+  spoken: Spoken;
 }

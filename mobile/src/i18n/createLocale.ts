@@ -68,6 +68,7 @@ export function createLocale(
     currencyName,
     currencySign: signOf,
     countryName: (code) => conventions.countries[code] ?? code,
+    spoken: conventions.spoken,
     compare: nameOrder(language),
   };
 }

@@ -1,6 +1,7 @@
 import type { Calendar, Settings } from '@ledger/shared';
 import type { NumberStyle } from '#/lib/money/amount';
 import type { Day, Month, Period } from '#/lib/time/days';
+import type { Spoken } from './conventions';
 import type { Language } from './languages';
 import type { MessageKey, MessageValues } from './messages';
 
@@ -72,6 +73,8 @@ export interface Locale {
   currencyName: (currency: string) => string;
   currencySign: (currency: string) => string;
   countryName: (country: string) => string;
+  /** What search and import read beyond what the app prints. */
+  spoken: Spoken;
   /** Orders names as the language does. */
   compare: (a: string, b: string) => number;
 }

@@ -10,6 +10,11 @@ test.each([
   ['en', 2_540_000_00, '2.5M'],
   ['bn', 250_000_00, '২.৫ লা'],
   ['de', 25_000_00, '25000'],
+  ['ja', 25_000_00, '2.5万'],
+  ['zh-Hant', 250_000_000_00, '2.5億'],
+  ['ko', 1_250_000_00, '125만'],
+  ['ne', 250_000_00, '२.५ लाख'],
+  ['kk', 250_000_00, '250 мың'],
   ['id', 250_000_00, '250 rb'],
 ])('in a day of the calendar in %s, %i hundredths are %s', async (language, amount, text) => {
   expect(shortAmount(await formatsOf(language), amount)).toBe(text);

@@ -1,13 +1,12 @@
 import type { Locale } from './locale';
-import { spokenIn } from './vocabulary/searchWords';
 
 /** Below this, whole units are as short as a rounded figure. */
 const ROUNDED_FROM = 10_000;
 
 /** Hundredths where there is room for about five characters, without sign or currency: "1275", "13K", "2.5M". */
-export function shortAmount({ language, quantityText }: Locale, amount: number): string {
+export function shortAmount({ spoken, quantityText }: Locale, amount: number): string {
   const units = amount / 100;
-  const { compact = {} } = spokenIn(language).findLast((words) => words.compact) ?? {};
+  const { compact = {} } = spoken;
   const size = Object.keys(compact).findLast((from) => units >= Math.max(Number(from), ROUNDED_FROM));
   const figure = units / Number(size ?? 1);
   const step = figure < 10 ? (figure < 1 ? 10 : 100) : 1000;

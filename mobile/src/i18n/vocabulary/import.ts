@@ -12,8 +12,10 @@ import { CURRENCIES } from '#/lib/money/currencies';
 import type { Day } from '#/lib/time/days';
 import FILE_LANGUAGES from './fileLanguages.json';
 import SHARED from './importWords.json';
+import { listOf, spellings } from './searchWords';
 
-// A language's words for an import are its messages. `importWords.json` adds what banks and other apps write.
+// A language's words for an import are its messages and its `spoken` words. `importWords.json` adds what banks and
+// other apps write to users of any language.
 
 const OTHER_HEADERS: Partial<Record<Field, MessageKey[]>> = {
   debit: ['common.expense'],
@@ -24,7 +26,7 @@ const OTHER_HEADERS: Partial<Record<Field, MessageKey[]>> = {
   quantity: ['stock.inStock'],
 };
 
-const keysIn = (list = '') => list.split('|').filter(Boolean).map(wordKey);
+const keysIn = (list = '') => spellings(list).map(wordKey);
 
 /** The language that has the most of these cells as column names. Its own wins a tie. */
 function languageOf(cells: string[], own: string): string {
@@ -44,18 +46,20 @@ function languageOf(cells: string[], own: string): string {
 function headerWords(locales: Locale[]): Vocabulary['headers'] {
   const shared: Record<string, string> = SHARED.headers;
   const said = (keys: MessageKey[] = []) => locales.flatMap(({ t }) => keys.map((key) => wordKey(t(key))));
+  const written = (field: string) =>
+    [shared, ...locales.map(({ spoken }) => spoken.headers)].flatMap((words) => keysIn(words?.[field]));
   const fields = Object.entries(FIELD_NAMES).map(([field, key]) => [
     field,
-    [...said([key]), ...keysIn(shared[field]), ...said(OTHER_HEADERS[field as Field])],
+    [...said([key]), ...written(field), ...said(OTHER_HEADERS[field as Field])],
   ]);
-  return { ...Object.fromEntries(fields), reference: keysIn(shared.reference) };
+  return { ...Object.fromEntries(fields), reference: written('reference') };
 }
 
 const meaningsIn = (locales: Locale[]) =>
   new Map([
-    ...Object.entries(SHARED.meanings).flatMap(([meaning, list]) =>
-      keysIn(list).map((key) => [key, meaning]),
-    ),
+    ...[SHARED, ...locales.map(({ spoken }) => spoken)]
+      .flatMap(({ meanings = {} }) => Object.entries(meanings))
+      .flatMap(([meaning, list]) => keysIn(list).map((key) => [key, meaning])),
     ...locales.flatMap(({ t }) => [
       [wordKey(t('ledger.broughtForward')), 'opening'],
       ...Object.entries(MEANING_NAMES).map(([meaning, key]) => [wordKey(t(key)), meaning]),
@@ -65,7 +69,10 @@ const meaningsIn = (locales: Locale[]) =>
 const monthsIn = (locales: Locale[]) =>
   new Map([
     ...SHARED.months.flatMap((names, index) => keysIn(names).map((name) => [name, index + 1] as const)),
-    ...locales.flatMap(({ monthNames: { long, short, inDates, shortInDates } }) =>
+    ...locales
+      .flatMap(({ spoken }) => Object.entries(spoken.months ?? {}))
+      .flatMap(([month, names]) => spellings(names).map((name) => [dateKey(name), Number(month)] as const)),
+    ...locales.flatMap(({ spoken, monthNames: { long, short, inDates, shortInDates } }) =>
       [
         long.map((name) => name.slice(0, 3)).filter((name) => /^\w+$/.test(name)),
         shortInDates,
@@ -74,7 +81,11 @@ const monthsIn = (locales: Locale[]) =>
         long,
       ]
         .filter((names) => new Set(names).size === 12)
-        .flatMap((names) => names.map((name, index) => [dateKey(name), index + 1] as const)),
+        .flatMap((names) =>
+          ['', ...spellings(spoken.beginnings)].flatMap((start) =>
+            names.map((name, index) => [dateKey(start + name), index + 1] as const),
+          ),
+        ),
     ),
   ]);
 
@@ -123,6 +134,12 @@ export async function importVocabulary(
       dateOrder: own.dateOrder,
       months: monthsIn(locales),
       weekdays: new Set([...keysIn(SHARED.weekdays), ...weekdays]),
+      small: new Set(
+        listOf(
+          locales.map(({ spoken }) => spoken),
+          'small',
+        ).flatMap((word) => dateKey(word).split(' ')),
+      ),
     },
     currencyNames: new Map(
       locales.flatMap(({ currencyName }) =>

@@ -5,6 +5,7 @@ import { findRows } from '#/db/history/rows';
 import { loadLocale } from '#/i18n';
 import { dateWriter } from '#/i18n/dates';
 import { LANGUAGES } from '#/i18n/languages';
+import { shortAmount } from '#/i18n/shortAmount';
 import { readSearch } from '#/lib/history/search/terms';
 import { dayOf, dayPeriod, monthOf, monthPeriod, shiftDay, weekdayOf } from '#/lib/time/days';
 import { fuzzRuns } from '#testing/fuzz';
@@ -15,32 +16,39 @@ import { searchVocabulary } from './search';
 const RUNS = fuzzRuns({ seed: 5, numRuns: 400 });
 const TODAY = '2026-06-30';
 
-const languages = fc
-  .record({
-    language: fc.constantFrom(...LANGUAGES.map(({ code }) => code)),
-    country: fc.constantFrom(
-      null,
-      'US',
-      'IN',
-      'BD',
-      'CH',
-      'CA',
-      'MX',
-      'EG',
-      'MA',
-      'PT',
-      'ZA',
-      'AR',
-      'CO',
-      'GT',
-      'SY',
-      'DZ',
-      'AT',
-    ),
-    digits: fc.constantFrom(null, 'local', 'latin'),
-    dateFormat: fc.constantFrom(...DATE_FORMATS),
-  })
-  .map(({ language, ...changes }) => localeSettings(language, changes));
+const CODES = LANGUAGES.map(({ code }) => code);
+const RUNS_EACH = fuzzRuns({ seed: 5, numRuns: 12 });
+
+const settingsIn = (...codes) =>
+  fc
+    .record({
+      language: fc.constantFrom(...codes),
+      country: fc.constantFrom(
+        null,
+        'US',
+        'IN',
+        'BD',
+        'CH',
+        'CA',
+        'MX',
+        'EG',
+        'MA',
+        'PT',
+        'ZA',
+        'AR',
+        'CO',
+        'GT',
+        'SY',
+        'DZ',
+        'AT',
+        'AF',
+        'HK',
+        'SG',
+      ),
+      digits: fc.constantFrom(null, 'local', 'latin'),
+      dateFormat: fc.constantFrom(...DATE_FORMATS),
+    })
+    .map(({ language, ...changes }) => localeSettings(language, changes));
 
 async function searchIn(settings) {
   const locale = await loadLocale(settings);
@@ -50,41 +58,46 @@ async function searchIn(settings) {
 
 const isRealDay = (day) => new Date(day).toISOString().startsWith(day);
 
-test('a date, typed in any way that the app prints one, is read as that date', async () => {
+test.each(CODES)('in %s, a date typed as the app prints it is read as that date', async (code) => {
   const moments = fc.date({ min: new Date('2007-01-02'), max: new Date('2027-11-01'), noInvalidDate: true });
-  const property = fc.asyncProperty(languages, moments, fc.nat(50), async (settings, moment, length) => {
-    const { locale, read } = await searchIn(settings);
-    const day = dayOf(moment);
-    const [, month, date] = day.split('-').map(Number);
-    const period = { from: day, to: shiftDay(day, length) };
-    const printed = {
-      day: [locale.day(day), dayPeriod(day)],
-      dayAs: [locale.dayAs(day, 'yyyy-MM-dd'), dayPeriod(day)],
-      dayInFull: [locale.dayInFull(day), dayPeriod(day)],
-      // Portugal's short form is "1/02", and in figures a chosen date format decides which part leads.
-      dayAndMonth: settings.dateFormat === 'language' && [locale.dayAndMonth(day), { month, date }],
-      month: [locale.month(monthOf(day)), monthPeriod(monthOf(day))],
-      monthNames: [locale.monthNames.long[month - 1], { month }],
-      weekdayNames: [locale.weekdayNames.long[weekdayOf(day)], { weekday: weekdayOf(day) }],
-      period: [locale.period(period), period],
-      moment: [locale.moment(moment.getTime()), dayPeriod(day)],
-    };
-    expect(Object.keys(printed).concat('dateOrder').sort()).toEqual(
-      Object.keys(dateWriter({}, 'yyyy-MM-dd')).sort(),
-    );
-    for (const [typed, dates] of Object.values(printed).filter(Boolean))
-      expect([typed, read(typed).map(({ readings }) => readings[0].dates)]).toEqual([typed, [dates]]);
-  });
-  await fc.assert(property, RUNS);
+  const property = fc.asyncProperty(
+    settingsIn(code),
+    moments,
+    fc.nat(50),
+    async (settings, moment, length) => {
+      const { locale, read } = await searchIn(settings);
+      const day = dayOf(moment);
+      const [, month, date] = day.split('-').map(Number);
+      const period = { from: day, to: shiftDay(day, length) };
+      const printed = {
+        day: [locale.day(day), dayPeriod(day)],
+        dayAs: [locale.dayAs(day, 'yyyy-MM-dd'), dayPeriod(day)],
+        dayInFull: [locale.dayInFull(day), dayPeriod(day)],
+        // Portugal's short form is "1/02", and in figures a chosen date format decides which part leads.
+        dayAndMonth: settings.dateFormat === 'language' && [locale.dayAndMonth(day), { month, date }],
+        month: [locale.month(monthOf(day)), monthPeriod(monthOf(day))],
+        monthNames: [locale.monthNames.long[month - 1], { month }],
+        weekdayNames: [locale.weekdayNames.long[weekdayOf(day)], { weekday: weekdayOf(day) }],
+        period: [locale.period(period), period],
+        moment: [locale.moment(moment.getTime()), dayPeriod(day)],
+      };
+      expect(Object.keys(printed).concat('dateOrder').sort()).toEqual(
+        Object.keys(dateWriter({}, { dateFormat: 'yyyy-MM-dd' })).sort(),
+      );
+      for (const [typed, dates] of Object.values(printed).filter(Boolean))
+        expect([typed, read(typed).map(({ readings }) => readings[0].dates)]).toEqual([typed, [dates]]);
+    },
+  );
+  await fc.assert(property, RUNS_EACH);
 });
 
-test('an amount, typed as the app prints it, finds itself and nothing a whole unit away', async () => {
+test.each(CODES)('in %s, an amount typed as printed finds itself, and none a unit away', async (code) => {
   const amounts = fc.oneof(
     fc.integer({ min: 1, max: 300_000 }),
     fc.integer({ min: 1, max: 30_000 }).map((units) => units * 100),
     fc.integer({ min: 1, max: MAX_AMOUNT }),
   );
-  const property = fc.asyncProperty(languages, amounts, async (settings, amount) => {
+  const property = fc.asyncProperty(settingsIn(code), amounts, async (settings, amount) => {
     const { locale, read } = await searchIn(settings);
     for (const typed of [
       locale.amountText(amount),
@@ -97,16 +110,36 @@ test('an amount, typed as the app prints it, finds itself and nothing a whole un
       expect([typed, others, finds]).toEqual([typed, [], true]);
     }
   });
-  await fc.assert(property, RUNS);
+  await fc.assert(property, RUNS_EACH);
+});
+
+test.each(CODES)('in %s, a short amount is searched as about itself', async (code) => {
+  const { locale, read } = await searchIn(localeSettings(code));
+  for (let amount = 1_234_567; amount < MAX_AMOUNT; amount *= 10) {
+    const typed = shortAmount(locale, amount);
+    const found = read(typed).map(({ readings }) => readings.find((it) => it.amount)?.amount.min / amount);
+    expect(found, typed).toEqual([expect.closeTo(1, 1)]);
+  }
 });
 
 test('whatever is typed gives real dates and whole amounts, and a search that runs', async () => {
   const book = await startedBook();
   const figures = fc.oneof(fc.nat(32), fc.nat(2100), fc.maxSafeNat()).map(String);
-  const marks = fc.constantFrom(...`   -–−+/.,٫٬'<>=≤()%_*?[\\"\0`, ' of ', 'th', 'e9', '00', '১২', '٢٠٢٦');
+  const marks = fc.constantFrom(
+    ...`   -–−+/.,٫٬'<>=≤()%_*?[\\"\0`,
+    ' of ',
+    'th',
+    'e9',
+    '00',
+    '১২',
+    '万',
+    '年',
+    'ข้',
+    '٢٠٢٦',
+  );
   const anything = fc.string({ unit: 'binary', maxLength: 2 });
   const pieces = fc.array(fc.oneof(figures, figures, marks, marks, fc.nat(400), anything), { maxLength: 14 });
-  const property = fc.asyncProperty(languages, pieces, async (settings, parts) => {
+  const property = fc.asyncProperty(settingsIn(...CODES), pieces, async (settings, parts) => {
     const { vocabulary, read } = await searchIn(settings);
     const known = [...vocabulary.meanings.keys(), 'to', '–'];
     const terms = read(

@@ -47,8 +47,12 @@ function amountWords(locale: Locale, spoken: Spoken[]): Omit<AmountWords, 'until
       .flatMap(({ multiples = {} }) => Object.entries(multiples))
       .map(([pattern, times]) => [frameOf(pattern), times]),
     bounds: {
-      atLeast: ['>=#', '≥#', locale.t('history.atLeast', { amount: '#' })].map(frameOf),
-      atMost: ['<=#', '≤#', locale.t('history.atMost', { amount: '#' })].map(frameOf),
+      atLeast: ['>=#', '≥#', locale.t('history.atLeast', { amount: '#' }), ...listOf(spoken, 'atLeast')].map(
+        frameOf,
+      ),
+      atMost: ['<=#', '≤#', locale.t('history.atMost', { amount: '#' }), ...listOf(spoken, 'atMost')].map(
+        frameOf,
+      ),
       above: ['>#', ...listOf(spoken, 'above')].map(frameOf),
       below: ['<#', ...listOf(spoken, 'below')].map(frameOf),
       exactly: [frameOf('=#')],
@@ -67,7 +71,7 @@ interface Book {
 /** The words that search understands: English ones, and the language's own. */
 export function searchVocabulary(locale: Locale, today: Day, book: Book): Vocabulary {
   const { scope, categories = [], wallets = [], country = null } = book;
-  const spoken = spokenIn(locale.language);
+  const spoken = spokenIn(locale);
   return {
     ...dateWords(locale, today, spoken),
     ...amountWords(locale, spoken),

@@ -3,6 +3,7 @@ import type { MessageKey } from '#/i18n/messages';
 import { namedPeriods, type PeriodName } from '#/lib/history/periods';
 import { dateKey, type DateWords, type Meaning } from '#/lib/history/search/dateWords';
 import { fold } from '#/lib/text/fold';
+import { isUnspaced } from '#/lib/text/unspaced';
 import { dayPeriod, shiftDay, weekdayOf, type Day } from '#/lib/time/days';
 import { listOf, spellings, type Spoken } from './searchWords';
 
@@ -28,7 +29,8 @@ function meaningsOf(locale: Locale, today: Day, spoken: Spoken[]): Map<string, M
   const periods = namedPeriods(today, locale.weekStart);
   const small = listOf(spoken, 'small').map(dateKey);
   const months = (names: string[], short?: boolean) =>
-    names.map((name, index): Entry => [name, { month: index + 1, short }]);
+    // 3月 is short, yet the start of no name.
+    names.map((name, index): Entry => [name, { month: index + 1, short: short && !/^\d/.test(name) }]);
   const weekdays = (names: string[], short?: boolean) =>
     names.map((name, weekday): Entry => [name, { weekday, short }]);
   const lastWeekday = (day: string) =>
@@ -71,16 +73,22 @@ const anyOf = (words: string[]) =>
     .join('|');
 
 export function dateWords(locale: Locale, today: Day, spoken: Spoken[]): DateWords {
-  const half = `(?: ?(?:${anyOf(listOf(spoken, 'halvesOfDay'))}))?`;
+  const halves = `(?:${anyOf(listOf(spoken, 'halvesOfDay'))})`;
+  const half = `(?: ?${halves})?`;
+  const before = `[,،]?(?: | ?${halves} ?)`;
+  const until = listOf(spoken, 'until');
   const clock = String.raw`\d\d?(?::| h )\d\d`;
   // Where the language writes 15.45 for a time, it is no amount.
-  const dotted = /\d\.\d\d$/.test(locale.moment(0)) ? String.raw`|,? \d\d\.\d\d` : '';
+  const dotted = /\d\.\d\d$/.test(fold(locale.moment(0))) ? String.raw`|\d\d?\.\d\d` : '';
   return {
     today,
     dateOrder: locale.dateOrder,
     meanings: meaningsOf(locale, today, spoken),
     endings: listOf(spoken, 'endings').map(dateKey),
-    until: new RegExp(` ?[–—] ?| (?:-|${anyOf(listOf(spoken, 'until'))}) `),
-    timeOfDay: new RegExp(String.raw`^${clock}${half},? |(?:[,،]?${half} ${clock}${dotted})${half}$`),
+    beginnings: listOf(spoken, 'beginnings').map(dateKey),
+    until: new RegExp(
+      ` ?(?:${anyOf(['–', '—', '~', ...until.filter(isUnspaced)])}) ?| (?:-|${anyOf(until)}) `,
+    ),
+    timeOfDay: new RegExp(String.raw`^${clock}${half},? |${before}(?:${clock}${dotted})${half}$`),
   };
 }

@@ -114,6 +114,7 @@ test('whatever is typed, each word lands in one term, and highlighting leaves th
       ['last month', { period: monthPeriod('2026-05') }],
     ]),
     endings: [],
+    beginnings: [],
     until: / - /,
     timeOfDay: / \d:\d\d$/,
     multiples: [],
@@ -161,6 +162,20 @@ test('whatever is typed, each word lands in one term, and highlighting leaves th
     }),
     { seed: 5, numRuns: 2000 },
   );
+});
+
+test.each([
+  ['Mol goʻshti', 'gosht', 'goʻsht'],
+  ['ﾊﾞﾅﾅとパン', 'ばなな', 'ﾊﾞﾅﾅ'],
+  ['ត្រីងៀត', 'ត', 'ត្រី'],
+  ['పచ్చడి', 'పచ', 'పచ్చ'],
+])('in %s, a search for %s marks whole letters: %s', (text, word, marked) => {
+  expect(highlight(text, [word]).find(({ matched }) => matched).text).toBe(marked);
+});
+
+test('a long note without spaces is cut to the part that was found', () => {
+  const shown = excerpt(`${'米と水'.repeat(30)}、牛乳${'米と水'.repeat(30)}`, ['牛乳']);
+  expect(shown).toMatch(/^… .{1,9}牛乳.{1,40} …$/);
 });
 
 test('each category shows its share of its own currency and side, and its change from the month before', () => {

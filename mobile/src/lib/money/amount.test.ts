@@ -12,6 +12,20 @@ async function amount(language, text, currency = 'USD') {
 
 describe('a typed amount', () => {
   test.each([
+    ['ja', '￥１，５００', 'JPY', 150000],
+    ['ja', '1,500円', 'JPY', 150000],
+    ['zh-Hans', '15元', 'CNY', 1500],
+    ['ko', '1,500원', 'KRW', 150000],
+    ['th', '15 บาท', 'THB', 1500],
+    ['uz', '1 500 so‘m', 'UZS', 150000],
+    ['ja', '1,500円', 'USD', 'otherCurrency'],
+    ['ja', '1万', 'JPY', 'notANumber'],
+    ['fa', '۵۰۰ تومان', 'IRR', 'notANumber'],
+  ])('in %s, %s in a field of %s is %s', async (language, text, currency, expected) => {
+    expect(await amount(language, text, currency)).toBe(expected);
+  });
+
+  test.each([
     ['en', '86,40', 8640],
     ['en', '1,234.5', 123450],
     ['en', '12,34,567.50', 123456750],
@@ -35,6 +49,15 @@ describe('a typed amount', () => {
     ['ar', '١٬٥٠٠', 150000],
     ['ar', '١٢،٥', 1250],
     ['ar', '1,500', 150000],
+    ['fa', '۱٬۲۳۴٫۵', 123450],
+    ['ne', '१२,३४,५६७', 123456700],
+    ['te', '౧,౨౩౪.౫', 123450],
+    ['th', '๑,๕๐๐', 150000],
+    ['km', '១,៥០០', 150000],
+    ['my', '၁၂၃၄.၅', 123450],
+    ['ja', '１，２３４．５', 123450],
+    ['ja', '１２０＋４５＊２', 21000],
+    ['zh-Hans', '12。5', 1250],
   ])('in %s, %s is %i hundredths', async (language, text, expected) => {
     expect(await amount(language, text)).toBe(expected);
   });

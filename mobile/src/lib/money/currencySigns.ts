@@ -4,13 +4,32 @@ import { CURRENCIES } from './currencies';
 const SYMBOL = /(?:[A-Z]{2,3}|\b[RAC])?[$£¤¥֏؋৳฿៛﷼\u20a0-\u20c1](?: ?[A-Z]{2,3})?/g;
 /** What shops write by hand, and CLDR does not list. */
 const HANDWRITTEN = [
-  { signs: ['Rs', '₨', 'रु', 'ரூ', 'روپے'], currencies: ['INR', 'PKR', 'NPR', 'LKR', 'MUR', 'SCR'] },
-  { signs: ['টাকা'], currencies: ['BDT', 'INR'] },
+  {
+    signs: ['Rs', '₨', 'रु', 'रू', 'ரூ', 'రూ', 'ರೂ', 'രൂപ', 'રૂ', 'ਰੁ', 'රු', 'روپے'],
+    currencies: ['INR', 'PKR', 'NPR', 'LKR', 'MUR', 'SCR'],
+  },
+  { signs: ['টাকা', 'টকা', 'ଟଙ୍କା'], currencies: ['BDT', 'INR'] },
   { signs: ['Tk'], currencies: ['BDT'] },
   { signs: ['Rp'], currencies: ['IDR'] },
   { signs: ['Ksh'], currencies: ['KES'] },
   { signs: ['Tsh'], currencies: ['TZS'] },
   { signs: ['руб'], currencies: ['RUB', 'BYN'] },
+  { signs: ['грн'], currencies: ['UAH'] },
+  { signs: ['тг', 'теңге', 'тенге'], currencies: ['KZT'] },
+  { signs: ["so'm", 'сум', 'сўм'], currencies: ['UZS'] },
+  { signs: ['zł'], currencies: ['PLN'] },
+  { signs: ['Kč'], currencies: ['CZK'] },
+  { signs: ['lei'], currencies: ['RON', 'MDL'] },
+  { signs: ['RM'], currencies: ['MYR'] },
+  { signs: ['ብር', 'birr'], currencies: ['ETB'] },
+  { signs: ['ש"ח', 'ש״ח'], currencies: ['ILS'] },
+  { signs: ['افغانی', 'افغانۍ'], currencies: ['AFN'] },
+  { signs: ['บาท'], currencies: ['THB'] },
+  { signs: ['រៀល'], currencies: ['KHR'] },
+  { signs: ['ကျပ်', 'Ks'], currencies: ['MMK'] },
+  { signs: ['元', '块'], currencies: ['CNY', 'TWD', 'HKD', 'MOP'] },
+  { signs: ['円'], currencies: ['JPY'] },
+  { signs: ['원'], currencies: ['KRW'] },
 ];
 const ANY_HANDWRITTEN = HANDWRITTEN.flatMap(({ signs }) => signs);
 const NO_SIGN = /^[\d.,+* -]*$/;

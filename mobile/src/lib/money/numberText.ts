@@ -9,14 +9,17 @@ export interface Decimal {
 }
 
 const INVISIBLE = /[\u061c\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+const FULL_WIDTH = /[\uff01-\uff5e\uffe0-\uffe6]/g;
 
-/** Text with one spelling for each thing in a number: 0–9, a plain space, minus, comma and apostrophe. */
+/** Text with one spelling for each thing in a number: 0–9, a plain space, minus, comma, point and apostrophe. */
 export function plainNumberText(text: string): string {
   return toLatinDigits(text.replace(INVISIBLE, ''))
+    .replace(FULL_WIDTH, (sign) => sign.normalize('NFKC'))
     .replace(/\s+/g, ' ')
     .replace(/[\u2010-\u2014\u2212]/g, '-')
-    .replace(/[،，]/g, ',')
-    .replace(/[’ʼ]/g, "'")
+    .replace(/[،、]/g, ',')
+    .replace(/。/g, '.')
+    .replace(/[’ʼ‘ʻ]/g, "'")
     .trim();
 }
 

@@ -8,10 +8,16 @@ export type DateOrder = (typeof DATE_ORDERS)[number];
 type Words = Vocabulary['dates'];
 
 const LONGEST = 100;
-const HALF_OF_DAY = String.raw`(?: ?(?:[ap]\.? ?m\.?|ص|م|uhr))?`;
+const HALF_OF_DAY = String.raw`(?: ?(?:[ap]\.? ?m\.?|ص|م|uhr|[πμ]\.?μ\.?|น\.|pg|ptg))?`;
+const HALF_BEFORE = '(?:(?:[上下]午|午[前後]|오[전후]) ?)?';
 const ZONE = String.raw`(?: ?(?:z|utc|gmt|[a-z]{1,3}t)\b)?(?: ?[+-]\d\d(?::?\d\d)?(?![\d/.-]))?`;
 const CLOCK = String.raw`\d\d?[:h]\d\d(?::\d\d(?:[.,]\d+)?)?`;
-const TIME = new RegExp(String.raw`(?:^|[ ,،]+(?:(?:at|um|a|as|-) )?|t)${CLOCK}${HALF_OF_DAY}${ZONE}`);
+const TIME = new RegExp(
+  String.raw`(?:^|[ ,،]+(?:(?:at|um|a|as|-) )?|t)${HALF_BEFORE}${CLOCK}${HALF_OF_DAY}${ZONE}`,
+);
+/** 2026年3月12日 or 2026년 3월 12일, perhaps with its weekday. */
+const WITH_UNITS =
+  /\b(\d{4}|\d\d) ?[年년] ?(\d\d?) ?[月월] ?(\d\d?) ?[日일号號]?(?: ?(?:\(.\)|(?:星期|[周週]).|.曜日?|.요일))?/;
 /** A two-digit year below this is in our century. */
 const CENTURY_TURN = 70;
 /** A spreadsheet counts days from here, and writes that count when a date loses its format. */
@@ -22,6 +28,7 @@ export const dateText = (cell: string): string =>
   fold(cell.slice(0, LONGEST))
     .replace(/\s+/g, ' ')
     .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .replace(WITH_UNITS, (_all, year: string, month, date) => `${year.padStart(4, '20')}-${month}-${date} `)
     .replace(TIME, '')
     .replace(/^['\s,]+|[\s,]+$| ?г\.?$/g, '');
 
@@ -55,8 +62,11 @@ function readNamedMonth(text: string, words: Words): Day | null {
 }
 
 function withoutWeekday(text: string, { weekdays }: Words): string | undefined {
-  const weekday = [...weekdays].find((name) => dateKey(text).startsWith(`${name} `));
-  return weekday && text.slice(weekday.length).replace(/^[.,، ]+/, '');
+  const key = dateKey(text);
+  const first = [...weekdays].find((name) => key.startsWith(`${name} `));
+  if (first) return text.slice(first.length).replace(/^[.,، ]+/, '');
+  const last = [...weekdays].find((name) => key.endsWith(` ${name}`));
+  return last && key.slice(0, -last.length).trim();
 }
 
 /** The day that a `dateText` names when its column is written in this order, or null. */

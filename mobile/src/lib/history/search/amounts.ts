@@ -1,5 +1,6 @@
 import { MAX_AMOUNT } from '@ledger/shared/limits';
 import type { AmountRange } from '#/lib/history/filter';
+import { isUnspaced } from '#/lib/text/unspaced';
 
 /** What stands before and after a number, folded: "over " and "", or "" and " lakh". */
 export type Frame = readonly [before: string, after: string];
@@ -34,8 +35,17 @@ const within = (text: string, [before, after]: Frame): string =>
     ? text.slice(before.length, text.length - after.length).trim()
     : '';
 
+/** "1万5000" or "3만 5천". Not "1万5", which is 15,000 in Chinese and 10,005 in Japanese. */
+function readCompound(text: string, words: AmountWords): number | null {
+  const [, figures, unit = '', rest = ''] = /^(\d+)(\p{L}+) ?(\d{3}.*|\d+\p{L}.*)$/u.exec(text) ?? [];
+  const step = isUnspaced(unit) ? readSize(`1${unit}`, words) : null;
+  const [large, small] = step ? [readSize(figures + unit, words), readSize(rest, words)] : [];
+  return step && large && small && small < step && large + small <= MAX_AMOUNT ? large + small : null;
+}
+
 /** "1,250.50", "1 250", "5k" or "2 lakh". */
-function readSize(text: string, { readNumber, multiples }: AmountWords): number | null {
+function readSize(text: string, words: AmountWords): number | null {
+  const { readNumber, multiples } = words;
   if (!/\d/.test(text)) return null;
   const plain = /^\S+$|^\d{1,3}( \d{3})+([.,]\d\d?)?$/.test(text) ? readNumber(text) : null;
   if (plain !== null) return plain;
@@ -44,7 +54,7 @@ function readSize(text: string, { readNumber, multiples }: AmountWords): number 
     const amount = /^[\d.,٫]+$/.test(figures) ? readNumber(figures) : null;
     if (amount !== null && amount * times <= MAX_AMOUNT) return amount * times;
   }
-  return null;
+  return readCompound(text, words);
 }
 
 function readBound(text: string, words: AmountWords): AmountRange | undefined {

@@ -1,4 +1,5 @@
 import { fold } from '#/lib/text/fold';
+import { UNSPACED_LETTER } from '#/lib/text/unspaced';
 import type { Period } from '#/lib/time/days';
 import type { Calendar } from './dateFigures';
 
@@ -16,26 +17,42 @@ export interface DateWords extends Calendar {
   meanings: Map<string, Meaning>;
   /** What the language joins to a name: the ে of মার্চে. */
   endings: string[];
+  /** And before it: the ב of במרץ. */
+  beginnings: string[];
   /** Parts the two ends of a range, of days or of amounts. */
   until: RegExp;
   timeOfDay: RegExp;
 }
 
-/** Without the differences that spelling allows: सितम्बर is सितंबर. */
+/** Where no spaces part the words, each letter is a piece, and the longest known run of them is a word. */
+const PIECE = new RegExp(String.raw`\d+|${UNSPACED_LETTER}|(?:(?!${UNSPACED_LETTER})[\p{L}\p{M}])+`, 'gu');
+
+/** Without the differences that spelling allows: सितम्बर is सितंबर, 03月 is 3月, and 26年 is 2026年. */
 const piecesOf = (folded: string): string[] =>
-  folded.replace(/[ङञणनम]्(?=[क-भ])/g, 'ं').match(/\d+|[\p{L}\p{M}]+/gu) ?? [];
+  folded
+    .replace(/[ङञणनम]्(?=[क-भ])/g, 'ं')
+    .replace(/\b0(?=\d ?[月월])/, '')
+    .replace(/\b\d\d ?[年년]/, '20$&')
+    .match(PIECE) ?? [];
 
 export const dateKey = (text: string): string => piecesOf(fold(text)).join(' ');
 
-/** As in "mwezi wa kumi na moja". */
-const LONGEST_NAME = 5;
+/** In pieces, as in วันพฤหัสบดีที่แล้ว. */
+const LONGEST_NAME = 16;
 
-function meaningOf(key: string, { meanings, endings }: DateWords): Meaning | undefined {
+function meaningOf(key: string, { meanings, endings, beginnings }: DateWords): Meaning | undefined {
+  const beginning = beginnings.find(
+    (start) => key.startsWith(start) && meanings.has(key.slice(start.length)),
+  );
   const stems = endings
     .filter((ending) => key.endsWith(ending))
     .map((ending) => key.slice(0, -ending.length));
   // A stem must be a whole name, or "marta" would be March.
-  return meanings.get(key) ?? stems.map((stem) => meanings.get(stem)).find((stem) => stem && !stem.short);
+  return (
+    meanings.get(key) ??
+    meanings.get(key.slice(beginning?.length)) ??
+    stems.map((stem) => meanings.get(stem)).find((stem) => stem && !stem.short)
+  );
 }
 
 export interface DateParts extends Meaning {

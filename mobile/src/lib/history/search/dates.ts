@@ -79,7 +79,11 @@ function inFigures(text: string, words: DateWords): DateReading[] {
   return fitsWeekday(dates, rest.weekday, words) ? [{ dates, doubtful: /^\d+\.\d\d$/.test(text) }] : [];
 }
 
+/** Czech and Korean leave a space after each dot: 12. 3. 2026. */
+const SPACED_DOTS = /^\d+\. \d\d?\.(?: \d+\.?)?$/;
+
 function readOne(text: string, words: DateWords): DateReading[] {
+  if (SPACED_DOTS.test(text)) return inFigures(text.replace(/ /g, '').replace(/(\..*\..+)\.$/, '$1'), words);
   const parts = AMOUNT_MARKS.test(text) ? null : dateParts(text, words);
   const named = parts?.month ? withMonthName(parts, words) : [];
   if (named.length > 0) return named;
@@ -108,12 +112,15 @@ function between(first: Dates | undefined, last: Dates | undefined, words: DateW
 function readRange(text: string, words: DateWords): DateReading[] {
   const [start = '', end = '', ...others] = text.split(words.until);
   if (!end || others.length > 0) return [];
-  const last = readOne(end, words)[0];
-  const month = dateParts(end, words)?.month;
-  // "from 5 to 10 March".
-  const bare = dateParts(start, words);
-  const date = month && !bare?.month && bare?.numbers.length === 1 && Number(bare.numbers[0]);
-  const first = (date && datesOf(undefined, month, date)) || readOne(start, words)[0]?.dates;
+  const readEnd = (own: string, other: string): DateReading | undefined => {
+    // "From 5 to 10 March" and "3月5日到10日" name the month once.
+    const [bare, month] = [dateParts(own, words), dateParts(other, words)?.month];
+    const date = month && !bare?.month && bare?.numbers.length === 1 && Number(bare.numbers[0]);
+    const dates = date && datesOf(undefined, month, date);
+    return dates ? { dates } : readOne(own, words)[0];
+  };
+  const first = readEnd(start, end)?.dates;
+  const last = readEnd(end, start);
   const dates = between(first, last?.dates, words);
   return dates ? [{ dates, doubtful: last?.doubtful && !/\p{L}/u.test(end) }] : [];
 }
