@@ -1,4 +1,4 @@
-import { readdirSync, statSync } from 'node:fs';
+import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { exportApp, MOBILE } from './expo';
 
@@ -7,8 +7,18 @@ const folder = path.join(MOBILE, 'dist', 'phones');
 
 exportApp([...PLATFORMS], folder);
 
+const megabytes = (files: string[]) =>
+  (files.reduce((sum, file) => sum + statSync(path.join(folder, file)).size, 0) / 1e6).toFixed(2);
+
+type Export = { bundle: string; assets: { path: string; ext: string }[] };
+const exported: Record<string, Export> = JSON.parse(
+  readFileSync(path.join(folder, 'metadata.json'), 'utf8'),
+).fileMetadata;
+
 for (const platform of PLATFORMS) {
-  const bundles = path.join(folder, '_expo', 'static', 'js', platform);
-  const bytes = readdirSync(bundles).reduce((sum, name) => sum + statSync(path.join(bundles, name)).size, 0);
-  console.log(`${platform}: ${(bytes / 1e6).toFixed(2)} MB of code`);
+  const { bundle, assets } = exported[platform]!;
+  const fonts = assets.filter(({ ext }) => ext === 'ttf').map((asset) => asset.path);
+  console.log(
+    `${platform}: ${megabytes([bundle])} MB of code, ${megabytes(fonts)} MB in ${fonts.length} fonts`,
+  );
 }

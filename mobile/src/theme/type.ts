@@ -3,12 +3,12 @@ import { typeScale, type TextVariant } from './measures';
 
 /** Android cuts off what reaches past a text's first or last line, so each leaves room for its stacked marks. */
 const LEADING: Partial<Record<Script, number>> = {
-  myanmar: 1.9,
-  khmer: 1.8,
+  khmer: 1.9,
+  myanmar: 1.8,
   arabic: 1.8,
-  oriya: 1.7,
-  telugu: 1.7,
-  kannada: 1.7,
+  oriya: 1.8,
+  telugu: 1.6,
+  kannada: 1.6,
   thai: 1.6,
   bengali: 1.6,
   devanagari: 1.6,

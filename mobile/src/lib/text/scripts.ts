@@ -3,8 +3,8 @@
  * `latin` is everything else: Latin, Cyrillic, 0–9, punctuation, and the baht and shekel signs.
  */
 const WRITTEN = {
-  myanmar: '1000-109F',
   khmer: '1780-17DA 17DC-17FF',
+  myanmar: '1000-109F',
   arabic: '0600-06FF 0750-077F 08A0-08FF FB50-FDFF FE70-FEFC',
   oriya: '0B00-0B7F',
   telugu: '0C00-0C7F',

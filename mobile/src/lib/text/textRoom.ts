@@ -8,7 +8,9 @@ const WIDTHS: [RegExp, number][] = [
   [/[frt()/-]/, 0.47],
   [/[mwMW@%жмфшщыюЖМФШЩЫЮ\u0633-\u0636]/, 1.05],
   [/[!-?a-z\u0600-\u06ff]/, 0.67],
-  [/[\u0900-\u09ff!-\u052f\u1e00-\u1eff\u20a0-\u20c1]/, 0.8],
+  [/[\u0900-\u0aff!-\u05ff\u0e00-\u0e7f\u1040-\u1049\u1e00-\u1eff\u20a0-\u20c1]/, 0.8],
+  // Oriya, Ethiopic, Khmer, and the square letters of Chinese, Japanese and Korean.
+  [/[\u0b00-\u0b7f\u1200-\u139f\u1780-\u17ff\u2e80-\ud7ff\uff00-\uffef]/, 1.05],
 ];
 const WIDEST = 1.3;
 const known: number[] = [];

@@ -5,6 +5,7 @@ import { expect, test } from 'vitest';
 import { CONVENTIONS } from '#/i18n/cldr';
 import { LANGUAGES } from '#/i18n/languages';
 import { splitByScript } from '#/lib/text/scripts';
+import { leadingOf } from '#/theme/type';
 
 const require = createRequire(import.meta.url);
 const open = (file) => fontkit.create(readFileSync(require.resolve(file)));
@@ -50,6 +51,26 @@ test.each(Object.keys(CONVENTIONS))('the digits, signs and names of %s can all b
 
 test.each(LANGUAGES)('the messages of $code can all be drawn', async ({ name, messages }) => {
   expect(missingFrom([name, (await messages()).default])).toEqual([]);
+});
+
+/** A letter with its marks, and with the letters that a virama stacks on it. */
+const SYLLABLE = /\p{L}(?:[\u094d\u09cd\u0a4d\u0acd\u0b4d\u0c4d\u0ccd\u0d4d\u1039\u17d2]\p{L}|\p{M})*/gu;
+/** In ems: about a pixel. */
+const UNSEEN = 0.075;
+
+test.each(LANGUAGES)('no letter of $code reaches past its line', async ({ messages }) => {
+  const syllables = new Set(
+    stringsIn((await messages()).default)
+      .join(' ')
+      .match(SYLLABLE),
+  );
+  const clipped = runsIn([...syllables]).filter(({ script, text }) => {
+    const bold = fontsOf(script).at(-1);
+    const { minY, maxY } = bold.layout(text).bbox;
+    const middle = (bold.ascent + bold.descent) / 2;
+    return Math.max(maxY - middle, middle - minY) / bold.unitsPerEm > leadingOf(script) / 2 + UNSEEN;
+  });
+  expect(clipped).toEqual([]);
 });
 
 test('names typed in each language’s alphabet can be drawn', () => {
