@@ -12,6 +12,7 @@ const middleOf = async (locator) => locator.boundingBox().then(({ x, width }) =>
 
 async function chooseLanguage(app, language) {
   await app.row(nameOf(app.settings.language)).click();
+  await app.field('common.search').fill(nameOf(language));
   await app.page.getByRole('radio', { name: nameOf(language) }).click();
   app.expectSettings({ language });
 }

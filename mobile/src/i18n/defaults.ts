@@ -70,6 +70,13 @@ export function deviceDefaults(locales: readonly DeviceLocale[]): {
   };
 }
 
+/** Every language, with the phone's and then the country's first. */
+export function languagesFor(locales: readonly DeviceLocale[], country: string | null) {
+  const first = [...locales.map(languageOf), ...languagesOfCountry(country)];
+  const likely = first.flatMap((tag) => LANGUAGES.filter(({ code }) => code === tag));
+  return [...new Set([...likely, ...LANGUAGES])];
+}
+
 /** Many phones are left on English (US) or (UK) wherever they are, so a picked language says more than their region. */
 function countryOfLanguage(language: string, device: Place): string | null {
   const fitsDevice =

@@ -1,26 +1,23 @@
 import { useState } from 'react';
 import type { FieldProps } from './form';
 import { useLocale } from '#/i18n';
-import { LANGUAGES } from '#/i18n/languages';
 import { Touch } from '#/kit/controls/Touch';
-import { PickerSheet } from '#/kit/overlays/PickerSheet';
+import { PickerSheet, type Option } from '#/kit/overlays/PickerSheet';
 import { Icon } from '#/kit/text/Icon';
 import { Text } from '#/kit/text/Text';
 import { Field, useFieldStyles } from './Field';
 
-const OPTIONS = LANGUAGES.map(({ code, name, english }) => ({
-  value: code as string,
-  label: name,
-  keywords: english,
-}));
+interface Props extends FieldProps<string> {
+  options: (Option<string> & { keywords: string })[];
+}
 
 /** Each language under its own name, behind an icon that can be found in a language one cannot read. */
-export function LanguageField({ value, onChange }: FieldProps<string>) {
+export function LanguageField({ options, value, onChange }: Props) {
   const { t } = useLocale();
   const styles = useFieldStyles();
   const [open, setOpen] = useState(false);
   const label = t('settings.language');
-  const name = OPTIONS.find((option) => option.value === value)?.label;
+  const name = options.find((option) => option.value === value)?.label;
   return (
     <Field label={label}>
       <Touch label={`${label}, ${name}`} onPress={() => setOpen(true)} style={[styles.well, styles.face]}>
@@ -31,7 +28,7 @@ export function LanguageField({ value, onChange }: FieldProps<string>) {
       {open && (
         <PickerSheet
           title={label}
-          options={OPTIONS}
+          options={options}
           selected={[value]}
           onPick={onChange}
           onClose={() => setOpen(false)}

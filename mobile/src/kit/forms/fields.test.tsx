@@ -4,13 +4,19 @@ import { see, startApp, tap, type } from '#testing/app';
 import { TEST_SETTINGS } from '#testing/sqlite';
 import { TextField } from './Field';
 
-test('a language is found by its English name', async () => {
-  await startApp();
+test("the phone's and the country's languages lead, and any is found by its own or its English name", async () => {
+  await startApp({ country: 'AF' });
   await tap('More');
   await tap('Settings');
   await tap(/^Language, /);
-  await type('Search', 'bengali');
-  await see('বাংলা');
+  await see('پښتو');
+  const [first, second] = screen.getAllByRole('radio', { name: /English|فارسی|العربية/ });
+  expect(first).toHaveTextContent(/English/);
+  expect(second).toHaveTextContent(/فارسی/);
+  await type('Search', 'ozbek');
+  await see('Oʻzbekcha');
+  await type('Search', 'japanese');
+  await see('日本語');
   expect(screen.queryByText('Deutsch')).toBeNull();
 });
 

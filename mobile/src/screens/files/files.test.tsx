@@ -10,9 +10,9 @@ beforeAll(() => {
   const nodeBuffer = Buffer;
   jest.isolateModules(() => {
     Object.assign(globalThis, { Buffer: undefined });
-    const decoder = require('@exodus/bytes/encoding-lite.js');
+    const decoder = require('@exodus/bytes/encoding.js');
     Object.assign(globalThis, { Buffer: nodeBuffer });
-    jest.doMock('@exodus/bytes/encoding-lite.js', () => decoder);
+    jest.doMock('@exodus/bytes/encoding.js', () => decoder);
   });
 });
 
@@ -49,4 +49,12 @@ test('a Windows file is shown in its code page, a UTF-16 one is imported, and th
   const [{ name, content }] = shareFile.mock.calls[0];
   expect(name).toMatch(/^Transactions-.*\.csv$/);
   expect(Buffer.from(content).toString()).toContain('2026-03-25,Expense,-4.50,USD,,,Bäckerei চাল');
+});
+
+test('a Japanese file is shown in Shift_JIS', async () => {
+  await startApp();
+  await tap(/^More/);
+  await tap('Import');
+  await chooseFile('Date,Amount,Note\n2026-03-25,-5,\x83\x70\x83\x93', 'latin1');
+  await see('パン');
 });

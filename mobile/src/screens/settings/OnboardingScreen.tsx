@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { JobProgress } from '#/components/JobProgress';
 import { CurrencyField } from '#/components/money/CurrencyField';
 import { attempt } from '#/hooks/actions';
+import { useLanguageOptions } from '#/hooks/useLanguageOptions';
 import { useSetting } from '#/hooks/useSetting';
 import { useLocale } from '#/i18n';
 import { Button } from '#/kit/controls/Button';
@@ -43,7 +44,7 @@ export function OnboardingScreen() {
           </Text>
         </Stack>
         <Card>
-          <LanguageField {...useSetting('language')} />
+          <LanguageField options={useLanguageOptions()} {...useSetting('language')} />
           <CurrencyField {...useSetting('defaultCurrency')} />
           <CountryField {...useSetting('country')} />
           {calendar && <CalendarSetting />}

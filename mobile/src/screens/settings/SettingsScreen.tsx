@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Constants from 'expo-constants';
 import { CurrencyField } from '#/components/money/CurrencyField';
+import { useLanguageOptions } from '#/hooks/useLanguageOptions';
 import { useSetting } from '#/hooks/useSetting';
 import { useLocale } from '#/i18n';
 import { Segments } from '#/kit/controls/Segments';
@@ -21,7 +22,7 @@ export function SettingsScreen() {
   return (
     <Screen title={t('settings.title')}>
       <Card>
-        <LanguageField {...useSetting('language')} />
+        <LanguageField options={useLanguageOptions()} {...useSetting('language')} />
         <CountryField {...useSetting('country')} />
         <CurrencyField label={t('settings.defaultCurrency')} {...useSetting('defaultCurrency')} />
       </Card>

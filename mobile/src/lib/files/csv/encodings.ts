@@ -13,12 +13,32 @@ export const ENCODINGS = [
   'Windows-1257',
   'Windows-1258',
   'Windows-874',
+  'GB18030',
+  'Big5',
+  'Shift_JIS',
+  'EUC-KR',
   'Macintosh',
   'IBM866',
   'KOI8-R',
   'UTF-16LE',
   'UTF-16BE',
 ];
+
+/** The languages in which Windows saves a file in another encoding than the commonest. */
+const USUAL_IN: Record<string, string[]> = {
+  'Windows-1250': ['cs', 'pl', 'ro'],
+  'Windows-1251': ['kk', 'ru', 'uk', 'uz'],
+  'Windows-1253': ['el'],
+  'Windows-1254': ['az', 'tr'],
+  'Windows-1255': ['he'],
+  'Windows-1256': ['ar', 'fa', 'ps', 'ur'],
+  'Windows-1258': ['vi'],
+  'Windows-874': ['th'],
+  GB18030: ['zh-Hans'],
+  Big5: ['zh-Hant'],
+  Shift_JIS: ['ja'],
+  'EUC-KR': ['ko'],
+};
 
 const SAMPLE_BYTES = 20_000;
 const SAMPLE_LENGTH = 80;
@@ -32,12 +52,16 @@ export interface EncodingSample {
   text: string;
 }
 
-/** The file's own words in each encoding, for the user to say which read right. Those that read alike show once. */
-export async function encodingSamples(bytes: Uint8Array): Promise<EncodingSample[]> {
+/**
+ * The file's own words in each encoding, her language's first, for the user to say which read right.
+ * Those that read alike show once.
+ */
+export async function encodingSamples(bytes: Uint8Array, language = ''): Promise<EncodingSample[]> {
   const wide = bytes.subarray(0, 100).includes(0);
   const start = wide ? 0 : Math.max(bytes.findIndex((byte) => byte > 127) - 20, 0);
   const samples = new Map<string, EncodingSample>();
-  for (const encoding of ENCODINGS.filter((name) => name.startsWith('UTF-16') === wide)) {
+  const usual = ENCODINGS.filter((name) => USUAL_IN[name]?.includes(language));
+  for (const encoding of [...usual, ...ENCODINGS].filter((name) => name.startsWith('UTF-16') === wide)) {
     const all = await decodeText(bytes.subarray(start, start + SAMPLE_BYTES), encoding);
     const words = all.split(/[\s,;|"]+/).filter((word) => wide || /[^ -~]/.test(word));
     const text = [...new Set(words)].join(' ').slice(0, SAMPLE_LENGTH);

@@ -43,7 +43,7 @@ function checkLines(text: string): void {
 /** A byte-order mark names the encoding, and otherwise `encoding` does. What does not fit it becomes U+FFFD. */
 export async function decodeText(bytes: Uint8Array, encoding = 'utf-8'): Promise<string> {
   // The phone's own decoder knows only UTF-8. This one is loaded when needed, as it sets itself up on load.
-  const { legacyHookDecode } = await import('@exodus/bytes/encoding-lite.js');
+  const { legacyHookDecode } = await import('@exodus/bytes/encoding.js');
   const text = legacyHookDecode(bytes, encoding);
   checkLines(text);
   return text.replace(/\r+\n?/g, (end) => (end.endsWith('\n') ? '\n' : '\n'.repeat(end.length)));

@@ -52,7 +52,7 @@ export async function readParts(
   readerOf: (path: string) => XmlReader | undefined,
   progress: Progress = unwatched,
 ): Promise<void> {
-  const { TextDecoder } = await import('@exodus/bytes/encoding-lite.js');
+  const { TextDecoder } = await import('@exodus/bytes/encoding.js');
   let [unpacked, unfinished] = [0, 0];
   let failure: unknown;
   const zip = new Unzip((part) => {

@@ -5,8 +5,8 @@ import { lastCopied } from '#/db/shop/openings';
 import { useFrontNavigation, type ScreenProps } from '#/hooks/routes';
 import { useForm } from '#/hooks/useForm';
 import { useRead } from '#/hooks/useRead';
+import { useLanguageOptions } from '#/hooks/useLanguageOptions';
 import { useLocale } from '#/i18n';
-import { LANGUAGES } from '#/i18n/languages';
 import { forParty } from '#/i18n/names/suppliers';
 import { Button } from '#/kit/controls/Button';
 import { AmountField } from '#/components/money/AmountField';
@@ -88,7 +88,7 @@ function CustomerForm({ opened, preset }: Props) {
         label={t('ledger.language')}
         options={[
           { value: null, label: t('ledger.appLanguage') },
-          ...LANGUAGES.map((language) => ({ value: language.code as string, label: language.name })),
+          ...useLanguageOptions(),
         ]}
         {...form.field('language')}
       />

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { changeRecord } from '#/db/records';
 import { attemptWrite } from '#/hooks/actions';
 import { useRead } from '#/hooks/useRead';
+import { useLanguageOptions } from '#/hooks/useLanguageOptions';
 import { useLocale } from '#/i18n';
-import { LANGUAGES } from '#/i18n/languages';
 import { Button } from '#/kit/controls/Button';
 import { TextField } from '#/kit/forms/Field';
 import { SelectField } from '#/kit/forms/SelectField';
@@ -23,7 +23,6 @@ import { CountryQuestion, needsCountry } from './CountryQuestion';
 import { Recipient } from './Recipient';
 import { mayDiscard, type MessageForm } from './useMessageForm';
 
-const LANGUAGE_OPTIONS = LANGUAGES.map(({ code, name }) => ({ value: code, label: name }));
 
 interface Props {
   request: MessageRequest;
@@ -80,7 +79,7 @@ export function Composer({ request, form, onOpened, children }: Props) {
         />
         <SelectField<string>
           label={t('ledger.language')}
-          options={LANGUAGE_OPTIONS}
+          options={useLanguageOptions()}
           value={draft.language}
           onChange={changeLanguage}
         />

@@ -124,6 +124,10 @@ describe('what the file cannot tell is asked', () => {
     ['Windows-1252', Buffer.from('Date,Debit,Note\n2026-01-01,5,Crêpe', 'latin1'), 'Crêpe'],
     ['Windows-1251', Buffer.from('Date,Debit,Note\n2026-01-01,5,\xd5\xeb\xe5\xe1', 'latin1'), 'Хлеб'],
     ['Windows-1256', Buffer.from('Date,Debit,Note\n2026-01-01,5,\xce\xc8\xd2', 'latin1'), 'خبز'],
+    ['GB18030', Buffer.from('Date,Debit,Note\n2026-01-01,5,\xb4\xf3\xc3\xd7', 'latin1'), '大米'],
+    ['Big5', Buffer.from('Date,Debit,Note\n2026-01-01,5,\xc2\xfb\xb3\x4a', 'latin1'), '雞蛋'],
+    ['Shift_JIS', Buffer.from('Date,Debit,Note\n2026-01-01,5,\x83\x70\x83\x93', 'latin1'), 'パン'],
+    ['EUC-KR', Buffer.from('Date,Debit,Note\n2026-01-01,5,\xbf\xec\xc0\xaf', 'latin1'), '우유'],
     ['UTF-16LE', Buffer.from('Date,Debit,Note\n2026-01-01,5,Tea', 'utf16le'), 'Tea'],
   ])('whether its words read right in %s, and only once', async (encoding, bytes, note) => {
     const book = await startedBook();
