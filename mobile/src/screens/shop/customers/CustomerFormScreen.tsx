@@ -86,10 +86,7 @@ function CustomerForm({ opened, preset }: Props) {
       />
       <SelectField
         label={t('ledger.language')}
-        options={[
-          { value: null, label: t('ledger.appLanguage') },
-          ...useLanguageOptions(),
-        ]}
+        options={[{ value: null, label: t('ledger.appLanguage') }, ...useLanguageOptions()]}
         {...form.field('language')}
       />
       <TextField label={t('common.note')} multiline {...form.field('note')} />

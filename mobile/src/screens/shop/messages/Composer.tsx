@@ -23,7 +23,6 @@ import { CountryQuestion, needsCountry } from './CountryQuestion';
 import { Recipient } from './Recipient';
 import { mayDiscard, type MessageForm } from './useMessageForm';
 
-
 interface Props {
   request: MessageRequest;
   form: MessageForm;
@@ -36,6 +35,7 @@ interface Props {
 /** A message to one customer, ready to edit and to hand to another app. Give it the customer's id as its key. */
 export function Composer({ request, form, onOpened, children }: Props) {
   const { t } = useLocale();
+  const languages = useLanguageOptions();
   const navigation = useNavigation();
   const settings = useSettings();
   const country = usePhoneCountry();
@@ -79,7 +79,7 @@ export function Composer({ request, form, onOpened, children }: Props) {
         />
         <SelectField<string>
           label={t('ledger.language')}
-          options={useLanguageOptions()}
+          options={languages}
           value={draft.language}
           onChange={changeLanguage}
         />
