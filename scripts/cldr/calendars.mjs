@@ -54,7 +54,7 @@ function monthsOf(locale, calendar) {
   );
 }
 
-function wordsOf(locale) {
+export function calendarWords(locale) {
   const names = new Intl.DisplayNames([locale, 'en'], { type: 'calendar' });
   const nameOf = (calendar) => {
     const name =
@@ -63,16 +63,10 @@ function wordsOf(locale) {
   };
   return {
     names: tableOf(['gregorian', 'persian', 'bikram', 'ethiopic', 'buddhist'], nameOf),
-    months: tableOf(['persian', 'bikram', 'ethiopic'], (calendar) => monthsOf(locale, calendar)),
+    months: {
+      ...tableOf(['persian', 'bikram', 'ethiopic'], (calendar) => monthsOf(locale, calendar)),
+      // There they have the zodiac's names.
+      ...(regionsOf(locale).includes('AF') && { 'persian-AF': monthsOf(`${locale}-AF`, 'persian') }),
+    },
   };
 }
-
-/** By language, and for Afghanistan, whose Solar Hijri months have the zodiac's names, by language and country. */
-export const calendarWords = (languages) =>
-  tableOf(
-    languages.flatMap((language) => [
-      language,
-      ...(regionsOf(language).includes('AF') ? [`${language}-AF`] : []),
-    ]),
-    wordsOf,
-  );

@@ -51,6 +51,7 @@ function conventionsOf(language) {
     elsewhere,
     ...currencyConventions(language),
     countries: tableOf(COUNTRIES, (code) => countryNamesOf(language)[code]),
+    calendars: calendarWords(language),
     spoken: spokenWords(language),
   };
 }
@@ -58,7 +59,6 @@ function conventionsOf(language) {
 const keyOf = (language) => (language.includes('-') ? `'${language}'` : language);
 
 await writeJson('lib/cldr.json', world());
-await writeJson('i18n/cldr/calendars.json', calendarWords(LANGUAGES));
 // Search understands English beside any language.
 await writeJson('i18n/cldr/spokenEnglish.json', spokenWords('en'));
 for (const language of LANGUAGES) await writeJson(`i18n/cldr/${language}.json`, conventionsOf(language));

@@ -1,3 +1,5 @@
+import type { Calendar } from '@ledger/shared';
+
 /** How one set of digits is written. In the patterns, `#` is the number and `¤` the currency sign. */
 export interface NumberConventions {
   digits: string;
@@ -63,6 +65,12 @@ export interface Spoken {
   meanings?: Record<string, string>;
 }
 
+export interface CalendarWords {
+  names: Record<Calendar, string>;
+  /** By calendar, or as `persian-AF` by calendar and country. `|` parts the months, and a missing form is the long one. */
+  months: Record<string, { long: string; short?: string; inDates?: string }>;
+}
+
 /** One language's file in `cldr/`, as `npm run cldr` writes it. */
 export interface Conventions {
   direction: string;
@@ -76,5 +84,6 @@ export interface Conventions {
   /** Signs to fall back on when the default currency has taken the usual one. */
   spareSigns: Record<string, string>;
   countries: Record<string, string>;
+  calendars: CalendarWords;
   spoken: Spoken;
 }

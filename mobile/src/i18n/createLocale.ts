@@ -33,7 +33,7 @@ export function createLocale(
   const { signOf, signsOf } = currencySigns(conventions, settings.defaultCurrency);
   const { calendar = 'gregorian', dateFormat } = settings;
   function datesIn(calendar: Calendar) {
-    const months = monthNamesIn(calendar, language, country) ?? dates.months;
+    const months = monthNamesIn(calendar, conventions.calendars, country) ?? dates.months;
     return dateWriter({ ...dates, months }, { calendar, dateFormat }, numbers.digits, rightToLeft);
   }
   const currencyName = (currency: string) => conventions.currencies[currency]?.[0] ?? currency;
@@ -68,6 +68,7 @@ export function createLocale(
     currencyName,
     currencySign: signOf,
     countryName: (code) => conventions.countries[code] ?? code,
+    calendarNames: conventions.calendars.names,
     spoken: conventions.spoken,
     compare: nameOrder(language),
   };

@@ -72,6 +72,7 @@ export interface Locale {
 
   currencyName: (currency: string) => string;
   currencySign: (currency: string) => string;
+  calendarNames: Record<Calendar, string>;
   countryName: (country: string) => string;
   /** What search and import read beyond what the app prints. */
   spoken: Spoken;

@@ -72,20 +72,26 @@ const monthsIn = (locales: Locale[]) =>
     ...locales
       .flatMap(({ spoken }) => Object.entries(spoken.months ?? {}))
       .flatMap(([month, names]) => spellings(names).map((name) => [dateKey(name), Number(month)] as const)),
-    ...locales.flatMap(({ spoken, monthNames: { long, short, inDates, shortInDates } }) =>
-      [
-        long.map((name) => name.slice(0, 3)).filter((name) => /^\w+$/.test(name)),
-        shortInDates,
-        short,
-        inDates,
-        long,
-      ]
-        .filter((names) => new Set(names).size === 12)
-        .flatMap((names) =>
-          ['', ...spellings(spoken.beginnings)].flatMap((start) =>
-            names.map((name, index) => [dateKey(start + name), index + 1] as const),
+    ...locales.flatMap(
+      ({
+        spoken,
+        gregorian: {
+          monthNames: { long, short, inDates, shortInDates },
+        },
+      }) =>
+        [
+          long.map((name) => name.slice(0, 3)).filter((name) => /^\w+$/.test(name)),
+          shortInDates,
+          short,
+          inDates,
+          long,
+        ]
+          .filter((names) => new Set(names).size === 12)
+          .flatMap((names) =>
+            ['', ...spellings(spoken.beginnings)].flatMap((start) =>
+              names.map((name, index) => [dateKey(start + name), index + 1] as const),
+            ),
           ),
-        ),
     ),
   ]);
 

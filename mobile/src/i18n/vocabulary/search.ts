@@ -8,7 +8,7 @@ import { CURRENCIES } from '#/lib/money/currencies';
 import { readPhoneSearch } from '#/lib/shop/phone';
 import { fold } from '#/lib/text/fold';
 import type { Day } from '#/lib/time/days';
-import { dateWords } from './searchDates';
+import { calendarWords } from './searchCalendars';
 import { listOf, spokenIn, type Spoken } from './searchWords';
 
 function frameOf(pattern: string): Frame {
@@ -73,7 +73,7 @@ export function searchVocabulary(locale: Locale, today: Day, book: Book): Vocabu
   const { scope, categories = [], wallets = [], country = null } = book;
   const spoken = spokenIn(locale);
   return {
-    ...dateWords(locale, today, spoken),
+    ...calendarWords(locale, today, spoken),
     ...amountWords(locale, spoken),
     categories: categories.map(({ id, name }) => ({ id, name: fold(name) })),
     wallets: wallets.map(({ id, name }) => ({ id, name: fold(name) })),

@@ -83,6 +83,7 @@ export function dateWords(locale: Locale, today: Day, spoken: Spoken[]): DateWor
   return {
     today,
     dateOrder: locale.dateOrder,
+    calendar: locale.calendar,
     meanings: meaningsOf(locale, today, spoken),
     endings: listOf(spoken, 'endings').map(dateKey),
     beginnings: listOf(spoken, 'beginnings').map(dateKey),

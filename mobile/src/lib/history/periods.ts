@@ -36,6 +36,18 @@ export function stepFrom(day: Day, unit: Unit, steps: number): Day {
   return isWithin(reached, ALL_TIME) ? reached : day;
 }
 
+/** Within so many years every date that a month ever has comes round. */
+const YEARS_TRIED = 27;
+
+/** One of those days, to print or to show that there is one. */
+export function someDayOf({ calendar = 'gregorian', month, date = 1 }: Yearly): Day | null {
+  const first = yearOf('2000-06-01', calendar);
+  let day = null;
+  for (let year = first; !day && year < first + YEARS_TRIED; year++)
+    day = makeDay(year, month, date, calendar);
+  return day;
+}
+
 /** Those days in each year that has them, earliest first. */
 export function everyYear({ calendar = 'gregorian', month, date }: Yearly): Period[] {
   const periods = [];

@@ -2,10 +2,9 @@ import { MAX_AMOUNT } from '@ledger/shared/limits';
 import type { Locale, MessageKey } from '#/i18n';
 import { joinFacts } from '#/i18n/facts';
 import type { AmountRange, Scope, Dates, Reading } from '#/lib/history/filter';
-import { periodAround, samePeriod } from '#/lib/history/periods';
-import { LEAP_YEAR } from '#/lib/history/search/dateFigures';
+import { periodAround, samePeriod, someDayOf } from '#/lib/history/periods';
 import { SIDE_NAMES } from '#/lib/history/totals';
-import { ALL_TIME, makeDay, monthOf, yearOf, yearPeriod, type Period } from '#/lib/time/days';
+import { ALL_TIME, monthOf, yearOf, yearPeriod, type Period } from '#/lib/time/days';
 
 const OF_TRANSACTIONS = {
   ...SIDE_NAMES.personal,
@@ -62,8 +61,9 @@ function datesText(locale: Locale, dates: Dates): string {
   if ('from' in dates)
     return dates.from === dates.to ? locale.dayInFull(dates.from) : periodText(locale, dates);
   if ('weekday' in dates) return locale.weekdayNames.long[dates.weekday] ?? '';
-  const day = dates.date && makeDay(LEAP_YEAR, dates.month, dates.date);
-  return day ? locale.dayAndMonth(day) : (locale.monthNames.long[dates.month - 1] ?? '');
+  const day = dates.date && someDayOf(dates);
+  const { dayAndMonth, monthNames } = dates.calendar ? locale : locale.gregorian;
+  return day ? dayAndMonth(day) : (monthNames.long[dates.month - 1] ?? '');
 }
 
 export function amountsText({ t, amountText }: Locale, { min, max }: AmountRange): string {

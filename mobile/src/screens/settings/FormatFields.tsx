@@ -2,7 +2,6 @@ import { CALENDARS, DATE_FORMATS, type Calendar } from '@ledger/shared';
 import { attempt } from '#/hooks/actions';
 import { useSetting } from '#/hooks/useSetting';
 import { useLocale } from '#/i18n';
-import { calendarName } from '#/i18n/calendars';
 import { Segments } from '#/kit/controls/Segments';
 import { Field } from '#/kit/forms/Field';
 import { SelectField } from '#/kit/forms/SelectField';
@@ -31,8 +30,8 @@ export function DigitsField() {
 }
 
 export function CalendarSetting() {
-  const { t, language, calendar } = useLocale();
-  const options = CALENDARS.map((value) => ({ value, label: calendarName(language, value) }));
+  const { t, calendar, calendarNames } = useLocale();
+  const options = CALENDARS.map((value) => ({ value, label: calendarNames[value] }));
   function choose(chosen: Calendar) {
     // The number of the month that began her year would now name another month.
     const yearStart = monthsOf(chosen) !== monthsOf(calendar) && { yearStart: 1 };

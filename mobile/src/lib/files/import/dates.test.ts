@@ -1,8 +1,9 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { loadLocale } from '#/i18n';
 import { LANGUAGES } from '#/i18n/languages';
 import { importVocabulary } from '#/i18n/vocabulary/import';
+import { setBookCalendar } from '#/lib/time/calendars';
 import { fuzzRuns } from '#testing/fuzz';
 import { localeSettings } from '#testing/locales';
 import { DATE_ORDERS, dateText, readDay } from './dates';
@@ -125,3 +126,20 @@ test.each([...LANGUAGES.map(({ code }) => code), 'en-GB'])(
     );
   },
 );
+
+test.each([
+  ['persian', '۱۴۰۵/۰۱/۰۵', '2026-03-25'],
+  ['persian', '25/03/26', '2026-03-25'],
+  ['persian', '25 March 2026', '2026-03-25'],
+  ['persian', '1404/12/30', null],
+  ['bikram', '2082-12-11', '2026-03-25'],
+  ['bikram', '2026-03-25', '2026-03-25'],
+  ['buddhist', '25/3/69', '2026-03-25'],
+  ['buddhist', '25 Mar 2569', '2026-03-25'],
+  ['ethiopic', '2018-03-25', '2018-03-25'],
+])('in a %s book, a file’s %s is %s', async (calendar, text, day) => {
+  setBookCalendar(calendar);
+  onTestFinished(() => setBookCalendar());
+  const { dates } = await importVocabulary(localeSettings('en', { calendar }), '2026-06-30');
+  expect(readDay(dateText(text), 'dmy', dates)).toBe(day);
+});

@@ -1,5 +1,7 @@
 import { fold } from '#/lib/text/fold';
-import { makeDay, shiftDay, type Day } from '#/lib/time/days';
+import { bookCalendar, monthsOf } from '#/lib/time/calendars';
+import { makeDay, shiftDay, yearOf, type Day } from '#/lib/time/days';
+import { completedYear, isYearNear } from '#/lib/time/years';
 import { dateKey, findMonth } from './monthNames';
 import type { Vocabulary } from './words';
 
@@ -32,12 +34,28 @@ export const dateText = (cell: string): string =>
     .replace(TIME, '')
     .replace(/^['\s,]+|[\s,]+$| ?г\.?$/g, '');
 
-function dayFrom(year: string, month: string | number, date: string): Day | null {
-  const century = year.length === 2 ? (Number(year) < CENTURY_TURN ? 2000 : 1900) : 0;
-  return date.length > 2 ? null : makeDay(century + Number(year), Number(month), Number(date));
+/** The year in the book's calendar, if it can only be of that. An Ethiopian year could always be a Gregorian one. */
+function yearOfBook(written: number, { today }: Words): number | undefined {
+  if (bookCalendar() === 'gregorian' || bookCalendar() === 'ethiopic') return undefined;
+  const [year, gregorian] = [yearOf(today), yearOf(today, 'gregorian')].map((now) => {
+    const completed = completedYear(written, now);
+    return isYearNear(completed, now) ? completed : undefined;
+  });
+  return gregorian ? undefined : year;
 }
 
-function readFigures(text: string, order: DateOrder): Day | null {
+/** A month that is a number was named, and the names that are known are Gregorian. */
+function dayIn(words: Words, year: string, month: string | number, date: string): Day | null {
+  if (date.length > 2) return null;
+  const fits = typeof month === 'string' || monthsOf(bookCalendar()) === 'gregorian';
+  const own = fits && year.length > 1 && yearOfBook(Number(year), words);
+  if (own) return makeDay(own, Number(month), Number(date), bookCalendar());
+  const century = year.length === 2 ? (Number(year) < CENTURY_TURN ? 2000 : 1900) : 0;
+  return makeDay(century + Number(year), Number(month), Number(date));
+}
+
+function readFigures(text: string, order: DateOrder, words: Words): Day | null {
+  const dayFrom = (year: string, month: string, date: string) => dayIn(words, year, month, date);
   if (/^[2-6]\d{4}(\.\d+)?$/.test(text)) return shiftDay(SERIAL_START, Math.floor(Number(text)));
   const [, first, second = '', third = ''] =
     /^(\d{1,4})(?: ?[-/.] ?| )(\d\d?)(?: ?[-/.] ?| )(\d{1,4})\.?$/.exec(text) ??
@@ -58,7 +76,9 @@ function readNamedMonth(text: string, words: Words): Day | null {
   );
   if (found?.numbers.length !== 2) return null;
   const [first = '', second = ''] = found.numbers.map((number) => number.replace(/\D/g, ''));
-  return first.length === 4 ? dayFrom(first, found.month, second) : dayFrom(second, found.month, first);
+  return first.length === 4
+    ? dayIn(words, first, found.month, second)
+    : dayIn(words, second, found.month, first);
 }
 
 function withoutWeekday(text: string, { weekdays }: Words): string | undefined {
@@ -71,8 +91,8 @@ function withoutWeekday(text: string, { weekdays }: Words): string | undefined {
 
 /** The day that a `dateText` names when its column is written in this order, or null. */
 export function readDay(text: string, order: DateOrder, words: Words): Day | null {
-  if (!/\p{L}/u.test(text)) return readFigures(text, order);
+  if (!/\p{L}/u.test(text)) return readFigures(text, order, words);
   const named = readNamedMonth(text, words);
   const rest = named ? undefined : withoutWeekday(text, words);
-  return rest ? (readFigures(rest, order) ?? readNamedMonth(rest, words)) : named;
+  return rest ? (readFigures(rest, order, words) ?? readNamedMonth(rest, words)) : named;
 }

@@ -1,5 +1,5 @@
 import type { Category, Wallet } from '@ledger/shared';
-import type { Calendar } from '#/lib/history/search/dateFigures';
+import type { Reckoning } from '#/lib/history/search/dateFigures';
 import { fold } from '#/lib/text/fold';
 import type { Field, ImportKind } from './fields';
 import type { MonthNames } from './monthNames';
@@ -29,7 +29,7 @@ export interface Vocabulary {
   /** The likeliest first. A `reference` is a number that is no amount. */
   headers: Record<Field | 'reference', string[]>;
   meanings: Map<string, Meaning>;
-  dates: Calendar & MonthNames & { weekdays: Set<string> };
+  dates: Omit<Reckoning, 'calendar'> & MonthNames & { weekdays: Set<string> };
   /** The names of a currency, and the signs that it is written with. */
   currencyNames: Map<string, string>;
   signsOf: (currency: string) => string[];

@@ -1,7 +1,7 @@
 import { fold } from '#/lib/text/fold';
 import { UNSPACED_LETTER } from '#/lib/text/unspaced';
 import type { Period } from '#/lib/time/days';
-import type { Calendar } from './dateFigures';
+import type { Reckoning } from './dateFigures';
 
 /** What a word, or a few words, of a date stand for. A small word, as "on" or the "th" of "12th", for nothing. */
 export interface Meaning {
@@ -12,7 +12,9 @@ export interface Meaning {
   short?: boolean;
 }
 
-export interface DateWords extends Calendar {
+export interface DateWords extends Reckoning {
+  /** In a book of another calendar, for what its own words cannot read. */
+  gregorian?: DateWords;
   /** By `dateKey`. */
   meanings: Map<string, Meaning>;
   /** What the language joins to a name: the ে of মার্চে. */

@@ -10,7 +10,7 @@ import {
   type Period,
 } from '#/lib/time/days';
 import { wholeUnit } from './amounts';
-import { datesOf, fullYear, isLikelyYear, readFigures } from './dateFigures';
+import { datesOf, fullYear, isLikelyYear, readFigures, thisYear } from './dateFigures';
 import { dateParts, type DateParts, type DateWords } from './dateWords';
 
 /** `doubtful` when any other reading of the same words is likelier. */
@@ -24,15 +24,19 @@ function inMonth({ month = 0, numbers, period }: DateParts, leading: number, wor
   const [first, second, ...others] = numbers.map(Number);
   if (others.length > 0 || numbers.some((number) => number.length === 3 || number.length > 4)) return null;
   if (period) {
-    const year = yearOf(period.from);
-    return second === undefined && samePeriod(period, yearPeriod(year)) ? datesOf(year, month, first) : null;
+    const year = yearOf(period.from, words.calendar);
+    return second === undefined && samePeriod(period, yearPeriod(year, words.calendar))
+      ? datesOf(words, year, month, first)
+      : null;
   }
-  if (first === undefined) return { month };
+  if (first === undefined) return datesOf(words, undefined, month);
   if (second === undefined)
-    return isLikelyYear(first, words.today) ? datesOf(first, month) : datesOf(undefined, month, first);
-  if (first > 99) return datesOf(first, month, second);
-  const shortYear = leading < 2 && isLikelyYear(fullYear(second), words.today);
-  return second > 99 || shortYear ? datesOf(fullYear(second), month, first) : null;
+    return isLikelyYear(first, words)
+      ? datesOf(words, first, month)
+      : datesOf(words, undefined, month, first);
+  if (first > 99) return datesOf(words, first, month, second);
+  const shortYear = leading < 2 && isLikelyYear(fullYear(second, words), words);
+  return second > 99 || shortYear ? datesOf(words, fullYear(second, words), month, first) : null;
 }
 
 /** A date that has no year fits a weekday that it fell on this year or last. */
@@ -40,7 +44,7 @@ function fitsWeekday(dates: Dates, weekday: number | undefined, words: DateWords
   if (weekday === undefined) return true;
   if ('from' in dates) return dates.from === dates.to && weekdayOf(dates.from) === weekday;
   return [0, 1].some((back) => {
-    const day = 'month' in dates && datesOf(yearOf(words.today) - back, dates.month, dates.date);
+    const day = 'month' in dates && datesOf(words, thisYear(words) - back, dates.month, dates.date);
     return day && fitsWeekday(day, weekday, words);
   });
 }
@@ -90,19 +94,19 @@ function readOne(text: string, words: DateWords): DateReading[] {
   return parts && !parts.month && parts.numbers.length === 0 ? withoutNumbers(parts) : inFigures(text, words);
 }
 
-function inYear(dates: Dates | undefined, year: number): Period | undefined {
-  const placed = dates && 'month' in dates ? datesOf(year, dates.month, dates.date) : dates;
+function inYear(dates: Dates | undefined, year: number, words: DateWords): Period | undefined {
+  const placed = dates && 'month' in dates ? datesOf(words, year, dates.month, dates.date) : dates;
   return placed && 'from' in placed ? placed : undefined;
 }
 
 /** An end that has no year takes it from the other. With none, the range is the latest that has begun. */
 function between(first: Dates | undefined, last: Dates | undefined, words: DateWords): Period | undefined {
   const known = [last, first].find((dates) => dates && 'from' in dates) as Period | undefined;
-  const year = yearOf(known?.from ?? words.today);
+  const year = yearOf(known?.from ?? words.today, words.calendar);
   for (const fromYear of [year, year - 1]) {
-    const from = inYear(first, fromYear)?.from;
+    const from = inYear(first, fromYear, words)?.from;
     if (!from || (!known && from > words.today)) continue;
-    const ends = [fromYear, fromYear + 1].map((toYear) => inYear(last, toYear)?.to);
+    const ends = [fromYear, fromYear + 1].map((toYear) => inYear(last, toYear, words)?.to);
     const to = ends.find((end) => end && end >= from);
     if (to) return { from, to };
   }
@@ -116,7 +120,7 @@ function readRange(text: string, words: DateWords): DateReading[] {
     // "From 5 to 10 March" and "3月5日到10日" name the month once.
     const [bare, month] = [dateParts(own, words), dateParts(other, words)?.month];
     const date = month && !bare?.month && bare?.numbers.length === 1 && Number(bare.numbers[0]);
-    const dates = date && datesOf(undefined, month, date);
+    const dates = date && datesOf(words, undefined, month, date);
     return dates ? { dates } : readOne(own, words)[0];
   };
   const first = readEnd(start, end)?.dates;
@@ -125,11 +129,20 @@ function readRange(text: string, words: DateWords): DateReading[] {
   return dates ? [{ dates, doubtful: last?.doubtful && !/\p{L}/u.test(end) }] : [];
 }
 
-/** What the whole of some folded text may mean as dates, the likeliest first. */
-export function readDates(text: string, words: DateWords): DateReading[] {
+function readIn(text: string, words: DateWords): DateReading[] {
   const timeless = text.replace(words.timeOfDay, '');
   // A time belongs to a date only when it stands beside one that has its year.
   if (timeless !== text && !/\d{4}/.test(timeless)) return [];
   const one = readOne(timeless, words);
   return one.length > 0 ? one : readRange(text, words);
+}
+
+/** What the whole of some folded text may mean as dates, the likeliest first. */
+export function readDates(text: string, words: DateWords): DateReading[] {
+  const own = readIn(text, words);
+  const dates = own[0]?.dates;
+  const isLikely = dates && (!('from' in dates) || isLikelyYear(yearOf(dates.from, words.calendar), words));
+  // 2027-01-06 is also a day of Bikram Sambat, but one of long ago.
+  if (isLikely || !words.gregorian || /^\d+$/.test(text)) return own;
+  return [...readIn(text, words.gregorian), ...own];
 }

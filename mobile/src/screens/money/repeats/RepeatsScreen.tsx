@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { listRepeats, type ListedRepeat } from '#/db/money/repeats/list';
 import { useRead } from '#/hooks/useRead';
 import { useLocale, type Locale } from '#/i18n';
-import { calendarName } from '#/i18n/calendars';
 import { rhythmName } from '#/i18n/names/repeats';
 import { List } from '#/kit/layout/List';
 import { Screen } from '#/kit/layout/Screen';
@@ -18,10 +17,10 @@ function standing({ t, day }: Locale, { next, pausedOn, savesItself, held }: Lis
 }
 
 /** Named only where its months are not the book's, since its days would otherwise seem to wander. */
-const otherCalendar = ({ language, calendar }: Locale, repeat: ListedRepeat) =>
+const otherCalendar = ({ calendar, calendarNames }: Locale, repeat: ListedRepeat) =>
   repeat.unit !== 'week' &&
   monthsOf(repeat.calendar) !== monthsOf(calendar) &&
-  calendarName(language, repeat.calendar);
+  calendarNames[repeat.calendar];
 
 export function RepeatsScreen() {
   const locale = useLocale();
