@@ -66,7 +66,7 @@ test.each(Object.entries(RECORD_TYPES))(
   async (_kind, { table }) => {
     const connection = connect();
     await openBook(connection);
-    const stored = await connection.values('SELECT name FROM pragma_table_info(?)', [getTableName(table)]);
+    const stored = await connection.values('SELECT name FROM pragma_table_xinfo(?)', [getTableName(table)]);
     expect(stored.flat().sort()).toEqual(Object.keys(getTableColumns(table)).sort());
   },
 );

@@ -2,12 +2,11 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { v7 as uuid } from 'uuid';
 import type { z } from 'zod';
 import { Refusal } from '#/lib/refusal';
-import { fold } from '#/lib/text/fold';
 import { now } from '#/lib/time/clock';
 import type { Db } from './book';
 import { countChange } from './changes';
 import { RECORD_TYPES, type RecordKind, type RecordType } from './recordTypes';
-import { isAmong, isLive } from './schema/columns';
+import { isAmong, isLive, storedFold } from './schema/columns';
 
 export type { RecordKind };
 export type RecordOf<Kind extends RecordKind> = z.infer<(typeof RECORD_TYPES)[Kind]['schema']>;
@@ -22,7 +21,9 @@ type Row = Record<string, unknown>;
 const typeOf = (kind: RecordKind): RecordType => RECORD_TYPES[kind];
 
 function withFold({ searched }: RecordType, record: Row): Row {
-  return searched && searched in record ? { ...record, fold: fold(record[searched] as string) } : record;
+  return searched && searched in record
+    ? { ...record, storedFold: storedFold(record[searched] as string) }
+    : record;
 }
 
 /** Gives a draft its id and times, and checks it against the shared schema. */
@@ -60,7 +61,7 @@ async function insertRows(db: Db, { table, schema, searched }: RecordType, rows:
   const columns = Object.fromEntries(
     Object.keys(schema.shape).map((field) => [field, rows.map((row) => row[field])]),
   );
-  if (searched) columns.fold = rows.map((row) => fold(row[searched] as string));
+  if (searched) columns.storedFold = rows.map((row) => storedFold(row[searched] as string));
 
   const shared: unknown[] = [];
   const varying: unknown[][] = [];

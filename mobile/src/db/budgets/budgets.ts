@@ -1,6 +1,7 @@
 import type { Budget } from '@ledger/shared';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '#/db/book';
+import { categorySeq } from '#/db/derived/money';
 import { columns, select, selectValues } from '#/db/select';
 import { monthOf, monthPeriod, type Day, type Month, type Period } from '#/lib/time/days';
 
@@ -8,17 +9,19 @@ import { monthOf, monthPeriod, type Day, type Month, type Period } from '#/lib/t
 export type SpentBudget = Omit<Budget, 'createdAt' | 'updatedAt' | 'deleted' | 'start' | 'end' | 'since'> &
   Period & { spent: number };
 
+const its = (totals: string) => `${totals} WHERE scope = dated.scope AND currency = dated.currency`;
+
 /** The whole months that a budget touches, less the days of those months that it leaves out. */
-const spentIn = (months: string, days: string, match: string) => `
-  coalesce((SELECT sum(expense) FROM ${months} WHERE ${match} AND month IN (
-    SELECT month FROM month_totals WHERE scope = dated.scope AND currency = dated.currency AND month BETWEEN substr("from", 1, 7) AND "to")), 0)
-  - coalesce((SELECT sum(expense) FROM ${days} WHERE ${match} AND date > substr("from", 1, 7) AND date < "from"), 0)
-  - coalesce((SELECT sum(expense) FROM ${days} WHERE ${match} AND date > "to" AND date <= substr("to", 1, 8) || '31'), 0)`;
+const spentIn = (months: string, days: string) => `
+  coalesce((SELECT sum(expense) FROM ${months} AND month IN (
+    SELECT month FROM ${its('month_totals')} AND month BETWEEN substr("from", 1, 7) AND "to")), 0)
+  - coalesce((SELECT sum(expense) FROM ${days} AND date > substr("from", 1, 7) AND date < "from"), 0)
+  - coalesce((SELECT sum(expense) FROM ${days} AND date > "to" AND date <= substr("to", 1, 8) || '31'), 0)`;
 
 // Only kept totals are read, so a budget costs the same however many records its days hold.
 const SPENT = sql.raw(`iif(categoryId IS NULL,
-  ${spentIn('month_totals', 'day_totals', 'scope = dated.scope AND currency = dated.currency')},
-  ${spentIn('category_totals', 'category_spending', 'scope = dated.scope AND currency = dated.currency AND categoryId = dated.categoryId')})`);
+  ${spentIn(its('month_totals'), its('day_totals'))},
+  ${spentIn(`${its('category_totals')} AND categoryId = dated.categoryId`, `${its('category_spending')} AND categorySeq = ${categorySeq('dated.categoryId')}`)})`);
 
 export type Spending = Pick<Budget, 'scope' | 'categoryId' | 'currency'> & Period;
 

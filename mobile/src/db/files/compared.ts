@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import { PAID_IN } from '#/db/derived/cash';
 import { ofCustomer } from '#/db/derived/declaration';
+import { inWallet } from '#/db/derived/money';
 import { asFlag, columns, select } from '#/db/select';
 import { MONEY } from '#/lib/money/figures';
 import type { Day, Period } from '#/lib/time/days';
@@ -44,7 +45,7 @@ export async function balanceBefore(
       opening: asFlag('opening'),
       amount: sql`sum(iif(date < ${day}, amount, 0))`,
     },
-    sql`${MOVED} WHERE walletId = ${walletId} AND currency = ${currency} GROUP BY type, mark, opening`,
+    sql`${MOVED} WHERE ${inWallet(walletId)} AND currency = ${currency} GROUP BY type, mark, opening`,
   );
   return sums.length > 0 ? sums.reduce((balance, sum) => balance + MONEY.effectOf(sum), 0) : null;
 }

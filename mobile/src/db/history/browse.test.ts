@@ -140,7 +140,7 @@ test('a search of a large book hands over what it has found after each stretch, 
 
 test('a project’s rows are read from its own index', async () => {
   const plan = await plansOf(findRows, 'personal', { projectId: 'a' });
-  expect(plan).toContain('SEARCH row USING INDEX transactions_by_project (projectId=?)');
+  expect(plan).toContain('SEARCH row USING INDEX transactions_by_project (<expr>=?)');
   expect(plan).not.toContain('TEMP B-TREE');
 });
 

@@ -1,4 +1,5 @@
 import { and, or, sql, type SQL } from 'drizzle-orm';
+import { inProject, inWallet } from '#/db/derived/money';
 import { hasPhone } from '#/db/shop/customerList';
 import {
   activePicks,
@@ -61,8 +62,8 @@ type Tests = {
 const PICKED: Tests = {
   amount: ({ amount }) => inRange(amount),
   groupIds: ({ groupIds }, source) => source.inGroups(groupIds),
-  projectId: ({ projectId }) => sql`projectId = ${projectId}`,
-  walletId: ({ walletId }) => sql`walletId = ${walletId}`,
+  projectId: ({ projectId }) => inProject(projectId),
+  walletId: ({ walletId }) => inWallet(walletId),
   kinds: ({ kinds }) => or(...kinds.map(isKind)),
   currency: ({ currency }, source) => source.inCurrency(currency),
 };

@@ -116,7 +116,7 @@ const entriesOf = (party: Party): Source<FoundEntry> => ({
   group: 'customerId',
   inGroups: (ids) => isAmong(sql`customerId`, ids),
   named({ text }) {
-    const named = sql`(SELECT id FROM customers WHERE instr(fold, ${text}))`;
+    const named = sql`(SELECT id FROM customers INDEXED BY customers_by_name WHERE deleted = 0 AND instr(fold, ${text}))`;
     // The first test is made once, and spares fetching every entry for a word that names nobody.
     return sql`(EXISTS ${named} AND customerId IN ${named})`;
   },

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Db, Page } from '#/db/book';
 import type { DateCursor } from '#/db/paging';
-import { select } from '#/db/select';
+import { selectValues } from '#/db/select';
 import { picksRows, type HistoryFilter, type Scope } from '#/lib/history/filter';
 import { ALL_TIME, keptMonthOf, shiftDay, type Day } from '#/lib/time/days';
 import { findRows, type RowOf } from './rows';
@@ -12,14 +12,14 @@ export const STRETCH = 10_000;
 
 /** The first day of the whole months, up to `last`, that hold a stretch of records. Null when fewer are left. */
 async function stretchStart(db: Db, scope: Scope, last: Day): Promise<Day | null> {
-  const months = await select<{ month: string; count: number }>(
+  const { kept, within } = SOURCES[scope];
+  const [month] = await selectValues<string>(
     db,
-    { month: 'month', count: 'sum(count)' },
-    sql`${sql.raw(SOURCES[scope].kept.month)} WHERE ${sql.raw(SOURCES[scope].within)} AND month <= ${keptMonthOf(last)} GROUP BY month ORDER BY month DESC`,
+    'month',
+    sql`(SELECT month, sum(count) OVER (ORDER BY month DESC) AS passed
+      FROM ${sql.raw(`${kept.month} WHERE ${within}`)} AND month <= ${keptMonthOf(last)}) WHERE passed >= ${STRETCH} LIMIT 1`,
   );
-  let passed = 0;
-  const reached = months.slice(0, -1).find(({ count }) => (passed += count) >= STRETCH);
-  return reached ? `${reached.month}-01` : null;
+  return month ? `${month}-01` : null;
 }
 
 /**

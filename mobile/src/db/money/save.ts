@@ -2,6 +2,7 @@ import type { Transaction } from '@ledger/shared';
 import { sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import { effectOf } from '#/db/derived/figures';
+import { inWallet } from '#/db/derived/money';
 import { addRecord, changeRecord, getRecord, type Draft } from '#/db/records';
 import { exists, selectValue } from '#/db/select';
 import { asChange, MONEY } from '#/lib/money/figures';
@@ -86,7 +87,7 @@ export async function balanceOn(
     db,
     `coalesce(sum(${effectOf(MONEY)}), 0)`,
     sql`transactions AS row INDEXED BY transactions_by_wallet
-      WHERE deleted = 0 AND walletId = ${walletId} AND date > ${date} AND currency = ${currency}`,
+      WHERE deleted = 0 AND ${inWallet(walletId)} AND date > ${date} AND currency = ${currency}`,
   );
   const paidLater = await selectValue<number>(
     db,

@@ -3,6 +3,7 @@ import { and, sql } from 'drizzle-orm';
 import type { Db, Page } from '#/db/book';
 import { PAID_IN } from '#/db/derived/cash';
 import { ofCustomer } from '#/db/derived/declaration';
+import { inWallet } from '#/db/derived/money';
 import type { DateCursor } from '#/db/paging';
 import { getRecord } from '#/db/records';
 import { asFlag, columns, select, selectOne, type Fields } from '#/db/select';
@@ -65,7 +66,7 @@ export async function walletRecords(
   function rowsOf(table: keyof Reached) {
     const last = reached[table];
     return sql`${sql.raw(`${table} AS row INDEXED BY ${table}_by_wallet`)} WHERE ${and(
-      sql`deleted = 0 AND walletId = ${walletId}`,
+      sql`deleted = 0 AND ${inWallet(walletId)}`,
       date ? sql`date = ${date}` : undefined,
       last && sql`(date, seq) < (${last.date}, ${last.seq})`,
     )} ORDER BY date DESC, seq DESC LIMIT ${PAGE_SIZE + 1}`;

@@ -1,5 +1,6 @@
 import { sql, type Column, type SQL } from 'drizzle-orm';
 import { integer, text } from 'drizzle-orm/sqlite-core';
+import { fold } from '#/lib/text/fold';
 
 export const flag = () => integer({ mode: 'boolean' }).notNull();
 export const whole = () => integer().notNull();
@@ -12,6 +13,15 @@ export const recordColumns = () => ({
   updatedAt: whole(),
   deleted: flag(),
 });
+
+/** `fold` is a record's text as search compares it. SQLite works it out: `storedFold`, or else the text in lower case. */
+export const foldColumns = () => ({ storedFold: text(), fold: text().notNull() });
+
+/** Null when SQLite's `lower`, which knows only A to Z, gives the same. */
+export function storedFold(text: string): string | null {
+  const folded = fold(text);
+  return folded === text.replace(/[A-Z]/g, (letter) => letter.toLowerCase()) ? null : folded;
+}
 
 /** The columns of a kept total: one for each figure, and the number of records. */
 export const totalColumns = <Figure extends string>({ names }: { names: Figure[] }) =>

@@ -1,7 +1,7 @@
 import type { Category, Scope, Transaction, TransactionType, Wallet } from '@ledger/shared';
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { MONEY } from '#/lib/money/figures';
-import { flag, recordColumns, totalColumns, whole } from './columns';
+import { flag, foldColumns, recordColumns, totalColumns, whole } from './columns';
 
 export const categories = sqliteTable('categories', {
   ...recordColumns(),
@@ -37,8 +37,7 @@ export const transactions = sqliteTable('transactions', {
   scope: scope(),
   mark: text().$type<Transaction['mark']>(),
   linkId: text(),
-  /** The note as search compares it. */
-  fold: text().notNull(),
+  ...foldColumns(),
 });
 
 const totals = () => ({ currency: text().notNull(), ...totalColumns(MONEY) });

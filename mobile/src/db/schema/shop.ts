@@ -1,7 +1,7 @@
 import type { LedgerEntry, Party } from '@ledger/shared';
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { TRADE } from '#/lib/shop/figures';
-import { flag, recordColumns, totalColumns, whole } from './columns';
+import { flag, foldColumns, recordColumns, totalColumns, whole } from './columns';
 
 const party = () => text().$type<Party>().notNull();
 
@@ -16,8 +16,7 @@ export const customers = sqliteTable('customers', {
   creditLimit: integer(),
   archived: flag(),
   remindedAt: integer(),
-  /** The name as search compares it. */
-  fold: text().notNull(),
+  ...foldColumns(),
   /** Σ credit − Σ payment. Triggers keep it, on the row itself so that an index can order the list by it. */
   balance: whole().default(0),
   /** Higher for a later latest entry, and 0 with none. Kept by the same triggers. */
@@ -40,8 +39,7 @@ export const ledgerEntries = sqliteTable('ledger_entries', {
   saleId: text(),
   number: integer(),
   walletId: text(),
-  /** The description as search compares it. */
-  fold: text().notNull(),
+  ...foldColumns(),
 });
 
 export const ledgerEdits = sqliteTable('ledger_edits', {

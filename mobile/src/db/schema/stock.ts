@@ -1,6 +1,6 @@
 import type { Party } from '@ledger/shared';
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { flag, recordColumns, whole } from './columns';
+import { flag, foldColumns, recordColumns, whole } from './columns';
 
 const detailColumns = () => ({
   name: text().notNull(),
@@ -17,8 +17,7 @@ export const products = sqliteTable('products', {
   ...recordColumns(),
   ...detailColumns(),
   quantity: whole(),
-  /** The name as search compares it. */
-  fold: text().notNull(),
+  ...foldColumns(),
 });
 
 export const productEdits = sqliteTable('product_edits', {

@@ -48,7 +48,7 @@ describe('what a backup holds', () => {
   it.each(RECORD_KINDS)('is every column of %s that is not derived', async (kind) => {
     const book = await fullBook();
     const table = getTableName(RECORD_TYPES[kind].table);
-    const columns = `SELECT name FROM pragma_table_info('${table}') WHERE name NOT IN ('seq', 'fold', 'balance', 'activity')`;
+    const columns = `SELECT name FROM pragma_table_info('${table}') WHERE name NOT IN ('seq', 'storedFold', 'balance', 'activity')`;
     expect(await names(book, columns)).toEqual(fieldsOf(kind).sort());
     expect((await contentsOf(book))[kind]).not.toEqual([]);
   });

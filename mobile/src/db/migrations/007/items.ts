@@ -1,5 +1,5 @@
 import type { Db } from '#/db/book';
-import { foldAgain } from './search';
+import { addFold } from './search';
 
 const RECORD = `seq INTEGER PRIMARY KEY, id TEXT NOT NULL UNIQUE, createdAt INTEGER NOT NULL,
   updatedAt INTEGER NOT NULL, deleted INTEGER NOT NULL`;
@@ -9,7 +9,6 @@ const KEPT = 'seq, id, createdAt, updatedAt, deleted, productId, delta, reason, 
 export async function addItems(db: Db): Promise<void> {
   await db.exec(`
     ALTER TABLE products ADD COLUMN cost INTEGER;
-    ALTER TABLE products ADD COLUMN fold TEXT NOT NULL DEFAULT '';
     ALTER TABLE product_edits ADD COLUMN cost INTEGER;
 
     ALTER TABLE stock_moves RENAME TO adjustments;
@@ -26,5 +25,5 @@ export async function addItems(db: Db): Promise<void> {
       ${RECORD}, transactionId TEXT NOT NULL REFERENCES transactions (id) ON DELETE CASCADE,
       number INTEGER NOT NULL
     ) STRICT`);
-  await foldAgain(db, 'products', 'name');
+  await addFold(db, 'products', 'name');
 }

@@ -2,6 +2,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Db, Page } from '#/db/book';
 import { deleteRecords } from '#/db/deletions/delete';
 import type { Deletion } from '#/db/deletions/list';
+import { inWallet } from '#/db/derived/money';
 import { PLAIN } from '#/db/money/save';
 import { liveWallet, placeIn } from '#/db/money/wallets';
 import { pageByDate, type DateCursor } from '#/db/paging';
@@ -30,7 +31,7 @@ async function idsOn(
     .where(
       and(
         isLive(table),
-        eq(table.walletId, day.walletId),
+        inWallet(day.walletId),
         eq(table.date, day.date),
         eq(table.currency, day.currency),
         table === transactions ? eq(transactions.mark, 'count') : undefined,
