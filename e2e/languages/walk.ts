@@ -1,5 +1,7 @@
 import type { Settings } from '@ledger/shared';
 import { LANGUAGES } from '#/i18n/languages';
+import { likelyCountryOf } from '#/lib/countries';
+import { calendarOfCountry } from '#/lib/time/calendars';
 import type { App } from '../driver';
 import { localeFor, messagesOf } from '../locale';
 import { englishAmong, layoutFaults, wordingFaults } from './faults';
@@ -29,7 +31,13 @@ export async function languageFaults(
   open: (settings: Settings) => Promise<void>,
 ): Promise<string[]> {
   const start = app.settings;
-  const settingsIn = (language: string): Settings => ({ ...start, language, country: null, digits: 'local' });
+  const settingsIn = (language: string): Settings => ({
+    ...start,
+    language,
+    country: null,
+    digits: 'local',
+    calendar: calendarOfCountry(likelyCountryOf(language) ?? null),
+  });
   const faults = new Set<string>();
   // Words that were joined before they were shown stay as they are, so such a screen is opened anew.
   const keepsItsWords = englishAmong(await textsIn(app, settingsIn('bn'), 100), ENGLISH).length > 0;
