@@ -90,6 +90,8 @@ for (const [language, digits, seen] of [
   ['ar', 'latin', 'US$-39,805.57'],
   // With Arabic digits the minus is read first, and so stands at the right.
   ['ar', 'local', 'US$٣٩٬٨٠٥٫٥٧-'],
+  ['he', 'latin', '$-39,805.57'],
+  ['fa', 'local', '$−۳۹٬۸۰۵٫۵۷'],
   ['ur', 'latin', '-$39,805.57'],
   ['ur', 'local', '-$۳۹٬۸۰۵٫۵۷'],
 ]) {
@@ -102,7 +104,7 @@ for (const [language, digits, seen] of [
     await app.row('Invoice 7').click();
     await app.tap('common.delete');
     const question = app.page.getByText(app.t('transaction.deleteQuestion', { amount: app.money(3980557) }));
-    expect(await fromLeftToRight(question)).toContain(seen.replace('-', ''));
+    expect(await fromLeftToRight(question)).toContain(seen.replace(/[-−]/, ''));
   });
 }
 

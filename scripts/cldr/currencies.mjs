@@ -4,7 +4,11 @@ import { CURRENCIES } from './world.mjs';
 /** A currency's sign in a locale, unless that is only its code. */
 function signIn(locale, code, kind = 'symbol') {
   const sign = hasLocale(locale) ? currenciesOf(locale)[code]?.[kind] : undefined;
-  const visible = sign?.replace(/[\u200b-\u200f]/g, '').replace(/\s/g, '\u00a0');
+  // The wide yen stands apart from its digits, and in another font.
+  const visible = sign
+    ?.replace(/[\u200b-\u200f]/g, '')
+    .replace(/\s/g, '\u00a0')
+    .replace('￥', '¥');
   return visible && visible !== code ? visible : undefined;
 }
 

@@ -3,12 +3,20 @@ import { WEEKDAYS } from './world.mjs';
 
 const NUMBER = /[#,]*0(\.[0#]+)?/;
 
-function numberConventions(numbers, system) {
+/** CLDR puts these languages' signs first, where they mislead. */
+const SIGN_LAST = {
+  // A minus would run into the first stroke of ብር.
+  am: '0\u00a0¤',
+  // ریال would be read before its number. The marks are those of Hebrew's pattern.
+  fa: '\u200f0\u00a0\u200f¤;\u200f-0\u00a0\u200f¤',
+};
+
+function numberConventions(numbers, system, language) {
   const part = (name) => numbers[`${name}-numberSystem-${system}`];
   const symbols = part('symbols');
   const groups = part('decimalFormats').standard.split('.')[0].split(',');
-  const [money, signedMoney = `-${money}`] = part('currencyFormats')
-    .standard.split(';')
+  const [money, signedMoney = `-${money}`] = (SIGN_LAST[language] ?? part('currencyFormats').standard)
+    .split(';')
     .map((pattern) => pattern.replace(NUMBER, '#'));
   return {
     digits: supplemental('numberingSystems').numberingSystems[system]._digits,
@@ -27,11 +35,11 @@ function numberConventions(numbers, system) {
 }
 
 /** A language's own digits, where it has ten that stand for 0–9 and nothing else: 一 and 三 are words too. */
-function localConventions(numbers, latin) {
+function localConventions(numbers, latin, language) {
   const { native } = numbers.otherNumberingSystems;
   // Tamil has digits of its own, but no country uses them day to day.
   if (['latn', 'tamldec'].includes(native)) return undefined;
-  const local = numberConventions(numbers, native);
+  const local = numberConventions(numbers, native, language);
   if (!/^\p{Nd}{10}$/u.test(local.digits)) return undefined;
   // A point or comma means the same with either digits, or typed text would have two readings.
   const { decimal, group, groupSize } = /[.,]/.test(local.decimal) ? latin : local;
@@ -40,11 +48,12 @@ function localConventions(numbers, latin) {
 
 export function numberSystems(locale) {
   const numbers = numbersOf(locale);
-  const latin = numberConventions(numbers, 'latn');
+  const [language] = locale.split('-');
+  const latin = numberConventions(numbers, 'latn', language);
   return {
     usual: numbers.defaultNumberingSystem === 'latn' ? 'latin' : 'local',
     latin,
-    local: localConventions(numbers, latin),
+    local: localConventions(numbers, latin, language),
   };
 }
 

@@ -24,6 +24,9 @@ test.each([
   ['de', 'DE', 'EUR', '1.234.567,50 €'],
   ['de', 'CH', 'CHF', "CHF 1'234'567.50"],
   ['tr', 'TR', 'TRY', '₺1.234.567,50'],
+  ['am', 'ET', 'ETB', '1,234,567.50 ብር'],
+  ['fa', 'IR', 'IRR', '۱٬۲۳۴٬۵۶۷٫۵۰ ریال'],
+  ['ja', 'JP', 'JPY', '¥1,234,567.50'],
   ['ru', 'RU', 'RUB', '1 234 567,50 ₽'],
 ])('%s in %s writes %s as %s', async (language, country, defaultCurrency, expected) => {
   const { money } = await formatsOf(language, { country, defaultCurrency });
