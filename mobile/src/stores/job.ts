@@ -4,7 +4,7 @@ import type { Progress } from '#/lib/progress';
 import { Refusal } from '#/lib/refusal';
 import { nextTurn } from '#/platform/nextTurn';
 
-const LONGEST_STEP_MS = 50;
+const LONGEST_STEP_MS = 40;
 
 interface JobState {
   /** Also while a question is open or a file is being picked: no backup may slip in before a restore. */

@@ -1,7 +1,7 @@
 import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import CRC32 from 'crc-32';
 import { Gunzip, Gzip } from 'fflate';
-import { sumBy } from '#/lib/lists';
+import { joinBytes } from '#/lib/files/bytes';
 import { Refusal } from '#/lib/refusal';
 import type { Progress } from '#/lib/progress';
 import { checkSize, checkUnpacked } from './size';
@@ -10,16 +10,6 @@ import { checkSize, checkUnpacked } from './size';
 const PACKED_PER_STEP = 16_384;
 const UNPACKED_PER_STEP = 65_536;
 const TRAILER_BYTES = 8;
-
-function joinBytes(parts: Uint8Array[]): Uint8Array<ArrayBuffer> {
-  const whole = new Uint8Array(sumBy(parts, (part) => part.length));
-  let offset = 0;
-  for (const part of parts) {
-    whole.set(part, offset);
-    offset += part.length;
-  }
-  return whole;
-}
 
 const stepsOf = (bytes: Uint8Array): Uint8Array[] =>
   Array.from({ length: Math.ceil(bytes.length / UNPACKED_PER_STEP) }, (_step, index) =>

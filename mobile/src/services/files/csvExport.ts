@@ -32,7 +32,7 @@ interface Job {
   progress: Progress;
 }
 
-const ROWS_PER_PAGE = 2000;
+const ROWS_PER_PAGE = 1000;
 
 const WALLET_FIELDS: Field[] = ['wallet', 'otherWallet'];
 
@@ -49,7 +49,7 @@ async function bookLines<Name extends Scope>(
   { locale, filter, progress }: Job,
   header: string[],
   cellsOf: (row: RowOf[Name]) => Cell[],
-): Promise<string[]> {
+): Promise<Uint8Array[]> {
   const { decimal } = locale.numberStyle;
   const count = await countExported(db, scope, filter);
   const lines = [csvLines([header], decimal)];
@@ -68,7 +68,7 @@ async function transactionLines(
   db: Db,
   job: Job,
   scope: 'personal' | 'cash' = 'personal',
-): Promise<string[]> {
+): Promise<Uint8Array[]> {
   const { locale } = job;
   const names = new Map<string | null, string>([
     ...(await listCategories(db)).map((category) => [category.id, categoryName(locale, category)] as const),
@@ -97,7 +97,7 @@ async function transactionLines(
 
 const entryLines =
   (scope: 'business' | 'suppliers') =>
-  (db: Db, job: Job): Promise<string[]> => {
+  (db: Db, job: Job): Promise<Uint8Array[]> => {
     const locale = forParty(job.locale, PARTY_OF[scope]);
     const { t } = locale;
     const header = [
@@ -120,7 +120,7 @@ const entryLines =
     ]);
   };
 
-async function customerLines(db: Db, { locale }: Job): Promise<string[]> {
+async function customerLines(db: Db, { locale }: Job): Promise<Uint8Array[]> {
   const unpaid = await unpaidParts(db, today());
   const rows: Cell[][] = [headerOf(locale, [...EXPORTED_FIELDS.customers, 'type', 'unpaid'])];
   for (const party of PARTIES)

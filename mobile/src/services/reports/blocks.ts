@@ -1,5 +1,6 @@
 import { MAX_LENGTH } from '@ledger/shared';
 import { sumBy } from '#/lib/lists';
+import { inSteps, stepOf, type Progress } from '#/lib/progress';
 import { linesFor, widthFor } from '#/lib/text/textRoom';
 import { lineHeightOf, paper, paperType } from '#/theme/paper';
 import { type Cell, type Column, type Report, type Words } from './report';
@@ -95,16 +96,19 @@ const MOST_FIXED = 0.76;
 const MOST_LINES = 5;
 const CLASSES = { date: ' class="fixed"', word: '', text: '', figure: ' class="fixed end"' };
 
-function columnWidths(columns: Column[], rows: Cell[][]) {
-  const wanted = columns.map(({ kind, title }, index) => {
-    if (kind === 'text') return 0;
-    if (kind === 'word') return WORD_COLUMN;
+async function columnWidths(columns: Column[], rows: Cell[][], progress: Progress) {
+  const wanted: number[] = [];
+  for (const [index, { kind, title }] of columns.entries()) {
+    if (kind === 'text' || kind === 'word') {
+      wanted.push(kind === 'word' ? WORD_COLUMN : 0);
+      continue;
+    }
     const titleWords = title.split(' ').map((text) => widthOf({ text, variant: 'label' }));
     let widest = Math.max(LEAST_COLUMN, ...titleWords);
-    for (const row of rows)
-      for (const words of wordsOf(row[index] ?? [])) widest = Math.max(widest, widthOf(words));
-    return widest;
-  });
+    const widen = (row: Cell[]) => (widest = Math.max(widest, ...wordsOf(row[index] ?? []).map(widthOf)));
+    await inSteps(rows, widen, stepOf(progress, index / columns.length, (index + 1) / columns.length));
+    wanted.push(widest);
+  }
   const room = WIDTH - 2 * padding.across * columns.length;
   const fixed = sumBy(wanted, (width) => width);
   const fit = Math.min(1, (room * MOST_FIXED) / fixed);
@@ -113,8 +117,8 @@ function columnWidths(columns: Column[], rows: Cell[][]) {
 }
 
 /** Sizes the columns for all of these rows, so that they stand in the same place on every page. */
-export function tableFor(columns: Column[], rows: Cell[][], leading: number) {
-  const { fit, widths } = columnWidths(columns, rows);
+export async function tableFor(columns: Column[], rows: Cell[][], leading: number, progress: Progress) {
+  const { fit, widths } = await columnWidths(columns, rows, progress);
   const frame = 2 * padding.down + padding.rule;
 
   const across = (cell: Cell, look = ''): Block => ({

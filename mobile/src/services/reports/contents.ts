@@ -7,6 +7,7 @@ import { joinFacts } from '#/i18n/facts';
 import { forParty } from '#/i18n/names/suppliers';
 import { safeFileName } from '#/lib/files/fileName';
 import { sumBy } from '#/lib/lists';
+import { unwatched } from '#/lib/progress';
 import { Refusal } from '#/lib/refusal';
 import { now, today } from '#/lib/time/clock';
 import { ALL_TIME, monthInFigures, monthOf, monthPeriod, type Period } from '#/lib/time/days';
@@ -94,14 +95,19 @@ function contentsOf(
 }
 
 /** One read of the book, so that no write comes between a report's rows and its totals. */
-export async function readContents(db: Db, settings: Settings, request: ReportRequest): Promise<Contents> {
+export async function readContents(
+  db: Db,
+  settings: Settings,
+  request: ReportRequest,
+  progress = unwatched,
+): Promise<Contents> {
   const { type, period, currency, customerId = '', filter, chips = [], book } = request;
   if (type === 'statement') {
     const customer = await getCustomer(db, customerId, today());
     if (!customer) throw new Refusal('ledger.customerGone');
     const locale = forParty(await customerLocale(settings, customer), customer.party);
     const scope = { locale, period, currency: customer.currency, today: today() };
-    const report = await linedUp(scope, (lined) => statementReport(db, lined, customer, settings));
+    const report = await linedUp(scope, (lined) => statementReport(db, lined, customer, settings), progress);
     return contentsOf(settings, request, locale, [report], customer.name);
   }
 
@@ -112,7 +118,7 @@ export async function readContents(db: Db, settings: Settings, request: ReportRe
     : new Set([settings.defaultCurrency, ...(await everyCurrency(db))])) {
     const scope = { locale, period, currency: code, amongOthers: !currency, today: today(), filter, book };
     for (const read of [READERS[type]].flat()) {
-      const report = await linedUp(scope, (lined) => read(db, lined));
+      const report = await linedUp(scope, (lined) => read(db, lined), progress);
       reports.push({ ...report, subject: [...report.subject, typed(joinFacts(locale, chips), 'caption')] });
     }
     checkLength(sumBy(reports, ({ rows }) => rows.length));

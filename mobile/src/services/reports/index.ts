@@ -1,6 +1,6 @@
 import type { Owner } from '#/db/shop/lines/read';
 import { safeFileName } from '#/lib/files/fileName';
-import type { Progress } from '#/lib/progress';
+import { stepOf, type Progress } from '#/lib/progress';
 import { Refusal } from '#/lib/refusal';
 import { today } from '#/lib/time/clock';
 import { printPdf, type Pdf } from '#/platform/files/print';
@@ -26,7 +26,7 @@ export interface PreparedReport {
 }
 
 export async function prepareReport(request: ReportRequest, progress: Progress): Promise<PreparedReport> {
-  const contents = await readBook(readContents, currentSettings(), request);
+  const contents = await readBook(readContents, currentSettings(), request, stepOf(progress, 0, 0));
   return prepared(contents, await layOut(contents, progress));
 }
 

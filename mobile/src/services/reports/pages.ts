@@ -1,7 +1,7 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import type { Locale } from '#/i18n';
 import { sumBy } from '#/lib/lists';
-import { stepOf, type Progress } from '#/lib/progress';
+import { inSteps, stepOf, type Progress } from '#/lib/progress';
 import { tallestScript } from '#/lib/text/scripts';
 import { paper, paperStyles, slipStyles, type SheetSize } from '#/theme/paper';
 import { typeMetrics } from '#/theme/type';
@@ -43,21 +43,12 @@ export interface Pages {
   size?: SheetSize;
 }
 
-const ROWS_PER_STEP = 1000;
 const LEAST_LEADING = 1.5;
 /** Android's web view, which prints, loads nothing past 20 MiB of base64. The fonts take their share of that. */
 const MOST_BYTES = 12 * 2 ** 20;
 
 export const leadingFor = (text: string): number =>
   Math.max(LEAST_LEADING, typeMetrics('body', tallestScript(text)).leading);
-
-async function inSteps<Item, Result>(items: Item[], make: (item: Item) => Result, progress: Progress) {
-  const results: Result[] = [];
-  for (const item of items) {
-    if (results.push(make(item)) % ROWS_PER_STEP === 0) await progress(results.length / items.length);
-  }
-  return results;
-}
 
 /** Fills one page after another. The first has `taken` less room. */
 function cut(blocks: Block[], room: number, taken: number): Block[][] {
@@ -87,9 +78,10 @@ async function pagesOf(
     ? headerBlock(shop, heading, leading)
     : headerBlock(heading, [], leading);
   const summary = joined(report.summary ? [summaryBlock(report.summary, leading)] : []);
-  const table = tableFor(report.columns, [report.lead ?? [], ...rows, ...report.totals], leading);
+  const everyRow = [report.lead ?? [], ...rows, ...report.totals];
+  const table = await tableFor(report.columns, everyRow, leading, stepOf(progress, 0, 0.3));
 
-  const blocks = await inSteps(rows, (cells) => table.row(cells), progress);
+  const blocks = await inSteps(rows, (cells) => table.row(cells), stepOf(progress, 0.3, 1));
   if (report.empty)
     blocks.unshift(table.notice(locale.t(rows.length ? 'reports.onlyBalances' : 'reports.noRecords')));
   if (report.lead) blocks.unshift(table.row(report.lead));
@@ -102,21 +94,25 @@ async function pagesOf(
   );
 }
 
-const textOf = (cells: Cell[]) => cells.map((cell) => wordsOf(cell).map(({ text }) => text)).join();
-
 export async function layOut(contents: Contents, progress: Progress): Promise<Pages> {
   const { locale, title, shop, made, reports } = contents;
   const step = (index: number) =>
     stepOf(progress, index / reports.length / 2, (index + 1) / reports.length / 2);
 
+  const characters = new Set<string>();
+  function noted(cells: Cell[]): Cell[] {
+    for (const cell of cells)
+      for (const { text } of wordsOf(cell)) for (const one of text) characters.add(one);
+    return cells;
+  }
+
+  noted([[title, made], shop]);
   const worded: Cell[][][] = [];
-  for (const report of reports) worded.push(await inSteps(report.rows, (row) => row(), step(worded.length)));
-  const around = reports.flatMap(({ subject, summary, totals }) => [
-    subject,
-    summary?.headline ?? [],
-    ...totals.flat(),
-  ]);
-  const text = [[[title, made], shop, ...around], ...worded.flat()].map(textOf).join();
+  for (const { subject, summary, totals, rows } of reports) {
+    noted([subject, summary?.headline ?? [], ...totals.flat()]);
+    worded.push(await inSteps(rows, (row) => noted(row()), step(worded.length)));
+  }
+  const text = [...characters].join('');
   const leading = leadingFor(text);
 
   const bodies: string[] = [];
@@ -128,8 +124,8 @@ export async function layOut(contents: Contents, progress: Progress): Promise<Pa
     return `<section>${body}<footer>${paragraphs([caption(made), caption(number)])}</footer></section>`;
   });
   const rows = sumBy(reports, (report) => report.rows.length);
-  const bytes = sumBy(sheets, (sheet) => utf8fromStringLoose(sheet).length);
-  checkLength(rows, Math.floor((rows * MOST_BYTES) / bytes));
+  const sizes = await inSteps(sheets, (sheet) => utf8fromStringLoose(sheet).length, stepOf(progress, 1, 1));
+  checkLength(rows, Math.floor((rows * MOST_BYTES) / sumBy(sizes, (bytes) => bytes)));
   return { sheets, text, leading };
 }
 

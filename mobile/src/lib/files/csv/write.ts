@@ -1,5 +1,6 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import Papa from 'papaparse';
+import { joinBytes } from '#/lib/files/bytes';
 import type { DecimalMark } from '#/lib/money/numberText';
 
 /** Text, or an amount in hundredths. */
@@ -19,12 +20,14 @@ function amountCell(amount: number, decimal: DecimalMark): string {
 }
 
 /** Where the decimal mark is a comma, spreadsheets expect semicolons between cells. */
-export function csvLines(rows: Cell[][], decimal: DecimalMark): string {
+export function csvLines(rows: Cell[][], decimal: DecimalMark): Uint8Array {
   const cells = rows.map((row) =>
     row.map((cell) => (typeof cell === 'number' ? amountCell(cell, decimal) : guarded(cell))),
   );
-  return rows.length > 0 ? `${Papa.unparse(cells, { delimiter: decimal === ',' ? ';' : ',' })}\r\n` : '';
+  const delimiter = decimal === ',' ? ';' : ',';
+  return utf8fromStringLoose(rows.length > 0 ? `${Papa.unparse(cells, { delimiter })}\r\n` : '');
 }
 
 /** Without the byte-order mark, Excel garbles every letter outside ASCII. */
-export const csvBytes = (lines: string[]): Uint8Array => utf8fromStringLoose(`\ufeff${lines.join('')}`);
+export const csvBytes = (lines: Uint8Array[]): Uint8Array =>
+  joinBytes([utf8fromStringLoose('\ufeff'), ...lines]);

@@ -1,6 +1,7 @@
 import { MAX_AMOUNT, MAX_LENGTH } from '@ledger/shared';
 import type { CsvRow } from '#/lib/files/csv/read';
 import { decimalsOf } from '#/lib/money/currencies';
+import { inSteps, stepOf, type Progress } from '#/lib/progress';
 import { readText, Refusal } from '#/lib/refusal';
 import type { Day } from '#/lib/time/days';
 import { DATE_ORDERS, dateText, readDay } from './dates';
@@ -20,30 +21,39 @@ const NOTHING = /^(null|nil|none|n\/?a|nan|#n\/a|undefined|true|false|0x[\da-f]+
 const settled = <Way extends string>(found: Way | Doubt<Way>, answer: Way | undefined) =>
   typeof found === 'string' ? found : (found.ways.find((way) => way === answer) ?? found);
 
-function spellingOf({ kind, table: { rows }, answers, vocabulary }: Source) {
+async function spellingOf({ kind, table: { rows }, answers, vocabulary }: Source, progress: Progress) {
   const { columns } = answers;
   const numberColumns = NUMBER_FIELDS.flatMap((field) => columns[field] ?? []);
-  const [dates, numbers] = [new Set<string>(), new Set<string>()];
-  for (const row of rows) {
+  const [dates, numbers] = [new Set<string>(), new Map<string, string>()];
+  function gather(row: CsvRow) {
     const date = cellOf(row, columns.date);
     // A row of totals has no date, and its figures say nothing about the others.
-    if (kind === 'transactions' && !/\p{Nd}/u.test(date)) continue;
+    if (kind === 'transactions' && !/\p{Nd}/u.test(date)) return;
     dates.add(date);
-    for (const column of numberColumns) numbers.add(cellOf(row, column));
+    for (const column of numberColumns) {
+      // Which digits an amount has says nothing of its marks, so one of each shape will do.
+      const [text, shape] = [cellOf(row, column), cellOf(row, column).replace(/[2-9]/g, '1')];
+      if (!numbers.has(shape)) numbers.set(shape, text);
+    }
   }
-  const days = new Set([...dates].map(dateText));
+  await inSteps(rows, gather, progress);
+  const days = new Set(await inSteps([...dates], dateText, progress));
+  await progress(1);
   const found = decideColumn(days, DATE_ORDERS, (text, way) => readDay(text, way, vocabulary.dates));
-  const [order, decimal] = [settled(found, answers.order), settled(decideDecimal(numbers), answers.decimal)];
+  const [order, decimal] = [
+    settled(found, answers.order),
+    settled(decideDecimal(numbers.values()), answers.decimal),
+  ];
   if (typeof order !== 'string') ask({ about: 'order', ...order });
   if (typeof decimal !== 'string') ask({ about: 'decimal', ...decimal });
   return { order, decimal };
 }
 
 /** The readers of single cells, which all kinds of import share. Those that cannot read reject the row. */
-export function cellReaders(source: Source) {
+export async function cellReaders(source: Source, progress: Progress) {
   const { table, answers, vocabulary } = source;
   const { columns, currency: assumed } = answers;
-  const { order, decimal } = spellingOf(source);
+  const { order, decimal } = await spellingOf(source, stepOf(progress, 0, 0));
   const cell = (row: CsvRow, field: Field) => cellOf(row, columns[field]);
   const isUtc = /\b(utc|gmt)\b(?! ?[+-])/i.test(table.header[columns.date ?? -1] ?? '');
   const dayOfText = remembered((text) => readDay(text, order, vocabulary.dates));
@@ -54,6 +64,7 @@ export function cellReaders(source: Source) {
   const signsOf = remembered(vocabulary.signsOf);
   const currencyOf = currencyReader(vocabulary);
   const keyOf = remembered(wordKey);
+  await progress(0);
   const otherTexts = textColumns(source);
   /** The lines on which something was changed to fit. */
   const changed = {
@@ -132,4 +143,4 @@ export function cellReaders(source: Source) {
   };
 }
 
-export type Cells = ReturnType<typeof cellReaders>;
+export type Cells = Awaited<ReturnType<typeof cellReaders>>;

@@ -77,12 +77,8 @@ export function numberIn(cell: string): string {
 /** "1.234" alone does not tell. It is in doubt unless other cells show one mark, and only that one, for decimals. */
 export function decideDecimal(cells: Iterable<string>): DecimalMark | Doubt<DecimalMark> {
   const shown = new Set<DecimalMark>();
-  const shapes = new Set<string>();
   let doubtful: string | undefined;
   for (const cell of cells) {
-    const shape = cell.replace(/[2-9]/g, '1');
-    if (shapes.has(shape)) continue;
-    shapes.add(shape);
     const [point, comma] = [parseNumber(numberIn(cell), '.'), parseNumber(numberIn(cell), ',')];
     if (!point !== !comma) shown.add(point ? '.' : ',');
     else if (point?.places !== comma?.places) doubtful ??= cell;

@@ -1,6 +1,6 @@
 import type { MessageKey } from '#/i18n/messages';
 import type { CsvRow } from '#/lib/files/csv/read';
-import type { Progress } from '#/lib/progress';
+import { inSteps, type Progress } from '#/lib/progress';
 import type { Field, ImportKind } from './fields';
 import type { Answers } from './questions';
 import { isFigure, type Table } from './table';
@@ -52,7 +52,6 @@ export function reject(cause: Cause): never {
 }
 
 const SHOWN_LENGTH = 40;
-const ROWS_PER_STEP = 500;
 
 export const cellOf = ({ cells }: CsvRow, column: number | undefined): string =>
   column === undefined ? '' : (cells[column] ?? '');
@@ -71,14 +70,12 @@ export const strayItems = (above: CsvRow[]): Item<never>[] =>
     .map((row) => ({ id: row.line, row, cause: { key: 'import.aboveHeader' } }));
 
 /** Every row becomes an item, with what `read` makes of it or with its cause. */
-export async function readRows<Read extends Item<unknown>>(
+export function readRows<Read extends Item<unknown>>(
   { rows, header, mostCells }: Table,
   read: (row: CsvRow) => Read,
   progress: Progress,
 ): Promise<(Read | Item<never>)[]> {
-  const items: (Read | Item<never>)[] = [];
-  for (const row of rows) {
-    if (items.length % ROWS_PER_STEP === 0) await progress(items.length / rows.length);
+  function itemOf(row: CsvRow): Read | Item<never> {
     try {
       const { cells } = row;
       if (
@@ -86,11 +83,11 @@ export async function readRows<Read extends Item<unknown>>(
         (cells.length > mostCells || cells.slice(header.length).some(Boolean))
       )
         reject({ key: 'import.extraCells' });
-      items.push(read(row));
+      return read(row);
     } catch (error) {
       if (!(error instanceof Rejection)) throw error;
-      items.push({ id: row.line, row, cause: error.cause });
+      return { id: row.line, row, cause: error.cause };
     }
   }
-  return items;
+  return inSteps(rows, itemOf, progress);
 }

@@ -1,5 +1,6 @@
 import { DELIMITERS, fileTooLarge, HEAD_ROWS, MAX_ROWS, parseRows, type CsvRow } from '#/lib/files/csv/read';
 import { CURRENCIES } from '#/lib/money/currencies';
+import type { Progress } from '#/lib/progress';
 import { Refusal } from '#/lib/refusal';
 import { toLatinDigits } from '#/lib/text/digits';
 import { FIELDS_OF, type Columns, type ImportKind } from './fields';
@@ -106,14 +107,24 @@ export function sheetTable(all: CsvRow[], kind: ImportKind, vocabulary: Vocabula
   return { ...table, header: Array.from({ length }, (_name, column) => table.header[column] ?? '') };
 }
 
-export function csvTable(text: string, kind: ImportKind, vocabulary: Vocabulary): Table {
+export async function csvTable(
+  text: string,
+  kind: ImportKind,
+  vocabulary: Vocabulary,
+  progress: Progress,
+): Promise<Table> {
   const head = text.slice(0, HEAD_LENGTH);
-  const known = DELIMITERS.map(
-    (it) => knownHeader(parseRows(head, it, HEAD_ROWS).rows, kind, vocabulary).known,
-  );
+  const heads = await Promise.all(DELIMITERS.map((it) => parseRows(head, it, HEAD_ROWS)));
+  const known = heads.map(({ rows }) => knownHeader(rows, kind, vocabulary).known);
   const most = Math.max(...known);
-  const all = parseRows(text, most > 1 ? DELIMITERS[known.indexOf(most)] : undefined);
+  const all = await parseRows(
+    text,
+    most > 1 ? DELIMITERS[known.indexOf(most)] : undefined,
+    Infinity,
+    progress,
+  );
   if (all.brokenLine) throw new Refusal('import.badQuote', { line: all.brokenLine });
+  await progress(1);
   const table = tableOf(all.rows, kind, vocabulary);
   // Only a comma turns up unquoted inside a number, where it would shift 1,234.50 into two cells.
   if (all.delimiter === ',') table.mostCells = Math.max(table.header.length, usualLength(table.rows));

@@ -12,7 +12,7 @@ import { currencyReader } from '#/lib/files/import/money';
 import type { Answers } from '#/lib/files/import/questions';
 import type { Source } from '#/lib/files/import/rows';
 import { csvTable, currencyInHeader, sheetTable } from '#/lib/files/import/table';
-import { unwatched, type Progress } from '#/lib/progress';
+import { stepOf, unwatched, type Progress } from '#/lib/progress';
 import { Refusal } from '#/lib/refusal';
 import { fold } from '#/lib/text/fold';
 import { today } from '#/lib/time/clock';
@@ -68,6 +68,7 @@ async function readText(
   opening: Opening,
   settings: LocaleSettings,
   known: KnownLayout[],
+  progress: Progress,
 ): Promise<Read | OpeningQuestion> {
   async function tableIn(text: string, encoding: string | undefined): Promise<Read> {
     const vocabulary = await importVocabulary(
@@ -79,19 +80,19 @@ async function readText(
       opening: { ...opening, encoding },
       format: 'csv',
       vocabulary,
-      table: csvTable(text, opening.kind, vocabulary),
+      table: await csvTable(text, opening.kind, vocabulary, stepOf(progress, 0.2, 1)),
     };
   }
-  const text = await decodeText(bytes, opening.encoding);
+  const text = await decodeText(bytes, opening.encoding, stepOf(progress, 0, 0.2));
   if (opening.encoding || !isGarbled(text)) return tableIn(text, opening.encoding);
 
   for (const encoding of new Set(known.flatMap((layout) => layout.encoding ?? []))) {
-    const read = await decodeText(bytes, encoding)
+    const read = await decodeText(bytes, encoding, stepOf(progress, 0, 0.2))
       .then((it) => tableIn(it, encoding))
       .catch(() => undefined);
     if (read && known.some((it) => it.encoding === encoding && it.key === layoutKeyOf(read))) return read;
   }
-  return { about: 'encoding', samples: await encodingSamples(bytes) };
+  return { about: 'encoding', samples: await encodingSamples(bytes, settings.language) };
 }
 
 function currencyOf(
@@ -130,7 +131,7 @@ export async function openImportFile(
   const [bytes, known] = [await picked.bytes(), await knownLayouts(db)];
   const read = await (formatOf(bytes) === 'xlsx'
     ? readSheet(bytes, opening, settings, progress)
-    : readText(bytes, opening, settings, known));
+    : readText(bytes, opening, settings, known, progress));
   if ('about' in read) return read;
 
   const exported = read.vocabulary.exportWith(read.table.header);

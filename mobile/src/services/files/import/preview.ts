@@ -9,7 +9,7 @@ import { Asking, type Question } from '#/lib/files/import/questions';
 import { remembered } from '#/lib/files/import/readings';
 import { applyChoices, isTaken, type Item } from '#/lib/files/import/rows';
 import type { ImportedTransaction } from '#/lib/files/import/statement/lines';
-import type { Progress } from '#/lib/progress';
+import { inSteps, stepOf, type Progress } from '#/lib/progress';
 import { fold } from '#/lib/text/fold';
 import type { Period } from '#/lib/time/days';
 import type { ImportFile } from './file';
@@ -70,7 +70,7 @@ async function previewTransactions(
   const read = await previewStatement(db, file, await walletResolver(db, file, locale), progress);
   const { items, drafts, checks, repeats } = read;
   const { added, idsOf } = await nameResolver(db, file, locale);
-  drafts.forEach(idsOf);
+  await inSteps(drafts, idsOf, stepOf(progress, 1, 1));
   // Afresh, since only the wallets of rows that are taken will be made.
   const { walletOf, made } = await walletResolver(db, file, locale);
   const wallets = walletChanges(

@@ -72,6 +72,7 @@ async function settleBestOf(file: ImportFile, progress: Progress): Promise<State
 export async function previewStatement(db: Db, file: ImportFile, wallets: Wallets, progress: Progress) {
   const statement = await settleBestOf(file, progress);
   const { lines, byWallet, way, wrongTotal } = statement;
+  await progress(1);
   const named = new Set(lines.map(({ draft }) => draft.wallet.toLowerCase()));
   const others = findTransfers(
     lines,
@@ -92,6 +93,7 @@ export async function previewStatement(db: Db, file: ImportFile, wallets: Wallet
     if (item) openings.push(item);
     if (check) checks.push(check);
   }
+  await progress(1);
   const items: Item<ImportedTransaction>[] = [...openings.filter(({ id }) => id < 0), ...statement.items];
   applyChoices(items, file.answers);
 
@@ -101,6 +103,7 @@ export async function previewStatement(db: Db, file: ImportFile, wallets: Wallet
     if (difference) checks.push({ result: 'differs', ...difference });
     else if (compared > 0) checks.push({ result: 'agrees', wallet, currency, balance: end });
   }
+  await progress(1);
   const loneTransfers = joinTransfers(others, (name) => wallets.walletOf(name).id, file.isOwn);
   for (const line of lines) {
     const { draft, role, cause } = line;
@@ -111,10 +114,12 @@ export async function previewStatement(db: Db, file: ImportFile, wallets: Wallet
       (line as Item<unknown>).draft = undefined;
   }
 
+  await progress(1);
   // A day's rows keep the order in which they happened, which is from the bottom up in a file that starts with its newest.
   const records = lines.filter((line) => isTaken(line) && !openings.includes(line)).map(({ draft }) => draft);
   if ((records[0]?.date ?? '') > (records.at(-1)?.date ?? '')) records.reverse();
   const drafts = [...openings.filter(isTaken).map(({ draft }) => draft), ...records].sort(byDate);
+  await progress(1);
   linkRefunds(drafts);
   return { items, drafts, checks, repeats: repeats.size, loneTransfers, changed: statement.changed };
 }

@@ -23,7 +23,7 @@ export type ImportedParty = Pick<Customer, 'party' | 'name' | 'phone' | 'note' |
 
 export async function readParties(source: Source, progress: Progress) {
   const { table, answers, vocabulary, isOwn } = source;
-  const cells = cellReaders(source);
+  const cells = await cellReaders(source, progress);
   const { cell, money } = cells;
   /** Someone with both a due and a debt comes in twice, since the two are never netted. */
   const alsoSuppliers: Item<ImportedParty>[] = [];

@@ -17,7 +17,7 @@ export type ImportedProduct = Pick<
 const WITH_UNIT = /^(.*\p{Nd}) ?([\p{L}\p{M}.]+)$/u;
 
 export async function readProducts(source: Source, progress: Progress) {
-  const cells = cellReaders(source);
+  const cells = await cellReaders(source, progress);
 
   function quantityIn(row: CsvRow, field: Field): { quantity: number | null; unit: string } {
     const text = cells.cell(row, field);

@@ -1,4 +1,5 @@
 import { byDate, groupBy } from '#/lib/lists';
+import { inSteps, type Progress } from '#/lib/progress';
 import type { Line } from './lines';
 
 /** Banks print the opening and the closing balance wherever they like. Rows with no date get that of their place. */
@@ -19,7 +20,7 @@ function withEndsInPlace(lines: Line[], first: string, last: string): Line[] {
 }
 
 /** The lines of each wallet and currency, oldest first. A day's own rows may run against the file: that is `turned`. */
-export function linesByWallet(lines: Line[], turned: boolean): Line[][] {
+export async function linesByWallet(lines: Line[], turned: boolean, progress: Progress): Promise<Line[][]> {
   const records = lines.filter(({ role, draft }) => role === 'record' && draft.date);
   const newestFirst = (records[0]?.draft.date ?? '') > (records.at(-1)?.draft.date ?? '');
   // A balance outside the table belongs to the wallet of its rows.
@@ -28,17 +29,21 @@ export function linesByWallet(lines: Line[], turned: boolean): Line[][] {
     newestFirst === turned ? lines : [...lines].reverse(),
     ({ draft }) => `${draft.currency} ${draft.wallet.toLowerCase()}`,
   );
-  return [...byWallet.values()].map((ofWallet) => {
-    const days = [...new Set(ofWallet.map(({ role, draft }) => (role === 'record' ? draft.date : '')))]
-      .filter(Boolean)
-      .sort();
-    const placed = withEndsInPlace(ofWallet, days[0] ?? ofWallet[0]!.draft.date, days.at(-1) ?? '');
-    return turned
-      ? withEndsInPlace(
-          placed.sort((a, b) => byDate(a.draft, b.draft)),
-          days[0] ?? '',
-          days.at(-1) ?? '',
-        )
-      : placed;
-  });
+  return inSteps(
+    [...byWallet.values()],
+    (ofWallet) => {
+      const days = [...new Set(ofWallet.map(({ role, draft }) => (role === 'record' ? draft.date : '')))]
+        .filter(Boolean)
+        .sort();
+      const placed = withEndsInPlace(ofWallet, days[0] ?? ofWallet[0]!.draft.date, days.at(-1) ?? '');
+      return turned
+        ? withEndsInPlace(
+            placed.sort((a, b) => byDate(a.draft, b.draft)),
+            days[0] ?? '',
+            days.at(-1) ?? '',
+          )
+        : placed;
+    },
+    progress,
+  );
 }

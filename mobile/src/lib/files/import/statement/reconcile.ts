@@ -32,12 +32,13 @@ function waysFor(lines: Line[], evidence: Evidence): Way[] {
 export async function reconcile(lines: Line[], evidence: Evidence, progress: Progress): Promise<Reconciled> {
   const hasBalances = lines.some(({ balance }) => balance !== undefined);
   const ways = waysFor(lines, evidence);
-  const orders = [linesByWallet(lines, false)];
+  const orders: Line[][][] = [];
   let best: Reconciled | undefined;
   for (const [index, way] of ways.entries()) {
     for (const turned of [0, 1]) {
-      await progress(index / ways.length);
-      const byWallet = (orders[turned] ??= linesByWallet(lines, true));
+      const pause = () => progress(index / ways.length);
+      await pause();
+      const byWallet = (orders[turned] ??= await linesByWallet(lines, turned === 1, pause));
       const walks = byWallet.map((ofWallet) => (hasBalances ? walk(ofWallet, way) : walk([], way)));
       const sumOf = (count: 'misses' | 'compared') => sumBy(walks, (it) => it[count]);
       const [misses, compared] = [sumOf('misses'), sumOf('compared')];

@@ -86,7 +86,7 @@ function feeIsInside(lines: Line[], proof: Reconciled, { answers }: Source): boo
 
 /** Reads a statement until each line says what it does to its wallet, or asks. Its balances then read as they are. */
 export async function settleStatement(source: Source, progress: Progress) {
-  const cells = cellReaders(source);
+  const cells = await cellReaders(source, progress);
   const { read, readAbove } = lineReader(source, cells);
   const titles = {
     ...source.table,
@@ -98,14 +98,18 @@ export async function settleStatement(source: Source, progress: Progress) {
     (item: Item<ImportedTransaction>) => (item.draft || item.cause ? item : strayItems([item.row])),
   );
   const items = [...above, ...(await readRows(source.table, read, stepOf(progress, 0, 0.8)))];
+  await progress(0.8);
   const lines = items.filter(isLine);
   const evidence = settleSides(lines, source, cells);
+  await progress(0.8);
   const wrongTotal = settleRoles(lines, source);
+  await progress(0.8);
   const proof = await reconcile(lines, evidence, stepOf(progress, 0.8, 1));
   // Half of its balances fit: the reading is right, and the file has a gap.
   const fits = proof.misses * 2 <= sumBy(proof.walks, ({ compared }) => compared);
   if (fits) applyMends(proof, source);
 
+  await progress(1);
   const direction = directionOf(lines, evidence, proof, source);
   if (!source.isOwn)
     askAboutUnused(source, { proven: proof.agrees, tellsNothing: (it) => followsSigns(lines, it) });
