@@ -2,14 +2,14 @@ import { writeBackupState } from '#/db/backup/state';
 import type { Db } from '#/db/book';
 import { addRecord } from '#/db/records';
 import { now, today } from '#/lib/time/clock';
-import { monthOf, shiftMonth } from '#/lib/time/days';
+import { firstDayOf, monthOf, shiftMonth } from '#/lib/time/days';
 import { customerDraft, entryDraft, transactionDraft, walletDraft } from '#testing/drafts';
 import { productDraft } from '#testing/plans';
 
 /** A book in one currency, with something for each card of Home's first screenful. */
 export async function addBusyShop(db: Db, currency: string): Promise<void> {
   const date = today();
-  const before = `${shiftMonth(monthOf(date), -1)}-01`;
+  const before = firstDayOf(shiftMonth(monthOf(date), -1));
   const walletId = await addRecord(db, 'wallets', walletDraft());
   await addRecord(db, 'wallets', walletDraft({ name: null, kind: 'cash', scope: 'business' }));
   for (const fields of [

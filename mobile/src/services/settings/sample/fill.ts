@@ -4,7 +4,7 @@ import { startBook } from '#/db/settings';
 import type { Locale } from '#/i18n';
 import type { Progress } from '#/lib/progress';
 import { today } from '#/lib/time/clock';
-import { shiftDay } from '#/lib/time/days';
+import { numbersOf, shiftDay } from '#/lib/time/days';
 import { DAYS, openDesk } from './desk';
 import { openHousehold } from './household';
 import { openShop } from './shop';
@@ -26,7 +26,9 @@ export async function fillSample(
 
   for (let ago = DAYS; ago >= 0; ago--) {
     const date = shiftDay(last, -ago);
-    const day = { date, ago, ofMonth: Number(date.slice(-2)) };
+    const numbers = numbersOf(date);
+    // Ethiopia's thirteenth month has no rent or wages.
+    const day = { date, ago, ofMonth: numbers.month > 12 ? 0 : numbers.date };
     await household.live(day);
     await keepShop(day);
     if (ago % 30 === 0) await desk.flush();
