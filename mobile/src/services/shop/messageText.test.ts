@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
 import { deleteRecords } from '#/db/deletions/delete';
+import { loadLocale } from '#/i18n';
+import { LANGUAGES } from '#/i18n/languages';
 import { visible } from '#testing/locales';
 import { ENTRIES } from '#testing/reports';
 import { customerWith, payment, sale } from '#testing/shop';
@@ -45,6 +47,15 @@ test('a customer who owes nothing is not asked to pay', async () => {
 test('it is in the customer’s language, with a shop number that can be tapped', async () => {
   const { reminder } = await setUp({ language: 'bn', currency: 'BDT' }, ENTRIES, { country: 'BD' });
   expect(visible(reminder)).toMatch(/আপনার মোট বাকি ২৫০ ?৳.* 01700 000000$/);
+});
+
+test.each(LANGUAGES)('a reminder in $code has its greeting, figures and date', async ({ code }) => {
+  const { t, money, day } = await loadLocale({ ...SHOP, language: code, digits: null });
+  const { reminder } = await setUp({ name: 'Asha', language: code }, ENTRIES, { digits: null });
+  const parts = [money(250_00, 'USD'), money(150_00, 'USD'), day('2026-06-01'), SHOP.businessPhone];
+  for (const part of [t('messages.greeting', { name: 'Asha' }), ...parts])
+    expect(visible(reminder)).toContain(visible(part));
+  expect(reminder).not.toMatch(/[{}]|messages\./);
 });
 
 test('an English reminder keeps to the plain characters of a cheap SMS', async () => {

@@ -6,6 +6,9 @@ import { radius, size, space, themedStyles, tint } from '#/theme';
 /** The room that a card leaves at its start for the initial. */
 export const INITIAL_ROOM = size.disc + 2 * space.md;
 
+/** A Thai name is filed under its first consonant, though a vowel is written before it. */
+const INITIAL = /(?![\u0e40-\u0e44])\p{L}/u;
+
 /** Lays the first letter of a name over a card. It is outside the card's button, whose label does not say it. */
 export function WithInitial({ name, children }: { name: string; children: ReactNode }) {
   const styles = useStyles();
@@ -15,7 +18,7 @@ export function WithInitial({ name, children }: { name: string; children: ReactN
       <View aria-hidden style={styles.place}>
         <View style={styles.disc}>
           <Text variant="label" align="center">
-            {name.match(/\p{L}/u)?.[0].toUpperCase() ?? '#'}
+            {name.match(INITIAL)?.[0].toUpperCase() ?? '#'}
           </Text>
         </View>
       </View>
