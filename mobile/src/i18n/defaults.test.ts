@@ -34,6 +34,7 @@ test.each([
   ['zh_HK', 'zh-Hant'],
   ['zh-Hant-CN', 'zh-Hant'],
   ['yue-Hant-HK', 'zh-Hant'],
+  ['tl-PH', 'fil'],
   ['iw-IL', 'he'],
   ['in-ID', 'id'],
   ['pa-Guru-IN', 'pa'],

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { transactions } from '#/db/schema';
+import { transactions } from '#/db/schema/money';
 import { importCsv } from '#testing/csv';
 import { localeSettings } from '#testing/locales';
 import { startedBook } from '#testing/sqlite';
