@@ -1,12 +1,13 @@
 import type { Db } from '#/db/book';
 import { balanceBefore } from '#/db/files/compared';
-import { applyChoices, isTaken, type Item } from '#/lib/files/import/rows';
+import { applyChoices, type Item } from '#/lib/files/import/rows';
 import { walk, type Difference } from '#/lib/files/import/statement/check';
+import { draftsInOrder, dropNonRecords } from '#/lib/files/import/statement/drafts';
 import type { ImportedTransaction, Line } from '#/lib/files/import/statement/lines';
 import { linkRefunds } from '#/lib/files/import/statement/refunds';
 import { settleStatement, type Statement } from '#/lib/files/import/statement/settle';
 import { findTransfers, joinTransfers } from '#/lib/files/import/statement/transfers';
-import { byDate, sumBy } from '#/lib/lists';
+import { sumBy } from '#/lib/lists';
 import { MONEY } from '#/lib/money/figures';
 import type { Progress } from '#/lib/progress';
 import type { ImportFile } from './file';
@@ -20,15 +21,15 @@ export type Check =
   | { result: 'wrongTotal'; line: number }
   | { result: 'follows' | 'leavesGap'; wallet: string; currency: string; stated: number; inBook: number };
 
+/** What the book already holds of a file's days, and the lines that say the same again. */
+interface Known {
+  stored: Stored;
+  repeats: Set<Line>;
+  wallets: Wallets;
+}
+
 /** An opening balance is a record only in an empty wallet. Any other wallet should hold that much already. */
-async function settleOpening(
-  db: Db,
-  ofWallet: Line[],
-  start: number,
-  stored: Stored,
-  repeats: Set<Line>,
-  wallets: Wallets,
-) {
+async function settleOpening(db: Db, ofWallet: Line[], start: number, { stored, repeats, wallets }: Known) {
   const first = ofWallet[0]!;
   const { wallet, currency, date } = first.draft;
   const { id } = wallets.walletOf(wallet);
@@ -43,6 +44,7 @@ async function settleOpening(
     category: '',
     note: isStated ? first.draft.note : '',
   };
+  // A stated balance is that line's record. An implied one has no line, so its id is below zero.
   const item: Item<ImportedTransaction> = isStated
     ? Object.assign(first, { draft })
     : { id: -first.id, row: first.row, draft };
@@ -58,6 +60,29 @@ async function settleOpening(
   return { check: { result, wallet, currency, stated: start, inBook } satisfies Check };
 }
 
+/** The opening balance of each wallet whose start the file gives or implies. */
+async function settleOpenings(db: Db, { byWallet, way, fits }: Statement, known: Known) {
+  const openings: Item<ImportedTransaction>[] = [];
+  const checks: Check[] = [];
+  for (const ofWallet of byWallet) {
+    const { start } = walk(ofWallet, way);
+    if (start === undefined || !(fits || ofWallet[0]!.role === 'opening')) continue;
+    const { item, check } = await settleOpening(db, ofWallet, start, known);
+    if (item) openings.push(item);
+    if (check) checks.push(check);
+  }
+  return { openings, checks };
+}
+
+/** Whether the rows that are taken lead to the balances that the file states. */
+const checkBalances = ({ byWallet, way }: Statement): Check[] =>
+  byWallet.flatMap((ofWallet): Check[] => {
+    const { compared, difference, end } = walk(ofWallet, way);
+    const { wallet, currency } = ofWallet[0]!.draft;
+    if (difference) return [{ result: 'differs', ...difference }];
+    return compared > 0 ? [{ result: 'agrees', wallet, currency, balance: end }] : [];
+  });
+
 /** A bank's column of "Mode" or "Account" may say how each row was paid, with one balance running through all. */
 async function settleBestOf(file: ImportFile, progress: Progress): Promise<Statement> {
   const { wallet, ...columns } = file.answers.columns;
@@ -71,55 +96,29 @@ async function settleBestOf(file: ImportFile, progress: Progress): Promise<State
 /** The rows of a file of transactions, checked against the file and the book. Its drafts are oldest first. */
 export async function previewStatement(db: Db, file: ImportFile, wallets: Wallets, progress: Progress) {
   const statement = await settleBestOf(file, progress);
-  const { lines, byWallet, way, wrongTotal } = statement;
+  const { lines, cells, wrongTotal, changed } = statement;
   await progress(1);
-  const named = new Set(lines.map(({ draft }) => draft.wallet.toLowerCase()));
-  const others = findTransfers(
-    lines,
-    file,
-    statement.cells,
-    (name) => !!name && (named.has(name.toLowerCase()) || wallets.has(name)),
-  );
-  const stored = await storedAround(db, lines);
-  const repeats = new Set(findRepeats(statement, others, stored, wallets));
-  if (!file.answers.keepRepeats) for (const line of repeats) line.cause = { key: 'import.repeat' };
 
-  const openings: Item<ImportedTransaction>[] = [];
-  const checks: Check[] = wrongTotal ? [{ result: 'wrongTotal', line: wrongTotal.row.line }] : [];
-  for (const ofWallet of byWallet) {
-    const { start } = walk(ofWallet, way);
-    if (start === undefined || !(statement.fits || ofWallet[0]!.role === 'opening')) continue;
-    const { item, check } = await settleOpening(db, ofWallet, start, stored, repeats, wallets);
-    if (item) openings.push(item);
-    if (check) checks.push(check);
-  }
+  const named = new Set(lines.map(({ draft }) => draft.wallet.toLowerCase()));
+  const isWallet = (name: string) => !!name && (named.has(name.toLowerCase()) || wallets.has(name));
+  const transfers = findTransfers(lines, file, cells, isWallet);
+  const stored = await storedAround(db, lines);
+  const repeats = new Set(findRepeats(statement, transfers, stored, wallets));
+  if (!file.answers.keepRepeats) for (const line of repeats) line.cause = { key: 'import.repeat' };
+  const { openings, checks } = await settleOpenings(db, statement, { stored, repeats, wallets });
+  if (wrongTotal) checks.unshift({ result: 'wrongTotal', line: wrongTotal.row.line });
   await progress(1);
+
   const items: Item<ImportedTransaction>[] = [...openings.filter(({ id }) => id < 0), ...statement.items];
   applyChoices(items, file.answers);
-
-  for (const ofWallet of byWallet) {
-    const { compared, difference, end } = walk(ofWallet, way);
-    const { wallet, currency } = ofWallet[0]!.draft;
-    if (difference) checks.push({ result: 'differs', ...difference });
-    else if (compared > 0) checks.push({ result: 'agrees', wallet, currency, balance: end });
-  }
+  checks.push(...checkBalances(statement));
   await progress(1);
-  const loneTransfers = joinTransfers(others, (name) => wallets.walletOf(name).id, file.isOwn);
-  for (const line of lines) {
-    const { draft, role, cause } = line;
-    const isEmpty = draft.change === 0 && draft.fee === 0;
-    if (isEmpty) line.cause ??= { key: 'import.zero' };
-    const isBalance = (role === 'opening' || role === 'closing') && !draft.opening;
-    if (isEmpty || isBalance || !draft.date || cause?.key === 'import.otherSide')
-      (line as Item<unknown>).draft = undefined;
-  }
 
+  const loneTransfers = joinTransfers(transfers, (name) => wallets.walletOf(name).id, file.isOwn);
+  dropNonRecords(lines);
   await progress(1);
-  // A day's rows keep the order in which they happened, which is from the bottom up in a file that starts with its newest.
-  const records = lines.filter((line) => isTaken(line) && !openings.includes(line)).map(({ draft }) => draft);
-  if ((records[0]?.date ?? '') > (records.at(-1)?.date ?? '')) records.reverse();
-  const drafts = [...openings.filter(isTaken).map(({ draft }) => draft), ...records].sort(byDate);
+  const drafts = draftsInOrder(lines, openings);
   await progress(1);
   linkRefunds(drafts);
-  return { items, drafts, checks, repeats: repeats.size, loneTransfers, changed: statement.changed };
+  return { items, drafts, checks, repeats: repeats.size, loneTransfers, changed };
 }
