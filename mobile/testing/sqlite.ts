@@ -1,4 +1,4 @@
-import type { Settings } from '@ledger/shared';
+import { STARTING_SETTINGS, type Settings } from '@ledger/shared';
 import Database from 'better-sqlite3';
 import { openBook, type Book, type Connection } from '#/db/book';
 import { startBook } from '#/db/settings';
@@ -37,13 +37,7 @@ export const TEST_SETTINGS: Settings = {
   language: 'en',
   country: 'US',
   defaultCurrency: 'USD',
-  dateFormat: 'language',
-  digits: null,
-  weekStart: null,
-  theme: 'system',
-  businessName: '',
-  businessPhone: '',
-  businessAddress: '',
+  ...STARTING_SETTINGS,
 };
 
 /** A book as onboarding leaves it: settings and the starting categories. */

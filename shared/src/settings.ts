@@ -30,3 +30,14 @@ export const settingsSchema = z.object({
   howToPay: textSchema('address').optional(),
 });
 export type Settings = z.infer<typeof settingsSchema>;
+
+/** What a new book starts with, wherever the phone is. */
+export const STARTING_SETTINGS: Omit<Settings, 'language' | 'country' | 'defaultCurrency'> = {
+  dateFormat: 'language',
+  digits: null,
+  weekStart: null,
+  theme: 'system',
+  businessName: '',
+  businessPhone: '',
+  businessAddress: '',
+};

@@ -1,4 +1,4 @@
-import type { Settings } from '@ledger/shared';
+import { STARTING_SETTINGS, type Settings } from '@ledger/shared';
 import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
 import type { Db } from '#/db/book';
@@ -9,16 +9,7 @@ import { currencyOfCountry } from '#/lib/countries';
 import { bookCalendar, calendarOfCountry } from '#/lib/time/calendars';
 import { readBook, refreshReads, writeBook } from './book';
 
-const firstSettings = (): Settings => ({
-  ...deviceDefaults(getLocales()),
-  dateFormat: 'language',
-  digits: null,
-  weekStart: null,
-  theme: 'system',
-  businessName: '',
-  businessPhone: '',
-  businessAddress: '',
-});
+const firstSettings = (): Settings => ({ ...deviceDefaults(getLocales()), ...STARTING_SETTINGS });
 
 /** Only a new book takes it: one that has no such setting has always been Gregorian. */
 function withCountrysCalendar(settings: Settings): Settings {
