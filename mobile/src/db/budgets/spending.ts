@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import { sharesOf } from '#/db/derived/figures';
 import { LISTED_FIELDS, type ListedTransaction } from '#/db/money/transactions';
-import { pageByDate, type DateCursor } from '#/db/paging';
+import { olderThan, pageByDate, type DateCursor } from '#/db/paging';
 import { select } from '#/db/select';
 import { MONEY } from '#/lib/money/figures';
 import type { Spending } from './budgets';
@@ -18,7 +18,7 @@ export async function spendingPage(db: Db, spending: Spending, after: DateCursor
     LISTED_FIELDS,
     sql`transactions AS row INDEXED BY transactions_by_date
       WHERE deleted = 0 AND scope = ${scope} AND date BETWEEN ${from} AND ${after?.date ?? to}
-      ${after ? sql`AND (date, seq) < (${after.date}, ${after.seq})` : sql``}
+      AND ${olderThan(after)}
       AND currency = ${currency} AND ${IS_SPENT}
       ${categoryId ? sql`AND categoryId = ${categoryId}` : sql``}
       ORDER BY date DESC, seq DESC LIMIT ${PAGE + 1}`,

@@ -5,6 +5,7 @@ import { PAID_IN } from '#/db/derived/cash';
 import { ofCustomer } from '#/db/derived/declaration';
 import { inWallet } from '#/db/derived/money';
 import { asFlag, columns, select } from '#/db/select';
+import { sumBy } from '#/lib/lists';
 import { MONEY } from '#/lib/money/figures';
 import type { Day, Period } from '#/lib/time/days';
 
@@ -47,7 +48,7 @@ export async function balanceBefore(
     },
     sql`${MOVED} WHERE ${inWallet(walletId)} AND currency = ${currency} GROUP BY type, mark, opening`,
   );
-  return sums.length > 0 ? sums.reduce((balance, sum) => balance + MONEY.effectOf(sum), 0) : null;
+  return sums.length > 0 ? sumBy(sums, MONEY.effectOf) : null;
 }
 
 export const storedParties = (db: Db): Promise<Pick<Customer, 'party' | 'name' | 'phone' | 'currency'>[]> =>

@@ -1,6 +1,6 @@
 import { and, sql } from 'drizzle-orm';
 import type { Db, Page } from '#/db/book';
-import { pageByDate, type DateCursor } from '#/db/paging';
+import { olderThan, pageByDate, type DateCursor } from '#/db/paging';
 import { select, selectValue } from '#/db/select';
 import type { HistoryFilter, Scope } from '#/lib/history/filter';
 import { onDates, rowsListed, rowsPassing } from './conditions';
@@ -32,9 +32,7 @@ export async function findRows<Name extends Scope>(
     after && oldestFirst
       ? sql`(date, seq) > (${after.date}, ${after.seq})`
       : period && sql`date >= ${period.from}`,
-    after && !oldestFirst
-      ? sql`(date, seq) < (${after.date}, ${after.seq})`
-      : period && sql`date <= ${period.to}`,
+    after && !oldestFirst ? olderThan(after) : period && sql`date <= ${period.to}`,
   );
   const order = sql.raw(oldestFirst ? 'date, seq' : 'date DESC, seq DESC');
   const from = sql`${(bothSides ? rowsPassing : rowsListed)(source, filter, when)} ORDER BY ${order} LIMIT ${size + 1}`;

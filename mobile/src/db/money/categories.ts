@@ -7,6 +7,7 @@ import { categories, categoryTotals } from '#/db/schema/money';
 import { budgets } from '#/db/schema/budgets';
 import { lookOf, USUAL_LOOK, type CategoryLook } from '#/lib/money/categoryLook';
 import { Refusal } from '#/lib/refusal';
+import { nameKey } from '#/lib/text/namesakes';
 import { firstDayOf, keptMonthOf, shiftMonth, type Month } from '#/lib/time/days';
 
 export async function addStartingCategories(db: Db): Promise<void> {
@@ -51,8 +52,7 @@ export async function favouriteCategories(
 }
 
 /** Names that differ only in case are one category. Accents count: in Vietnamese they make another word. */
-export const categoryKey = (kind: TransactionType, name: string): string =>
-  `${kind} ${name.normalize('NFC').toLowerCase()}`;
+export const categoryKey = (kind: TransactionType, name: string): string => `${kind} ${nameKey(name)}`;
 
 /** Adds or changes. `nameOf` gives a category's name as the user sees it. Returns the id. */
 export async function saveCategory(

@@ -11,3 +11,9 @@ export async function liveFiling(db: Db, { categoryId, projectId }: Filing): Pro
     projectId: projectId && (await getRecord(db, 'projects', projectId)) ? projectId : null,
   };
 }
+
+/** For a copy of a record, or a repeat's next day: a closed project takes nothing new. */
+export async function projectIfOpen(db: Db, id: string | null): Promise<string | null> {
+  const project = id ? await getRecord(db, 'projects', id) : null;
+  return project?.status === 'active' ? id : null;
+}

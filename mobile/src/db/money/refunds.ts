@@ -1,6 +1,7 @@
 import type { Transaction } from '@ledger/shared';
 import type { Db } from '#/db/book';
 import { getRecord, saveRecord } from '#/db/records';
+import { sumBy } from '#/lib/lists';
 import { Refusal } from '#/lib/refusal';
 import { linkedTo, settleLinks } from './links';
 import { liveWallet, placeIn } from './wallets';
@@ -23,7 +24,7 @@ export async function refundedExpense(db: Db, id: string): Promise<RefundedExpen
   const expense = await getRecord(db, 'transactions', id);
   if (!expense || !isRefundable(expense)) return null;
   const refunds = await linkedTo(db, id);
-  return { expense, refunds, left: refunds.reduce((left, { amount }) => left - amount, expense.amount) };
+  return { expense, refunds, left: expense.amount - sumBy(refunds, ({ amount }) => amount) };
 }
 
 /** Changes the refund with that id, or adds one when there is no id. Returns the id. */

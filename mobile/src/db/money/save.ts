@@ -9,7 +9,7 @@ import { asChange, MONEY } from '#/lib/money/figures';
 import { Refusal } from '#/lib/refusal';
 import { liveFiling } from './filing';
 import { settleLinks } from './links';
-import { liveWallet, placeIn, walletBalances } from './wallets';
+import { liveWallet, placeIn, walletBalance } from './wallets';
 
 /** An income, an expense or an opening balance. */
 export type TransactionInput = Omit<Draft<'transactions'>, 'scope' | 'mark' | 'linkId'>;
@@ -82,7 +82,7 @@ export async function balanceOn(
   db: Db,
   { walletId, currency, date }: Omit<Holding, 'balance'>,
 ): Promise<number> {
-  const total = (await walletBalances(db, walletId)).find((held) => held.currency === currency);
+  const total = await walletBalance(db, walletId, currency);
   const later = await selectValue<number>(
     db,
     `coalesce(sum(${effectOf(MONEY)}), 0)`,
@@ -94,7 +94,7 @@ export async function balanceOn(
     'coalesce(sum(cameIn - wentOut), 0)',
     sql`wallet_payment_days WHERE walletId = ${walletId} AND currency = ${currency} AND date > ${date}`,
   );
-  return (total?.balance ?? 0) - later - paidLater;
+  return total - later - paidLater;
 }
 
 /** Books the difference from what was really there as income or expense. Returns its id, or null when they agree. */

@@ -4,7 +4,7 @@ import type { Db, Page } from '#/db/book';
 import { PAID_IN } from '#/db/derived/cash';
 import { ofCustomer } from '#/db/derived/declaration';
 import { inWallet } from '#/db/derived/money';
-import type { DateCursor } from '#/db/paging';
+import { olderThan, type DateCursor } from '#/db/paging';
 import { getRecord } from '#/db/records';
 import { asFlag, columns, select, selectOne, type Fields } from '#/db/select';
 import { MONEY } from '#/lib/money/figures';
@@ -64,11 +64,10 @@ export async function walletRecords(
 ): Promise<Page<WalletRecord, Reached>> {
   const reached = { ...after };
   function rowsOf(table: keyof Reached) {
-    const last = reached[table];
     return sql`${sql.raw(`${table} AS row INDEXED BY ${table}_by_wallet`)} WHERE ${and(
       sql`deleted = 0 AND ${inWallet(walletId)}`,
       date ? sql`date = ${date}` : undefined,
-      last && sql`(date, seq) < (${last.date}, ${last.seq})`,
+      olderThan(reached[table]),
     )} ORDER BY date DESC, seq DESC LIMIT ${PAGE_SIZE + 1}`;
   }
   const own = await select<ListedTransaction>(db, LISTED_FIELDS, rowsOf('transactions'));

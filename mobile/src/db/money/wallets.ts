@@ -8,6 +8,7 @@ import { wallets } from '#/db/schema/money';
 import { columns, select } from '#/db/select';
 import { MONEY } from '#/lib/money/figures';
 import { Refusal } from '#/lib/refusal';
+import { nameKey } from '#/lib/text/namesakes';
 import type { Balance } from './totals';
 
 export type WalletWithBalances = Wallet & { balances: Balance[] };
@@ -43,6 +44,10 @@ export const walletBalances = (db: Db, walletId: string): Promise<Balance[]> =>
     { currency: 'currency', balance: 'sum(balance)' },
     sql`${HELD} WHERE walletId = ${walletId} GROUP BY currency ORDER BY currency`,
   );
+
+/** Zero in a currency that it has no records in. */
+export const walletBalance = async (db: Db, walletId: string, currency: string): Promise<number> =>
+  (await walletBalances(db, walletId)).find((held) => held.currency === currency)?.balance ?? 0;
 
 export async function walletsWithBalances(db: Db, scope?: Scope): Promise<WalletWithBalances[]> {
   const totals = await select<Balance & { walletId: string }>(
@@ -85,7 +90,7 @@ export async function checkNameFree(
   wallet: WalletDetails & { id?: string },
   nameOf: WalletNamer,
 ): Promise<void> {
-  const keyOf = (any: WalletDetails) => nameOf(any).normalize('NFC').toLowerCase();
+  const keyOf = (any: WalletDetails) => nameKey(nameOf(any));
   const others = (await listWallets(db, wallet.scope)).filter((other) => other.id !== wallet.id);
   const namesake = others.find((other) => keyOf(other) === keyOf(wallet));
   if (namesake) throw new Refusal('wallet.duplicate', { name: nameOf(namesake) }, 'name');

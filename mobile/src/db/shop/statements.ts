@@ -2,7 +2,7 @@ import type { LedgerEntry, Party } from '@ledger/shared';
 import { and, between, desc, eq, gt, sql, type SQL } from 'drizzle-orm';
 import type { Db, Page } from '#/db/book';
 import { effectOf, sumsOf } from '#/db/derived/figures';
-import { pageByDate, type DateCursor } from '#/db/paging';
+import { olderThan, pageByDate, type DateCursor } from '#/db/paging';
 import { isLive, sumOf } from '#/db/schema/columns';
 import { customers, ledgerEntries } from '#/db/schema/shop';
 import { asObject } from '#/db/select';
@@ -59,11 +59,10 @@ async function runningEntries(
   limit: number,
 ) {
   const later = after ? sql`(${date}, ${seq}) >= (${after.date}, ${after.seq})` : gt(date, period.to);
-  const earlier = after ? sql`(${date}, ${seq}) < (${after.date}, ${after.seq})` : undefined;
   const entries = await db
     .select(listedEntryColumns)
     .from(ledgerEntries)
-    .where(and(entriesOf(customer), between(date, period.from, after?.date ?? period.to), earlier))
+    .where(and(entriesOf(customer), between(date, period.from, after?.date ?? period.to), olderThan(after)))
     .orderBy(desc(date), desc(seq))
     .limit(limit);
 

@@ -1,3 +1,5 @@
+import { nameKey } from '#/lib/text/namesakes';
+
 // File systems allow 255 bytes, and a character takes up to four. The rest is for the extension and a number.
 const LONGEST = 56;
 const NOT_KEPT = /[^\p{L}\p{M}\p{N}\u200c-\u200d-]+/gu;
@@ -12,9 +14,8 @@ export function safeFileName(words: string, extension: string): string {
 
 /** The name, numbered if need be, so that saving never replaces a file. */
 export function freeFileName(name: string, taken: string[]): string {
-  const key = (text: string) => text.normalize('NFC').toLowerCase();
-  const used = new Set(taken.map(key));
+  const used = new Set(taken.map(nameKey));
   let free = name;
-  for (let copy = 2; used.has(key(free)); copy++) free = name.replace(/(\.[^.]*)?$/, `-${copy}$1`);
+  for (let copy = 2; used.has(nameKey(free)); copy++) free = name.replace(/(\.[^.]*)?$/, `-${copy}$1`);
   return free;
 }

@@ -85,6 +85,12 @@ export function readAmount(text: string, style: NumberStyle, currency: string): 
   return amount > MAX_AMOUNT ? new Refusal('amount.tooLarge', { most: MAX_AMOUNT / 100 }) : amount;
 }
 
+/** As `readAmount`, where zero is an answer: an empty cash box, a free item. An empty field is still refused. */
+export function readAmountOrZero(text: string, style: NumberStyle, currency: string): number | Refusal {
+  const amount = readAmount(text, style, currency);
+  return amount instanceof Refusal && amount.key === 'amount.zero' ? 0 : amount;
+}
+
 /** As `readAmount`, for a field that may be left empty. Zero is a way to leave it so. */
 export function readOptionalAmount(
   text: string,

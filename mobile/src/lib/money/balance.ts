@@ -1,5 +1,5 @@
 import { Refusal } from '#/lib/refusal';
-import { readAmount, type NumberStyle } from './amount';
+import { readAmount, readAmountOrZero, type NumberStyle } from './amount';
 import { plainNumberText } from './numberText';
 
 /** Whether a balance is money that she has, or a debt. A number pad may have no minus. */
@@ -14,9 +14,8 @@ export function readBalance(
   style: NumberStyle,
   currency: string,
 ): number | Refusal {
-  const amount = readAmount(text, style, currency);
-  if (!(amount instanceof Refusal)) return standing === 'owe' ? -amount : amount;
-  if (amount.key === 'amount.zero') return 0;
+  const amount = readAmountOrZero(text, style, currency);
+  if (!(amount instanceof Refusal)) return standing === 'owe' && amount > 0 ? -amount : amount;
   const owed =
     amount.key === 'amount.negative' &&
     readAmount(plainNumberText(text).replace(LONE_MINUS, ''), style, currency);

@@ -1,7 +1,5 @@
 import type { TransactionType } from '@ledger/shared';
 import type { MessageKey } from '#/i18n/messages';
-import { readAmount, type NumberStyle } from '#/lib/money/amount';
-import { Refusal } from '#/lib/refusal';
 import type { Day } from '#/lib/time/days';
 
 /** One currency of a shop wallet on one day. `opening + cameIn − wentOut = expected`. */
@@ -22,12 +20,6 @@ export interface CashDay {
 /** False for a closed day that has been changed since, or that follows one. */
 export const stillAgrees = ({ expected, difference, counted }: CashDay): boolean =>
   counted === null || counted === expected + difference;
-
-/** What is in a box, which may be nothing. An empty field is not a count. */
-export function readCount(text: string, style: NumberStyle, currency: string): number | Refusal {
-  const amount = readAmount(text, style, currency);
-  return amount instanceof Refusal && amount.key === 'amount.zero' ? 0 : amount;
-}
 
 export type CashMoveKind = 'sale' | 'income' | 'gave' | 'expense' | 'goods' | 'took';
 

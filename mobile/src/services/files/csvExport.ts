@@ -19,6 +19,7 @@ import { csvBytes, csvLines, type Cell } from '#/lib/files/csv/write';
 import { EXPORTED_FIELDS, FIELD_NAMES, type Field } from '#/lib/files/import/fields';
 import { unpaidText } from '#/lib/files/import/lists/unpaid';
 import { PARTY_OF, type Scope, type HistoryFilter } from '#/lib/history/filter';
+import { sumBy } from '#/lib/lists';
 import { MONEY } from '#/lib/money/figures';
 import type { Progress } from '#/lib/progress';
 import { TRADE } from '#/lib/shop/figures';
@@ -40,7 +41,7 @@ const headerOf = ({ t }: Locale, fields: Field[]) => fields.map((field) => t(FIE
 
 export async function countExported(db: Db, kind: ExportKind, filter: HistoryFilter): Promise<number> {
   if (kind === 'customers') return (await storedParties(db)).length;
-  return (await totalsOf(db, kind, filter)).reduce((sum, { count }) => sum + count, 0);
+  return sumBy(await totalsOf(db, kind, filter), ({ count }) => count);
 }
 
 async function bookLines<Name extends Scope>(

@@ -8,6 +8,7 @@ import { balanceBefore } from '#/db/shop/statements';
 import { loadLocale, type Locale } from '#/i18n';
 import { balanceText, entryName } from '#/i18n/names/shop';
 import { quantityIn } from '#/i18n/names/stock';
+import { sumBy } from '#/lib/lists';
 import { TRADE } from '#/lib/shop/figures';
 import { linesTotal, lineTotal } from '#/lib/shop/lines';
 import type { Day } from '#/lib/time/days';
@@ -104,7 +105,7 @@ export async function readReceipt(
   const { t, money, day } = locale;
   const parts = [entry, entry.discount, entry.paidNow].filter((part) => !!part);
   const before = await balanceBefore(db, entry);
-  const after = parts.reduce((balance, part) => balance + TRADE.effectOf(part), before);
+  const after = before + sumBy(parts, TRADE.effectOf);
   const number = entry.number && locale.digits(entry.number);
   return {
     customer,

@@ -16,7 +16,7 @@ export interface Asked {
   first: Month;
 }
 
-export async function picturedOf(db: Db, { scope, currency }: Omit<Asked, 'first'>): Promise<Pictured> {
+async function picturedOf(db: Db, { scope, currency }: Omit<Asked, 'first'>): Promise<Pictured> {
   const currencies = (await totalsOf(db, scope, {})).map((totals) => totals.currency);
   return {
     scope,

@@ -1,7 +1,8 @@
 import type { Db } from '#/db/book';
 import { deleteForGood, deleteRecords } from '#/db/deletions/delete';
 import { storeBooking, type Booking } from '#/db/money/booking';
-import { changeRecord, getRecord } from '#/db/records';
+import { projectIfOpen } from '#/db/money/filing';
+import { changeRecord } from '#/db/records';
 import { dayInTurn, nextDay, openDays } from '#/lib/money/repeats';
 import { Refusal } from '#/lib/refusal';
 import type { Day } from '#/lib/time/days';
@@ -12,10 +13,8 @@ import { bookingOf, type Template } from './template';
 // A day is settled once because the repeat's count moves on in the write that saves it. The count never looks at
 // the saved records or at the clock, and a backup holds it together with them.
 
-/** A closed project takes nothing new. */
 export async function bookingToSave(db: Db, repeat: Template, date: Day): Promise<Booking> {
-  const project = repeat.projectId ? await getRecord(db, 'projects', repeat.projectId) : null;
-  return bookingOf({ ...repeat, projectId: project?.status === 'active' ? project.id : null }, date);
+  return bookingOf({ ...repeat, projectId: await projectIfOpen(db, repeat.projectId) }, date);
 }
 
 export interface Settling {

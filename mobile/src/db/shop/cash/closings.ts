@@ -5,7 +5,7 @@ import type { Deletion } from '#/db/deletions/list';
 import { inWallet } from '#/db/derived/money';
 import { PLAIN } from '#/db/money/save';
 import { liveWallet, placeIn } from '#/db/money/wallets';
-import { pageByDate, type DateCursor } from '#/db/paging';
+import { olderThan, pageByDate, type DateCursor } from '#/db/paging';
 import { saveRecord, type Draft } from '#/db/records';
 import { isLive } from '#/db/schema/columns';
 import { transactions } from '#/db/schema/money';
@@ -82,11 +82,11 @@ export async function pageClosings(
   walletId: string,
   after: DateCursor | null,
 ): Promise<Page<CashDay, DateCursor>> {
-  const older = after ? sql`AND (date, seq) < (${after.date}, ${after.seq})` : sql``;
   const found = await select<DateCursor & { currency: string }>(
     db,
     columns('date', 'seq', 'currency'),
-    sql`closings WHERE walletId = ${walletId} AND deleted = 0 ${older} ORDER BY date DESC, seq DESC LIMIT ${PAGE_SIZE + 1}`,
+    sql`closings WHERE walletId = ${walletId} AND deleted = 0 AND ${olderThan(after)}
+      ORDER BY date DESC, seq DESC LIMIT ${PAGE_SIZE + 1}`,
   );
   const page = pageByDate(found, PAGE_SIZE);
   const rows = [];

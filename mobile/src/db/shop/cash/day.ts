@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
-import { walletBalances } from '#/db/money/wallets';
+import { walletBalance, walletBalances } from '#/db/money/wallets';
 import { columns, selectOne } from '#/db/select';
 import type { CashDay } from '#/lib/shop/cash';
 import type { Day } from '#/lib/time/days';
@@ -18,8 +18,7 @@ export const DAYS_CHANGE = 'cameIn - wentOut + opening + difference';
 
 /** It counts back from the wallet's balance, so that today costs the same in any size of book. */
 export async function cashDay(db: Db, { walletId, date }: WalletDay, currency: string): Promise<CashDay> {
-  const balance =
-    (await walletBalances(db, walletId)).find((held) => held.currency === currency)?.balance ?? 0;
+  const balance = await walletBalance(db, walletId, currency);
   const theDays = sql`walletId = ${walletId} AND currency = ${currency} AND date`;
   const onTheDay = (column: string) =>
     sql`coalesce(sum(${sql.raw(column)}) FILTER (WHERE date = ${date}), 0)`;

@@ -9,6 +9,7 @@ import { Row } from '#/kit/layout/Row';
 import { Amount } from '#/kit/text/Amount';
 import { Text } from '#/kit/text/Text';
 import { SIDES } from '#/lib/history/trends/figures';
+import { sumBy } from '#/lib/lists';
 import { monthPeriod, type Month } from '#/lib/time/days';
 import { SCOPE_WORDS, SIDE_FILLS } from '#/screens/history/words';
 import { radius, space, useColors, type ColorName } from '#/theme';
@@ -71,7 +72,7 @@ export function MonthsPicture({ found, brief }: Props) {
             key={side}
             name={t(SCOPE_WORDS[scope][side])}
             tone={SIDE_FILLS[scope][side]}
-            value={months.reduce((sum, figures) => sum + figures[side], 0)}
+            value={sumBy(months, (figures) => figures[side])}
             currency={currency}
           />
         ))}

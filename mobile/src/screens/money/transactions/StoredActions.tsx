@@ -1,8 +1,8 @@
 import type { Transaction } from '@ledger/shared';
 import { useNavigation } from '@react-navigation/native';
+import { projectIfOpen } from '#/db/money/filing';
 import type { FormStart } from '#/db/money/formStart';
 import { refundedExpense } from '#/db/money/refunds';
-import { getRecord } from '#/db/records';
 import { deleteWithUndo } from '#/hooks/actions';
 import { useRead } from '#/hooks/useRead';
 import { useLocale } from '#/i18n';
@@ -48,11 +48,9 @@ export function StoredActions({ form, start: { transfer }, stored, onCopy }: Pro
   const hasRefunds = Boolean(refunded?.refunds.length);
 
   async function duplicate() {
-    // A copy is a new transaction, which a closed project does not take.
-    const { projectId } = form.values;
-    const project = projectId ? await readBook(getRecord<'projects'>, 'projects', projectId) : null;
+    const projectId = await readBook(projectIfOpen, form.values.projectId);
     onCopy();
-    form.set({ date: today(), projectId: project?.status === 'active' ? project.id : null });
+    form.set({ date: today(), projectId });
   }
 
   return (

@@ -4,8 +4,8 @@ import { useForm } from '#/hooks/useForm';
 import { useLocale } from '#/i18n';
 import { FormScreen } from '#/kit/forms/FormScreen';
 import { Text } from '#/kit/text/Text';
+import { readAmountOrZero } from '#/lib/money/amount';
 import { accepted } from '#/lib/refusal';
-import { readCount } from '#/lib/shop/cash';
 import { today } from '#/lib/time/clock';
 import { writeBook } from '#/stores/book';
 import { useSettings } from '#/stores/settings';
@@ -16,7 +16,7 @@ export function CashStartScreen() {
   const { amount, currency } = form.values;
 
   async function save() {
-    const balance = accepted('amount', readCount(amount, numberStyle, currency));
+    const balance = accepted('amount', readAmountOrZero(amount, numberStyle, currency));
     await writeBook(startCashBox, { balance, currency, date: today() });
     form.close();
   }

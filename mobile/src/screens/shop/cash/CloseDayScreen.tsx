@@ -19,15 +19,9 @@ import { Card } from '#/kit/layout/Card';
 import { Divider } from '#/kit/layout/Layout';
 import { Figure } from '#/kit/text/Amount';
 import { Text } from '#/kit/text/Text';
+import { readAmountOrZero } from '#/lib/money/amount';
 import { accepted, Refusal } from '#/lib/refusal';
-import {
-  CASH_MOVES,
-  explanationOf,
-  explanationsOf,
-  readCount,
-  type CashDay,
-  type CashMoveKind,
-} from '#/lib/shop/cash';
+import { CASH_MOVES, explanationOf, explanationsOf, type CashDay, type CashMoveKind } from '#/lib/shop/cash';
 import { writeBook } from '#/stores/book';
 
 export function CloseDayScreen({ route: { params } }: ScreenProps<'CloseDay'>) {
@@ -48,7 +42,7 @@ function CloseDay({ walletId, day }: { walletId: string; day: CashDay }) {
     counted: day.counted === null ? '' : amountText(day.counted),
     kind: null as CashMoveKind | null,
   });
-  const counted = readCount(form.values.counted, numberStyle, currency);
+  const counted = readAmountOrZero(form.values.counted, numberStyle, currency);
   const difference = counted instanceof Refusal ? null : counted - expected;
 
   async function save() {

@@ -1,7 +1,13 @@
 import { MAX_LENGTH } from '@ledger/shared';
 import type { Items } from '#/db/shop/lines/forCash';
 import type { Locale } from '#/i18n';
-import { readAmount, readOptionalAmount, readQuantity, type NumberStyle } from '#/lib/money/amount';
+import {
+  readAmount,
+  readAmountOrZero,
+  readOptionalAmount,
+  readQuantity,
+  type NumberStyle,
+} from '#/lib/money/amount';
 import { accepted, readText, Refusal } from '#/lib/refusal';
 import { linesTotal, type Line } from '#/lib/shop/lines';
 
@@ -34,10 +40,10 @@ export const typedItems = (locale: Locale, stored?: Items<Offer> | null): ItemVa
 });
 
 export function readLine(line: TypedLine, style: NumberStyle, currency: string) {
-  const [quantity, price] = [readQuantity(line.quantity, style), readAmount(line.price, style, currency)];
+  const quantity = readQuantity(line.quantity, style);
   return {
     quantity: quantity === 0 ? new Refusal('stock.zero') : quantity,
-    price: price instanceof Refusal && price.key === 'amount.zero' ? 0 : price,
+    price: readAmountOrZero(line.price, style, currency),
   };
 }
 

@@ -6,6 +6,7 @@ import type { Locale } from '#/i18n';
 import { walletName } from '#/i18n/names/wallets';
 import { remembered } from '#/lib/files/import/readings';
 import { readName, Refusal } from '#/lib/refusal';
+import { nameKey } from '#/lib/text/namesakes';
 import type { ImportFile } from './file';
 
 /** More than this means that the wrong column was chosen. */
@@ -21,7 +22,7 @@ export function newWalletName({ opening }: ImportFile, { t }: Locale): string {
 export async function walletResolver(db: Db, file: ImportFile, locale: Locale) {
   const stored = await listWallets(db);
   const keyOf = (wallet: Pick<Wallet, 'name' | 'kind' | 'scope'>) =>
-    `${wallet.scope} ${walletName(locale, wallet).normalize('NFC').toLowerCase()}`;
+    `${wallet.scope} ${nameKey(walletName(locale, wallet))}`;
   const known = new Map(stored.map((wallet) => [keyOf(wallet), wallet]));
   const made: Wallet[] = [];
   const { walletCalled } = file.vocabulary;

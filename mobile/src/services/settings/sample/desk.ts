@@ -1,10 +1,11 @@
-import type { Category, Scope, TransactionType } from '@ledger/shared';
+import type { Category, Scope } from '@ledger/shared';
 import type { Db } from '#/db/book';
 import { listCategories } from '#/db/money/categories';
 import { PLAIN } from '#/db/money/save';
 import { saveTransfer } from '#/db/money/transfers';
 import { insertRecords, newRecord, type Draft, type RecordOf } from '#/db/records';
 import type { Locale } from '#/i18n';
+import { MONEY } from '#/lib/money/figures';
 import type { Day } from '#/lib/time/days';
 import { priceOf } from './prices';
 
@@ -24,6 +25,8 @@ export interface Purse {
   held: number;
 }
 
+type Fields = Partial<Draft<'transactions'>> & Pick<Draft<'transactions'>, 'type' | 'amount'>;
+
 export type Preset = NonNullable<Category['preset']>;
 export type Desk = Awaited<ReturnType<typeof openDesk>>;
 
@@ -35,12 +38,12 @@ export async function openDesk(db: Db, locale: Locale, currency: string) {
   let seed = 20_260_101;
   const random = () => (seed = (seed * 48_271) % 2_147_483_647) / 2_147_483_647;
 
-  function add(purse: Purse, date: Day, change: number, fields: Partial<Draft<'transactions'>>): void {
-    if (purse.held + change < 0) return;
-    purse.held += change;
-    const type: TransactionType = change > 0 ? 'income' : 'expense';
-    const money = { type, amount: Math.abs(change), currency, date };
-    waiting.push(newRecord('transactions', { ...PLAIN, ...purse, ...money, ...fields }));
+  function add(purse: Purse, date: Day, fields: Fields): void {
+    const record = newRecord('transactions', { ...PLAIN, ...purse, currency, date, ...fields });
+    const held = purse.held + MONEY.effectOf(record);
+    if (held < 0) return;
+    purse.held = held;
+    waiting.push(record);
   }
 
   return {
@@ -53,13 +56,13 @@ export async function openDesk(db: Db, locale: Locale, currency: string) {
     price: (least: number, most = least) => priceOf(least + (most - least) * random(), currency),
     open(walletId: string, scope: Scope, date: Day, kilos: number): Purse {
       const purse = { walletId, scope, held: 0 };
-      add(purse, date, priceOf(kilos, currency), { opening: true });
+      add(purse, date, { type: 'income', amount: priceOf(kilos, currency), opening: true });
       return purse;
     },
     /** An income or an expense, as its category is. */
     book(purse: Purse, date: Day, preset: Preset, amount: number, projectId: string | null = null): void {
       const { id, kind } = category(preset);
-      add(purse, date, kind === 'income' ? amount : -amount, { categoryId: id, projectId });
+      add(purse, date, { type: kind, amount, categoryId: id, projectId });
     },
     async transfer(from: Purse, to: Purse, date: Day, amount: number): Promise<void> {
       if (from.held < amount) return;

@@ -1,4 +1,5 @@
 import { daySchema } from '@ledger/shared';
+import { sumBy } from '#/lib/lists';
 import type { Day } from '#/lib/time/days';
 import { readNumber } from '#/lib/files/import/money';
 import { rejectCell } from '#/lib/files/import/rows';
@@ -35,7 +36,7 @@ export function readUnpaid(cell: string): UnpaidPart[] {
 /** The balance is what counts, since it may have been corrected in a spreadsheet. Payments dated ahead are kept, and the newest sales make up the rest. Below zero, a part is a payment. */
 export function partsOf(balance: number, parts: UnpaidPart[], date: Day): UnpaidPart[] {
   const ahead = parts.filter(({ amount }) => amount < 0);
-  let left = ahead.reduce((sum, { amount }) => sum - amount, balance);
+  let left = balance - sumBy(ahead, ({ amount }) => amount);
   const kept = parts
     .filter(({ amount }) => amount > 0)
     .reverse()
