@@ -13,3 +13,12 @@ export interface RecordRowProps {
   selection?: { selected: boolean; toggle: () => void };
   onLongPress?: () => void;
 }
+
+/** How a row answers a touch: it opens its record, or while several are being picked it is a checkbox. */
+export const touchProps = ({ selection, onLongPress }: RecordRowProps, open: () => void) =>
+  ({
+    role: selection ? 'checkbox' : 'button',
+    'aria-checked': selection?.selected,
+    onPress: selection?.toggle ?? open,
+    onLongPress,
+  }) as const;

@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useLocale } from '#/i18n';
 import type { Form } from '#/kit/forms/form';
-import { confirm } from '#/kit/overlays/Dialog';
+import { confirmDiscard } from '#/kit/overlays/questions';
 import type { Refusal } from '#/lib/refusal';
 import { explainFailure } from '#/services/failures';
 
@@ -17,8 +17,7 @@ export function useForm<Values extends object>(initial: Values): Form<Values> {
 
   const changed = (Object.keys(values) as (keyof Values)[]).some((name) => values[name] !== clean[name]);
   usePreventRemove(changed, async ({ data }) => {
-    const question = { title: t('form.discardTitle'), yes: t('form.discard'), no: t('form.keepEditing') };
-    if (phase.current === 'closed' || (await confirm({ ...question, destructive: true }))) {
+    if (phase.current === 'closed' || (await confirmDiscard())) {
       navigation.dispatch(data.action);
     }
   });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import type { RecordRowProps } from '#/components/recordRow';
+import { touchProps, type RecordRowProps } from '#/components/recordRow';
 import type { ListedTransaction } from '#/db/money/transactions';
 import { useCategoryLook } from '#/hooks/money/useCategories';
 import { useWallets } from '#/hooks/money/useWallets';
@@ -104,10 +104,7 @@ export const TransactionRow = memo(function TransactionRow({
           )}
         </>
       }
-      role={selection ? 'checkbox' : 'button'}
-      aria-checked={selection?.selected}
-      onLongPress={onLongPress}
-      onPress={selection?.toggle ?? (() => navigation.navigate('TransactionForm', { id }))}
+      {...touchProps({ selection, onLongPress }, () => navigation.navigate('TransactionForm', { id }))}
     />
   );
 });

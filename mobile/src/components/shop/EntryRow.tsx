@@ -1,7 +1,7 @@
 import type { LedgerEntry, Party } from '@ledger/shared';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import type { RecordRowProps } from '#/components/recordRow';
+import { touchProps, type RecordRowProps } from '#/components/recordRow';
 import { useLocale } from '#/i18n';
 import { joinFacts } from '#/i18n/facts';
 import { balanceText, entryName } from '#/i18n/names/shop';
@@ -82,10 +82,7 @@ export const EntryRow = memo(function EntryRow({
           )}
         </>
       }
-      role={selection ? 'checkbox' : 'button'}
-      aria-checked={selection?.selected}
-      onLongPress={onLongPress}
-      onPress={selection?.toggle ?? (() => navigation.navigate('EntryForm', { id: entry.id }))}
+      {...touchProps({ selection, onLongPress }, () => navigation.navigate('EntryForm', { id: entry.id }))}
     />
   );
 });

@@ -1,10 +1,10 @@
-import type { Form } from './form';
 import { useLocale } from '#/i18n';
-import { Button } from '#/kit/controls/Button';
-import { confirm } from '#/kit/overlays/Dialog';
+import { confirmDelete } from '#/kit/overlays/questions';
+import { ActionButton } from './ActionButton';
+import type { FormActions } from './form';
 
 interface Props {
-  form: Pick<Form<unknown>, 'run' | 'close'>;
+  form: FormActions;
   question: string;
   message?: string | string[];
   onDelete: () => Promise<unknown>;
@@ -14,9 +14,9 @@ interface Props {
 export function DeleteButton({ form, question, message, onDelete }: Props) {
   const label = useLocale().t('common.delete');
   async function remove() {
-    if (!(await confirm({ title: question, message, yes: label, destructive: true }))) return;
+    if (!(await confirmDelete(question, message))) return;
     await onDelete();
     form.close();
   }
-  return <Button grow look="danger" icon="delete" label={label} onPress={() => void form.run(remove)} />;
+  return <ActionButton form={form} look="danger" icon="delete" label={label} action={remove} />;
 }

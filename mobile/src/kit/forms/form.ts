@@ -23,3 +23,6 @@ export interface Form<Values> {
   /** Leaves without asking. */
   close: () => void;
 }
+
+/** What a button needs of the form that it stands in. */
+export type FormActions = Pick<Form<unknown>, 'run' | 'close'>;

@@ -7,7 +7,7 @@ import { Button } from '#/kit/controls/Button';
 import { Segments } from '#/kit/controls/Segments';
 import { Card } from '#/kit/layout/Card';
 import { Notice } from '#/kit/layout/Status';
-import { confirm } from '#/kit/overlays/Dialog';
+import { confirmDelete } from '#/kit/overlays/questions';
 import { Text } from '#/kit/text/Text';
 import type { ImportKind } from '#/lib/files/import/fields';
 import { writeBook } from '#/stores/book';
@@ -30,9 +30,7 @@ function LastImportCard({ kind, fileName, count }: LastImport) {
   const busy = jobStore((state) => state.busy);
 
   async function undo() {
-    const message = t(WORDS[kind].undo);
-    if (!(await confirm({ title: t('import.undo'), message, yes: t('common.delete'), destructive: true })))
-      return;
+    if (!(await confirmDelete(t('import.undo'), t(WORDS[kind].undo)))) return;
     await writeBook(undoImport);
     say('import.undone');
   }

@@ -7,14 +7,14 @@ import { useRead } from '#/hooks/useRead';
 import { useLocale } from '#/i18n';
 import { ArchiveButton } from '#/kit/forms/ArchiveButton';
 import { DeleteButton } from '#/kit/forms/DeleteButton';
-import type { Form } from '#/kit/forms/form';
+import type { FormActions } from '#/kit/forms/form';
 import { Line } from '#/kit/layout/Layout';
 import { writeBook } from '#/stores/book';
 import { quantityIn } from '#/i18n/names/stock';
 
 interface Props {
   product: Product;
-  form: Pick<Form<unknown>, 'run' | 'close'>;
+  form: FormActions;
   /** Stores what has been typed. */
   onSave: () => Promise<void>;
 }

@@ -5,6 +5,7 @@ import { noteSignOut } from '#/db/backup/state';
 import { say } from '#/hooks/job';
 import { currentLocale } from '#/i18n';
 import { confirm } from '#/kit/overlays/Dialog';
+import { confirmDelete } from '#/kit/overlays/questions';
 import { Refusal } from '#/lib/refusal';
 import { appPlatform, askForCredential } from '#/platform/account/signIn';
 import { shelf } from '#/stores/book';
@@ -83,12 +84,7 @@ async function deleteOnServer(session: Session): Promise<boolean> {
 
 export async function deleteAccount(session: Session): Promise<void> {
   const { t } = currentLocale();
-  const agreed = await confirm({
-    title: t('account.deleteQuestion'),
-    message: t('account.deleteWarning'),
-    yes: t('common.delete'),
-    destructive: true,
-  });
+  const agreed = await confirmDelete(t('account.deleteQuestion'), t('account.deleteWarning'));
   if (!agreed || !(await deleteOnServer(session))) return;
   await forgetDeletedAccount();
   say('account.deleted');

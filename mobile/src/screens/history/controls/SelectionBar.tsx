@@ -6,8 +6,8 @@ import { attempt, deleteWithUndo, offerUndo } from '#/hooks/actions';
 import { useLocale } from '#/i18n';
 import { IconButton } from '#/kit/controls/Button';
 import { Line } from '#/kit/layout/Layout';
-import { confirm } from '#/kit/overlays/Dialog';
 import { PickerSheet } from '#/kit/overlays/PickerSheet';
+import { confirmDelete } from '#/kit/overlays/questions';
 import { Text } from '#/kit/text/Text';
 import { Refusal } from '#/lib/refusal';
 import { WALLETS_OF } from '#/lib/history/filter';
@@ -35,13 +35,7 @@ export function SelectionBar({ history, pages, selection }: Props) {
 
   async function remove() {
     const ids = await selected();
-    const count = ids.length;
-    const question = {
-      title: t('history.deleteTitle', { count }),
-      yes: t('common.delete'),
-      destructive: true,
-    };
-    if (!(await confirm(question))) return;
+    if (!(await confirmDelete(t('history.deleteTitle', { count: ids.length })))) return;
     await deleteWithUndo(WALLETS_OF[scope] ? 'transactions' : 'ledgerEntries', ids);
     selection.end();
   }

@@ -12,7 +12,7 @@ import { List } from '#/kit/layout/List';
 import { Row } from '#/kit/layout/Row';
 import { Screen } from '#/kit/layout/Screen';
 import { EmptyState } from '#/kit/layout/Status';
-import { confirm } from '#/kit/overlays/Dialog';
+import { confirmDelete } from '#/kit/overlays/questions';
 import { lookOf } from '#/lib/money/categoryLook';
 import { readBook } from '#/stores/book';
 import { CategorySheet } from './CategorySheet';
@@ -30,8 +30,7 @@ export function CategoriesScreen() {
       ...(use.budgets ? [t('category.deleteTakesBudgets', { count: use.budgets })] : []),
     ];
     const title = t('common.deleteQuestion', { name });
-    if (await confirm({ title, message, yes: t('common.delete'), destructive: true }))
-      await deleteWithUndo('categories', [id]);
+    if (await confirmDelete(title, message)) await deleteWithUndo('categories', [id]);
   }
 
   return (

@@ -1,5 +1,6 @@
 import { MAX_LENGTH, type Transaction } from '@ledger/shared';
 import { AmountCard } from '#/components/money/AmountField';
+import { DeleteTransaction } from '#/components/money/DeleteTransaction';
 import { WalletField } from '#/components/money/WalletField';
 import type { OfferedWallet } from '#/db/money/formStart';
 import { saveRefund, type RefundedExpense } from '#/db/money/refunds';
@@ -17,7 +18,6 @@ import { Text } from '#/kit/text/Text';
 import { readAmount } from '#/lib/money/amount';
 import { accepted, readText } from '#/lib/refusal';
 import { today } from '#/lib/time/clock';
-import { DeleteTransaction } from '#/screens/money/transactions/StoredActions';
 import { writeBook } from '#/stores/book';
 
 export function RefundFormScreen({ route: { params } }: ScreenProps<'RefundForm'>) {

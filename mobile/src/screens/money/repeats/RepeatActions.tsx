@@ -4,7 +4,7 @@ import { deleteWithUndo } from '#/hooks/actions';
 import { useLocale } from '#/i18n';
 import { Button } from '#/kit/controls/Button';
 import { DeleteButton } from '#/kit/forms/DeleteButton';
-import type { Form } from '#/kit/forms/form';
+import type { FormActions } from '#/kit/forms/form';
 import { Line } from '#/kit/layout/Layout';
 import { Notice } from '#/kit/layout/Status';
 import { confirm } from '#/kit/overlays/Dialog';
@@ -14,7 +14,7 @@ import { writeBook } from '#/stores/book';
 import { useRepeatName } from './useRepeatName';
 
 interface Props {
-  form: Pick<Form<unknown>, 'run' | 'close'>;
+  form: FormActions;
   repeat: Repeat;
   /** Stores what she has typed, which Pause, Resume and End would otherwise lose. */
   store: () => Promise<void>;

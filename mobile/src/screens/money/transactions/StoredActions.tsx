@@ -1,36 +1,19 @@
 import type { Transaction } from '@ledger/shared';
 import { useNavigation } from '@react-navigation/native';
+import { DeleteTransaction } from '#/components/money/DeleteTransaction';
 import { projectIfOpen } from '#/db/money/filing';
 import type { FormStart } from '#/db/money/formStart';
 import { refundedExpense } from '#/db/money/refunds';
-import { deleteWithUndo } from '#/hooks/actions';
 import { useRead } from '#/hooks/useRead';
 import { useLocale } from '#/i18n';
 import { Button } from '#/kit/controls/Button';
-import { DeleteButton } from '#/kit/forms/DeleteButton';
+import { ActionButton } from '#/kit/forms/ActionButton';
 import type { Form } from '#/kit/forms/form';
 import { Line } from '#/kit/layout/Layout';
 import { Figure } from '#/kit/text/Amount';
 import { today } from '#/lib/time/clock';
 import { readBook } from '#/stores/book';
 import type { Values } from './values';
-
-interface DeleteProps {
-  form: Pick<Form<unknown>, 'run' | 'close'>;
-  stored: Pick<Transaction, 'id' | 'amount' | 'currency'>;
-  message?: string;
-}
-
-export function DeleteTransaction({ stored: { id, amount, currency }, ...button }: DeleteProps) {
-  const { t, money } = useLocale();
-  return (
-    <DeleteButton
-      {...button}
-      question={t('transaction.deleteQuestion', { amount: money(amount, currency) })}
-      onDelete={() => deleteWithUndo('transactions', [id])}
-    />
-  );
-}
 
 interface Props {
   form: Form<Values>;
@@ -74,12 +57,11 @@ export function StoredActions({ form, start: { transfer }, stored, onCopy }: Pro
         )}
         {!stored.opening && stored.mark !== 'count' && stored.mark !== 'refund' && (
           <>
-            <Button
-              grow
-              look="secondary"
+            <ActionButton
+              form={form}
               icon="duplicate"
               label={t('transaction.duplicate')}
-              onPress={() => void form.run(duplicate)}
+              action={duplicate}
             />
             <Button
               grow

@@ -7,22 +7,16 @@ import { deleteWithUndo } from '#/hooks/actions';
 import { useWallets } from '#/hooks/money/useWallets';
 import { useLocale } from '#/i18n';
 import { walletName } from '#/i18n/names/wallets';
-import { Button } from '#/kit/controls/Button';
+import { ActionButton } from '#/kit/forms/ActionButton';
 import { ArchiveButton } from '#/kit/forms/ArchiveButton';
-import type { Form } from '#/kit/forms/form';
+import type { FormActions } from '#/kit/forms/form';
 import { Line } from '#/kit/layout/Layout';
-import { confirm } from '#/kit/overlays/Dialog';
 import { PickerSheet } from '#/kit/overlays/PickerSheet';
+import { confirmDelete } from '#/kit/overlays/questions';
 import { readBook, writeBook } from '#/stores/book';
 
 /** Archive and Delete. A wallet with records or repeats asks which other one takes them. */
-export function WalletActions({
-  wallet,
-  form,
-}: {
-  wallet: Wallet;
-  form: Pick<Form<unknown>, 'run' | 'close'>;
-}) {
+export function WalletActions({ wallet, form }: { wallet: Wallet; form: FormActions }) {
   const locale = useLocale();
   const { t } = locale;
   const [asking, setAsking] = useState(false);
@@ -36,8 +30,7 @@ export function WalletActions({
     await readBook(checkNotLast, wallet);
     const title = t('common.deleteQuestion', { name: walletName(locale, wallet) });
     if ((await readBook(getWallet, id))?.records || (await readBook(walletHasRepeats, id))) setAsking(true);
-    else if (await confirm({ title, yes: t('common.delete'), destructive: true }))
-      await remove(others[0]!.id);
+    else if (await confirmDelete(title)) await remove(others[0]!.id);
   }
 
   return (
@@ -46,12 +39,12 @@ export function WalletActions({
         archived={archived}
         onToggle={() => form.run(() => writeBook(archiveWallet, id, !archived).then(form.close))}
       />
-      <Button
-        grow
+      <ActionButton
+        form={form}
         look="danger"
         icon="delete"
         label={t('common.delete')}
-        onPress={() => void form.run(startDeleting)}
+        action={startDeleting}
       />
       {asking && (
         <PickerSheet

@@ -1,8 +1,8 @@
 import type { WholeEntry } from '#/db/shop/sales';
 import { deleteWithUndo } from '#/hooks/actions';
+import { ActionButton } from '#/kit/forms/ActionButton';
 import type { Form } from '#/kit/forms/form';
 import { useLocale } from '#/i18n';
-import { Button } from '#/kit/controls/Button';
 import { DeleteButton } from '#/kit/forms/DeleteButton';
 import { Line } from '#/kit/layout/Layout';
 import type { EntryValues } from './entryValues';
@@ -21,13 +21,7 @@ export function StoredEntryActions({ entry, currency, form, onReceipt }: Props) 
   return (
     <Line wrap>
       {onReceipt && (
-        <Button
-          grow
-          look="secondary"
-          icon="message"
-          label={t('ledger.receipt')}
-          onPress={() => void form.run(onReceipt)}
-        />
+        <ActionButton form={form} icon="message" label={t('ledger.receipt')} action={onReceipt} />
       )}
       <DeleteButton
         form={form}

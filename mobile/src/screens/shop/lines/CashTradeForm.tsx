@@ -1,17 +1,17 @@
 import { AmountCard } from '#/components/money/AmountField';
+import { DeleteTransaction } from '#/components/money/DeleteTransaction';
 import { WalletField } from '#/components/money/WalletField';
 import { saveCashTrade, tradesWith, type CashTrade } from '#/db/shop/lines/forCash';
 import { useWallets } from '#/hooks/money/useWallets';
 import { useFrontNavigation } from '#/hooks/routes';
 import { useForm } from '#/hooks/useForm';
 import { useLocale } from '#/i18n';
-import { Button } from '#/kit/controls/Button';
+import { ActionButton } from '#/kit/forms/ActionButton';
 import { DateField } from '#/kit/forms/DateField';
 import { TextField } from '#/kit/forms/Field';
 import { FormScreen } from '#/kit/forms/FormScreen';
 import { Line } from '#/kit/layout/Layout';
 import { ProjectField } from '#/screens/money/transactions/ProjectField';
-import { DeleteTransaction } from '#/screens/money/transactions/StoredActions';
 import { ItemsField } from './ItemsField';
 import { saveWithStock } from './saveWithStock';
 import { readCashTrade, typedItems } from './typedItems';
@@ -56,13 +56,7 @@ export function CashTradeForm({ stored }: { stored: CashTrade }) {
       <ProjectField {...form.field('projectId')} />
       <Line wrap>
         {isSale && (
-          <Button
-            grow
-            look="secondary"
-            icon="message"
-            label={t('ledger.receipt')}
-            onPress={() => void form.run(openReceipt)}
-          />
+          <ActionButton form={form} icon="message" label={t('ledger.receipt')} action={openReceipt} />
         )}
         <DeleteTransaction form={form} stored={stored} />
       </Line>

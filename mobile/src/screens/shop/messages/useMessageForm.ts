@@ -1,7 +1,6 @@
 import { useForm } from '#/hooks/useForm';
 import type { Form } from '#/kit/forms/form';
-import { currentLocale } from '#/i18n';
-import { confirm } from '#/kit/overlays/Dialog';
+import { confirmDiscard } from '#/kit/overlays/questions';
 
 /** `text` is null until the user edits it. Until then the message follows the book, so its figures stay true. */
 export type MessageForm = Form<{ text: string | null }>;
@@ -12,9 +11,7 @@ export const useMessageForm = (): MessageForm => useForm<MessageForm['values']>(
 
 /** Asks before edited text is dropped, and drops it when the user agrees. */
 export async function mayDiscard(form: MessageForm): Promise<boolean> {
-  const { t } = currentLocale();
-  const question = { title: t('form.discardTitle'), yes: t('form.discard'), no: t('form.keepEditing') };
-  if (form.values.text !== null && !(await confirm({ ...question, destructive: true }))) return false;
+  if (form.values.text !== null && !(await confirmDiscard())) return false;
   form.set(UNEDITED);
   return true;
 }
