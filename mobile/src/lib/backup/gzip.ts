@@ -1,6 +1,5 @@
 import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
-import CRC32 from 'crc-32';
-import { Gunzip, Gzip } from 'fflate';
+import { Deflate, Inflate } from 'pako';
 import { joinBytes } from '#/lib/files/bytes';
 import { Refusal } from '#/lib/refusal';
 import type { Progress } from '#/lib/progress';
@@ -9,7 +8,6 @@ import { checkSize, checkUnpacked } from './size';
 /** Small, since it can unpack to a thousand times as much. */
 const PACKED_PER_STEP = 16_384;
 const UNPACKED_PER_STEP = 65_536;
-const TRAILER_BYTES = 8;
 
 const stepsOf = (bytes: Uint8Array): Uint8Array[] =>
   Array.from({ length: Math.ceil(bytes.length / UNPACKED_PER_STEP) }, (_step, index) =>
@@ -20,11 +18,12 @@ const stepsOf = (bytes: Uint8Array): Uint8Array[] =>
 export function gzipper(pause: () => Promise<void>) {
   const packed: Uint8Array[] = [];
   let [size, packedSize] = [0, 0];
-  // Level 1: on a phone higher levels take nearly twice as long, to save a tenth.
-  const stream = new Gzip({ level: 1, mtime: 0 }, (chunk) => {
-    packed.push(chunk.slice());
+  // Without a JIT pako takes two thirds of fflate's time, and higher levels save little.
+  const stream = new Deflate({ gzip: true, level: 2 });
+  stream.onData = (chunk) => {
+    packed.push(chunk);
     packedSize += chunk.length;
-  });
+  };
   return {
     async take(bytes: Uint8Array): Promise<void> {
       checkUnpacked(packedSize, (size += bytes.length));
@@ -66,19 +65,16 @@ export async function gunzipText(
   checkSize(packed.length, 'compressedBytes');
   const decode = textInPieces();
   const unpacked: Uint8Array[] = [];
-  const stream = new Gunzip((piece) => unpacked.push(piece));
-  let [checksum, size] = [0, 0];
+  const stream = new Inflate({ chunkSize: UNPACKED_PER_STEP });
+  stream.onData = (piece) => unpacked.push(piece);
+  let size = 0;
   for (let start = 0; start < packed.length; start += PACKED_PER_STEP) {
     const end = start + PACKED_PER_STEP;
-    stream.push(packed.subarray(start, end), end >= packed.length);
-    for (const piece of unpacked.splice(0).flatMap(stepsOf)) {
+    if (!stream.push(packed.subarray(start, end), end >= packed.length)) throw new Error(stream.msg);
+    for (const piece of unpacked.splice(0)) {
       checkUnpacked(end, (size += piece.length));
-      checksum = CRC32.buf(piece, checksum);
       await take(decode(piece));
       await progress(start / packed.length);
     }
   }
-  // fflate skips the checksum, and without it one flipped bit could change an amount unnoticed.
-  const trailer = new DataView(packed.buffer, packed.byteOffset + packed.length - TRAILER_BYTES);
-  if (trailer.getInt32(0, true) !== checksum) throw new Error('The gzip checksum does not match');
 }
