@@ -24,6 +24,8 @@ test('an old book stays Gregorian, and once Ethiopian its months, pickers and se
   });
   await expect(app.text(app.money(740_00)).first()).toBeVisible();
 
+  // A page that is left open on September must not stay.
+  await app.tap('history.title');
   await app.go('more', 'settings.title');
   await app.choose('history.calendar', 'Ethiopic Calendar');
   await expect(app.control('combobox', 'settings.dateFormat')).toContainText('30 Nehasse 2018');

@@ -15,10 +15,12 @@ const FORM = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
 const NO_PAGE_TITLE = { enabled: false };
 
 function Tabs() {
+  // A page left open on a month of the old calendar would show its figures under a new month's name. Settings is in More.
+  const { calendar } = useLocale();
   return (
     <Tab.Navigator screenOptions={NO_HEADER} tabBar={(props) => <TabBar {...props} />}>
       {TABS.map(({ root }) => (
-        <Tab.Screen key={root} name={`${root}Tab`}>
+        <Tab.Screen key={root} name={`${root}Tab`} navigationKey={root === 'More' ? undefined : calendar}>
           {() => (
             <Stack.Navigator initialRouteName={root} screenOptions={NO_HEADER} screenLayout={guardScreen}>
               {screensOf('pages')}

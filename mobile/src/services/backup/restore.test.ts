@@ -26,7 +26,7 @@ const structureOf = (book) => names(book, 'SELECT sql FROM sqlite_schema');
 const undo = async (book) => restore(book, await fromKeptBook(book));
 
 async function fullBook(text?) {
-  const book = await startedPhone({ language: 'bn' });
+  const book = await startedPhone({ language: 'bn', calendar: 'ethiopic', yearStart: 13 });
   await book.write(addEveryRecord, text);
   return book;
 }

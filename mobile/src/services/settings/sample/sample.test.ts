@@ -11,22 +11,28 @@ import { loadLocale } from '#/i18n';
 import { CURRENCIES, isTradedWhole } from '#/lib/money/currencies';
 import { unwatched } from '#/lib/progress';
 import { stillAgrees } from '#/lib/shop/cash';
+import { setBookCalendar } from '#/lib/time/calendars';
 import { shiftDay } from '#/lib/time/days';
 import { connect, TEST_SETTINGS } from '#testing/sqlite';
 import { fillSample } from './fill';
 import { priceOf } from './prices';
 
-afterEach(() => vi.useRealTimers());
+afterEach(() => {
+  vi.useRealTimers();
+  setBookCalendar();
+});
 
 test.each([
   ['bn', 'BDT', '2026-03-01'],
   ['en', 'USD', '2028-02-29'],
   ['ar', 'IRR', '2026-12-31'],
+  ['am', 'ETB', '2026-09-08', 'ethiopic'],
 ])(
   'the sample in %s and %s on %s adds up, and never runs out of money or goods',
-  async (language, currency, today) => {
+  async (language, currency, today, calendar = 'gregorian') => {
+    setBookCalendar(calendar);
     vi.useFakeTimers({ toFake: ['Date'], now: new Date(`${today}T12:00`) });
-    const settings = { ...TEST_SETTINGS, language, defaultCurrency: currency };
+    const settings = { ...TEST_SETTINGS, language, defaultCurrency: currency, calendar };
     const book = await openBook(connect());
     await book.write(fillSample, settings, await loadLocale(settings), unwatched);
 
