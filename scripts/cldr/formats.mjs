@@ -37,8 +37,8 @@ function numberConventions(numbers, system, language) {
 /** A language's own digits, where it has ten that stand for 0–9 and nothing else: 一 and 三 are words too. */
 function localConventions(numbers, latin, language) {
   const { native } = numbers.otherNumberingSystems;
-  // Tamil has digits of its own, but no country uses them day to day.
-  if (['latn', 'tamldec'].includes(native)) return undefined;
+  // Tamil and Malayalam have digits of their own, but no country uses them day to day.
+  if (['latn', 'tamldec', 'mlym'].includes(native)) return undefined;
   const local = numberConventions(numbers, native, language);
   if (!/^\p{Nd}{10}$/u.test(local.digits)) return undefined;
   // A point or comma means the same with either digits, or typed text would have two readings.

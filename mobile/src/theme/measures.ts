@@ -25,5 +25,7 @@ export const typeScale = {
   label: { size: 13, weight: 600 },
   caption: { size: 12, weight: 400 },
   tab: { size: 11, weight: 600 },
+  /** A figure in a calendar's day or beneath a chart's bar. */
+  mark: { size: 11, weight: 600 },
 } as const;
 export type TextVariant = keyof typeof typeScale;

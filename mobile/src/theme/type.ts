@@ -35,6 +35,7 @@ export const MOST_SCALE: Partial<Record<TextVariant, number>> = {
   balance: 1.2,
   title: 1.3,
   tab: 1.15,
+  mark: 1.15,
 };
 
 export function typeMetrics(variant: TextVariant, script: Script) {
@@ -43,6 +44,7 @@ export function typeMetrics(variant: TextVariant, script: Script) {
     size: script in LEADING ? Math.max(size, LEAST_DETAILED_SIZE) : size,
     weight,
     leading: leadingOf(script),
-    mostScale: MOST_SCALE[variant],
+    // A mark in a detailed script starts as large as its box allows.
+    mostScale: variant === 'mark' && script in LEADING ? 1 : MOST_SCALE[variant],
   };
 }

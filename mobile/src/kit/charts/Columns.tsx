@@ -20,7 +20,7 @@ export function Columns({ label, columns, children }: Props) {
       {children}
       <View style={styles.row}>
         {columns.map(({ name }, index) => (
-          <Text key={index} variant="tab" tone="inkSoft" align="center" style={styles.name}>
+          <Text key={index} variant="mark" tone="inkSoft" align="center" style={styles.name}>
             {name}
           </Text>
         ))}

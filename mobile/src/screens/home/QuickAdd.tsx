@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useLocale } from '#/i18n';
 import { Button } from '#/kit/controls/Button';
 import { useFootStyles } from '#/kit/layout/AddButton';
@@ -11,16 +11,21 @@ const WAYS = [
   { type: 'expense', look: 'loss', text: 'common.expense', label: 'home.addExpense' },
 ] as const;
 
+/** On the narrowest phones, a longer word needs its arrow's room too. */
+const NARROW = { width: 360, letters: 8 };
+
 /** Money in and money out. With large text they are too tall for the foot, and belong in the content. */
 export function QuickAdd() {
   const { t } = useLocale();
   const navigation = useNavigation();
   const { foot } = useFootStyles();
+  const crowded =
+    useWindowDimensions().width < NARROW.width && WAYS.some(({ text }) => t(text).length > NARROW.letters);
   const buttons = WAYS.map(({ type, look, text, label }) => (
     <Stack key={type} grow={!isTextLarge()}>
       <Button
         look={look}
-        icon={type}
+        icon={crowded ? undefined : type}
         text={t(text)}
         label={t(label)}
         onPress={() => navigation.navigate('TransactionForm', { type })}

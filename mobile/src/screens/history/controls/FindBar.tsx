@@ -16,6 +16,8 @@ import { FilterSheet } from './FilterSheet';
 import { ReportButton } from './ReportButton';
 
 const LONGEST_SEARCH = 200;
+/** The letters of its hint that the narrow field holds. */
+const SHORT_HINT = 8;
 
 interface Props {
   history: History;
@@ -35,7 +37,11 @@ export const FindBar = memo(function FindBar({ history, onSelect }: Props) {
   return (
     <View style={styles.bar}>
       <Line gap="none">
-        <View style={shared ? styles.narrow : styles.wide}>
+        <View
+          style={
+            shared ? [styles.narrow, t('common.search').length > SHORT_HINT && styles.roomier] : styles.wide
+          }
+        >
           <SearchField
             label={t('common.search')}
             value={view.search}
@@ -60,5 +66,6 @@ export const FindBar = memo(function FindBar({ history, onSelect }: Props) {
 const styles = StyleSheet.create({
   bar: { paddingStart: space.lg },
   narrow: { width: '34%', minWidth: 108, marginEnd: space.sm },
+  roomier: { minWidth: 128 },
   wide: { flex: 1 },
 });

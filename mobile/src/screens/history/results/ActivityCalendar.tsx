@@ -43,7 +43,7 @@ export function ActivityCalendar({ history, currency }: { history: History; curr
       label: [seen, label, ...spoken].join(', '),
       shade: { fill: SIDE_FILLS[view.scope][side], share },
       mark: figures.map((figure) => (
-        <Text key={figure} variant="tab" align="center">
+        <Text key={figure} variant="mark" align="center">
           {figure}
         </Text>
       )),
