@@ -4,10 +4,8 @@ import { useEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { SWRConfig } from 'swr';
 import { ErrorBoundary, Failure } from './components/ErrorBoundary';
 import { useSelfSaving } from './hooks/money/useSelfSaving';
-import { READ_CONFIG } from './hooks/useRead';
 import { useStartUp } from './hooks/useStartUp';
 import { useLocale } from './i18n';
 import { Direction } from './kit/layout/Layout';
@@ -51,11 +49,11 @@ function Unlocked() {
   // This also takes away a toast, whose Undo would reach her own book.
   if (sample.leaving) return <Page>{null}</Page>;
   return (
-    <SWRConfig value={READ_CONFIG}>
+    <>
       {sample.book ? <SampleBook /> : recovering ? <RecoveryScreen /> : <OpenBook />}
       <ToastHost />
       <DialogHost />
-    </SWRConfig>
+    </>
   );
 }
 

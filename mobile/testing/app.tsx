@@ -8,7 +8,7 @@ import { App } from '#/App';
 import { SLOTS } from '#/db/backup/slots';
 import type { Db } from '#/db/book';
 import { storage } from '#/platform/storage';
-import { shelf } from '#/stores/book';
+import { refreshReads, shelf } from '#/stores/book';
 import { connect, startedBook } from './sqlite';
 import { folderStorage } from './storage';
 
@@ -25,6 +25,7 @@ beforeEach(() => {
 
 afterEach(async () => {
   await shelf.close();
+  refreshReads();
   rmSync(folder, { recursive: true });
 });
 

@@ -1,11 +1,13 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 
 /** Goes back from a record's page once the record (undefined while it loads) is no longer there. */
 export function useLeaveWhenGone(record: unknown): void {
   const navigation = useNavigation();
-  const leave = useIsFocused() && record === null;
-  useEffect(() => {
-    if (leave) navigation.goBack();
-  }, [leave, navigation]);
+  const gone = record === null;
+  useFocusEffect(
+    useCallback(() => {
+      if (gone) navigation.goBack();
+    }, [gone, navigation]),
+  );
 }

@@ -1,19 +1,16 @@
 import { act, renderHook, waitFor } from '@testing-library/react-native';
-import { SWRConfig } from 'swr';
-import { READ_CONFIG, usePages } from './useRead';
+import { usePages } from './useRead';
 
 jest.mock('#/stores/book', () => ({
   revisionStore: require('zustand').create(() => 0),
   readBook: (query, ...args) => query(null, ...args),
 }));
 
-const wrapper = ({ children }) => <SWRConfig value={READ_CONFIG}>{children}</SWRConfig>;
-
 /** A search whose every stretch waits until the test answers it. */
 function slowSearch(word) {
   const waiting = [];
   const query = (_db, typed, cursor) => new Promise((answer) => waiting.push({ typed, cursor, answer }));
-  const hook = renderHook((typed) => usePages(query, typed), { wrapper, initialProps: word });
+  const hook = renderHook((typed) => usePages(query, typed), { initialProps: word });
   async function finishStretch(rows, next) {
     await waitFor(() => expect(waiting).not.toEqual([]));
     await act(async () => waiting.shift().answer({ rows, next }));

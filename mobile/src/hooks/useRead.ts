@@ -1,54 +1,40 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useCallback, useContext, useEffect, useRef, useState, useSyncExternalStore } from 'react';
-import useSWR, { unstable_serialize as serialize, type SWRConfiguration } from 'swr';
+import { useContext, useEffect, useLayoutEffect, useReducer, useRef, useState } from 'react';
 import type { Page, Query } from '#/db/book';
+import { ask, knownAnswer, questionOf, type Answer } from '#/stores/answers';
 import { readBook, revisionStore } from '#/stores/book';
+import { afterWrites } from './afterWrites';
 
-const CACHED_ANSWERS = 200;
-
-/** Keys hold the revision, so an answer is never stale; the oldest are dropped to bound the memory. */
-class AnswerCache<Answer> extends Map<string, Answer> {
-  set(key: string, answer: Answer) {
-    this.delete(key);
-    const [oldest] = this.keys();
-    if (oldest && this.size >= CACHED_ANSWERS) this.delete(oldest);
-    return super.set(key, answer);
-  }
-}
-
-export const READ_CONFIG: SWRConfiguration = {
-  provider: () => new AnswerCache(),
-  keepPreviousData: true,
-  revalidateIfStale: false,
-  revalidateOnFocus: false,
-  revalidateOnReconnect: false,
-  shouldRetryOnError: false,
-  dedupingInterval: 0,
-  loadingTimeout: 0,
-  compare: Object.is,
-};
-
-/** The book's revision as of when this screen was last in front: a hidden screen reads nothing. */
-function useRevision(): number {
+/** As `useRead`, for any `read` that `question` fully describes. It draws again only when the answer differs. */
+export function useAnswer<Value>(question: string, read: () => Promise<Value>): Value | undefined {
   const navigation = useContext(NavigationContext);
-  const seen = useRef(revisionStore.getState());
-  const subscribe = useCallback(
-    (notify: () => void) => {
-      const stops = [revisionStore.subscribe(notify), navigation?.addListener('focus', notify)];
-      return () => stops.forEach((stop) => stop?.());
-    },
-    [navigation],
-  );
-  return useSyncExternalStore(subscribe, () => {
-    if (navigation?.isFocused() ?? true) seen.current = revisionStore.getState();
-    return seen.current;
+  const [, redraw] = useReducer((count: number) => count + 1, 0);
+  const shown = useRef<Answer>(undefined);
+  const answer = knownAnswer(question) ?? shown.current;
+  useLayoutEffect(() => {
+    shown.current = answer;
   });
-}
 
-function useAnswer<Answer>(key: unknown[], read: () => Promise<Answer>): Answer | undefined {
-  const { data, error } = useSWR<Answer, Error>(key, read);
-  if (error) throw error;
-  return data;
+  useLayoutEffect(() => {
+    let awaited: Promise<Answer> | undefined;
+    async function look() {
+      const coming = (awaited = ask(question, read));
+      const fresh = await coming;
+      if (coming !== awaited || fresh === shown.current) return;
+      shown.current = fresh;
+      redraw();
+    }
+    void look();
+    const stop = afterWrites(navigation, look);
+    return () => {
+      awaited = undefined;
+      stop();
+    };
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- the question stands for `read`
+  }, [question, navigation]);
+
+  if (answer && 'error' in answer) throw answer.error;
+  return answer?.value as Value | undefined;
 }
 
 /**
@@ -60,7 +46,7 @@ export function useRead<Args extends unknown[], Result>(
   query: Query<Args, Result>,
   ...args: Args
 ): Result | undefined {
-  return useAnswer([query, args, useRevision()], () => readBook(query, ...args));
+  return useAnswer(questionOf(query, args), () => readBook(query, ...args));
 }
 
 export interface Pages<Row, Filter> {
@@ -83,18 +69,18 @@ export function usePages<Filter, Row, Cursor>(
   query: Query<[Filter, Cursor | null], Page<Row, Cursor>>,
   filter: Filter,
 ): Pages<Row, Filter> {
-  const revision = useRevision();
-  const list = serialize([query, filter]);
+  const list = questionOf(query, filter);
   const [wanted, setWanted] = useState({ list, count: 1 });
   if (wanted.list !== list) setWanted({ list, count: 1 });
-  const loaded = useRef({ list, revision, pages: [] as Page<Row, Cursor>[] });
+  const loaded = useRef({ list, revision: -1, pages: [] as Page<Row, Cursor>[] });
 
   const asked = useRef(list);
   useEffect(() => {
     asked.current = list;
   }, [list]);
 
-  const answer = useAnswer([wanted, revision], async () => {
+  const answer = useAnswer(questionOf(wanted), async () => {
+    const revision = revisionStore.getState();
     const reusable = loaded.current.list === list && loaded.current.revision === revision;
     const pages = reusable ? [...loaded.current.pages] : [];
     const lacksRows = () =>

@@ -1,5 +1,6 @@
 import { useRef, type RefObject } from 'react';
 import { TextInput } from 'react-native';
+import { steady } from '#/kit/steady';
 import { useCurrencyOptions } from './CurrencyField';
 import type { FieldProps } from '#/kit/forms/form';
 import { useLocale } from '#/i18n';
@@ -100,22 +101,30 @@ export function AmountCard({ label, value, onChange, error, currency, onCurrency
           {reading ?? t('common.sumHint')}
         </Text>
       )}
-      <Line>
-        {OPERATORS.map(({ sign, icon, label: key }) => (
-          <Touch key={sign} label={t(key)} onPress={() => addOperator(sign)} style={styles.key}>
-            <Icon name={icon} />
-          </Touch>
-        ))}
-      </Line>
+      <Operators onPress={addOperator} />
     </Card>
   );
 }
+
+const Operators = steady(function Operators({ onPress }: { onPress: (sign: string) => void }) {
+  const { t } = useLocale();
+  const styles = useStyles();
+  return (
+    <Line>
+      {OPERATORS.map(({ sign, icon, label: key }) => (
+        <Touch key={sign} label={t(key)} onPress={() => onPress(sign)} style={styles.key}>
+          <Icon name={icon} />
+        </Touch>
+      ))}
+    </Line>
+  );
+});
 
 function CurrencySign({ currency }: { currency: string }) {
   return <Text variant="heading">{useLocale().currencySign(currency)}</Text>;
 }
 
-function CurrencyButton(field: FieldProps<string>) {
+const CurrencyButton = steady(function CurrencyButton(field: FieldProps<string>) {
   const { t } = useLocale();
   return (
     <Select
@@ -128,7 +137,7 @@ function CurrencyButton(field: FieldProps<string>) {
       <Icon name="expand" tone="inkSoft" />
     </Select>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => {
   const key = { alignItems: 'center', borderRadius: radius.field, backgroundColor: colors.well } as const;

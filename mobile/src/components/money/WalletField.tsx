@@ -5,6 +5,7 @@ import { Chip, Chips } from '#/kit/controls/Chip';
 import { Field } from '#/kit/forms/Field';
 import type { FieldProps } from '#/kit/forms/form';
 import { SelectField } from '#/kit/forms/SelectField';
+import { steady } from '#/kit/steady';
 import { walletIcon } from './WalletRow';
 
 /** More would push the rest of a form out of sight. */
@@ -17,7 +18,7 @@ interface Props extends FieldProps<string> {
 }
 
 /** One of some wallets. Absent while there is nothing to choose. */
-export function WalletField({ offered, label, ...field }: Props) {
+export const WalletField = steady(function WalletField({ offered, label, ...field }: Props) {
   const { t } = useLocale();
   const wallets = useWallets();
   const title = label ?? t('wallet.one');
@@ -42,4 +43,4 @@ export function WalletField({ offered, label, ...field }: Props) {
       </Chips>
     </Field>
   );
-}
+});

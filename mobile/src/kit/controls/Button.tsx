@@ -1,4 +1,5 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { steady } from '#/kit/steady';
 import { Icon, type IconName } from '#/kit/text/Icon';
 import { Text } from '#/kit/text/Text';
 import { radius, size, space, useColors, type ColorName } from '#/theme';
@@ -27,7 +28,7 @@ interface Props {
   disabled?: boolean;
 }
 
-export function Button({
+export const Button = steady(function Button({
   label,
   text = label,
   onPress,
@@ -58,7 +59,7 @@ export function Button({
       </Text>
     </Touch>
   );
-}
+});
 
 interface IconButtonProps {
   icon: IconName;
@@ -69,13 +70,13 @@ interface IconButtonProps {
   disabled?: boolean;
 }
 
-export function IconButton({ icon, tone, ...touch }: IconButtonProps) {
+export const IconButton = steady(function IconButton({ icon, tone, ...touch }: IconButtonProps) {
   return (
     <Touch {...touch} style={styles.icon}>
       <Icon name={icon} tone={tone} size={size.tabIcon} />
     </Touch>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

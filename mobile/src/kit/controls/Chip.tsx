@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Line } from '#/kit/layout/Layout';
+import { steady } from '#/kit/steady';
 import { Icon, type IconName } from '#/kit/text/Icon';
 import { Text } from '#/kit/text/Text';
 import { radius, space, themedStyles } from '#/theme';
@@ -18,7 +19,7 @@ interface Props {
   end?: IconName;
 }
 
-export function Chip({ text, label = text, onPress, selected, icon, end }: Props) {
+export const Chip = steady(function Chip({ text, label = text, onPress, selected, icon, end }: Props) {
   const styles = useStyles();
   const tone = selected ? 'onAction' : 'ink';
   const start = selected && !end ? 'check' : icon;
@@ -40,7 +41,7 @@ export function Chip({ text, label = text, onPress, selected, icon, end }: Props
       </View>
     </Touch>
   );
-}
+});
 
 interface ChipsProps {
   children: ReactNode;

@@ -1,11 +1,14 @@
 import { View } from 'react-native';
+import { steady } from '#/kit/steady';
 import { Icon } from '#/kit/text/Icon';
 import { Text } from '#/kit/text/Text';
 import { radius, space, themedStyles, useColors } from '#/theme';
 import { Radios, type Choice } from './Radios';
 
 /** A choice between kinds of money takes that kind's `fill`; others are amber. */
-export function Segments<Value>(choice: Choice<Value, { fill?: 'gainInk' | 'lossInk' }>) {
+export const Segments = steady(function Segments<Value>(
+  choice: Choice<Value, { fill?: 'gainInk' | 'lossInk' }>,
+) {
   const styles = useStyles();
   const colors = useColors();
   return (
@@ -23,7 +26,7 @@ export function Segments<Value>(choice: Choice<Value, { fill?: 'gainInk' | 'loss
       }}
     </Radios>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   track: {

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { steady } from '#/kit/steady';
 import type { FieldProps } from './form';
 import { useLocale } from '#/i18n';
 import { Button } from '#/kit/controls/Button';
@@ -82,7 +83,12 @@ const room = {
 };
 
 /** The day of an entry: today and yesterday are one tap, any other day is on a calendar. */
-export function DateField({ label, value, onChange, error }: FieldProps<Day> & { label?: string }) {
+export const DateField = steady(function DateField({
+  label,
+  value,
+  onChange,
+  error,
+}: FieldProps<Day> & { label?: string }) {
   const { t, day } = useLocale();
   const today = useToday();
   const yesterday = shiftDay(today, -1);
@@ -111,7 +117,7 @@ export function DateField({ label, value, onChange, error }: FieldProps<Day> & {
       {open && <DaySheet title={name} value={value} onPick={onChange} onClose={() => setOpen(false)} />}
     </Field>
   );
-}
+});
 
 interface CalendarFieldProps extends Omit<FieldProps<Day>, 'value'> {
   label: string;
@@ -122,7 +128,14 @@ interface CalendarFieldProps extends Omit<FieldProps<Day>, 'value'> {
 }
 
 /** A day that is seldom today: the end of a range, a promised date. */
-export function CalendarField({ label, value, onChange, onClear, hint, error }: CalendarFieldProps) {
+export const CalendarField = steady(function CalendarField({
+  label,
+  value,
+  onChange,
+  onClear,
+  hint,
+  error,
+}: CalendarFieldProps) {
   const { t, day } = useLocale();
   const styles = useFieldStyles();
   const [open, setOpen] = useState(false);
@@ -146,4 +159,4 @@ export function CalendarField({ label, value, onChange, onClear, hint, error }: 
       )}
     </Field>
   );
-}
+});

@@ -1,5 +1,6 @@
 import { createContext, useContext, useEffect, useRef, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { steady } from '#/kit/steady';
 import type { FieldProps } from './form';
 import { useLocale } from '#/i18n';
 import { IconButton } from '#/kit/controls/Button';
@@ -64,7 +65,14 @@ export type TextFieldProps = FieldProps<string> &
   };
 
 /** Never cuts text short: a length is checked on saving, so that pasted text is not lost in silence. */
-export function TextField({ label, hint, error, value, onChange, ...input }: TextFieldProps) {
+export const TextField = steady(function TextField({
+  label,
+  hint,
+  error,
+  value,
+  onChange,
+  ...input
+}: TextFieldProps) {
   const styles = useFieldStyles();
   const sum = useSumText(value, onChange);
   return (
@@ -83,7 +91,7 @@ export function TextField({ label, hint, error, value, onChange, ...input }: Tex
       />
     </Field>
   );
-}
+});
 
 /** `label` also stands in the empty field, unless there is a `placeholder`. */
 export function SearchField({ label, value, onChange, ...input }: Omit<TextFieldProps, 'error' | 'hint'>) {

@@ -1,6 +1,7 @@
 import { Picker } from '@react-native-picker/picker';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { steady } from '#/kit/steady';
 import type { FieldProps } from './form';
 import { useLocale } from '#/i18n';
 import { Button } from '#/kit/controls/Button';
@@ -97,18 +98,23 @@ function WheelSelect<Value>({ style, children, ...select }: SelectProps<Value> &
 export function Select<Value>({ onChange, ...given }: SelectProps<Value> & FaceProps) {
   // Phones also report a pick of what was chosen already.
   const props = { ...given, onChange: (value: Value) => value !== given.value && onChange(value) };
+  // The picker is unseen and has up to hundreds of options, so the form is drawn first.
+  const drawn = useDeferredValue(true, false);
   if (Platform.OS === 'ios') return <WheelSelect {...props} />;
   return (
     <View>
       <View aria-hidden style={props.style}>
         {props.children}
       </View>
-      <NativePicker {...props} hidden />
+      {drawn && <NativePicker {...props} hidden />}
     </View>
   );
 }
 
-export function SelectField<Value>({ hint, ...select }: SelectProps<Value> & { hint?: string }) {
+export const SelectField = steady(function SelectField<Value>({
+  hint,
+  ...select
+}: SelectProps<Value> & { hint?: string }) {
   const field = useFieldStyles();
   return (
     <Field label={select.label} hint={hint} error={select.error}>
@@ -118,7 +124,7 @@ export function SelectField<Value>({ hint, ...select }: SelectProps<Value> & { h
       </Select>
     </Field>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // Not quite zero on Android: TalkBack passes over a view that is wholly transparent.

@@ -1,13 +1,13 @@
 import { Fragment } from 'react';
-import useSWR from 'swr';
 import { listCopies, type Copy } from '#/db/backup/copies';
 import { findKeptBook, type KeptBook } from '#/db/backup/swap';
 import { act } from '#/hooks/job';
+import { useAnswer } from '#/hooks/useRead';
 import { useLocale } from '#/i18n';
 import { Card, SectionTitle } from '#/kit/layout/Card';
 import { Divider, Line } from '#/kit/layout/Layout';
 import { Disc, Row } from '#/kit/layout/Row';
-import { revisionStore, shelf } from '#/stores/book';
+import { shelf } from '#/stores/book';
 import { offerEraseKept } from './actions/erase';
 import { restoreCopy, restoreKeptBook } from './actions/restore';
 import { Action, Hint } from './parts';
@@ -47,7 +47,7 @@ function KeptBookCard({ summary }: KeptBook) {
 /** The other books that this phone holds. It needs no open book. */
 export function OnThisPhone() {
   const { t } = useLocale();
-  const { copies = [], kept } = useSWR([findBooks, revisionStore()], findBooks).data ?? {};
+  const { copies = [], kept } = useAnswer('books on this phone', () => findBooks().catch(() => null)) ?? {};
   return (
     <>
       {copies.length > 0 && (

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLocale } from '#/i18n';
 import { Touch } from '#/kit/controls/Touch';
@@ -34,7 +35,7 @@ function Tile({ icon, tone, text, count, onPress }: TileProps) {
 }
 
 /** How many things are due, and how many products are low. Absent with none. */
-export function Attention({ due, lowStock }: { due: number; lowStock: number }) {
+export const Attention = memo(function Attention({ due, lowStock }: { due: number; lowStock: number }) {
   const { t } = useLocale();
   const navigation = useNavigation();
   if (due + lowStock === 0) return null;
@@ -46,7 +47,7 @@ export function Attention({ due, lowStock }: { due: number; lowStock: number }) 
       <Tile icon="stock" tone="lossInk" text={t('stock.low')} count={lowStock} onPress={openStock} />
     </Line>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Balances, useBalanceLines } from '#/components/money/Balances';
 import { heldIn, walletIcon } from '#/components/money/WalletRow';
@@ -16,7 +17,10 @@ import { useSettings } from '#/stores/settings';
 import { space } from '#/theme';
 
 /** The balance, which leads to the wallets, and beneath it each of them once there are two. */
-export function BalanceCard({ balances, wallets }: Pick<HomeSummary, 'balances' | 'wallets'>) {
+export const BalanceCard = memo(function BalanceCard({
+  balances,
+  wallets,
+}: Pick<HomeSummary, 'balances' | 'wallets'>) {
   const locale = useLocale();
   const { t, money } = locale;
   const navigation = useNavigation();
@@ -59,6 +63,6 @@ export function BalanceCard({ balances, wallets }: Pick<HomeSummary, 'balances' 
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ card: { paddingTop: space.sm, paddingBottom: space.xs } });

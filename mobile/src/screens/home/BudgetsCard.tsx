@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { runningBudgets, type SpentBudget } from '#/db/budgets/budgets';
 import { useRead } from '#/hooks/useRead';
 import { useLocale } from '#/i18n';
@@ -25,7 +26,7 @@ function MoreOver({ shown }: { shown: number }) {
 }
 
 /** The most used up of the running budgets. */
-export function BudgetsCard({ budgets }: { budgets: SpentBudget[] }) {
+export const BudgetsCard = memo(function BudgetsCard({ budgets }: { budgets: SpentBudget[] }) {
   const { t } = useLocale();
   const navigation = useNavigation();
   if (budgets.length === 0) return null;
@@ -42,4 +43,4 @@ export function BudgetsCard({ budgets }: { budgets: SpentBudget[] }) {
       </Card>
     </>
   );
-}
+});

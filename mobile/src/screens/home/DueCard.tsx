@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import type { HomeSummary } from '#/db/home/summary';
 import { useLocale } from '#/i18n';
 import { Button } from '#/kit/controls/Button';
@@ -8,7 +9,7 @@ import { DueList } from '#/screens/money/repeats/DueList';
 const MOST_ROWS = 3;
 
 /** The first few of what is due and coming. Absent with none. */
-export function DueCard({ due }: Pick<HomeSummary, 'due'>) {
+export const DueCard = memo(function DueCard({ due }: Pick<HomeSummary, 'due'>) {
   const { t } = useLocale();
   const navigation = useNavigation();
   if (due.length === 0) return null;
@@ -25,4 +26,4 @@ export function DueCard({ due }: Pick<HomeSummary, 'due'>) {
       )}
     </>
   );
-}
+});

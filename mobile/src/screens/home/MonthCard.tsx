@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { HomeSummary } from '#/db/home/summary';
 import type { Flow } from '#/db/money/totals';
@@ -20,7 +21,7 @@ const SIDES = [
 ] as const;
 
 /** This month's income and expense. The bars set its days so far against the same days of the last. */
-export function MonthCard({ month }: Pick<HomeSummary, 'month'>) {
+export const MonthCard = memo(function MonthCard({ month }: Pick<HomeSummary, 'month'>) {
   const { t, money, dayAndMonth } = useLocale();
   const navigation = useNavigation();
   const shown = defaultFirst(month.whole, useSettings().defaultCurrency, { income: 0, expense: 0 });
@@ -80,7 +81,7 @@ export function MonthCard({ month }: Pick<HomeSummary, 'month'>) {
       </Line>
     </Touch>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { paddingVertical: space.sm, gap: space.xs },

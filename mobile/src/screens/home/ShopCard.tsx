@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { HomeSummary } from '#/db/home/summary';
 import { useLocale } from '#/i18n';
@@ -24,7 +25,7 @@ const CELLS = [
 const NARROW = 360;
 
 /** The shop at a glance. Absent until it has records. */
-export function ShopCard({ shop }: Pick<HomeSummary, 'shop'>) {
+export const ShopCard = memo(function ShopCard({ shop }: Pick<HomeSummary, 'shop'>) {
   const { t, money } = useLocale();
   const navigation = useNavigation();
   const { card } = useCardStyles();
@@ -60,7 +61,7 @@ export function ShopCard({ shop }: Pick<HomeSummary, 'shop'>) {
       </Line>
     </Line>
   );
-}
+});
 
 const styles = StyleSheet.create({
   cells: { alignItems: 'flex-start' },

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { HistoryItem } from '#/db/history/browse';
 import { useCustomerName } from '#/hooks/shop/useCustomerName';
@@ -21,8 +21,6 @@ interface Props {
   selection: Selection;
 }
 
-const DRAWN_AHEAD = 250;
-
 const kindOf = (item: HistoryItem) => ('totals' in item ? 'day' : 'type' in item ? 'transaction' : 'entry');
 
 /** The rows by day, each day's header staying in sight while its rows pass. */
@@ -41,8 +39,6 @@ export function RecordList({ history, pages, header, onScroll, selection }: Prop
   const list = useRef<FlashListRef<HistoryItem>>(null);
   const listing = JSON.stringify(pages.filter);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [listing]);
-  // Rows beyond the screen would be drawn again for each letter typed, so they wait for a scroll.
-  const [scrolled, setScrolled] = useState<string>();
 
   const renderRow = (item: HistoryItem, index: number) =>
     'totals' in item ? (
@@ -76,11 +72,8 @@ export function RecordList({ history, pages, header, onScroll, selection }: Prop
       empty={<NoRecords history={history} />}
       onEndReached={pages.loadMore}
       onEndReachedThreshold={2}
-      onScroll={(event) => {
-        onScroll(event);
-        setScrolled(listing);
-      }}
-      drawDistance={scrolled === listing ? DRAWN_AHEAD : 0}
+      onScroll={onScroll}
+      listing={listing}
       keyboardDismissMode="on-drag"
       ItemSeparatorComponent={null}
       contentContainerStyle={styles.content}

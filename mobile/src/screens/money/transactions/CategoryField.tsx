@@ -8,6 +8,7 @@ import { AboveKeyboard } from '#/kit/forms/AboveKeyboard';
 import type { FieldProps } from '#/kit/forms/form';
 import { Select } from '#/kit/forms/SelectField';
 import { Line, Stack } from '#/kit/layout/Layout';
+import { steady } from '#/kit/steady';
 import { Icon } from '#/kit/text/Icon';
 import { monthOf } from '#/lib/time/days';
 import { useToday } from '#/platform/today';
@@ -18,7 +19,7 @@ import { radius, size, themedStyles } from '#/theme';
 const ADD = 'add';
 
 /** The categories as pictures, the most used first, beside a picker of them all that can also add one. */
-export function CategoryField({
+export const CategoryField = steady(function CategoryField({
   kind,
   scope,
   value,
@@ -59,7 +60,7 @@ export function CategoryField({
       {adding && <CategorySheet kind={kind} onSaved={onChange} onClose={() => setAdding(false)} />}
     </>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   all: {

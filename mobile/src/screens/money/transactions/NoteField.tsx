@@ -8,6 +8,7 @@ import { useLocale } from '#/i18n';
 import { TextField } from '#/kit/forms/Field';
 import { Stack } from '#/kit/layout/Layout';
 import { Row } from '#/kit/layout/Row';
+import { steady } from '#/kit/steady';
 import { Icon } from '#/kit/text/Icon';
 
 interface Props extends FieldProps<string> {
@@ -17,7 +18,14 @@ interface Props extends FieldProps<string> {
   onSuggestion: (suggestion: Pick<Transaction, 'note' | 'categoryId'>) => void;
 }
 
-export function NoteField({ type, scope, onSuggestion, value, onChange, error }: Props) {
+export const NoteField = steady(function NoteField({
+  type,
+  scope,
+  onSuggestion,
+  value,
+  onChange,
+  error,
+}: Props) {
   const { t } = useLocale();
   const categories = useCategories();
   const [typing, setTyping] = useState(false);
@@ -54,4 +62,4 @@ export function NoteField({ type, scope, onSuggestion, value, onChange, error }:
         })}
     </Stack>
   );
-}
+});

@@ -49,6 +49,7 @@ export function CustomerList({ query, header, empty }: Props) {
       cards
       ref={list}
       rows={rows}
+      listing={shown.search}
       keyOf={({ id }) => id}
       renderRow={(customer) => (
         <CustomerRow

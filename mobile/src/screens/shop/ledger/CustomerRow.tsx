@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ListedCustomer } from '#/db/shop/customerList';
 import { useCustomerName } from '#/hooks/shop/useCustomerName';
@@ -33,7 +34,7 @@ interface Props {
   withReminder: boolean;
 }
 
-export function CustomerRow({ customer, withPhone, withReminder }: Props) {
+export const CustomerRow = memo(function CustomerRow({ customer, withPhone, withReminder }: Props) {
   const locale = forParty(useLocale(), customer.party);
   const { t, money } = locale;
   const navigation = useNavigation();
@@ -88,7 +89,7 @@ export function CustomerRow({ customer, withPhone, withReminder }: Props) {
       </Touch>
     </WithInitial>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { paddingVertical: space.md, paddingStart: INITIAL_ROOM },

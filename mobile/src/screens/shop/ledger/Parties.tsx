@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ledgerDues } from '#/db/shop/dues';
+import { afterWrites } from '#/hooks/afterWrites';
 import { useRead } from '#/hooks/useRead';
 import { useLocale } from '#/i18n';
 import { forParty } from '#/i18n/names/suppliers';
@@ -12,7 +13,6 @@ import { Line, Stack } from '#/kit/layout/Layout';
 import { EmptyState } from '#/kit/layout/Status';
 import { readPhoneSearch } from '#/lib/shop/phone';
 import { useToday } from '#/platform/today';
-import { revisionStore } from '#/stores/book';
 import { useSettings } from '#/stores/settings';
 import { space } from '#/theme';
 import { CustomerList } from './CustomerList';
@@ -32,7 +32,7 @@ export function Parties({ party }: { party: Party }) {
   const [choosing, setChoosing] = useState(false);
 
   // Once something is saved, the customer who was looked up has been served and the next one is waiting.
-  useEffect(() => revisionStore.subscribe(() => setSearch('')), []);
+  useEffect(() => afterWrites(navigation, () => setSearch('')), [navigation]);
 
   const add = {
     label: t('ledger.addCustomer'),
