@@ -9,6 +9,9 @@ const FORMS = Object.fromEntries(['zero', 'one', 'two', 'few', 'many', 'other'].
 test.each([
   ['ru', [1, 2, 5, 21], 'one few many one'],
   ['ar', [0, 1, 2, 3, 11, 100], 'zero one two few many other'],
+  ['pl', [1, 2, 5, 21, 22], 'one few many many few'],
+  ['he', [1, 2, 3], 'one two other'],
+  ['zh-Hant', [1, 2], 'other other'],
   ['en', [0, 1, 2], 'other one other'],
 ])('%s picks the right plural form for %j', async (language, counts, expected) => {
   const { t } = await formatsOf(language, {}, { entries: FORMS });
@@ -54,6 +57,24 @@ test("names sort in the language's own order", async () => {
     'ırmak',
     'İpek',
   ]);
+});
+
+test.each([
+  ['cs', 'Hora Chalupa Ivan'],
+  ['pl', 'Lis Łuk Maj'],
+  ['az', 'Elçin Əli Həsən Xalid İlqar'],
+  ['uk', 'Гнат Ґава Ірина Олег'],
+  ['th', 'กานดา เกศ ขวัญ'],
+  ['zh-Hans', '陈 李 王 张'],
+  ['ja', 'あおき イトウ うえだ'],
+])('in %s, names sort as %s', async (language, order) => {
+  expect(
+    order
+      .split(' ')
+      .reverse()
+      .sort((await formatsOf(language)).compare)
+      .join(' '),
+  ).toBe(order);
 });
 
 test('a language or currency from a newer version still shows', async () => {
