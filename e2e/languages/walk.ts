@@ -9,7 +9,7 @@ import { measureTexts, type Shown } from './measure';
 import { showIn } from './switch';
 
 /** A language of each script, and the longest Latin ones. */
-const USUAL = 'en,de,fr,fil,el,ru,bn,hi,gu,pa,or,ta,te,kn,ml,si,ar,he,am,th,km,my,zh-Hans,ja,ko';
+const USUAL = 'en,de,fr,nl,so,el,ru,bn,hi,gu,pa,or,ta,te,kn,ml,si,ar,he,am,th,km,my,zh-Hans,ja,ko';
 
 const wanted = process.env.LANGUAGES ?? USUAL;
 export const WALKED = LANGUAGES.map(({ code }) => code).filter(
