@@ -1,7 +1,8 @@
+import { setBookCalendar } from '#/lib/time/calendars';
 import { accessibilityFaults } from './accessibility';
 import { expect, test } from './app';
 import { allowSwitching, holdTopScreen } from './languages/switch';
-import { languageFaults, WALKED } from './languages/walk';
+import { faultsIn, languageFaults, WALKED } from './languages/walk';
 import { SCREENS, visit } from './screens';
 
 test.use({ viewport: { width: 320, height: 640 } });
@@ -20,3 +21,36 @@ for (const screen of SCREENS) {
     expect(await accessibilityFaults(app)).toEqual([]);
   });
 }
+
+const WITH_MONTHS = [
+  'history',
+  'history-calendar',
+  'history-year',
+  'transaction-calendar',
+  'trends',
+  'reports',
+];
+
+// A change of calendar closes the open pages, so these cannot be switched in place.
+for (const [language, calendar] of [
+  ['fa', 'persian'],
+  ['ne', 'bikram'],
+  ['am', 'ethiopic'],
+]) {
+  test(`the screens that name months are whole in ${language}, in its calendar`, async ({ app, page }) => {
+    test.slow();
+    await allowSwitching(page);
+    setBookCalendar(calendar);
+    for (const name of WITH_MONTHS) {
+      await visit(
+        app,
+        SCREENS.find((screen) => screen.name === name),
+        { language, calendar },
+      );
+      await holdTopScreen(page);
+      expect.soft(await faultsIn(app, app.settings), name).toEqual([]);
+    }
+  });
+}
+
+test.afterEach(() => setBookCalendar('gregorian'));

@@ -1,7 +1,6 @@
 import type { Settings } from '@ledger/shared';
+import { expect } from '@playwright/test';
 import { LANGUAGES } from '#/i18n/languages';
-import { likelyCountryOf } from '#/lib/countries';
-import { calendarOfCountry } from '#/lib/time/calendars';
 import type { App } from '../driver';
 import { localeFor, messagesOf } from '../locale';
 import { englishAmong, layoutFaults, wordingFaults } from './faults';
@@ -21,40 +20,45 @@ const ENGLISH = messagesOf('en');
 async function textsIn({ page }: App, settings: Settings, textSize: number): Promise<Shown[]> {
   await showIn(page, settings, textSize);
   const texts = await measureTexts(page);
-  if (texts.length < 2) throw new Error(`The screen is empty in ${settings.language}`);
+  expect(texts.length).toBeGreaterThan(1);
   return texts;
 }
 
-/** What is wrong with the open screen in each language, with text at 100% and 200%. */
+/** What is wrong with the open screen in these settings, with text at 100% and 200%. */
+export async function faultsIn(app: App, settings: Settings): Promise<string[]> {
+  const { language } = settings;
+  const locale = localeFor(settings);
+  const faults: string[] = [];
+  for (const size of [100, 200]) {
+    const texts = await textsIn(app, settings, size);
+    faults.push(
+      ...texts.flatMap((shown) => layoutFaults(shown, size > 100)).map((fault) => `${fault} at ${size}%`),
+      ...texts.flatMap((shown) => wordingFaults(shown, locale, ENGLISH)),
+      ...(language === 'bn' ? englishAmong(texts, ENGLISH) : []).map((text) => `"${text}" is English`),
+    );
+  }
+  return [...new Set(faults)].map((fault) => `${language}: ${fault}`);
+}
+
+/** What is wrong with the open screen in each language. It is left as it was found. */
 export async function languageFaults(
   app: App,
   open: (settings: Settings) => Promise<void>,
 ): Promise<string[]> {
   const start = app.settings;
-  const settingsIn = (language: string): Settings => ({
-    ...start,
-    language,
-    country: null,
-    digits: 'local',
-    calendar: calendarOfCountry(likelyCountryOf(language) ?? null),
-  });
-  const faults = new Set<string>();
+  const settingsIn = (language: string): Settings => ({ ...start, language, country: null, digits: 'local' });
+  const headings = () =>
+    showIn(app.page, start, 100).then(() => app.page.locator('[role=heading]').allTextContents());
+  const [title] = await headings();
   // Words that were joined before they were shown stay as they are, so such a screen is opened anew.
   const keepsItsWords = englishAmong(await textsIn(app, settingsIn('bn'), 100), ENGLISH).length > 0;
 
-  for (const language of WALKED) {
-    const settings = settingsIn(language);
-    const locale = localeFor(settings);
+  const faults: string[] = [];
+  for (const settings of WALKED.map(settingsIn)) {
     if (keepsItsWords) await open(settings);
-    for (const size of [100, 200]) {
-      const texts = await textsIn(app, settings, size);
-      [
-        ...texts.flatMap((shown) => layoutFaults(shown, size > 100)).map((fault) => `${fault} at ${size}%`),
-        ...texts.flatMap((shown) => wordingFaults(shown, locale, ENGLISH)),
-        ...(language === 'bn' ? englishAmong(texts, ENGLISH) : []).map((text) => `"${text}" is English`),
-      ].forEach((fault) => faults.add(`${language}: ${fault}`));
-    }
+    faults.push(...(await faultsIn(app, settings)));
   }
   if (keepsItsWords) await open(start);
-  return [...faults];
+  expect((await headings())[0], 'the screen that was walked to the end').toBe(title);
+  return faults;
 }
