@@ -50,7 +50,7 @@ export function Parties({ party }: { party: Party }) {
 
   function emptyList(searched: boolean) {
     if (searched) return <EmptyState text={t('common.noMatch')} action={addWanted} />;
-    return dues?.length ? (
+    return dues?.length !== 0 ? (
       <EmptyState text={t('common.noMatch')} />
     ) : (
       <EmptyState text={t('ledger.empty')} action={add} />
@@ -65,24 +65,22 @@ export function Parties({ party }: { party: Party }) {
         </Stack>
         <IconButton icon="filter" label={t('ledger.filterAndSort')} onPress={() => setChoosing(true)} />
       </Line>
-      {dues && (
-        <CustomerList
-          // A search looks past the filter: "no match" must never lead to adding someone twice.
-          query={
-            wanted ? { today, party, sort: view.sort, search: wanted, country } : { today, party, ...view }
-          }
-          empty={emptyList}
-          header={
-            !wanted && (
-              <Stack gap="xs" style={styles.header}>
-                <TotalsCards party={party} dues={dues} />
-                {view.filter === 'all' && <RecentCustomers party={party} />}
-                <ChosenView party={party} view={view} onChange={setView} />
-              </Stack>
-            )
-          }
-        />
-      )}
+      <CustomerList
+        // A search looks past the filter: "no match" must never lead to adding someone twice.
+        query={
+          wanted ? { today, party, sort: view.sort, search: wanted, country } : { today, party, ...view }
+        }
+        empty={emptyList}
+        header={
+          !wanted && (
+            <Stack gap="xs" style={styles.header}>
+              <TotalsCards party={party} dues={dues ?? []} />
+              {view.filter === 'all' && <RecentCustomers party={party} />}
+              <ChosenView party={party} view={view} onChange={setView} />
+            </Stack>
+          )
+        }
+      />
       {choosing && (
         <ViewSheet
           party={party}
