@@ -27,7 +27,8 @@ export async function connect(name: string): Promise<Connection> {
       kept.delete(sql);
       try {
         const result = await statement.executeForRawResultAsync(params as SQLiteBindValue[]);
-        const rows = await result.getAllAsync();
+        // Raw rows need no names, yet the library would make a trip for them unless it holds some.
+        const rows = await Object.assign(result, { columnNames: [] }).getAllAsync();
         await keep(sql, statement);
         return rows;
       } catch (error) {

@@ -1,69 +1,71 @@
-import Archive from 'lucide-react-native/icons/archive';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import Banknote from 'lucide-react-native/icons/banknote';
-import Bell from 'lucide-react-native/icons/bell';
-import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
-import Calculator from 'lucide-react-native/icons/calculator';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import ChartNoAxesCombined from 'lucide-react-native/icons/chart-no-axes-combined';
-import ChartPie from 'lucide-react-native/icons/chart-pie';
-import Check from 'lucide-react-native/icons/check';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Cloud from 'lucide-react-native/icons/cloud';
-import CloudDownload from 'lucide-react-native/icons/cloud-download';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import Contact from 'lucide-react-native/icons/contact';
-import Copy from 'lucide-react-native/icons/copy';
-import CreditCard from 'lucide-react-native/icons/credit-card';
-import Divide from 'lucide-react-native/icons/divide';
-import Download from 'lucide-react-native/icons/download';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import FileInput from 'lucide-react-native/icons/file-input';
-import FileOutput from 'lucide-react-native/icons/file-output';
-import FileText from 'lucide-react-native/icons/file-text';
-import HandCoins from 'lucide-react-native/icons/hand-coins';
-import History from 'lucide-react-native/icons/history';
-import House from 'lucide-react-native/icons/house';
-import Landmark from 'lucide-react-native/icons/landmark';
-import Languages from 'lucide-react-native/icons/languages';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import Lock from 'lucide-react-native/icons/lock';
-import LogOut from 'lucide-react-native/icons/log-out';
-import MessageSquareText from 'lucide-react-native/icons/message-square-text';
-import Minus from 'lucide-react-native/icons/minus';
-import NotebookText from 'lucide-react-native/icons/notebook-text';
-import Package from 'lucide-react-native/icons/package';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Phone from 'lucide-react-native/icons/phone';
-import Plus from 'lucide-react-native/icons/plus';
-import Repeat from 'lucide-react-native/icons/repeat';
-import Search from 'lucide-react-native/icons/search';
-import Settings from 'lucide-react-native/icons/settings';
-import Share2 from 'lucide-react-native/icons/share-2';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import Smartphone from 'lucide-react-native/icons/smartphone';
-import Store from 'lucide-react-native/icons/store';
-import Table from 'lucide-react-native/icons/table';
-import Tag from 'lucide-react-native/icons/tag';
-import Trash2 from 'lucide-react-native/icons/trash-2';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import Undo2 from 'lucide-react-native/icons/undo-2';
-import User from 'lucide-react-native/icons/user';
-import Wallet from 'lucide-react-native/icons/wallet';
-import X from 'lucide-react-native/icons/x';
+import { __iconNode as Archive } from 'lucide-react-native/icons/archive';
+import { __iconNode as ArrowDown } from 'lucide-react-native/icons/arrow-down';
+import { __iconNode as ArrowLeft } from 'lucide-react-native/icons/arrow-left';
+import { __iconNode as ArrowLeftRight } from 'lucide-react-native/icons/arrow-left-right';
+import { __iconNode as ArrowUp } from 'lucide-react-native/icons/arrow-up';
+import { __iconNode as ArrowUpDown } from 'lucide-react-native/icons/arrow-up-down';
+import { __iconNode as Banknote } from 'lucide-react-native/icons/banknote';
+import { __iconNode as Bell } from 'lucide-react-native/icons/bell';
+import { __iconNode as BriefcaseBusiness } from 'lucide-react-native/icons/briefcase-business';
+import { __iconNode as Calculator } from 'lucide-react-native/icons/calculator';
+import { __iconNode as CalendarDays } from 'lucide-react-native/icons/calendar-days';
+import { __iconNode as ChartNoAxesCombined } from 'lucide-react-native/icons/chart-no-axes-combined';
+import { __iconNode as ChartPie } from 'lucide-react-native/icons/chart-pie';
+import { __iconNode as Check } from 'lucide-react-native/icons/check';
+import { __iconNode as ChevronDown } from 'lucide-react-native/icons/chevron-down';
+import { __iconNode as ChevronLeft } from 'lucide-react-native/icons/chevron-left';
+import { __iconNode as ChevronRight } from 'lucide-react-native/icons/chevron-right';
+import { __iconNode as Cloud } from 'lucide-react-native/icons/cloud';
+import { __iconNode as CloudDownload } from 'lucide-react-native/icons/cloud-download';
+import { __iconNode as CloudUpload } from 'lucide-react-native/icons/cloud-upload';
+import { __iconNode as Contact } from 'lucide-react-native/icons/contact';
+import { __iconNode as Copy } from 'lucide-react-native/icons/copy';
+import { __iconNode as CreditCard } from 'lucide-react-native/icons/credit-card';
+import { __iconNode as Divide } from 'lucide-react-native/icons/divide';
+import { __iconNode as Download } from 'lucide-react-native/icons/download';
+import { __iconNode as Ellipsis } from 'lucide-react-native/icons/ellipsis';
+import { __iconNode as FileInput } from 'lucide-react-native/icons/file-input';
+import { __iconNode as FileOutput } from 'lucide-react-native/icons/file-output';
+import { __iconNode as FileText } from 'lucide-react-native/icons/file-text';
+import { __iconNode as HandCoins } from 'lucide-react-native/icons/hand-coins';
+import { __iconNode as History } from 'lucide-react-native/icons/rotate-ccw-clock';
+import { __iconNode as House } from 'lucide-react-native/icons/house';
+import { __iconNode as Landmark } from 'lucide-react-native/icons/landmark';
+import { __iconNode as Languages } from 'lucide-react-native/icons/languages';
+import { __iconNode as ListChecks } from 'lucide-react-native/icons/list-checks';
+import { __iconNode as Lock } from 'lucide-react-native/icons/lock';
+import { __iconNode as LogOut } from 'lucide-react-native/icons/log-out';
+import { __iconNode as MessageSquareText } from 'lucide-react-native/icons/message-square-text';
+import { __iconNode as Minus } from 'lucide-react-native/icons/minus';
+import { __iconNode as NotebookText } from 'lucide-react-native/icons/notebook-text';
+import { __iconNode as Package } from 'lucide-react-native/icons/package';
+import { __iconNode as Pencil } from 'lucide-react-native/icons/pencil';
+import { __iconNode as Phone } from 'lucide-react-native/icons/phone';
+import { __iconNode as Plus } from 'lucide-react-native/icons/plus';
+import { __iconNode as Repeat } from 'lucide-react-native/icons/repeat';
+import { __iconNode as Search } from 'lucide-react-native/icons/search';
+import { __iconNode as Settings } from 'lucide-react-native/icons/settings';
+import { __iconNode as Share2 } from 'lucide-react-native/icons/share-2';
+import { __iconNode as SlidersHorizontal } from 'lucide-react-native/icons/sliders-horizontal';
+import { __iconNode as Smartphone } from 'lucide-react-native/icons/smartphone';
+import { __iconNode as Store } from 'lucide-react-native/icons/store';
+import { __iconNode as Table } from 'lucide-react-native/icons/table';
+import { __iconNode as Tag } from 'lucide-react-native/icons/tag';
+import { __iconNode as Trash2 } from 'lucide-react-native/icons/trash';
+import { __iconNode as TriangleAlert } from 'lucide-react-native/icons/triangle-exclamation-point';
+import { __iconNode as Undo2 } from 'lucide-react-native/icons/undo-2';
+import { __iconNode as User } from 'lucide-react-native/icons/user';
+import { __iconNode as Wallet } from 'lucide-react-native/icons/wallet';
+import { __iconNode as X } from 'lucide-react-native/icons/x';
 import { memo } from 'react';
 import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 import { useLocale } from '#/i18n';
 import { size as sizes, useColors, type ColorName } from '#/theme';
+import { outlineOf } from './outline';
 import { PICTURES } from './pictures';
 
-const ICONS = {
+export const ICONS = {
   ...PICTURES,
   home: House,
   ledger: NotebookText,
@@ -131,6 +133,7 @@ export type IconName = keyof typeof ICONS;
 
 /** These point along the line of writing. */
 const MIRRORED: IconName[] = ['back', 'previous', 'next', 'undo', 'signOut'];
+const PEN = { fill: 'none', strokeWidth: 2, strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
 const mirror = { transform: [{ scaleX: -1 }] };
 
 interface Props {
@@ -140,11 +143,12 @@ interface Props {
 }
 
 export const Icon = memo(function Icon({ name, tone = 'ink', size = sizes.icon }: Props) {
-  const Glyph = ICONS[name];
   const mirrored = useLocale().direction === 'rtl' && MIRRORED.includes(name);
   return (
     <View aria-hidden style={mirrored && mirror}>
-      <Glyph size={size} color={useColors()[tone]} strokeWidth={2} />
+      <Svg width={size} height={size} viewBox="0 0 24 24">
+        <Path d={outlineOf(ICONS[name])} stroke={useColors()[tone]} {...PEN} />
+      </Svg>
     </View>
   );
 });
