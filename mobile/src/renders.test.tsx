@@ -39,15 +39,15 @@ test('a key in Amount redraws no other field, and Save redraws only what changed
 
 test('opening History draws one screenful of rows, once', async () => {
   await startBusyShop();
-  expect((await renders(() => tap('History'))).History).toBeLessThan(1650);
+  expect((await renders(() => tap('History'))).History).toBeLessThan(1490);
   await see('Tea 59');
 });
 
 test('saving a sale draws nothing in the screens beneath, which catch up when they are back in front', async () => {
   await startBusyShop();
-  expect((await renders(() => tap('Ledger'))).Ledger).toBeLessThan(870);
+  expect((await renders(() => tap('Ledger'))).Ledger).toBeLessThan(830);
   await type('Name or phone', 'Rahim');
-  expect((await renders(() => tap(/^Rahim, /))).CustomerDetail).toBeLessThan(1300);
+  expect((await renders(() => tap(/^Rahim, /))).CustomerDetail).toBeLessThan(960);
   await tap('Credit sale');
   await type('Amount', '4');
   expect((await renders(() => type('Amount', '40'))).all).toBeLessThan(60);
