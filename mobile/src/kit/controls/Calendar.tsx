@@ -18,6 +18,8 @@ export interface DayMark {
 
 /** Ink keeps its contrast on the deepest shade, in either theme. */
 const [PALEST, DEEPEST] = [0.08, 0.5];
+/** Any larger, and two Khmer or Telugu digits would not share a day's line. */
+const WIDE_DIGITS_SCALE = 1.6;
 
 interface Props {
   month: Month;
@@ -64,6 +66,7 @@ export function Calendar({ month, selected, onPick, markOf }: Props) {
           variant={markOf ? 'caption' : day === selected ? 'button' : 'body'}
           tone={day === selected ? 'onAction' : 'ink'}
           align="center"
+          mostScale={digits(0) === '0' ? undefined : WIDE_DIGITS_SCALE}
         >
           {digits(numbersOf(day).date)}
         </Text>

@@ -17,6 +17,8 @@ export interface TextProps extends NativeTextProps {
   tone?: ColorName;
   /** Follows the app's direction, whatever the text's own script. */
   align?: Align;
+  /** How far it follows the text size setting, in a box that cannot grow. */
+  mostScale?: number;
 }
 
 const Outer = createContext<{ variant: TextVariant; tone: ColorName; script: Script } | null>(null);
@@ -45,6 +47,7 @@ export const Text = memo(function Text({
   variant: ownVariant,
   tone: ownTone,
   align,
+  mostScale,
   style,
   children,
   ...props
@@ -59,6 +62,7 @@ export const Text = memo(function Text({
   const tone = ownTone ?? outer?.tone ?? 'ink';
   const script = outer && outer.script !== 'latin' ? outer.script : tallestScript(text);
   const metrics = typeMetrics(variant, script);
+  metrics.mostScale ??= mostScale;
   const flow = outer ? undefined : paragraph(text, direction);
   const inherited = useMemo(() => ({ variant, tone, script }), [variant, tone, script]);
 
