@@ -1,11 +1,10 @@
 import type { Db, Page } from '#/db/book';
-import type { DateCursor } from '#/db/paging';
 import { picksRows, type Scope, type HistoryFilter } from '#/lib/history/filter';
 import { changeOf, type Totals } from '#/lib/history/totals';
 import { sumBy } from '#/lib/lists';
 import { ALL_TIME, firstDayOf, keptMonthOf, shiftDay, type Day, type Period } from '#/lib/time/days';
 import type { RowOf } from './rows';
-import { findInStretch } from './stretch';
+import { findInStretch, type StretchCursor } from './stretch';
 import { totalsBy, totalsOf } from './totals';
 
 /** The totals are of the whole day, although its rows may run on into the next page. */
@@ -40,13 +39,13 @@ async function quickDays(db: Db, { scope, filter }: Listing, days: Day[]): Promi
 export async function listByDay(
   db: Db,
   { scope, filter }: Listing,
-  after: DateCursor | null,
-): Promise<Page<HistoryItem, DateCursor>> {
-  const { rows, next } = await findInStretch(db, scope, filter, after, PAGE_SIZE);
+  after: StretchCursor | null,
+): Promise<Page<HistoryItem, StretchCursor>> {
+  const { rows, next, terms } = await findInStretch(db, scope, filter, after, PAGE_SIZE);
   const headed = [...new Set(rows.map(({ date }) => date))].filter((date) => date !== after?.date);
   const days = await quickDays(db, { scope, filter }, headed);
   const totals =
-    days.length > 0 ? await totalsBy(db, scope, { ...filter, period: undefined, days }, 'day') : [];
+    days.length > 0 ? await totalsBy(db, scope, { ...filter, terms, period: undefined, days }, 'day') : [];
 
   const items = rows.flatMap((row, index): HistoryItem[] => {
     const { date } = row;

@@ -1,6 +1,5 @@
 import { and, or, sql, type SQL } from 'drizzle-orm';
 import { inProject, inWallet } from '#/db/derived/money';
-import { hasPhone } from '#/db/shop/customerList';
 import {
   activePicks,
   type AmountRange,
@@ -14,6 +13,7 @@ import { KINDS, type Kind } from '#/lib/history/kinds';
 import { everyYear } from '#/lib/history/periods';
 import { monthsOf } from '#/lib/time/calendars';
 import { inPeriods } from './months';
+import { isOfParty } from './parties';
 import type { Source } from './sources';
 
 const inRange = ({ min, max }: AmountRange): SQL => sql`amount BETWEEN ${min} AND ${max}`;
@@ -46,11 +46,11 @@ const matchesWord = (source: Source<unknown>, word: SearchWord) =>
     word.promised ? sql`promisedDate IS NOT NULL` : undefined,
   );
 
-const matches = (source: Source<unknown>, { amount, dates, phone, words = [] }: Reading) =>
+const matches = (source: Source<unknown>, { amount, dates, phone, parties, words = [] }: Reading) =>
   and(
     amount && inRange(amount),
     dates && onDates(dates),
-    phone && sql`customerId IN (SELECT id FROM customers WHERE ${hasPhone(phone)})`,
+    phone && isOfParty({ phone, parties }),
     ...words.map((word) => matchesWord(source, word)),
   );
 

@@ -1,11 +1,10 @@
 import type { Db, Page } from '#/db/book';
-import type { DateCursor } from '#/db/paging';
 import type { Reading } from '#/lib/history/filter';
 import { choicesOf, readingsIn, type Choice } from '#/lib/history/search/choices';
 import type { Term } from '#/lib/history/search/terms';
 import type { Listing } from './browse';
 import { countRows } from './rows';
-import { findInStretch } from './stretch';
+import { findInStretch, type StretchCursor } from './stretch';
 
 /** A listing whose search is typed, but not yet read in one way. */
 export interface Search extends Listing {
@@ -16,7 +15,7 @@ export interface Search extends Listing {
 
 interface Attempt {
   place: number;
-  after: DateCursor | null;
+  after: StretchCursor | null;
 }
 
 /**

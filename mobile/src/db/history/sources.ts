@@ -8,6 +8,7 @@ import { UNCATEGORIZED, type HistoryFilter, type Scope, type SearchWord } from '
 import type { Totals } from '#/lib/history/totals';
 import { MONEY, type MoneyFigure } from '#/lib/money/figures';
 import { TRADE, type TradeFigure } from '#/lib/shop/figures';
+import { isOfParty } from './parties';
 
 export type FoundTransaction = ListedTransaction;
 export type FoundEntry = Omit<
@@ -56,6 +57,11 @@ const CATEGORY = `coalesce(categoryId, '${UNCATEGORIZED}')`;
 /** Only a plain income or expense is ever called "Uncategorized". */
 const SHOWN_CATEGORY = `iif(opening, NULL, iif(mark IS NULL, ${CATEGORY}, categoryId))`;
 
+/** The first test is made once, and spares fetching every transaction for a category that has none. */
+const inCategories = (ids: string[]) =>
+  sql`(EXISTS (SELECT 1 FROM category_totals WHERE ${isAmong(sql`categoryId`, ids)})
+    AND ${isAmong(sql.raw(SHOWN_CATEGORY), ids)})`;
+
 const moneySums = ({ income, expense, opening, moved }: Record<MoneyFigure, string>): Sums => ({
   plus: income,
   minus: expense,
@@ -77,7 +83,7 @@ const personal: Source<FoundTransaction> = {
   inGroups: (ids) => sql`(mark IS NOT 'transfer' AND ${isAmong(sql.raw(CATEGORY), ids)})`,
   named: ({ categoryIds = [], walletIds = [] }) =>
     or(
-      categoryIds.length > 0 ? isAmong(sql.raw(SHOWN_CATEGORY), categoryIds) : undefined,
+      categoryIds.length > 0 ? inCategories(categoryIds) : undefined,
       walletIds.length > 0 ? isAmong(sql`walletId`, walletIds) : undefined,
     ),
   sums: moneySums(sumsOf(MONEY)),
@@ -97,13 +103,17 @@ const CUSTOMER_CURRENCY =
   '(SELECT currency FROM customers INDEXED BY customers_by_id WHERE id = row.customerId)';
 
 const SUPPLIERS = "(SELECT id FROM customers WHERE party = 'supplier' AND deleted = 0)";
+const ONLY: Record<Party, string> = {
+  customer: `customerId NOT IN ${SUPPLIERS}`,
+  supplier: `EXISTS ${SUPPLIERS} AND customerId IN ${SUPPLIERS}`,
+};
 
 const theirs = (totals: string, party: Party) => `(SELECT * FROM ${totals} WHERE party = '${party}')`;
 
 const entriesOf = (party: Party): Source<FoundEntry> => ({
   table: 'ledger_entries',
   within: 'TRUE',
-  only: sql.raw(`customerId ${party === 'supplier' ? 'IN' : 'NOT IN'} ${SUPPLIERS}`),
+  only: sql.raw(ONLY[party]),
   index: () => 'ledger_entries_by_date',
   fields: {
     ...columns('seq', 'id', 'date', 'amount', 'kind', 'mark', 'customerId', 'description', 'promisedDate'),
@@ -115,11 +125,7 @@ const entriesOf = (party: Party): Source<FoundEntry> => ({
   inCurrency: (currency) => sql`customerId IN (SELECT id FROM customers WHERE currency = ${currency})`,
   group: 'customerId',
   inGroups: (ids) => isAmong(sql`customerId`, ids),
-  named({ text }) {
-    const named = sql`(SELECT id FROM customers INDEXED BY customers_by_name WHERE deleted = 0 AND instr(fold, ${text}))`;
-    // The first test is made once, and spares fetching every entry for a word that names nobody.
-    return sql`(EXISTS ${named} AND customerId IN ${named})`;
-  },
+  named: isOfParty,
   sums: tradeSums(sumsOf(TRADE)),
   keptSums: tradeSums(keptSumsOf(TRADE)),
   kept: { day: theirs('ledger_day_totals', party), month: theirs('ledger_month_totals', party) },

@@ -2,13 +2,18 @@ import { sql } from 'drizzle-orm';
 import type { Db, Page } from '#/db/book';
 import type { DateCursor } from '#/db/paging';
 import { selectValues } from '#/db/select';
-import { picksRows, type HistoryFilter, type Scope } from '#/lib/history/filter';
+import { PARTY_OF, picksRows, type HistoryFilter, type Scope } from '#/lib/history/filter';
 import { ALL_TIME, keptMonthOf, shiftDay, type Day } from '#/lib/time/days';
+import { withParties } from './parties';
 import { findRows, type RowOf } from './rows';
 import { SOURCES } from './sources';
 
 /** About as many records as a cheap phone tests between two keystrokes. */
 export const STRETCH = 10_000;
+
+/** The search with its parties looked up. A cursor hands it on, so that this is done once. */
+type Terms = Pick<HistoryFilter, 'terms'>;
+export type StretchCursor = DateCursor & Terms;
 
 /** The first day of the whole months, up to `last`, that hold a stretch of records. Null when fewer are left. */
 async function stretchStart(db: Db, scope: Scope, last: Day): Promise<Day | null> {
@@ -30,19 +35,20 @@ export async function findInStretch(
   db: Db,
   scope: Scope,
   filter: HistoryFilter,
-  after: DateCursor | null,
+  after: StretchCursor | null,
   size: number,
-): Promise<Page<RowOf[Scope], DateCursor>> {
+): Promise<Page<RowOf[Scope], StretchCursor> & Terms> {
+  const terms =
+    PARTY_OF[scope] && filter.terms ? (after?.terms ?? (await withParties(db, filter.terms))) : filter.terms;
   const { from, to } = filter.period ?? ALL_TIME;
-  const last = after ? shiftDay(after.date, after.seq === 0 ? -1 : 0) : to;
+  // A stretch ends between two days, and a day alone is quicker to compare with than a cursor.
+  const within = after?.seq === 0 ? null : after;
+  const last = after ? shiftDay(after.date, within ? 0 : -1) : to;
   const start = picksRows(filter) && (await stretchStart(db, scope, last));
-  if (!start || start <= from) return findRows(db, scope, filter, { after, size });
+  const isCut = start && start > from;
+  const period = { from: isCut ? start : from, to: last };
 
-  const { rows, next } = await findRows(
-    db,
-    scope,
-    { ...filter, period: { from: start, to } },
-    { after, size },
-  );
-  return { rows, next: next ?? { date: start, seq: 0 } };
+  const { rows, next } = await findRows(db, scope, { ...filter, terms, period }, { after: within, size });
+  const reached = next ?? (isCut ? { date: start, seq: 0 } : null);
+  return { rows, terms, next: reached && { ...reached, terms } };
 }

@@ -54,6 +54,8 @@ export interface SearchWord {
   kinds?: Kind[];
   /** It is part of "Promised for", which a sale with a promised date shows. */
   promised?: boolean;
+  /** The `seq` of each party whose name holds the text, once a query has looked them up. */
+  parties?: number[];
 }
 
 /** One meaning of some typed words. A row must match every part that is given. */
@@ -63,6 +65,8 @@ export interface Reading {
   amount?: AmountRange;
   /** Part of the customer's number. */
   phone?: PhoneSearch;
+  /** As a word's, for the number. */
+  parties?: number[];
 }
 
 /** What the chips choose. A field added here is missed, by the compiler, wherever it needs its line. */
