@@ -77,8 +77,8 @@ async function insertRows(db: Db, { table, schema, searched }: RecordType, rows:
     INSERT INTO ${table} ${sql.raw(`("${Object.keys(columns).join('", "')}") SELECT ${values.join()}`)} FROM parsed`);
 }
 
-/** Stores records that have been checked, in order. */
-export async function insertRecords<Kind extends RecordKind>(
+/** Stores records that have been checked, in order, as no change: for a book that is being built. */
+export async function fillWithRecords<Kind extends RecordKind>(
   db: Db,
   kind: Kind,
   records: readonly RecordOf<Kind>[],
@@ -86,8 +86,13 @@ export async function insertRecords<Kind extends RecordKind>(
   for (let start = 0; start < records.length; start += ROWS_PER_INSERT) {
     await insertRows(db, typeOf(kind), records.slice(start, start + ROWS_PER_INSERT));
   }
-  if (records.length > 0) await countChange(db);
 }
+
+/** Stores records that have been checked, in order. */
+export const insertRecords: typeof fillWithRecords = async (db, kind, records) => {
+  await fillWithRecords(db, kind, records);
+  if (records.length > 0) await countChange(db);
+};
 
 /** Returns the new record's id. */
 export async function addRecord<Kind extends RecordKind>(

@@ -6,16 +6,29 @@ function isEqual(column: string, value: unknown): string {
   return `${column} IS ${typeof value === 'string' ? `'${value}'` : value === null ? 'NULL' : Number(value)}`;
 }
 
+type Fields = Record<string, unknown>;
+
+const canBothFit = (one: Fields, other: Fields) =>
+  Object.keys(one).every((field) => !(field in other) || one[field] === other[field]);
+
 /** A record's amount times the weight of the first case that it fits. */
 function weighted<Row, Figure extends string>(
   { cases }: Figures<Row, Figure>,
   row: string,
   weightOf: (figure: Figure) => number,
 ): string {
-  const weights = cases.map(({ figure, sign }) => sign * weightOf(figure));
-  const arms = cases.slice(0, weights.findLastIndex(Boolean) + 1).map(({ when }, index) => {
+  const all = cases.map(({ when, figure, sign }) => ({
+    when: when as Fields,
+    weight: sign * weightOf(figure),
+  }));
+  // A case that weighs nothing matters only where it keeps a record from a later one that does.
+  const needed = all.filter(({ when }, index) =>
+    all.slice(index).some((later) => later.weight && canBothFit(when, later.when)),
+  );
+  const arms = needed.map(({ when, weight }) => {
+    // The last field is the rarest, so most records fail at the first test.
     const tests = Object.entries(when).map(([field, value]) => isEqual(`${row}.${field}`, value));
-    return `WHEN ${tests.join(' AND ')} THEN ${weights[index]} * ${row}.amount`;
+    return `WHEN ${tests.reverse().join(' AND ')} THEN ${weight} * ${row}.amount`;
   });
   return `CASE ${arms.join(' ')} ELSE 0 END`;
 }

@@ -48,7 +48,9 @@ export const shop: Derived = {
     customers_by_id: 'customers (id, currency, party)',
     customers_by_due: 'customers (party, currency, -balance, fold) WHERE deleted = 0',
     customers_by_name: 'customers (fold, party) WHERE deleted = 0',
-    ledger_entries_by_customer: 'ledger_entries (customerId, deleted, date, seq, kind, mark, amount)',
+    // It holds all that a replay of dues reads, since a party's entries lie far apart in the table.
+    ledger_entries_by_customer:
+      'ledger_entries (customerId, deleted, date, seq, kind, mark, amount, promisedDate, saleId)',
     ledger_entries_by_sale: 'ledger_entries (saleId) WHERE saleId IS NOT NULL',
     ledger_entries_by_date: 'ledger_entries (date, seq, kind, mark, amount, fold) WHERE deleted = 0',
     ledger_edits_by_entry: 'ledger_edits (entryId)',

@@ -26,13 +26,16 @@ const store = (db: Db, owed: Record<string, UnpaidSale[]>) =>
   db.run(sql`INSERT OR REPLACE INTO unpaid_sales SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4
     FROM json_each(${JSON.stringify(rowsOf(owed))})`);
 
+const whoOwes = (db: Db, among = sql`TRUE`) =>
+  selectValues<string>(db, 'id', sql`customers WHERE balance > 0 AND ${among}`);
+
 const PARTIES_PER_STEP = 100;
 
 async function replay(db: Db, ids: string[]): Promise<void> {
   for (let start = 0; start < ids.length; start += PARTIES_PER_STEP) {
     const some = ids.slice(start, start + PARTIES_PER_STEP);
     await db.run(sql`DELETE FROM unpaid_sales WHERE ${isAmong(sql`customerId`, some)}`);
-    await store(db, await replayDues(db, some, ALL_TIME.to));
+    await store(db, await replayDues(db, await whoOwes(db, isAmong(sql`id`, some)), ALL_TIME.to));
   }
 }
 
@@ -80,8 +83,6 @@ async function playOn(db: Db, { customerId, newFrom }: Stale): Promise<boolean> 
   await store(db, { [customerId]: left.filter(({ seq, amount }) => amount !== amountOf(kept, seq)) });
   return true;
 }
-
-const whoOwes = (db: Db) => selectValues<string>(db, 'id', sql`customers WHERE balance > 0`);
 
 export const unpaid: Replayed = {
   table: 'unpaid_sales',

@@ -20,7 +20,8 @@ export const foldColumns = () => ({ storedFold: text(), fold: text().notNull() }
 /** Null when SQLite's `lower`, which knows only A to Z, gives the same. */
 export function storedFold(text: string): string | null {
   const folded = fold(text);
-  return folded === text.replace(/[A-Z]/g, (letter) => letter.toLowerCase()) ? null : folded;
+  const isLower = folded === text || folded === text.replace(/[A-Z]/g, (letter) => letter.toLowerCase());
+  return isLower ? null : folded;
 }
 
 /** The columns of a kept total: one for each figure, and the number of records. */

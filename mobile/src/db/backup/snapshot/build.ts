@@ -7,7 +7,7 @@ import { dbOn, openBook, type Book, type Db } from '#/db/book';
 import { buildDerived, dropDerived } from '#/db/derived';
 import { causeOf, isDiskFull } from '#/db/failures';
 import { groupDeleted } from '#/db/migrations/007/deletions';
-import { insertRecords } from '#/db/records';
+import { fillWithRecords } from '#/db/records';
 import { keptBook } from '#/db/schema/keptBook';
 import { writeSettings } from '#/db/settings';
 import { Refusal } from '#/lib/refusal';
@@ -40,7 +40,7 @@ async function fill(db: Db, feed: Feed): Promise<BookSummary> {
   let storing: Promise<unknown> = Promise.resolve();
   const { header, settings, records } = await readSnapshot(feed, async (kind, rows) => {
     await storing;
-    storing = insertRecords(db, kind, rows);
+    storing = fillWithRecords(db, kind, rows);
     storing.catch(() => undefined);
   }).finally(() => storing);
   await writeSettings(db, settings);

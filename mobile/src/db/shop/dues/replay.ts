@@ -10,7 +10,7 @@ export const dueEntries = (db: Db, which: SQL) =>
     db,
     {
       ...columns('seq', 'kind', 'date', 'amount'),
-      dueDate: `coalesce(promisedDate, date(date, '+${DAYS_TO_PAY} days'), '${ALL_TIME.to}')`,
+      dueDate: `iif(kind = 'credit', coalesce(promisedDate, date(date, '+${DAYS_TO_PAY} days'), '${ALL_TIME.to}'), date)`,
       saleSeq: '(SELECT seq FROM ledger_entries WHERE id = entry.saleId)',
     },
     sql`ledger_entries AS entry ${which} AND deleted = 0 ORDER BY date, seq`,
