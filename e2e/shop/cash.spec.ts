@@ -147,3 +147,24 @@ for (const language of ['en', 'bn']) {
     await expect(app.row('Sun').last()).toBeVisible();
   });
 }
+
+test('the morning after a look at an earlier day, the cash box is on today and names the count to mend', async ({
+  app,
+  page,
+}) => {
+  await page.clock.install({ time: '2026-03-10T20:00:00' });
+  await app.start();
+  await app.go('ledger', 'wallet.cashBox');
+  await move(app, 'cash.start', '100');
+  await app.tap('cash.close');
+  await save(app, { 'cash.counted': '150' });
+  await move(app, 'cash.sale', '20');
+  await app.tap('history.previousDay');
+
+  await page.clock.fastForward('12:00:00');
+  await expect(app.button('common.today')).toBeVisible();
+  await app.row(app.t('cash.noLongerAgrees')).click();
+  await save(app);
+  await expect(page.getByTestId('cash-day')).toContainText(app.t('cash.opening') + app.money(150_00));
+  await expect(app.row(app.t('cash.noLongerAgrees'))).toHaveCount(0);
+});

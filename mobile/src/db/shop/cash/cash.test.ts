@@ -22,7 +22,7 @@ import { customerDraft, entryDraft } from '#testing/drafts';
 import { budgetDraft } from '#testing/plans';
 import { addShopDay } from '#testing/shopDay';
 import { startedBook, TEST_SETTINGS } from '#testing/sqlite';
-import { closeDay, pageClosings, reopenDay } from './closings';
+import { closeDay, pageClosings, reopenDay, unsettledCount } from './closings';
 import { cashDay, cashDays } from './day';
 import { addCashMove } from './moves';
 import { shopProfit } from './profit';
@@ -96,6 +96,24 @@ test('a sale entered after the count unsettles the day, and closing again does n
   await close(3420_00);
   expect((await book.read(pageClosings, box, null)).rows.map(stillAgrees)).toEqual([true]);
   expect([(await day()).difference, salesOf(await profit())]).toEqual([20_00, 3840_00]);
+});
+
+test('a record entered late leads today to the first count that it unsettled, which settles the rest', async () => {
+  const book = await startedBook();
+  const nights = [-4, -3, -2, -1].map((days) => shiftDay(TODAY, days));
+  const walletId = await book.write(startCashBox, { currency, date: nights[0], balance: 100_00 });
+  const on = (date) => ({ walletId, currency, date });
+  for (const [index, date] of nights.entries())
+    await book.write(closeDay, { ...on(date), counted: (index + 2) * 100_00 });
+  expect(await book.read(unsettledCount, on(TODAY))).toBeNull();
+
+  await book.write(addCashMove, { ...on(nights[1]), kind: 'sale', amount: 30_00 });
+  expect(await book.read(unsettledCount, on(TODAY))).toMatchObject({ date: nights[1], counted: 300_00 });
+  expect(await book.read(unsettledCount, on(nights[1]))).toBeNull();
+
+  await book.write(closeDay, { ...on(nights[1]), counted: 300_00 });
+  expect(await book.read(unsettledCount, on(TODAY))).toBeNull();
+  expect((await book.read(cashDay, on(TODAY), currency)).opening).toBe(500_00);
 });
 
 test.each([

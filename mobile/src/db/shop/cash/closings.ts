@@ -13,7 +13,7 @@ import { closings } from '#/db/schema/shop';
 import { columns, select } from '#/db/select';
 import { asChange } from '#/lib/money/figures';
 import { Refusal } from '#/lib/refusal';
-import { CASH_MOVES, explanationOf, type CashDay, type CashMoveKind } from '#/lib/shop/cash';
+import { CASH_MOVES, explanationOf, stillAgrees, type CashDay, type CashMoveKind } from '#/lib/shop/cash';
 import { today } from '#/lib/time/clock';
 import { cashDay } from './day';
 import { addCashMove, categoryOfMove } from './moves';
@@ -72,6 +72,31 @@ export async function reopenDay(db: Db, day: ClosedDay): Promise<Deletion> {
   const booked = await idsOn(db, transactions, day);
   if (booked.length > 0) await deleteRecords(db, 'transactions', booked, { partOf: deletion.stamp });
   return deletion;
+}
+
+const MOST_LOOKED_BACK = 31;
+
+/**
+ * The count to put right before this day's can be trusted. A record entered late unsettles every count after it,
+ * and closing the first of those again settles them all.
+ */
+export async function unsettledCount(
+  db: Db,
+  { walletId, currency, date }: ClosedDay,
+): Promise<CashDay | null> {
+  const closed = await select<Pick<CashDay, 'date'>>(
+    db,
+    columns('date'),
+    sql`closings WHERE walletId = ${walletId} AND currency = ${currency} AND date <= ${date} AND deleted = 0
+      ORDER BY date DESC LIMIT ${MOST_LOOKED_BACK}`,
+  );
+  let first: CashDay | null = null;
+  for (const one of closed) {
+    const day = await cashDay(db, { walletId, ...one }, currency);
+    if (stillAgrees(day)) break;
+    if (day.date < date) first = day;
+  }
+  return first;
 }
 
 const PAGE_SIZE = 20;
