@@ -16,6 +16,15 @@ test('acceptance check 6: Food expenses of 85 turn a budget of 100 amber at 85%'
   await expect(fill).toHaveCSS('background-color', 'rgb(245, 166, 35)');
 });
 
+test('a budget with no name takes that of its category', async ({ app }) => {
+  await app.start();
+  await app.go('more', 'budget.title', 'budget.add');
+  await app.choose('common.category', 'Rent');
+  await app.type('common.amount', '100');
+  await app.tap('common.save');
+  await expect(app.page.getByRole('progressbar', { name: 'Rent' })).toBeVisible();
+});
+
 test('deleting Food says that its budget goes with it', async ({ app }) => {
   await app.startWithSample();
   await app.go('more', 'category.title');

@@ -42,10 +42,11 @@ function BudgetForm({ stored }: { stored: Budget | null }) {
   });
   const hasShop = !!useShopWallets()?.length;
   const { values } = form;
+  const category = expenses.find(({ id }) => id === values.categoryId);
   const custom = values.period === 'custom';
 
   async function save() {
-    const name = accepted('name', readName(values.name, MAX_LENGTH.name));
+    const name = accepted('name', readName(values.name.trim() || (category?.name ?? ''), MAX_LENGTH.name));
     const amount = accepted('amount', readAmount(values.amount, numberStyle, values.currency));
     if (custom && values.end < values.start) throw new Refusal('budget.endsBeforeStart', {}, 'end');
     const days = custom ? {} : { start: null, end: null };
@@ -55,7 +56,12 @@ function BudgetForm({ stored }: { stored: Budget | null }) {
 
   return (
     <FormScreen title={t(stored ? 'budget.edit' : 'budget.add')} form={form} onSave={save}>
-      <TextField label={t('common.name')} {...form.field('name')} autoFocus={!stored} />
+      <TextField
+        label={t('common.name')}
+        {...form.field('name')}
+        placeholder={category?.name}
+        autoFocus={!stored}
+      />
       {hasShop && (
         <SelectField
           label={t('history.book')}
