@@ -83,3 +83,15 @@ export async function suggestNotes(
     .orderBy(desc(seq))
     .limit(SUGGESTIONS);
 }
+
+/** The notes of the latest transactions that have a category, oldest first. */
+export async function filedNotes(db: Db, scope: Scope): Promise<Pick<Transaction, 'note' | 'categoryId'>[]> {
+  const { seq, date, note, categoryId } = transactions;
+  const latest = await db
+    .select({ note, categoryId })
+    .from(transactions)
+    .where(and(isLive(transactions), eq(transactions.scope, scope)))
+    .orderBy(desc(date), desc(seq))
+    .limit(NOTES_SEARCHED);
+  return latest.filter((it) => it.note && it.categoryId).reverse();
+}

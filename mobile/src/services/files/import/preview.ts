@@ -12,6 +12,7 @@ import type { ImportedTransaction } from '#/lib/files/import/statement/lines';
 import { inSteps, stepOf, type Progress } from '#/lib/progress';
 import { fold } from '#/lib/text/fold';
 import type { Period } from '#/lib/time/days';
+import { categoryByNote } from './categories';
 import type { ImportFile } from './file';
 import { nameResolver } from './names';
 import { stockOf } from './repeats';
@@ -67,8 +68,11 @@ async function previewTransactions(
   locale: Locale,
   progress: Progress,
 ): Promise<Preview> {
-  const read = await previewStatement(db, file, await walletResolver(db, file, locale), progress);
+  const named = await walletResolver(db, file, locale);
+  const read = await previewStatement(db, file, named, progress);
   const { items, drafts, checks, repeats } = read;
+  if (file.answers.columns.category === undefined)
+    await inSteps(drafts, await categoryByNote(db, named, locale), stepOf(progress, 1, 1));
   const { added, idsOf } = await nameResolver(db, file, locale);
   await inSteps(drafts, idsOf, stepOf(progress, 1, 1));
   // Afresh, since only the wallets of rows that are taken will be made.
