@@ -165,3 +165,11 @@ test('the form starts in the last wallet, and a transfer is refused, corrected a
   await expect(app.row('Bank, $475.00')).toBeVisible();
   await expect(app.row(/^Cash, -\$10.00$/)).toBeVisible();
 });
+
+test('a new loan is a debt', async ({ app, page }) => {
+  await app.start();
+  await app.go('more', 'wallet.title');
+  await addWallet(app, 'wallet.loan', '300');
+  await app.go('home');
+  await expect(page.getByTestId('balance-USD')).toContainText(app.money(-300_00));
+});

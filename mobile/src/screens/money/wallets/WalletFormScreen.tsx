@@ -38,7 +38,7 @@ function WalletForm({ stored, scope }: { stored: Wallet | null; scope: Scope }) 
     currency: useSettings().defaultCurrency,
   });
   const { kind, name, opening, currency } = form.values;
-  const standing = form.values.standing ?? (kind === 'card' ? 'owe' : 'have');
+  const standing = form.values.standing ?? (kind === 'card' || kind === 'loan' ? 'owe' : 'have');
 
   async function save() {
     const details = {
