@@ -114,6 +114,12 @@ test('a month shows its balances, its categories open their rows, and its calend
   await expectRows(app, [/\$7\.00/]);
 });
 
+test('a refund is money in on its day of the calendar', async ({ app }) => {
+  await openWith(app, [{ mark: 'refund', amount: 18_000_00, date: `${thisMonth}-01` }]);
+  await app.tap('history.calendar');
+  await expect(app.row(`${app.locale.dayInFull(`${thisMonth}-01`)}, `)).toHaveText('1+18K');
+});
+
 test('a month of nine years ago is three taps away, and an empty one offers the nearest', async ({ app }) => {
   const year = yearOf(today()) - 9;
   await openWith(app, [{ note: 'Old', date: `${year}-05-20` }, { note: 'New' }]);

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { formatsOf } from '#testing/locales';
-import { shortAmount } from './shortAmount';
+import { shortAmount, shortChange } from './shortAmount';
 
 test.each([
   ['en', 45, '0.45'],
@@ -18,4 +18,12 @@ test.each([
   ['id', 250_000_00, '250 rb'],
 ])('in a day of the calendar in %s, %i hundredths are %s', async (language, amount, text) => {
   expect(shortAmount(await formatsOf(language), amount)).toBe(text);
+});
+
+test('a change has one sign, and is as short either way', async () => {
+  const locale = await formatsOf('en');
+  expect([18_000_000_00, -18_000_000_00].map((change) => shortChange(locale, change))).toEqual([
+    '+\u200b18M',
+    '−\u200b18M',
+  ]);
 });

@@ -13,3 +13,7 @@ export function shortAmount({ spoken, quantityText }: Locale, amount: number): s
   const text = quantityText(Math.round((figure * 1000) / step) * step);
   return size ? (compact[size] ?? '#').replace('#', text) : text;
 }
+
+/** With its sign. In large text, the figure drops beneath the sign and stays whole. */
+export const shortChange = (locale: Locale, change: number): string =>
+  `${change < 0 ? '−' : '+'}\u200b${shortAmount(locale, Math.abs(change))}`;

@@ -11,6 +11,7 @@ import { startedBook } from '#testing/sqlite';
 import { listBudgets, runningBudgets } from './budgets';
 
 test.each([
+  [-22_50, 'within', 0],
   [79_99, 'within', 79],
   [80_00, 'near', 80],
   [100_00, 'near', 100],

@@ -9,7 +9,7 @@ export function budgetLevel({ amount, spent }: Spending): 'within' | 'near' | 'o
   return spent * 5 >= amount * 4 ? 'near' : 'within';
 }
 
-/** Rounded so as to agree with the level: 79.99% is not yet 80%, and 100.01% is already 101%. */
+/** Rounded so as to agree with the level: 79.99% is not yet 80%, and 100.01% is already 101%. Refunds stop at 0%. */
 export function percentSpent({ amount, spent }: Spending): number {
-  return (spent > amount ? Math.ceil : Math.floor)((spent * 100) / amount);
+  return (spent > amount ? Math.ceil : Math.floor)((Math.max(spent, 0) * 100) / amount);
 }

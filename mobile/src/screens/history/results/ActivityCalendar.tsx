@@ -1,6 +1,6 @@
 import { totalsByDay } from '#/db/history/figures';
 import { useLocale } from '#/i18n';
-import { shortAmount } from '#/i18n/shortAmount';
+import { shortChange } from '#/i18n/shortAmount';
 import { Calendar, type DayMark } from '#/kit/controls/Calendar';
 import { Text } from '#/kit/text/Text';
 import { heatOf, peaksOf } from '#/lib/history/heat';
@@ -10,9 +10,6 @@ import { monthOf, numbersOf, type Day } from '#/lib/time/days';
 import { useFigures } from '#/screens/history/useFigures';
 import type { History } from '#/screens/history/useHistory';
 import { SCOPE_WORDS, SIDE_FILLS } from '#/screens/history/words';
-
-/** With large text, a figure drops beneath its sign and stays whole. */
-const SIGNS = { plus: '+\u200b', minus: '−\u200b' } as const;
 
 /** The browsed month, each day shaded by its amount in one currency, with the figure. */
 export function ActivityCalendar({ history, currency }: { history: History; currency: string }) {
@@ -36,14 +33,14 @@ export function ActivityCalendar({ history, currency }: { history: History; curr
     const spoken = sides.map(
       (one) => `${t(SCOPE_WORDS[view.scope][one])} ${locale.money(totals[one], currency)}`,
     );
-    const figures = sides.map((one) => SIGNS[one] + shortAmount(locale, totals[one]));
+    const figures = sides.map((one) => shortChange(locale, one === 'plus' ? totals.plus : -totals.minus));
     // Someone who steers by voice says what she sees.
     const seen = [locale.digits(numbersOf(day).date), ...figures].join(' ');
     return {
       label: [seen, label, ...spoken].join(', '),
       shade: { fill: SIDE_FILLS[view.scope][side], share },
-      mark: figures.map((figure) => (
-        <Text key={figure} variant="mark" align="center">
+      mark: figures.map((figure, index) => (
+        <Text key={sides[index]} variant="mark" align="center">
           {figure}
         </Text>
       )),
