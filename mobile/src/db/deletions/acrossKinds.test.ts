@@ -14,7 +14,7 @@ import { addRepeat } from '#/db/money/repeats/save';
 import { saveWaiting } from '#/db/money/repeats/settle';
 import { countWallet, saveTransaction } from '#/db/money/save';
 import { saveTransfer } from '#/db/money/transfers';
-import { walletBalances } from '#/db/money/wallets';
+import { walletBalance, walletBalances } from '#/db/money/wallets';
 import { tableOf } from '#/db/recordTypes';
 import { addRecord, getRecord } from '#/db/records';
 import { idsOf } from '#/db/select';
@@ -223,3 +223,26 @@ test('a refund made while its expense had lost its category and project follows 
   await book.write(restore, project);
   expect(await book.read(getRecord, 'transactions', id)).toMatchObject(filed);
 });
+
+test.each([
+  [0, 1],
+  [1, 0],
+])(
+  'a wallet gets its money back though the one that took it was deleted too (order %i, %i)',
+  async (...order) => {
+    const book = await startedBook();
+    const bank = await book.write(addRecord, 'wallets', walletDraft({ name: 'Bank' }));
+    const mobile = await book.write(addRecord, 'wallets', walletDraft({ name: 'Mobile' }));
+    const earn = (walletId, amount) =>
+      book.write(addRecord, 'transactions', transactionDraft({ type: 'income', walletId, amount }));
+    await earn(bank, 700);
+    await earn(mobile, 30);
+    const deletions = [
+      await book.write(deleteRecords, 'wallets', [bank], { moveTo: mobile }),
+      await book.write(deleteRecords, 'wallets', [mobile], { moveTo: CASH }),
+    ];
+    for (const which of order) await book.write(restore, deletions[which]);
+    const held = [bank, mobile, CASH].map((id) => book.read(walletBalance, id, 'USD'));
+    expect(await Promise.all(held)).toEqual([700, 30, 0]);
+  },
+);

@@ -41,6 +41,10 @@ async function take(
   }
   for (const { kind: part, field } of frees) {
     const pointing = isAmong(sql`${sql.identifier(field)}`, ids);
+    // What an earlier deletion handed to these records goes on to their heir, and its restore must find it there.
+    await db.run(sql`UPDATE deletion_links SET became = ${moveTo}
+      WHERE kind = ${part} AND field = ${field} AND ${isAmong(sql`became`, ids)}
+        AND id IN (SELECT id FROM ${tableOf(part)} WHERE ${pointing})`);
     await db.run(sql`INSERT INTO deletion_links
       SELECT ${stamp}, ${part}, ${field}, ${sql.identifier(field)}, id, ${moveTo} FROM ${tableOf(part)} WHERE ${pointing}`);
     await changeRecords(db, part, pointing, { [field]: moveTo });

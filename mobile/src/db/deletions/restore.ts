@@ -39,7 +39,13 @@ async function relink(db: Db, stamp: number, owner: RecordKind): Promise<void> {
       WHERE link.stamp = ${stamp} AND link.kind = ${kind} AND link.field = ${field}
         AND row.${sql.identifier(field)} IS link.became AND (${sql.raw(fits)}) GROUP BY link.was`,
     );
-    for (const { was, ids } of groups) await changeRecords(db, kind, isAmong(sql`id`, ids), { [field]: was });
+    for (const { was, ids } of groups) {
+      const back = isAmong(sql`id`, ids);
+      await changeRecords(db, kind, back, { [field]: was });
+      // An earlier deletion that had handed them to this record finds them here again.
+      await db.run(sql`UPDATE deletion_links SET became = ${was}
+        WHERE stamp <> ${stamp} AND kind = ${kind} AND field = ${field} AND became IS NOT NULL AND ${back}`);
+    }
   }
 }
 
