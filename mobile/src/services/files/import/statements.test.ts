@@ -253,11 +253,11 @@ describe('the direction of money', () => {
   });
 
   test('may stand in a column of unknown words, each of which is asked about', async () => {
-    const content = csv('Datum;Smer;Betrag', '20260501;Vydaj;8,20', '20260502;Prijem;50,00');
+    const content = csv('Datum;Smer;Betrag', '20260501;Odliv;8,20', '20260502;Priliv;50,00');
     expect(await asked(content)).toMatchObject({ about: 'direction', columns: [1] });
     const columns = { date: 0, type: 1, amount: 2 };
-    expect(await asked(content, { columns })).toMatchObject({ about: 'word', text: 'Vydaj' });
-    const meanings = { 'type vydaj': 'expense', 'type prijem': 'income' };
+    expect(await asked(content, { columns })).toMatchObject({ about: 'word', text: 'Odliv' });
+    const meanings = { 'type odliv': 'expense', 'type priliv': 'income' };
     expect((await imported(content, { columns, meanings })).balance).toBe(41.8);
   });
 
