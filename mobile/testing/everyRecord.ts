@@ -80,7 +80,7 @@ export async function addEveryRecord(db: Db, text = 'চাল · أرز · 🍚
     'ledgerEntries',
     entryDraft(customerId, { kind: 'payment', amount: 10_000, walletId: box }),
   );
-  await addRecord(db, 'closings', { walletId: box, currency, date, counted: 10_000 });
+  await addRecord(db, 'closings', { walletId: box, currency, date, counted: 10_000, transferId: null });
   await addRecord(db, 'counters', { name: 'receipt', last: 2 });
 
   const product = { name: 'Rice', unit: 'kg', currency, cost: 60, quantity: 5500, archived: false };

@@ -60,13 +60,15 @@ export type LedgerEntry = z.infer<typeof ledgerEntrySchema>;
 export const ledgerEditSchema = z.object({ ...recordFields, entryId: idSchema, ...entryFields });
 export type LedgerEdit = z.infer<typeof ledgerEditSchema>;
 
-/** What a shop wallet really held at the end of a day. Any difference is that day's `count` transaction. */
+/** What a shop wallet really held at the end of a day. Any difference is that day's `count` transaction, or its transfer. */
 export const closingSchema = z.object({
   ...recordFields,
   walletId: idSchema,
   currency: currencySchema,
   date: daySchema,
   counted: z.int().min(0),
+  /** The transfer as which a difference was put down to the owner. It may have been deleted since. */
+  transferId: idSchema.nullable(),
 });
 export type Closing = z.infer<typeof closingSchema>;
 

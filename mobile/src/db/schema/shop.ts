@@ -54,6 +54,7 @@ export const closings = sqliteTable('closings', {
   currency: text().notNull(),
   date: text().notNull(),
   counted: whole(),
+  transferId: text(),
 });
 
 export const counters = sqliteTable('counters', {

@@ -11,5 +11,5 @@ export const addCashBox = (db: Db): Promise<void> =>
       seq INTEGER PRIMARY KEY, id TEXT NOT NULL UNIQUE, createdAt INTEGER NOT NULL,
       updatedAt INTEGER NOT NULL, deleted INTEGER NOT NULL,
       walletId TEXT NOT NULL REFERENCES wallets (id) ON DELETE CASCADE,
-      currency TEXT NOT NULL, date TEXT NOT NULL, counted INTEGER NOT NULL
+      currency TEXT NOT NULL, date TEXT NOT NULL, counted INTEGER NOT NULL, transferId TEXT
     ) STRICT`);

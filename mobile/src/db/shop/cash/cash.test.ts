@@ -22,7 +22,7 @@ import { customerDraft, entryDraft } from '#testing/drafts';
 import { budgetDraft } from '#testing/plans';
 import { addShopDay } from '#testing/shopDay';
 import { startedBook, TEST_SETTINGS } from '#testing/sqlite';
-import { closeDay, pageClosings, reopenDay, unsettledCount } from './closings';
+import { closeDay, dayToClose, pageClosings, reopenDay, unsettledCount } from './closings';
 import { cashDay, cashDays } from './day';
 import { addCashMove } from './moves';
 import { shopProfit } from './profit';
@@ -140,6 +140,29 @@ test('opening a day again takes back its difference, and Undo never closes it tw
   expect(await day()).toMatchObject({ counted: null, difference: 0 });
   await close(0);
   await expect(book.write(restore, deletion)).rejects.toMatchObject({ key: 'cash.closedSince' });
+});
+
+test('a mistyped count that was put down to the owner leaves no sales behind once it is corrected', async () => {
+  const { book, box, inBox, close, held, profit } = await grocer();
+  await close(325_00, 'took');
+  expect(await book.read(dayToClose, inBox)).toMatchObject({
+    wentOut: 5600_00,
+    expected: 3300_00,
+    explained: 'took',
+  });
+  await close(3250_00, 'took');
+  expect([await held(box), await held(FIRST_WALLET_ID)]).toEqual([3250_00, 11_550_00]);
+  expect(salesOf(await profit())).toBe(3720_00);
+});
+
+test('opening a day again takes back what was put down to the owner, but not what she really took', async () => {
+  const { book, box, inBox, close, held } = await grocer();
+  await book.write(addCashMove, { ...inBox, kind: 'took', amount: 100_00 });
+  await close(3150_00, 'took');
+  const deletion = await book.write(reopenDay, inBox);
+  expect([await held(box), await held(FIRST_WALLET_ID)]).toEqual([3200_00, 11_600_00]);
+  await book.write(restore, deletion);
+  expect([await held(box), await held(FIRST_WALLET_ID)]).toEqual([3150_00, 11_650_00]);
 });
 
 test('a payment dated before the cash box began is outside it, and never lies in a personal wallet', async () => {

@@ -1,43 +1,62 @@
+import type { Closing } from '@ledger/shared';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Db, Page } from '#/db/book';
 import { deleteRecords } from '#/db/deletions/delete';
 import type { Deletion } from '#/db/deletions/list';
 import { inWallet } from '#/db/derived/money';
+import { linkedTo } from '#/db/money/links';
 import { PLAIN } from '#/db/money/save';
 import { liveWallet, placeIn } from '#/db/money/wallets';
 import { olderThan, pageByDate, type DateCursor } from '#/db/paging';
-import { saveRecord, type Draft } from '#/db/records';
+import { saveRecord } from '#/db/records';
 import { isLive } from '#/db/schema/columns';
 import { transactions } from '#/db/schema/money';
 import { closings } from '#/db/schema/shop';
 import { columns, select } from '#/db/select';
-import { asChange } from '#/lib/money/figures';
+import { sumBy } from '#/lib/lists';
+import { asChange, MONEY } from '#/lib/money/figures';
 import { Refusal } from '#/lib/refusal';
 import { CASH_MOVES, explanationOf, stillAgrees, type CashDay, type CashMoveKind } from '#/lib/shop/cash';
 import { today } from '#/lib/time/clock';
 import { cashDay } from './day';
 import { addCashMove, categoryOfMove } from './moves';
 
-type ClosedDay = Omit<Draft<'closings'>, 'counted'>;
+type ClosedDay = Pick<Closing, 'walletId' | 'currency' | 'date'>;
 
-async function idsOn(
-  db: Db,
-  table: typeof closings | typeof transactions,
-  day: ClosedDay,
-): Promise<string[]> {
-  const rows = await db
-    .select({ id: table.id })
-    .from(table)
-    .where(
-      and(
-        isLive(table),
-        inWallet(day.walletId),
-        eq(table.date, day.date),
-        eq(table.currency, day.currency),
-        table === transactions ? eq(transactions.mark, 'count') : undefined,
-      ),
-    );
-  return rows.map(({ id }) => id);
+const isOn = (table: typeof closings | typeof transactions, day: ClosedDay) =>
+  and(isLive(table), inWallet(day.walletId), eq(table.date, day.date), eq(table.currency, day.currency));
+
+/** The day's closing, if it has one, and the records as which its difference was booked. */
+async function closedAs(db: Db, day: ClosedDay) {
+  const [closing] = await db.select().from(closings).where(isOn(closings, day));
+  const counts = await db
+    .select({ id: transactions.id })
+    .from(transactions)
+    .where(and(isOn(transactions, day), eq(transactions.mark, 'count')));
+  const transfer = closing?.transferId ? await linkedTo(db, closing.transferId) : [];
+  const isOfDay = ({ walletId, date, currency }: ClosedDay) =>
+    walletId === day.walletId && date === day.date && currency === day.currency;
+  return {
+    closing,
+    countIds: counts.map(({ id }) => id),
+    /** None once she has moved the transfer to another day or wallet. */
+    toOwner: transfer.filter(isOfDay),
+    ownWalletId: transfer.find(({ walletId }) => walletId !== day.walletId)?.walletId,
+  };
+}
+
+/** `explained` is the owner's part in the day's last closing, which its figures leave out. */
+export type DayToClose = CashDay & { explained: CashMoveKind | null };
+
+/** The day as a new count finds it. Elsewhere, a difference that was put down to the owner shows as any transfer does. */
+export async function dayToClose(db: Db, day: ClosedDay): Promise<DayToClose> {
+  const found = await cashDay(db, day, day.currency);
+  const change = sumBy((await closedAs(db, day)).toOwner, MONEY.effectOf);
+  if (change === 0) return { ...found, explained: null };
+  const open = { ...found, expected: found.expected - change };
+  return change > 0
+    ? { ...open, cameIn: found.cameIn - change, explained: 'gave' }
+    : { ...open, wentOut: found.wentOut + change, explained: 'took' };
 }
 
 /**
@@ -46,30 +65,34 @@ async function idsOn(
  */
 export async function closeDay(
   db: Db,
-  closing: Draft<'closings'>,
+  { counted, ...day }: ClosedDay & Pick<Closing, 'counted'>,
   chosen?: CashMoveKind | null,
 ): Promise<void> {
-  const { counted, ...day } = closing;
   const place = placeIn(await liveWallet(db, day.walletId));
   if (day.date > today()) throw new Refusal('stock.futureDate');
-  const difference = counted - (await cashDay(db, day, day.currency)).expected;
+  const difference = counted - (await dayToClose(db, day)).expected;
   const kind = explanationOf(difference, chosen);
-  const booked = await idsOn(db, transactions, day);
-
+  const { closing, countIds, toOwner, ownWalletId } = await closedAs(db, day);
   const change = { ...day, ...asChange(difference) };
-  if (difference !== 0 && CASH_MOVES[kind].owner) await addCashMove(db, { ...change, kind });
+
+  let transferId = null;
+  if (difference !== 0 && CASH_MOVES[kind].owner)
+    transferId = await addCashMove(db, { ...change, kind, ownWalletId });
   else if (difference !== 0) {
     const filed = { ...PLAIN, ...place, categoryId: await categoryOfMove(db, kind), mark: 'count' } as const;
-    await saveRecord(db, 'transactions', booked.shift(), { ...filed, ...change });
+    await saveRecord(db, 'transactions', countIds.shift(), { ...filed, ...change });
   }
-  if (booked.length > 0) await deleteRecords(db, 'transactions', booked);
-  await saveRecord(db, 'closings', (await idsOn(db, closings, day))[0], closing);
+  const replaced = [...countIds, ...toOwner.map(({ id }) => id)];
+  if (replaced.length > 0) await deleteRecords(db, 'transactions', replaced);
+  await saveRecord(db, 'closings', closing?.id, { ...day, counted, transferId });
 }
 
 /** Takes away the count, and the difference that it booked. */
 export async function reopenDay(db: Db, day: ClosedDay): Promise<Deletion> {
-  const deletion = await deleteRecords(db, 'closings', await idsOn(db, closings, day));
-  const booked = await idsOn(db, transactions, day);
+  const { closing, countIds, toOwner } = await closedAs(db, day);
+  if (!closing) throw new Refusal('error.recordGone');
+  const deletion = await deleteRecords(db, 'closings', [closing.id]);
+  const booked = [...countIds, ...toOwner.map(({ id }) => id)];
   if (booked.length > 0) await deleteRecords(db, 'transactions', booked, { partOf: deletion.stamp });
   return deletion;
 }

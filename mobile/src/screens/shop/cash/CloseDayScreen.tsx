@@ -1,8 +1,7 @@
 import { useCallback } from 'react';
 import { AmountCard } from '#/components/money/AmountField';
 import type { Db } from '#/db/book';
-import { closeDay, reopenDay } from '#/db/shop/cash/closings';
-import { cashDay } from '#/db/shop/cash/day';
+import { closeDay, dayToClose, reopenDay, type DayToClose } from '#/db/shop/cash/closings';
 import { offerUndo, restore } from '#/hooks/actions';
 import { useWallets } from '#/hooks/money/useWallets';
 import type { ScreenProps } from '#/hooks/routes';
@@ -21,26 +20,26 @@ import { Figure } from '#/kit/text/Amount';
 import { Text } from '#/kit/text/Text';
 import { readAmountOrZero } from '#/lib/money/amount';
 import { accepted, Refusal } from '#/lib/refusal';
-import { CASH_MOVES, explanationOf, explanationsOf, type CashDay, type CashMoveKind } from '#/lib/shop/cash';
+import { CASH_MOVES, explanationOf, explanationsOf } from '#/lib/shop/cash';
 import { writeBook } from '#/stores/book';
 
 export function CloseDayScreen({ route: { params } }: ScreenProps<'CloseDay'>) {
   const { date, currency } = params;
   const read = useCallback(
-    (db: Db, walletId: string) => cashDay(db, { walletId, date }, currency),
+    (db: Db, walletId: string) => dayToClose(db, { walletId, date, currency }),
     [date, currency],
   );
   const day = useStored(read, params.walletId);
   return day ? <CloseDay walletId={params.walletId} day={day} /> : null;
 }
 
-function CloseDay({ walletId, day }: { walletId: string; day: CashDay }) {
+function CloseDay({ walletId, day }: { walletId: string; day: DayToClose }) {
   const locale = useLocale();
   const { t, amountText, numberStyle } = locale;
   const { date, currency, expected } = day;
   const form = useForm({
     counted: day.counted === null ? '' : amountText(day.counted),
-    kind: null as CashMoveKind | null,
+    kind: day.explained,
   });
   const counted = readAmountOrZero(form.values.counted, numberStyle, currency);
   const difference = counted instanceof Refusal ? null : counted - expected;
