@@ -1,11 +1,12 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import { tableOf } from '#/db/recordTypes';
-import { changeRecords, markDeleted, type RecordKind } from '#/db/records';
+import { markDeleted, type RecordKind } from '#/db/records';
 import { isAmong } from '#/db/schema/columns';
 import { idsOf } from '#/db/select';
 import { Refusal } from '#/lib/refusal';
 import { getDeletion, type Deletion } from './list';
+import { repoint } from './repoint';
 import { ruleOf, type DeletableKind } from './rules';
 import { forget, newStamp, stampedIds, wholeDeletion } from './stamps';
 
@@ -41,13 +42,9 @@ async function take(
   }
   for (const { kind: part, field } of frees) {
     const pointing = isAmong(sql`${sql.identifier(field)}`, ids);
-    // What an earlier deletion handed to these records goes on to their heir, and its restore must find it there.
-    await db.run(sql`UPDATE deletion_links SET became = ${moveTo}
-      WHERE kind = ${part} AND field = ${field} AND ${isAmong(sql`became`, ids)}
-        AND id IN (SELECT id FROM ${tableOf(part)} WHERE ${pointing})`);
     await db.run(sql`INSERT INTO deletion_links
       SELECT ${stamp}, ${part}, ${field}, ${sql.identifier(field)}, id, ${moveTo} FROM ${tableOf(part)} WHERE ${pointing}`);
-    await changeRecords(db, part, pointing, { [field]: moveTo });
+    await repoint(db, stamp, { kind: part, field }, pointing, moveTo);
   }
 }
 

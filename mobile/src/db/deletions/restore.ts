@@ -1,11 +1,12 @@
 import { sql } from 'drizzle-orm';
 import type { Db } from '#/db/book';
 import { tableOf } from '#/db/recordTypes';
-import { changeRecords, setDeleted, type RecordKind } from '#/db/records';
+import { setDeleted, type RecordKind } from '#/db/records';
 import { isAmong } from '#/db/schema/columns';
 import { columns, select, selectOne } from '#/db/select';
 import { Refusal } from '#/lib/refusal';
 import { getDeletion } from './list';
+import { repoint } from './repoint';
 import type { Namers, Restoring } from './rule';
 import { DELETION_RULES, ruleOf } from './rules';
 import { forget, stampedIds, wholeDeletion } from './stamps';
@@ -39,13 +40,7 @@ async function relink(db: Db, stamp: number, owner: RecordKind): Promise<void> {
       WHERE link.stamp = ${stamp} AND link.kind = ${kind} AND link.field = ${field}
         AND row.${sql.identifier(field)} IS link.became AND (${sql.raw(fits)}) GROUP BY link.was`,
     );
-    for (const { was, ids } of groups) {
-      const back = isAmong(sql`id`, ids);
-      await changeRecords(db, kind, back, { [field]: was });
-      // An earlier deletion that had handed them to this record finds them here again.
-      await db.run(sql`UPDATE deletion_links SET became = ${was}
-        WHERE stamp <> ${stamp} AND kind = ${kind} AND field = ${field} AND became IS NOT NULL AND ${back}`);
-    }
+    for (const { was, ids } of groups) await repoint(db, stamp, { kind, field }, isAmong(sql`id`, ids), was);
   }
 }
 
