@@ -22,8 +22,9 @@ function namesByIntl(locale, calendar) {
     );
   };
   const long = names({ month: 'long' });
-  // CLDR calls Farvardin "January" in Somali.
-  if (long[0] === calendarOf(locale).months.format.wide[1]) return namesByIntl('en', calendar);
+  // CLDR calls Farvardin "January" in Somali, and in German spells Ethiopia's months as scholars do: Ḫədar.
+  if (long[0] === calendarOf(locale).months.format.wide[1] || /Ḫ/.test(long))
+    return namesByIntl('en', calendar);
   return {
     long,
     short: names({ month: 'short' }),
