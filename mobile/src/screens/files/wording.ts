@@ -36,11 +36,20 @@ export function worded(locale: Locale, file: ImportFile, question: Question): Wo
     });
 
   switch (question.about) {
+    case 'calendar':
+      return {
+        title: t('import.askDate', { text: question.text }),
+        options: question.ways.map((calendar) => ({
+          title: locale.calendarNames[calendar],
+          answer: { calendar },
+        })),
+      };
     case 'order':
       return {
         title: t('import.askDate', { text: question.text }),
         options: question.ways.map((order) => {
-          const [day, way] = [readDay(question.text, order, file.vocabulary.dates), t(ORDERS[order])];
+          const words = { ...file.vocabulary.dates, calendar: question.calendar };
+          const [day, way] = [readDay(question.text, order, words), t(ORDERS[order])];
           return {
             ...(day ? { title: locale.dayInFull(day), caption: way } : { title: way }),
             answer: { order },

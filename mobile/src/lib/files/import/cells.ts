@@ -3,8 +3,9 @@ import type { CsvRow } from '#/lib/files/csv/read';
 import { decimalsOf } from '#/lib/money/currencies';
 import { inSteps, stepOf, type Progress } from '#/lib/progress';
 import { readText, Refusal } from '#/lib/refusal';
+import { bookCalendar } from '#/lib/time/calendars';
 import type { Day } from '#/lib/time/days';
-import { DATE_ORDERS, dateText, readDay } from './dates';
+import { DATE_ORDERS, dateText, LIKE_CALENDARS, readDay } from './dates';
 import { NUMBER_FIELDS, type Field } from './fields';
 import { currencyReader, decideDecimal, isBlank, readNumber, signIn } from './money';
 import { ask, meaningKey } from './questions';
@@ -21,7 +22,22 @@ const NOTHING = /^(null|nil|none|n\/?a|nan|#n\/a|undefined|true|false|0x[\da-f]+
 const settled = <Way extends string>(found: Way | Doubt<Way>, answer: Way | undefined) =>
   typeof found === 'string' ? found : (found.ways.find((way) => way === answer) ?? found);
 
-async function spellingOf({ kind, table: { rows }, answers, vocabulary }: Source, progress: Progress) {
+/** In any other book, each date's own year tells. */
+function calendarOfDates(days: Set<string>, { answers, vocabulary: { dates } }: Source) {
+  if (bookCalendar() !== 'ethiopic') return undefined;
+  const found = decideColumn(
+    days,
+    LIKE_CALENDARS,
+    (text, calendar) =>
+      DATE_ORDERS.map((order) => readDay(text, order, { ...dates, calendar })).join('') || null,
+  );
+  const calendar = settled(found, answers.calendar);
+  if (typeof calendar !== 'string') ask({ about: 'calendar', ...calendar });
+  return calendar;
+}
+
+async function spellingOf(source: Source, progress: Progress) {
+  const { kind, table, answers, vocabulary } = source;
   const { columns } = answers;
   const numberColumns = NUMBER_FIELDS.flatMap((field) => columns[field] ?? []);
   const [dates, numbers] = [new Set<string>(), new Map<string, string>()];
@@ -36,27 +52,28 @@ async function spellingOf({ kind, table: { rows }, answers, vocabulary }: Source
       if (!numbers.has(shape)) numbers.set(shape, text);
     }
   }
-  await inSteps(rows, gather, progress);
+  await inSteps(table.rows, gather, progress);
   const days = new Set(await inSteps([...dates], dateText, progress));
   await progress(1);
-  const found = decideColumn(days, DATE_ORDERS, (text, way) => readDay(text, way, vocabulary.dates));
+  const dateWords = { ...vocabulary.dates, calendar: calendarOfDates(days, source) };
+  const found = decideColumn(days, DATE_ORDERS, (text, way) => readDay(text, way, dateWords));
   const [order, decimal] = [
     settled(found, answers.order),
     settled(decideDecimal(numbers.values()), answers.decimal),
   ];
-  if (typeof order !== 'string') ask({ about: 'order', ...order });
+  if (typeof order !== 'string') ask({ about: 'order', calendar: dateWords.calendar, ...order });
   if (typeof decimal !== 'string') ask({ about: 'decimal', ...decimal });
-  return { order, decimal };
+  return { order, decimal, dateWords };
 }
 
 /** The readers of single cells, which all kinds of import share. Those that cannot read reject the row. */
 export async function cellReaders(source: Source, progress: Progress) {
   const { table, answers, vocabulary } = source;
   const { columns, currency: assumed } = answers;
-  const { order, decimal } = await spellingOf(source, stepOf(progress, 0, 0));
+  const { order, decimal, dateWords } = await spellingOf(source, stepOf(progress, 0, 0));
   const cell = (row: CsvRow, field: Field) => cellOf(row, columns[field]);
   const isUtc = /\b(utc|gmt)\b(?! ?[+-])/i.test(table.header[columns.date ?? -1] ?? '');
-  const dayOfText = remembered((text) => readDay(text, order, vocabulary.dates));
+  const dayOfText = remembered((text) => readDay(text, order, dateWords));
   const dayIn = remembered((text): Day | null => {
     const day = dayOfText(dateText(text));
     return day && localDay(day, text, isUtc);

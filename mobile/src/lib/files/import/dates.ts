@@ -7,7 +7,10 @@ import type { Vocabulary } from './words';
 
 export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
-type Words = Vocabulary['dates'];
+/** An Ethiopian year could always be a Gregorian one, so there a whole file is in one or the other. */
+export const LIKE_CALENDARS = ['gregorian', 'ethiopic'] as const;
+export type LikeCalendar = (typeof LIKE_CALENDARS)[number];
+type Words = Vocabulary['dates'] & { calendar?: LikeCalendar };
 
 const LONGEST = 100;
 const HALF_OF_DAY = String.raw`(?: ?(?:[ap]\.? ?m\.?|ص|م|uhr|[πμ]\.?μ\.?|น\.|pg|ptg))?`;
@@ -34,13 +37,14 @@ export const dateText = (cell: string): string =>
     .replace(TIME, '')
     .replace(/^['\s,]+|[\s,]+$| ?г\.?$/g, '');
 
-/** The year in the book's calendar, if it can only be of that. An Ethiopian year could always be a Gregorian one. */
-function yearOfBook(written: number, { today }: Words): number | undefined {
-  if (bookCalendar() === 'gregorian' || bookCalendar() === 'ethiopic') return undefined;
+/** The year in the book's calendar, if it is of that. */
+function yearOfBook(written: number, { today, calendar }: Words): number | undefined {
+  if (bookCalendar() === 'gregorian') return undefined;
   const [year, gregorian] = [yearOf(today), yearOf(today, 'gregorian')].map((now) => {
     const completed = completedYear(written, now);
     return isYearNear(completed, now) ? completed : undefined;
   });
+  if (bookCalendar() === 'ethiopic') return calendar === 'ethiopic' ? year : undefined;
   return gregorian ? undefined : year;
 }
 

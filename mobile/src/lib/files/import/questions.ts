@@ -1,6 +1,6 @@
 import type { Party } from '@ledger/shared';
 import type { DecimalMark } from '#/lib/money/numberText';
-import type { DateOrder } from './dates';
+import type { DateOrder, LikeCalendar } from './dates';
 import type { Columns, Field } from './fields';
 import type { Doubt } from './readings';
 import type { Meaning } from './words';
@@ -16,6 +16,7 @@ export interface LastingAnswers {
   /** For rows that name none. Null is a new wallet, called after the file. */
   walletId: string | null;
   party: Party;
+  calendar?: LikeCalendar;
   order?: DateOrder;
   decimal?: DecimalMark;
   direction?: Direction;
@@ -46,7 +47,8 @@ export interface Example {
 
 /** What the file cannot tell. A `direction` has the answer that makes its example money in. */
 export type Question =
-  | ({ about: 'order' } & Doubt<DateOrder>)
+  | ({ about: 'calendar' } & Doubt<LikeCalendar>)
+  | ({ about: 'order'; calendar?: LikeCalendar } & Doubt<DateOrder>)
   | ({ about: 'decimal' } & Doubt<DecimalMark>)
   | {
       about: 'direction' | 'firstDirection' | 'debt';
