@@ -1,7 +1,9 @@
-import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { afterEach, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { deleteRecords } from '#/db/deletions/delete';
 import { getRecord } from '#/db/records';
 import { saveEntry } from '#/db/shop/saveEntry';
+import { namedPeriods } from '#/lib/history/periods';
+import { setBookCalendar } from '#/lib/time/calendars';
 import { monthPeriod } from '#/lib/time/days';
 import { ENTRIES, readReport } from '#testing/reports';
 import { customerWith, payment, sale } from '#testing/shop';
@@ -35,6 +37,31 @@ test.each([[ENTRIES], [[...ENTRIES].reverse()]])(
     ]);
     expect(headline).toBe('Closing balance $250.00 due Overdue: $150.00');
     expect(fileName).toBe('Customer-A-Customer-statement-2026-06.pdf');
+  },
+);
+
+test.each([
+  ['persian', '2026-06-21', '2026-06-22', /Tir.*1405/],
+  ['bikram', '2026-06-14', '2026-06-15', /As.*2083/],
+  ['ethiopic', '2026-06-07', '2026-06-08', /Sene.*2018/],
+  ['buddhist', '2026-05-31', '2026-06-01', /Jun.*2569/],
+])(
+  'this month’s statement begins with the %s month, and is dated in it',
+  async (calendar, eve, first, dated) => {
+    setBookCalendar(calendar);
+    onTestFinished(() => setBookCalendar());
+    const period = namedPeriods('2026-06-30', 0).thisMonth;
+    const { table } = await statement(
+      [sale(700_00, eve), sale(40_00, first)],
+      { language: 'en' },
+      { period },
+      { calendar, language: 'bn' },
+    );
+    expect(table.slice(0, 2).map((cells) => cells.slice(1))).toEqual([
+      ['Brought forward', '', '', '$700.00 due'],
+      ['Credit sale', '$40.00', '', '$740.00 due'],
+    ]);
+    expect(table[1][0]).toMatch(dated);
   },
 );
 
