@@ -4,8 +4,9 @@ import type { Db } from '#/db/book';
 import { listWallets } from '#/db/money/wallets';
 import { isLive } from '#/db/schema/columns';
 import { repeats } from '#/db/schema/repeats';
+import { lastComingDay } from '#/lib/home/coming';
 import { isLongOverdue, nextDay, openDays } from '#/lib/money/repeats';
-import { shiftDay, type Day } from '#/lib/time/days';
+import type { Day } from '#/lib/time/days';
 
 export type ListedRepeat = Repeat & {
   /** Null once it has ended. */
@@ -46,11 +47,9 @@ export async function walletHasRepeats(db: Db, id: string): Promise<boolean> {
 /** `waiting` counts its days up to today. */
 export type DueRepeat = ListedRepeat & { next: Day; waiting: number };
 
-const DAYS_AHEAD = 7;
-
 /** What is due, or will be within a week. */
 export async function dueRepeats(db: Db, today: Day): Promise<DueRepeat[]> {
-  const last = shiftDay(today, DAYS_AHEAD);
+  const last = lastComingDay(today);
   return (await listRepeats(db, today)).flatMap(({ next, ...repeat }) =>
     next && next <= last && !repeat.pausedOn
       ? { ...repeat, next, waiting: openDays(repeat, today).length }
