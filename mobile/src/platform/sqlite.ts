@@ -27,8 +27,7 @@ export async function connect(name: string): Promise<Connection> {
       kept.delete(sql);
       try {
         const result = await statement.executeForRawResultAsync(params as SQLiteBindValue[]);
-        // Raw rows need no names, yet the library would make a trip for them unless it holds some.
-        const rows = await Object.assign(result, { columnNames: [] }).getAllAsync();
+        const rows = await result.getAllAsync();
         await keep(sql, statement);
         return rows;
       } catch (error) {
