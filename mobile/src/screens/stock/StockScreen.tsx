@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { listProducts } from '#/db/stock/products';
+import { stockValue } from '#/db/stock/value';
 import { useRead } from '#/hooks/useRead';
 import { useLocale } from '#/i18n';
 import { joinFacts } from '#/i18n/facts';
+import { quantityIn } from '#/i18n/names/stock';
 import { Chip, Chips } from '#/kit/controls/Chip';
 import { SearchField } from '#/kit/forms/Field';
 import { List } from '#/kit/layout/List';
@@ -13,7 +15,7 @@ import { Badge, EmptyState } from '#/kit/layout/Status';
 import { Text } from '#/kit/text/Text';
 import { isLow } from '#/lib/stock/levels';
 import { fold } from '#/lib/text/fold';
-import { quantityIn } from '#/i18n/names/stock';
+import { useToday } from '#/platform/today';
 import { ValueCard } from './ValueCard';
 
 export function StockScreen() {
@@ -22,7 +24,10 @@ export function StockScreen() {
   const navigation = useNavigation();
   const [search, setSearch] = useState('');
   const [inArchive, setInArchive] = useState(false);
-  const products = useRead(listProducts);
+  const values = useRead(stockValue, useToday());
+  const listed = useRead(listProducts);
+  // A value that came after the rows would push them from under her finger.
+  const products = values && listed;
   const sorted = useMemo(
     () => products && [...products].sort((a, b) => compare(a.name, b.name)),
     [products, compare],
@@ -48,8 +53,7 @@ export function StockScreen() {
             {!!products?.length && (
               <SearchField label={t('common.search')} value={search} onChange={setSearch} />
             )}
-            {/* Only now, so that working out the value never holds up the list. */}
-            {products && !wanted && <ValueCard />}
+            {products && !wanted && <ValueCard values={values} />}
             {anyArchived && !wanted && (
               <Chips>
                 <Chip

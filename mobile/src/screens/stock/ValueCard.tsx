@@ -1,16 +1,13 @@
-import { stockValue } from '#/db/stock/value';
-import { useRead } from '#/hooks/useRead';
+import type { StockValue } from '#/db/stock/value';
 import { useLocale } from '#/i18n';
 import { withoutCostText } from '#/i18n/names/stock';
 import { Card } from '#/kit/layout/Card';
 import { Stack } from '#/kit/layout/Layout';
 import { Text } from '#/kit/text/Text';
-import { useToday } from '#/platform/today';
 
 /** A shop that gives no costs sees nothing of this. */
-export function ValueCard() {
+export function ValueCard({ values }: { values: StockValue[] }) {
   const locale = useLocale();
-  const values = useRead(stockValue, useToday()) ?? [];
   const valued = values.filter(({ value }) => value > 0);
   if (valued.length === 0) return null;
   const leftOut = withoutCostText(
