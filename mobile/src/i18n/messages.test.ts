@@ -43,6 +43,11 @@ describe.each(LANGUAGES)('$code', async ({ code, messages: load }) => {
     ).toEqual([]);
   });
 
+  test('has no middle dot beside Arabic script, where it would read as a zero', () => {
+    const hasOne = (text) => text.includes('·') && /\p{sc=Arab}/u.test(text);
+    expect(keysWhere((message) => textsOf(message).some(hasOne))).toEqual([]);
+  });
+
   test('has exactly the plural forms of the language', () => {
     const formsOf = (message) => (isPlural(message) ? Object.keys(message).sort().join() : '');
     const forms = [...pluralCategories[baseOf(code)].cardinal].sort().join();

@@ -1,4 +1,5 @@
 import { useLocale, type Locale, type MessageKey } from '#/i18n';
+import { joinFacts } from '#/i18n/facts';
 import { Card } from '#/kit/layout/Card';
 import { Notice } from '#/kit/layout/Status';
 import { Figure } from '#/kit/text/Amount';
@@ -8,7 +9,8 @@ import type { Check } from '#/services/files/import/statement';
 
 const WARNINGS: MessageKey[] = ['import.rounded', 'import.shortened', 'import.loneTransfers'];
 
-function noticeOf({ t, money }: Locale, check: Check): Parameters<typeof Notice>[0] {
+function noticeOf(locale: Locale, check: Check): Parameters<typeof Notice>[0] {
+  const { t, money } = locale;
   if (check.result === 'wrongTotal')
     return { kind: 'error', text: t('import.wrongTotal', { line: check.line }) };
   const shown = (amount: number) => money(amount, check.currency);
@@ -27,7 +29,7 @@ function noticeOf({ t, money }: Locale, check: Check): Parameters<typeof Notice>
         : t('import.leavesGap', { stated: shown(check.stated), book: shown(check.inBook) });
   return {
     kind: check.result === 'leavesGap' ? 'warning' : 'done',
-    text: [check.wallet, text].filter(Boolean).join(' · '),
+    text: check.wallet ? joinFacts(locale, [check.wallet, text]) : text,
   };
 }
 

@@ -1,4 +1,5 @@
 import { useLocale, type Locale } from '#/i18n';
+import { joinFacts } from '#/i18n/facts';
 import { MEANING_NAMES } from '#/i18n/names/files';
 import { Disc, Row } from '#/kit/layout/Row';
 import { Text } from '#/kit/text/Text';
@@ -53,10 +54,7 @@ export function ItemRow({ item: { row, draft, cause }, onToggle }: { item: AnyIt
   const why =
     cause &&
     t(cause.key, cause.field ? { ...cause.values, name: t(FIELD_NAMES[cause.field]) } : cause.values);
-  const caption = [
-    details.filter(Boolean).join(' · '),
-    why && t('import.line', { line: row.line, cause: why }),
-  ]
+  const caption = [joinFacts(locale, details), why && t('import.line', { line: row.line, cause: why })]
     .filter(Boolean)
     .join('\n');
   const words = { title: title.slice(0, SHOWN_LENGTH), caption };
