@@ -31,7 +31,7 @@ const onCustomer = (name: string, open: (app: App) => Promise<unknown>): Screen 
 async function askToTurn(app: App) {
   await app.tap('ledger.editCustomer');
   await app.tap('ledger.turnRound');
-  await app.heading('ledger.turnQuestion').waitFor();
+  await app.page.getByRole('dialog').waitFor();
 }
 
 async function openSupplier(app: App) {

@@ -177,6 +177,20 @@ test('after a sale its receipt is one tap, and the search is clear for the next 
   await expect(app.field('ledger.search')).toHaveValue('');
 });
 
+test('payments are not offered as purchases when a promised date would be lost', async ({ app }) => {
+  await app.start({}, (db) =>
+    addAccount(db, { name: 'Oil depot' }, { ...sale(400_00), promisedDate: '2099-01-01' }),
+  );
+  await app.go('ledger');
+  await app.row(/^Oil depot/).click();
+  await app.tap('ledger.editCustomer');
+  await app.tap('ledger.turnRound');
+  const ways = app.page.getByRole('dialog').getByRole('button', { name: /\$400\.00/ });
+  await expect(ways).toHaveCount(1);
+  await app.row(/^\$400\.00 to give/).click();
+  await expect(balance(app)).toHaveText('$400.00to give');
+});
+
 test('a supplier has the words turned round, and stays out of the customers’ totals', async ({ app }) => {
   await app.start({}, async (db) => {
     await addAccount(db, { name: 'Rahim' }, sale(400_00));

@@ -7,7 +7,7 @@ import { addRecord, getRecord } from '#/db/records';
 import { hasMovedCashOrStock } from '#/db/shop/customers';
 import { getWholeEntry } from '#/db/shop/sales';
 import { saveEntry } from '#/db/shop/saveEntry';
-import { turnRound } from '#/db/shop/turnRound';
+import { canSwapKinds, turnRound } from '#/db/shop/turnRound';
 import { saveMove } from '#/db/stock/moves';
 import { offerProducts } from '#/db/stock/picker';
 import { getProduct, saveProduct } from '#/db/stock/products';
@@ -234,6 +234,29 @@ test('when a customer turns out to be a supplier, the goods came in, also those 
   await book.write(turnRound, customer, false);
   await book.write(restore, deletion);
   expect((await figures()).slice(2)).toEqual([60, 21]);
+});
+
+test.each([
+  ['items', ({ rice }) => ({ lines: [rice(10)] })],
+  ['a wallet', ({ box }) => ({ kind: 'payment', walletId: box })],
+  ['a promised date', () => ({ promisedDate: '2099-01-01' })],
+  ['a “Paid now”', () => ({ paidNow: { amount: 1 } })],
+  ...['discount', 'return', 'writeOff'].map((mark) => [
+    `the mark ${mark}`,
+    () => ({ kind: 'payment', mark }),
+  ]),
+])('payments do not become purchases while an entry, even a deleted one, has %s', async (_what, fields) => {
+  const opened = await shop();
+  const { book, enter, customer, figures } = opened;
+  await enter(customer, { mark: 'opening' });
+  expect(await book.read(canSwapKinds, customer)).toBe(true);
+
+  const id = await enter(customer, fields(opened));
+  const before = [await figures(), await book.read(getWholeEntry, id)];
+  await expect(book.write(turnRound, customer, true)).rejects.toThrow('error.notSaved');
+  expect([await figures(), await book.read(getWholeEntry, id)]).toEqual(before);
+  await book.write(deleteRecords, 'ledgerEntries', [id]);
+  expect(await book.read(canSwapKinds, customer)).toBe(false);
 });
 
 test('a product is sold in its own currency, keeps it, and is not deleted from a bill', async () => {

@@ -35,8 +35,7 @@ export async function settleLines(
 /** After a party is turned round, what went out to it came in from it. `entries` is a condition on `ledger_entries`. */
 export async function turnLines(db: Db, entries: SQL): Promise<void> {
   const outOfStep = sql`ledger_entries WHERE ${entries} AND deleted = 0 AND EXISTS (
-    SELECT 1 FROM stock_moves WHERE entryId = ledger_entries.id AND (
-      party <> (SELECT party FROM customers WHERE id = customerId) OR kind = 'payment' AND mark IS NULL
-      OR (delta > 0) <> ((party = 'supplier') = (kind = 'credit'))))`;
+    SELECT 1 FROM stock_moves WHERE entryId = ledger_entries.id
+      AND party <> (SELECT party FROM customers WHERE id = customerId))`;
   await settleLines(db, await idsOf(db, outOfStep));
 }

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import type { Db } from '#/db/book';
 import { changeCustomer, type CustomerStanding } from '#/db/shop/customers';
-import { otherParty, turnRound } from '#/db/shop/turnRound';
+import { canSwapKinds, otherParty, turnRound } from '#/db/shop/turnRound';
+import { useRead } from '#/hooks/useRead';
 import { useLocale } from '#/i18n';
 import { balanceText } from '#/i18n/names/shop';
 import { forParty } from '#/i18n/names/suppliers';
@@ -22,6 +23,8 @@ export function TurnRoundButton({ customer: { id, party, balance, currency, entr
   const locale = useLocale();
   const [now, turned] = [forParty(locale, party), forParty(locale, otherParty(party))];
   const [asking, setAsking] = useState(false);
+  const canSwap = useRead(canSwapKinds, id);
+  const ways = (balance < 0 ? [true, false] : [false, true]).filter((swap) => canSwap || !swap);
 
   function turn(swap: boolean) {
     setAsking(false);
@@ -40,9 +43,12 @@ export function TurnRoundButton({ customer: { id, party, balance, currency, entr
         label={now.t('ledger.turnRound')}
         onPress={() => (entryCount ? setAsking(true) : turn(false))}
       />
-      {asking && (
-        <Sheet title={locale.t('ledger.turnQuestion')} onClose={() => setAsking(false)}>
-          {(balance < 0 ? [true, false] : [false, true]).map((swap) => (
+      {asking && canSwap !== undefined && (
+        <Sheet
+          title={now.t(canSwap ? 'ledger.turnQuestion' : 'ledger.turnRound')}
+          onClose={() => setAsking(false)}
+        >
+          {ways.map((swap) => (
             <Row
               card
               key={String(swap)}
