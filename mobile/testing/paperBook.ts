@@ -56,3 +56,12 @@ export function naiveStanding(entries: PaperEntry[], today: Day) {
     oldestDue: open[0]?.date ?? null,
   };
 }
+
+/** For each line of a purchase, what goods of some worth at its price come to after its part of the discount. */
+export function naiveNets(totals: number[], discount: number): ((worth: number) => number)[] {
+  const upTo = (count: number) => totals.slice(0, count).reduce((sum, total) => sum + total, 0);
+  const offUpTo = (count: number) => Math.round((discount * upTo(count)) / upTo(totals.length));
+  return totals.map(
+    (total, at) => (worth) => worth - Math.round(((offUpTo(at + 1) - offUpTo(at)) * worth) / total),
+  );
+}

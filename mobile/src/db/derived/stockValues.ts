@@ -14,16 +14,34 @@ const NEVER = 'never';
 
 const forget = (productId: string) => `DELETE FROM stock_values WHERE productId = ${productId};`;
 
-const moved = (row: string) => `${forget(`${row}.productId`)}
-  INSERT INTO stock_values_stale SELECT ${row}.productId, ${row}.date
-    WHERE ${row}.productId IS NOT NULL AND ${row}.party IS NOT NULL
+const markStale = (selected: string) => `INSERT INTO stock_values_stale SELECT ${selected}
     ON CONFLICT DO UPDATE SET date = excluded.date WHERE date < excluded.date;`;
 
-const onAnyChange = (name: string, table: string, action: (row: string) => string) => ({
-  [`${name}_insert`]: `AFTER INSERT ON ${table} BEGIN ${action('NEW')} END`,
-  [`${name}_update`]: `AFTER UPDATE ON ${table} BEGIN ${action('OLD')} ${action('NEW')} END`,
-  [`${name}_delete`]: `AFTER DELETE ON ${table} BEGIN ${action('OLD')} END`,
-});
+const moved = (row: string) => `${forget(`${row}.productId`)}
+  ${markStale(`${row}.productId, ${row}.date WHERE ${row}.productId IS NOT NULL AND ${row}.party IS NOT NULL`)}`;
+
+const isDiscount = (row: string) => `${row}.mark = 'discount'`;
+
+/** A discount can be deleted and brought back without its purchase. */
+function discounted(row: string): string {
+  const lines = `stock_moves WHERE entryId = ${row}.saleId AND party = 'supplier' AND productId IS NOT NULL`;
+  return `DELETE FROM stock_values WHERE productId IN (SELECT productId FROM ${lines});
+  ${markStale(`productId, date FROM ${lines}`)}`;
+}
+
+type OfRow = (row: string) => string;
+
+function onAnyChange(name: string, table: string, action: OfRow, when?: OfRow) {
+  const after = (event: string, ...rows: string[]) => {
+    const condition = when ? ` WHEN ${rows.map(when).join(' OR ')}` : '';
+    return `AFTER ${event} ON ${table}${condition} BEGIN ${rows.map(action).join(' ')} END`;
+  };
+  return {
+    [`${name}_insert`]: after('INSERT', 'NEW'),
+    [`${name}_update`]: after('UPDATE', 'OLD', 'NEW'),
+    [`${name}_delete`]: after('DELETE', 'OLD'),
+  };
+}
 
 /** Selects what the table must hold for these products. `among` is a condition on `product`. */
 async function rowsOf(db: Db, among: SQL): Promise<SQL> {
@@ -47,6 +65,7 @@ export const stockValues: Replayed = {
   staleColumns: '(productId TEXT PRIMARY KEY, date TEXT NOT NULL) STRICT, WITHOUT ROWID',
   triggers: {
     ...onAnyChange('stock_values', 'stock_moves', moved),
+    ...onAnyChange('stock_values_of_discounts', 'ledger_entries', discounted, isDiscount),
     ...onAnyChange('stock_values_of_products', 'products', (row) => forget(`${row}.id`)),
     ...onAnyChange('stock_values_of_edits', 'product_edits', (row) => forget(`${row}.productId`)),
   },

@@ -4,8 +4,8 @@ import { columns, select } from '#/db/select';
 import { groupBy } from '#/lib/lists';
 import type { Day } from '#/lib/time/days';
 
-/** A cost, and the day from which it is known. */
-export type KnownCost = [since: Day, cost: number];
+/** A cost, and the day from which it is known. A purchase's is before its discount, and names its line's `seq`. */
+export type KnownCost = [since: Day, cost: number, line?: number];
 
 interface Change {
   productId: string;
@@ -36,10 +36,10 @@ export async function givenCosts(db: Db) {
 }
 
 /** The later of the two. On one day, what was paid counts before what was said. */
-export const latestCost = (paid: KnownCost | null, given: KnownCost | null): number | null =>
-  (paid && paid[0] >= (given?.[0] ?? '') ? paid : given)?.[1] ?? null;
+export const latestCost = (paid: KnownCost | null, given: KnownCost | null): KnownCost | null =>
+  paid && paid[0] >= (given?.[0] ?? '') ? paid : given;
 
 /** SQL for the `KnownCost` of a product's latest purchase by a day. */
-export const lastPaid = (productId: string, day: string): string => `json((SELECT json_array(date, price)
+export const lastPaid = (productId: string, day: string): string => `json((SELECT json_array(date, price, seq)
   FROM stock_moves INDEXED BY stock_purchases WHERE productId = ${productId} AND deleted = 0 AND delta > 0
     AND party = 'supplier' AND date <= ${day} ORDER BY date DESC, seq DESC LIMIT 1))`;

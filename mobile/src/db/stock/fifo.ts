@@ -5,6 +5,7 @@ import { columns, select } from '#/db/select';
 import { lineTotal } from '#/lib/shop/lines';
 import { ALL_TIME, type Day } from '#/lib/time/days';
 import { givenCosts, lastPaid, latestCost, type KnownCost } from './costs';
+import { discountsOn } from './discounts';
 
 // First in, first out: what is left of a product is the latest that came in, and then its starting quantity.
 
@@ -21,7 +22,7 @@ export interface ProductValue {
 }
 
 /** Only a purchase has a cost of its own. */
-type Arrival = [quantity: number, day: Day, cost: number | null];
+type Arrival = [quantity: number, day: Day, cost: number | null, seq?: number];
 
 const STARTING_QUANTITY: Arrival = [Infinity, '', null];
 
@@ -36,9 +37,9 @@ interface Held extends Pick<ProductValue, 'id' | 'name' | 'currency'> {
 export const itsMoves = sql`stock_moves WHERE productId = product.id AND deleted = 0`;
 
 const latestArrivals = (day: Day, most: SQL) => sql`json((SELECT json_array(
-    json_group_array(json_array(delta, date, iif(party = 'supplier', price, NULL))),
+    json_group_array(json_array(delta, date, iif(party = 'supplier', price, NULL), seq)),
     iif(count(*) = ${most}, json_array(min(date), ${sql.raw(lastPaid('product.id', 'arrival.date'))}), NULL))
-  FROM (SELECT delta, date, party, price FROM stock_moves INDEXED BY stock_arrivals
+  FROM (SELECT delta, date, party, price, seq FROM stock_moves INDEXED BY stock_arrivals
     WHERE productId = product.id AND deleted = 0 AND delta > 0 AND date <= ${day}
     ORDER BY date DESC, seq DESC LIMIT ${most}) AS arrival))`;
 
@@ -80,31 +81,42 @@ const held = (db: Db, { days, last }: When, most: number, among: SQL) =>
 
 type Given = Awaited<ReturnType<typeof givenCosts>>;
 
+/** A value before any discount, and how much of it is at the price of which purchased line. */
+type Priced = [value: ProductValue, bought: [line: number, worth: number][]];
+
+const paidFor = ([, day, cost, seq]: Arrival): KnownCost | null => (cost === null ? null : [day, cost, seq]);
+
 /** Null if the arrivals that were read fall short of the quantity. */
-function valueOf(product: Held, quantity: number, day: Day, given: Given): ProductValue | null {
+function valueOf(product: Held, quantity: number, day: Day, given: Given): Priced | null {
   const { id, name, currency, latest } = product;
   const [arrivals, cutOff] = latest;
   const worth = { id, name, currency, day, quantity, value: 0, lacksCost: false };
-  if (quantity <= 0) return worth;
+  const bought: Priced[1] = [];
+  if (quantity <= 0) return [worth, bought];
   const purchases = arrivals.filter((arrival) => arrival[2] !== null);
   let [left, next] = [quantity, 0];
-  for (const [arrived, on, cost] of cutOff ? arrivals : [...arrivals, STARTING_QUANTITY]) {
+  for (const arrival of cutOff ? arrivals : [...arrivals, STARTING_QUANTITY]) {
+    const [arrived, on] = arrival;
     if (on > day) continue;
     while ((purchases[next]?.[1] ?? '') > on) next++;
     const purchase = purchases[next];
-    const paid: KnownCost | null = purchase ? [purchase[1], purchase[2]!] : (cutOff?.[1] ?? null);
-    const price = cost ?? latestCost(paid, given(product, on));
-    if (price === null) worth.lacksCost = true;
-    else worth.value += lineTotal({ quantity: Math.min(left, arrived), price });
+    const paid = purchase ? paidFor(purchase) : (cutOff?.[1] ?? null);
+    const cost = paidFor(arrival) ?? latestCost(paid, given(product, on));
+    if (cost) {
+      const [, price, line] = cost;
+      const total = lineTotal({ quantity: Math.min(left, arrived), price });
+      worth.value += total;
+      if (line !== undefined) bought.push([line, total]);
+    } else worth.lacksCost = true;
     left -= arrived;
-    if (left <= 0) return worth;
+    if (left <= 0) return [worth, bought];
   }
   return null;
 }
 
 /** What is left is mostly of the last few arrivals, so one reading serves all days, and few products need another. */
-async function valuesOn(db: Db, when: When, among: SQL, given: Given, most = 8): Promise<ProductValue[]> {
-  const values: ProductValue[] = [];
+async function valuesOn(db: Db, when: When, among: SQL, given: Given, most = 8): Promise<Priced[]> {
+  const values: Priced[] = [];
   const deeper: string[] = [];
   for (const product of await held(db, when, most, among)) {
     const its = product.days.map(([day, moved]) => valueOf(product, product.inStock - moved, day, given));
@@ -116,5 +128,12 @@ async function valuesOn(db: Db, when: When, among: SQL, given: Given, most = 8):
 }
 
 /** Each product on each of the days. `among` is a condition on `product`. */
-export const productValues = async (db: Db, when: When, among: SQL): Promise<ProductValue[]> =>
-  valuesOn(db, when, among, await givenCosts(db));
+export async function productValues(db: Db, when: When, among: SQL): Promise<ProductValue[]> {
+  const priced = await valuesOn(db, when, among, await givenCosts(db));
+  const lines = priced.flatMap(([, bought]) => bought.map(([line]) => line));
+  const discountOn = await discountsOn(db, lines);
+  return priced.map(([product, bought]) => {
+    for (const [line, worth] of bought) product.value -= discountOn(line, worth);
+    return product;
+  });
+}

@@ -52,6 +52,8 @@ export async function offerProducts(db: Db, { search, party, currency }: Wanted)
   const once = new Map([...bySku, ...recent, ...byName].map((product) => [product.id, product]));
   return [...once.values()].slice(0, MOST).map(({ cost, paid, ...product }) => ({
     ...product,
-    price: given ? latestCost(paid, given({ id: product.id, cost }, ALL_TIME.to)) : product.price,
+    price: given
+      ? (latestCost(paid, given({ id: product.id, cost }, ALL_TIME.to))?.[1] ?? null)
+      : product.price,
   }));
 }

@@ -10,6 +10,7 @@ import { today } from '#/lib/time/clock';
 import { shiftDay } from '#/lib/time/days';
 import { restore } from '#testing/deletions';
 import { customerDraft, entryDraft, transactionDraft, walletDraft } from '#testing/drafts';
+import { naiveNets } from '#testing/paperBook';
 import { productDraft } from '#testing/plans';
 import { startedBook } from '#testing/sqlite';
 import { onDays, productValues } from './fifo';
@@ -47,26 +48,35 @@ const step = fc.record({
   which: fc.nat(),
   date: fc.constantFrom(...DAYS),
   lines: fc.array(line, { minLength: 1, maxLength: 3 }),
+  percentOff: fc.constantFrom(0, 7, 50),
 });
 
 const totalOf = ({ quantity, price }) => Number((BigInt(quantity) * BigInt(price) + 500n) / 1000n);
+
+const isPurchase = ({ kind }) => /purchase/i.test(kind);
+const grossOf = ({ lines }) => lines.reduce((sum, item) => sum + totalOf(item), 0);
+const discountOf = (record) =>
+  isPurchase(record) ? Math.floor((grossOf(record) * record.percentOff) / 100) : 0;
 
 /** A queue of what came in, from whose front each day's outgoings are taken. Null if a day ends below zero. */
 function naiveStock(records, product, day) {
   const moves = records
     .filter(({ deletion }) => !deletion)
-    .flatMap(({ kind, date, lines }) => lines.map((item) => ({ ...item, kind, date })))
+    .flatMap((record) => {
+      const { kind, date, lines } = record;
+      const nets = naiveNets(lines.map(totalOf), discountOf(record));
+      return lines.map((item, at) => ({ ...item, kind, date, net: nets[at] }));
+    })
     .filter((move) => move.product === product)
     .sort((a, b) => a.date.localeCompare(b.date) || a.turn - b.turn);
-  const isPurchase = ({ kind }) => /purchase/i.test(kind);
   const { quantity, cost } = PRODUCTS[product];
   const queue = [{ quantity, price: cost }];
   for (const date of DAYS.filter((earlier) => earlier <= day)) {
-    const known = moves.findLast((move) => isPurchase(move) && move.date <= date)?.price ?? cost;
+    const known = moves.findLast((move) => isPurchase(move) && move.date <= date) ?? { price: cost };
     let out = 0;
     for (const move of moves.filter((other) => other.date === date)) {
       if (KINDS[move.kind][0] < 0) out += move.quantity;
-      else queue.push({ quantity: move.quantity, price: isPurchase(move) ? move.price : known });
+      else queue.push({ ...(isPurchase(move) ? move : known), quantity: move.quantity });
     }
     for (const lot of queue) {
       const taken = Math.min(out, lot.quantity);
@@ -77,7 +87,7 @@ function naiveStock(records, product, day) {
   const left = queue.filter((lot) => lot.quantity > 0);
   return {
     quantity: left.reduce((sum, lot) => sum + lot.quantity, 0),
-    value: left.reduce((sum, lot) => sum + (lot.price ? totalOf(lot) : 0), 0),
+    value: left.reduce((sum, lot) => sum + (lot.price ? (lot.net ?? Number)(totalOf(lot)) : 0), 0),
     lacksCost: left.some((lot) => !lot.price),
   };
 }
@@ -94,7 +104,9 @@ async function openShop() {
   for (const kind of ['purchase', 'returnOut'])
     parties[kind] = await add('customers', customerDraft({ party: 'supplier' }));
 
-  function save({ id, kind, date, lines: items }) {
+  function save(record) {
+    const { id, kind, date, lines: items } = record;
+    const discount = discountOf(record) || null;
     const [sign, table] = KINDS[kind];
     const lines = items.map(({ product, quantity, price }) => ({
       productId: ids[product],
@@ -109,13 +121,15 @@ async function openShop() {
       return book.write(
         saveEntry,
         id,
-        entryDraft(parties[kind], { date, lines, ...(kind.startsWith('return') && RETURN) }),
+        entryDraft(parties[kind], {
+          date,
+          lines,
+          discount: discount && { amount: discount },
+          ...(kind.startsWith('return') && RETURN),
+        }),
       );
     const type = sign < 0 ? 'income' : 'expense';
-    return book.write(saveCashTrade, id, transactionDraft({ type, walletId, date }), {
-      lines,
-      discount: null,
-    });
+    return book.write(saveCashTrade, id, transactionDraft({ type, walletId, date }), { lines, discount });
   }
   return { book, ids, save };
 }
@@ -125,7 +139,7 @@ test('after any trading, editing, deleting and undoing, every day’s stock and 
     const { book, ids, save } = await openShop();
     let [records, turns] = [[], 0];
 
-    for (const { action, kind, which, date, lines } of steps) {
+    for (const { action, kind, which, date, lines, percentOff } of steps) {
       const fitting = records.filter(({ deletion }) => !!deletion === (action === 'undo'));
       const before = action === 'add' ? { kind, lines: [] } : fitting[which % fitting.length];
       if (!before) continue;
@@ -136,6 +150,7 @@ test('after any trading, editing, deleting and undoing, every day’s stock and 
         ? {
             ...before,
             date,
+            percentOff,
             lines: typed.map((item, at) => ({ ...item, turn: before.lines[at]?.turn ?? turns++ })),
           }
         : { ...before, deletion: action === 'delete' };
@@ -180,11 +195,9 @@ test('after any trading, editing, deleting and undoing, every day’s stock and 
     }
     for (const { id, inStock } of await book.read(listProducts))
       expect(inStock).toBe(naiveStock(records, ids.indexOf(id), today()).quantity);
-    for (const { id, kind, lines } of records.filter(
-      (record) => !record.deletion && KINDS[record.kind][1] !== 'stockMoves',
-    ))
-      expect((await book.read(getRecord, KINDS[kind][1], id)).amount).toBe(
-        lines.reduce((sum, item) => sum + totalOf(item), 0),
+    for (const record of records.filter(({ deletion, kind }) => !deletion && KINDS[kind][1] !== 'stockMoves'))
+      expect((await book.read(getRecord, KINDS[record.kind][1], record.id)).amount).toBe(
+        grossOf(record) - (record.kind === 'cashPurchase' ? discountOf(record) : 0),
       );
     expect(await book.read(wrongTotals)).toEqual([]);
     await book.close();

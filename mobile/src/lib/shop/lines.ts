@@ -17,6 +17,20 @@ export const lineTotal = ({ quantity, price }: Pick<Line, 'quantity' | 'price'>)
 export const linesTotal = (lines: readonly Pick<Line, 'quantity' | 'price'>[]): number =>
   sumBy(lines, lineTotal);
 
+/** `amount` × `part` ÷ `whole`, rounded half up. The product may pass 2^53. */
+export const shareOf = (amount: number, part: number, whole: number): number =>
+  Number((BigInt(amount) * BigInt(part) + BigInt(Math.floor(whole / 2))) / BigInt(whole));
+
+/** Shares of an amount in proportion to the weights, which add up to it exactly. */
+export function spread(amount: number, weights: readonly number[]): number[] {
+  const whole = sumBy(weights, Number);
+  let soFar = 0;
+  return weights.map((weight) => {
+    soFar += weight;
+    return shareOf(amount, soFar, whole) - shareOf(amount, soFar - weight, whole);
+  });
+}
+
 /** What makes two lines the same item. */
 export const itemKey = ({ productId, name }: Pick<Line, 'productId' | 'name'>): string => productId ?? name;
 

@@ -20,7 +20,7 @@ import { profitOf } from '#/lib/shop/profit';
 import { dayPeriod, daysBetween, shiftDay } from '#/lib/time/days';
 import { restore } from '#testing/deletions';
 import { customerDraft, entryDraft, transactionDraft, walletDraft } from '#testing/drafts';
-import { naiveStanding } from '#testing/paperBook';
+import { naiveNets, naiveStanding } from '#testing/paperBook';
 import { productDraft } from '#testing/plans';
 import { startedBook } from '#testing/sqlite';
 import { closeDay, pageClosings } from './closings';
@@ -108,18 +108,27 @@ const cashOn = (shop, { walletId, currency, date }) =>
 function stockOn(shop, currency, day) {
   const moves = live(shop)
     .filter(({ date }) => date <= day)
-    .flatMap(({ date, effects, turns }) =>
-      effects.filter(({ units }) => units).map((move, line) => ({ ...move, date, turn: turns[line] })),
-    )
+    .flatMap(({ date, effects, turns, discount = 0 }) => {
+      const lines = effects.filter(({ units }) => units);
+      const nets = naiveNets(
+        lines.map(({ units, cost }) => units * cost),
+        discount,
+      );
+      return lines.map((move, line) => ({ ...move, date, turn: turns[line], net: nets[line] }));
+    })
     .sort((a, b) => a.date.localeCompare(b.date) || a.turn - b.turn);
   return sum(currency === 'USD' ? [...COSTS.keys()] : [], (product) => {
     const its = moves.filter((move) => move.product === product);
     const arrivals = its.filter(({ units }) => units > 0);
-    const latest = (by) => arrivals.findLast(({ cost, date }) => cost && date <= by)?.cost ?? COSTS[product];
-    const queue = [{ units: STARTING_UNITS, cost: COSTS[product] }, ...arrivals].flatMap((lot) =>
-      Array(lot.units).fill(lot.cost ?? latest(lot.date)),
-    );
-    return sum(queue.slice(sum(its, ({ units }) => Math.max(-units, 0))), (cost) => cost);
+    const start = { units: STARTING_UNITS, cost: COSTS[product], net: Number };
+    const latest = (by) => arrivals.findLast(({ cost, date }) => cost && date <= by) ?? start;
+    let out = sum(its, ({ units }) => Math.max(-units, 0));
+    return sum([start, ...arrivals], (lot) => {
+      const taken = Math.min(out, lot.units);
+      out -= taken;
+      const { cost, net } = lot.cost ? lot : latest(lot.date);
+      return net((lot.units - taken) * cost);
+    });
   });
 }
 
@@ -198,7 +207,7 @@ const SAVES = {
     const earned = { currency: person.currency, earned: towardsShop(person) * (total - discount) };
     const credit = { kind: 'credit', amount: total, date };
     const entries = [credit, { kind: 'payment', amount: discount + paid, date, sale: credit }];
-    const terms = { units, dearer, charged: lines.length ? total - discount : Infinity };
+    const terms = { units, dearer, discount, charged: lines.length ? total - discount : Infinity };
     return {
       id,
       table: 'ledgerEntries',

@@ -1,9 +1,11 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { deleteRecords } from '#/db/deletions/delete';
 import { pageDeletions } from '#/db/deletions/list';
+import { wrongTotals } from '#/db/derived';
 import { saveTransaction } from '#/db/money/save';
 import { walletBalances } from '#/db/money/wallets';
 import { addRecord, getRecord } from '#/db/records';
+import { shopProfit } from '#/db/shop/cash/profit';
 import { hasMovedCashOrStock } from '#/db/shop/customers';
 import { getWholeEntry } from '#/db/shop/sales';
 import { saveEntry } from '#/db/shop/saveEntry';
@@ -12,7 +14,8 @@ import { saveMove } from '#/db/stock/moves';
 import { offerProducts } from '#/db/stock/picker';
 import { getProduct, saveProduct } from '#/db/stock/products';
 import { stockAtEnds, stockValue } from '#/db/stock/value';
-import { lineTotal, ownWords, withItems } from '#/lib/shop/lines';
+import { lineTotal, ownWords, spread, withItems } from '#/lib/shop/lines';
+import { profitOf } from '#/lib/shop/profit';
 import { linesKept } from '#/lib/shop/returns';
 import { dayPeriod } from '#/lib/time/days';
 import { restore } from '#testing/deletions';
@@ -268,6 +271,42 @@ test('a product is sold in its own currency, keeps it, and is not deleted from a
     'stock.currencyFixed',
   );
   await expect(book.write(deleteRecords, 'products', [riceId])).rejects.toThrow('stock.hasPast');
+});
+
+test('a discount’s shares add up to it, however large', () => {
+  expect(spread(100, [7, 0, 7, 7])).toEqual([33, 0, 34, 33]);
+  expect(spread(99_999_999_998, [99_999_999_998, 1])).toEqual([99_999_999_997, 1]);
+});
+
+test('a purchase’s discount is earned only as its goods are sold', async () => {
+  const { book, enter, rice, oil, supplier, customer, value } = await shop();
+  const profit = async () => profitOf(await book.read(shopProfit, dayPeriod(DAY), 'USD'));
+  await enter(supplier, { lines: [rice(100, 60_00), oil(10, 160_00)], discount: { amount: 760_00 } });
+  expect([await value(), await profit()]).toEqual([6200_00 + 6840_00, 0]);
+  await enter(customer, { lines: [rice(60)] });
+  expect(await profit()).toBe(60 * 70_00 - 50 * 60_00 - 10 * 54_00);
+  const wanted = { search: 'rice', party: 'supplier', currency: 'USD' };
+  expect(await book.read(offerProducts, wanted)).toMatchObject([{ price: 60_00 }]);
+});
+
+test('stock that has rested follows a discount that is changed, deleted or brought back', async () => {
+  const { book, enter, rice, oil, supplier, box, value } = await shop();
+  const forCash = (discount, id?) =>
+    book.write(saveCashTrade, id, transactionDraft({ type: 'expense', walletId: box }), {
+      lines: [oil(1, 100_00)],
+      discount,
+    });
+  turnTo('2026-03-12');
+  const cashId = await forCash(10_00);
+  const id = await enter(supplier, { lines: [rice(10, 60_00)], discount: { amount: 50_00 } });
+  expect(await value()).toBe(6200_00 + 90_00 + 550_00);
+  await forCash(20_00, cashId);
+  const { discount } = await book.read(getWholeEntry, id);
+  const deletion = await book.write(deleteRecords, 'ledgerEntries', [discount.id]);
+  expect(await value()).toBe(6200_00 + 80_00 + 600_00);
+  await book.write(restore, deletion);
+  expect(await value()).toBe(6200_00 + 80_00 + 550_00);
+  expect(await book.read(wrongTotals)).toEqual([]);
 });
 
 test('a new cost counts from its day, and a corrected one from the start', async () => {
