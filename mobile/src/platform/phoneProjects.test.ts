@@ -51,6 +51,14 @@ test('Android is asked only for the permissions that the app uses', () => {
   ]);
 });
 
+test('Android links the module that keeps the book out of its recent apps', () => {
+  const autolinking = path.join(MODULES, 'expo/bin/autolinking');
+  const linked = execFileSync(process.execPath, [autolinking, 'resolve', '--platform', 'android', '--json'], {
+    cwd: MOBILE,
+  });
+  expect(String(linked)).toContain('expo.modules.securewindow.SecureWindowModule');
+}, 60_000);
+
 test('Android does not copy the book into its own backups', () => {
   expect(read(`${MAIN}/AndroidManifest.xml`)).toContain('android:allowBackup="false"');
 });

@@ -1,13 +1,14 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
 import { LockContext } from '#/kit/overlays/Sheet';
-import { AboveEverything } from '#/platform/screenLock';
-import { followAppState, useLockStatus } from '#/stores/appLock';
+import { AboveEverything, hideFromRecents } from '#/platform/screenLock';
+import { followAppState, lockStore, useLockStatus } from '#/stores/appLock';
 import { LockScreen } from './LockScreen';
 
 /** Keeps the app out of sight until the phone's owner has unlocked it. */
 export function LockGate({ children }: { children: ReactNode }) {
   const status = useLockStatus();
+  const enabled = lockStore((lock) => lock.enabled);
   const hidden = status !== 'open';
   // Once entered, the app stays mounted behind the lock, so a half-filled form is still there.
   const [entered, setEntered] = useState(!hidden);
@@ -17,6 +18,9 @@ export function LockGate({ children }: { children: ReactNode }) {
     const subscription = AppState.addEventListener('change', followAppState);
     return () => subscription.remove();
   }, []);
+
+  // It fails only while the app has no window, so it is asked for again on each return.
+  useEffect(() => void hideFromRecents(enabled).catch(() => {}), [enabled, hidden]);
 
   return (
     <>

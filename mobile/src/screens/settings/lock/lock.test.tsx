@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { authenticateAsync, getEnrolledLevelAsync } from 'expo-local-authentication';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { readDeviceValues, writeDeviceValues } from '#/db/settings';
 import { launch, see, startApp, tap, type } from '#testing/app';
 import { connect, startedBook } from '#testing/sqlite';
@@ -10,6 +10,19 @@ jest.mock('expo-local-authentication', () => ({
   authenticateAsync: jest.fn(),
   getEnrolledLevelAsync: jest.fn(),
 }));
+
+const mockWindow = { secure: false };
+jest.mock('expo', () => {
+  const expo = jest.requireActual('expo');
+  const secureWindow = { setSecure: async (secure) => void (mockWindow.secure = secure) };
+  return {
+    ...expo,
+    requireOptionalNativeModule: (name) =>
+      name === 'SecureWindow'
+        ? require('react-native').Platform.select({ android: secureWindow, default: null })
+        : expo.requireOptionalNativeModule(name),
+  };
+});
 
 const listeners = new Set();
 const phoneAnswers = (success) => authenticateAsync.mockResolvedValue({ success });
@@ -104,6 +117,18 @@ test('the app switcher shows nothing, and a short absence needs no unlocking', a
   await leaveFor(30);
   expect(balances()).toHaveLength(1);
   expect(authenticateAsync).toHaveBeenCalledTimes(1);
+});
+
+test('Android takes no picture of the app from a locked start until the lock is turned off', async () => {
+  const isAndroid = Platform.OS === 'android';
+  mockWindow.secure = false;
+  await startApp({}, turnOn);
+  expect(mockWindow.secure).toBe(isAndroid);
+  await openSettings();
+  await tap('Off');
+  expect(mockWindow.secure).toBe(false);
+  await tap('On');
+  expect(mockWindow.secure).toBe(isAndroid);
 });
 
 test.each([60, -3600])(
