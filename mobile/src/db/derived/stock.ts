@@ -9,6 +9,7 @@ export const stock: Derived = {
     stock_arrivals: 'stock_moves (productId, date, seq, delta, party, price) WHERE deleted = 0 AND delta > 0',
     stock_purchases: `stock_moves (productId, date, seq, price)
       WHERE deleted = 0 AND delta > 0 AND party = 'supplier'`,
+    stock_purchase_owners: `stock_moves (seq, entryId, transactionId, party) WHERE party = 'supplier'`,
     ledger_discounts: `ledger_entries (saleId, amount) WHERE mark = 'discount' AND deleted = 0`,
     cash_receipts_by_transaction: 'cash_receipts (transactionId)',
     products_by_name: 'products (fold)',

@@ -16,7 +16,8 @@ interface Purchase {
  * Spreads each purchase's discount over its lines by their totals. Given purchased lines by their `seq`, it returns
  * how much comes off goods of some worth at the price of one of them.
  */
-export async function discountsOn(db: Db, seqs: number[]) {
+export async function discountsOn(db: Db, seqs: Set<number>) {
+  const inOrder = [...seqs].sort((a, b) => a - b);
   const purchases = await select<Purchase>(
     db,
     {
@@ -24,13 +25,12 @@ export async function discountsOn(db: Db, seqs: number[]) {
       lines: `json((SELECT json_group_array(json_array(seq, delta, price)) FROM stock_moves
         WHERE (entryId = purchase.entryId OR transactionId = purchase.transactionId) AND deleted = 0))`,
     },
-    sql`(SELECT entryId, transactionId,
+    sql`(SELECT DISTINCT entryId, transactionId,
         (SELECT amount FROM ledger_entries INDEXED BY ledger_discounts
           WHERE saleId = entryId AND mark = 'discount' AND deleted = 0) AS discount,
         (SELECT amount FROM transactions WHERE id = transactionId) AS paid
-      FROM (SELECT DISTINCT entryId, transactionId FROM stock_moves
-        WHERE seq IN (SELECT value FROM json_each(${JSON.stringify(seqs)})))) AS purchase
-      WHERE discount OR paid`,
+      FROM json_each(${JSON.stringify(inOrder)}) CROSS JOIN stock_moves INDEXED BY stock_purchase_owners
+      WHERE seq = value AND party = 'supplier' AND (discount OR paid)) AS purchase`,
   );
   const shares = new Map<number, [share: number, total: number]>();
   for (const { discount, paid, lines } of purchases) {

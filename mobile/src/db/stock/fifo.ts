@@ -82,34 +82,35 @@ const held = (db: Db, { days, last }: When, most: number, among: SQL) =>
 type Given = Awaited<ReturnType<typeof givenCosts>>;
 
 /** A value before any discount, and how much of it is at the price of which purchased line. */
-type Priced = [value: ProductValue, bought: [line: number, worth: number][]];
+interface Priced {
+  worth: ProductValue;
+  bought: { line: number; total: number }[];
+}
 
-const paidFor = ([, day, cost, seq]: Arrival): KnownCost | null => (cost === null ? null : [day, cost, seq]);
+const paidFor = ([, day, cost, seq]: Arrival): KnownCost => [day, cost!, seq];
 
 /** Null if the arrivals that were read fall short of the quantity. */
 function valueOf(product: Held, quantity: number, day: Day, given: Given): Priced | null {
   const { id, name, currency, latest } = product;
   const [arrivals, cutOff] = latest;
   const worth = { id, name, currency, day, quantity, value: 0, lacksCost: false };
-  const bought: Priced[1] = [];
-  if (quantity <= 0) return [worth, bought];
-  const purchases = arrivals.filter((arrival) => arrival[2] !== null);
+  const bought: Priced['bought'] = [];
+  if (quantity <= 0) return { worth, bought };
+  const purchases = arrivals.filter((arrival) => arrival[2] !== null).map(paidFor);
   let [left, next] = [quantity, 0];
   for (const arrival of cutOff ? arrivals : [...arrivals, STARTING_QUANTITY]) {
-    const [arrived, on] = arrival;
+    const [arrived, on, price] = arrival;
     if (on > day) continue;
-    while ((purchases[next]?.[1] ?? '') > on) next++;
-    const purchase = purchases[next];
-    const paid = purchase ? paidFor(purchase) : (cutOff?.[1] ?? null);
-    const cost = paidFor(arrival) ?? latestCost(paid, given(product, on));
+    while ((purchases[next]?.[0] ?? '') > on) next++;
+    const paid = purchases[next] ?? cutOff?.[1] ?? null;
+    const cost = price === null ? latestCost(paid, given(product, on)) : paidFor(arrival);
     if (cost) {
-      const [, price, line] = cost;
-      const total = lineTotal({ quantity: Math.min(left, arrived), price });
+      const total = lineTotal({ quantity: Math.min(left, arrived), price: cost[1] });
       worth.value += total;
-      if (line !== undefined) bought.push([line, total]);
+      if (cost[2] !== undefined) bought.push({ line: cost[2], total });
     } else worth.lacksCost = true;
     left -= arrived;
-    if (left <= 0) return [worth, bought];
+    if (left <= 0) return { worth, bought };
   }
   return null;
 }
@@ -130,10 +131,10 @@ async function valuesOn(db: Db, when: When, among: SQL, given: Given, most = 8):
 /** Each product on each of the days. `among` is a condition on `product`. */
 export async function productValues(db: Db, when: When, among: SQL): Promise<ProductValue[]> {
   const priced = await valuesOn(db, when, among, await givenCosts(db));
-  const lines = priced.flatMap(([, bought]) => bought.map(([line]) => line));
+  const lines = new Set<number>();
+  for (const { bought } of priced) for (const { line } of bought) lines.add(line);
   const discountOn = await discountsOn(db, lines);
-  return priced.map(([product, bought]) => {
-    for (const [line, worth] of bought) product.value -= discountOn(line, worth);
-    return product;
-  });
+  for (const { worth, bought } of priced)
+    for (const { line, total } of bought) worth.value -= discountOn(line, total);
+  return priced.map(({ worth }) => worth);
 }
