@@ -8,7 +8,8 @@ import { SCREENS, visit } from './screens';
 test.use({ viewport: { width: 320, height: 640 } });
 
 // Opening a screen costs as much as twenty languages do, so both checks share one visit.
-for (const screen of SCREENS) {
+// The slowest are last in the list, and would hold up the end of the run.
+for (const screen of SCREENS.toReversed()) {
   test(`${screen.name} is accessible, and whole in ${WALKED.length} languages`, async ({ app, page }) => {
     test.setTimeout(120_000 + WALKED.length * 15_000);
     await allowSwitching(page);
