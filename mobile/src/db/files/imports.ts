@@ -79,6 +79,25 @@ async function isNamedBy(db: Db, id: string, ...fields: SQLiteColumn[]): Promise
   return false;
 }
 
+const IS_USED = {
+  async categories(db: Db, id: string) {
+    const use = await categoryUse(db, id);
+    return use.transactions + use.budgets > 0 || isNamedBy(db, id, repeats.categoryId);
+  },
+  async projects(db: Db, id: string) {
+    const { rows } = await projectTransactionsPage(db, id, null);
+    return rows.length > 0 || isNamedBy(db, id, repeats.projectId);
+  },
+};
+
+/** All at once, since each deletion reads every transaction. */
+async function removeUnused(db: Db, kind: keyof typeof IS_USED, ids: string[], partOf: number | undefined) {
+  const unused = [];
+  for (const id of ids)
+    if ((await getRecord(db, kind, id)) && !(await IS_USED[kind](db, id))) unused.push(id);
+  if (unused.length > 0) await deleteRecords(db, kind, unused, { partOf });
+}
+
 /** An empty wallet still needs an heir, so the last one of its scope stays. */
 async function removeEmptyWallet(db: Db, id: string, partOf: number | undefined): Promise<void> {
   const all = await listWallets(db);
@@ -99,18 +118,8 @@ export async function undoImport(db: Db): Promise<void> {
   if (!last) throw new Refusal('error.recordGone');
   const ids = await undoneIds(db, last);
   const partOf = ids.length > 0 ? (await deleteRecords(db, last.kind, ids)).stamp : undefined;
-  const remove = async (kind: 'categories' | 'projects', id: string) =>
-    (await getRecord(db, kind, id)) && deleteRecords(db, kind, [id], { partOf });
-
-  for (const id of last.categoryIds) {
-    const use = await categoryUse(db, id);
-    if (use.transactions + use.budgets === 0 && !(await isNamedBy(db, id, repeats.categoryId)))
-      await remove('categories', id);
-  }
-  for (const id of last.projectIds) {
-    const { rows } = await projectTransactionsPage(db, id, null);
-    if (rows.length === 0 && !(await isNamedBy(db, id, repeats.projectId))) await remove('projects', id);
-  }
+  await removeUnused(db, 'categories', last.categoryIds, partOf);
+  await removeUnused(db, 'projects', last.projectIds, partOf);
   for (const id of last.walletIds ?? []) await removeEmptyWallet(db, id, partOf);
   await forgetLayout(db, last.layoutKey);
   await rememberImport(db, null);
