@@ -11,6 +11,7 @@ import { decideColumn } from './readings';
 
 const RUNS = fuzzRuns({ seed: 8, numRuns: 400 });
 const { dates: words } = await importVocabulary(localeSettings('en'), '2026-06-30');
+const { dates: nepali } = await importVocabulary(localeSettings('ne'), '2026-06-30');
 const read = (text, order) => readDay(dateText(text), order, words);
 const decide = (cells) => decideColumn(cells, DATE_ORDERS, read);
 
@@ -57,7 +58,12 @@ test('one telling date settles the whole column, and a mixed column is asked abo
   expect(decide(['25-03-26'])).toEqual({ ways: ['dmy', 'ymd'], text: '25-03-26' });
 });
 
-const moments = fc.date({ min: new Date('1970-01-01'), max: new Date('2069-12-31'), noInvalidDate: true });
+test('where dates begin with the year, 26/7/10 is not taken for 2010 unasked', () => {
+  const decided = decideColumn(['26/7/10'], DATE_ORDERS, (text, order) => readDay(text, order, nepali));
+  expect(decided).toEqual({ ways: ['dmy', 'ymd'], text: '26/7/10' });
+});
+
+const moments = fc.date({ min: new Date('1990-01-01'), max: new Date('2046-12-31'), noInvalidDate: true });
 const isoDay = (moment) => moment.toISOString().slice(0, 10);
 const formats = new Map();
 function printed(moment, tag, options) {
@@ -85,7 +91,10 @@ test('a column as the system prints it, in any language, is read right, asked ab
   fc.assert(
     fc.property(fc.array(moments, { minLength: 1, maxLength: 5 }), tags, options, (column, tag, style) => {
       const cells = column.map((moment) => printed(moment, tag, style));
-      const decided = decide(cells);
+      // Nepali's 26/7/10 is taken for a year first only by those whose own dates begin with the year.
+      const own = tag === 'ne' ? nepali : words;
+      const read = (text, order) => readDay(dateText(text), order, own);
+      const decided = decideColumn(cells, DATE_ORDERS, read);
       const isRight = (order) =>
         cells.every((cell, row) => [isoDay(column[row]), null].includes(read(cell, order)));
       expect(
@@ -136,6 +145,14 @@ test.each([
   ['bikram', '2026-03-25', '2026-03-25'],
   ['buddhist', '25/3/69', '2026-03-25'],
   ['buddhist', '25 Mar 2569', '2026-03-25'],
+  ['buddhist', '1969-03-25', null],
+  ['bikram', '2060-01-01', null],
+  ['gregorian', '2082-12-11', null],
+  ['gregorian', '11/12/82', null],
+  ['gregorian', '25/3/69', null],
+  ['gregorian', '6/1/70', null],
+  ['gregorian', '25/3/2569', null],
+  ['gregorian', '1405/01/05', null],
   ['ethiopic', '2018-03-25', '2018-03-25'],
 ])('in a %s book, a file’s %s is %s', async (calendar, text, day) => {
   setBookCalendar(calendar);

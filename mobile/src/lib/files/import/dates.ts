@@ -23,8 +23,9 @@ const TIME = new RegExp(
 /** 2026年3月12日 or 2026년 3월 12일, perhaps with its weekday. */
 const WITH_UNITS =
   /\b(\d{4}|\d\d) ?[年년] ?(\d\d?) ?[月월] ?(\d\d?) ?[日일号號]?(?: ?(?:\(.\)|(?:星期|[周週]).|.曜日?|.요일))?/;
-/** A two-digit year below this is in our century. */
-const CENTURY_TURN = 70;
+// Further off, a year is more likely another calendar's: Nepal's 2083 or 83, Thailand's 69, or 1969 as a spreadsheet completes that.
+const FIRST_YEAR = 1990;
+const MOST_YEARS_AHEAD = 20;
 /** A spreadsheet counts days from here, and writes that count when a date loses its format. */
 const SERIAL_START = '1899-12-30';
 
@@ -54,8 +55,10 @@ function dayIn(words: Words, year: string, month: string | number, date: string)
   const fits = typeof month === 'string' || monthsOf(bookCalendar()) === 'gregorian';
   const own = fits && year.length > 1 && yearOfBook(Number(year), words);
   if (own) return makeDay(own, Number(month), Number(date), bookCalendar());
-  const century = year.length === 2 ? (Number(year) < CENTURY_TURN ? 2000 : 1900) : 0;
-  return makeDay(century + Number(year), Number(month), Number(date));
+  const thisYear = yearOf(words.today, 'gregorian');
+  const whole = year.length === 2 ? completedYear(Number(year), thisYear) : Number(year);
+  const isLikely = whole >= FIRST_YEAR && whole <= thisYear + MOST_YEARS_AHEAD;
+  return isLikely ? makeDay(whole, Number(month), Number(date)) : null;
 }
 
 function readFigures(text: string, order: DateOrder, words: Words): Day | null {
@@ -68,8 +71,9 @@ function readFigures(text: string, order: DateOrder, words: Words): Day | null {
     [];
   if (!first) return null;
   if (first.length === 4) return dayFrom(first, second, third);
-  // Two-digit years lead only in dates written in full, and not in those written with dots.
-  if (order === 'ymd') return /^\d\d[-/]\d\d[-/]\d\d$/.test(text) ? dayFrom(first, second, third) : null;
+  // Two-digit years never lead in dates with dots, and in shortened ones only where years usually lead.
+  const yearLeads = words.dateOrder === 'ymd' ? /^\d\d([-/]\d\d?){2}$/ : /^\d\d([-/]\d\d){2}$/;
+  if (order === 'ymd') return yearLeads.test(text) ? dayFrom(first, second, third) : null;
   return order === 'dmy' ? dayFrom(third, second, first) : dayFrom(third, first, second);
 }
 

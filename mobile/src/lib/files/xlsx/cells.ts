@@ -1,6 +1,8 @@
 const DAY_MS = 86_400_000;
 /** The day 1970-01-01 as a spreadsheet counts it, from 1900 or, on old Macs, from 1904. */
 const EPOCH = { usual: 25_569, from1904: 24_107 };
+/** Far enough for a Buddhist year, such as 2569, that was typed into a Gregorian sheet. */
+const LAST_DAY = 300_000;
 
 /** The date formats that every spreadsheet knows by number. */
 const isBuiltInDate = (id: number) =>
@@ -30,7 +32,7 @@ export function numberCell(value: string, format: NumberFormat | undefined, from
   // A spreadsheet shows 15 digits. Those after them are the noise of binary fractions.
   const number = Number(Number(value).toPrecision(15));
   if (!value || !Number.isFinite(number)) return value;
-  if (format?.isDate && number >= 0 && number < 200_000) {
+  if (format?.isDate && number >= 0 && number < LAST_DAY) {
     const seconds = Math.round((number - (from1904 ? EPOCH.from1904 : EPOCH.usual)) * (DAY_MS / 1000));
     const [day = '', time = ''] = new Date(seconds * 1000).toISOString().split('T');
     return number < 1 ? time.slice(0, 5) : day;

@@ -38,6 +38,10 @@ test('a cell’s format gives its date, its currency and its leading zeros', asy
   expect(await cellsOf(bytes)).toEqual([['2026-03-25', '44644 €', '00000044644', '44644']]);
 });
 
+test('a date typed with a Buddhist year stays a date', async () => {
+  expect(await cellsOf(workbook({ One: [[new Date('2569-03-25')]] }))).toEqual([['2569-03-25']]);
+});
+
 test('of several sheets, only the chosen one is read', async () => {
   const bytes = workbook({ March: [['a']], 'April & May': [['b']] });
   expect(await readWorkbook(bytes, undefined, unwatched)).toEqual({ sheets: ['March', 'April & May'] });
