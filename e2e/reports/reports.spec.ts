@@ -105,3 +105,19 @@ test('past the limit of rows, a shorter range is asked for', async ({ app }) => 
   await app.go('more', 'reports.title', 'reports.transactions');
   await expect(app.message('reports.tooLong', { rows: 20_001, limit: 20_000 })).toBeVisible();
 });
+
+test('a long amount among the notes stays on one line', async ({ app }) => {
+  await app.start({ defaultCurrency: 'IRR' }, async (db) => {
+    const large = { date: today(), currency: 'IRR', amount: 999_999_999_99 };
+    for (const type of ['income', 'expense', 'income', 'expense'])
+      await addRecord(db, 'transactions', transactionDraft({ ...large, type }));
+    await addRecord(
+      db,
+      'transactions',
+      transactionDraft({ ...large, amount: 300_000_000_50, opening: true }),
+    );
+  });
+  await app.go('more', 'reports.title');
+  await generate(app, 'transactions', 'history.allTime');
+  expect((await sharePdf(app)).pages[0]).toContain('300,000,000.50');
+});

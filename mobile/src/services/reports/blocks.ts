@@ -130,12 +130,15 @@ export async function tableFor(columns: Column[], rows: Cell[][], leading: numbe
     const long: Words[] = [];
     let html = '';
     let height = 0;
-    columns.forEach(({ kind }, index) => {
-      const width = CLASSES[kind] ? Infinity : widths[index]!;
+    // Text that ends a short row takes the columns after it, so that a transfer's amount there is not broken.
+    const used = columns[cells.length - 1]?.kind === 'text' ? columns.slice(0, cells.length) : columns;
+    used.forEach(({ kind }, index) => {
+      const span = index === used.length - 1 ? columns.length - index : 1;
+      const width = CLASSES[kind] ? Infinity : sumBy(widths.slice(index, index + span), (one) => one);
       const kept: Words[] = [];
       for (const words of wordsOf(cells[index] ?? []))
         (linesOf(words, width) > MOST_LINES ? long : kept).push(words);
-      html += `<td${CLASSES[kind]}>${paragraphs(kept)}</td>`;
+      html += `<td${span > 1 ? ` colspan="${span}"` : CLASSES[kind]}>${paragraphs(kept)}</td>`;
       height = Math.max(height, heightOf(kept, width, leading));
     });
     const block = {
