@@ -16,6 +16,7 @@ test.each([
   [80_00, 'near', 80],
   [100_00, 'near', 100],
   [100_01, 'over', 101],
+  [117_39, 'over', 117],
 ])('%i hundredths of 100 is %s, shown as %i%%', (spent, level, percent) => {
   expect([budgetLevel({ amount: 100_00, spent }), percentSpent({ amount: 100_00, spent })]).toEqual([
     level,

@@ -11,5 +11,6 @@ export function budgetLevel({ amount, spent }: Spending): 'within' | 'near' | 'o
 
 /** Rounded so as to agree with the level: 79.99% is not yet 80%, and 100.01% is already 101%. Refunds stop at 0%. */
 export function percentSpent({ amount, spent }: Spending): number {
-  return (spent > amount ? Math.ceil : Math.floor)((Math.max(spent, 0) * 100) / amount);
+  const percent = (Math.max(spent, 0) * 100) / amount;
+  return spent > amount ? Math.max(Math.round(percent), 101) : Math.floor(percent);
 }

@@ -42,7 +42,7 @@ export const budgetsReport: ReportReader = async (db, scope) => {
     const isMonth = budget.period === 'monthly' && samePeriod(budget, periodAround(budget.from, 'month'));
     const tone = over ? 'loss' : undefined;
     return [
-      [typed(name), !categoryGone && typed(category, 'caption')],
+      [typed(name), !categoryGone && category !== name && typed(category, 'caption')],
       [isMonth ? locale.month(monthOf(budget.from)) : locale.period(budget)],
       [money(amount, currency)],
       [money(spent, currency)],

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { listCategories } from '#/db/money/categories';
 import { addRecord } from '#/db/records';
 import { ledgerDues } from '#/db/shop/dues';
 import { unwatched } from '#/lib/progress';
@@ -85,6 +86,12 @@ test('a closed project appears, and its expense in another currency has its own 
   ]);
   const everyCurrency = (await report('projects')).html;
   expect(everyCurrency.split('Fair')).toHaveLength(3);
+});
+
+test('a budget named after its category says that name once', async () => {
+  const food = (await book.read(listCategories)).find(({ preset }) => preset === 'food');
+  await book.write(addRecord, 'budgets', budgetDraft({ name: 'Food', categoryId: food.id }));
+  expect((await report('budgets')).table[0][0]).toBe('Food');
 });
 
 test('a monthly budget is listed month by month, each month whole', async () => {
