@@ -1,3 +1,5 @@
+import { addRecord } from '#/db/records';
+import { transactionDraft } from '#testing/drafts';
 import { expect, test } from '../app';
 import { addBusyShop } from './busyShop';
 
@@ -28,4 +30,10 @@ test('money in and out are one tap away, and a picture files it above the keyboa
     await expect(app.row(`${category}, Today`)).toBeVisible();
   }
   await expect(page.getByTestId('balance-USD')).toHaveText('Balance$70.00');
+});
+
+test('the first of a month is set against one day', async ({ app, page }) => {
+  await page.clock.setFixedTime('2026-04-01T12:00');
+  await app.start({}, (db) => addRecord(db, 'transactions', transactionDraft({ date: '2026-03-01' })));
+  await expect(app.text('against Mar 1')).toBeVisible();
 });

@@ -30,7 +30,8 @@ export const MonthCard = memo(function MonthCard({ month }: Pick<HomeSummary, 'm
   const inCurrency = (flows: Flow[]) => flows.find((flow) => flow.currency === currency);
   const [soFar, before] = [inCurrency(month.soFar), inCurrency(month.before)];
   const largest = Math.max(1, ...SIDES.flatMap(({ type }) => [soFar?.[type] ?? 0, before?.[type] ?? 0]));
-  const against = before && t('home.against', { period: `${dayAndMonth(from)} – ${dayAndMonth(to)}` });
+  const period = from === to ? dayAndMonth(to) : `${dayAndMonth(from)} – ${dayAndMonth(to)}`;
+  const against = before && t('home.against', { period });
 
   // In the order shown, so that voice control finds it by its words.
   const spoken = SIDES.flatMap(({ type, name }) => [
