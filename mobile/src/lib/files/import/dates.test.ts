@@ -10,8 +10,9 @@ import { DATE_ORDERS, dateText, readDay } from './dates';
 import { decideColumn } from './readings';
 
 const RUNS = fuzzRuns({ seed: 8, numRuns: 400 });
-const { dates: words } = await importVocabulary(localeSettings('en'), '2026-06-30');
-const { dates: nepali } = await importVocabulary(localeSettings('ne'), '2026-06-30');
+const wordsOf = async (language) => (await importVocabulary(localeSettings(language), '2026-06-30')).dates;
+const words = await wordsOf('en');
+const yearFirst = { ne: await wordsOf('ne'), ko: await wordsOf('ko') };
 const read = (text, order) => readDay(dateText(text), order, words);
 const decide = (cells) => decideColumn(cells, DATE_ORDERS, read);
 
@@ -58,9 +59,15 @@ test('one telling date settles the whole column, and a mixed column is asked abo
   expect(decide(['25-03-26'])).toEqual({ ways: ['dmy', 'ymd'], text: '25-03-26' });
 });
 
-test('where dates begin with the year, 26/7/10 is not taken for 2010 unasked', () => {
-  const decided = decideColumn(['26/7/10'], DATE_ORDERS, (text, order) => readDay(text, order, nepali));
-  expect(decided).toEqual({ ways: ['dmy', 'ymd'], text: '26/7/10' });
+test.each([
+  ['ne', '26/7/10'],
+  ['ko', '26. 7. 10.'],
+  ['ko', '26.07.10'],
+])('in %s, %s is not taken for 2010 unasked', (language, cell) => {
+  const decided = decideColumn([cell], DATE_ORDERS, (text, order) =>
+    readDay(text, order, yearFirst[language]),
+  );
+  expect(decided).toEqual({ ways: ['dmy', 'ymd'], text: cell });
 });
 
 const moments = fc.date({ min: new Date('1990-01-01'), max: new Date('2046-12-31'), noInvalidDate: true });
@@ -91,8 +98,8 @@ test('a column as the system prints it, in any language, is read right, asked ab
   fc.assert(
     fc.property(fc.array(moments, { minLength: 1, maxLength: 5 }), tags, options, (column, tag, style) => {
       const cells = column.map((moment) => printed(moment, tag, style));
-      // Nepali's 26/7/10 is taken for a year first only by those whose own dates begin with the year.
-      const own = tag === 'ne' ? nepali : words;
+      // Nepali and Korean short dates are read year first only for those whose own dates begin with the year.
+      const own = yearFirst[tag] ?? words;
       const read = (text, order) => readDay(dateText(text), order, own);
       const decided = decideColumn(cells, DATE_ORDERS, read);
       const isRight = (order) =>

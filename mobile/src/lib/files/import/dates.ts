@@ -71,8 +71,8 @@ function readFigures(text: string, order: DateOrder, words: Words): Day | null {
     [];
   if (!first) return null;
   if (first.length === 4) return dayFrom(first, second, third);
-  // Two-digit years never lead in dates with dots, and in shortened ones only where years usually lead.
-  const yearLeads = words.dateOrder === 'ymd' ? /^\d\d([-/]\d\d?){2}$/ : /^\d\d([-/]\d\d){2}$/;
+  // Unless her own dates begin with the year, two digits lead only a date written in full, without dots.
+  const yearLeads = words.dateOrder === 'ymd' ? /^\d\d\D/ : /^\d\d([-/]\d\d){2}$/;
   if (order === 'ymd') return yearLeads.test(text) ? dayFrom(first, second, third) : null;
   return order === 'dmy' ? dayFrom(third, second, first) : dayFrom(third, first, second);
 }
