@@ -4,7 +4,7 @@ import type { Progress } from '#/lib/progress';
 import { Refusal } from '#/lib/refusal';
 import { nextTurn } from '#/platform/nextTurn';
 
-const LONGEST_STEP_MS = 40;
+const LONGEST_STEP_MS = 16;
 
 interface JobState {
   /** Also while a question is open or a file is being picked: no backup may slip in before a restore. */
@@ -30,11 +30,11 @@ export async function runJob(job: () => Promise<unknown>): Promise<void> {
 
 /** Has the work pause often enough for the screen to answer. A quiet job ends there if the user wants another. */
 function paced(show: (done: number) => void): Progress {
-  let resumed = performance.now();
+  let [resumed, shown] = [performance.now(), 0];
   return async (done) => {
     if (quietJob && jobStore.getState().busy) throw new Refusal('error.notSaved');
     if (performance.now() - resumed < LONGEST_STEP_MS) return;
-    show(done);
+    if (Math.abs(done - shown) >= 0.01) show((shown = done));
     await nextTurn();
     resumed = performance.now();
   };

@@ -85,9 +85,11 @@ function tableOf(all: CsvRow[], kind: ImportKind, vocabulary: Vocabulary): Table
   const header = knownHeader(all, kind, vocabulary).row ?? likelyHeader(all, kind, vocabulary);
   const start = header ? all.indexOf(header) : 0;
   // A long statement repeats its header on each page.
+  const named = header?.cells.findIndex(Boolean) ?? 0;
+  const isHeader = (cells: string[]) => header?.cells.every((name, column) => name === (cells[column] ?? ''));
   const rows = all
     .slice(start)
-    .filter(({ cells }) => !header?.cells.every((name, column) => name === (cells[column] ?? '')));
+    .filter(({ cells }) => cells[named] !== header?.cells[named] || !isHeader(cells));
   if (rows.length > MAX_ROWS) throw fileTooLarge();
   if (rows.length === 0) throw new Refusal('import.empty');
 
