@@ -51,6 +51,7 @@ export async function decodeText(
 ): Promise<string> {
   // The phone's own decoder knows only UTF-8. This one is loaded when needed, as it sets itself up on load.
   const { legacyHookDecode } = await import('@exodus/bytes/encoding.js');
+  await progress(0);
   const text = legacyHookDecode(bytes, encoding);
   await checkLines(text, progress);
   const plain = text.replaceAll('\r\n', '\n');

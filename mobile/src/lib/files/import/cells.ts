@@ -56,7 +56,13 @@ async function spellingOf(source: Source, progress: Progress) {
   const days = new Set(await inSteps([...dates], dateText, progress));
   await progress(1);
   const dateWords = { ...vocabulary.dates, calendar: calendarOfDates(days, source) };
-  const found = decideColumn(days, DATE_ORDERS, (text, way) => readDay(text, way, dateWords));
+  const readingsOf = remembered((text) => DATE_ORDERS.map((way) => readDay(text, way, dateWords)));
+  await inSteps([...days], readingsOf, progress);
+  const found = decideColumn(
+    days,
+    DATE_ORDERS,
+    (text, way) => readingsOf(text)[DATE_ORDERS.indexOf(way)] ?? null,
+  );
   const [order, decimal] = [
     settled(found, answers.order),
     settled(decideDecimal(numbers.values()), answers.decimal),

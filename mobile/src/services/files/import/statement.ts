@@ -9,7 +9,7 @@ import { settleStatement, type Statement } from '#/lib/files/import/statement/se
 import { findTransfers, joinTransfers } from '#/lib/files/import/statement/transfers';
 import { sumBy } from '#/lib/lists';
 import { MONEY } from '#/lib/money/figures';
-import type { Progress } from '#/lib/progress';
+import { stepOf, type Progress } from '#/lib/progress';
 import type { ImportFile } from './file';
 import { findRepeats, storedAround, type Stored } from './repeats';
 import type { Wallets } from './wallets';
@@ -101,7 +101,7 @@ export async function previewStatement(db: Db, file: ImportFile, wallets: Wallet
 
   const named = new Set(lines.map(({ draft }) => draft.wallet.toLowerCase()));
   const isWallet = (name: string) => !!name && (named.has(name.toLowerCase()) || wallets.has(name));
-  const transfers = findTransfers(lines, file, cells, isWallet);
+  const transfers = await findTransfers(lines, file, cells, isWallet, stepOf(progress, 1, 1));
   const stored = await storedAround(db, lines);
   const repeats = new Set(findRepeats(statement, transfers, stored, wallets));
   if (!file.answers.keepRepeats) for (const line of repeats) line.cause = { key: 'import.repeat' };

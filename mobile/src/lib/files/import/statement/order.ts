@@ -1,5 +1,4 @@
 import { byDate, groupBy } from '#/lib/lists';
-import { inSteps, type Progress } from '#/lib/progress';
 import type { Line } from './lines';
 
 /** Banks print the opening and the closing balance wherever they like. Rows with no date get that of their place. */
@@ -20,30 +19,39 @@ function withEndsInPlace(lines: Line[], first: string, last: string): Line[] {
 }
 
 /** The lines of each wallet and currency, oldest first. A day's own rows may run against the file: that is `turned`. */
-export async function linesByWallet(lines: Line[], turned: boolean, progress: Progress): Promise<Line[][]> {
+export async function linesByWallet(
+  lines: Line[],
+  turned: boolean,
+  pause: () => Promise<void>,
+): Promise<Line[][]> {
   const records = lines.filter(({ role, draft }) => role === 'record' && draft.date);
   const newestFirst = (records[0]?.draft.date ?? '') > (records.at(-1)?.draft.date ?? '');
   // A balance outside the table belongs to the wallet of its rows.
   for (const { label, draft } of lines) if (label?.isLoose) draft.wallet = records[0]?.draft.wallet ?? '';
+  await pause();
   const byWallet = groupBy(
     newestFirst === turned ? lines : [...lines].reverse(),
     ({ draft }) => `${draft.currency} ${draft.wallet.toLowerCase()}`,
   );
-  return inSteps(
-    [...byWallet.values()],
-    (ofWallet) => {
-      const days = [...new Set(ofWallet.map(({ role, draft }) => (role === 'record' ? draft.date : '')))]
-        .filter(Boolean)
-        .sort();
-      const placed = withEndsInPlace(ofWallet, days[0] ?? ofWallet[0]!.draft.date, days.at(-1) ?? '');
-      return turned
+  const ordered = [];
+  for (const ofWallet of byWallet.values()) {
+    await pause();
+    const days = [...new Set(ofWallet.map(({ role, draft }) => (role === 'record' ? draft.date : '')))]
+      .filter(Boolean)
+      .sort();
+    const [first, last] = [days[0] ?? '', days.at(-1) ?? ''];
+    await pause();
+    const placed = withEndsInPlace(ofWallet, first || ofWallet[0]!.draft.date, last);
+    await pause();
+    ordered.push(
+      turned
         ? withEndsInPlace(
             placed.sort((a, b) => byDate(a.draft, b.draft)),
-            days[0] ?? '',
-            days.at(-1) ?? '',
+            first,
+            last,
           )
-        : placed;
-    },
-    progress,
-  );
+        : placed,
+    );
+  }
+  return ordered;
 }

@@ -100,7 +100,7 @@ export async function settleStatement(source: Source, progress: Progress) {
   const items = [...above, ...(await readRows(source.table, read, stepOf(progress, 0, 0.8)))];
   await progress(0.8);
   const lines = items.filter(isLine);
-  const evidence = settleSides(lines, source, cells);
+  const evidence = await settleSides(lines, source, cells, stepOf(progress, 0.8, 0.8));
   await progress(0.8);
   const wrongTotal = settleRoles(lines, source);
   await progress(0.8);

@@ -4,6 +4,7 @@ import { ask, meaningKey } from '#/lib/files/import/questions';
 import type { Source } from '#/lib/files/import/rows';
 import { wordKey, type Meaning } from '#/lib/files/import/words';
 import { sumBy } from '#/lib/lists';
+import { inSteps, type Progress } from '#/lib/progress';
 import type { Line } from './lines';
 
 /** What gives the direction of the rows: columns or words, plus and minus alone, or nothing. */
@@ -53,7 +54,12 @@ function byWord(line: Line, { answers }: Source, { cell }: Cells, words: Set<str
 }
 
 /** Turns each amount as it is written into what it does to the balance. */
-export function settleSides(lines: Line[], source: Source, cells: Cells): Evidence {
+export async function settleSides(
+  lines: Line[],
+  source: Source,
+  cells: Cells,
+  progress: Progress,
+): Promise<Evidence> {
   const { columns } = source.answers;
   const twoSided = columns.amount === undefined;
   const usualOf = (side: Line['side']) =>
@@ -75,7 +81,7 @@ export function settleSides(lines: Line[], source: Source, cells: Cells): Eviden
       : plus !== 0 && (usual.income < 0 || (!usual.expense && othersHaveMinus));
   const words = new Set(isSigned ? [] : lines.map(({ row }) => cells.cell(row, 'type').toLowerCase()));
 
-  for (const line of lines) {
+  function settle(line: Line): void {
     const { draft, side, said } = line;
     draft.fee = draft.fee && draft.fee * fees;
     draft.mark = (said && MARKS[said]) ?? null;
@@ -86,5 +92,6 @@ export function settleSides(lines: Line[], source: Source, cells: Cells): Eviden
     } else if (isSigned) draft.change *= twoSided ? 1 : plus;
     else if (isStated) byWord(line, source, cells, words);
   }
+  await inSteps(lines, settle, progress);
   return isStated ? 'stated' : bySignsAlone(lines, cells);
 }

@@ -4,6 +4,7 @@ import type { Cells } from '#/lib/files/import/cells';
 import { remembered } from '#/lib/files/import/readings';
 import type { Source } from '#/lib/files/import/rows';
 import { wordKey } from '#/lib/files/import/words';
+import { inSteps, type Progress } from '#/lib/progress';
 import type { Line } from './lines';
 
 /** Money may take a weekend to reach another bank. */
@@ -15,11 +16,12 @@ const NAMING = /^(\p{L}+) ?(?:([:>→]) ?|(?:\p{L}{1,4} )?)(.+)$/u;
 const QUOTING = /^\p{L}{1,5} '(.+)'$/u;
 
 /** Marks the rows that are transfers, and gives the wallet that each names at its other end. */
-export function findTransfers(
+export async function findTransfers(
   lines: Line[],
   source: Source,
   cells: Cells,
   isWallet: (name: string) => boolean,
+  progress: Progress,
 ) {
   const isTransferWord = remembered(
     (word) => !!source.vocabulary.meanings.get(wordKey(word))?.startsWith('transfer'),
@@ -42,9 +44,9 @@ export function findTransfers(
       : undefined;
   }
 
-  for (const line of lines) {
+  function look(line: Line): void {
     const { draft, row, said, role } = line;
-    if (role !== 'record' || draft.opening || (source.isOwn && draft.mark !== 'transfer')) continue;
+    if (role !== 'record' || draft.opening || (source.isOwn && draft.mark !== 'transfer')) return;
     const { category } = draft;
     const inColumn = cells.name(row, 'otherWallet', MAX_LENGTH.name);
     const isNamedByCategory =
@@ -57,6 +59,7 @@ export function findTransfers(
       (isNamedByCategory && !isTransferWord(category) ? cells.name(row, 'category', MAX_LENGTH.name) : '');
     if (other || draft.mark === 'transfer' || isTransferWord(category)) others.set(line, other);
   }
+  await inSteps(lines, look, progress);
   return others;
 }
 
