@@ -55,7 +55,7 @@ async function spellingOf(source: Source, progress: Progress) {
   await inSteps(table.rows, gather, progress);
   const days = new Set(await inSteps([...dates], dateText, progress));
   await progress(1);
-  const dateWords = { ...vocabulary.dates, calendar: calendarOfDates(days, source) };
+  const dateWords = { ...vocabulary.dates, calendar: calendarOfDates(days, source), isOwn: source.isOwn };
   const readingsOf = remembered((text) => DATE_ORDERS.map((way) => readDay(text, way, dateWords)));
   await inSteps([...days], readingsOf, progress);
   const found = decideColumn(

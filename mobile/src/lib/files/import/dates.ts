@@ -10,7 +10,7 @@ export type DateOrder = (typeof DATE_ORDERS)[number];
 /** An Ethiopian year could always be a Gregorian one, so there a whole file is in one or the other. */
 export const LIKE_CALENDARS = ['gregorian', 'ethiopic'] as const;
 export type LikeCalendar = (typeof LIKE_CALENDARS)[number];
-type Words = Vocabulary['dates'] & { calendar?: LikeCalendar };
+type Words = Vocabulary['dates'] & { calendar?: LikeCalendar; isOwn?: boolean };
 
 const LONGEST = 100;
 const HALF_OF_DAY = String.raw`(?: ?(?:[ap]\.? ?m\.?|ص|م|uhr|[πμ]\.?μ\.?|น\.|pg|ptg))?`;
@@ -58,7 +58,8 @@ function dayIn(words: Words, year: string, month: string | number, date: string)
   const thisYear = yearOf(words.today, 'gregorian');
   const whole = year.length === 2 ? completedYear(Number(year), thisYear) : Number(year);
   const isLikely = whole >= FIRST_YEAR && whole <= thisYear + MOST_YEARS_AHEAD;
-  return isLikely ? makeDay(whole, Number(month), Number(date)) : null;
+  // An export holds whatever days its book does.
+  return isLikely || (words.isOwn && year.length === 4) ? makeDay(whole, Number(month), Number(date)) : null;
 }
 
 function readFigures(text: string, order: DateOrder, words: Words): Day | null {

@@ -52,6 +52,7 @@ async function fill(db) {
   for (const note of NOTES) await add(db, { note, projectId, categoryId: own, type: 'expense', amount: 1 });
   await add(db, { opening: true, type: 'income', amount: 99_999_999_999, currency: 'JPY' });
   await add(db, { opening: true, type: 'expense', amount: 50, currency: 'KWD', date: '2026-03-04' });
+  for (const date of ['1985-06-01', '2060-06-01']) await add(db, { date });
 }
 
 describe('our own export', () => {
