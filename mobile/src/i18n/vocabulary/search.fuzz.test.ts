@@ -17,7 +17,7 @@ const RUNS = fuzzRuns({ seed: 5, numRuns: 400 });
 const TODAY = '2026-06-30';
 
 const CODES = LANGUAGES.map(({ code }) => code);
-const RUNS_EACH = fuzzRuns({ seed: 5, numRuns: 12 });
+const RUNS_EACH = { ...RUNS, numRuns: Math.ceil(RUNS.numRuns * 0.03) };
 
 const settingsIn = (...codes) =>
   fc
