@@ -25,6 +25,8 @@ export function StoredProductActions({ product: { id, name, unit, archived }, fo
   const hasPast = useRead(havePast, [id]);
   const left = useRead(getProduct, id)?.inStock;
   const done = t('stock.archivedNamed', { name });
+  // What Delete does and says depends on these.
+  if (hasPast === undefined || left === undefined) return null;
 
   async function toggleArchived() {
     await onSave();

@@ -21,7 +21,9 @@ export function DeleteCustomerButton({
   const { id, name, balance, currency } = customer;
   const outstanding = balance ? balanceText(locale, balance, currency) : locale.money(0, currency);
   const message = [t('ledger.deleteOutstanding', { balance: outstanding })];
-  if (useRead(hasMovedCashOrStock, id)) message.push(t('ledger.deleteMoved'));
+  const hasMoved = useRead(hasMovedCashOrStock, id);
+  if (hasMoved === undefined) return null;
+  if (hasMoved) message.push(t('ledger.deleteMoved'));
   return (
     <Line>
       <DeleteButton
