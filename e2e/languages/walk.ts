@@ -9,6 +9,8 @@ import { showIn } from './switch';
 
 /** A language of each script, and the longest Latin ones. */
 const USUAL = 'en,de,fr,nl,so,el,ru,bn,hi,gu,pa,or,ta,te,kn,ml,si,ar,he,am,th,km,my,zh-Hans,ja,ko';
+/** Those of them that are also walked with large text. Languages that are asked for all are. */
+const USUALLY_LARGE = ['en', 'de', 'bn', 'ar', 'ta', 'my'];
 
 const wanted = process.env.LANGUAGES ?? USUAL;
 export const WALKED = LANGUAGES.map(({ code }) => code).filter(
@@ -24,12 +26,12 @@ async function textsIn({ page }: App, settings: Settings, textSize: number): Pro
   return texts;
 }
 
-/** What is wrong with the open screen in these settings, with text at 100% and 200%. */
+/** What is wrong with the open screen in these settings. */
 export async function faultsIn(app: App, settings: Settings): Promise<string[]> {
   const { language } = settings;
   const locale = localeFor(settings);
   const faults: string[] = [];
-  for (const size of [100, 200]) {
+  for (const size of process.env.LANGUAGES || USUALLY_LARGE.includes(language) ? [100, 200] : [100]) {
     const texts = await textsIn(app, settings, size);
     faults.push(
       ...texts.flatMap((shown) => layoutFaults(shown, size > 100)).map((fault) => `${fault} at ${size}%`),

@@ -50,5 +50,9 @@ export const screens: Screen[] = [
       await app.button('import.undo').waitFor();
     },
   },
-  { name: 'export', open: (app) => app.go('more', 'export.title') },
+  {
+    name: 'export',
+    open: (app) =>
+      app.go('more', 'export.title').then(() => app.button('backup.shareFile').click({ trial: true })),
+  },
 ];

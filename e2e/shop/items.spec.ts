@@ -4,6 +4,7 @@ import { today } from '#/lib/time/clock';
 import { customerDraft } from '#testing/drafts';
 import { productDraft } from '#testing/plans';
 import { expect, test, type App } from '../app';
+import { settle } from '../phone';
 
 const openShop = (app: App) =>
   app.start({}, async (db) => {
@@ -22,6 +23,7 @@ async function addItem(app: App, search: string, name: string, quantity: string)
   await app.tap('items.add');
   await expect(app.field('items.search')).toBeFocused();
   await app.page.keyboard.type(search);
+  await settle(app.page);
   await app.page.getByRole('dialog').getByRole('button', { name }).click();
   await expect(app.page.getByRole('textbox', { name: `${name}, Quantity` })).toBeFocused();
   await app.page.keyboard.type(quantity);
